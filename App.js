@@ -1,0 +1,32 @@
+import { StatusBar } from 'expo-status-bar';
+import { Provider as StoreProvider } from 'jotai';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import LaunchGate from './src/LaunchGate.js';
+import RootNavigator from './src/RootNavigator.js';
+import SnackbarHost from './src/components/common/SnackbarHost.js';
+import { ServicesContext } from './src/components/hooks/useServices.js';
+import { darkTheme, lightTheme } from './src/styles/theme.js';
+
+const App = ({ services }) => (
+  <ServicesContext value={services}>
+    <StoreProvider store={services.store}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <PaperProvider theme={useColorScheme() === 'dark' ? darkTheme : lightTheme}>
+            <StatusBar style="auto" />
+            <LaunchGate>
+              <RootNavigator />
+              <SnackbarHost />
+            </LaunchGate>
+          </PaperProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </StoreProvider>
+  </ServicesContext>
+);
+
+export default App;

@@ -1,0 +1,46 @@
+// The route fields that a user enters, validated alike by forms and functions.
+import * as v from 'valibot';
+
+import { MAX_ROUTE_NAME_LENGTH } from '../limits.js';
+
+export const SERVICE_TYPES = ['REGULAR', 'SCHOOL'];
+export const DIRECTIONS = ['INBOUND', 'OUTBOUND', 'LOOP'];
+export const SESSIONS = ['AM', 'PM'];
+export const RESOLUTIONS = ['LOW', 'MEDIUM', 'HIGH'];
+
+export const routeFieldsSchema = v.pipe(
+  v.object({
+    name: v.pipe(
+      v.string(),
+      v.trim(),
+      v.nonEmpty('Enter a route name.'),
+      v.maxLength(MAX_ROUTE_NAME_LENGTH, `Use ${MAX_ROUTE_NAME_LENGTH} characters or fewer.`)
+    ),
+    serviceType: v.picklist(SERVICE_TYPES),
+    direction: v.nullable(v.picklist(DIRECTIONS)),
+    session: v.nullable(v.picklist(SESSIONS)),
+  }),
+  v.forward(
+    v.check(
+      ({ serviceType, direction }) => (serviceType === 'REGULAR') === (direction !== null),
+      'Choose a direction.'
+    ),
+    ['direction']
+  ),
+  v.forward(
+    v.check(
+      ({ serviceType, session }) => (serviceType === 'SCHOOL') === (session !== null),
+      'Choose AM or PM.'
+    ),
+    ['session']
+  )
+);
+
+/** Returns { values, errors }: the normalized fields (null if invalid) and a message per field. */
+export function validateRouteFields(fields) {
+  const { success, output, issues = [] } = v.safeParse(routeFieldsSchema, fields);
+  return {
+    values: success ? output : null,
+    errors: Object.fromEntries(issues.map((issue) => [v.getDotPath(issue), issue.message])),
+  };
+}

@@ -1,0 +1,105 @@
+// The shape of a route record and its field classes. Times are epoch milliseconds.
+import { isEqual, pick } from 'es-toolkit';
+
+/** A change to one of these fields is a user edit and creates a revision. */
+export const AUTHORED_ROUTE_FIELDS = [
+  'name',
+  'serviceType',
+  'direction',
+  'session',
+  'trimStartTime',
+  'trimEndTime',
+  'dismissedDwellTimes',
+  'conflictOfRouteId',
+  'deletedAt',
+];
+export const AUTHORED_STOP_FIELDS = [
+  'id',
+  'lat',
+  'lon',
+  'accuracyM',
+  'positionSource',
+  'passingTime',
+  'arrivalTime',
+  'departureTime',
+  'manualName',
+  'notes',
+  'boardingCount',
+  'alightingCount',
+];
+
+/** `fields` holds at least id, name, serviceType, resolution, startedAt and the time zone. */
+export function createRoute(fields) {
+  return {
+    // Written while recording, constant once `state` is FINISHED.
+    state: 'RECORDING',
+    finishedAt: null,
+    segments: [{ startedAt: fields.startedAt, endedAt: null }],
+    rawTrackId: null,
+    // Authored.
+    direction: null,
+    session: null,
+    trimStartTime: null,
+    trimEndTime: null,
+    dismissedDwellTimes: [],
+    conflictOfRouteId: null,
+    deletedAt: null,
+    stops: [],
+    // Derived.
+    snappedTrackId: null,
+    remoteId: null,
+    uploadedContentHash: null,
+    // Computed.
+    distanceM: 0,
+    durationS: 0,
+    thumbnail: '',
+    ...fields,
+  };
+}
+
+/** `fields` holds at least id and passingTime. lat and lon are null until a fix is known. */
+export function createStop(fields) {
+  return {
+    // Authored.
+    lat: null,
+    lon: null,
+    accuracyM: null,
+    positionSource: 'ESTIMATED',
+    arrivalTime: null,
+    departureTime: null,
+    manualName: null,
+    notes: '',
+    boardingCount: null,
+    alightingCount: null,
+    updatedAt: fields.passingTime,
+    // Derived from the position, and reset to null when it changes.
+    geocodedName: null,
+    mappedStopName: null,
+    // Computed.
+    seq: 0,
+    name: '',
+    nameSource: 'FALLBACK',
+    offsetM: 0,
+    distFromPrevM: 0,
+    timeFromPrevS: 0,
+    legGap: null,
+    ...fields,
+  };
+}
+
+/** Returns the authored content of a route record or tombstone. */
+export function getAuthoredFields(route) {
+  return {
+    ...pick(route, AUTHORED_ROUTE_FIELDS),
+    stops: (route.stops ?? []).map((stop) => pick(stop, AUTHORED_STOP_FIELDS)),
+  };
+}
+
+export function hasEqualAuthoredFields(firstRoute, secondRoute) {
+  return isEqual(getAuthoredFields(firstRoute), getAuthoredFields(secondRoute));
+}
+
+/** Returns the ids of the tracks that a route record or tombstone references. */
+export function getTrackIds(route) {
+  return [route.rawTrackId, route.snappedTrackId].filter(Boolean);
+}

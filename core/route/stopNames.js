@@ -1,0 +1,27 @@
+import { MAX_STOP_NAME_LENGTH } from '../limits.js';
+
+const getAutomaticName = (stop) => (stop?.manualName === null ? stop.geocodedName : null);
+
+/**
+ * Returns `stops` with seq, name and nameSource computed; an unchanged stop keeps its identity.
+ * Consecutive stops with an equal geocodedName are numbered.
+ */
+export function nameStops(stops) {
+  let runLength = 0;
+  return stops.map((stop, index) => {
+    const seq = index + 1;
+    const automaticName = getAutomaticName(stop);
+    runLength = automaticName === getAutomaticName(stops[index - 1]) ? runLength + 1 : 1;
+
+    let name = stop.manualName ?? `Stop ${seq}`;
+    let nameSource = stop.manualName === null ? 'FALLBACK' : 'MANUAL';
+    if (automaticName !== null) {
+      const isRepeated = runLength > 1 || automaticName === getAutomaticName(stops[index + 1]);
+      const suffix = isRepeated ? ` (${runLength})` : '';
+      name = automaticName.slice(0, MAX_STOP_NAME_LENGTH - suffix.length) + suffix;
+      nameSource = 'GEOCODED';
+    }
+    const isUnchanged = stop.seq === seq && stop.name === name && stop.nameSource === nameSource;
+    return isUnchanged ? stop : { ...stop, seq, name, nameSource };
+  });
+}

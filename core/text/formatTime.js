@@ -1,0 +1,25 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { format } from 'date-fns/format';
+
+/** Formats `time` as the wall-clock time at `utcOffsetMinutes`, with a date-fns `pattern`. */
+export function formatLocalTime(time, utcOffsetMinutes, pattern) {
+  return format(new UTCDateMini(time + utcOffsetMinutes * 60000), pattern);
+}
+
+const padNumber = (value) => String(value).padStart(2, '0');
+
+/** Returns "0:41", "20:47" or "1:05:09". */
+export function formatDuration(durationS) {
+  const minutes = Math.floor(durationS / 60);
+  const seconds = padNumber(Math.floor(durationS % 60));
+  if (minutes < 60) return `${minutes}:${seconds}`;
+  return `${Math.floor(minutes / 60)}:${padNumber(minutes % 60)}:${seconds}`;
+}
+
+/** Returns "22 s", "21 min" or "1 h 5 min". */
+export function formatRoundedDuration(durationS) {
+  if (durationS < 59.5) return `${Math.round(durationS)} s`;
+  const minutes = Math.round(durationS / 60);
+  if (minutes < 60) return `${minutes} min`;
+  return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
+}

@@ -1,0 +1,90 @@
+// Measurements over a waypoint list, which is ordered by `recordedAt`.
+// Waypoint: { lat, lon, recordedAt, segmentIndex, accuracyM, speedMps, altitudeM }.
+import { computeDistanceM, interpolatePoint } from '../geo/sphere.js';
+
+const OUTAGE_MIN_DURATION_MS = 30000;
+const OUTAGE_MIN_DISTANCE_M = 200;
+
+const offsetCache = new WeakMap();
+
+/**
+ * Returns each waypoint's offset. The edge across a pause has no length.
+ * The result is memoized by identity, so `waypoints` must not be mutated afterwards.
+ */
+export function getOffsetsM(waypoints) {
+  if (!offsetCache.has(waypoints)) {
+    const offsetsM = new Float64Array(waypoints.length);
+    for (let index = 1; index < waypoints.length; index++) {
+      const from = waypoints[index - 1];
+      const to = waypoints[index];
+      const lengthM = from.segmentIndex === to.segmentIndex ? computeDistanceM(from, to) : 0;
+      offsetsM[index] = offsetsM[index - 1] + lengthM;
+    }
+    offsetCache.set(waypoints, offsetsM);
+  }
+  return offsetCache.get(waypoints);
+}
+
+/** Returns the index of the first waypoint recorded at or after `time`, or `waypoints.length`. */
+export function findIndexAtTime(waypoints, time) {
+  let low = 0;
+  let high = waypoints.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (waypoints[middle].recordedAt < time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/**
+ * Returns { lat, lon, offsetM, index } at `time`; `index` is the waypoint that starts the edge.
+ * A time outside every segment gives the waypoint nearest in time.
+ */
+export function locateTime(waypoints, time) {
+  const offsetsM = getOffsetsM(waypoints);
+  const toIndex = Math.min(findIndexAtTime(waypoints, time), waypoints.length - 1);
+  const index = Math.max(0, toIndex - 1);
+  const from = waypoints[index];
+  const to = waypoints[toIndex];
+  const ratio = (time - from.recordedAt) / (to.recordedAt - from.recordedAt || 1);
+  const clampedRatio = Math.max(0, Math.min(1, ratio));
+  const fraction = from.segmentIndex === to.segmentIndex ? clampedRatio : Math.round(clampedRatio);
+  return {
+    ...interpolatePoint(from, to, fraction),
+    offsetM: offsetsM[index] + (offsetsM[toIndex] - offsetsM[index]) * fraction,
+    index,
+  };
+}
+
+/** Returns one waypoint list per segment. */
+export function splitSegments(waypoints) {
+  const segments = [];
+  let segmentIndex = null;
+  for (const waypoint of waypoints) {
+    if (waypoint.segmentIndex !== segmentIndex) segments.push([]);
+    segmentIndex = waypoint.segmentIndex;
+    segments[segments.length - 1].push(waypoint);
+  }
+  return segments;
+}
+
+/** Returns whether two consecutive raw waypoints span a GPS outage. */
+export function isOutage(from, to) {
+  return (
+    to.recordedAt - from.recordedAt > OUTAGE_MIN_DURATION_MS &&
+    from.segmentIndex === to.segmentIndex &&
+    computeDistanceM(from, to) > OUTAGE_MIN_DISTANCE_M
+  );
+}
+
+/** Returns the GPS outages in `rawWaypoints` as { startTime, endTime } intervals. */
+export function findOutages(rawWaypoints) {
+  const outages = [];
+  for (let index = 1; index < rawWaypoints.length; index++) {
+    const from = rawWaypoints[index - 1];
+    const to = rawWaypoints[index];
+    if (isOutage(from, to)) outages.push({ startTime: from.recordedAt, endTime: to.recordedAt });
+  }
+  return outages;
+}

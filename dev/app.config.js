@@ -1,0 +1,13 @@
+import appConfig from '../app.config.js';
+
+const { name, slug, version, scheme, userInterfaceStyle, extra } = appConfig;
+
+export default {
+  name,
+  slug,
+  version,
+  scheme,
+  userInterfaceStyle,
+  extra,
+  platforms: ['ios', 'android', 'web'],
+};

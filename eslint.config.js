@@ -1,0 +1,54 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import nativeConfig from 'eslint-config-universe/flat/native.js';
+import globals from 'globals';
+
+const DEV = '(^|/)dev/';
+const INJECTED = '/(adapters|api)/';
+const PLATFORM = '^(react|expo|@expo|@react-|firebase|axios|jotai$)';
+
+/** Returns a config block that forbids imports matching any of `patterns` in non-test `files`. */
+const restrictImports = (files, patterns) => ({
+  files,
+  ignores: ['**/*.test.js'],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: patterns.map((regex) => ({ regex, message: 'See docs/architecture.md.' })) },
+    ],
+  },
+});
+
+export default defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'functions/lib', 'test-results']),
+  nativeConfig,
+  {
+    languageOptions: { globals: { ...globals.node } },
+    rules: {
+      // `prettier --check` covers formatting, for every file type.
+      'prettier/prettier': 'off',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  { files: ['{dev,e2e,bench}/**'], languageOptions: { globals: globals.browser } },
+  { files: ['**/*.test.js', 'dev/testing/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['{src,core}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes does not implement toSorted.' },
+        { object: 'Object', property: 'groupBy', message: 'Hermes does not implement groupBy.' },
+        { object: 'Map', property: 'groupBy', message: 'Hermes does not implement groupBy.' },
+      ],
+    },
+  },
+  restrictImports(['index.js', 'src/{adapters,api}/**'], [DEV]),
+  restrictImports(
+    ['App.js', 'src/*.js', 'src/{components,styles}/**'],
+    [DEV, INJECTED, '/storage/']
+  ),
+  restrictImports(['src/services/**'], [DEV, INJECTED, PLATFORM, '/components/']),
+  restrictImports(['src/{state,storage}/**'], [DEV, INJECTED, PLATFORM, '/(components|services)/']),
+  restrictImports(['core/**'], [DEV, PLATFORM, '^node:', '/(src|functions)/']),
+  restrictImports(['functions/**'], [DEV, '\\.\\./\\.\\./src/']),
+]);

@@ -1,0 +1,64 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useAtomValue } from 'jotai';
+import { useTheme } from 'react-native-paper';
+
+import AboutScreen from './components/About/AboutScreen.js';
+import AccountScreen from './components/Account/AccountScreen.js';
+import AccountLinkScreen from './components/AccountLink/AccountLinkScreen.js';
+import CompareVersionsScreen from './components/CompareVersions/CompareVersionsScreen.js';
+import DevicesScreen from './components/Devices/DevicesScreen.js';
+import ExportScreen from './components/Export/ExportScreen.js';
+import ImportScreen from './components/Import/ImportScreen.js';
+import LiveRecordingScreen from './components/LiveRecording/LiveRecordingScreen.js';
+import PrivacyPolicyScreen from './components/PrivacyPolicy/PrivacyPolicyScreen.js';
+import RecordingSetupScreen from './components/RecordingSetup/RecordingSetupScreen.js';
+import RouteDetailsScreen from './components/RouteDetails/RouteDetailsScreen.js';
+import RouteListScreen from './components/RouteList/RouteListScreen.js';
+import RouteReviewScreen from './components/RouteReview/RouteReviewScreen.js';
+import SafetyNoticeScreen from './components/SafetyNotice/SafetyNoticeScreen.js';
+import SettingsScreen from './components/Settings/SettingsScreen.js';
+import SignInScreen from './components/SignIn/SignInScreen.js';
+import StopEditorScreen from './components/StopEditor/StopEditorScreen.js';
+import { settingsAtom } from './state/atoms.js';
+
+const Stack = createNativeStackNavigator();
+
+const RootNavigator = () => {
+  const { safetyAccepted } = useAtomValue(settingsAtom);
+  const { dark, colors } = useTheme();
+  return (
+    <NavigationContainer theme={dark ? DarkTheme : DefaultTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          contentStyle: { backgroundColor: colors.background },
+        }}>
+        {safetyAccepted ? (
+          <>
+            <Stack.Screen name="RouteList" component={RouteListScreen} />
+            <Stack.Screen name="RecordingSetup" component={RecordingSetupScreen} />
+            <Stack.Screen name="LiveRecording" component={LiveRecordingScreen} />
+            <Stack.Screen name="RouteReview" component={RouteReviewScreen} />
+            <Stack.Screen name="RouteDetails" component={RouteDetailsScreen} />
+            <Stack.Screen name="StopEditor" component={StopEditorScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="CompareVersions" component={CompareVersionsScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="Account" component={AccountScreen} />
+            <Stack.Screen name="Devices" component={DevicesScreen} />
+            <Stack.Screen name="AccountLink" component={AccountLinkScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

@@ -1,0 +1,5 @@
+import Page from '../common/Page.js';
+
+const AccountLinkScreen = () => <Page title="AccountLink" />;
+
+export default AccountLinkScreen;

@@ -1,0 +1,5 @@
+import Page from '../common/Page.js';
+
+const ImportScreen = () => <Page title="Import" />;
+
+export default ImportScreen;

@@ -1,0 +1,3 @@
+const RouteMap = () => null;
+
+export default RouteMap;

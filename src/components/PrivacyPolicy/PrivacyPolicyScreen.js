@@ -1,0 +1,5 @@
+import Page from '../common/Page.js';
+
+const PrivacyPolicyScreen = () => <Page title="PrivacyPolicy" />;
+
+export default PrivacyPolicyScreen;

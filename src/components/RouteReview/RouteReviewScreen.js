@@ -1,0 +1,5 @@
+import Page from '../common/Page.js';
+
+const RouteReviewScreen = () => <Page title="RouteReview" />;
+
+export default RouteReviewScreen;

@@ -1,0 +1,3 @@
+const AccountRows = () => null;
+
+export default AccountRows;

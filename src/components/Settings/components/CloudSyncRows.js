@@ -1,0 +1,3 @@
+const CloudSyncRows = () => null;
+
+export default CloudSyncRows;

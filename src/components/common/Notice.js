@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+
+import TextButton from './TextButton.js';
+import { radii, sizes, spacing } from '../../styles/theme.js';
+import { useToneColors } from '../hooks/useToneColors.js';
+
+/** An inline status or error. `action` is an optional { label, onPress }. */
+const Notice = ({
+  tone = 'error',
+  icon = 'alert-circle-outline',
+  title,
+  message,
+  action,
+  style,
+}) => {
+  const { backgroundColor, color } = useToneColors(tone);
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[styles.notice, { backgroundColor }, style]}>
+      <Icon source={icon} size={sizes.icon} color={color} />
+      <View style={styles.text}>
+        {title ? (
+          <Text variant="titleSmall" style={{ color }}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? (
+          <Text variant="bodyMedium" style={{ color }}>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && <TextButton color={color} {...action} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: spacing.md,
+    borderRadius: radii.lg,
+  },
+  text: {
+    flexGrow: 1,
+    flexBasis: '50%',
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
+});
+
+export default Notice;

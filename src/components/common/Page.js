@@ -1,0 +1,36 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import TopBar from './TopBar.js';
+import { sizes, spacing } from '../../styles/theme.js';
+import { createStylesHook } from '../hooks/createStylesHook.js';
+
+/** A screen without a map: top bar, scrolling content, and a `footer` row above the keyboard. */
+const Page = ({ title, right, footer, children }) => {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <SafeAreaView style={styles.column}>
+        <TopBar title={title} right={right} />
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+};
+
+const useStyles = createStylesHook(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.background },
+  column: { flex: 1, width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
+  scrollView: { marginTop: spacing.xs },
+  content: { padding: spacing.lg, paddingTop: spacing.md, gap: spacing.md },
+  footer: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+}));
+
+export default Page;

@@ -1,0 +1,53 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+
+import { radii, sizes, spacing } from '../../styles/theme.js';
+import { createStylesHook } from '../hooks/createStylesHook.js';
+
+/** A chip for ChipRow. It is a button if `onPress` is set, and a toggle if `selected` is too. */
+const PillChip = ({ label, icon, selected, onPress }) => {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = selected ? colors.onPrimaryContainer : colors.onSurface;
+  const renderPill = ({ pressed }) => (
+    <View style={[styles.pill, selected && styles.selected, pressed && styles.pressed]}>
+      {icon && <Icon source={icon} size={sizes.smallIcon} color={color} />}
+      <Text variant="labelLarge" style={[styles.label, { color }]}>
+        {label}
+      </Text>
+    </View>
+  );
+  if (!onPress) return <View style={styles.target}>{renderPill({ pressed: false })}</View>;
+  return (
+    <Pressable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-label={label}
+      aria-checked={selected}
+      onPress={() => onPress()}
+      style={styles.target}>
+      {renderPill}
+    </Pressable>
+  );
+};
+
+const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
+  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm - spacing.xxs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.xl,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+    boxShadow: floatingShadow,
+  },
+  label: { flexShrink: 1 },
+  selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
+  pressed: { backgroundColor: colors.surfaceVariant },
+}));
+
+export default PillChip;

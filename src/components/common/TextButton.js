@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import { Text, TouchableRipple, useTheme } from 'react-native-paper';
+
+import { radii, sizes, spacing } from '../../styles/theme.js';
+
+/** A text-only button of full touch size. */
+const TextButton = ({ label, accessibilityLabel, color, disabled, onPress }) => {
+  const { colors } = useTheme();
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.button}>
+      <Text
+        variant="titleSmall"
+        style={{ color: disabled ? colors.outline : (color ?? colors.primary) }}>
+        {label}
+      </Text>
+    </TouchableRipple>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.xl,
+  },
+});
+
+export default TextButton;

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import IconAction from './IconAction.js';
+import { radii, sizes, spacing } from '../../styles/theme.js';
+import { createStylesHook } from '../hooks/createStylesHook.js';
+
+/** The floating pill bar. `left` defaults to a Back button; `children` replace the title. */
+const TopBar = ({ title, left, right, children }) => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.bar}>
+      {left ?? <IconAction icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />}
+      {children ?? (
+        <Text variant="bodyLarge" role="heading" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+      )}
+      {right}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
+  bar: {
+    minHeight: sizes.topBar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+    boxShadow: floatingShadow,
+  },
+  title: { flex: 1, marginHorizontal: spacing.xs },
+}));
+
+export default TopBar;

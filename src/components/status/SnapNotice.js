@@ -1,0 +1,3 @@
+const SnapNotice = () => null;
+
+export default SnapNotice;

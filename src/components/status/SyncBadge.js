@@ -1,0 +1,3 @@
+const SyncBadge = () => null;
+
+export default SyncBadge;

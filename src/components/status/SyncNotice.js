@@ -1,0 +1,3 @@
+const SyncNotice = () => null;
+
+export default SyncNotice;

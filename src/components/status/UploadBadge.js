@@ -1,0 +1,3 @@
+const UploadBadge = () => null;
+
+export default UploadBadge;

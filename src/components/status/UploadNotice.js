@@ -1,0 +1,3 @@
+const UploadNotice = () => null;
+
+export default UploadNotice;

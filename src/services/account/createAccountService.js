@@ -1,0 +1,3 @@
+export function createAccountService() {
+  return { async load() {}, start() {}, stop() {} };
+}

@@ -1,0 +1,141 @@
+import { minBy, noop } from 'es-toolkit';
+
+import { isForegroundAtom, isOnlineAtom } from '../../state/atoms.js';
+import { getJobId, jobsAtom } from '../../state/jobAtoms.js';
+import { routesAtom, routesByIdAtom } from '../../state/selectors.js';
+import { readJobs, removeJob, writeJob } from '../../storage/jobStorage.js';
+
+const UNREACHABLE_RETRY_DELAY_MS = 15000;
+const INITIAL_HISTORY = { attempts: 0, nextAttemptAt: 0, lastError: null };
+
+/**
+ * Runs network jobs for routes, one at a time per kind. Jobs are derived from the stored routes,
+ * so no kill can fall between a change and its job; only attempt history is stored.
+ *
+ * Each of `jobKinds` is:
+ * - kind: its name.
+ * - dependencyAtoms: the atoms, other than the route, that getInputKey reads.
+ * - getInputKey(route): null if there is no work, else a string; a new string resets attempts.
+ * - run(route): does the work, after which getInputKey must return another value.
+ * - getRetryDelayMs(error, attempts): the backoff, or null to wait for retryJob.
+ */
+export function createJobQueue({ store, keyValueStore, clock, jobKinds }) {
+  const lanes = jobKinds.map((jobKind) => ({
+    jobKind,
+    inputKeys: new WeakMap(),
+    isRunning: false,
+    cancelTimer: noop,
+  }));
+  let unsubscribers = [];
+  let isStarted = false;
+
+  const getJobs = () => store.get(jobsAtom);
+
+  // A failed history write is ignored: it only makes the next launch retry the job sooner.
+  function updateJob(job, changes) {
+    if (!isStarted || getJobs().get(job.id)?.inputKey !== job.inputKey) return;
+    const updatedJob = { ...job, ...changes };
+    store.set(jobsAtom, new Map(getJobs()).set(job.id, updatedJob));
+    (updatedJob.lastError ? writeJob : removeJob)(keyValueStore, updatedJob).catch(noop);
+  }
+
+  async function runJob({ run, getRetryDelayMs }, job) {
+    try {
+      await run(store.get(routesByIdAtom).get(job.routeId));
+    } catch (error) {
+      const isUnreachable = error.code === 'NETWORK_UNAVAILABLE' || !store.get(isOnlineAtom);
+      const attempts = isUnreachable ? job.attempts : job.attempts + 1;
+      const delayMs = isUnreachable ? UNREACHABLE_RETRY_DELAY_MS : getRetryDelayMs(error, attempts);
+      const code = isUnreachable ? 'NETWORK_UNAVAILABLE' : (error.code ?? 'UNKNOWN');
+      updateJob(job, {
+        attempts,
+        nextAttemptAt: delayMs === null ? null : clock.now() + delayMs,
+        lastError: { code, details: error.details ?? {} },
+      });
+    }
+  }
+
+  function scheduleLane(lane) {
+    lane.cancelTimer();
+    if (!isStarted || lane.isRunning || !store.get(isOnlineAtom)) return;
+    const waitingJobs = [...getJobs().values()].filter(
+      ({ kind, nextAttemptAt }) => kind === lane.jobKind.kind && nextAttemptAt !== null
+    );
+    const job = minBy(waitingJobs, ({ nextAttemptAt }) => nextAttemptAt);
+    if (!job) return;
+    const delayMs = Math.max(0, job.nextAttemptAt - clock.now());
+    lane.cancelTimer = clock.schedule(async () => {
+      lane.isRunning = true;
+      await runJob(lane.jobKind, job);
+      lane.isRunning = false;
+      scheduleLane(lane);
+    }, delayMs);
+  }
+
+  const scheduleLanes = () => lanes.forEach(scheduleLane);
+
+  function reconcileJobs() {
+    const previousJobs = getJobs();
+    const jobs = new Map();
+    for (const { jobKind, inputKeys } of lanes) {
+      for (const route of store.get(routesAtom)) {
+        if (!inputKeys.has(route)) inputKeys.set(route, jobKind.getInputKey(route));
+        const inputKey = inputKeys.get(route);
+        if (inputKey === null) continue;
+        const id = getJobId(jobKind.kind, route.id);
+        const previousJob = previousJobs.get(id);
+        const isUnchanged = previousJob?.inputKey === inputKey;
+        const identity = { id, kind: jobKind.kind, routeId: route.id, inputKey };
+        jobs.set(id, isUnchanged ? previousJob : { ...identity, ...INITIAL_HISTORY });
+      }
+    }
+    const endedJobs = [...previousJobs.values()].filter((job) => jobs.get(job.id) !== job);
+    for (const job of endedJobs) if (job.lastError) removeJob(keyValueStore, job).catch(noop);
+    if (endedJobs.length > 0 || jobs.size !== previousJobs.size) store.set(jobsAtom, jobs);
+    scheduleLanes();
+  }
+
+  function handleConnectivityChange() {
+    for (const job of getJobs().values()) {
+      if (job.lastError?.code === 'NETWORK_UNAVAILABLE') updateJob(job, { nextAttemptAt: 0 });
+    }
+    scheduleLanes();
+  }
+
+  const subscribeToDependencies = (lane) =>
+    lane.jobKind.dependencyAtoms.map((dependencyAtom) =>
+      store.sub(dependencyAtom, () => {
+        lane.inputKeys = new WeakMap();
+        reconcileJobs();
+      })
+    );
+
+  return {
+    async start() {
+      const storedJobs = await readJobs(keyValueStore);
+      store.set(jobsAtom, new Map(storedJobs.map((job) => [job.id, job])));
+      isStarted = true;
+      unsubscribers = [
+        store.sub(routesAtom, reconcileJobs),
+        store.sub(isOnlineAtom, handleConnectivityChange),
+        // Timers do not advance while the app is suspended.
+        store.sub(isForegroundAtom, scheduleLanes),
+        ...lanes.flatMap(subscribeToDependencies),
+      ];
+      reconcileJobs();
+    },
+
+    stop() {
+      isStarted = false;
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      scheduleLanes();
+    },
+
+    /** Resets the attempts of the route's job of `kind`, and runs it as soon as possible. */
+    retryJob(kind, routeId) {
+      const job = getJobs().get(getJobId(kind, routeId));
+      if (job) updateJob(job, INITIAL_HISTORY);
+      scheduleLanes();
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export function createGeocodeJobKind() {
+  return { kind: 'GEOCODE', dependencyAtoms: [], getInputKey: () => null };
+}

@@ -1,0 +1,3 @@
+export function createSnapJobKind() {
+  return { kind: 'SNAP', dependencyAtoms: [], getInputKey: () => null };
+}

@@ -1,0 +1,3 @@
+export function createSyncEngine() {
+  return { start() {}, stop() {} };
+}

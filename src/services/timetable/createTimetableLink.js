@@ -1,0 +1,3 @@
+export function createTimetableLink() {
+  return { async load() {}, start() {}, stop() {} };
+}

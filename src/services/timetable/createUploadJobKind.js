@@ -1,0 +1,3 @@
+export function createUploadJobKind() {
+  return { kind: 'UPLOAD', dependencyAtoms: [], getInputKey: () => null };
+}

@@ -1,0 +1,74 @@
+// Immutable tracks, under keys `track:<trackId>:<partIndex>:<partCount>`.
+import { groupBy, range } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+
+import { writeEntries } from './writeEntries.js';
+import { MAX_WAYPOINT_COUNT } from '../../core/limits.js';
+import { decodeTrack } from '../../core/track/trackCodec.js';
+
+const KEY_PREFIX = 'track:';
+// Android cannot read a value over about 2 MB.
+const MAX_PART_LENGTH = 1000000;
+
+const createKeys = (trackId, partCount) =>
+  range(partCount).map((partIndex) => `${KEY_PREFIX}${trackId}:${partIndex}:${partCount}`);
+
+export function createTrackStorage(keyValueStore) {
+  /** Maps a trackId to { keys, isComplete }. An interrupted write leaves an incomplete track. */
+  const trackIndex = new Map();
+  const decodedTracks = new LRUCache({
+    maxSize: 2 * (MAX_WAYPOINT_COUNT + 1),
+    sizeCalculation: (track) => track.waypoints.length + 1,
+  });
+
+  const hasTrack = (trackId) => trackIndex.get(trackId)?.isComplete ?? false;
+
+  async function readEncodedTrack(trackId) {
+    if (!hasTrack(trackId)) return null;
+    const entries = await keyValueStore.multiGet(trackIndex.get(trackId).keys);
+    return entries.map(([, part]) => part).join('');
+  }
+
+  return {
+    hasTrack,
+    readEncodedTrack,
+    listTrackIds: () => [...trackIndex.keys()],
+
+    /** Builds the index from `allKeys` of the store, without reading any value. */
+    indexKeys(allKeys) {
+      const trackKeys = allKeys.filter((key) => key.startsWith(KEY_PREFIX));
+      const keysByTrackId = groupBy(trackKeys, (key) => key.split(':')[1]);
+      for (const [trackId, storedKeys] of Object.entries(keysByTrackId)) {
+        const keys = createKeys(trackId, Number(storedKeys[0].split(':')[3]));
+        trackIndex.set(trackId, { keys, isComplete: keys.length === storedKeys.length });
+      }
+    },
+
+    /** Returns the decoded track, or null if it is not stored. */
+    async readTrack(trackId) {
+      if (!hasTrack(trackId)) return null;
+      const track = decodedTracks.get(trackId) ?? decodeTrack(await readEncodedTrack(trackId));
+      decodedTracks.set(trackId, track);
+      return track;
+    },
+
+    async writeEncodedTrack(trackId, encodedTrack) {
+      if (hasTrack(trackId)) return;
+      const keys = createKeys(trackId, Math.ceil(encodedTrack.length / MAX_PART_LENGTH));
+      const entries = keys.map((key, partIndex) => [
+        key,
+        encodedTrack.slice(partIndex * MAX_PART_LENGTH, (partIndex + 1) * MAX_PART_LENGTH),
+      ]);
+      trackIndex.set(trackId, { keys, isComplete: false });
+      await writeEntries(keyValueStore, entries);
+      trackIndex.set(trackId, { keys, isComplete: true });
+    },
+
+    async removeTrack(trackId) {
+      if (!trackIndex.has(trackId)) return;
+      await keyValueStore.multiRemove(trackIndex.get(trackId).keys);
+      trackIndex.delete(trackId);
+      decodedTracks.delete(trackId);
+    },
+  };
+}

@@ -1,0 +1,28 @@
+/**
+ * Reads `keys` and returns { entries, unreadableKeys }, where entries are [key, parsedValue].
+ * A failed batch is read again key by key, so that one bad value hides no other.
+ */
+export async function readJsonEntries(keyValueStore, keys) {
+  try {
+    const entries = (await keyValueStore.multiGet(keys))
+      .filter(([, text]) => text !== null)
+      .map(([key, text]) => [key, JSON.parse(text)]);
+    return { entries, unreadableKeys: [] };
+  } catch {
+    if (keys.length === 1) return { entries: [], unreadableKeys: keys };
+    const result = { entries: [], unreadableKeys: [] };
+    // Sequential, because AsyncStorage merges concurrent multiGet calls into one native call.
+    for (const key of keys) {
+      const { entries, unreadableKeys } = await readJsonEntries(keyValueStore, [key]);
+      result.entries.push(...entries);
+      result.unreadableKeys.push(...unreadableKeys);
+    }
+    return result;
+  }
+}
+
+/** Returns the parsed value of `key`, or null if it is absent or unreadable. */
+export async function readJsonValue(keyValueStore, key) {
+  const { entries } = await readJsonEntries(keyValueStore, [key]);
+  return entries[0]?.[1] ?? null;
+}
