@@ -1,0 +1,87 @@
+import { noop } from 'es-toolkit';
+import {
+  createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  onAuthStateChanged,
+  reauthenticateWithCredential,
+  sendPasswordResetEmail,
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+  signOut,
+  updateCurrentUser,
+} from 'firebase/auth';
+
+/**
+ * The `auth` adapter. Checking credentials gives a session, { userId, callFunction, activate },
+ * which becomes the device's user only when it is activated. Methods reject with AppError.
+ */
+export function createAuthAdapter(instances, postRequest) {
+  const { isConfigured, getPrimary, runOnPrimary, runOnStaging } = instances;
+  const callAsUser = async (user, name, body) => postRequest(name, await user.getIdToken(), body);
+
+  const activateUser = (user) =>
+    runOnPrimary(async (auth) => {
+      const previousUser = auth.currentUser;
+      await updateCurrentUser(auth, user);
+      // A replaced anonymous user owns no data, so a failed deletion is harmless.
+      if (previousUser?.isAnonymous) callAsUser(previousUser, 'deleteAccount').catch(noop);
+    });
+
+  const openSession = (signIn) =>
+    runOnStaging(async (auth) => {
+      const { user } = await signIn(auth);
+      const idToken = await user.getIdToken();
+      await signOut(auth);
+      return {
+        userId: user.uid,
+        callFunction: (name, body) => postRequest(name, idToken, body),
+        activate: () => activateUser(user),
+      };
+    });
+
+  return {
+    /** Reports { userId, isAnonymous } or null once the stored user is loaded, and on change. */
+    subscribe(listener) {
+      if (!isConfigured) return noop;
+      const reportUser = ({ currentUser: user }) => {
+        listener(user && { userId: user.uid, isAnonymous: user.isAnonymous });
+      };
+      return onAuthStateChanged(getPrimary(), () => runOnPrimary(reportUser));
+    },
+
+    createAccount: (email, password) =>
+      openSession((auth) => createUserWithEmailAndPassword(auth, email, password)),
+
+    verifyPassword: (email, password) =>
+      openSession((auth) => signInWithEmailAndPassword(auth, email, password)),
+
+    verifyCustomToken: (customToken) =>
+      openSession((auth) => signInWithCustomToken(auth, customToken)),
+
+    /** Resolves whether or not `email` has an account. */
+    sendPasswordReset: (email) =>
+      runOnStaging((auth) =>
+        sendPasswordResetEmail(auth, email).catch((error) => {
+          if (error.code !== 'auth/user-not-found') throw error;
+        })
+      ),
+
+    /**
+     * Calls the function `name` with a fresh auth_time. If the function `revokesTokens`, this
+     * device then authenticates again, even if the response is lost.
+     */
+    callWithPassword: (name, password, { revokesTokens = false } = {}) =>
+      runOnPrimary(async ({ currentUser: user }) => {
+        const reauthenticate = () =>
+          reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password));
+        await reauthenticate();
+        try {
+          return await callAsUser(user, name);
+        } finally {
+          if (revokesTokens) await reauthenticate();
+        }
+      }),
+
+    signOut: async () => (isConfigured ? runOnPrimary(signOut) : undefined),
+  };
+}
