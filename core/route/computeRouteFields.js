@@ -1,9 +1,12 @@
-import { round, sumBy } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 
+import { computeLegs } from './computeLegs.js';
 import { getRoutePath } from './routePath.js';
 import { nameStops } from './stopNames.js';
 import { createThumbnail } from './thumbnail.js';
-import { getOffsetsM, locateTime } from '../track/waypoints.js';
+import { getOffsetsM } from '../track/waypoints.js';
+
+const getThumbnail = memoize(createThumbnail, { cache: new WeakMap() });
 
 /** Returns the recorded time inside the trim range. An open segment is measured up to `now`. */
 export function computeDurationS({ segments, trimStartTime, trimEndTime }, now) {
@@ -12,19 +15,6 @@ export function computeDurationS({ segments, trimStartTime, trimEndTime }, now) 
     return Math.max(0, Math.min(endedAt ?? now, trimEndTime ?? Infinity) - startTime);
   });
   return Math.round(durationMs / 1000);
-}
-
-function computeLegs(stops, waypoints) {
-  const offsetsM = stops.map((stop) => round(locateTime(waypoints, stop.passingTime).offsetM, 1));
-  return stops.map((stop, index) => {
-    const previousIndex = Math.max(0, index - 1);
-    return {
-      ...stop,
-      offsetM: offsetsM[index],
-      distFromPrevM: round(offsetsM[index] - offsetsM[previousIndex], 1),
-      timeFromPrevS: Math.round((stop.passingTime - stops[previousIndex].passingTime) / 1000),
-    };
-  });
 }
 
 /**
@@ -37,9 +27,9 @@ export function computeRouteFields(route, tracks) {
   const waypoints = getRoutePath(route, tracks);
   return {
     ...route,
-    stops: computeLegs(stops, waypoints),
-    distanceM: round(getOffsetsM(waypoints).at(-1), 1),
+    stops: computeLegs({ ...route, stops }, waypoints, tracks.rawTrack.waypoints),
+    distanceM: Math.round(getOffsetsM(waypoints)[waypoints.length - 1] ?? 0),
     durationS: computeDurationS(route, route.finishedAt),
-    thumbnail: createThumbnail(waypoints),
+    thumbnail: getThumbnail(waypoints),
   };
 }

@@ -1,5 +1,7 @@
 import { findIndexAtTime, locateTime } from '../track/waypoints.js';
 
+const trimmedPathCache = new WeakMap();
+
 /** Returns [waypoint] interpolated at `time`, or [] unless `time` is strictly inside an edge. */
 function interpolateBoundary(waypoints, time) {
   const index = findIndexAtTime(waypoints, time);
@@ -11,18 +13,28 @@ function interpolateBoundary(waypoints, time) {
   return [{ ...next, lat, lon, recordedAt: time }];
 }
 
+function trimWaypoints(waypoints, startTime, endTime) {
+  const trimmedWaypoints = [
+    ...interpolateBoundary(waypoints, startTime),
+    ...waypoints.filter(({ recordedAt }) => recordedAt >= startTime && recordedAt <= endTime),
+    ...interpolateBoundary(waypoints, endTime),
+  ];
+  return startTime < endTime && trimmedWaypoints.length >= 2 ? trimmedWaypoints : waypoints;
+}
+
 /**
- * Returns the waypoints inside the route's trim range.
+ * Returns the waypoints inside the route's trim range; a range that holds no edge is ignored.
  * `tracks` is { rawTrack, snappedTrack }; snappedTrack is used unless it is null or `isRaw` is set.
+ * The result keeps its identity until the track or the trim range changes.
  */
 export function getRoutePath(route, { rawTrack, snappedTrack }, { isRaw = false } = {}) {
   const { waypoints } = isRaw ? rawTrack : (snappedTrack ?? rawTrack);
   if (route.trimStartTime === null && route.trimEndTime === null) return waypoints;
   const startTime = route.trimStartTime ?? -Infinity;
   const endTime = route.trimEndTime ?? Infinity;
-  return [
-    ...interpolateBoundary(waypoints, startTime),
-    ...waypoints.filter(({ recordedAt }) => recordedAt >= startTime && recordedAt <= endTime),
-    ...interpolateBoundary(waypoints, endTime),
-  ];
+  const entry = trimmedPathCache.get(waypoints);
+  if (entry?.startTime === startTime && entry.endTime === endTime) return entry.path;
+  const path = trimWaypoints(waypoints, startTime, endTime);
+  trimmedPathCache.set(waypoints, { startTime, endTime, path });
+  return path;
 }

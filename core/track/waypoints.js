@@ -25,16 +25,19 @@ export function getOffsetsM(waypoints) {
   return offsetCache.get(waypoints);
 }
 
-/** Returns the index of the first waypoint recorded at or after `time`, or `waypoints.length`. */
-export function findIndexAtTime(waypoints, time) {
-  let low = 0;
-  let high = waypoints.length;
+/** Returns the first index in [low, high) that fails the monotonic `isBefore`, or `high`. */
+export function findPartitionIndex(low, high, isBefore) {
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (waypoints[middle].recordedAt < time) low = middle + 1;
+    if (isBefore(middle)) low = middle + 1;
     else high = middle;
   }
   return low;
+}
+
+/** Returns the index of the first waypoint recorded at or after `time`, or `waypoints.length`. */
+export function findIndexAtTime(waypoints, time) {
+  return findPartitionIndex(0, waypoints.length, (index) => waypoints[index].recordedAt < time);
 }
 
 /**

@@ -1,0 +1,62 @@
+import { memoize } from 'es-toolkit';
+
+import { locateStop } from './locateStop.js';
+import { findOutages, findPartitionIndex } from '../track/waypoints.js';
+
+/** findOutages, memoized for immutable tracks. */
+export const getOutages = memoize(findOutages, { cache: new WeakMap() });
+
+/**
+ * Returns non-decreasing offsets, in whole metres so that legs sum exactly. Where stops lie out of
+ * order, the one whose position agrees less with its time is clamped to the other.
+ */
+function computeStopOffsetsM(stops, waypoints) {
+  if (waypoints.length === 0) return stops.map(() => 0);
+  const locations = stops.map((stop) => locateStop(waypoints, stop));
+  const offsetsM = locations.map(({ offsetM }) => Math.round(offsetM));
+  locations.forEach(({ timeErrorMs }, index) => {
+    let startIndex = index;
+    while (
+      offsetsM[startIndex - 1] > offsetsM[index] &&
+      locations[startIndex - 1].timeErrorMs > timeErrorMs
+    ) {
+      startIndex--;
+    }
+    offsetsM.fill(Math.max(offsetsM[index], offsetsM[startIndex - 1] ?? 0), startIndex, index + 1);
+  });
+  return offsetsM;
+}
+
+/** Returns whether one of the time-ordered `intervals` overlaps (startTime, endTime). */
+function hasOverlap(intervals, startTime, endTime) {
+  const hasEnded = (index) => intervals[index].endTime <= startTime;
+  return intervals[findPartitionIndex(0, intervals.length, hasEnded)]?.startTime < endTime;
+}
+
+/** Returns the route's stops with offsetM, distFromPrevM, timeFromPrevS and legGap computed. */
+export function computeLegs({ stops, segments }, waypoints, rawWaypoints) {
+  const offsetsM = computeStopOffsetsM(stops, waypoints);
+  const outages = getOutages(rawWaypoints);
+  const pauses = segments
+    .slice(1)
+    .map(({ startedAt }, index) => ({ startTime: segments[index].endedAt, endTime: startedAt }));
+
+  function findLegGap(startTime, endTime) {
+    if (hasOverlap(pauses, startTime, endTime)) return 'PAUSE';
+    return hasOverlap(outages, startTime, endTime) ? 'OUTAGE' : null;
+  }
+
+  return stops.map((stop, index) => {
+    const previousIndex = Math.max(0, index - 1);
+    const previousTime = stops[previousIndex].passingTime;
+    // Times are truncated as they are displayed, so that the table's columns agree.
+    const durationS = Math.floor(stop.passingTime / 1000) - Math.floor(previousTime / 1000);
+    return {
+      ...stop,
+      offsetM: offsetsM[index],
+      distFromPrevM: offsetsM[index] - offsetsM[previousIndex],
+      timeFromPrevS: Math.max(0, durationS),
+      legGap: index === 0 ? null : findLegGap(previousTime, stop.passingTime),
+    };
+  });
+}
