@@ -1,0 +1,55 @@
+import { useAtomValue } from 'jotai';
+import { FlatList, StyleSheet } from 'react-native';
+
+import EmptyList from './EmptyList.js';
+import ListHeader from './ListHeader.js';
+import RouteRow from './RouteRow.js';
+import { settingsAtom } from '../../../state/atoms.js';
+import { sizes, spacing } from '../../../styles/theme.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+import { useServices } from '../../hooks/useServices.js';
+import { formatDayHeading, getDayNumber } from '../formatDayHeading.js';
+
+const DAY_CHECK_INTERVAL_MS = 60000;
+
+const RouteRows = ({ routes, selectedIds, onToggle, onDelete, onClearFilter }) => {
+  const { device, snackbar, sync } = useServices();
+  const { cloudSync } = useAtomValue(settingsAtom);
+  const refresh = useAsyncAction(() => snackbar.runWithRetry(sync.syncNow));
+  const now = useCurrentTime(DAY_CHECK_INTERVAL_MS);
+  const currentDayNumber = getDayNumber(now, device.getTimeZone().utcOffsetMinutes);
+  return (
+    <FlatList
+      data={routes}
+      renderItem={({ item: route, index }) => (
+        <RouteRow
+          route={route}
+          heading={formatDayHeading(route, routes[index - 1], currentDayNumber)}
+          isSelected={selectedIds?.has(route.id)}
+          onToggle={onToggle}
+          onDelete={onDelete}
+        />
+      )}
+      ListHeaderComponent={ListHeader}
+      ListEmptyComponent={<EmptyList onClearFilter={onClearFilter} />}
+      initialNumToRender={8}
+      windowSize={5}
+      refreshing={refresh.isRunning}
+      onRefresh={cloudSync ? refresh.run : null}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: sizes.button + spacing.xxl,
+  },
+});
+
+export default RouteRows;
