@@ -1,0 +1,9 @@
+// Predicates over a stored record and its device-local fields, `record.local`.
+
+/** Unfinished routes never sync. */
+export const isSyncable = (record) => record.deletedAt !== null || record.state === 'FINISHED';
+
+export const isRejected = (record) => record.local.rejectedRevisionId === record.revisionIds[0];
+
+export const isAwaitingPush = (record) =>
+  record.local.isDirty && isSyncable(record) && !isRejected(record);

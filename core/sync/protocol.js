@@ -1,0 +1,7 @@
+// Constants that the app and the syncRoutes function agree on. docs/sync.md has the rules.
+
+/** Incremented whenever a record, track, request or response changes shape. */
+export const PROTOCOL_VERSION = 1;
+export const MAX_PUSH_RECORD_COUNT = 50;
+export const MAX_TRACK_COUNT = 2 * MAX_PUSH_RECORD_COUNT;
+export const MAX_DEVICE_NAME_LENGTH = 100;

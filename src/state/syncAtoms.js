@@ -1,0 +1,43 @@
+import { atom } from 'jotai/vanilla';
+
+import { accountAtom, recordsAtom, settingsAtom } from './atoms.js';
+import { routesAtom } from './selectors.js';
+import { isAwaitingPush, isRejected } from '../../core/sync/localFlags.js';
+
+export const IDLE_SYNC_ACTIVITY = {
+  isSyncing: false,
+  lastSyncedAt: null,
+  error: null,
+  progress: null,
+};
+
+/**
+ * `error` is the failure of the last run. `progress` is { doneCount, totalCount, isTotalKnown },
+ * counted in routes, while a run needs more than one call.
+ */
+export const syncActivityAtom = atom(IDLE_SYNC_ACTIVITY);
+
+/** The id of the user whose routes sync, or null while signed out or while cloud sync is off. */
+export const syncUserIdAtom = atom((get) =>
+  get(settingsAtom)?.cloudSync ? (get(accountAtom)?.userId ?? null) : null
+);
+
+/** The number of records, tombstones included, that the next run will push. */
+export const waitingChangeCountAtom = atom((get) => {
+  const userId = get(accountAtom)?.userId;
+  return get(recordsAtom).filter(
+    (record) => (record.local.ownerId ?? userId) === userId && isAwaitingPush(record)
+  ).length;
+});
+
+export const rejectedRouteCountAtom = atom((get) => get(routesAtom).filter(isRejected).length);
+
+/** Maps the id of each unresolved conflict copy, and of its original, to the id of the copy. */
+export const conflictCopyIdsAtom = atom((get) => {
+  const copies = get(routesAtom).filter((route) => route.conflictOfRouteId !== null);
+  // A copy that has a copy of its own maps to that one, which must be resolved first.
+  return new Map([
+    ...copies.map((copy) => [copy.id, copy.id]),
+    ...copies.map((copy) => [copy.conflictOfRouteId, copy.id]),
+  ]);
+});

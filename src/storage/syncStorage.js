@@ -1,0 +1,37 @@
+// Sync state: this installation's device id, and a checkpoint per user id.
+import { readJsonValue } from './readJsonEntries.js';
+import { writeEntries } from './writeEntries.js';
+
+const DEVICE_ID_KEY = 'sync:deviceId';
+const INITIAL_CHECKPOINT = {
+  cursor: 0,
+  lastSyncedAt: null,
+  // The cursor at which this device's document was last written.
+  reportedCursor: null,
+  // The number of unreadable records when the cursor last started from 0.
+  unreadableCount: 0,
+  isAccountDeleted: false,
+};
+
+const getCheckpointKey = (userId) => `sync:user:${userId}`;
+
+export async function readCheckpoint(keyValueStore, userId) {
+  const checkpoint = await readJsonValue(keyValueStore, getCheckpointKey(userId));
+  return { ...INITIAL_CHECKPOINT, ...checkpoint };
+}
+
+/** Reads, changes and writes the checkpoint, so callers must hold the database mutex. */
+export async function updateCheckpoint(keyValueStore, userId, changes) {
+  const checkpoint = { ...(await readCheckpoint(keyValueStore, userId)), ...changes };
+  await writeEntries(keyValueStore, [[getCheckpointKey(userId), JSON.stringify(checkpoint)]]);
+  return checkpoint;
+}
+
+/** Returns the stored device id, storing `createId()` on first use. */
+export async function loadDeviceId(keyValueStore, createId) {
+  const storedId = await readJsonValue(keyValueStore, DEVICE_ID_KEY);
+  if (storedId) return storedId;
+  const deviceId = createId();
+  await writeEntries(keyValueStore, [[DEVICE_ID_KEY, JSON.stringify(deviceId)]]);
+  return deviceId;
+}
