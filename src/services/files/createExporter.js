@@ -1,3 +1,57 @@
-export function createExporter() {
-  return {};
+import { noop, sortBy } from 'es-toolkit';
+
+import { AppError } from '../../../core/AppError.js';
+import { createCsvWriter } from '../../../core/formats/createCsvWriter.js';
+import { createExportEntry } from '../../../core/formats/createExportEntry.js';
+import { createFileName } from '../../../core/formats/createFileName.js';
+import { createGpxWriter } from '../../../core/formats/gpx/createGpxWriter.js';
+import { scaleProgress } from '../../../core/formats/progress.js';
+import { routesAtom } from '../../state/selectors.js';
+
+// A writer receives one route at a time, so that only that route's tracks need to be in memory.
+const FORMATS = {
+  GPX: { suffix: '.gpx', mimeType: 'application/gpx+xml', createWriter: createGpxWriter },
+  CSV: { suffix: '_stops.csv', mimeType: 'text/csv', createWriter: createCsvWriter },
+};
+
+export function createExporter({ store, database, routes: routeService, files }) {
+  const getFileName = (routes, format) =>
+    createFileName(routes, FORMATS[format].suffix, store.get(routesAtom));
+
+  async function loadEntry(route, isRaw) {
+    const tracks = await database.loadTracks(route);
+    if (!tracks) {
+      throw new AppError('TRACK_MISSING', `Route ${route.id} references an absent track`);
+    }
+    return createExportEntry(route, tracks, { isRaw });
+  }
+
+  /** Returns { fileName, mimeType, content } for the finished routes `routeIds`, oldest first. */
+  async function createFile(routeIds, { format, isRaw = false, onProgress = noop }) {
+    const { mimeType, createWriter } = FORMATS[format];
+    const routes = sortBy(routeIds.map(routeService.getRoute), ['startedAt']);
+    const writer = createWriter({ routes });
+    for (const [index, route] of routes.entries()) {
+      const onRouteProgress = scaleProgress(
+        onProgress,
+        index / routes.length,
+        (index + 1) / routes.length
+      );
+      await onRouteProgress(0);
+      await writer.addEntry(await loadEntry(route, isRaw), onRouteProgress);
+    }
+    return { fileName: getFileName(routes, format), mimeType, content: writer.finishFile() };
+  }
+
+  /** Opens the share sheet with the result of createFile. */
+  async function shareRoutes(routeIds, options) {
+    const file = await createFile(routeIds, options);
+    try {
+      await files.shareFile(file);
+    } catch (error) {
+      throw new AppError('SHARE_FAILED', `Sharing ${file.fileName} failed: ${error.message}`);
+    }
+  }
+
+  return { getFileName, createFile, shareRoutes };
 }

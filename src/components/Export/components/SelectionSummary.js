@@ -1,0 +1,38 @@
+import { sumBy, uniq } from 'es-toolkit';
+
+import { formatCount } from '../../../../core/text/formatQuantity.js';
+import Card from '../../common/Card.js';
+import ListRow from '../../common/ListRow.js';
+import RouteSummary from '../../common/RouteSummary.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+
+const MAX_NAME_COUNT = 3;
+
+function formatNames(routes) {
+  const names = uniq(routes.map((route) => route.name));
+  const hiddenCount = names.length - MAX_NAME_COUNT;
+  const list = names.slice(0, MAX_NAME_COUNT).join(', ');
+  return hiddenCount > 0 ? `${list} and ${hiddenCount} more` : list;
+}
+
+const SelectionSummary = ({ routes }) => {
+  const { formatDistance } = useFormatters();
+  const distanceM = sumBy(routes, (route) => route.distanceM);
+  const stopCount = sumBy(routes, (route) => route.stops.length);
+  const totals = `${formatDistance(distanceM)} · ${formatCount(stopCount, 'stop')}`;
+  return (
+    <Card>
+      {routes.length === 1 ? (
+        <RouteSummary route={routes[0]} />
+      ) : (
+        <ListRow
+          icon="bus-multiple"
+          title={`${routes.length} routes in one file`}
+          description={`${formatNames(routes)}\n${totals}`}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default SelectionSummary;

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+
+import ActionButton from './ActionButton.js';
+import Notice from './Notice.js';
+import SecondaryText from './SecondaryText.js';
+import { radii, spacing } from '../../styles/theme.js';
+
+/** A footer button for `action`, a useProgressAction result, below its progress or `errorMessage`. */
+const ProgressButton = ({ action, progressLabel, errorMessage, ...buttonProps }) => (
+  <View style={styles.column}>
+    {errorMessage ? <Notice message={errorMessage} /> : null}
+    {action.isRunning && (
+      <>
+        <SecondaryText>
+          {progressLabel} · {Math.round(action.progress * 100)}%
+        </SecondaryText>
+        <View style={styles.track}>
+          <ProgressBar aria-label={progressLabel} animatedValue={action.progress} />
+        </View>
+      </>
+    )}
+    <ActionButton loading={action.isRunning} onPress={action.run} {...buttonProps} />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  column: { flex: 1, gap: spacing.sm },
+  track: { height: spacing.xs, borderRadius: radii.pill, overflow: 'hidden' },
+});
+
+export default ProgressButton;
