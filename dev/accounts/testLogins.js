@@ -2,9 +2,15 @@
 export const TEST_LOGINS = [
   {
     role: 'operator',
+    userId: 'test-operator',
     email: 'operator@example.com',
     password: 'operator-password',
     timetableAccount: { id: 'sample-transit', label: 'Sample Transit' },
   },
-  { role: 'surveyor', email: 'surveyor@example.com', password: 'surveyor-password' },
+  {
+    role: 'surveyor',
+    userId: 'test-surveyor',
+    email: 'surveyor@example.com',
+    password: 'surveyor-password',
+  },
 ];

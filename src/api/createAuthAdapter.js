@@ -4,6 +4,7 @@ import {
   EmailAuthProvider,
   onAuthStateChanged,
   reauthenticateWithCredential,
+  sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCustomToken,
   signInWithEmailAndPassword,
@@ -12,7 +13,7 @@ import {
 } from 'firebase/auth';
 
 /**
- * The `auth` adapter. Checking credentials gives a session, { userId, callFunction, activate },
+ * The `auth` adapter. Checking credentials gives a session, { callFunction, activate },
  * which becomes the device's user only when it is activated. Methods reject with AppError.
  */
 export function createAuthAdapter(instances, postRequest) {
@@ -33,7 +34,6 @@ export function createAuthAdapter(instances, postRequest) {
       const idToken = await user.getIdToken();
       await signOut(auth);
       return {
-        userId: user.uid,
         callFunction: (name, body) => postRequest(name, idToken, body),
         activate: () => activateUser(user),
       };
@@ -50,7 +50,12 @@ export function createAuthAdapter(instances, postRequest) {
     },
 
     createAccount: (email, password) =>
-      openSession((auth) => createUserWithEmailAndPassword(auth, email, password)),
+      openSession(async (auth) => {
+        const credential = await createUserWithEmailAndPassword(auth, email, password);
+        // Only the operator role needs a verified address, and a password reset verifies it too.
+        sendEmailVerification(credential.user).catch(noop);
+        return credential;
+      }),
 
     verifyPassword: (email, password) =>
       openSession((auth) => signInWithEmailAndPassword(auth, email, password)),

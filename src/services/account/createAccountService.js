@@ -1,3 +1,137 @@
-export function createAccountService() {
-  return { async load() {}, start() {}, stop() {} };
+import { Mutex } from 'async-mutex';
+import { noop } from 'es-toolkit';
+import { atom } from 'jotai/vanilla';
+
+import { createCredentialVerifier } from './createCredentialVerifier.js';
+import { expiredAccountAtom, hasGuestUserAtom } from '../../state/accountAtoms.js';
+import { accountAtom } from '../../state/atoms.js';
+import { readJsonValue } from '../../storage/readJsonEntries.js';
+import { writeEntries } from '../../storage/writeEntries.js';
+
+const ACCOUNT_KEY = 'account';
+const SIGNED_OUT_STATE = { account: null, expiredAccount: null };
+
+// A write atom notifies subscribers once both values are set.
+const publishStateAtom = atom(null, (_get, set, { account, expiredAccount }) => {
+  set(accountAtom, account);
+  set(expiredAccountAtom, expiredAccount);
+});
+
+/**
+ * Keeps accountAtom. The account is stored locally, without credentials, so that launch does not
+ * wait for Auth; the two are reconciled whenever Auth reports its user.
+ */
+export function createAccountService(services) {
+  const { store, keyValueStore, auth, callFunction, settings, snackbar, sync } = services;
+  const mutex = new Mutex();
+  let authUserId = null;
+  let unsubscribe = noop;
+
+  const publishState = (state) => store.set(publishStateAtom, state);
+  const writeState = (state) => writeEntries(keyValueStore, [[ACCOUNT_KEY, JSON.stringify(state)]]);
+
+  // If the write fails, the next launch reconciles the stored account again.
+  async function clearAccount(expiredAccount = null) {
+    publishState({ account: null, expiredAccount });
+    await writeState({ account: null, expiredAccount }).catch(noop);
+  }
+
+  async function reconcileAccount() {
+    const account = store.get(accountAtom);
+    if (authUserId === (account?.userId ?? null)) return;
+    if (account) {
+      await clearAccount(account);
+      snackbar.showMessage('You have been signed out. Your routes are still on this device.');
+    }
+    if (authUserId) await auth.signOut();
+  }
+
+  function handleAuthUser(user) {
+    authUserId = user && !user.isAnonymous ? user.userId : null;
+    store.set(hasGuestUserAtom, Boolean(user?.isAnonymous));
+    mutex.runExclusive(reconcileAccount).catch(noop);
+  }
+
+  async function endSession() {
+    await auth.signOut();
+    authUserId = null;
+    await clearAccount();
+    await settings.updateSettings({ cloudSync: false });
+  }
+
+  const isAccountDeleted = () =>
+    callFunction('getAccount').then(
+      () => false,
+      (error) => error.code === 'ACCOUNT_DELETED'
+    );
+
+  return {
+    async load({ isFirstLaunch }) {
+      publishState((await readJsonValue(keyValueStore, ACCOUNT_KEY)) ?? SIGNED_OUT_STATE);
+      // The iOS keychain survives an uninstall.
+      if (isFirstLaunch) auth.signOut().catch(noop);
+    },
+
+    start() {
+      unsubscribe = auth.subscribe(handleAuthUser);
+    },
+
+    stop: () => unsubscribe(),
+
+    verifyCredentials: createCredentialVerifier(services),
+
+    /** Makes a candidate of verifyCredentials the signed-in account. */
+    async completeSignIn({ account, openSession }) {
+      const session = await openSession();
+      await mutex.runExclusive(async () => {
+        const previousAccount = store.get(accountAtom);
+        if (previousAccount?.userId === account.userId) {
+          // A link code grants less than the session that it would replace.
+          if (account.signInMethod === 'LINK_CODE') return;
+        } else if (previousAccount) {
+          await sync.detachAccount({ removeRoutes: false });
+        }
+        await session.activate();
+        authUserId = account.userId;
+        await writeState({ account, expiredAccount: null });
+        publishState({ account, expiredAccount: null });
+      });
+    },
+
+    /** `removeRoutes` removes the account's synced routes from this device. */
+    signOut: ({ removeRoutes }) =>
+      mutex.runExclusive(async () => {
+        await sync.detachAccount({ removeRoutes });
+        await endSession();
+      }),
+
+    /** Deletes the account and its cloud data. Routes on this device are kept, unowned. */
+    deleteAccount: (password) =>
+      mutex.runExclusive(async () => {
+        const { userId } = store.get(accountAtom);
+        try {
+          await auth.callWithPassword('deleteAccount', password);
+        } catch (error) {
+          // The response of this or an earlier attempt may have been lost.
+          if (!(await isAccountDeleted())) throw error;
+        }
+        await sync.releaseDeletedAccount(userId);
+        await endSession();
+      }),
+
+    async deleteGuestUser() {
+      await callFunction('deleteAccount');
+      await auth.signOut();
+    },
+
+    async createLinkCode(password) {
+      return (await auth.callWithPassword('createLinkCode', password)).code;
+    },
+
+    async signOutOtherDevices(password) {
+      await auth.callWithPassword('signOutOtherDevices', password, { revokesTokens: true });
+      // The revocation ended this device's Firestore listeners; a new identity restarts them.
+      store.set(accountAtom, (account) => account && { ...account });
+    },
+  };
 }

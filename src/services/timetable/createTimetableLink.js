@@ -1,3 +1,67 @@
-export function createTimetableLink() {
-  return { async load() {}, start() {}, stop() {} };
+import { noop } from 'es-toolkit';
+import { atom } from 'jotai/vanilla';
+
+import { AppError } from '../../../core/AppError.js';
+import { expiredAccountAtom, storedLinkAtom } from '../../state/accountAtoms.js';
+import { accountAtom } from '../../state/atoms.js';
+import { readJsonValue } from '../../storage/readJsonEntries.js';
+import { writeEntries } from '../../storage/writeEntries.js';
+
+const LINK_KEY = 'timetableLink';
+
+// A link survives an expired session, so that signing in again resumes uploads.
+const lastUserIdAtom = atom((get) => (get(accountAtom) ?? get(expiredAccountAtom))?.userId);
+
+function assertOperator({ timetableLabel }) {
+  if (timetableLabel === null) throw new AppError('OPERATOR_REQUIRED', 'role must be operator');
+}
+
+/** Keeps this device's link to the signed-in account's timetable account. */
+export function createTimetableLink({ store, keyValueStore, clock, callFunction, account }) {
+  let unsubscribe = noop;
+
+  async function saveLink(link) {
+    await writeEntries(keyValueStore, [[LINK_KEY, JSON.stringify(link)]]);
+    store.set(storedLinkAtom, link);
+  }
+
+  const linkUser = (userId, accountLabel) =>
+    saveLink({ userId, accountLabel, linkedAt: clock.now() });
+
+  function removeStaleLink() {
+    const link = store.get(storedLinkAtom);
+    if (!link || link.userId === store.get(lastUserIdAtom)) return;
+    store.set(storedLinkAtom, null);
+    // A failed removal is repeated at the next launch.
+    keyValueStore.multiRemove([LINK_KEY]).catch(noop);
+  }
+
+  return {
+    async load() {
+      store.set(storedLinkAtom, await readJsonValue(keyValueStore, LINK_KEY));
+    },
+
+    start() {
+      unsubscribe = store.sub(lastUserIdAtom, removeStaleLink);
+      removeStaleLink();
+    },
+
+    stop: () => unsubscribe(),
+
+    /** Links the signed-in account. Throws AppError OPERATOR_REQUIRED if it lacks the role. */
+    async linkAccount() {
+      const description = await callFunction('getAccount');
+      assertOperator(description);
+      await linkUser(description.userId, description.timetableLabel);
+    },
+
+    /** Signs in as a candidate of verifyCredentials and links it; without the role, does neither. */
+    async linkCandidate(candidate) {
+      assertOperator(candidate);
+      await account.completeSignIn(candidate);
+      await linkUser(candidate.account.userId, candidate.timetableLabel);
+    },
+
+    unlinkAccount: () => saveLink(null),
+  };
 }

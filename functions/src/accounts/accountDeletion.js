@@ -1,0 +1,33 @@
+import { deleteLinkCodes } from './linkCodes.js';
+import { HttpError } from '../http/HttpError.js';
+
+const getMarker = (firestore, userId) => firestore.collection('deletedUsers').doc(userId);
+
+/** Returns those of `userIds` whose deletion has started. */
+export async function findDeletedUserIds(firestore, userIds) {
+  const markers = await firestore.getAll(...userIds.map((id) => getMarker(firestore, id)));
+  return markers.filter((marker) => marker.exists).map((marker) => marker.id);
+}
+
+/** Throws HttpError ACCOUNT_DELETED, so that `transaction` writes nothing after a deletion. */
+export async function assertNotDeleted(firestore, transaction, userId) {
+  if ((await transaction.get(getMarker(firestore, userId))).exists) throw createDeletedError();
+}
+
+export const createDeletedError = () =>
+  new HttpError(401, 'ACCOUNT_DELETED', 'The account has been deleted');
+
+/**
+ * Deletes an account and its data. The marker is written first, which stops concurrent writes, and
+ * the Auth user is deleted last, so that an interrupted deletion can be repeated.
+ */
+export async function deleteAccountData({ firestore, auth }, userId) {
+  await getMarker(firestore, userId).set({ deletedAt: Date.now() });
+  await Promise.all([
+    firestore.recursiveDelete(firestore.collection('users').doc(userId)),
+    deleteLinkCodes(firestore, userId),
+  ]);
+  await auth.deleteUser(userId).catch((error) => {
+    if (error.code !== 'auth/user-not-found') throw error;
+  });
+}

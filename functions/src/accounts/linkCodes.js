@@ -1,0 +1,66 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import {
+  encodeLinkCode,
+  formatLinkCode,
+  LINK_CODE_LENGTH,
+  LINK_CODE_TTL_MS,
+} from '../../../core/accounts/linkCode.js';
+import { HttpError } from '../http/HttpError.js';
+import { isRevokedSince } from '../http/authenticateCaller.js';
+
+const MAX_FAILURE_COUNT = 5;
+const FAILURE_WINDOW_MS = 10 * 60000;
+
+const getCodeReference = (firestore, code) =>
+  firestore.collection('linkCodes').doc(createHash('sha256').update(code).digest('hex'));
+
+// Firestore's TTL policy deletes expired documents up to a day late.
+const getUnexpiredData = (snapshot) =>
+  snapshot.get('expiresAt')?.toMillis() > Date.now() ? snapshot.data() : null;
+
+/** Stores the hash of a new code for `userId`, and returns the formatted code. */
+export async function issueLinkCode(firestore, userId) {
+  const code = encodeLinkCode(randomBytes(LINK_CODE_LENGTH));
+  const createdAt = Date.now();
+  const expiresAt = new Date(createdAt + LINK_CODE_TTL_MS);
+  await getCodeReference(firestore, code).create({ userId, createdAt, expiresAt });
+  return formatLinkCode(code);
+}
+
+export async function deleteLinkCodes(firestore, userId) {
+  const { docs } = await firestore.collection('linkCodes').where('userId', '==', userId).get();
+  await Promise.all(docs.map((snapshot) => snapshot.ref.delete()));
+}
+
+/** Returns whether the code's owner is enabled and has not revoked tokens or changed password. */
+async function isStillAuthorized(auth, { userId, createdAt }) {
+  const [owner] = (await auth.getUsers([{ uid: userId }])).users;
+  return Boolean(owner) && !owner.disabled && !isRevokedSince(owner, createdAt / 1000);
+}
+
+/**
+ * Returns the id of the user who created `code`, and deletes the code unless `isPreview` is set.
+ * Throws HttpError 403 for an unusable code, and 429 once `callerId` has failed too often.
+ */
+export async function consumeLinkCode({ firestore, auth }, { code, isPreview, callerId }) {
+  const codeReference = getCodeReference(firestore, code);
+  const attemptsReference = firestore.collection('linkCodeAttempts').doc(callerId);
+  const ownerId = await firestore.runTransaction(async (transaction) => {
+    const snapshots = await transaction.getAll(codeReference, attemptsReference);
+    const [linkCode, attempts] = snapshots.map(getUnexpiredData);
+    const failureCount = attempts?.failureCount ?? 0;
+    if (failureCount >= MAX_FAILURE_COUNT) {
+      throw new HttpError(429, 'RATE_LIMITED', `Limit is ${MAX_FAILURE_COUNT} failed attempts`);
+    }
+    if (linkCode && (await isStillAuthorized(auth, linkCode))) {
+      if (!isPreview) transaction.delete(codeReference);
+      return linkCode.userId;
+    }
+    const expiresAt = attempts?.expiresAt ?? new Date(Date.now() + FAILURE_WINDOW_MS);
+    transaction.set(attemptsReference, { failureCount: failureCount + 1, expiresAt });
+    return null;
+  });
+  if (!ownerId) throw new HttpError(403, 'INVALID_LINK_CODE', 'code is unknown, expired or used');
+  return ownerId;
+}

@@ -1,0 +1,54 @@
+import { compact, uniq } from 'es-toolkit';
+
+import { recordsAtom } from '../../state/atoms.js';
+
+/**
+ * Returns verifyCredentials(mode, values), for the output of validateCredentials. It signs nobody
+ * in, and resolves with a candidate for completeSignIn:
+ * { account, timetableLabel, joiningCount, hiddenCount, openSession }.
+ */
+export function createCredentialVerifier({ store, auth, callFunction, sync }) {
+  const listOwnerIds = () =>
+    compact(uniq(store.get(recordsAtom).map(({ local }) => local.ownerId)));
+
+  async function createCandidate(description, signInMethod, openSession) {
+    const { userId, email, timetableLabel, deletedUserIds } = description;
+    for (const deletedUserId of deletedUserIds) await sync.releaseDeletedAccount(deletedUserId);
+    return {
+      account: { userId, email, signInMethod },
+      timetableLabel,
+      ...(await sync.previewSignIn(userId)),
+      openSession,
+    };
+  }
+
+  async function describeSession(session) {
+    const description = await session.callFunction('getAccount', { ownerIds: listOwnerIds() });
+    return createCandidate(description, 'PASSWORD', async () => session);
+  }
+
+  // An earlier attempt may have created the account and lost the response.
+  async function createAccount(email, password) {
+    try {
+      return await auth.createAccount(email, password);
+    } catch (error) {
+      if (error.code !== 'EMAIL_IN_USE') throw error;
+      return auth.verifyPassword(email, password).catch(() => Promise.reject(error));
+    }
+  }
+
+  // The code is consumed only once the user has agreed.
+  async function previewLinkCode(code) {
+    const request = { code, isPreview: true, ownerIds: listOwnerIds() };
+    return createCandidate(await callFunction('redeemLinkCode', request), 'LINK_CODE', async () => {
+      const { customToken } = await callFunction('redeemLinkCode', { code });
+      return auth.verifyCustomToken(customToken);
+    });
+  }
+
+  return async function verifyCredentials(mode, { email, password, code }) {
+    if (mode === 'LINK_CODE') return previewLinkCode(code);
+    const openSession = mode === 'NEW_ACCOUNT' ? createAccount : auth.verifyPassword;
+    return describeSession(await openSession(email, password));
+  };
+}
