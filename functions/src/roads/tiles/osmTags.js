@@ -1,0 +1,79 @@
+// What OpenStreetMap tags mean for a bus.
+
+/** The values are stored in tiles. */
+export const RoadClass = { MAIN: 0, LOCAL: 1, SERVICE: 2, RESTRICTED: 3 };
+
+const MAIN_HIGHWAYS = ['motorway', 'trunk', 'primary', 'secondary', 'tertiary'];
+const CLASS_BY_HIGHWAY = new Map(
+  Object.entries({
+    MAIN: [...MAIN_HIGHWAYS, ...MAIN_HIGHWAYS.map((highway) => `${highway}_link`)],
+    LOCAL: ['unclassified', 'residential', 'road'],
+    SERVICE: ['service', 'living_street'],
+    RESTRICTED: ['track', 'pedestrian', 'construction'],
+  }).flatMap(([name, highways]) => highways.map((highway) => [highway, RoadClass[name]]))
+);
+const BUS_HIGHWAYS = ['busway', 'bus_guideway'];
+const PATH_HIGHWAYS = ['path', 'cycleway', 'footway'];
+const MINOR_SERVICES = ['parking_aisle', 'driveway', 'drive-through', 'emergency_access'];
+const ALLOWED_ACCESS = ['yes', 'designated', 'official', 'permissive'];
+const DENIED_ACCESS = ['no', 'private', 'agricultural', 'forestry', 'emergency', 'military'];
+const CONTRAFLOW_KEY = /^(lanes:(bus|psv)|(bus|psv)(:lanes)?):backward$/;
+const BUSWAY_KEY = /^busway(:|$)/;
+
+export const NODE_TAG_KEYS = ['name', 'highway', 'public_transport', 'bus'];
+
+function getRoadClass(tags) {
+  if (BUS_HIGHWAYS.includes(tags.highway)) return RoadClass.MAIN;
+  const highwayClass = CLASS_BY_HIGHWAY.get(tags.highway);
+  const busAccess = tags.bus ?? tags.psv;
+  if (ALLOWED_ACCESS.includes(busAccess) || tags.service === 'bus') {
+    const isDrivable = highwayClass !== undefined || PATH_HIGHWAYS.includes(tags.highway);
+    return isDrivable ? RoadClass.MAIN : null;
+  }
+  if (highwayClass === undefined) return null;
+  const access = busAccess ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access;
+  const isRestricted = DENIED_ACCESS.includes(access) || MINOR_SERVICES.includes(tags.service);
+  return isRestricted ? RoadClass.RESTRICTED : highwayClass;
+}
+
+function hasContraflowLane(tags) {
+  return Object.entries(tags).some(
+    ([key, value]) =>
+      (BUSWAY_KEY.test(key) && value.startsWith('opposite')) ||
+      (CONTRAFLOW_KEY.test(key) && /yes|designated|[1-9]/.test(value))
+  );
+}
+
+/** Returns 1 if buses may only follow the node order, -1 if only its reverse, otherwise 0. */
+function getBusDirection(tags) {
+  const isImplied =
+    tags.highway === 'motorway' || tags.junction === 'roundabout' || tags.junction === 'circular';
+  const value = tags['oneway:bus'] ?? tags['oneway:psv'] ?? tags.oneway ?? (isImplied && 'yes');
+  if (value === '-1') return -1;
+  return ['yes', 'true', '1'].includes(value) && !hasContraflowLane(tags) ? 1 : 0;
+}
+
+/** Returns the attributes and `nodeIds` of the road that `way` is, or null if it is not one. */
+export function parseRoad({ id, refs, tags }) {
+  if (!tags?.highway || tags.area === 'yes' || tags.public_transport === 'platform') return null;
+  const roadClass = getRoadClass(tags);
+  if (roadClass === null) return null;
+  const direction = getBusDirection(tags);
+  return {
+    wayId: id,
+    name: tags.name ?? null,
+    ref: tags.ref ?? null,
+    roadClass,
+    isOneWay: direction !== 0,
+    nodeIds: direction === -1 ? refs.toReversed() : refs,
+  };
+}
+
+/** Returns the named bus stop that `node` is, or null if it is not one. */
+export function parseBusStop({ id, lat, lon, tags }) {
+  if (!tags?.name) return null;
+  const isBusStop =
+    tags.highway === 'bus_stop' ||
+    (tags.bus === 'yes' && ['platform', 'stop_position'].includes(tags.public_transport));
+  return isBusStop ? { id, name: tags.name, lat, lon } : null;
+}
