@@ -1,4 +1,4 @@
-import { readExtract } from '../../functions/scripts/roadImport/readExtract.js';
+import { readExtract } from '../../functions/src/roads/import/readExtract.js';
 import { buildTiles } from '../../functions/src/roads/tiles/buildTiles.js';
 import { createTileSource } from '../../functions/src/roads/tiles/createTileSource.js';
 

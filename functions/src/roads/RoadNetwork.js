@@ -90,5 +90,14 @@ function isSameRoad({ roadIndexes }, vertex, otherVertex) {
 function createEdge(from, to, road, isWrongWay) {
   const { x, y } = projectPoint(from, to);
   const lengthM = Math.max(Math.sqrt(x * x + y * y), MIN_EDGE_LENGTH_M);
-  return { from, to, road, isWrongWay, lengthM, unitX: x / lengthM, unitY: y / lengthM };
+  return {
+    from,
+    to,
+    road,
+    isWrongWay,
+    lengthM,
+    unitX: x / lengthM,
+    unitY: y / lengthM,
+    searchId: 0,
+  };
 }

@@ -18,7 +18,9 @@ async function spoolRoads(batches) {
       if (!road) continue;
       writeRoadAttributes(road, writer);
       writer.writeVarint(road.nodeIds.length);
-      road.nodeIds.forEach((id, index, ids) => writer.writeSVarint(index ? id - ids[index - 1] : id));
+      road.nodeIds.forEach((id, index, ids) =>
+        writer.writeSVarint(index ? id - ids[index - 1] : id)
+      );
       nodeCount += road.nodeIds.length;
     }
   }

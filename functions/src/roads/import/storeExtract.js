@@ -2,9 +2,9 @@
 // manifest in `roadExtracts`: { region, importedAt, hasRelations, wayIdSample, tileIdSample }.
 import { chunk } from 'es-toolkit';
 
-import { AppError } from '../../../core/AppError.js';
-import { TILE_COLLECTION } from '../../src/roads/tiles/firestoreTiles.js';
-import { TILE_FORMAT_VERSION } from '../../src/roads/tiles/tileCodec.js';
+import { AppError } from '../../../../core/AppError.js';
+import { TILE_COLLECTION } from '../tiles/firestoreTiles.js';
+import { TILE_FORMAT_VERSION } from '../tiles/tileCodec.js';
 
 const MANIFEST_COLLECTION = 'roadExtracts';
 const SAMPLE_SIZE = 1000;

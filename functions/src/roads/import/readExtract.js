@@ -3,9 +3,9 @@ import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { OSMTransform } from 'osm-pbf-parser-node';
 
-import { AppError } from '../../../core/AppError.js';
-import { buildTiles } from '../../src/roads/tiles/buildTiles.js';
-import { NODE_TAG_KEYS } from '../../src/roads/tiles/osmTags.js';
+import { AppError } from '../../../../core/AppError.js';
+import { buildTiles } from '../tiles/buildTiles.js';
+import { NODE_TAG_KEYS } from '../tiles/osmTags.js';
 
 const SIGNATURE = 'OSMHeader';
 const SIGNATURE_SEARCH_BYTES = 64;
