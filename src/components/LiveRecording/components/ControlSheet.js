@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import EarlierStops from './EarlierStops.js';
+import LiveStatistics from './LiveStatistics.js';
+import RecordingButtons from './RecordingButtons.js';
+import StopBanner from './StopBanner.js';
+import { radii, sizes, spacing } from '../../../styles/theme.js';
+import { createStylesHook } from '../../hooks/createStylesHook.js';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
+
+/** Anchored to the bottom edge, so that nothing above the buttons can move them. */
+const ControlSheet = ({ route, onPressStop, onFinish }) => {
+  const styles = useStyles();
+  const isWideLayout = useIsWideLayout();
+  return (
+    <SafeAreaView
+      edges={isWideLayout ? ['top', 'right', 'bottom'] : ['left', 'right', 'bottom']}
+      style={[styles.sheet, isWideLayout ? styles.sidePanel : styles.bottomSheet]}>
+      {isWideLayout && <EarlierStops route={route} onPressStop={onPressStop} />}
+      <StopBanner route={route} onPressStop={onPressStop} />
+      <View style={styles.controls}>
+        <LiveStatistics route={route} />
+        <RecordingButtons isPaused={route.state === 'PAUSED'} onFinish={onFinish} />
+      </View>
+    </SafeAreaView>
+  );
+};
+
+const useStyles = createStylesHook(({ colors }) => ({
+  sheet: { backgroundColor: colors.surface, overflow: 'hidden' },
+  bottomSheet: { borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl },
+  sidePanel: { width: sizes.sidePanel },
+  controls: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+}));
+
+export default ControlSheet;

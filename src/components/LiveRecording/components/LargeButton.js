@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, TouchableRipple } from 'react-native-paper';
+
+import { radii, sizes, spacing } from '../../../styles/theme.js';
+
+const LargeButton = ({ label, icon, color, backgroundColor, onPress }) => (
+  <TouchableRipple
+    borderless
+    role="button"
+    aria-label={label}
+    onPress={() => onPress()}
+    style={[styles.button, { backgroundColor }]}>
+    <View style={styles.content}>
+      <Icon source={icon} size={sizes.routeDisc} color={color} />
+      <Text variant="headlineMedium" maxFontSizeMultiplier={1.6} style={{ color }}>
+        {label}
+      </Text>
+    </View>
+  </TouchableRipple>
+);
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radii.xl },
+  content: {
+    height: sizes.addStopButton,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+});
+
+export default LargeButton;

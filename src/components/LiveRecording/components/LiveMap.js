@@ -1,0 +1,57 @@
+import { useAtomValue } from 'jotai';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import LiveStatus from './LiveStatus.js';
+import LiveTopBar from './LiveTopBar.js';
+import { liveRecordingAtom } from '../../../state/recordingAtoms.js';
+import { radii } from '../../../styles/theme.js';
+import RouteMap from '../../Map/RouteMap.js';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
+import { useRouteColor } from '../../hooks/useRouteColor.js';
+
+// The map continues under the rounded corners of the sheet.
+const SHEET_OVERLAP = radii.xl;
+
+const LiveMap = ({ route, onPressStop }) => {
+  const liveRecording = useAtomValue(liveRecordingAtom);
+  const color = useRouteColor(route.name);
+  const isWideLayout = useIsWideLayout();
+  const [overlayHeight, setOverlayHeight] = useState(0);
+  const locatedStops = useMemo(() => route.stops.filter(({ lat }) => lat !== null), [route.stops]);
+  const insets = useMemo(
+    () => ({ top: overlayHeight, bottom: isWideLayout ? 0 : SHEET_OVERLAP }),
+    [overlayHeight, isWideLayout]
+  );
+  return (
+    <View style={[styles.container, !isWideLayout && styles.underSheet]}>
+      {liveRecording && (
+        <RouteMap
+          color={color}
+          waypoints={liveRecording.displayWaypoints}
+          outages={liveRecording.outages}
+          stops={locatedStops}
+          vehicle={liveRecording.lastFix}
+          insets={insets}
+          onPressStop={onPressStop}
+        />
+      )}
+      <SafeAreaView
+        edges={['top', 'left', 'right']}
+        onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+        style={styles.overlay}>
+        <LiveTopBar route={route} />
+        <LiveStatus route={route} />
+      </SafeAreaView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  underSheet: { marginBottom: -SHEET_OVERLAP },
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+});
+
+export default LiveMap;

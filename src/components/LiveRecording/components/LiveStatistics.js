@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { SPEED_UNIT_LABELS, convertSpeed } from '../../../../core/text/formatQuantity.js';
+import { formatDuration } from '../../../../core/text/formatTime.js';
+import SecondaryText from '../../common/SecondaryText.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useLiveProgress } from '../useLiveProgress.js';
+
+const LiveStatistics = ({ route }) => {
+  const { units, formatDistance } = useFormatters();
+  const { elapsedS, distanceM, currentFix } = useLiveProgress(route);
+  const speedMps = currentFix?.speedMps ?? null;
+  const statistics = [
+    ['elapsed', 'Elapsed', formatDuration(elapsedS)],
+    ['distance', 'Distance', formatDistance(distanceM)],
+    ['speed', SPEED_UNIT_LABELS[units], speedMps === null ? '–' : convertSpeed(speedMps, units)],
+    ['stop-count', 'Stops', route.stops.length],
+  ];
+  return (
+    <View style={styles.row}>
+      {statistics.map(([key, label, value]) => (
+        <View key={key} accessible style={styles.statistic}>
+          <Text variant="titleLarge" maxFontSizeMultiplier={1.4} testID={`live-${key}`}>
+            {value}
+          </Text>
+          <SecondaryText variant="bodySmall" maxFontSizeMultiplier={1.4}>
+            {label}
+          </SecondaryText>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  statistic: { flexGrow: 1, minWidth: '20%', alignItems: 'center' },
+});
+
+export default LiveStatistics;

@@ -1,0 +1,69 @@
+import { StyleSheet } from 'react-native';
+
+import WaitingForGpsNotice from './WaitingForGpsNotice.js';
+import { sizes, spacing } from '../../../styles/theme.js';
+import ChipRow from '../../common/ChipRow.js';
+import Notice from '../../common/Notice.js';
+import PillChip from '../../common/PillChip.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useLiveProgress } from '../useLiveProgress.js';
+
+/** The most urgent problem of the recording, or else its GPS and background indicators. */
+const LiveStatus = ({ route }) => {
+  const { recorder } = useServices();
+  const { formatDistance } = useFormatters();
+  const { currentFix, isWaitingForGps, writeError, isWaypointLimitReached } =
+    useLiveProgress(route);
+  const retry = useAsyncAction(recorder.retryWrite);
+
+  if (writeError) {
+    return (
+      <Notice
+        icon="content-save-alert-outline"
+        title="Could not save"
+        message="This phone may be full. Free some space, and leave Stoptrace running."
+        action={{ label: 'Retry', disabled: retry.isRunning, onPress: retry.run }}
+        style={styles.notice}
+      />
+    );
+  }
+  if (isWaypointLimitReached) {
+    return (
+      <Notice
+        title="This route is full"
+        message="Finish it, and record the rest as a new route."
+        style={styles.notice}
+      />
+    );
+  }
+  if (route.state === 'PAUSED') {
+    return (
+      <Notice
+        tone="warning"
+        icon="pause-circle-outline"
+        title="Nothing is being recorded"
+        message="Tap Resume before the bus moves."
+        style={styles.notice}
+      />
+    );
+  }
+  if (isWaitingForGps) return <WaitingForGpsNotice style={styles.notice} />;
+  return (
+    <ChipRow>
+      {currentFix ? (
+        <PillChip icon="crosshairs-gps" label={`GPS ±${formatDistance(currentFix.accuracyM)}`} />
+      ) : (
+        <PillChip icon="crosshairs" label="Finding GPS" />
+      )}
+      <PillChip icon="cellphone-lock" label="Records when locked" />
+    </ChipRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: { maxWidth: sizes.contentMaxWidth, marginHorizontal: spacing.lg, marginTop: spacing.sm },
+});
+
+export default LiveStatus;

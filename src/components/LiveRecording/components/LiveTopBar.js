@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { spacing } from '../../../styles/theme.js';
+import RouteDisc from '../../common/RouteDisc.js';
+import TopBar from '../../common/TopBar.js';
+import RecordingBadge from '../../status/RecordingBadge.js';
+
+const LiveTopBar = ({ route }) => (
+  <TopBar>
+    <View style={styles.row}>
+      <RouteDisc name={route.name} serviceType={route.serviceType} />
+      <Text variant="bodyLarge" role="heading" numberOfLines={1} style={styles.name}>
+        {route.name}
+      </Text>
+      <RecordingBadge route={route} />
+    </View>
+  </TopBar>
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginRight: spacing.sm,
+  },
+  name: { flex: 1 },
+});
+
+export default LiveTopBar;

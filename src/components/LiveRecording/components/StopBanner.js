@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Text, TouchableRipple, useTheme } from 'react-native-paper';
+
+import { sizes, spacing } from '../../../styles/theme.js';
+import TextButton from '../../common/TextButton.js';
+import { createStylesHook } from '../../hooks/createStylesHook.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useStopSummary } from '../useStopSummary.js';
+
+const EMPTY_SUMMARY = {
+  title: 'No stops yet',
+  description: 'Add one each time the bus reaches a stop.',
+};
+
+/** Confirms the latest stop, opens it in Stop Editor, and offers to undo it. */
+const StopBanner = ({ route, onPressStop }) => {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { recorder, snackbar } = useServices();
+  const summarizeStop = useStopSummary(route);
+  // The stop that an undo reveals has no Undo, so that a double tap cannot remove it as well.
+  const [revealedStopId, setRevealedStopId] = useState(null);
+  const stop = route.stops.at(-1);
+  const { title, description } = stop ? summarizeStop(stop) : EMPTY_SUMMARY;
+
+  function undoStop() {
+    setRevealedStopId(route.stops.at(-2)?.id);
+    snackbar.runWithRetry(() => recorder.undoStop(stop.id));
+  }
+
+  const summary = (
+    <View aria-live="polite" testID="stop-banner" style={styles.summary}>
+      <Text variant="titleMedium" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="bodyMedium" maxFontSizeMultiplier={1.4} style={styles.description}>
+        {description}
+      </Text>
+    </View>
+  );
+  return (
+    <View style={styles.banner}>
+      {stop ? (
+        <TouchableRipple
+          role="button"
+          accessibilityHint="Edits this stop"
+          onPress={() => onPressStop(stop.id)}
+          style={styles.target}>
+          {summary}
+        </TouchableRipple>
+      ) : (
+        summary
+      )}
+      {stop && stop.id !== revealedStopId && (
+        <TextButton label="Undo" color={colors.accent} onPress={undoStop} />
+      )}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(({ colors }) => ({
+  banner: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+    backgroundColor: colors.banner,
+  },
+  target: { flex: 1 },
+  summary: { flexShrink: 1, paddingLeft: spacing.lg, paddingVertical: spacing.sm + spacing.xxs },
+  title: { color: colors.onBanner },
+  description: { color: colors.onBannerVariant },
+}));
+
+export default StopBanner;

@@ -1,0 +1,24 @@
+import { ACCESS_PROBLEM_TEXTS } from '../../LocationAccess/accessProblems.js';
+import { useAccessProblem } from '../../LocationAccess/useAccessProblem.js';
+import Notice from '../../common/Notice.js';
+import { useServices } from '../../hooks/useServices.js';
+
+const WaitingForGpsNotice = ({ style }) => {
+  const { location, snackbar } = useServices();
+  const problem = useAccessProblem();
+  const openSettings = () => snackbar.runWithRetry(location.openSettings);
+  return (
+    <Notice
+      tone="warning"
+      icon="satellite-variant"
+      title="Waiting for GPS"
+      message={
+        problem ? `${ACCESS_PROBLEM_TEXTS[problem].title}.` : 'Keep adding stops. Times are saved.'
+      }
+      action={problem ? { label: 'Open Settings', onPress: openSettings } : undefined}
+      style={style}
+    />
+  );
+};
+
+export default WaitingForGpsNotice;

@@ -1,0 +1,19 @@
+import { formatCoordinates } from '../../../core/text/formatQuantity.js';
+import { useFormatters } from '../hooks/useFormatters.js';
+
+const COORDINATE_DIGIT_COUNT = 5;
+
+function describePosition(stop) {
+  if (stop.lat === null) return 'position will be estimated';
+  const coordinates = formatCoordinates(stop, COORDINATE_DIGIT_COUNT);
+  return stop.positionSource === 'ESTIMATED' ? `estimated ${coordinates}` : coordinates;
+}
+
+/** Returns a function that gives the { title, description } of a stop of `route`. */
+export function useStopSummary({ utcOffsetMinutes }) {
+  const { formatTime } = useFormatters();
+  return (stop) => ({
+    title: `${stop.seq} · ${stop.name}`,
+    description: `${formatTime(stop.passingTime, utcOffsetMinutes)} · ${describePosition(stop)}`,
+  });
+}
