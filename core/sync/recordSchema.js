@@ -22,6 +22,11 @@ const createRangeSchema = (min, max) => v.pipe(v.number(), v.minValue(min), v.ma
 /** An id that is safe as a Firestore document id and inside a storage key. */
 export const idSchema = v.pipe(v.string(), v.regex(/^[a-z\d][\w-]{0,127}$/i));
 
+export const uniqueIdsCheck = v.check(
+  (items) => new Set(items.map(({ id }) => id)).size === items.length,
+  'Each id must be unique'
+);
+
 const timeSchema = createRangeSchema(-MAX_TIME, MAX_TIME);
 const measureSchema = v.pipe(v.number(), v.finite());
 const stopNameSchema = v.pipe(createTextSchema(MAX_STOP_NAME_LENGTH), v.nonEmpty());
@@ -55,10 +60,7 @@ const stopSchema = v.strictObject({
 const stopsSchema = v.pipe(
   v.array(stopSchema),
   v.maxLength(MAX_STOP_COUNT),
-  v.check(
-    (stops) => new Set(stops.map((stop) => stop.id)).size === stops.length,
-    'Stop ids must be unique'
-  ),
+  uniqueIdsCheck,
   v.checkItems(
     (stop, index, stops) => index === 0 || stops[index - 1].passingTime <= stop.passingTime,
     'passingTime must not decrease'

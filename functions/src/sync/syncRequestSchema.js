@@ -1,0 +1,32 @@
+import * as v from 'valibot';
+
+import {
+  MAX_PUSH_RECORD_COUNT,
+  MAX_TRACK_COUNT,
+  PROTOCOL_VERSION,
+} from '../../../core/sync/protocol.js';
+import { idSchema, uniqueIdsCheck } from '../../../core/sync/recordSchema.js';
+
+const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const createListSchema = (itemSchema, maxLength) =>
+  v.pipe(v.array(itemSchema), v.maxLength(maxLength));
+
+const currentRequestSchema = v.object({
+  protocolVersion: countSchema,
+  userId: v.string(),
+  cursor: countSchema,
+  // The handler validates each record separately, so that an invalid one blocks no other.
+  records: v.pipe(
+    createListSchema(v.looseObject({ id: idSchema }), MAX_PUSH_RECORD_COUNT),
+    uniqueIdsCheck
+  ),
+  tracks: createListSchema(v.object({ id: idSchema, data: v.string() }), MAX_TRACK_COUNT),
+  requestedTrackIds: createListSchema(idSchema, MAX_TRACK_COUNT),
+});
+
+/** A request of another protocol version passes, for the handler to refuse by its version. */
+export const syncRequestSchema = v.lazy((body) =>
+  body?.protocolVersion === PROTOCOL_VERSION
+    ? currentRequestSchema
+    : v.pick(currentRequestSchema, ['protocolVersion'])
+);
