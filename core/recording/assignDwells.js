@@ -1,0 +1,44 @@
+const MAX_EARLY_TAP_MS = 10000;
+const MAX_LATE_TAP_MS = 17000;
+
+/** Returns the dwell that gave `stop` its times, else the one around its passingTime, or null. */
+export function findStopDwell({ arrivalTime, departureTime, passingTime }, dwells) {
+  const time = arrivalTime === null ? passingTime : (arrivalTime + departureTime) / 2;
+  return dwells.find((dwell) => dwell.arrivalTime <= time && time <= dwell.departureTime) ?? null;
+}
+
+/** Returns { stopIndex, dwell, cost } for each dwell around a stop. cost is 0 inside, at most 1. */
+function listMatches(stops, dwells) {
+  const matches = [];
+  let dwellIndex = 0;
+  stops.forEach(({ passingTime }, stopIndex) => {
+    while (dwells[dwellIndex]?.departureTime < passingTime) dwellIndex++;
+    for (const dwell of dwells.slice(Math.max(0, dwellIndex - 1), dwellIndex + 1)) {
+      const earlyCost = (dwell.arrivalTime - passingTime) / MAX_EARLY_TAP_MS;
+      const lateCost = (passingTime - dwell.departureTime) / MAX_LATE_TAP_MS;
+      const cost = Math.max(0, earlyCost, lateCost);
+      if (cost <= 1) matches.push({ stopIndex, dwell, cost });
+    }
+  });
+  return matches;
+}
+
+/**
+ * Returns `stops`, which are in time order, with arrivalTime and departureTime set from the dwells
+ * of `track`. A tap inside a dwell takes it. An early or late tap takes the nearest free dwell.
+ */
+export function assignDwells(stops, { dwells }) {
+  const matches = listMatches(stops, dwells).sort((first, second) => first.cost - second.cost);
+  const dwellsByStopIndex = new Map();
+  const assignedDwells = new Set();
+  for (const { stopIndex, dwell, cost } of matches) {
+    if (dwellsByStopIndex.has(stopIndex) || (cost > 0 && assignedDwells.has(dwell))) continue;
+    dwellsByStopIndex.set(stopIndex, dwell);
+    assignedDwells.add(dwell);
+  }
+  return stops.map((stop, stopIndex) => {
+    const { arrivalTime = null, departureTime = null } = dwellsByStopIndex.get(stopIndex) ?? {};
+    const isUnchanged = stop.arrivalTime === arrivalTime && stop.departureTime === departureTime;
+    return isUnchanged ? stop : { ...stop, arrivalTime, departureTime };
+  });
+}

@@ -1,0 +1,66 @@
+const MAX_LATENCY_MS = 60000;
+const MIN_DELIVERY_COUNT = 3;
+const WARM_UP_MS = 10000;
+const STEP_CONFIRMATION_MS = 4000;
+const STEP_TOLERANCE_MS = 1500;
+
+/**
+ * Relates the receiver's clock to the phone's during one segment that began at `startedAt`.
+ * Receiver time is fixTimestamp with clock steps removed; adding getOffsetMs() gives phone time.
+ */
+export function createClockEstimator(startedAt) {
+  let offsetMs = Infinity;
+  // A lower offset would date a fix that is known not to be cached before startedAt.
+  let minOffsetMs = -Infinity;
+  let stepMs = 0;
+  let warmUp = null;
+  let stepCandidate = null;
+
+  function updateWarmUp(newestTime, receivedAt) {
+    warmUp ??= { startTime: receivedAt, newestTime: -Infinity, deliveryCount: 0 };
+    if (newestTime <= warmUp.newestTime) return;
+    warmUp.newestTime = newestTime;
+    warmUp.deliveryCount++;
+    if (warmUp.deliveryCount >= MIN_DELIVERY_COUNT && receivedAt - warmUp.startTime >= WARM_UP_MS) {
+      minOffsetMs = startedAt - newestTime;
+    }
+  }
+
+  /** Returns whether consecutive deliveries have had the same implausible `latencyMs`. */
+  function confirmStep(latencyMs, receivedAt) {
+    if (!stepCandidate || Math.abs(latencyMs - stepCandidate.latencyMs) > STEP_TOLERANCE_MS) {
+      stepCandidate = { latencyMs, startTime: receivedAt, deliveryCount: 0 };
+    }
+    return (
+      ++stepCandidate.deliveryCount >= MIN_DELIVERY_COUNT &&
+      receivedAt - stepCandidate.startTime >= STEP_CONFIRMATION_MS
+    );
+  }
+
+  /**
+   * Updates the offset from one non-empty delivery. Returns the receiver time of each of
+   * `fixTimestamps`; the caller drops those whose phone time is outside [startedAt, receivedAt].
+   */
+  function convertTimestamps(fixTimestamps, receivedAt) {
+    const times = fixTimestamps.map((fixTimestamp) => Math.round(fixTimestamp) + stepMs);
+    let newestTime = -Infinity;
+    let newestPossibleTime = -Infinity;
+    for (const time of times) {
+      newestTime = Math.max(newestTime, time);
+      if (receivedAt - time >= minOffsetMs) newestPossibleTime = Math.max(newestPossibleTime, time);
+    }
+    offsetMs = Math.min(offsetMs, receivedAt - newestPossibleTime);
+
+    if (newestPossibleTime + offsetMs >= Math.max(startedAt, receivedAt - MAX_LATENCY_MS)) {
+      stepCandidate = null;
+      if (minOffsetMs === -Infinity) updateWarmUp(newestTime, receivedAt);
+      return times;
+    }
+    const latencyMs = receivedAt - newestTime - offsetMs;
+    if (!confirmStep(latencyMs, receivedAt)) return times;
+    stepMs += latencyMs;
+    return times.map((time) => time + latencyMs);
+  }
+
+  return { convertTimestamps, getOffsetMs: () => offsetMs };
+}

@@ -1,0 +1,66 @@
+import { createFixFilter, MAX_SPEED_MPS, REORDER_WINDOW_SIZE } from './createFixFilter.js';
+import { estimateMotion, NEIGHBOR_COUNT } from './estimateMotion.js';
+import { getFinalNode, INITIAL_SELECTION, selectWaypoints } from './selectWaypoints.js';
+
+// Covers every fix that the filter can revise, and the neighbours that depend on it.
+const HISTORY_SIZE = REORDER_WINDOW_SIZE + 2 * NEIGHBOR_COUNT;
+const MAX_ALTITUDE_M = 20000;
+
+/** Returns an adapter's `fix` dated `recordedAt`, with each impossible measurement set to null. */
+export function normalizeFix({ lat, lon, accuracyM, speedMps, headingDeg, altitudeM }, recordedAt) {
+  return {
+    lat,
+    lon,
+    recordedAt,
+    accuracyM,
+    speedMps: speedMps >= 0 && speedMps <= MAX_SPEED_MPS ? speedMps : null,
+    headingDeg: headingDeg >= 0 && headingDeg <= 360 ? headingDeg : null,
+    altitudeM: Math.abs(altitudeM) <= MAX_ALTITUDE_M ? altitudeM : null,
+  };
+}
+
+/**
+ * Turns the fixes of one segment into waypoint nodes. The result does not depend on how the fixes
+ * are batched or ordered, and a fix costs time in proportion to how late it is.
+ * `nodes` and `recentFixes` (the latest accepted fixes) are updated in place.
+ */
+export function createSegmentBuilder(resolution) {
+  const { filterFixes } = createFixFilter();
+  const nodes = [];
+  const recentFixes = [];
+  /** selections[index] is the state after recentFixes[index]. */
+  const selections = [];
+  const getSelection = () => selections[selections.length - 1] ?? INITIAL_SELECTION;
+
+  function updateNodes() {
+    const newNodes = [];
+    let node = getFinalNode(getSelection());
+    for (; node && nodes[node.index] !== node; node = node.previous) newNodes.push(node);
+    const unchangedCount = node ? node.index + 1 : 0;
+    while (nodes.length > unchangedCount) nodes.pop();
+    while (newNodes.length > 0) nodes.push(newNodes.pop());
+    return unchangedCount;
+  }
+
+  /** Adds normalized `fixes`, drops all before `minTime`, and returns the unchanged node count. */
+  function addFixes(fixes, minTime = -Infinity) {
+    const change = filterFixes(fixes, minTime);
+    if (!change) return nodes.length;
+    while (recentFixes.at(-1)?.recordedAt > change.unchangedTime) recentFixes.pop();
+    const startIndex = Math.max(0, recentFixes.length - NEIGHBOR_COUNT);
+    while (selections.length > startIndex) selections.pop();
+    for (const fix of change.acceptedFixes) recentFixes.push(fix);
+
+    for (let index = startIndex; index < recentFixes.length; index++) {
+      const selection = getSelection();
+      const sample = estimateMotion(recentFixes, index, selection.lastSample);
+      selections.push(selectWaypoints(selection, sample, resolution));
+    }
+    if (recentFixes.length > 2 * HISTORY_SIZE) {
+      for (const list of [recentFixes, selections]) list.splice(0, list.length - HISTORY_SIZE);
+    }
+    return updateNodes();
+  }
+
+  return { nodes, recentFixes, addFixes, getLastSample: () => getSelection().lastSample };
+}
