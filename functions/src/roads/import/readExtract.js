@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { OSMTransform } from 'osm-pbf-parser-node';
@@ -59,15 +60,18 @@ async function* readBatches(path, onBatch) {
 
 /**
  * Resolves to { partsByTileId, wayIds, hasRelations } for the .osm.pbf file at `path`.
- * The file is read twice; `onProgress(byteCount)` receives the size of each part that is read.
+ * `onProgress(fraction)` covers the two passes over the file.
  */
 export async function readExtract(path, onProgress) {
   await assertSignature(path);
+  const totalBytes = 2 * (await stat(path)).size;
+  let readBytes = 0;
   let hasRelations = false;
   const tiles = await buildTiles(() =>
     readBatches(path, (elements, byteCount) => {
       hasRelations ||= elements.at(-1)?.type === 'relation';
-      onProgress?.(byteCount);
+      readBytes += byteCount;
+      onProgress?.(readBytes / totalBytes);
     })
   );
   if (tiles.wayIds.length === 0) {

@@ -36,6 +36,7 @@ async function writeTiles(firestore, partsByTileId, sharedFields, onProgress) {
   let batch = firestore.batch();
   let length = 0;
   let sizeBytes = 0;
+  let tileCount = 0;
   for (const [tileId, parts] of partsByTileId) {
     for (const data of parts) {
       if (length === MAX_BATCH_LENGTH || sizeBytes > BATCH_SIZE_BYTES) {
@@ -46,7 +47,7 @@ async function writeTiles(firestore, partsByTileId, sharedFields, onProgress) {
       length++;
       sizeBytes += data.length;
     }
-    onProgress?.();
+    onProgress?.(++tileCount / partsByTileId.size);
   }
   await batch.commit();
 }
@@ -63,7 +64,7 @@ async function deleteExtract(firestore, manifestRef) {
 
 /**
  * Stores the result of readExtract, then deletes the extracts that it replaces, so an interrupted
- * import loses no road and is cleaned up by the next. `onProgress()` is called once per tile.
+ * import loses no road and is cleaned up by the next. `onProgress` receives a fraction.
  * Resolves to the region names of the replaced extracts.
  */
 export async function storeExtract(firestore, extract, { region, onProgress }) {
