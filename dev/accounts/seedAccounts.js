@@ -1,17 +1,27 @@
 import { TEST_LOGINS } from './testLogins.js';
+import { issueLinkCode } from '../../functions/src/accounts/linkCodes.js';
 import { setTimetableAccount } from '../../functions/src/accounts/setTimetableAccount.js';
 import { getAdminClients } from '../../functions/src/http/getAdminClients.js';
 
-/** Creates TEST_LOGINS on the emulators that the environment names. It can be repeated. */
-export async function seedAccounts() {
+function getEmulatorClients() {
   if (!process.env.FIREBASE_AUTH_EMULATOR_HOST || !process.env.FIRESTORE_EMULATOR_HOST) {
     throw new Error('FIREBASE_AUTH_EMULATOR_HOST and FIRESTORE_EMULATOR_HOST must be set');
   }
-  const { auth, firestore } = getAdminClients();
-  for (const { userId, email, password, timetableAccount = null } of TEST_LOGINS) {
-    await auth.createUser({ uid: userId, email, password, emailVerified: true }).catch((error) => {
-      if (!error.code?.endsWith('-already-exists')) throw error;
-    });
-    await setTimetableAccount(firestore, userId, timetableAccount);
-  }
+  return getAdminClients();
+}
+
+/** Creates an account, in the shape of TEST_LOGINS, on the emulators. It can be repeated. */
+export async function seedAccount({ userId, email, password, timetableAccount = null }) {
+  const { auth, firestore } = getEmulatorClients();
+  await auth.createUser({ uid: userId, email, password, emailVerified: true }).catch((error) => {
+    if (!error.code?.endsWith('-already-exists')) throw error;
+  });
+  await setTimetableAccount(firestore, userId, timetableAccount);
+}
+
+export const seedAccounts = () => Promise.all(TEST_LOGINS.map(seedAccount));
+
+export function issueOperatorLinkCode() {
+  const { userId } = TEST_LOGINS.find((login) => login.role === 'operator');
+  return issueLinkCode(getEmulatorClients().firestore, userId);
 }

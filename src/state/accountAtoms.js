@@ -21,3 +21,9 @@ export const timetableLinkAtom = atom((get) => {
 export const uploadJobsAtom = atom((get) =>
   [...get(jobsAtom).values()].filter((job) => job.kind === 'UPLOAD')
 );
+
+/**
+ * The ids of routes for which a correction was sent but not acknowledged. The timetable may hold
+ * that correction, so they are sent again even if the user has undone it.
+ */
+export const unconfirmedRouteIdsAtom = atom([]);

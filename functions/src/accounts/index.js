@@ -3,15 +3,13 @@ import * as v from 'valibot';
 import { createDeletedError, deleteAccountData, findDeletedUserIds } from './accountDeletion.js';
 import { consumeLinkCode, deleteLinkCodes, issueLinkCode } from './linkCodes.js';
 import { linkCodeSchema } from '../../../core/accounts/linkCode.js';
+import { idSchema } from '../../../core/sync/recordSchema.js';
 import { readTimetableAccount } from '../http/accessPolicies.js';
 import { createEndpoint } from '../http/createEndpoint.js';
 
 const emptySchema = v.object({});
 /** The accounts that own routes on the calling device. */
-const ownerIdsSchema = v.optional(
-  v.pipe(v.array(v.pipe(v.string(), v.regex(/^[a-z\d][\w-]{0,127}$/i))), v.maxLength(1000)),
-  []
-);
+const ownerIdsSchema = v.optional(v.pipe(v.array(idSchema), v.maxLength(1000)), []);
 
 const getTimeS = () => Math.floor(Date.now() / 1000);
 

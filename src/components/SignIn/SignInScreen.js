@@ -1,5 +1,39 @@
-import Page from '../common/Page.js';
+import { useAtomValue } from 'jotai';
 
-const SignInScreen = () => <Page title="SignIn" />;
+import IntroCard from './components/IntroCard.js';
+import SignInPage from './components/SignInPage.js';
+import { describeJoiningRoutes } from './describeSignIn.js';
+import { settingsAtom } from '../../state/atoms.js';
+import { useServices } from '../hooks/useServices.js';
+
+/** With `purpose` SYNC, signing in also turns cloud sync on. */
+const SignInScreen = ({ navigation, route }) => {
+  const { account, settings, snackbar, sync } = useServices();
+  const { cloudSync } = useAtomValue(settingsAtom);
+  const willSync = cloudSync || route.params?.purpose === 'SYNC';
+  const joiningText = willSync && describeJoiningRoutes(sync.previewSignIn(null).joiningCount);
+
+  async function handleSignIn(candidate) {
+    await account.completeSignIn(candidate);
+    if (willSync) await settings.updateSettings({ cloudSync: true });
+    snackbar.showMessage(`Signed in as ${candidate.account.email}`);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <SignInPage
+      title="Sign in"
+      submitLabel="Sign in"
+      canCreateAccount
+      willSync={willSync}
+      onSignIn={handleSignIn}>
+      <IntroCard
+        icon="cloud-sync-outline"
+        title={willSync ? 'Your routes on all your devices' : 'Your Stoptrace account'}
+        message={joiningText || 'One account serves Cloud sync and timetable uploads.'}
+      />
+    </SignInPage>
+  );
+};
 
 export default SignInScreen;

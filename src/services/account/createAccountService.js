@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { atom } from 'jotai/vanilla';
 
 import { createCredentialVerifier } from './createCredentialVerifier.js';
+import { LINK_CODE_TTL_MS } from '../../../core/accounts/linkCode.js';
 import { expiredAccountAtom, hasGuestUserAtom } from '../../state/accountAtoms.js';
 import { accountAtom } from '../../state/atoms.js';
 import { readJsonValue } from '../../storage/readJsonEntries.js';
@@ -22,7 +23,7 @@ const publishStateAtom = atom(null, (_get, set, { account, expiredAccount }) => 
  * wait for Auth; the two are reconciled whenever Auth reports its user.
  */
 export function createAccountService(services) {
-  const { store, keyValueStore, auth, callFunction, settings, snackbar, sync } = services;
+  const { store, keyValueStore, clock, auth, callFunction, settings, snackbar, sync } = services;
   const mutex = new Mutex();
   let authUserId = null;
   let unsubscribe = noop;
@@ -125,7 +126,9 @@ export function createAccountService(services) {
     },
 
     async createLinkCode(password) {
-      return (await auth.callWithPassword('createLinkCode', password)).code;
+      const expiresAt = clock.now() + LINK_CODE_TTL_MS;
+      const { code } = await auth.callWithPassword('createLinkCode', password);
+      return { code, expiresAt };
     },
 
     async signOutOtherDevices(password) {

@@ -1,11 +1,12 @@
 import { compact, uniq } from 'es-toolkit';
 
+import { countUploads } from '../../../core/accounts/uploadStatus.js';
 import { recordsAtom } from '../../state/atoms.js';
 
 /**
  * Returns verifyCredentials(mode, values), for the output of validateCredentials. It signs nobody
  * in, and resolves with a candidate for completeSignIn:
- * { account, timetableLabel, joiningCount, hiddenCount, openSession }.
+ * { account, timetableLabel, joiningCount, hiddenCount, uploadCount, openSession }.
  */
 export function createCredentialVerifier({ store, auth, callFunction, sync }) {
   const listOwnerIds = () =>
@@ -17,7 +18,8 @@ export function createCredentialVerifier({ store, auth, callFunction, sync }) {
     return {
       account: { userId, email, signInMethod },
       timetableLabel,
-      ...(await sync.previewSignIn(userId)),
+      ...sync.previewSignIn(userId),
+      uploadCount: countUploads(store.get(recordsAtom), userId),
       openSession,
     };
   }

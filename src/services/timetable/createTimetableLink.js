@@ -1,13 +1,18 @@
-import { noop } from 'es-toolkit';
+import { noop, xor } from 'es-toolkit';
 import { atom } from 'jotai/vanilla';
 
 import { AppError } from '../../../core/AppError.js';
-import { expiredAccountAtom, storedLinkAtom } from '../../state/accountAtoms.js';
+import {
+  expiredAccountAtom,
+  storedLinkAtom,
+  unconfirmedRouteIdsAtom,
+} from '../../state/accountAtoms.js';
 import { accountAtom } from '../../state/atoms.js';
 import { readJsonValue } from '../../storage/readJsonEntries.js';
 import { writeEntries } from '../../storage/writeEntries.js';
 
 const LINK_KEY = 'timetableLink';
+const UNCONFIRMED_UPLOADS_KEY = 'unconfirmedUploads';
 
 // A link survives an expired session, so that signing in again resumes uploads.
 const lastUserIdAtom = atom((get) => (get(accountAtom) ?? get(expiredAccountAtom))?.userId);
@@ -39,6 +44,8 @@ export function createTimetableLink({ store, keyValueStore, clock, callFunction,
   return {
     async load() {
       store.set(storedLinkAtom, await readJsonValue(keyValueStore, LINK_KEY));
+      const routeIds = await readJsonValue(keyValueStore, UNCONFIRMED_UPLOADS_KEY);
+      store.set(unconfirmedRouteIdsAtom, routeIds ?? []);
     },
 
     start() {
@@ -48,6 +55,8 @@ export function createTimetableLink({ store, keyValueStore, clock, callFunction,
 
     stop: () => unsubscribe(),
 
+    assertOperator,
+
     /** Links the signed-in account. Throws AppError OPERATOR_REQUIRED if it lacks the role. */
     async linkAccount() {
       const description = await callFunction('getAccount');
@@ -55,13 +64,20 @@ export function createTimetableLink({ store, keyValueStore, clock, callFunction,
       await linkUser(description.userId, description.timetableLabel);
     },
 
-    /** Signs in as a candidate of verifyCredentials and links it; without the role, does neither. */
+    /** Signs in as a candidate of verifyCredentials that passed assertOperator, and links it. */
     async linkCandidate(candidate) {
-      assertOperator(candidate);
       await account.completeSignIn(candidate);
       await linkUser(candidate.account.userId, candidate.timetableLabel);
     },
 
     unlinkAccount: () => saveLink(null),
+
+    /** Adds `routeId` to unconfirmedRouteIdsAtom, or removes it. */
+    async setUploadUnconfirmed(routeId, isUnconfirmed) {
+      if (store.get(unconfirmedRouteIdsAtom).includes(routeId) === isUnconfirmed) return;
+      const routeIds = xor(store.get(unconfirmedRouteIdsAtom), [routeId]);
+      await writeEntries(keyValueStore, [[UNCONFIRMED_UPLOADS_KEY, JSON.stringify(routeIds)]]);
+      store.set(unconfirmedRouteIdsAtom, routeIds);
+    },
   };
 }

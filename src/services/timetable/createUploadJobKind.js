@@ -1,3 +1,78 @@
-export function createUploadJobKind() {
-  return { kind: 'UPLOAD', dependencyAtoms: [], getInputKey: () => null };
+import { atom } from 'jotai/vanilla';
+
+import {
+  getContentHash,
+  isUploadable,
+  isUploadCurrent,
+} from '../../../core/accounts/uploadStatus.js';
+import { omitLocalFields } from '../../../core/sync/recordSchema.js';
+import { timetableLinkAtom, unconfirmedRouteIdsAtom } from '../../state/accountAtoms.js';
+import { routesAtom } from '../../state/selectors.js';
+import { claimRoutes } from '../sync/routeOwnership.js';
+
+const BACKOFF_MINUTES = [1, 5, 30, 120];
+const MAX_ATTEMPT_COUNT = 10;
+const PERMANENT_ERROR_CODES = [
+  'BACKEND_NOT_CONFIGURED',
+  'INVALID_REQUEST',
+  'OPERATOR_REQUIRED',
+  'REQUEST_TOO_LARGE',
+  'SCHEDULER_NOT_CONFIGURED',
+  'UPLOAD_REFUSED',
+];
+
+function getRetryDelayMs(error, attempts) {
+  if (attempts >= MAX_ATTEMPT_COUNT || PERMANENT_ERROR_CODES.includes(error.code)) return null;
+  return BACKOFF_MINUTES[Math.min(attempts, BACKOFF_MINUTES.length) - 1] * 60000;
+}
+
+/** The job kind that sends each finished route to the linked timetable account. */
+export function createUploadJobKind({ store, database, routes, sync, timetable, callFunction }) {
+  // A record does not change when its tracks arrive, but this count does.
+  const incompleteRouteCountAtom = atom(
+    (get) => get(routesAtom).filter((route) => !database.hasTracks(route)).length
+  );
+
+  function getInputKey(route) {
+    if (!store.get(timetableLinkAtom) || !isUploadable(route) || !database.hasTracks(route))
+      return null;
+    const isUnconfirmed = store.get(unconfirmedRouteIdsAtom).includes(route.id);
+    return isUploadCurrent(route) && !isUnconfirmed ? null : getContentHash(route);
+  }
+
+  async function sendRoute(route, userId) {
+    const encodedTrack = await database.runExclusive(async (transaction) => {
+      // remoteId is valid in one account only, so the route belongs to it from now on.
+      if (route.local.ownerId === null) await claimRoutes(transaction, userId);
+      return transaction.readEncodedTrack(route.snappedTrackId ?? route.rawTrackId);
+    });
+    try {
+      const record = omitLocalFields(route);
+      return await callFunction('uploadRoute', { userId, record, encodedTrack });
+    } catch (error) {
+      if (error.code === 'ACCOUNT_DELETED') await sync.releaseDeletedAccount(userId);
+      throw error;
+    }
+  }
+
+  async function run(route) {
+    const { userId } = store.get(timetableLinkAtom);
+    if (route.remoteId !== null) await timetable.setUploadUnconfirmed(route.id, true);
+    const { remoteId } = await sendRoute(route, userId);
+    const uploadedContentHash = getContentHash(route);
+    await routes.updateRoute(route.id, (latestRoute) =>
+      latestRoute.local.ownerId === userId
+        ? { ...latestRoute, remoteId, uploadedContentHash }
+        : latestRoute
+    );
+    await timetable.setUploadUnconfirmed(route.id, false);
+  }
+
+  return {
+    kind: 'UPLOAD',
+    dependencyAtoms: [timetableLinkAtom, unconfirmedRouteIdsAtom, incompleteRouteCountAtom],
+    getInputKey,
+    run,
+    getRetryDelayMs,
+  };
 }

@@ -1,0 +1,34 @@
+import { describeError } from '../text/describeError.js';
+
+const MESSAGES = {
+  INVALID_CREDENTIALS: 'The email or password is not right. Check both and try again.',
+  INVALID_EMAIL: 'That email address cannot be used. Check it and try again.',
+  EMAIL_IN_USE: 'This email already has an account. Sign in, or reset its password.',
+  WEAK_PASSWORD: 'That password is too easy to guess. Choose a longer, more varied one.',
+  ACCOUNT_DISABLED: 'This account has been switched off. Ask your administrator.',
+  ACCOUNT_DELETED: 'This account has been deleted.',
+  ACCOUNT_REQUIRED: 'You have been signed out. Sign in again.',
+  PASSWORD_REQUIRED: 'Sign in with your password to do this.',
+  INVALID_LINK_CODE:
+    'This code is wrong, has expired or has been used. Check it, or get a new one.',
+  OPERATOR_REQUIRED:
+    'This account cannot upload to a timetable. Ask your administrator for operator access. Cloud sync works without it.',
+  SCHEDULER_NOT_CONFIGURED: 'No timetable service is set up. Ask your administrator.',
+  SCHEDULER_UNAVAILABLE: 'The timetable service is not answering.',
+};
+
+const UPLOAD_MESSAGES = {
+  ...MESSAGES,
+  NETWORK_UNAVAILABLE: 'The server could not be reached.',
+  TIMEOUT: 'The server took too long to answer.',
+  SERVER_ERROR: 'The server is not available.',
+  RATE_LIMITED: 'The server is busy.',
+  INVALID_REQUEST: 'The server could not read this route. Update Stoptrace, then retry.',
+};
+
+export const describeAccountError = (error) => describeError(error, MESSAGES);
+
+export function describeUploadError(error) {
+  if (error.code !== 'UPLOAD_REFUSED') return describeError(error, UPLOAD_MESSAGES);
+  return `The timetable service refused this route. ${error.details.reason || 'Ask your administrator.'}`;
+}

@@ -1,0 +1,90 @@
+// A stand-in for the scheduling service. It implements docs/scheduling-contract.md in memory.
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { json, text } from 'node:stream/consumers';
+import * as v from 'valibot';
+
+import { renderPage } from './renderPage.js';
+import { routeSchema } from './routeSchema.js';
+import { issueOperatorLinkCode } from '../accounts/seedAccounts.js';
+
+const ROUTE_PATH_PATTERN = /^\/api\/accounts\/([^/]+)\/routes\/([^/]+)$/;
+
+const createJsonReply = (status, body) => ({
+  status,
+  headers: { 'Content-Type': 'application/json' },
+  body: JSON.stringify(body),
+});
+
+/**
+ * Starts the stand-in on the loopback interface and returns its http server. Besides the contract
+ * under /api it serves its page at /, GET /routes?accountId= and POST /availability.
+ */
+export async function startScheduler({ port, secret }) {
+  const routesByPath = new Map();
+  /** The accounts that are answered with 503; the empty string stands for all. */
+  const unavailableAccountIds = new Set();
+
+  async function putRoute(request, [path, encodedAccountId, routeId]) {
+    const accountId = decodeURIComponent(encodedAccountId);
+    const body = await json(request);
+    if (request.headers.authorization !== `Bearer ${secret}`) {
+      return createJsonReply(401, { message: 'The shared secret is wrong.' });
+    }
+    if (unavailableAccountIds.has('') || unavailableAccountIds.has(accountId)) {
+      return createJsonReply(503, { message: 'Down for maintenance.' });
+    }
+    const route = v.parse(routeSchema, body);
+    const storedRoute = routesByPath.get(path);
+    const remoteId = storedRoute?.remoteId ?? `TT-${1001 + routesByPath.size}`;
+    if (!storedRoute || route.version > storedRoute.version) {
+      routesByPath.set(path, { ...route, accountId, routeId, remoteId });
+    }
+    return createJsonReply(storedRoute ? 200 : 201, { remoteId });
+  }
+
+  async function setAvailability(request) {
+    const form = new URLSearchParams(await text(request));
+    const accountId = form.get('accountId') ?? '';
+    if (form.get('status') === '503') unavailableAccountIds.add(accountId);
+    else unavailableAccountIds.delete(accountId);
+    return { status: 303, headers: { Location: '/' } };
+  }
+
+  async function getPage() {
+    const body = renderPage({
+      routes: [...routesByPath.values()].reverse(),
+      isAvailable: !unavailableAccountIds.has(''),
+      linkCode: await issueOperatorLinkCode(),
+    });
+    return { status: 200, headers: { 'Content-Type': 'text/html; charset=utf-8' }, body };
+  }
+
+  async function routeRequest(request) {
+    const { pathname, searchParams } = new URL(request.url, 'http://localhost');
+    const routeMatch = request.method === 'PUT' && ROUTE_PATH_PATTERN.exec(pathname);
+    if (routeMatch) return putRoute(request, routeMatch);
+    switch (`${request.method} ${pathname}`) {
+      case 'GET /':
+        return getPage();
+      case 'GET /routes': {
+        const isRequested = ({ accountId }) => accountId === searchParams.get('accountId');
+        return createJsonReply(200, [...routesByPath.values()].filter(isRequested));
+      }
+      case 'POST /availability':
+        return setAvailability(request);
+      default:
+        return createJsonReply(404, { message: 'There is nothing at this address.' });
+    }
+  }
+
+  const server = createServer(async (request, response) => {
+    const { status, headers, body } = await routeRequest(request).catch((error) => {
+      const isInvalidBody = v.isValiError(error) || error.name === 'SyntaxError';
+      return createJsonReply(isInvalidBody ? 422 : 500, { message: error.message });
+    });
+    response.writeHead(status, headers).end(body);
+  });
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+  return server;
+}

@@ -1,0 +1,69 @@
+import { attempt, pick, round } from 'es-toolkit';
+
+import { getRoutePath } from '../../../core/route/routePath.js';
+import { decodeTrack } from '../../../core/track/trackCodec.js';
+import { splitSegments } from '../../../core/track/waypoints.js';
+import { HttpError } from '../http/HttpError.js';
+
+const ROUTE_FIELDS = [
+  'name',
+  'serviceType',
+  'direction',
+  'session',
+  'timeZone',
+  'utcOffsetMinutes',
+  'distanceM',
+  'durationS',
+];
+const STOP_FIELDS = [
+  'id',
+  'seq',
+  'name',
+  'lat',
+  'lon',
+  'notes',
+  'distFromPrevM',
+  'timeFromPrevS',
+  'boardingCount',
+  'alightingCount',
+];
+
+const formatTime = (time) => (time === null ? null : new Date(time).toISOString());
+
+const isValidWaypoint = ({ lat, lon, recordedAt, segmentIndex }) =>
+  Math.abs(lat ?? NaN) <= 90 &&
+  Math.abs(lon ?? NaN) <= 180 &&
+  recordedAt !== null &&
+  segmentIndex !== null;
+
+function createPath(record, encodedTrack) {
+  const [, track] = attempt(() => decodeTrack(encodedTrack));
+  if (!track?.waypoints.every(isValidWaypoint)) {
+    const details = { field: 'encodedTrack' };
+    throw new HttpError(400, 'INVALID_REQUEST', 'encodedTrack is not a valid track', details);
+  }
+  const coordinates = splitSegments(getRoutePath(record, { rawTrack: track, snappedTrack: null }))
+    .filter((segment) => segment.length > 1)
+    .map((segment) => segment.map(({ lat, lon }) => [round(lon, 6), round(lat, 6)]));
+  return { type: 'MultiLineString', coordinates };
+}
+
+/**
+ * Returns the route as docs/scheduling-contract.md defines it, without `version`.
+ * `encodedTrack` is the snapped track if `record` has one, otherwise the raw track.
+ */
+export function createUploadPayload(record, encodedTrack) {
+  return {
+    ...pick(record, ROUTE_FIELDS),
+    startedAt: formatTime(record.trimStartTime ?? record.startedAt),
+    finishedAt: formatTime(record.trimEndTime ?? record.finishedAt),
+    snapped: record.snappedTrackId !== null,
+    path: createPath(record, encodedTrack),
+    stops: record.stops.map((stop) => ({
+      ...pick(stop, STOP_FIELDS),
+      passingTime: formatTime(stop.passingTime),
+      arrivalTime: formatTime(stop.arrivalTime),
+      departureTime: formatTime(stop.departureTime),
+    })),
+  };
+}

@@ -1,0 +1,35 @@
+import { noop } from 'es-toolkit';
+import { useState } from 'react';
+
+import { describeAccountError } from '../../../../core/accounts/describeAccountError.js';
+import PasswordField from '../../SignIn/components/PasswordField.js';
+import ConfirmDialog from '../../common/ConfirmDialog.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+
+const describePasswordError = (error) =>
+  error.code === 'INVALID_CREDENTIALS'
+    ? 'That password is not right. Try again.'
+    : describeAccountError(error);
+
+/** Asks for the password again, and shows why `onSubmit(password)` failed, if it did. */
+const PasswordDialog = ({ confirmLabel, onSubmit, onCancel, ...dialogProps }) => {
+  const [password, setPassword] = useState('');
+  const { isRunning, error, run } = useAsyncAction(() => password && onSubmit(password));
+  return (
+    <ConfirmDialog
+      confirmLabel={isRunning ? 'Working…' : confirmLabel}
+      disabled={isRunning || !password}
+      onConfirm={run}
+      onCancel={isRunning ? noop : onCancel}
+      {...dialogProps}>
+      <PasswordField
+        value={password}
+        error={error && describePasswordError(error)}
+        onChangeText={setPassword}
+        onSubmitEditing={run}
+      />
+    </ConfirmDialog>
+  );
+};
+
+export default PasswordDialog;

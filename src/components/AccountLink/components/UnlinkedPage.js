@@ -1,0 +1,63 @@
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+
+import { describeAccountError } from '../../../../core/accounts/describeAccountError.js';
+import { countUploads } from '../../../../core/accounts/uploadStatus.js';
+import { formatCount } from '../../../../core/text/formatQuantity.js';
+import { accountAtom, recordsAtom, settingsAtom } from '../../../state/atoms.js';
+import IntroCard from '../../SignIn/components/IntroCard.js';
+import SignInPage from '../../SignIn/components/SignInPage.js';
+import ActionButton from '../../common/ActionButton.js';
+import ListRow from '../../common/ListRow.js';
+import Notice from '../../common/Notice.js';
+import Page from '../../common/Page.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useServices } from '../../hooks/useServices.js';
+
+/** Offers to link the signed-in account, or any account by its sign-in or a link code. */
+const UnlinkedPage = ({ title }) => {
+  const { timetable } = useServices();
+  const account = useAtomValue(accountAtom);
+  const { cloudSync } = useAtomValue(settingsAtom);
+  const uploadCount = countUploads(useAtomValue(recordsAtom), account?.userId);
+  const [isSigningIn, setIsSigningIn] = useState(!account);
+  const { isRunning, error, run } = useAsyncAction(timetable.linkAccount);
+  const uploadText = ` Linking sends ${formatCount(uploadCount, 'route')} from this device.`;
+  const intro = (
+    <IntroCard
+      icon="link-variant-off"
+      title="Not linked"
+      message={`Link your scheduling account and finished routes upload themselves.${uploadCount > 0 ? uploadText : ''}`}
+    />
+  );
+
+  if (isSigningIn || !account) {
+    return (
+      <SignInPage
+        title={title}
+        submitLabel="Link"
+        willLink
+        willSync={cloudSync}
+        onSignIn={timetable.linkCandidate}>
+        {intro}
+      </SignInPage>
+    );
+  }
+  return (
+    <Page
+      title={title}
+      footer={<ActionButton fill label="Link" loading={isRunning} onPress={run} />}>
+      {error && <Notice message={describeAccountError(error)} />}
+      {intro}
+      <IntroCard icon="account-circle-outline" title={account.email} message="The account to link">
+        <ListRow
+          icon="account-switch-outline"
+          title="Use another account or a link code"
+          onPress={() => setIsSigningIn(true)}
+        />
+      </IntroCard>
+    </Page>
+  );
+};
+
+export default UnlinkedPage;

@@ -1,0 +1,53 @@
+import { partition } from 'es-toolkit';
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+
+import UploadRow from './UploadRow.js';
+import { summarizeUploadJobs } from '../../../../core/accounts/uploadStatus.js';
+import { uploadJobsAtom } from '../../../state/accountAtoms.js';
+import ActionButton from '../../common/ActionButton.js';
+import Card from '../../common/Card.js';
+import ListRow from '../../common/ListRow.js';
+import Section from '../../common/Section.js';
+import TextButton from '../../common/TextButton.js';
+import { useServices } from '../../hooks/useServices.js';
+
+const PAGE_SIZE = 20;
+
+/** The waiting uploads, those with an error first. */
+const UploadList = () => {
+  const { jobs } = useServices();
+  const uploadJobs = useAtomValue(uploadJobsAtom);
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const [failedJobs, queuedJobs] = partition(uploadJobs, (job) => job.lastError !== null);
+  const retryFailedJobs = () => failedJobs.forEach((job) => jobs.retryJob(job.kind, job.routeId));
+  return (
+    <Section title={summarizeUploadJobs(uploadJobs)}>
+      <Card>
+        {uploadJobs.length === 0 && (
+          <ListRow
+            icon="check-circle-outline"
+            title="Up to date"
+            description="Routes upload when you finish them, and again when you correct them."
+          />
+        )}
+        {[...failedJobs, ...queuedJobs].slice(0, rowCount).map((job) => (
+          <UploadRow key={job.id} job={job} />
+        ))}
+        {uploadJobs.length > rowCount && (
+          <TextButton label="Show more" onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
+        )}
+      </Card>
+      {failedJobs.length > 0 && (
+        <ActionButton
+          variant="secondary"
+          icon="refresh"
+          label="Retry now"
+          onPress={retryFailedJobs}
+        />
+      )}
+    </Section>
+  );
+};
+
+export default UploadList;

@@ -1,0 +1,77 @@
+import { useAtomValue } from 'jotai';
+import { StyleSheet, View } from 'react-native';
+
+import ConfirmSignInDialog from './ConfirmSignInDialog.js';
+import EmailFields from './EmailFields.js';
+import LinkCodeField from './LinkCodeField.js';
+import { describeAccountError } from '../../../../core/accounts/describeAccountError.js';
+import { isOnlineAtom } from '../../../state/atoms.js';
+import { spacing } from '../../../styles/theme.js';
+import ActionButton from '../../common/ActionButton.js';
+import Notice from '../../common/Notice.js';
+import Page from '../../common/Page.js';
+import SegmentedChoice from '../../common/SegmentedChoice.js';
+import { useSignInForm } from '../useSignInForm.js';
+
+const METHOD_LABELS = { PASSWORD: 'Email', LINK_CODE: 'Link code' };
+
+/** The form of the Sign in and Account Link screens. `children` stand above it. */
+const SignInPage = ({
+  title,
+  submitLabel,
+  canCreateAccount,
+  willSync,
+  willLink,
+  onSignIn,
+  children,
+}) => {
+  const form = useSignInForm({ willLink, onSignIn });
+  const isOnline = useAtomValue(isOnlineAtom);
+  const isNewAccount = form.mode === 'NEW_ACCOUNT';
+  // A refusal stands beside the button, where it is visible however far the form is scrolled.
+  const footer = (
+    <View style={styles.footer}>
+      {form.error && <Notice message={describeAccountError(form.error)} />}
+      {!form.error && !isOnline && (
+        <Notice tone="neutral" icon="wifi-off" message="You are offline. Connect to continue." />
+      )}
+      <ActionButton
+        label={isNewAccount ? 'Create account' : submitLabel}
+        loading={form.isRunning}
+        onPress={form.submitForm}
+      />
+    </View>
+  );
+  return (
+    <Page title={isNewAccount ? 'Create an account' : title} footer={footer}>
+      {children}
+      {!isNewAccount && (
+        <SegmentedChoice
+          label="Sign in with"
+          options={METHOD_LABELS}
+          value={form.mode}
+          onChange={form.setMode}
+        />
+      )}
+      {form.mode === 'LINK_CODE' ? (
+        <LinkCodeField form={form} />
+      ) : (
+        <EmailFields form={form} canCreateAccount={canCreateAccount} />
+      )}
+      {form.pendingCandidate && (
+        <ConfirmSignInDialog
+          candidate={form.pendingCandidate}
+          willSync={willSync}
+          willLink={willLink}
+          confirmLabel={submitLabel}
+          onConfirm={form.confirmCandidate}
+          onCancel={form.cancelCandidate}
+        />
+      )}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({ footer: { flex: 1, gap: spacing.sm } });
+
+export default SignInPage;
