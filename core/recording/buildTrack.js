@@ -1,28 +1,39 @@
-import { chunk } from 'es-toolkit';
+import { chunk, noop, sumBy } from 'es-toolkit';
 
-import { isUsableFix, REORDER_WINDOW_SIZE } from './createFixFilter.js';
+import { isUsableFix } from './createFixFilter.js';
 import { createSegmentBuilder, normalizeFix } from './createSegmentBuilder.js';
 import { convertNodes, joinTracks } from './segmentTracks.js';
 
 const DEFAULT_ACCURACY_M = 10;
+const BATCH_SIZE = 2000;
 
-function buildNodes(fixes, resolution) {
-  const sortedFixes = fixes
+function prepareFixes(fixes) {
+  return fixes
     .map((fix) => (fix.accuracyM == null ? { ...fix, accuracyM: DEFAULT_ACCURACY_M } : fix))
     .filter(isUsableFix)
     .map((fix) => normalizeFix(fix, Math.round(fix.fixTimestamp)))
     .sort((first, second) => first.recordedAt - second.recordedAt);
-  const builder = createSegmentBuilder(resolution);
-  for (const batch of chunk(sortedFixes, REORDER_WINDOW_SIZE)) builder.addFixes(batch);
-  return builder.nodes;
 }
 
 /**
- * Returns the { waypoints, dwells } that recording `fixLists` would give: one list per segment,
- * in time order. A fix without accuracyM counts as DEFAULT_ACCURACY_M.
+ * Resolves to { waypoints, dwells, rejectedFixCount }: what recording `fixLists` would give, with
+ * one list per segment, in time order. A fix without accuracyM counts as DEFAULT_ACCURACY_M.
+ * `onProgress(fraction)` is awaited after every batch.
  */
-export function buildTrack(fixLists, resolution) {
-  return joinTracks(
-    fixLists.map((fixes, segmentIndex) => convertNodes(buildNodes(fixes, resolution), segmentIndex))
-  );
+export async function buildTrack(fixLists, resolution, onProgress = noop) {
+  const fixCount = sumBy(fixLists, (fixes) => fixes.length);
+  const tracks = [];
+  let processedCount = 0;
+  let rejectedFixCount = fixCount;
+  for (const fixes of fixLists) {
+    const builder = createSegmentBuilder(resolution);
+    for (const batch of chunk(prepareFixes(fixes), BATCH_SIZE)) {
+      builder.addFixes(batch);
+      processedCount += batch.length;
+      await onProgress(processedCount / fixCount);
+    }
+    rejectedFixCount -= builder.getAcceptedCount();
+    tracks.push(convertNodes(builder.nodes, tracks.length));
+  }
+  return { ...joinTracks(tracks), rejectedFixCount };
 }

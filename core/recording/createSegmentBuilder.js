@@ -30,6 +30,7 @@ export function createSegmentBuilder(resolution) {
   const recentFixes = [];
   /** selections[index] is the state after recentFixes[index]. */
   const selections = [];
+  let evictedCount = 0;
   const getSelection = () => selections[selections.length - 1] ?? INITIAL_SELECTION;
 
   function updateNodes() {
@@ -57,10 +58,17 @@ export function createSegmentBuilder(resolution) {
       selections.push(selectWaypoints(selection, sample, resolution));
     }
     if (recentFixes.length > 2 * HISTORY_SIZE) {
+      evictedCount += recentFixes.length - HISTORY_SIZE;
       for (const list of [recentFixes, selections]) list.splice(0, list.length - HISTORY_SIZE);
     }
     return updateNodes();
   }
 
-  return { nodes, recentFixes, addFixes, getLastSample: () => getSelection().lastSample };
+  return {
+    nodes,
+    recentFixes,
+    addFixes,
+    getLastSample: () => getSelection().lastSample,
+    getAcceptedCount: () => evictedCount + recentFixes.length,
+  };
 }

@@ -1,3 +1,180 @@
-export function createRecorder() {
-  return { async recover() {}, async receiveFixes() {} };
+import { Mutex } from 'async-mutex';
+import { noop } from 'es-toolkit';
+
+import { createRecordingSession } from './createRecordingSession.js';
+import { AppError } from '../../../core/AppError.js';
+import {
+  finishRoute,
+  getLastRecordedTime,
+  pauseRoute,
+  resumeRoute,
+} from '../../../core/recording/recordingEdits.js';
+import { createRoute } from '../../../core/route/routeRecord.js';
+import { launchAtom, unreadableRouteCountAtom } from '../../state/atoms.js';
+import { routesByIdAtom, unfinishedRouteAtom } from '../../state/selectors.js';
+import { readRecordedTrack, removeRecordedTracks } from '../../storage/recordingStorage.js';
+
+const MIN_WAYPOINT_COUNT = 2;
+
+/**
+ * Records one route at a time; docs/recording.md lists the methods. A command that rejects leaves
+ * the route in its previous state. Fixes and taps never wait for a command.
+ */
+export function createRecorder(services) {
+  const { store, keyValueStore, database, routes, location, clock, createId, device } = services;
+  const mutex = new Mutex();
+  let session = null;
+  let hasRecovered = false;
+
+  // A failure is ignored, because receiveFixes stops updates again if they continue.
+  const stopUpdates = () => location.stopUpdates().catch(noop);
+  const isTooShort = () => (session?.liveTrack.getWaypointCount() ?? 0) < MIN_WAYPOINT_COUNT;
+  const isSessionObsolete = () =>
+    session !== null &&
+    (store.get(routesByIdAtom).get(session.routeId)?.state ?? 'FINISHED') === 'FINISHED';
+
+  async function pauseAt(time) {
+    await session.closeSegment(time, () =>
+      routes.updateRoute(session.routeId, (route) =>
+        route.state === 'RECORDING' ? pauseRoute(route, time) : route
+      )
+    );
+    await stopUpdates();
+  }
+
+  const pauseAtLastRecordedTime = () =>
+    pauseAt(getLastRecordedTime(routes.getRoute(session.routeId), session.liveTrack.getTrack()));
+
+  /** Ends the session if its route has been finished or deleted. */
+  async function releaseSession() {
+    if (!isSessionObsolete()) return;
+    const { routeId, close } = session;
+    session = null;
+    await Promise.all([close(), stopUpdates()]);
+    // A failed removal is repeated at the next launch.
+    await removeRecordedTracks(keyValueStore, (id) => id === routeId).catch(noop);
+  }
+
+  /** Loads the unfinished route, if any. One that was killed while recording becomes PAUSED. */
+  async function restoreSession() {
+    const route = store.get(unfinishedRouteAtom);
+    if (session || !route) return;
+    const track = await readRecordedTrack(keyValueStore, route.id);
+    session = createRecordingSession(services, route, track);
+    if (route.state !== 'RECORDING') return;
+    const endTime = getLastRecordedTime(route, track);
+    session.queueRouteUpdate((latest) => pauseRoute(latest, endTime));
+    // A full store must not block the launch: deleting routes is how the user frees space.
+    await session.flush().catch(noop);
+  }
+
+  const runCommand = (command) =>
+    mutex.runExclusive(async () => {
+      try {
+        await restoreSession();
+        return await command();
+      } finally {
+        await releaseSession();
+      }
+    });
+
+  const requireSession = (command) => () =>
+    runCommand(() => {
+      if (!session) throw new AppError('ROUTE_NOT_FOUND', 'No route is RECORDING or PAUSED');
+      return command(session);
+    });
+
+  async function start(fields) {
+    if (session) {
+      throw new AppError('RECORDING_IN_PROGRESS', `Route ${session.routeId} is not finished`);
+    }
+    const startedAt = Math.round(clock.now());
+    const route = createRoute({ ...fields, ...device.getTimeZone(), id: createId(), startedAt });
+    await routes.addRoutes([{ route }]);
+    session = createRecordingSession(services, route, { waypoints: [], dwells: [] });
+    session.openSegment(0, startedAt);
+    try {
+      await location.startUpdates();
+    } catch (error) {
+      await routes.deleteRoute(route.id);
+      throw error;
+    }
+    return route.id;
+  }
+
+  const pause = requireSession(({ readTime }) => pauseAt(readTime()));
+
+  async function resume({ routeId, liveTrack }) {
+    if (session.isRecording()) return;
+    if (liveTrack.isFull()) {
+      throw new AppError('WAYPOINT_LIMIT_REACHED', `Route ${routeId} has MAX_WAYPOINT_COUNT`);
+    }
+    await session.flush();
+    const time = session.readTime();
+    const { segments } = await routes.updateRoute(routeId, (route) => resumeRoute(route, time));
+    session.openSegment(segments.length - 1, time);
+    try {
+      await location.startUpdates();
+    } catch (error) {
+      await pauseAt(session.readTime());
+      throw error;
+    }
+  }
+
+  async function finish({ routeId, liveTrack }) {
+    const time = session.readTime();
+    await session.closeSegment(time, () => {
+      if (isTooShort()) {
+        const message = `Route ${routeId} has fewer than ${MIN_WAYPOINT_COUNT} waypoints`;
+        throw new AppError('ROUTE_TOO_SHORT', message);
+      }
+      const trackId = createId();
+      const track = liveTrack.getTrack();
+      const update = (route) => finishRoute(route, time, trackId, track);
+      return routes.updateRoute(routeId, update, { [trackId]: track });
+    });
+    return routeId;
+  }
+
+  async function recover() {
+    // At launch, a session that is recording was started by the user while routes were loading.
+    if (hasRecovered && session?.isRecording()) await pauseAtLastRecordedTime().catch(noop);
+    hasRecovered = true;
+    if (!session?.isRecording()) await stopUpdates();
+    // An unreadable record may be that of the unfinished route.
+    if (store.get(unreadableRouteCountAtom) > 0) return;
+    await removeRecordedTracks(keyValueStore, (id) => id !== session?.routeId).catch(noop);
+  }
+
+  // Route List can delete the unfinished route without the recorder.
+  store.sub(routesByIdAtom, () => {
+    if (isSessionObsolete()) mutex.runExclusive(releaseSession);
+  });
+
+  return {
+    start: (fields) => runCommand(() => start(fields)),
+    pause,
+    resume: requireSession(resume),
+    finish: requireSession(finish),
+    discard: requireSession(({ routeId }) => routes.deleteRoute(routeId)),
+    retryWrite: requireSession(({ flush }) => flush()),
+    undoStop: (stopId) => requireSession(({ undoStop }) => undoStop(stopId))(),
+    addStop: async () => session?.addStop() ?? null,
+    isTooShort,
+    getLiveTrack: () => session?.liveTrack.getTrack() ?? { waypoints: [], dwells: [] },
+
+    async recover() {
+      if (store.get(launchAtom).status !== 'READY') return;
+      // Waits until every record is loaded.
+      await database.runExclusive(noop);
+      await runCommand(recover);
+    },
+
+    async receiveFixes(fixes) {
+      await session?.addFixes(fixes);
+      if (mutex.isLocked()) return;
+      if (!session?.isRecording()) await mutex.runExclusive(stopUpdates);
+      else if (session.liveTrack.isFull()) await pause().catch(noop);
+    },
+  };
 }

@@ -1,0 +1,82 @@
+// The track of the unfinished route, under keys `recording:<routeId>:<segmentIndex>:<chunkIndex>`.
+// A value is `<clockOffsetMs>:<encoded track>`, with the offset that its times were computed from.
+import { groupBy, range, sortBy } from 'es-toolkit';
+
+import { writeEntries } from './writeEntries.js';
+import { joinTracks, shiftTrack } from '../../core/recording/segmentTracks.js';
+import { decodeTrack, encodeTrack } from '../../core/track/trackCodec.js';
+
+const KEY_PREFIX = 'recording:';
+const WAYPOINTS_PER_CHUNK = 100;
+
+const getRoutePrefix = (routeId) => `${KEY_PREFIX}${routeId}:`;
+
+/** Stores one live `segment`, rewriting only the chunks that have changed. */
+export function createChunkWriter(keyValueStore, routeId, segment) {
+  let firstDirtyIndex = Infinity;
+  let chunkCount = 0;
+
+  function createEntry(chunkIndex) {
+    const startIndex = chunkIndex * WAYPOINTS_PER_CHUNK;
+    const track = segment.getTrack(startIndex, startIndex + WAYPOINTS_PER_CHUNK);
+    return [
+      `${getRoutePrefix(routeId)}${segment.segmentIndex}:${chunkIndex}`,
+      `${segment.getClockOffsetMs()}:${encodeTrack(track)}`,
+    ];
+  }
+
+  /** Records that the waypoints from `waypointIndex` on have changed. */
+  function markDirty(waypointIndex) {
+    firstDirtyIndex = Math.min(firstDirtyIndex, waypointIndex);
+  }
+
+  async function writeChunks() {
+    const startIndex = firstDirtyIndex;
+    // chunkCount never falls, so the chunks past the end of a shortened segment are emptied.
+    chunkCount = Math.max(chunkCount, Math.ceil(segment.getWaypointCount() / WAYPOINTS_PER_CHUNK));
+    const firstChunkIndex = Math.floor(startIndex / WAYPOINTS_PER_CHUNK);
+    if (firstChunkIndex >= chunkCount) return;
+    firstDirtyIndex = Infinity;
+    try {
+      await writeEntries(keyValueStore, range(firstChunkIndex, chunkCount).map(createEntry));
+    } catch (error) {
+      markDirty(startIndex);
+      throw error;
+    }
+  }
+
+  return { markDirty, writeChunks };
+}
+
+/** Returns [chunk], or [] for a damaged value, whose waypoints then show as a gap in the track. */
+function parseChunk([key, value]) {
+  const [segmentIndex, chunkIndex] = key.split(':').slice(2).map(Number);
+  const [offsetText, encodedTrack] = value.split(':');
+  try {
+    const track = decodeTrack(encodedTrack);
+    return [{ segmentIndex, chunkIndex, clockOffsetMs: Number(offsetText), track }];
+  } catch {
+    return [];
+  }
+}
+
+export async function readRecordedTrack(keyValueStore, routeId) {
+  const allKeys = await keyValueStore.getAllKeys();
+  const keys = allKeys.filter((key) => key.startsWith(getRoutePrefix(routeId)));
+  const entries = keys.length > 0 ? await keyValueStore.multiGet(keys) : [];
+  const chunks = sortBy(entries.flatMap(parseChunk), ['segmentIndex', 'chunkIndex']);
+  return joinTracks(
+    Object.values(groupBy(chunks, (chunk) => chunk.segmentIndex)).flatMap((segmentChunks) => {
+      // The offset only falls, so the lowest is the latest estimate.
+      const offsetMs = Math.min(...segmentChunks.map((chunk) => chunk.clockOffsetMs));
+      return segmentChunks.map((chunk) => shiftTrack(chunk.track, offsetMs - chunk.clockOffsetMs));
+    })
+  );
+}
+
+/** Removes the chunks of every route for which `isObsolete(routeId)` is true. */
+export async function removeRecordedTracks(keyValueStore, isObsolete) {
+  const allKeys = await keyValueStore.getAllKeys();
+  const keys = allKeys.filter((key) => key.startsWith(KEY_PREFIX) && isObsolete(key.split(':')[1]));
+  if (keys.length > 0) await keyValueStore.multiRemove(keys);
+}
