@@ -14,3 +14,12 @@ export async function forEachChunk(sequence, visit, onProgress, chunkSize = CHUN
     await onProgress(Math.min(1, (startIndex + chunkSize) / sequence.length));
   }
 }
+
+/** Awaits `visit(item, onItemProgress)` for each of `items`, which share the progress equally. */
+export async function forEachItem(items, visit, onProgress) {
+  for (const [index, item] of items.entries()) {
+    const startFraction = index / items.length;
+    await onProgress(startFraction);
+    await visit(item, scaleProgress(onProgress, startFraction, (index + 1) / items.length));
+  }
+}

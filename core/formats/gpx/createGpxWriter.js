@@ -116,7 +116,9 @@ function formatRecording({ route, rawTrack }) {
         arrivalTime <= (route.trimEndTime ?? Infinity)
     ),
   });
-  return `    <st:recording routeId="${escapeXml(route.id)}">${encodedTrack}</st:recording>\n`;
+  const dismissedTimes = route.dismissedDwellTimes.map(formatUtcTime).join(' ');
+  const attributes = `routeId="${escapeXml(route.id)}" dismissedDwellTimes="${dismissedTimes}"`;
+  return `    <st:recording ${attributes}>${encodedTrack}</st:recording>\n`;
 }
 
 export function createGpxWriter() {

@@ -1,31 +1,38 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
+import ContentNotices from './components/ContentNotices.js';
+import FeedSection from './components/FeedSection.js';
 import FormatChoice from './components/FormatChoice.js';
 import SelectionSummary from './components/SelectionSummary.js';
 import { describeFileError } from '../../../core/formats/describeFileError.js';
+import { settingsAtom } from '../../state/atoms.js';
 import { routesByIdAtom } from '../../state/selectors.js';
+import ActionButton from '../common/ActionButton.js';
+import ChoiceField from '../common/ChoiceField.js';
 import EmptyState from '../common/EmptyState.js';
 import Page from '../common/Page.js';
 import ProgressButton from '../common/ProgressButton.js';
 import SecondaryText from '../common/SecondaryText.js';
-import Section from '../common/Section.js';
-import SegmentedChoice from '../common/SegmentedChoice.js';
 import { useProgressAction } from '../hooks/useProgressAction.js';
 import { useServices } from '../hooks/useServices.js';
 
 const PATH_LABELS = { SNAPPED: 'Snapped to roads', RAW: 'As recorded' };
 
-const ExportScreen = ({ route: { params } }) => {
+const ExportScreen = ({ navigation, route: { params } }) => {
   const { exporter } = useServices();
   const routesById = useAtomValue(routesByIdAtom);
+  const { feedDetails } = useAtomValue(settingsAtom);
   const routeIds = params.routeIds.filter((routeId) => routesById.has(routeId));
   const routes = routeIds.map((routeId) => routesById.get(routeId));
   const [format, setFormat] = useState('GPX');
   const [path, setPath] = useState('SNAPPED');
-  const share = useProgressAction((onProgress) =>
-    exporter.shareRoutes(routeIds, { format, isRaw: path === 'RAW', onProgress })
-  );
+  const [sharedFormat, setSharedFormat] = useState(null);
+  const share = useProgressAction((onProgress) => {
+    setSharedFormat(format);
+    return exporter.shareRoutes(routeIds, { format, isRaw: path === 'RAW', onProgress });
+  });
+  const editFeedDetails = () => navigation.navigate('FeedDetails');
 
   if (routes.length === 0) {
     return (
@@ -38,20 +45,24 @@ const ExportScreen = ({ route: { params } }) => {
     <Page
       title="Export"
       footer={
-        <ProgressButton
-          label="Share"
-          icon="share-variant"
-          action={share}
-          progressLabel="Preparing the file"
-          errorMessage={share.error && describeFileError(share.error)}
-        />
+        format === 'GTFS' && !feedDetails ? (
+          <ActionButton fill label="Continue" onPress={editFeedDetails} />
+        ) : (
+          <ProgressButton
+            label="Share"
+            icon="share-variant"
+            action={share}
+            progressLabel="Preparing the file"
+            errorMessage={share.error && format === sharedFormat && describeFileError(share.error)}
+          />
+        )
       }>
       <SelectionSummary routes={routes} />
       <FormatChoice value={format} onChange={setFormat} />
+      <ContentNotices routes={routes} format={format} />
+      {format === 'GTFS' && <FeedSection feedDetails={feedDetails} onEdit={editFeedDetails} />}
       {routes.some((route) => route.snappedTrackId) && (
-        <Section title="Path">
-          <SegmentedChoice label="Path" options={PATH_LABELS} value={path} onChange={setPath} />
-        </Section>
+        <ChoiceField label="Path" options={PATH_LABELS} value={path} onChange={setPath} />
       )}
       <SecondaryText>{exporter.getFileName(routes, format)}</SecondaryText>
     </Page>

@@ -5,16 +5,20 @@ import { createCsvWriter } from '../../../core/formats/createCsvWriter.js';
 import { createExportEntry } from '../../../core/formats/createExportEntry.js';
 import { createFileName } from '../../../core/formats/createFileName.js';
 import { createGpxWriter } from '../../../core/formats/gpx/createGpxWriter.js';
-import { scaleProgress } from '../../../core/formats/progress.js';
+import { createGtfsWriter } from '../../../core/formats/gtfs/createGtfsWriter.js';
+import { forEachItem } from '../../../core/formats/progress.js';
+import { getLocalDate } from '../../../core/formats/timeZones.js';
+import { settingsAtom } from '../../state/atoms.js';
 import { routesAtom } from '../../state/selectors.js';
 
 // A writer receives one route at a time, so that only that route's tracks need to be in memory.
 const FORMATS = {
   GPX: { suffix: '.gpx', mimeType: 'application/gpx+xml', createWriter: createGpxWriter },
   CSV: { suffix: '_stops.csv', mimeType: 'text/csv', createWriter: createCsvWriter },
+  GTFS: { suffix: '_gtfs.zip', mimeType: 'application/zip', createWriter: createGtfsWriter },
 };
 
-export function createExporter({ store, database, routes: routeService, files }) {
+export function createExporter({ store, database, routes: routeService, files, clock, device }) {
   const getFileName = (routes, format) =>
     createFileName(routes, FORMATS[format].suffix, store.get(routesAtom));
 
@@ -26,20 +30,18 @@ export function createExporter({ store, database, routes: routeService, files })
     return createExportEntry(route, tracks, { isRaw });
   }
 
-  /** Returns { fileName, mimeType, content } for the finished routes `routeIds`, oldest first. */
+  /**
+   * Returns { fileName, mimeType, content } for the finished routes `routeIds`, oldest first.
+   * Format GTFS requires `feedDetails` in the settings.
+   */
   async function createFile(routeIds, { format, isRaw = false, onProgress = noop }) {
     const { mimeType, createWriter } = FORMATS[format];
     const routes = sortBy(routeIds.map(routeService.getRoute), ['startedAt']);
-    const writer = createWriter({ routes });
-    for (const [index, route] of routes.entries()) {
-      const onRouteProgress = scaleProgress(
-        onProgress,
-        index / routes.length,
-        (index + 1) / routes.length
-      );
-      await onRouteProgress(0);
-      await writer.addEntry(await loadEntry(route, isRaw), onRouteProgress);
-    }
+    const { feedDetails } = store.get(settingsAtom);
+    const writer = createWriter({ routes, feedDetails, createdAt: clock.now() });
+    const addRoute = async (route, onRouteProgress) =>
+      writer.addEntry(await loadEntry(route, isRaw), onRouteProgress);
+    await forEachItem(routes, addRoute, onProgress);
     return { fileName: getFileName(routes, format), mimeType, content: writer.finishFile() };
   }
 
@@ -53,5 +55,7 @@ export function createExporter({ store, database, routes: routeService, files })
     }
   }
 
-  return { getFileName, createFile, shareRoutes };
+  const getToday = () => getLocalDate(clock.now(), device.getTimeZone().utcOffsetMinutes);
+
+  return { getToday, getFileName, createFile, shareRoutes };
 }

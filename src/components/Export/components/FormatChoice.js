@@ -13,6 +13,11 @@ const FORMAT_ROWS = {
     title: 'Stop table (CSV)',
     description: 'Times and distances, for spreadsheets',
   },
+  GTFS: {
+    icon: 'timetable',
+    title: 'Draft GTFS feed',
+    description: 'For scheduling tools and journey planners',
+  },
 };
 
 const FormatChoice = ({ value, onChange }) => (

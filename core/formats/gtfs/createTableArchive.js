@@ -1,0 +1,38 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+import { strToU8, Zip, ZipDeflate } from 'fflate';
+import Papa from 'papaparse';
+
+// Higher levels take several times as long on Hermes, for a slightly smaller file.
+const COMPRESSION_LEVEL = 1;
+const NEWLINE = '\r\n';
+
+/** A zip archive of CSV tables, compressed as rows are added. */
+export function createTableArchive(modifiedTime) {
+  const parts = [];
+  const streamsByName = new Map();
+  const zip = new Zip((error, part) => {
+    if (error) throw error;
+    parts.push(part);
+  });
+
+  return {
+    /** Appends `rows`: objects whose keys are the table's columns. */
+    addRows(fileName, rows) {
+      const header = !streamsByName.has(fileName);
+      if (header) {
+        const stream = new ZipDeflate(fileName, { level: COMPRESSION_LEVEL });
+        stream.mtime = modifiedTime;
+        zip.add(stream);
+        streamsByName.set(fileName, stream);
+      }
+      const text = Papa.unparse(rows, { header, newline: NEWLINE }) + NEWLINE;
+      streamsByName.get(fileName).push(strToU8(text));
+    },
+
+    finishArchive() {
+      for (const stream of streamsByName.values()) stream.push(new Uint8Array(), true);
+      zip.end();
+      return concatBytes(...parts);
+    },
+  };
+}

@@ -1,0 +1,94 @@
+// The agency and service calendar that a GTFS feed needs and a recording does not hold.
+import { attempt } from 'es-toolkit';
+import * as v from 'valibot';
+
+import { formatDate, parseDate } from './parseDate.js';
+import { parseWebAddress } from './parseWebAddress.js';
+import { collapseWhitespace } from '../plainText.js';
+
+const MAX_AGENCY_NAME_LENGTH = 100;
+const DEFAULT_PERIOD_MS = 364 * 24 * 3600 * 1000;
+
+/** Maps the day columns of calendar.txt to their labels. */
+export const WEEKDAY_LABELS = {
+  monday: 'Mon',
+  tuesday: 'Tue',
+  wednesday: 'Wed',
+  thursday: 'Thu',
+  friday: 'Fri',
+  saturday: 'Sat',
+  sunday: 'Sun',
+};
+export const WEEKDAYS = Object.keys(WEEKDAY_LABELS);
+
+const describeDateError = ({ code, details }) =>
+  code === 'DATE_AMBIGUOUS'
+    ? `Is this ${details.dates.map(formatDate).join(' or ')}? Write the month as a word.`
+    : 'Enter a day, month and year that exist, such as 7 Jan 2027.';
+
+const dateSchema = v.pipe(
+  v.string(),
+  v.rawTransform(({ dataset, addIssue }) => {
+    const [error, date] = attempt(() => parseDate(dataset.value));
+    if (error) addIssue({ message: describeDateError(error) });
+    return date;
+  })
+);
+
+const feedFieldsSchema = v.pipe(
+  v.object({
+    agencyName: v.pipe(
+      v.string(),
+      v.transform(collapseWhitespace),
+      v.nonEmpty('Enter the agency’s name.'),
+      v.maxLength(MAX_AGENCY_NAME_LENGTH, `Use ${MAX_AGENCY_NAME_LENGTH} characters or fewer.`)
+    ),
+    agencyUrl: v.pipe(
+      v.string(),
+      v.transform(parseWebAddress),
+      v.check(Boolean, 'Enter a web address, such as buses.example.com.')
+    ),
+    serviceDays: v.pipe(v.array(v.picklist(WEEKDAYS)), v.nonEmpty('Choose at least one day.')),
+    startDate: dateSchema,
+    endDate: dateSchema,
+  }),
+  v.forward(
+    v.partialCheck(
+      [['startDate'], ['endDate']],
+      ({ startDate, endDate }) => startDate <= endDate,
+      'Choose a last day on or after the first day.'
+    ),
+    ['endDate']
+  )
+);
+
+/** Returns { values, errors }: the feed details (null if invalid) and a message per typed field. */
+export function validateFeedFields(fields) {
+  const { success, output, issues = [] } = v.safeParse(feedFieldsSchema, fields);
+  return {
+    values: success ? output : null,
+    errors: Object.fromEntries(issues.map((issue) => [v.getDotPath(issue), issue.message])),
+  };
+}
+
+/** Returns the form's fields for `feedDetails`; without any, a year of weekdays from `today`. */
+export function createFeedFields(feedDetails, today) {
+  const { startDate = today, endDate = today + DEFAULT_PERIOD_MS } = feedDetails ?? {};
+  return {
+    agencyName: '',
+    agencyUrl: '',
+    serviceDays: WEEKDAYS.slice(0, 5),
+    ...feedDetails,
+    startDate: formatDate(startDate),
+    endDate: formatDate(endDate),
+  };
+}
+
+/** Returns "Every day", "Mon to Fri" or "Mon, Wed". */
+export function formatServiceDays(serviceDays) {
+  const days = WEEKDAYS.filter((day) => serviceDays.includes(day));
+  const labels = days.map((day) => WEEKDAY_LABELS[day]);
+  if (days.length === WEEKDAYS.length) return 'Every day';
+  const isRange = days.length > 2 && WEEKDAYS.join().includes(days.join());
+  return isRange ? `${labels[0]} to ${labels.at(-1)}` : labels.join(', ');
+}

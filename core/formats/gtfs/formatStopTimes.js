@@ -1,0 +1,34 @@
+import { getLocalDate } from '../timeZones.js';
+
+// A passing time farther than this from the stop's dwell was edited, and overrides the dwell.
+const MAX_DWELL_GAP_MS = 30000;
+
+function getVisitInterval({ passingTime, arrivalTime, departureTime }) {
+  const hasDwell =
+    arrivalTime !== null &&
+    Math.max(arrivalTime - passingTime, passingTime - departureTime) <= MAX_DWELL_GAP_MS;
+  return hasDwell ? [arrivalTime, departureTime] : [passingTime, passingTime];
+}
+
+function formatServiceTime(elapsedMs) {
+  const elapsedS = elapsedMs / 1000;
+  return [elapsedS / 3600, (elapsedS / 60) % 60, elapsedS % 60]
+    .map((value) => String(Math.floor(value)).padStart(2, '0'))
+    .join(':');
+}
+
+/**
+ * Returns [arrival_time, departure_time] for each stop of `route`. Times count from the local
+ * midnight before the run starts, so they pass 24:00:00, and they never decrease.
+ */
+export function formatStopTimes({ stops, startedAt, trimStartTime, utcOffsetMinutes }) {
+  const intervals = stops.map(getVisitInterval);
+  let latestTime = Math.min(trimStartTime ?? startedAt, intervals[0][0]);
+  const midnightTime = getLocalDate(latestTime, utcOffsetMinutes) - utcOffsetMinutes * 60000;
+  return intervals.map((interval) =>
+    interval.map((time) => {
+      latestTime = Math.max(latestTime, time);
+      return formatServiceTime(latestTime - midnightTime);
+    })
+  );
+}

@@ -1,0 +1,28 @@
+import { MAX_NOTES_LENGTH, MAX_STOP_COUNT, MAX_WAYPOINT_COUNT } from '../../limits.js';
+import { formatCount } from '../../text/formatQuantity.js';
+
+// Maps a reason to [noun, qualifier].
+const OMISSION_TEXTS = {
+  TRACK_TOO_SHORT: ['track', 'with too few points'],
+  TRACK_WITHOUT_POSITIONS: ['track', 'with no valid positions'],
+  TRACK_WITHOUT_TIMES: ['track', 'with no times'],
+  TRACK_WITH_EQUAL_TIMES: ['track', 'with too few points at different times'],
+  TRACK_INACCURATE: ['track', 'with too few accurate points'],
+  TRACK_TOO_LONG: ['track', `over the limit of ${MAX_WAYPOINT_COUNT.toLocaleString('en')} points`],
+  PLANNED_ROUTE: ['planned route', 'with no recorded track'],
+  POINT_WITHOUT_POSITION: ['point', 'with no valid position'],
+  POINT_WITHOUT_TIME: ['point', 'with no valid time'],
+  POINT_REJECTED: ['point', 'with poor accuracy, a repeated time or an impossible jump'],
+  MARKER_WITHOUT_POSITION: ['waypoint', 'with no valid position'],
+  MARKER_OFF_PATH: ['waypoint', 'far from the path'],
+  STOP_OVER_LIMIT: ['waypoint', `over the limit of ${MAX_STOP_COUNT} stops a route`],
+  NOTES_TRUNCATED: ['note', `cut to ${MAX_NOTES_LENGTH} characters`],
+};
+
+/** Returns one phrase per reason in `omissionCounts`, such as "2 tracks with no times". */
+export const describeOmissions = (omissionCounts) =>
+  Object.entries(OMISSION_TEXTS)
+    .filter(([reason]) => omissionCounts[reason])
+    .map(
+      ([reason, [noun, qualifier]]) => `${formatCount(omissionCounts[reason], noun)} ${qualifier}`
+    );

@@ -1,0 +1,52 @@
+// Another tool's GPX names no time zone, so a route gets the device's, or one for a chosen offset.
+import { range } from 'es-toolkit';
+
+const DAY_MS = 24 * 3600 * 1000;
+const FRACTIONAL_OFFSET_ZONES = new Map([
+  [-570, 'Pacific/Marquesas'],
+  [-210, 'America/St_Johns'],
+  [-150, 'America/St_Johns'],
+  [210, 'Asia/Tehran'],
+  [270, 'Asia/Kabul'],
+  [330, 'Asia/Kolkata'],
+  [345, 'Asia/Kathmandu'],
+  [390, 'Asia/Yangon'],
+  [525, 'Australia/Eucla'],
+  [570, 'Australia/Darwin'],
+  [630, 'Australia/Adelaide'],
+  [765, 'Pacific/Chatham'],
+  [825, 'Pacific/Chatham'],
+]);
+
+/** Every UTC offset in use, ascending. */
+export const UTC_OFFSETS_MINUTES = [
+  ...range(-12 * 60, 15 * 60, 60),
+  ...FRACTIONAL_OFFSET_ZONES.keys(),
+].sort((first, second) => first - second);
+
+/** Returns the name of an IANA zone that has `utcOffsetMinutes`, one of UTC_OFFSETS_MINUTES. */
+export function getOffsetZoneName(utcOffsetMinutes) {
+  if (utcOffsetMinutes === 0) return 'UTC';
+  // The sign in an Etc zone name is the opposite of the offset's.
+  const fixedZone = `Etc/GMT${utcOffsetMinutes > 0 ? '-' : '+'}${Math.abs(utcOffsetMinutes) / 60}`;
+  return FRACTIONAL_OFFSET_ZONES.get(utcOffsetMinutes) ?? fixedZone;
+}
+
+/** Returns { timeZone, utcOffsetMinutes }: `deviceZone`, unless another valid offset is given. */
+export function selectTimeZone(utcOffsetMinutes, deviceZone) {
+  const isDeviceOffset = utcOffsetMinutes === deviceZone.utcOffsetMinutes;
+  if (isDeviceOffset || !UTC_OFFSETS_MINUTES.includes(utcOffsetMinutes)) return deviceZone;
+  return { timeZone: getOffsetZoneName(utcOffsetMinutes), utcOffsetMinutes };
+}
+
+/** Returns the local date of `time` as the epoch milliseconds of that date's UTC midnight. */
+export const getLocalDate = (time, utcOffsetMinutes) =>
+  Math.floor((time + utcOffsetMinutes * 60000) / DAY_MS) * DAY_MS;
+
+/** Returns "UTC", "UTC+2" or "UTC−3:30". */
+export function formatUtcOffset(utcOffsetMinutes) {
+  if (utcOffsetMinutes === 0) return 'UTC';
+  const minutes = Math.abs(utcOffsetMinutes);
+  const sign = utcOffsetMinutes < 0 ? '−' : '+';
+  return `UTC${sign}${Math.floor(minutes / 60)}${minutes % 60 ? `:${minutes % 60}` : ''}`;
+}

@@ -1,0 +1,23 @@
+import StopChoice from './StopChoice.js';
+import TimeZoneChoice from './TimeZoneChoice.js';
+import { validateRouteFields } from '../../../../core/route/routeFields.js';
+import RouteFieldsForm from '../../common/RouteFieldsForm.js';
+
+const DraftEditor = ({ draft, showsErrors, onChange }) => (
+  <>
+    <RouteFieldsForm
+      fields={draft.fields}
+      errors={showsErrors ? validateRouteFields(draft.fields).errors : {}}
+      onChange={(fields) => onChange({ fields })}
+    />
+    {draft.sourceRouteId === null && (
+      <TimeZoneChoice
+        route={draft.route}
+        onChange={(zone) => onChange({ route: { ...draft.route, ...zone } })}
+      />
+    )}
+    <StopChoice draft={draft} onChange={(selectedStopIds) => onChange({ selectedStopIds })} />
+  </>
+);
+
+export default DraftEditor;

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  formatUtcOffset,
+  selectTimeZone,
+  UTC_OFFSETS_MINUTES,
+} from '../../../../core/formats/timeZones.js';
+import Card from '../../common/Card.js';
+import IconAction from '../../common/IconAction.js';
+import ListRow from '../../common/ListRow.js';
+import Section from '../../common/Section.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useServices } from '../../hooks/useServices.js';
+
+/** Sets the zone of a ride that was recorded elsewhere, by the local time at which it started. */
+const TimeZoneChoice = ({ route: { startedAt, utcOffsetMinutes }, onChange }) => {
+  const { formatShortTime } = useFormatters();
+  const deviceZone = useServices().device.getTimeZone(startedAt);
+  const isDeviceZone = utcOffsetMinutes === deviceZone.utcOffsetMinutes;
+  const getStepProps = (offsetMinutes) => ({
+    disabled: offsetMinutes === undefined,
+    onPress: () => onChange(selectTimeZone(offsetMinutes, deviceZone)),
+  });
+  return (
+    <Section title="Time zone of the ride">
+      <Card>
+        <ListRow
+          title={`Started at ${formatShortTime(startedAt, utcOffsetMinutes)}`}
+          description={`${formatUtcOffset(utcOffsetMinutes)}${isDeviceZone ? ', as on this device' : ''}`}
+          right={
+            <View style={styles.stepper}>
+              <IconAction
+                icon="minus-circle-outline"
+                label="Earlier time zone"
+                {...getStepProps(
+                  UTC_OFFSETS_MINUTES.findLast((offset) => offset < utcOffsetMinutes)
+                )}
+              />
+              <IconAction
+                icon="plus-circle-outline"
+                label="Later time zone"
+                {...getStepProps(UTC_OFFSETS_MINUTES.find((offset) => offset > utcOffsetMinutes))}
+              />
+            </View>
+          }
+        />
+      </Card>
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({ stepper: { flexDirection: 'row' } });
+
+export default TimeZoneChoice;
