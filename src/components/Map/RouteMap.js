@@ -1,3 +1,110 @@
-const RouteMap = () => null;
+import { useIsFocused } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import FlyOverControls, { FLY_OVER_CONTROLS_HEIGHT } from './components/FlyOverControls.js';
+import GridMapView from './components/GridMapView.js';
+import MapButtons from './components/MapButtons.js';
+import MapContent from './components/MapContent.js';
+import MapPlaceholder from './components/MapPlaceholder.js';
+import { useFlyOver } from './hooks/useFlyOver.js';
+import { useMapCamera } from './hooks/useMapCamera.js';
+import {
+  anchorCamera,
+  computeBounds,
+  getVisibleCenter,
+  hasPosition,
+} from '../../../core/map/camera.js';
+import { computeFlyOverCamera } from '../../../core/map/flyOver.js';
+import { isForegroundAtom, isOnlineAtom } from '../../state/atoms.js';
+import { createStylesHook } from '../hooks/createStylesHook.js';
+import { useServices } from '../hooks/useServices.js';
+
+const EMPTY_LIST = [];
+
+/**
+ * The map of one route; it fills its parent. It follows `vehicle`, else centres `focusPoint`, else
+ * fits the route. `insets` is { top, bottom }: the margins that the screen covers. The remaining
+ * props are those of MapContent.
+ */
+const RouteMap = ({ focusPoint, insets, isFlyingOver, onFlyOverClose, ...contentProps }) => {
+  const { waypoints = EMPTY_LIST, stops = EMPTY_LIST, vehicle, selectedStopId } = contentProps;
+  const styles = useStyles();
+  const { MapView } = useServices().maps;
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [prefersGrid, setPrefersGrid] = useState(false);
+  const isOnline = useAtomValue(isOnlineAtom);
+  const isForeground = useAtomValue(isForegroundAtom);
+  const isActive = useIsFocused() && isForeground;
+  const isGrid = !MapView || (prefersGrid && !isOnline);
+
+  const flyOver = useFlyOver(waypoints, isFlyingOver, isActive);
+  const margins = { top: 0, right: 0, bottom: 0, left: 0, ...insets };
+  const viewport = { ...size, ...margins };
+  if (flyOver) viewport.bottom += FLY_OVER_CONTROLS_HEIGHT;
+  const pathBounds = useMemo(() => computeBounds(waypoints), [waypoints]);
+  const cameraControl = useMapCamera({
+    viewport,
+    bounds: useMemo(() => computeBounds([...pathBounds, ...stops]), [pathBounds, stops]),
+    vehicle,
+    focusPoint: hasPosition(focusPoint) ? focusPoint : null,
+    focusId: selectedStopId,
+  });
+  const flyOverProps = flyOver && {
+    camera: isGrid
+      ? anchorCamera(flyOver.frame, flyOver.frame.zoom - 1, getVisibleCenter(viewport))
+      : computeFlyOverCamera(flyOver.frame, viewport),
+    transition: 'JUMP',
+    vehicle: { ...flyOver.frame, headingDeg: null },
+    isFlyingOver: true,
+  };
+
+  function handleLayout({ nativeEvent }) {
+    const { width, height } = nativeEvent.layout;
+    // A screen that another one covers may be laid out with no size.
+    if (width > 0 && height > 0) setSize({ width, height });
+  }
+
+  return (
+    <View testID="route-map" style={styles.map} onLayout={handleLayout}>
+      {cameraControl.camera ? (
+        <>
+          <MapContent
+            {...contentProps}
+            MapView={isGrid ? GridMapView : MapView}
+            waypoints={waypoints}
+            stops={stops}
+            viewport={viewport}
+            camera={cameraControl.camera}
+            transition={cameraControl.transition}
+            isActive={isActive}
+            onCameraChange={cameraControl.holdCamera}
+            {...flyOverProps}
+          />
+          <View style={[styles.controls, margins]}>
+            {flyOver ? (
+              <FlyOverControls flyOver={flyOver} stops={stops} onClose={onFlyOverClose} />
+            ) : (
+              <MapButtons
+                cameraControl={cameraControl}
+                hasTarget={Boolean(vehicle) || hasPosition(focusPoint)}
+                isGrid={isGrid}
+                onToggleGrid={MapView && !isOnline ? () => setPrefersGrid(!isGrid) : null}
+              />
+            )}
+          </View>
+        </>
+      ) : (
+        <MapPlaceholder size={size} />
+      )}
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(({ colors }) => ({
+  map: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: colors.mapGround },
+  controls: { position: 'absolute', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+}));
 
 export default RouteMap;

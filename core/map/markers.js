@@ -1,0 +1,109 @@
+// A marker is { id, kind, lat, lon, size, zIndex } plus the fields that its kind draws. All values
+// are primitives, so a view can skip the markers that have not changed.
+import { minBy } from 'es-toolkit';
+
+import { hasPosition, projectToScreen } from './camera.js';
+
+export const DISC_SIZE = 28;
+const DOT_SIZE = 11;
+const HALO_SIZE = 60;
+const DISC_SPACING = DISC_SIZE + 6;
+const DOT_SPACING = DOT_SIZE + 3;
+const PRESS_RADIUS = 24;
+
+const MARKER_KINDS = {
+  PATH_END: { size: DOT_SIZE, zIndex: 1 },
+  SUGGESTION_DOT: { size: DOT_SIZE, zIndex: 2 },
+  STOP_DOT: { size: DOT_SIZE, zIndex: 3 },
+  SUGGESTION: { size: DISC_SIZE, zIndex: 4 },
+  STOP: { size: DISC_SIZE, zIndex: 5 },
+  SELECTED_STOP: { size: HALO_SIZE, zIndex: 6 },
+  VEHICLE: { size: HALO_SIZE, zIndex: 7 },
+};
+const DOT_KINDS = { STOP: 'STOP_DOT', SUGGESTION: 'SUGGESTION_DOT' };
+
+export const createMarker = (kind, id, { lat, lon }, fields) => ({
+  ...fields,
+  ...MARKER_KINDS[kind],
+  kind,
+  id,
+  lat,
+  lon,
+});
+
+/** Returns a spatial hash of screen offsets that finds any offset closer than `spacing`. */
+function createCollisionGrid(spacing) {
+  const cells = new Map();
+  const getCellKey = (x, y) => Math.floor(x / spacing) * 2 ** 24 + Math.floor(y / spacing);
+  return {
+    addOffset(offset) {
+      const key = getCellKey(offset.x, offset.y);
+      cells.set(key, [...(cells.get(key) ?? []), offset]);
+    },
+    hasCollision({ x, y }) {
+      const isNear = (other) => Math.hypot(other.x - x, other.y - y) < spacing;
+      for (let column = -1; column <= 1; column++) {
+        for (let row = -1; row <= 1; row++) {
+          const cell = cells.get(getCellKey(x + column * spacing, y + row * spacing));
+          if (cell?.some(isNear)) return true;
+        }
+      }
+      return false;
+    },
+  };
+}
+
+/** Returns a marker per positioned stop and suggestion, ordered by its claim to a full disc. */
+export function createStopMarkers({ stops, suggestions, selectedStopId, isDraggable }) {
+  const positionedStops = stops.filter(hasPosition);
+  const selectedStop = positionedStops.find(({ id }) => id === selectedStopId);
+  const leadingStops = [selectedStop, positionedStops[0], positionedStops.at(-1)].filter(Boolean);
+  return [
+    ...[...new Set([...leadingStops, ...positionedStops])].map((stop) =>
+      createMarker(stop === selectedStop ? 'SELECTED_STOP' : 'STOP', stop.id, stop, {
+        stopId: stop.id,
+        seq: stop.seq,
+        isEstimated: stop.positionSource === 'ESTIMATED',
+        isDraggable: isDraggable && stop === selectedStop,
+      })
+    ),
+    ...suggestions.map((suggestion, suggestionIndex) =>
+      createMarker('SUGGESTION', `suggestion-${suggestionIndex}`, suggestion, { suggestionIndex })
+    ),
+  ];
+}
+
+/**
+ * Returns the `markers` to draw in `region`. One that would overlap an earlier disc becomes a dot,
+ * and a dot that would overlap an earlier marker is omitted. Markers outside `region` take part,
+ * so panning changes no marker's kind. `spacingScale` multiplies the distance between discs.
+ */
+export function layOutMarkers(markers, region, spacingScale = 1) {
+  const discGrid = createCollisionGrid(DISC_SPACING * spacingScale);
+  const dotGrid = createCollisionGrid(DOT_SPACING);
+  const drawnMarkers = [];
+  for (const marker of markers) {
+    const offset = projectToScreen(region, marker);
+    const isCrowded = discGrid.hasCollision(offset);
+    if (isCrowded && dotGrid.hasCollision(offset)) continue;
+    dotGrid.addOffset(offset);
+    if (!isCrowded) discGrid.addOffset(offset);
+    if (Math.abs(offset.x) > region.halfWidth || Math.abs(offset.y) > region.halfHeight) continue;
+    drawnMarkers.push(
+      isCrowded ? createMarker(DOT_KINDS[marker.kind], marker.id, marker, marker) : marker
+    );
+  }
+  return drawnMarkers;
+}
+
+/** Returns the marker that a press at `point` hits, or undefined. A disc hides what is under it. */
+export function findPressedMarker(markers, point, zoom) {
+  const measureDistance = (marker) => {
+    const { x, y } = projectToScreen({ ...point, zoom }, marker);
+    return Math.hypot(x, y);
+  };
+  return minBy(
+    markers.filter((marker) => measureDistance(marker) <= PRESS_RADIUS),
+    (marker) => measureDistance(marker) - Math.min(marker.size, DISC_SIZE) / 2
+  );
+}

@@ -1,0 +1,118 @@
+import { sumBy } from 'es-toolkit';
+import simplify from 'simplify-js';
+
+import { computeNorthing, computePointsPerDegree } from './camera.js';
+import { wrapAngleDeg } from '../geo/sphere.js';
+
+export const MAX_DRAWN_POINT_COUNT = 2000;
+export const MAX_LINE_COUNT = 200;
+const TOLERANCE_POINTS = 0.4;
+
+/** Returns the runs { startIndex, endIndex, isDashed } of equally styled, connected edges. */
+function findRuns(waypoints, outages) {
+  const runs = [];
+  let run = null;
+  let outageIndex = 0;
+  for (let index = 1; index < waypoints.length; index++) {
+    const from = waypoints[index - 1];
+    const to = waypoints[index];
+    if (from.segmentIndex !== to.segmentIndex) {
+      run = null;
+      continue;
+    }
+    const time = (from.recordedAt + to.recordedAt) / 2;
+    while (outageIndex < outages.length && outages[outageIndex].endTime <= time) outageIndex++;
+    const isDashed = outageIndex < outages.length && outages[outageIndex].startTime < time;
+    if (run?.isDashed !== isDashed) {
+      run = { startIndex: index - 1, endIndex: index, isDashed };
+      runs.push(run);
+    }
+    run.endIndex = index;
+  }
+  return runs;
+}
+
+/** Projects `waypoints` once, for selectLines. `outages` are { startTime, endTime } in order. */
+export function preparePath(waypoints, outages) {
+  const originLon = waypoints[0]?.lon ?? 0;
+  const eastings = new Float64Array(waypoints.length);
+  const northings = new Float64Array(waypoints.length);
+  for (let index = 0; index < waypoints.length; index++) {
+    eastings[index] = wrapAngleDeg(waypoints[index].lon - originLon);
+    northings[index] = computeNorthing(waypoints[index].lat);
+  }
+  return { waypoints, originLon, eastings, northings, runs: findRuns(waypoints, outages) };
+}
+
+/** Returns each waypoint's Cohen–Sutherland outcode: one bit per side of `region` it lies beyond. */
+function computeOutcodes({ originLon, eastings, northings }, region) {
+  const scale = computePointsPerDegree(region.zoom);
+  const centerX = wrapAngleDeg(region.lon - originLon);
+  const centerY = computeNorthing(region.lat);
+  const maxX = region.halfWidth / scale;
+  const maxY = region.halfHeight / scale;
+  const outcodes = new Uint8Array(eastings.length);
+  for (let index = 0; index < outcodes.length; index++) {
+    const x = eastings[index] - centerX;
+    const y = northings[index] - centerY;
+    outcodes[index] = (x < -maxX ? 1 : x > maxX ? 2 : 0) | (y < -maxY ? 4 : y > maxY ? 8 : 0);
+  }
+  return outcodes;
+}
+
+/**
+ * Returns the vertices { x, y, index } of `run` that shape its visible part, at least `tolerance`
+ * apart, or [] if none of it is visible. A stretch beyond one side collapses to one hidden edge.
+ */
+function clipRun({ eastings, northings }, { startIndex, endIndex }, outcodes, tolerance) {
+  const createVertex = (index) => ({ x: eastings[index], y: northings[index], index });
+  let previous = createVertex(startIndex);
+  const vertices = [previous];
+  let sharedOutcode = outcodes[startIndex];
+  for (let index = startIndex + 1; index < endIndex; index++) {
+    sharedOutcode &= outcodes[index] & outcodes[index + 1];
+    if (sharedOutcode !== 0) continue;
+    const deltaX = eastings[index] - previous.x;
+    const deltaY = northings[index] - previous.y;
+    if (outcodes[index] === 0 && deltaX * deltaX + deltaY * deltaY < tolerance * tolerance)
+      continue;
+    previous = createVertex(index);
+    vertices.push(previous);
+    sharedOutcode = outcodes[index];
+  }
+  const isHidden = vertices.length === 1 && (sharedOutcode & outcodes[endIndex]) !== 0;
+  return isHidden ? [] : [...vertices, createVertex(endIndex)];
+}
+
+const countVertices = (run) => run.vertices.length;
+
+/**
+ * Returns the lines { id, isDashed, points } that draw `path` inside `region`, with at most
+ * MAX_DRAWN_POINT_COUNT points. Beyond MAX_LINE_COUNT visible lines, outages are drawn solid, and
+ * then the smallest segments are omitted, until the region shrinks.
+ */
+export function selectLines(path, region) {
+  const outcodes = computeOutcodes(path, region);
+  let tolerance = TOLERANCE_POINTS / computePointsPerDegree(region.zoom);
+  const clipRuns = (runs) =>
+    runs
+      .map((run) => ({ ...run, vertices: clipRun(path, run, outcodes, tolerance) }))
+      .filter(countVertices);
+
+  let runs = clipRuns(path.runs);
+  if (runs.length > MAX_LINE_COUNT) {
+    runs = clipRuns(findRuns(path.waypoints, []))
+      .sort((first, second) => countVertices(second) - countVertices(first))
+      .slice(0, MAX_LINE_COUNT);
+  }
+  do {
+    for (const run of runs) run.vertices = simplify(run.vertices, tolerance);
+    tolerance *= 2;
+  } while (sumBy(runs, countVertices) > MAX_DRAWN_POINT_COUNT);
+
+  return runs.map(({ startIndex, isDashed, vertices }) => ({
+    id: `line-${startIndex}`,
+    isDashed,
+    points: vertices.map(({ index }) => path.waypoints[index]),
+  }));
+}

@@ -1,0 +1,77 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { View } from 'react-native';
+
+import BrowserMarker from './BrowserMarker.js';
+import { createMapStyle } from './createMapStyle.js';
+import { useMapLibre } from './useMapLibre.js';
+import SecondaryText from '../../src/components/common/SecondaryText.js';
+import { createStylesHook } from '../../src/components/hooks/createStylesHook.js';
+import { radii, sizes, spacing } from '../../src/styles/theme.js';
+import { createFeature, createFeatureCollection, getCoordinates } from '../town/geoJson.js';
+
+const SATELLITE_NOTE = 'The browser has no satellite imagery';
+
+/** The MapView stand-in for browsers. The app's MapContent lists its props. */
+const BrowserMapView = ({ basemapUrl, attribution, ...props }) => {
+  const { viewport, lines, markers, renderMarker, onDragMarker } = props;
+  const { isDark, isSatellite, isFlyingOver, lineColor, lineWidth } = props;
+  const styles = useStyles();
+  const containerRef = useRef(null);
+  const mapStyle = useMemo(
+    () => createMapStyle({ basemapUrl, isDark, isSatellite, isFlyingOver, lineColor, lineWidth }),
+    [basemapUrl, isDark, isSatellite, isFlyingOver, lineColor, lineWidth]
+  );
+  const map = useMapLibre(containerRef, mapStyle, props);
+
+  useEffect(() => {
+    map?.setStyle(mapStyle);
+  }, [map, mapStyle]);
+
+  // Depends on mapStyle because setStyle empties the route source.
+  useEffect(() => {
+    const features = lines.map(({ points, isDashed }) =>
+      createFeature('LineString', points.map(getCoordinates), { isDashed })
+    );
+    map?.getSource('route').setData(createFeatureCollection(features));
+  }, [map, mapStyle, lines]);
+
+  return (
+    <View style={[styles.fill, isFlyingOver && styles.locked]}>
+      <View ref={containerRef} testID="street-map" style={styles.fill} />
+      {map &&
+        markers.map((marker) => (
+          <BrowserMarker key={marker.id} map={map} marker={marker} onDrag={onDragMarker}>
+            {renderMarker(marker)}
+          </BrowserMarker>
+        ))}
+      <View style={[styles.notes, styles.locked, { bottom: viewport.bottom }]}>
+        {[isSatellite && SATELLITE_NOTE, attribution].filter(Boolean).map((note) => (
+          <SecondaryText key={note} variant="labelSmall" style={styles.note}>
+            {note}
+          </SecondaryText>
+        ))}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(({ colors }) => ({
+  fill: { flex: 1 },
+  locked: { pointerEvents: 'none' },
+  notes: {
+    position: 'absolute',
+    left: spacing.md,
+    right: sizes.touchTarget + spacing.lg,
+    alignItems: 'flex-start',
+  },
+  note: {
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.sm,
+    backgroundColor: colors.surface,
+    fontWeight: '400',
+  },
+}));
+
+export default BrowserMapView;

@@ -1,0 +1,46 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+
+import NativeLine from './NativeLine.js';
+import NativeMarker from './NativeMarker.js';
+import { assignSlots } from './assignSlots.js';
+
+/** The map's children, as an append-only list of slots. A marker slot's type is its size. */
+const NativeFeatures = (props) => {
+  const { lines, lineColor, lineWidth, markers, renderMarker, onPress, onDragMarker } = props;
+  const [assignment, setAssignment] = useState({ slots: [] });
+  if (assignment.lines !== lines || assignment.markers !== markers) {
+    const items = [
+      ...lines.map((line) => ({ ...line, type: line.isDashed ? 'DASHED' : 'SOLID' })),
+      ...markers.map((marker) => ({ id: marker.id, type: marker.size, marker })),
+    ];
+    setAssignment({ lines, markers, slots: assignSlots(assignment.slots, items) });
+  }
+
+  // Markers read the handlers from a ref, so new handlers do not render every marker again.
+  const handlersRef = useRef(null);
+  useLayoutEffect(() => {
+    handlersRef.current = { onPress, onDragMarker };
+  });
+
+  return assignment.slots.map(({ type, item }, index) =>
+    typeof type === 'number' ? (
+      <NativeMarker
+        key={index}
+        marker={item?.marker}
+        size={type}
+        renderMarker={renderMarker}
+        handlersRef={handlersRef}
+      />
+    ) : (
+      <NativeLine
+        key={index}
+        points={item?.points}
+        isDashed={type === 'DASHED'}
+        color={lineColor}
+        width={lineWidth}
+      />
+    )
+  );
+};
+
+export default NativeFeatures;

@@ -1,0 +1,41 @@
+import { isEqual } from 'es-toolkit';
+import { memo, useEffect, useRef } from 'react';
+import { Platform, View } from 'react-native';
+import { Marker } from 'react-native-maps';
+
+import { convertFromLatLng, convertToLatLng, OFFSCREEN_POINT } from './nativeGeometry.js';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+/**
+ * One marker slot; `marker` is undefined while it is vacant. Its single child keeps its `size` and
+ * is never removed, since Android would replace it with a red pin.
+ */
+const NativeMarker = ({ marker, size, renderMarker, handlersRef }) => {
+  const markerRef = useRef(null);
+
+  // Android draws the child into a bitmap, and stops watching it for changes when idle.
+  useEffect(() => {
+    if (Platform.OS === 'android' && marker) markerRef.current.redraw();
+  }, [marker, renderMarker]);
+
+  return (
+    <Marker
+      ref={markerRef}
+      coordinate={convertToLatLng(marker ?? OFFSCREEN_POINT)}
+      anchor={CENTER_ANCHOR}
+      zIndex={marker?.zIndex ?? 0}
+      opacity={marker ? 1 : 0}
+      draggable={Boolean(marker?.isDraggable)}
+      onPress={() => marker && handlersRef.current.onPress({ lat: marker.lat, lon: marker.lon })}
+      onDragEnd={({ nativeEvent }) =>
+        handlersRef.current.onDragMarker(convertFromLatLng(nativeEvent.coordinate))
+      }>
+      <View collapsable={false} style={{ width: size, height: size }}>
+        {marker && renderMarker(marker)}
+      </View>
+    </Marker>
+  );
+};
+
+export default memo(NativeMarker, isEqual);

@@ -1,0 +1,47 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { convertFromRegion, convertToNativeCamera } from './nativeGeometry.js';
+
+const EASE_DURATION_MS = 300;
+
+/** Returns the react-native-maps props that keep it at `camera` and report the user's gestures. */
+export function useNativeCamera({ camera, transition, viewport, isFlyingOver, onCameraChange }) {
+  const { lat, lon, zoom, headingDeg, pitchDeg } = camera;
+  const { width, height } = viewport;
+  const mapRef = useRef(null);
+  const isUserMoveRef = useRef(false);
+  const [isReady, setIsReady] = useState(false);
+  const [initialCamera] = useState(() => convertToNativeCamera(camera, height));
+
+  useEffect(() => {
+    if (!isReady || transition === 'NONE') return;
+    isUserMoveRef.current = false;
+    const nativeCamera = convertToNativeCamera({ lat, lon, zoom, headingDeg, pitchDeg }, height);
+    // iOS ignores the duration, so movements that must be timed arrive as one JUMP per frame.
+    if (transition === 'JUMP') mapRef.current.setCamera(nativeCamera);
+    else mapRef.current.animateCamera(nativeCamera, { duration: EASE_DURATION_MS });
+  }, [isReady, transition, lat, lon, zoom, headingDeg, pitchDeg, height]);
+
+  function handleGesture() {
+    if (isUserMoveRef.current || isFlyingOver) return;
+    isUserMoveRef.current = true;
+    onCameraChange(camera);
+  }
+
+  function handleRegionChange(region, { isGesture }) {
+    if (isGesture) handleGesture();
+    if (isUserMoveRef.current) onCameraChange(convertFromRegion(region, width));
+  }
+
+  return {
+    ref: mapRef,
+    initialCamera,
+    onMapReady: () => setIsReady(true),
+    onRegionChange: handleRegionChange,
+    onRegionChangeComplete: handleRegionChange,
+    // Apple Maps never sets isGesture, so pans, double taps and pinches are detected as well.
+    onPanDrag: handleGesture,
+    onDoublePress: handleGesture,
+    onTouchStart: ({ nativeEvent }) => nativeEvent.touches.length > 1 && handleGesture(),
+  };
+}
