@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import NativeMapView from './NativeMapView.js';
@@ -10,7 +11,7 @@ const AndroidMapView = (props) =>
   props.isActive ? <NativeMapView key={String(props.isDark)} {...props} /> : null;
 
 /** Returns the `maps` adapter. Google Maps crashes without a key, so MapView is then null. */
-export function createMapsAdapter({ hasAndroidMapKey }) {
+export function createMapsAdapter() {
   if (Platform.OS !== 'android') return { MapView: NativeMapView };
-  return { MapView: hasAndroidMapKey ? AndroidMapView : null };
+  return { MapView: Constants.expoConfig?.extra?.hasAndroidMapKey ? AndroidMapView : null };
 }

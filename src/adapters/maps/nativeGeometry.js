@@ -1,8 +1,9 @@
 import { RADIANS_PER_DEGREE } from '../../../core/geo/sphere.js';
 import {
+  anchorCamera,
   computeMetersPerPoint,
   computePointsPerDegree,
-  createCamera,
+  unprojectFromScreen,
 } from '../../../core/map/camera.js';
 
 const MAPKIT_FIELD_OF_VIEW_DEG = 30;
@@ -14,23 +15,28 @@ export const convertToLatLng = ({ lat, lon }) => ({ latitude: lat, longitude: lo
 
 export const convertFromLatLng = ({ latitude, longitude }) => ({ lat: latitude, lon: longitude });
 
+// The native view ends `viewport.bottom` points early, so that no sheet covers the provider's logo
+// and legal link. Its centre is therefore half of that above the camera's.
+
 /** Returns a react-native-maps camera. Google Maps reads `zoom`, and Apple Maps reads `altitude`. */
-export function convertToNativeCamera(camera, viewHeight) {
-  const halfHeightM = (computeMetersPerPoint(camera) * viewHeight) / 2;
+export function convertToNativeCamera(camera, { height, bottom }) {
+  const { zoom, headingDeg, pitchDeg } = camera;
+  const center = pitchDeg > 0 ? camera : unprojectFromScreen(camera, { x: 0, y: -bottom / 2 });
+  const halfHeightM = (computeMetersPerPoint(camera) * (height - bottom)) / 2;
   const distanceM = halfHeightM / Math.tan((MAPKIT_FIELD_OF_VIEW_DEG / 2) * RADIANS_PER_DEGREE);
   return {
-    center: convertToLatLng(camera),
-    heading: camera.headingDeg,
-    pitch: camera.pitchDeg,
-    zoom: camera.zoom,
-    altitude: distanceM * Math.cos(camera.pitchDeg * RADIANS_PER_DEGREE),
+    center: convertToLatLng(center),
+    heading: headingDeg,
+    pitch: pitchDeg,
+    zoom,
+    altitude: distanceM * Math.cos(pitchDeg * RADIANS_PER_DEGREE),
   };
 }
 
 /** Returns the camera of a flat, north-up `region`. */
-export function convertFromRegion(region, viewWidth) {
+export function convertFromRegion(region, { width, bottom }) {
   // Android reports a negative longitudeDelta across the antimeridian.
   const spanDeg = region.longitudeDelta > 0 ? region.longitudeDelta : region.longitudeDelta + 360;
-  const zoom = Math.log2(viewWidth / spanDeg / computePointsPerDegree(0));
-  return createCamera(convertFromLatLng(region), zoom);
+  const zoom = Math.log2(width / spanDeg / computePointsPerDegree(0));
+  return anchorCamera(convertFromLatLng(region), zoom, { x: 0, y: -bottom / 2 });
 }

@@ -7,20 +7,21 @@ const EASE_DURATION_MS = 300;
 /** Returns the react-native-maps props that keep it at `camera` and report the user's gestures. */
 export function useNativeCamera({ camera, transition, viewport, isFlyingOver, onCameraChange }) {
   const { lat, lon, zoom, headingDeg, pitchDeg } = camera;
-  const { width, height } = viewport;
+  const { height, bottom } = viewport;
   const mapRef = useRef(null);
   const isUserMoveRef = useRef(false);
   const [isReady, setIsReady] = useState(false);
-  const [initialCamera] = useState(() => convertToNativeCamera(camera, height));
+  const [initialCamera] = useState(() => convertToNativeCamera(camera, viewport));
 
   useEffect(() => {
     if (!isReady || transition === 'NONE') return;
     isUserMoveRef.current = false;
-    const nativeCamera = convertToNativeCamera({ lat, lon, zoom, headingDeg, pitchDeg }, height);
+    const newCamera = { lat, lon, zoom, headingDeg, pitchDeg };
+    const nativeCamera = convertToNativeCamera(newCamera, { height, bottom });
     // iOS ignores the duration, so movements that must be timed arrive as one JUMP per frame.
     if (transition === 'JUMP') mapRef.current.setCamera(nativeCamera);
     else mapRef.current.animateCamera(nativeCamera, { duration: EASE_DURATION_MS });
-  }, [isReady, transition, lat, lon, zoom, headingDeg, pitchDeg, height]);
+  }, [isReady, transition, lat, lon, zoom, headingDeg, pitchDeg, height, bottom]);
 
   function handleGesture() {
     if (isUserMoveRef.current || isFlyingOver) return;
@@ -30,7 +31,7 @@ export function useNativeCamera({ camera, transition, viewport, isFlyingOver, on
 
   function handleRegionChange(region, { isGesture }) {
     if (isGesture) handleGesture();
-    if (isUserMoveRef.current) onCameraChange(convertFromRegion(region, width));
+    if (isUserMoveRef.current) onCameraChange(convertFromRegion(region, viewport));
   }
 
   return {

@@ -52,6 +52,7 @@ export function useGridGestures(viewProps) {
   const handlePinchChange = ({ scaleChange, focalX, focalY }) =>
     moveCamera((current) => zoomCamera(current, Math.log2(scaleChange), getOffset(focalX, focalY)));
 
+  /* eslint-disable react-hooks/refs -- The builders store these callbacks without calling them. */
   const [tap, pan, pinch] = [
     Gesture.Tap()
       .maxDistance(MAX_TAP_DISTANCE)
@@ -64,5 +65,6 @@ export function useGridGestures(viewProps) {
       .onEnd(handlePanEnd),
     Gesture.Pinch().onChange(handlePinchChange),
   ].map((gesture) => gesture.runOnJS(true).enabled(!isFlyingOver));
+  /* eslint-enable react-hooks/refs */
   return { gesture: Gesture.Race(tap, Gesture.Simultaneous(pan, pinch)), draggedMarker };
 }
