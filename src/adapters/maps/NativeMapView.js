@@ -13,7 +13,7 @@ function getMapType({ isSatellite, isFlyingOver }) {
 
 /** The MapView on Apple Maps or Google Maps. The MapContent component lists its props. */
 const NativeMapView = (props) => {
-  const { isDark, isFlyingOver, onPress } = props;
+  const { viewport, isDark, isFlyingOver, onPress } = props;
 
   function handlePress({ nativeEvent: { action, coordinate } }) {
     // A marker's own press event can bubble up to the map.
@@ -23,7 +23,7 @@ const NativeMapView = (props) => {
   return (
     <MapView
       {...useNativeCamera(props)}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, { bottom: viewport.bottom }]}
       mapType={getMapType(props)}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       scrollEnabled={!isFlyingOver}
