@@ -1,5 +1,5 @@
 import { range, sumBy, windowed } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { computeMetersPerPoint, createCamera, projectToScreen } from './camera.js';
 import { computeDrawRegion } from './drawRegion.js';

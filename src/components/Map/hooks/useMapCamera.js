@@ -73,12 +73,17 @@ export function useMapCamera({ viewport, bounds, vehicle, focusPoint, focusId })
     }
   }
 
+  function resetCamera() {
+    if (target) setChosenZoom(clampZoom(camera.zoom));
+    setManualMove(null);
+  }
+
   return {
     camera,
     transition: manualMove?.transition ?? (vehicle ? 'JUMP' : 'EASE'),
     isManual: manualMove !== null,
     zoomBy,
     holdCamera: (heldCamera) => setManualMove({ camera: heldCamera, transition: 'NONE' }),
-    resetCamera: () => setManualMove(null),
+    resetCamera,
   };
 }
