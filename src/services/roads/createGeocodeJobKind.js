@@ -1,3 +1,65 @@
-export function createGeocodeJobKind() {
-  return { kind: 'GEOCODE', dependencyAtoms: [], getInputKey: () => null };
+import { AppError } from '../../../core/AppError.js';
+import { findHeadingDeg } from '../../../core/track/findHeadingDeg.js';
+
+const MINUTE_MS = 60000;
+const MAX_RETRY_DELAY_MS = 120 * MINUTE_MS;
+const NO_ROAD_DATA_DELAY_MS = 24 * 60 * MINUTE_MS;
+
+const needsName = (stop) => stop.nameSource === 'FALLBACK' && stop.lat !== null;
+const getPositionKey = ({ lat, lon }) => `${lat},${lon}`;
+
+/** Names all of a route's unnamed stops in one call. */
+export function createGeocodeJobKind({ database, routes, recorder, callFunction, clock }) {
+  /** Maps the key of a position with no road data to the time when it may be requested again. */
+  const retryTimes = new Map();
+
+  async function requestNames(route, stops) {
+    const isFinished = route.state === 'FINISHED';
+    const track = isFinished
+      ? (await database.loadTracks(route))?.rawTrack
+      : recorder.getLiveTrack();
+    const points = stops.map((stop) => ({
+      lat: stop.lat,
+      lon: stop.lon,
+      headingDeg: findHeadingDeg(track?.waypoints ?? [], stop),
+    }));
+    const { results } = await callFunction('reverseGeocode', { points });
+
+    const namesByPosition = new Map();
+    results.forEach(({ name: geocodedName, mappedStopName }, index) => {
+      const positionKey = getPositionKey(stops[index]);
+      if (geocodedName === null) retryTimes.set(positionKey, clock.now() + NO_ROAD_DATA_DELAY_MS);
+      else namesByPosition.set(positionKey, { geocodedName, mappedStopName });
+    });
+    return namesByPosition;
+  }
+
+  return {
+    kind: 'GEOCODE',
+    dependencyAtoms: [],
+    getInputKey: (route) => route.stops.filter(needsName).map(getPositionKey).join(' ') || null,
+
+    async run(route) {
+      const isDue = (stop) => (retryTimes.get(getPositionKey(stop)) ?? 0) <= clock.now();
+      const stops = route.stops.filter(needsName).filter(isDue);
+      const namesByPosition = stops.length > 0 ? await requestNames(route, stops) : new Map();
+      if (namesByPosition.size === 0) {
+        throw new AppError('NO_ROAD_DATA', `No named road is near the stops of route ${route.id}`);
+      }
+      // Matched by position, so a stop that was moved during the call gets no stale name.
+      const applyName = (stop) => {
+        const names = namesByPosition.get(getPositionKey(stop));
+        return names && stop.geocodedName === null ? { ...stop, ...names } : stop;
+      };
+      await routes.updateRoute(route.id, (latestRoute) => ({
+        ...latestRoute,
+        stops: latestRoute.stops.map(applyName),
+      }));
+    },
+
+    getRetryDelayMs: ({ code }, attempts) =>
+      code === 'NO_ROAD_DATA'
+        ? NO_ROAD_DATA_DELAY_MS
+        : Math.min(MINUTE_MS * 2 ** (attempts - 1), MAX_RETRY_DELAY_MS),
+  };
 }

@@ -1,3 +1,38 @@
-export function createSnapJobKind() {
-  return { kind: 'SNAP', dependencyAtoms: [], getInputKey: () => null };
+import { AppError } from '../../../core/AppError.js';
+import { decodeTrack, encodeTrack } from '../../../core/track/trackCodec.js';
+import { settingsAtom } from '../../state/atoms.js';
+
+// Errors that say nothing about the route itself; a backlog of routes can hit the rate limit.
+const RETRY_DELAYS_MS = { TRACK_MISSING: 30000, RATE_LIMITED: 60000 };
+
+/** Snaps each finished route that has no snapped track. A failure waits for a manual retry. */
+export function createSnapJobKind({ store, database, routes, callFunction, createId }) {
+  return {
+    kind: 'SNAP',
+    dependencyAtoms: [settingsAtom],
+
+    getInputKey({ state, rawTrackId, snappedTrackId }) {
+      const isRequired = state === 'FINISHED' && snappedTrackId === null;
+      return isRequired && store.get(settingsAtom).snapEnabled ? rawTrackId : null;
+    },
+
+    async run(route) {
+      const tracks = await database.loadTracks(route);
+      if (!tracks) throw new AppError('TRACK_MISSING', `Track ${route.rawTrackId} is absent`);
+      const { track } = await callFunction('snapRoute', {
+        track: encodeTrack({ waypoints: tracks.rawTrack.waypoints, dwells: [] }),
+      });
+      if (track === null) throw new AppError('NO_ROAD_DATA', `No road is near route ${route.id}`);
+      const snappedTrackId = createId();
+      await routes.updateRoute(
+        route.id,
+        // Another device's snapped track may have arrived during the call.
+        (latestRoute) =>
+          latestRoute.snappedTrackId ? latestRoute : { ...latestRoute, snappedTrackId },
+        { [snappedTrackId]: decodeTrack(track) }
+      );
+    },
+
+    getRetryDelayMs: ({ code }) => RETRY_DELAYS_MS[code] ?? null,
+  };
 }
