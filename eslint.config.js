@@ -19,7 +19,7 @@ const restrictImports = (files, patterns) => ({
 });
 
 export default defineConfig([
-  globalIgnores(['**/dist', '**/.expo', 'functions/lib', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', 'dev/tmp', 'functions/lib', 'test-results']),
   nativeConfig,
   {
     languageOptions: { globals: { ...globals.node } },

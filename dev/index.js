@@ -1,15 +1,2 @@
-import { registerRootComponent } from 'expo';
-
-import App from '../App.js';
-import { createSignal } from './standIns/createSignal.js';
-import { createMemoryStore } from './testing/createMemoryStore.js';
-import { createServices } from '../src/services/createServices.js';
-
-const services = createServices({
-  keyValueStore: createMemoryStore(),
-  device: {},
-  network: createSignal(false),
-  appState: createSignal(true),
-});
-services.start();
-registerRootComponent(() => <App services={services} />);
+// The development entry point: stand-ins in a browser, the real adapters on a phone.
+if (process.env.EXPO_OS === 'web') require('./browserEntry.js');

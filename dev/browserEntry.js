@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo';
+
+import App from '../App.js';
+import DevLayout from './panel/DevLayout.js';
+import { createBrowserDevice } from './standIns/createBrowserDevice.js';
+import { createTestHooks } from './standIns/createTestHooks.js';
+import { createSampleTown } from './town/createSampleTown.js';
+
+// ?device=NAME selects a simulated device, ?controls=JSON presets the panel, ?panel=off hides it.
+const query = new URLSearchParams(window.location.search);
+
+async function startDevice() {
+  const townUrl = process.env.EXPO_PUBLIC_TOWN_URL;
+  const browserDevice = createBrowserDevice({
+    deviceName: query.get('device') ?? 'Phone',
+    town: townUrl ? await (await fetch(townUrl)).json() : createSampleTown(),
+    initialControls: JSON.parse(query.get('controls')),
+  });
+  browserDevice.services.start().then(() => {
+    window.stoptrace = createTestHooks(browserDevice);
+  });
+  return browserDevice;
+}
+
+startDevice().then((browserDevice) => {
+  const app = <App services={browserDevice.services} />;
+  registerRootComponent(() =>
+    query.get('panel') === 'off' ? app : <DevLayout browserDevice={browserDevice}>{app}</DevLayout>
+  );
+});

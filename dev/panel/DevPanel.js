@@ -1,0 +1,99 @@
+import { useSyncExternalStore } from 'react';
+
+import { TEST_LOGINS } from '../accounts/testLogins.js';
+import { BASE_PORT, getPorts } from '../ports.js';
+
+const SPEED_UPS = [1, 2, 5, 10, 30, 60];
+const PERMISSION_LABELS = {
+  ALWAYS: 'Always',
+  WHILE_IN_USE: 'While in use',
+  APPROXIMATE: 'Approximate only',
+  DENIED: 'Denied',
+  SERVICE_OFF: 'Location switched off',
+};
+const FAULT_LABELS = {
+  isHalted: 'Halt the bus',
+  isGpsCut: 'Cut GPS',
+  isOffline: 'Go offline',
+  isStorageFull: 'Fill the storage',
+};
+
+const DevPanel = ({ browserDevice }) => {
+  const { controls, setControls, services, town } = browserDevice;
+  const values = useSyncExternalStore(controls.subscribe, controls.getValue);
+  const { hostname, port } = window.location;
+  const otherDeviceName = services.device.name === 'Phone' ? 'Tablet' : 'Phone';
+  const openOtherDevice = () =>
+    window.open(`/?device=${otherDeviceName}`, otherDeviceName, 'noopener,width=1024,height=768');
+
+  return (
+    <div className="dev-controls">
+      <label>
+        Bus line
+        <select
+          value={values.lineIndex}
+          onChange={({ target }) => setControls({ lineIndex: Number(target.value) })}>
+          {town.lines.map(({ properties }, lineIndex) => (
+            <option key={lineIndex} value={lineIndex}>
+              {properties.name}
+            </option>
+          ))}
+        </select>
+      </label>
+      <label>
+        Speed-up while recording
+        <select
+          value={values.speedUp}
+          onChange={({ target }) => setControls({ speedUp: Number(target.value) })}>
+          {SPEED_UPS.map((speedUp) => (
+            <option key={speedUp} value={speedUp}>
+              {speedUp}×
+            </option>
+          ))}
+        </select>
+      </label>
+      <label>
+        Location permission
+        <select
+          value={values.permission}
+          onChange={({ target }) => setControls({ permission: target.value })}>
+          {Object.entries(PERMISSION_LABELS).map(([permission, label]) => (
+            <option key={permission} value={permission}>
+              {label}
+            </option>
+          ))}
+        </select>
+      </label>
+      <div>
+        {Object.entries(FAULT_LABELS).map(([controlName, label]) => (
+          <label key={controlName} className="dev-checkbox">
+            <input
+              type="checkbox"
+              checked={values[controlName]}
+              onChange={({ target }) => setControls({ [controlName]: target.checked })}
+            />
+            {label}
+          </label>
+        ))}
+      </div>
+      <button onClick={() => window.location.reload()}>Kill and relaunch the app</button>
+      <button onClick={openOtherDevice}>Open a second device</button>
+      <a
+        href={`http://${hostname}:${getPorts(port - BASE_PORT).scheduler}`}
+        target="_blank"
+        rel="noreferrer">
+        Scheduling stand-in
+      </a>
+      <dl>
+        <dt>Test logins</dt>
+        {TEST_LOGINS.map(({ email, password }) => (
+          <dd key={email}>
+            <code>{email}</code> <code>{password}</code>
+          </dd>
+        ))}
+      </dl>
+    </div>
+  );
+};
+
+export default DevPanel;

@@ -1,0 +1,66 @@
+const FIX_INTERVAL_MS = 1000;
+// A longer gap between a ride's fixes is replayed as a GPS outage.
+const MAX_FIX_AGE_MS = 1000;
+
+/**
+ * Plays a ride, a list of fixes with `timestamp`, against `clock`. The bus waits at the start
+ * until `depart`, drives on through pauses in the recording, and stands at the end.
+ */
+export function createSimulatedBus({ clock, controls, initialProgressMs }) {
+  let fixes = [];
+  let fixIndex = 0;
+  let progressMs = initialProgressMs;
+  let hasDeparted = false;
+  let lastTickTime = clock.now();
+
+  function createNextFix() {
+    const isDriving = hasDeparted && !controls.getValue().isHalted && fixIndex < fixes.length - 1;
+    if (isDriving) progressMs += FIX_INTERVAL_MS;
+    const rideTime = fixes[0].timestamp + progressMs;
+    while (fixes[fixIndex + 1]?.timestamp <= rideTime) fixIndex++;
+    const { timestamp, ...fix } = fixes[fixIndex];
+    if (isDriving && rideTime - timestamp >= MAX_FIX_AGE_MS) return null;
+    return { ...fix, fixTimestamp: lastTickTime, speedMps: isDriving ? fix.speedMps : 0 };
+  }
+
+  const applyClockRate = () => clock.setRate(hasDeparted ? controls.getValue().speedUp : 1);
+  controls.subscribe(applyClockRate);
+
+  function rewindRide() {
+    fixIndex = 0;
+    progressMs = 0;
+  }
+
+  return {
+    getProgressMs: () => progressMs,
+    getPosition: () => ({ lat: fixes[fixIndex].lat, lon: fixes[fixIndex].lon }),
+
+    loadRide(rideFixes) {
+      if (fixes.length > 0) rewindRide();
+      fixes = rideFixes;
+    },
+
+    depart() {
+      hasDeparted = true;
+      applyClockRate();
+      lastTickTime = clock.now();
+    },
+
+    returnToStart() {
+      hasDeparted = false;
+      rewindRide();
+      applyClockRate();
+    },
+
+    /** Moves the bus up to the clock's time and returns the fixes that the receiver produced. */
+    collectFixes() {
+      const producedFixes = [];
+      while (lastTickTime + FIX_INTERVAL_MS <= clock.now()) {
+        lastTickTime += FIX_INTERVAL_MS;
+        const fix = createNextFix();
+        if (fix && !controls.getValue().isGpsCut) producedFixes.push(fix);
+      }
+      return producedFixes;
+    },
+  };
+}

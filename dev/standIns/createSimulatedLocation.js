@@ -1,0 +1,46 @@
+const POLL_INTERVAL_MS = 200;
+
+/** A location adapter fed by the simulated `bus`. `controls.permission` is the user's answer. */
+export function createSimulatedLocation({ bus, controls, onFixes, onOpenSettings }) {
+  const watchers = new Set();
+  let isUpdating = false;
+
+  async function deliverFixes() {
+    const fixes = bus.collectFixes();
+    if (fixes.length === 0) return;
+    watchers.forEach((watcher) => watcher(fixes.at(-1)));
+    if (isUpdating) await onFixes(fixes);
+  }
+  setInterval(deliverFixes, POLL_INTERVAL_MS);
+
+  async function getAccess() {
+    const { permission } = controls.getValue();
+    return {
+      isServiceEnabled: permission !== 'SERVICE_OFF',
+      status: permission === 'DENIED' ? 'denied' : 'granted',
+      isPrecise: permission !== 'APPROXIMATE',
+      isBackgroundGranted: permission === 'ALWAYS',
+    };
+  }
+
+  return {
+    deliverFixes,
+    getAccess,
+    requestForegroundPermission: getAccess,
+    requestBackgroundPermission: getAccess,
+    requestNotificationPermission: getAccess,
+    openSettings: async () => onOpenSettings(),
+    async watchFixes(watcher) {
+      watchers.add(watcher);
+      return () => watchers.delete(watcher);
+    },
+    async startUpdates() {
+      await deliverFixes();
+      isUpdating = true;
+      bus.depart();
+    },
+    async stopUpdates() {
+      isUpdating = false;
+    },
+  };
+}
