@@ -45,7 +45,7 @@ const isAndroid = Platform.OS === 'android';
 function renderMap(initialProps) {
   const store = createStore();
   store.set(settingsAtom, { units: 'KM' });
-  const services = { maps: createMapsAdapter() };
+  const services = { maps: createMapsAdapter(), device: {} };
   const createTree = (props) => (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
