@@ -9,6 +9,7 @@ import AccountLinkScreen from './components/AccountLink/AccountLinkScreen.js';
 import CompareVersionsScreen from './components/CompareVersions/CompareVersionsScreen.js';
 import DevicesScreen from './components/Devices/DevicesScreen.js';
 import ExportScreen from './components/Export/ExportScreen.js';
+import FeedDetailsScreen from './components/FeedDetails/FeedDetailsScreen.js';
 import ImportScreen from './components/Import/ImportScreen.js';
 import LiveRecordingScreen from './components/LiveRecording/LiveRecordingScreen.js';
 import PrivacyPolicyScreen from './components/PrivacyPolicy/PrivacyPolicyScreen.js';
@@ -43,6 +44,7 @@ const RootNavigator = () => {
             <Stack.Screen name="RouteDetails" component={RouteDetailsScreen} />
             <Stack.Screen name="StopEditor" component={StopEditorScreen} />
             <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="FeedDetails" component={FeedDetailsScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="CompareVersions" component={CompareVersionsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -3,7 +3,7 @@ const FIX_INTERVAL_MS = 1000;
 const MAX_FIX_AGE_MS = 1000;
 
 /**
- * Plays a ride, a list of fixes with `timestamp`, against `clock`. The bus waits at the start
+ * Plays a ride, a list of fixes, against `clock`. The bus waits at the start
  * until `depart`, drives on through pauses in the recording, and stands at the end.
  */
 export function createSimulatedBus({ clock, controls, initialProgressMs }) {
@@ -16,10 +16,10 @@ export function createSimulatedBus({ clock, controls, initialProgressMs }) {
   function createNextFix() {
     const isDriving = hasDeparted && !controls.getValue().isHalted && fixIndex < fixes.length - 1;
     if (isDriving) progressMs += FIX_INTERVAL_MS;
-    const rideTime = fixes[0].timestamp + progressMs;
-    while (fixes[fixIndex + 1]?.timestamp <= rideTime) fixIndex++;
-    const { timestamp, ...fix } = fixes[fixIndex];
-    if (isDriving && rideTime - timestamp >= MAX_FIX_AGE_MS) return null;
+    const rideTime = fixes[0].fixTimestamp + progressMs;
+    while (fixes[fixIndex + 1]?.fixTimestamp <= rideTime) fixIndex++;
+    const fix = fixes[fixIndex];
+    if (isDriving && rideTime - fix.fixTimestamp >= MAX_FIX_AGE_MS) return null;
     return { ...fix, fixTimestamp: lastTickTime, speedMps: isDriving ? fix.speedMps : 0 };
   }
 
