@@ -1,0 +1,56 @@
+import { minBy } from 'es-toolkit';
+
+import {
+  CROSS_STREET_RADIUS_M,
+  findCrossStreet,
+  findStreetEdge,
+  getStreetName,
+} from './findStreet.js';
+import { computeDistanceM } from '../../../core/geo/sphere.js';
+import { MAX_STOP_NAME_LENGTH } from '../../../core/limits.js';
+import { RoadNetwork } from '../roads/RoadNetwork.js';
+import { addTileIds } from '../roads/tiles/tileGrid.js';
+
+const JUNCTION_RADIUS_M = 60;
+const NEARBY_STREET_RADIUS_M = 200;
+const BUS_STOP_RADIUS_M = 50;
+
+function describeLocation(network, point) {
+  const streetEdge = findStreetEdge(network, point);
+  const streetName = streetEdge && getStreetName(streetEdge);
+  if (!streetName) {
+    const matches = network.findEdges(point, NEARBY_STREET_RADIUS_M);
+    const nearbyName = matches.map(({ edge }) => getStreetName(edge)).find(Boolean);
+    return nearbyName && `Near ${nearbyName}`;
+  }
+  const crossStreet = findCrossStreet(network, point, streetEdge);
+  if (!crossStreet) return streetName;
+  const preposition = crossStreet.distanceM <= JUNCTION_RADIUS_M ? 'at' : 'near';
+  return `${streetName} ${preposition} ${crossStreet.name}`;
+}
+
+function findBusStopName(network, point) {
+  const getDistanceM = (busStop) => computeDistanceM(point, busStop);
+  const busStops = network
+    .findTiles(point, BUS_STOP_RADIUS_M)
+    .flatMap((tile) => tile.busStops)
+    .filter((busStop) => getDistanceM(busStop) <= BUS_STOP_RADIUS_M);
+  return minBy(busStops, getDistanceM)?.name;
+}
+
+const normalizeName = (name) => name?.slice(0, MAX_STOP_NAME_LENGTH).toWellFormed().trim() || null;
+
+/** Resolves to { results }: a { name, mappedStopName } per point, each null if nothing is near. */
+export async function handleGeocodeRequest({ points }, tileSource) {
+  const tileIds = new Set();
+  for (const point of points) addTileIds(tileIds, point, point, CROSS_STREET_RADIUS_M);
+  const network = new RoadNetwork(await tileSource.loadTiles(tileIds));
+  const results = points.map((point) => {
+    const mappedStopName = normalizeName(findBusStopName(network, point));
+    return {
+      name: normalizeName(describeLocation(network, point)) ?? mappedStopName,
+      mappedStopName,
+    };
+  });
+  return { results };
+}
