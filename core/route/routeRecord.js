@@ -95,8 +95,18 @@ export function getAuthoredFields(route) {
   };
 }
 
+const hasEqualFields = (first, second, fields) =>
+  first === second || fields.every((field) => isEqual(first[field], second[field]));
+
 export function hasEqualAuthoredFields(firstRoute, secondRoute) {
-  return isEqual(getAuthoredFields(firstRoute), getAuthoredFields(secondRoute));
+  const [firstStops, secondStops] = [firstRoute, secondRoute].map(({ stops }) => stops ?? []);
+  return (
+    hasEqualFields(firstRoute, secondRoute, AUTHORED_ROUTE_FIELDS) &&
+    firstStops.length === secondStops.length &&
+    firstStops.every((stop, index) =>
+      hasEqualFields(stop, secondStops[index], AUTHORED_STOP_FIELDS)
+    )
+  );
 }
 
 /** Returns the ids of the tracks that a route record or tombstone references. */

@@ -1,0 +1,85 @@
+import { round, uniqBy } from 'es-toolkit';
+
+import { normalizeNumericText } from './normalizeNumericText.js';
+import { AppError } from '../AppError.js';
+
+const MAX_TEXT_LENGTH = 120;
+const DIGIT_COUNT = 7;
+const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
+const ANGLE_PATTERN = new RegExp(
+  `^([nsew])? ?([+-])? ?${NUMBER}(?:(?: ?° ?| )${NUMBER}(?:(?: ?' ?| )${NUMBER} ?"?| ?')?| ?°)? ?([nsew])?$`
+);
+const SEPARATOR_PATTERN = / ?[,;/] ?| |[nsew]/g;
+
+/** Returns { degrees, axis, errorCode } for one latitude or longitude, or null if it is not one. */
+function parseAngle(text) {
+  const match = ANGLE_PATTERN.exec(text.trim());
+  if (!match) return null;
+  const [, prefix, sign, degreeText, minuteText, secondText, suffix] = match;
+  const hemisphere = prefix ?? suffix;
+  const parts = [degreeText, minuteText, secondText].filter(Boolean);
+  const isMarked = parts.length === 1 || hemisphere || text.includes('°');
+  const hasInnerFraction = parts.slice(0, -1).some((part) => /[.,]/.test(part));
+  if ((prefix && suffix) || !isMarked || hasInnerFraction) return null;
+
+  const [degrees, minutes = 0, seconds = 0] = parts.map((part) => Number(part.replace(',', '.')));
+  const isNegative = sign === '-' || hemisphere === 's' || hemisphere === 'w';
+  let errorCode = null;
+  if (minutes >= 60 || seconds >= 60) errorCode = 'MINUTES_OUT_OF_RANGE';
+  if (sign && hemisphere) errorCode = 'HEMISPHERE_SIGN_CONFLICT';
+  return {
+    degrees: round((degrees + minutes / 60 + seconds / 3600) * (isNegative ? -1 : 1), DIGIT_COUNT),
+    axis: hemisphere && ('ns'.includes(hemisphere) ? 'lat' : 'lon'),
+    errorCode,
+  };
+}
+
+/** Returns { lat, lon, errorCode }. Latitude is first unless a hemisphere letter says otherwise. */
+function combineAngles(first, second) {
+  const isReversed = first.axis === 'lon' || second.axis === 'lat';
+  const [lat, lon] = (isReversed ? [second, first] : [first, second]).map(
+    ({ degrees }) => degrees + 0
+  );
+  let errorCode = first.errorCode ?? second.errorCode;
+  if (first.axis && first.axis === second.axis) errorCode ??= 'HEMISPHERE_REPEATED';
+  if (Math.abs(lon) > 180) errorCode ??= 'LONGITUDE_OUT_OF_RANGE';
+  if (Math.abs(lat) > 90) {
+    const isSwapped = Math.abs(lat) <= 180 && Math.abs(lon) <= 90;
+    errorCode ??= isSwapped ? 'COORDINATES_SWAPPED' : 'LATITUDE_OUT_OF_RANGE';
+  }
+  return { lat, lon, errorCode };
+}
+
+/** Returns every way to read `text` as two angles. A comma may be a separator or a decimal mark. */
+function listInterpretations(text) {
+  const splits = [...text.matchAll(SEPARATOR_PATTERN)].flatMap(({ 0: separator, index }) =>
+    /[nsew]/.test(separator)
+      ? [index, index + 1].map((splitIndex) => [text.slice(0, splitIndex), text.slice(splitIndex)])
+      : [[text.slice(0, index), text.slice(index + separator.length)]]
+  );
+  const interpretations = splits
+    .map((halves) => halves.map(parseAngle))
+    .filter((angles) => angles.every(Boolean))
+    .map(([first, second]) => combineAngles(first, second));
+  return uniqBy(interpretations, (interpretation) => JSON.stringify(interpretation));
+}
+
+/**
+ * Returns { lat, lon } for decimal degrees, with a point or a comma, or for degrees, minutes and
+ * seconds. Throws AppError naming the cause.
+ */
+export function parseCoordinates(text) {
+  const createError = (code) =>
+    new AppError(code, `text is not a position: ${text.slice(0, MAX_TEXT_LENGTH)}`);
+  if (text.length > MAX_TEXT_LENGTH) throw createError('COORDINATES_UNREADABLE');
+  const normalizedText = normalizeNumericText(text).replace(/^(?:geo:|[([@ ])+|[)\].,; ]+$/g, '');
+  if (parseAngle(normalizedText)) throw createError('COORDINATES_INCOMPLETE');
+
+  const interpretations = listInterpretations(normalizedText);
+  const points = interpretations.filter(({ errorCode }) => errorCode === null);
+  if (points.length > 1) throw createError('COORDINATES_AMBIGUOUS');
+  if (points.length === 0) {
+    throw createError(interpretations[0]?.errorCode ?? 'COORDINATES_UNREADABLE');
+  }
+  return { lat: points[0].lat, lon: points[0].lon };
+}

@@ -1,0 +1,66 @@
+// A route is trimmed at a boundary, START or END, to its first or last stop. Tracks never change.
+import { getVisitTime, locateStop } from './locateStop.js';
+import { hasEqualPosition } from './stopEdits.js';
+import { AppError } from '../AppError.js';
+import { locateTime } from '../track/waypoints.js';
+
+const BOUNDARIES = {
+  START: { field: 'trimStartTime', stopIndex: 0 },
+  END: { field: 'trimEndTime', stopIndex: -1 },
+};
+// Within this distance along the path, the vehicle is at the stop.
+const MAX_VISIT_OFFSET_ERROR_M = 15;
+
+const getUntrimmedPath = ({ rawTrack, snappedTrack }) => (snappedTrack ?? rawTrack).waypoints;
+
+export const isTrimmed = (route, boundary) => route[BOUNDARIES[boundary].field] !== null;
+
+/** Prefers the stop's own time, because a position cannot tell the moments of a dwell apart. */
+function findTrimTime(waypoints, stop) {
+  const visitTime = getVisitTime(stop);
+  const { offsetM, time } = locateStop(waypoints, stop);
+  const errorM = Math.abs(locateTime(waypoints, visitTime).offsetM - offsetM);
+  return errorM <= MAX_VISIT_OFFSET_ERROR_M ? visitTime : time;
+}
+
+/** Returns the length of the path inside the trim range. */
+function measureTrimRangeM({ trimStartTime, trimEndTime }, waypoints) {
+  const getOffsetM = (time) => locateTime(waypoints, time).offsetM;
+  return getOffsetM(trimEndTime ?? Infinity) - getOffsetM(trimStartTime ?? -Infinity);
+}
+
+/** Returns `route` trimmed at `boundary`, or null if it has no stop or no path would remain. */
+export function tryTrimRoute(route, tracks, boundary) {
+  const { field, stopIndex } = BOUNDARIES[boundary];
+  const waypoints = getUntrimmedPath(tracks);
+  if (route.stops.length === 0 || waypoints.length === 0) return null;
+  const trimmedRoute = { ...route, [field]: findTrimTime(waypoints, route.stops.at(stopIndex)) };
+  return measureTrimRangeM(trimmedRoute, waypoints) >= 1 ? trimmedRoute : null;
+}
+
+const removeTrim = (route, boundary) => ({ ...route, [BOUNDARIES[boundary].field]: null });
+
+/** Trims `route` at `boundary` if `isEnabled`, otherwise restores that end of the recording. */
+export function setTrim(route, tracks, boundary, isEnabled) {
+  const editedRoute = isEnabled
+    ? tryTrimRoute(route, tracks, boundary)
+    : removeTrim(route, boundary);
+  if (!editedRoute) {
+    throw new AppError('TRIM_RANGE_EMPTY', `Trimming ${boundary} of ${route.id} leaves no path`);
+  }
+  return editedRoute;
+}
+
+/** Moves each trimmed boundary of `route` whose stop differs from that of `previousRoute`. */
+export function updateTrimRange(previousRoute, route, tracks) {
+  const staleBoundaries = Object.keys(BOUNDARIES).filter((boundary) => {
+    const { field, stopIndex } = BOUNDARIES[boundary];
+    if (route[field] === null || route[field] !== previousRoute[field]) return false;
+    const [previous, stop] = [previousRoute, route].map(({ stops }) => stops.at(stopIndex) ?? {});
+    return previous.passingTime !== stop.passingTime || !hasEqualPosition(previous, stop);
+  });
+  return staleBoundaries.reduce(
+    (editedRoute, boundary) => tryTrimRoute(editedRoute, tracks, boundary) ?? editedRoute,
+    staleBoundaries.reduce(removeTrim, route)
+  );
+}
