@@ -13,6 +13,8 @@ import { findPartitionIndex, getOffsetsM } from '../track/waypoints.js';
 // plus the margin, between them. Smaller excursions are GPS noise.
 const SEPARATION_RATIO = 1.3;
 const SEPARATION_MARGIN_M = 2;
+// Passes this close together use the same street.
+const STREET_WIDTH_M = 30;
 
 /** Returns an upper bound of the distance from `point` to the waypoints in the index range. */
 function sampleMinDistanceM(waypoints, point, startIndex, endIndex) {
@@ -106,4 +108,11 @@ export function findPasses(
   return candidates
     .filter(({ projection }) => projection.distanceM <= nearestDistanceM + toleranceM)
     .map(createPass);
+}
+
+/** Returns every pass of the path point nearest to `point`, or [] if it is beyond `maxDistanceM`. */
+export function findPassesNear(waypoints, point, maxDistanceM) {
+  const [nearestPass] = findPasses(waypoints, point);
+  if (!nearestPass || nearestPass.distanceM > maxDistanceM) return [];
+  return findPasses(waypoints, nearestPass, { toleranceM: STREET_WIDTH_M });
 }

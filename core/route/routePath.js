@@ -22,13 +22,16 @@ function trimWaypoints(waypoints, startTime, endTime) {
   return startTime < endTime && trimmedWaypoints.length >= 2 ? trimmedWaypoints : waypoints;
 }
 
+export const getUntrimmedPath = ({ rawTrack, snappedTrack }) =>
+  (snappedTrack ?? rawTrack).waypoints;
+
 /**
  * Returns the waypoints inside the route's trim range; a range that holds no edge is ignored.
  * `tracks` is { rawTrack, snappedTrack }; snappedTrack is used unless it is null or `isRaw` is set.
  * The result keeps its identity until the track or the trim range changes.
  */
-export function getRoutePath(route, { rawTrack, snappedTrack }, { isRaw = false } = {}) {
-  const { waypoints } = isRaw ? rawTrack : (snappedTrack ?? rawTrack);
+export function getRoutePath(route, tracks, { isRaw = false } = {}) {
+  const waypoints = isRaw ? tracks.rawTrack.waypoints : getUntrimmedPath(tracks);
   if (route.trimStartTime === null && route.trimEndTime === null) return waypoints;
   const startTime = route.trimStartTime ?? -Infinity;
   const endTime = route.trimEndTime ?? Infinity;

@@ -1,5 +1,7 @@
 // A route is trimmed at a boundary, START or END, to its first or last stop. Tracks never change.
+import { computeDurationS } from './computeRouteFields.js';
 import { getVisitTime, locateStop } from './locateStop.js';
+import { getUntrimmedPath } from './routePath.js';
 import { hasEqualPosition } from './stopEdits.js';
 import { AppError } from '../AppError.js';
 import { locateTime } from '../track/waypoints.js';
@@ -10,10 +12,6 @@ const BOUNDARIES = {
 };
 // Within this distance along the path, the vehicle is at the stop.
 const MAX_VISIT_OFFSET_ERROR_M = 15;
-
-const getUntrimmedPath = ({ rawTrack, snappedTrack }) => (snappedTrack ?? rawTrack).waypoints;
-
-export const isTrimmed = (route, boundary) => route[BOUNDARIES[boundary].field] !== null;
 
 /** Prefers the stop's own time, because a position cannot tell the moments of a dwell apart. */
 function findTrimTime(waypoints, stop) {
@@ -30,7 +28,7 @@ function measureTrimRangeM({ trimStartTime, trimEndTime }, waypoints) {
 }
 
 /** Returns `route` trimmed at `boundary`, or null if it has no stop or no path would remain. */
-export function tryTrimRoute(route, tracks, boundary) {
+function tryTrimRoute(route, tracks, boundary) {
   const { field, stopIndex } = BOUNDARIES[boundary];
   const waypoints = getUntrimmedPath(tracks);
   if (route.stops.length === 0 || waypoints.length === 0) return null;
@@ -49,6 +47,19 @@ export function setTrim(route, tracks, boundary, isEnabled) {
     throw new AppError('TRIM_RANGE_EMPTY', `Trimming ${boundary} of ${route.id} leaves no path`);
   }
   return editedRoute;
+}
+
+/** Returns { isEnabled, distanceM, durationS } of what the trim omits, or null if it is impossible. */
+export function previewTrim(route, tracks, boundary) {
+  const isEnabled = route[BOUNDARIES[boundary].field] !== null;
+  const trimmedRoute = isEnabled ? route : tryTrimRoute(route, tracks, boundary);
+  if (!trimmedRoute) return null;
+  const measureOmission = (measure) => measure(removeTrim(route, boundary)) - measure(trimmedRoute);
+  return {
+    isEnabled,
+    distanceM: measureOmission((variant) => measureTrimRangeM(variant, getUntrimmedPath(tracks))),
+    durationS: measureOmission((variant) => computeDurationS(variant, route.finishedAt)),
+  };
 }
 
 /** Moves each trimmed boundary of `route` whose stop differs from that of `previousRoute`. */

@@ -1,5 +1,24 @@
-import Page from '../common/Page.js';
+import StopEditorContent from './components/StopEditorContent.js';
+import DeletedPage from '../common/DeletedPage.js';
+import { useCloseScreen } from '../hooks/useCloseScreen.js';
+import { useEditorLock } from '../hooks/useEditorLock.js';
+import { useRouteRecord } from '../hooks/useRouteRecord.js';
 
-const StopEditorScreen = () => <Page title="StopEditor" />;
+const StopEditorScreen = ({ navigation, route: { params } }) => {
+  useEditorLock();
+  const { isClosing, closeScreen } = useCloseScreen();
+  const route = useRouteRecord(params.routeId);
+  const stop = route?.stops.find(({ id }) => id === params.stopId);
+  if (!stop) return isClosing ? null : <DeletedPage isStop={route !== null} />;
+  return (
+    <StopEditorContent
+      route={route}
+      stop={stop}
+      isClosing={isClosing}
+      onClose={closeScreen}
+      onOpenStop={(stopId) => navigation.setParams({ stopId })}
+    />
+  );
+};
 
 export default StopEditorScreen;

@@ -1,0 +1,57 @@
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, sizes, spacing } from '../../../styles/theme.js';
+import { createStylesHook } from '../../hooks/createStylesHook.js';
+
+const MAP_HEIGHT_FRACTION = 0.38;
+const MIN_MAP_HEIGHT = 220;
+const MIN_SHEET_HEIGHT = 320;
+
+/** A map above a sheet. When the keyboard opens, the sheet covers the map before it shrinks. */
+const FormSheetLayout = ({ topBar, chips, renderMap, children }) => {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const topBarBottom = top + spacing.sm + sizes.topBar;
+  const mapHeight = Math.max(top + MIN_MAP_HEIGHT, Math.round(windowHeight * MAP_HEIGHT_FRACTION));
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.layer, styles.map, { height: mapHeight + radii.lg }]}>
+        {renderMap({ top: topBarBottom, bottom: radii.lg })}
+      </View>
+      <SafeAreaView
+        edges={['top', 'left', 'right']}
+        style={[styles.layer, styles.controls, { height: mapHeight }]}>
+        {topBar}
+        {chips}
+      </SafeAreaView>
+      <View
+        style={[styles.spacer, { flexBasis: mapHeight, minHeight: topBarBottom + spacing.xs }]}
+      />
+      <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.sheet}>
+        {children}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+};
+
+const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  layer: { position: 'absolute', top: 0, left: 0, right: 0 },
+  map: { backgroundColor: colors.mapGround },
+  controls: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+  spacer: { flexShrink: 1000, pointerEvents: 'none' },
+  sheet: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_SHEET_HEIGHT,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.surface,
+    boxShadow: floatingShadow,
+    overflow: 'hidden',
+  },
+}));
+
+export default FormSheetLayout;

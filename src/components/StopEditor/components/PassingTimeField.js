@@ -1,0 +1,47 @@
+import { formatRoundedDuration } from '../../../../core/text/formatTime.js';
+import IconAction from '../../common/IconAction.js';
+import SecondaryText from '../../common/SecondaryText.js';
+import TextField from '../../common/TextField.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+
+const STEP_S = 5;
+
+const PassingTimeField = ({ route, stop, onStep, ...inputProps }) => {
+  const { formatTime } = useFormatters();
+  const { arrivalTime, departureTime } = stop;
+  const renderStepButton = (sign, icon, direction) => (
+    <IconAction
+      icon={icon}
+      label={`${STEP_S} seconds ${direction}`}
+      disabled={inputProps.readOnly}
+      onPress={() => onStep(sign * STEP_S * 1000)}
+    />
+  );
+  return (
+    <>
+      <TextField
+        label="Passing time"
+        keyboardType="numbers-and-punctuation"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        right={
+          <>
+            {renderStepButton(-1, 'minus-circle-outline', 'earlier')}
+            {renderStepButton(1, 'plus-circle-outline', 'later')}
+          </>
+        }
+        {...inputProps}
+      />
+      {arrivalTime !== null && departureTime !== null && (
+        <SecondaryText>
+          Arrived {formatTime(arrivalTime, route.utcOffsetMinutes)} · left{' '}
+          {formatTime(departureTime, route.utcOffsetMinutes)} · waited{' '}
+          {formatRoundedDuration((departureTime - arrivalTime) / 1000)}
+        </SecondaryText>
+      )}
+    </>
+  );
+};
+
+export default PassingTimeField;

@@ -1,0 +1,68 @@
+import DwellChip from './DwellChip.js';
+import FormSheetLayout from './FormSheetLayout.js';
+import PositionWarningDialog from './PositionWarningDialog.js';
+import StopEditorFooter from './StopEditorFooter.js';
+import StopEditorMap from './StopEditorMap.js';
+import StopEditorTopBar from './StopEditorTopBar.js';
+import StopForm from './StopForm.js';
+import SideBySideLayout from '../../common/SideBySideLayout.js';
+import TrackNotice from '../../common/TrackNotice.js';
+import UnsavedChangesGuard from '../../common/UnsavedChangesGuard.js';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
+import { useFieldFocus } from '../useFieldFocus.js';
+import { useStopForm } from '../useStopForm.js';
+import { useStopSaving } from '../useStopSaving.js';
+import { useStopTracks } from '../useStopTracks.js';
+
+const StopEditorContent = ({ route, stop, isClosing, onClose, onOpenStop }) => {
+  const Layout = useIsWideLayout() ? SideBySideLayout : FormSheetLayout;
+  const { tracks, dwell, error, retry } = useStopTracks(route, stop);
+  const form = useStopForm(route, stop, dwell);
+  const focus = useFieldFocus();
+  const saving = useStopSaving({ route, tracks, form, onInvalidField: focus.focusField });
+
+  return (
+    <Layout
+      topBar={
+        <StopEditorTopBar
+          route={route}
+          stop={stop}
+          form={form}
+          onSubmit={saving.submitForm}
+          onOpenStop={onOpenStop}
+        />
+      }
+      chips={<DwellChip dwell={dwell} form={form} />}
+      renderMap={(insets) => (
+        <StopEditorMap
+          route={route}
+          stop={stop}
+          tracks={tracks}
+          dwell={dwell}
+          form={form}
+          insets={insets}
+        />
+      )}>
+      <StopForm route={route} stop={stop} form={form} focus={focus} readOnly={error !== null}>
+        <TrackNotice error={error} onRetry={retry} />
+      </StopForm>
+      <StopEditorFooter
+        route={route}
+        stop={stop}
+        saving={saving}
+        disabled={!tracks}
+        onClose={onClose}
+      />
+      {saving.warning && (
+        <PositionWarningDialog
+          warning={saving.warning}
+          onConfirm={saving.confirmPosition}
+          onCancel={saving.dismissWarning}
+        />
+      )}
+      <UnsavedChangesGuard hasChanges={form.hasChanges && !isClosing} />
+    </Layout>
+  );
+};
+
+export default StopEditorContent;

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import DeleteStopDialog from './DeleteStopDialog.js';
+import { describeEditError } from '../../../services/editing/describeEditError.js';
+import { spacing } from '../../../styles/theme.js';
+import ActionButton from '../../common/ActionButton.js';
+import Notice from '../../common/Notice.js';
+
+const StopEditorFooter = ({ route, stop, saving, disabled, onClose }) => {
+  const [isDeleting, setIsDeleting] = useState(false);
+  return (
+    <View style={styles.footer}>
+      {saving.error && <Notice message={describeEditError(saving.error)} />}
+      <View style={styles.buttons}>
+        <ActionButton
+          fill
+          variant="destructive"
+          label="Delete stop"
+          disabled={disabled}
+          onPress={() => setIsDeleting(true)}
+        />
+        <ActionButton
+          fill
+          label="Save"
+          loading={saving.isRunning}
+          disabled={disabled}
+          onPress={() => saving.submitForm(onClose)}
+        />
+      </View>
+      {isDeleting && (
+        <DeleteStopDialog
+          route={route}
+          stop={stop}
+          onCancel={() => setIsDeleting(false)}
+          onDeleted={onClose}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  buttons: { flexDirection: 'row', gap: spacing.md },
+});
+
+export default StopEditorFooter;

@@ -1,0 +1,65 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import CountField from './CountField.js';
+import NameField from './NameField.js';
+import PassingTimeField from './PassingTimeField.js';
+import PositionField from './PositionField.js';
+import { MAX_NOTES_LENGTH } from '../../../../core/limits.js';
+import { spacing } from '../../../styles/theme.js';
+import TextField from '../../common/TextField.js';
+
+/** The scrolling fields of `form` (useStopForm), below `children`. `focus` is from useFieldFocus. */
+const StopForm = ({ route, stop, form, focus, readOnly, children }) => {
+  const { scrollViewRef, contentRef, registerInput, revealFocusedInput } = focus;
+  const getInputProps = (field) => ({
+    ref: registerInput(field),
+    value: form.texts[field],
+    error: form.errorMessages[field],
+    readOnly,
+    onChangeText: (text) => form.setText(field, text),
+  });
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      onLayout={revealFocusedInput}>
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {children}
+        <NameField stop={stop} {...getInputProps('name')} />
+        <PassingTimeField
+          route={route}
+          stop={stop}
+          onStep={form.stepPassingTime}
+          {...getInputProps('passingTime')}
+        />
+        <PositionField stop={stop} changes={form.changes} {...getInputProps('position')} />
+        <TextField
+          multiline
+          label="Notes"
+          detail={`${form.texts.notes.length}/${MAX_NOTES_LENGTH}`}
+          placeholder="Shelter, pole, landmark"
+          {...getInputProps('notes')}
+        />
+        <View style={styles.counts}>
+          <CountField
+            label="Got on"
+            onStep={(delta) => form.stepCount('boardingCount', delta)}
+            {...getInputProps('boardingCount')}
+          />
+          <CountField
+            label="Got off"
+            onStep={(delta) => form.stepCount('alightingCount', delta)}
+            {...getInputProps('alightingCount')}
+          />
+        </View>
+      </View>
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xs },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+});
+
+export default StopForm;

@@ -1,0 +1,49 @@
+import { atom, useAtomValue } from 'jotai';
+import { useEffect, useMemo, useReducer, useState } from 'react';
+
+import { useServices } from './useServices.js';
+import { AppError } from '../../../core/AppError.js';
+import { recordsAtom } from '../../state/atoms.js';
+
+const MISSING_ERROR = new AppError(
+  'TRACK_MISSING',
+  'The route references a track that is not stored'
+);
+
+/**
+ * Returns { tracks, error, retry } for a finished `route`. `tracks` is { rawTrack, snappedTrack },
+ * or null while loading and on `error`, which is TRACK_MISSING until sync has delivered them.
+ */
+export function useRouteTracks({ rawTrackId, snappedTrackId }) {
+  const { database } = useServices();
+  const trackIds = useMemo(() => ({ rawTrackId, snappedTrackId }), [rawTrackId, snappedTrackId]);
+  // The database republishes recordsAtom whenever it stores a track.
+  const isStored = useAtomValue(
+    useMemo(
+      () => atom((get) => get(recordsAtom) && database.hasTracks(trackIds)),
+      [database, trackIds]
+    )
+  );
+  const [attemptIndex, retry] = useReducer((index) => index + 1, 0);
+  const [result, setResult] = useState({});
+
+  useEffect(() => {
+    if (!isStored) return;
+    let isCurrent = true;
+    database
+      .loadTracks(trackIds)
+      .then(
+        (tracks) => ({ tracks }),
+        (error) => ({ error })
+      )
+      .then((outcome) => isCurrent && setResult({ ...outcome, rawTrackId: trackIds.rawTrackId }));
+    return () => {
+      isCurrent = false;
+    };
+  }, [database, trackIds, isStored, attemptIndex]);
+
+  if (rawTrackId !== null && !isStored) return { tracks: null, error: MISSING_ERROR, retry };
+  // The previous result stays in use while a new snapped track loads.
+  const { tracks = null, error = null } = result.rawTrackId === rawTrackId ? result : {};
+  return { tracks, error, retry };
+}
