@@ -3,9 +3,12 @@ import { round, union } from 'es-toolkit';
 
 import { createStop } from './routeRecord.js';
 import { insertStop, updateStop } from './stopEdits.js';
+import { computeDistanceM } from '../geo/sphere.js';
 import { assignDwells, findStopDwell } from '../recording/assignDwells.js';
 
 const COORDINATE_DIGIT_COUNT = 6;
+// An inserted stop has an exact position, so it takes the times only of a dwell this near.
+const MAX_DWELL_DISTANCE_M = 30;
 
 /** Returns the stop changes that move a stop to `dwell`. */
 export const getDwellPosition = ({ lat, lon }) => ({ lat, lon, positionSource: 'DWELL' });
@@ -50,5 +53,8 @@ export function insertStopOnPass(route, pass, rawTrack, stopId, now) {
     passingTime: pass.time,
     updatedAt: now,
   });
-  return insertStop(route, assignDwells([stop], rawTrack)[0]);
+  const dwells = rawTrack.dwells.filter(
+    (dwell) => computeDistanceM(dwell, stop) <= MAX_DWELL_DISTANCE_M
+  );
+  return insertStop(route, assignDwells([stop], { ...rawTrack, dwells })[0]);
 }

@@ -1,5 +1,10 @@
-import Page from '../common/Page.js';
+import RouteReviewContent from './components/RouteReviewContent.js';
+import DeletedPage from '../common/DeletedPage.js';
+import { useRouteRecord } from '../hooks/useRouteRecord.js';
 
-const RouteReviewScreen = () => <Page title="RouteReview" />;
+const RouteReviewScreen = ({ route: { params } }) => {
+  const route = useRouteRecord(params.routeId);
+  return route ? <RouteReviewContent key={route.id} route={route} /> : <DeletedPage />;
+};
 
 export default RouteReviewScreen;

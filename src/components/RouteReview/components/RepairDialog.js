@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import AlignStopsRow from './AlignStopsRow.js';
+import TrimRow from './TrimRow.js';
+import { formatCount } from '../../../../core/text/formatQuantity.js';
+import { describeEditError } from '../../../services/editing/describeEditError.js';
+import { spacing } from '../../../styles/theme.js';
+import AppDialog from '../../common/AppDialog.js';
+import ListRow from '../../common/ListRow.js';
+import Notice from '../../common/Notice.js';
+import TextButton from '../../common/TextButton.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useEditFeedback } from '../../hooks/useEditFeedback.js';
+import { useServices } from '../../hooks/useServices.js';
+
+/** The edits that apply to a whole route. It stays open, so that several can be made in turn. */
+const RepairDialog = ({ route, tracks, suggestions, onClose }) => {
+  const { editor } = useServices();
+  const { announceEdit } = useEditFeedback();
+  const { run, error } = useAsyncAction(async (applyEdit, ...parameters) =>
+    announceEdit(await applyEdit(route.id, ...parameters))
+  );
+  const dismissedCount = route.dismissedDwellTimes.length;
+  return (
+    <AppDialog
+      title="Tidy up"
+      onDismiss={onClose}
+      actions={<TextButton label="Done" onPress={onClose} />}>
+      {error && <Notice message={describeEditError(error)} />}
+      <View style={styles.rows}>
+        <AlignStopsRow
+          stops={route.stops}
+          dwells={tracks.rawTrack.dwells}
+          onPress={() => run(editor.alignStops)}
+        />
+        {['START', 'END'].map((boundary) => (
+          <TrimRow
+            key={boundary}
+            route={route}
+            tracks={tracks}
+            boundary={boundary}
+            onChange={(isEnabled) => run(editor.setTrim, boundary, isEnabled)}
+          />
+        ))}
+        {suggestions.length > 0 && (
+          <ListRow
+            title={`Dismiss ${formatCount(suggestions.length, 'suggested stop')}`}
+            onPress={() => run(editor.dismissSuggestions, suggestions)}
+          />
+        )}
+        {dismissedCount > 0 && (
+          <ListRow
+            title={`Bring back ${formatCount(dismissedCount, 'suggestion')}`}
+            onPress={() => run(editor.restoreSuggestions)}
+          />
+        )}
+      </View>
+    </AppDialog>
+  );
+};
+
+const styles = StyleSheet.create({ rows: { marginHorizontal: -spacing.lg } });
+
+export default RepairDialog;

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+
+import InsertStopDialog from './InsertStopDialog.js';
+import { findPassesNear } from '../../../../core/route/findPasses.js';
+import { sizes } from '../../../styles/theme.js';
+import RouteMap from '../../Map/RouteMap.js';
+import { useMapPath } from '../../hooks/useMapPath.js';
+import { getSuggestionKey } from '../useStopRows.js';
+
+/** A tap selects a pin, opens the selected one, or offers to insert a stop on the path. */
+const ReviewMap = ({ route, tracks, stopRows, isRaw, onOpenStop, ...mapProps }) => {
+  const { visibleSuggestions, selectedRow, setSelection } = stopRows;
+  const pathProps = useMapPath(route, tracks, { isRaw });
+  const [passes, setPasses] = useState([]);
+  const revealRow = (key) => setSelection({ key, shouldScroll: true });
+
+  function handlePressMap(point, { metersPerPoint }) {
+    const maxDistanceM = (metersPerPoint * sizes.touchTarget) / 2;
+    const tappedPasses = findPassesNear(pathProps.waypoints, point, maxDistanceM);
+    setPasses(tappedPasses);
+    if (tappedPasses.length === 0) setSelection(null);
+  }
+
+  return (
+    <>
+      <RouteMap
+        {...pathProps}
+        {...mapProps}
+        stops={route.stops}
+        suggestions={visibleSuggestions}
+        selectedStopId={selectedRow?.key}
+        focusPoint={selectedRow?.point}
+        onPressStop={(stopId) => (stopId === selectedRow?.key ? onOpenStop : revealRow)(stopId)}
+        onPressSuggestion={(suggestion) => revealRow(getSuggestionKey(suggestion))}
+        onPressMap={handlePressMap}
+      />
+      {passes.length > 0 && (
+        <InsertStopDialog
+          route={route}
+          passes={passes}
+          onInserted={revealRow}
+          onClose={() => setPasses([])}
+        />
+      )}
+    </>
+  );
+};
+
+export default ReviewMap;

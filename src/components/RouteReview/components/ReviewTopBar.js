@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+
+import RouteMenu from './RouteMenu.js';
+import { editHistoryAtom } from '../../../state/editingAtoms.js';
+import IconAction from '../../common/IconAction.js';
+import TopBar from '../../common/TopBar.js';
+import { useEditFeedback } from '../../hooks/useEditFeedback.js';
+
+const ReviewTopBar = ({ route, isEditable }) => {
+  const navigation = useNavigation();
+  const { undoEdit } = useEditFeedback();
+  const lastEdit = useAtomValue(editHistoryAtom).findLast(
+    ({ routeId, finishedAt }) => routeId === route.id && finishedAt === route.finishedAt
+  );
+  return (
+    <TopBar
+      title={route.name}
+      right={
+        <>
+          {lastEdit && (
+            <IconAction icon="undo" label="Undo last change" onPress={() => undoEdit(lastEdit)} />
+          )}
+          <IconAction
+            icon="share-variant"
+            label="Export"
+            disabled={!isEditable}
+            onPress={() => navigation.navigate('Export', { routeIds: [route.id] })}
+          />
+          <RouteMenu route={route} isEditable={isEditable} />
+        </>
+      }
+    />
+  );
+};
+
+export default ReviewTopBar;

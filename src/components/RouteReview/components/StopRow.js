@@ -1,0 +1,72 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+
+import StopDetail from './StopDetail.js';
+import TimelineRow from './TimelineRow.js';
+import { formatDuration } from '../../../../core/text/formatTime.js';
+import { spacing } from '../../../styles/theme.js';
+import SecondaryText from '../../common/SecondaryText.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { listStopDetails } from '../tableLayout.js';
+
+const StopRow = ({ stop, columns, nameLineCount, utcOffsetMinutes, onOpen, ...rowProps }) => {
+  const { formatDistance, formatTime } = useFormatters();
+  const { isStacked, timeWidth, distanceWidth, durationWidth } = columns;
+  const hasLeg = stop.seq > 1;
+  const time = formatTime(stop.passingTime, utcOffsetMinutes);
+  const distance = hasLeg ? formatDistance(stop.distFromPrevM) : '–';
+  const duration = hasLeg ? formatDuration(stop.timeFromPrevS) : '–';
+  const details = listStopDetails(stop);
+  const labelParts = [`Edit stop ${stop.seq}`, stop.name, `passed ${time}`];
+  if (hasLeg) labelParts.push(`${distance} and ${duration} from previous`);
+
+  return (
+    <TimelineRow seq={stop.seq} {...rowProps}>
+      <TouchableRipple
+        role="button"
+        aria-label={[...labelParts, ...details.map(({ text }) => text)].join(', ')}
+        onPress={() => onOpen(stop.id)}
+        style={styles.button}>
+        <View>
+          <View style={[styles.cells, isStacked && styles.stackedCells]}>
+            <Text
+              variant="bodyMedium"
+              numberOfLines={nameLineCount}
+              style={isStacked ? styles.stackedName : styles.name}>
+              {stop.name}
+            </Text>
+            <Text
+              variant="titleSmall"
+              style={isStacked ? styles.stackedTime : [styles.figure, { minWidth: timeWidth }]}>
+              {time}
+            </Text>
+            <View style={styles.cells}>
+              <SecondaryText style={[styles.figure, { minWidth: distanceWidth }]}>
+                {distance}
+              </SecondaryText>
+              <SecondaryText style={[styles.figure, { minWidth: durationWidth }]}>
+                {duration}
+              </SecondaryText>
+            </View>
+          </View>
+          {details.map((detail) => (
+            <StopDetail key={detail.icon} {...detail} />
+          ))}
+        </View>
+      </TouchableRipple>
+    </TimelineRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { flex: 1, justifyContent: 'center', paddingRight: spacing.lg },
+  cells: { flexDirection: 'row', alignItems: 'center' },
+  stackedCells: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  name: { flex: 1 },
+  stackedName: { width: '100%' },
+  stackedTime: { flexGrow: 1 },
+  figure: { paddingLeft: spacing.xs, textAlign: 'right' },
+});
+
+export default memo(StopRow);

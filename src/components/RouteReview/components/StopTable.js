@@ -1,0 +1,89 @@
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+
+import StopRow from './StopRow.js';
+import SuggestionRow from './SuggestionRow.js';
+import TableHeadings from './TableHeadings.js';
+import TableTotals from './TableTotals.js';
+import { sizes } from '../../../styles/theme.js';
+import EmptyState from '../../common/EmptyState.js';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
+import { useRouteColor } from '../../hooks/useRouteColor.js';
+import { useServices } from '../../hooks/useServices.js';
+import { computeColumns, layOutRows } from '../tableLayout.js';
+
+/** The virtualised rows of `stopRows` (useStopRows) and the totals. `children` scroll above them. */
+const StopTable = ({
+  route,
+  stopRows: { rows, selection, setSelection },
+  onOpenStop,
+  children,
+}) => {
+  const listRef = useRef(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const color = useRouteColor(route.name);
+  const { uses24HourClock } = useServices().device;
+  const { width, fontScale } = useWindowDimensions();
+  const tableWidth = useIsWideLayout() ? sizes.sidePanel : width;
+  const columns = useMemo(
+    () => computeColumns({ tableWidth, fontScale, uses24HourClock }),
+    [tableWidth, fontScale, uses24HourClock]
+  );
+  const items = useMemo(() => layOutRows(rows, columns), [rows, columns]);
+
+  const scrollToRow = useEffectEvent((rowKey) => {
+    const index = items.findIndex(({ key }) => key === rowKey);
+    if (index >= 0) listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
+  });
+  useEffect(() => {
+    if (selection?.shouldScroll) scrollToRow(selection.key);
+  }, [selection]);
+
+  function renderItem({ item: { key, stop, suggestion, length, nameLineCount }, index }) {
+    const rowProps = {
+      rowKey: key,
+      height: length,
+      color,
+      columns,
+      utcOffsetMinutes: route.utcOffsetMinutes,
+      isFirst: index === 0,
+      isLast: index === items.length - 1,
+      isSelected: key === selection?.key,
+      onSelect: setSelection,
+    };
+    return stop ? (
+      <StopRow {...rowProps} stop={stop} nameLineCount={nameLineCount} onOpen={onOpenStop} />
+    ) : (
+      <SuggestionRow {...rowProps} routeId={route.id} suggestion={suggestion} />
+    );
+  }
+
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        testID="stop-table"
+        data={items}
+        renderItem={renderItem}
+        getItemLayout={(_, index) => ({
+          index,
+          length: items[index].length,
+          offset: headerHeight + items[index].offset,
+        })}
+        windowSize={7}
+        ListHeaderComponent={
+          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+            {children}
+            {items.length > 0 && <TableHeadings columns={columns} />}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState icon="bus-stop" message="No stops yet. Tap the path to add one." />
+        }
+      />
+      <TableTotals route={route} />
+    </>
+  );
+};
+
+export default StopTable;

@@ -1,0 +1,49 @@
+import { useMemo, useState } from 'react';
+
+import { suggestStops } from '../../../core/recording/suggestStops.js';
+
+const EMPTY_LIST = [];
+
+export const getSuggestionKey = ({ arrivalTime }) => `suggestion:${arrivalTime}`;
+
+/**
+ * The state that the table and the map share. A row is { key, stop } or { key, suggestion }, and
+ * its `point` is whichever of the two it has. The key of a stop's row is the stop's id.
+ */
+export function useStopRows(route, tracks) {
+  const [showsSuggestions, setShowsSuggestions] = useState(false);
+  const [selection, setSelection] = useState(null);
+  const suggestions = useMemo(
+    () => (tracks ? suggestStops(route, tracks.rawTrack) : EMPTY_LIST),
+    [route, tracks]
+  );
+  const visibleSuggestions = showsSuggestions ? suggestions : EMPTY_LIST;
+  const rows = useMemo(
+    () =>
+      [
+        ...route.stops.map((stop) => ({ key: stop.id, point: stop, stop })),
+        ...visibleSuggestions.map((suggestion) => ({
+          key: getSuggestionKey(suggestion),
+          point: suggestion,
+          suggestion,
+        })),
+      ].sort((first, second) => first.point.passingTime - second.point.passingTime),
+    [route.stops, visibleSuggestions]
+  );
+
+  return {
+    rows,
+    suggestions,
+    visibleSuggestions,
+    showsSuggestions,
+    /** null or { key, shouldScroll }. A new object with `shouldScroll` scrolls the table to its row. */
+    selection,
+    setSelection,
+    selectedRow: rows.find(({ key }) => key === selection?.key),
+
+    toggleSuggestions() {
+      setShowsSuggestions(!showsSuggestions);
+      setSelection(null);
+    },
+  };
+}
