@@ -1,4 +1,4 @@
-import { round, uniqBy } from 'es-toolkit';
+import { round } from 'es-toolkit';
 
 import { normalizeNumericText } from './normalizeNumericText.js';
 import { AppError } from '../AppError.js';
@@ -9,7 +9,9 @@ const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
 const ANGLE_PATTERN = new RegExp(
   `^([nsew])? ?([+-])? ?${NUMBER}(?:(?: ?° ?| )${NUMBER}(?:(?: ?' ?| )${NUMBER} ?"?| ?')?| ?°)? ?([nsew])?$`
 );
-const SEPARATOR_PATTERN = / ?[,;/] ?| |[nsew]/g;
+const SEPARATOR_PATTERN = / ?[,;/] ?| /g;
+// The first angle of a pair that only its hemisphere letters separate, as in 45.5N122.7W.
+const UNSEPARATED_ANGLE_PATTERN = /^[nsew][^a-z ,;/]+(?=[nsew])|^[^a-z ]+[nsew](?=\d.*[nsew]$)/;
 
 /** Returns { degrees, axis, errorCode } for one latitude or longitude, or null if it is not one. */
 function parseAngle(text) {
@@ -37,6 +39,7 @@ function parseAngle(text) {
 /** Returns { lat, lon, errorCode }. Latitude is first unless a hemisphere letter says otherwise. */
 function combineAngles(first, second) {
   const isReversed = first.axis === 'lon' || second.axis === 'lat';
+  // Adding 0 turns -0 into 0.
   const [lat, lon] = (isReversed ? [second, first] : [first, second]).map(
     ({ degrees }) => degrees + 0
   );
@@ -52,16 +55,14 @@ function combineAngles(first, second) {
 
 /** Returns every way to read `text` as two angles. A comma may be a separator or a decimal mark. */
 function listInterpretations(text) {
-  const splits = [...text.matchAll(SEPARATOR_PATTERN)].flatMap(({ 0: separator, index }) =>
-    /[nsew]/.test(separator)
-      ? [index, index + 1].map((splitIndex) => [text.slice(0, splitIndex), text.slice(splitIndex)])
-      : [[text.slice(0, index), text.slice(index + separator.length)]]
-  );
-  const interpretations = splits
+  const splits = [...text.matchAll(SEPARATOR_PATTERN)].map(({ 0: separator, index }) => [
+    text.slice(0, index),
+    text.slice(index + separator.length),
+  ]);
+  return splits
     .map((halves) => halves.map(parseAngle))
     .filter((angles) => angles.every(Boolean))
     .map(([first, second]) => combineAngles(first, second));
-  return uniqBy(interpretations, (interpretation) => JSON.stringify(interpretation));
 }
 
 /**
@@ -75,7 +76,9 @@ export function parseCoordinates(text) {
   const normalizedText = normalizeNumericText(text).replace(/^(?:geo:|[([@ ])+|[)\].,; ]+$/g, '');
   if (parseAngle(normalizedText)) throw createError('COORDINATES_INCOMPLETE');
 
-  const interpretations = listInterpretations(normalizedText);
+  const interpretations = listInterpretations(
+    normalizedText.replace(UNSEPARATED_ANGLE_PATTERN, '$& ')
+  );
   const points = interpretations.filter(({ errorCode }) => errorCode === null);
   if (points.length > 1) throw createError('COORDINATES_AMBIGUOUS');
   if (points.length === 0) {
