@@ -3,7 +3,8 @@
 /** Unfinished routes never sync. */
 export const isSyncable = (record) => record.deletedAt !== null || record.state === 'FINISHED';
 
-export const isRejected = (record) => record.local.rejectedRevisionId === record.revisionIds[0];
+export const isRejected = (record) =>
+  record.local.isDirty && record.local.rejectedRevisionId === record.revisionIds[0];
 
 export const isAwaitingPush = (record) =>
   record.local.isDirty && isSyncable(record) && !isRejected(record);

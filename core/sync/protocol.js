@@ -5,3 +5,6 @@ export const PROTOCOL_VERSION = 1;
 export const MAX_PUSH_RECORD_COUNT = 50;
 export const MAX_TRACK_COUNT = 2 * MAX_PUSH_RECORD_COUNT;
 export const MAX_DEVICE_NAME_LENGTH = 100;
+
+/** Returns the name of `device` as records and device documents carry it. */
+export const getDeviceName = (device) => device.name.slice(0, MAX_DEVICE_NAME_LENGTH);

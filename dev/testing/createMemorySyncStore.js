@@ -44,10 +44,13 @@ export function createMemorySyncStore(userId) {
     return result;
   }
 
-  function readChanges(cursor, maxCount) {
-    const laterChanges = [...changes.values()].filter((change) => change.changeSequence > cursor);
-    return sortBy(laterChanges, ['changeSequence']).slice(0, Math.min(maxCount, store.maxPageSize));
-  }
+  const queryChanges = (cursor) =>
+    [...changes.values()].filter((change) => change.changeSequence > cursor);
+  const readChanges = (cursor, maxCount) =>
+    sortBy(queryChanges(cursor), ['changeSequence']).slice(
+      0,
+      Math.min(maxCount, store.maxPageSize)
+    );
 
   async function finishCall(methodName, pendingResult) {
     const result = await pendingResult;
@@ -59,6 +62,7 @@ export function createMemorySyncStore(userId) {
     readState: () => finishCall('readState', readState()),
     readChanges: (cursor, maxCount) => finishCall('readChanges', readChanges(cursor, maxCount)),
     readTrackEntries: (trackIds) => finishCall('readTrackEntries', readTrackEntries(trackIds)),
+    countChanges: async (cursor) => queryChanges(cursor).length,
     readTracks: async (tracks) => tracks.map(({ id }) => trackData.get(id) ?? null),
     runTransaction(operation) {
       const pendingResult = mutex.runExclusive(() => runTransaction(operation));

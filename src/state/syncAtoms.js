@@ -12,14 +12,14 @@ export const IDLE_SYNC_ACTIVITY = {
 };
 
 /**
- * `error` is the failure of the last run. `progress` is { doneCount, totalCount, isTotalKnown },
- * counted in routes, while a run needs more than one call.
+ * `error` is the failure of the last run. `progress` is { doneCount, totalCount }, counted in routes,
+ * while a run needs more than one call.
  */
 export const syncActivityAtom = atom(IDLE_SYNC_ACTIVITY);
 
-/** The id of the user whose routes sync, or null while signed out or while cloud sync is off. */
-export const syncUserIdAtom = atom((get) =>
-  get(settingsAtom)?.cloudSync ? (get(accountAtom)?.userId ?? null) : null
+/** The account whose routes sync, or null while signed out or while cloud sync is off. */
+export const syncAccountAtom = atom((get) =>
+  get(settingsAtom)?.cloudSync ? get(accountAtom) : null
 );
 
 /** The number of records, tombstones included, that the next run will push. */

@@ -3,6 +3,7 @@ import { groupBy, range } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { writeEntries } from './writeEntries.js';
+import { AppError } from '../../core/AppError.js';
 import { MAX_WAYPOINT_COUNT } from '../../core/limits.js';
 import { decodeTrack } from '../../core/track/trackCodec.js';
 
@@ -44,12 +45,17 @@ export function createTrackStorage(keyValueStore) {
       }
     },
 
-    /** Returns the decoded track, or null if it is not stored. */
+    /** Returns the decoded track, or null if it is not stored. Throws AppError TRACK_CORRUPT. */
     async readTrack(trackId) {
       if (!hasTrack(trackId)) return null;
-      const track = decodedTracks.get(trackId) ?? decodeTrack(await readEncodedTrack(trackId));
-      decodedTracks.set(trackId, track);
-      return track;
+      try {
+        const track = decodedTracks.get(trackId) ?? decodeTrack(await readEncodedTrack(trackId));
+        decodedTracks.set(trackId, track);
+        return track;
+      } catch (error) {
+        const message = `Track ${trackId} cannot be read: ${error.message}`;
+        throw new AppError('TRACK_CORRUPT', message, { trackId });
+      }
     },
 
     async writeEncodedTrack(trackId, encodedTrack) {
@@ -62,6 +68,11 @@ export function createTrackStorage(keyValueStore) {
       trackIndex.set(trackId, { keys, isComplete: false });
       await writeEntries(keyValueStore, entries);
       trackIndex.set(trackId, { keys, isComplete: true });
+    },
+
+    /** Treats the track as absent, so that it can be written again. */
+    invalidateTrack(trackId) {
+      if (trackIndex.has(trackId)) trackIndex.get(trackId).isComplete = false;
     },
 
     async removeTrack(trackId) {

@@ -6,8 +6,8 @@ const DEVICE_ID_KEY = 'sync:deviceId';
 const INITIAL_CHECKPOINT = {
   cursor: 0,
   lastSyncedAt: null,
-  // The cursor at which this device's document was last written.
-  reportedCursor: null,
+  // When this device's document was last written.
+  reportedAt: null,
   // The number of unreadable records when the cursor last started from 0.
   unreadableCount: 0,
   isAccountDeleted: false,
@@ -25,6 +25,10 @@ export async function updateCheckpoint(keyValueStore, userId, changes) {
   const checkpoint = { ...(await readCheckpoint(keyValueStore, userId)), ...changes };
   await writeEntries(keyValueStore, [[getCheckpointKey(userId), JSON.stringify(checkpoint)]]);
   return checkpoint;
+}
+
+export function removeCheckpoint(keyValueStore, userId) {
+  return keyValueStore.multiRemove([getCheckpointKey(userId)]);
 }
 
 /** Returns the stored device id, storing `createId()` on first use. */

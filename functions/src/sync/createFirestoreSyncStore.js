@@ -21,6 +21,8 @@ export function createFirestoreSyncStore(firestore, userId) {
   const markerReference = firestore.collection('deletedUsers').doc(userId);
   const stateReference = userReference.collection('sync').doc('state');
   const routes = userReference.collection('routes');
+  const queryChanges = (cursor) =>
+    routes.where('changeSequence', '>', cursor).orderBy('changeSequence');
   const getRouteReference = (routeId) => routes.doc(routeId);
   const getTrackReference = (trackId) => userReference.collection('tracks').doc(trackId);
   const getPartReferences = (trackId, length) =>
@@ -79,8 +81,11 @@ export function createFirestoreSyncStore(firestore, userId) {
       firestore.runTransaction((transaction) => operation(wrapTransaction(transaction))),
 
     async readChanges(cursor, maxCount) {
-      const query = routes.where('changeSequence', '>', cursor).orderBy('changeSequence');
-      return (await query.limit(maxCount).get()).docs.map(parseChange);
+      return (await queryChanges(cursor).limit(maxCount).get()).docs.map(parseChange);
+    },
+
+    async countChanges(cursor) {
+      return (await queryChanges(cursor).count().get()).data().count;
     },
 
     /** Returns the encoded track for each { id, length } of `tracks`. */

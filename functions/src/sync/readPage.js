@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 
 import { takeWithinLength } from '../../../core/sync/takeWithinLength.js';
 
-export const MAX_PAGE_RECORD_COUNT = 100;
+const MAX_PAGE_RECORD_COUNT = 50;
 // In characters. A page must fit the app's 30 s timeout on a slow mobile connection.
 const MAX_PAGE_LENGTH = 1000000;
 
@@ -14,24 +14,32 @@ async function readRequestedTracks(store, trackIds) {
   return selected.map(({ id }, index) => ({ id, data: encodedTracks[index] }));
 }
 
-/**
- * Returns { records, tracks, cursor, hasMore }. A track that the server lacks has `data: null`; one
- * that does not fit is omitted, as are the changes in `returnedSequences`.
- */
-export async function readPage(store, request, { changeSequence, returnedSequences = [] }) {
-  const [changes, tracks] = await Promise.all([
-    request.cursor < changeSequence ? store.readChanges(request.cursor, MAX_PAGE_RECORD_COUNT) : [],
-    readRequestedTracks(store, uniq(request.requestedTrackIds)),
-  ]);
+async function readRecords(store, requestCursor, { changeSequence, returnedSequences = [] }) {
+  let cursor = requestCursor;
+  while (returnedSequences.includes(cursor + 1)) cursor++;
+  if (cursor === changeSequence) return { records: [], cursor, remainingCount: 0 };
+
+  const changes = await store.readChanges(cursor, MAX_PAGE_RECORD_COUNT);
   const measureChange = ({ record }) => JSON.stringify(record).length;
   const page = takeWithinLength(changes, measureChange, MAX_PAGE_LENGTH);
-  const cursor = page.at(-1)?.changeSequence ?? request.cursor;
+  cursor = page.at(-1)?.changeSequence ?? cursor;
   return {
     records: page
       .filter((change) => !returnedSequences.includes(change.changeSequence))
       .map(({ record }) => record),
-    tracks,
     cursor,
-    hasMore: cursor < changeSequence,
+    remainingCount: cursor < changeSequence ? await store.countChanges(cursor) : 0,
   };
+}
+
+/**
+ * Returns { records, tracks, cursor, hasMore, remainingCount }. A track that the server lacks has
+ * `data: null`; one that does not fit is omitted, as are the changes in `returnedSequences`.
+ */
+export async function readPage(store, request, { changeSequence, returnedSequences }) {
+  const [page, tracks] = await Promise.all([
+    readRecords(store, request.cursor, { changeSequence, returnedSequences }),
+    readRequestedTracks(store, uniq(request.requestedTrackIds)),
+  ]);
+  return { ...page, tracks, hasMore: page.remainingCount > 0 };
 }

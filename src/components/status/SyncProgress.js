@@ -12,18 +12,13 @@ const MIN_ROUTE_COUNT = 10;
 const SyncProgress = ({ style }) => {
   const { progress } = useAtomValue(syncActivityAtom);
   if (!progress || progress.totalCount < MIN_ROUTE_COUNT) return null;
-  const { doneCount, totalCount, isTotalKnown } = progress;
+  const { doneCount, totalCount } = progress;
   return (
     <Card padded style={style}>
-      <Text variant="titleSmall">
-        {isTotalKnown
-          ? `Syncing routes · ${doneCount} of ${totalCount}`
-          : `Finding your routes · ${totalCount} so far`}
-      </Text>
+      <Text variant="titleSmall">{`Syncing routes · ${doneCount} of ${totalCount}`}</Text>
       <View>
         <ProgressBar
           aria-label="Sync progress"
-          indeterminate={!isTotalKnown}
           progress={doneCount / totalCount}
           style={styles.bar}
         />

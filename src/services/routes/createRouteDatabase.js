@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { chunk, difference } from 'es-toolkit';
+import { chunk, noop } from 'es-toolkit';
 
 import { computeRouteFields } from '../../../core/route/computeRouteFields.js';
 import { getTrackIds } from '../../../core/route/routeRecord.js';
@@ -17,70 +17,105 @@ const PAGE_SIZE = 100;
 
 /**
  * Stores route records and tracks, and mirrors the records in recordsAtom. A record's
- * device-local fields are in `local`: { storageKey, ownerId, isDirty, ... }.
+ * device-local fields are in `local`, which docs/sync.md describes.
  */
 export function createRouteDatabase({ store, keyValueStore, createId }) {
   const mutex = new Mutex();
   const tracks = createTrackStorage(keyValueStore);
   const recordsByKey = new Map();
+  const referenceCounts = new Map();
+  // The tracks that the current operation may leave without a reference.
+  const orphanCandidateIds = new Set();
   let hasUnpublishedChanges = false;
 
   const listRecords = () => [...recordsByKey.values()];
   const hasTracks = (route) =>
     route.rawTrackId !== null && getTrackIds(route).every(tracks.hasTrack);
 
-  /** Returns { rawTrack, snappedTrack }, or null unless every referenced track is stored. */
-  async function loadTracks(route) {
-    if (!hasTracks(route)) return null;
-    return {
-      rawTrack: await tracks.readTrack(route.rawTrackId),
-      snappedTrack: await tracks.readTrack(route.snappedTrackId),
-    };
+  function countReferences(record, delta) {
+    for (const trackId of getTrackIds(record ?? {})) {
+      referenceCounts.set(trackId, (referenceCounts.get(trackId) ?? 0) + delta);
+      orphanCandidateIds.add(trackId);
+    }
   }
 
-  async function removeUnreferencedTracks(trackIds) {
-    // An unreadable record may reference any track.
-    if (trackIds.length === 0 || store.get(unreadableRouteCountAtom) > 0) return;
-    for (const trackId of difference(trackIds, listRecords().flatMap(getTrackIds))) {
-      // The record is already committed; a failed removal is repeated at the next launch.
-      await tracks.removeTrack(trackId).catch(() => {});
+  /** Mirrors the stored value of `storageKey`; `record` is null after a removal. */
+  function indexRecord(storageKey, record) {
+    countReferences(recordsByKey.get(storageKey), -1);
+    countReferences(record, 1);
+    if (record) recordsByKey.set(storageKey, record);
+    else recordsByKey.delete(storageKey);
+    hasUnpublishedChanges = true;
+  }
+
+  /**
+   * Returns { rawTrack, snappedTrack }, or null unless every referenced track is stored.
+   * Throws AppError TRACK_CORRUPT; if the server has that track, the next sync replaces it.
+   */
+  async function loadTracks(route) {
+    if (!hasTracks(route)) return null;
+    try {
+      const rawTrack = await tracks.readTrack(route.rawTrackId);
+      return { rawTrack, snappedTrack: await tracks.readTrack(route.snappedTrackId) };
+    } catch (error) {
+      const { trackId } = error.details;
+      if (route.local.syncedTrackIds?.includes(trackId)) tracks.invalidateTrack(trackId);
+      throw error;
     }
+  }
+
+  /** Recomputes and stores `record`; without `local.storageKey` it is new. Returns the result. */
+  async function writeRecord(record) {
+    const storageKey = record.local.storageKey ?? createRouteKey(record, createId());
+    const isLive = record.deletedAt === null;
+    // With a corrupt track, the record keeps the computed fields that it has.
+    const recordTracks = isLive ? await loadTracks(record).catch(() => null) : null;
+    const storedRecord = {
+      ...(isLive ? computeRouteFields(record, recordTracks) : record),
+      local: { ...record.local, storageKey, isAwaitingTracks: !hasTracks(record) },
+    };
+    await writeRouteRecord(keyValueStore, storedRecord);
+    indexRecord(storageKey, storedRecord);
+    return storedRecord;
   }
 
   const transaction = {
     listRecords,
+    writeRecord,
     readEncodedTrack: tracks.readEncodedTrack,
-    removeUnreferencedTracks,
 
-    async writeEncodedTrack(trackId, encodedTrack) {
-      await tracks.writeEncodedTrack(trackId, encodedTrack);
+    /** The track is removed again unless a record references it when the operation ends. */
+    writeEncodedTrack(trackId, encodedTrack) {
+      orphanCandidateIds.add(trackId);
       hasUnpublishedChanges = true;
+      return tracks.writeEncodedTrack(trackId, encodedTrack);
     },
 
-    /** Recomputes and stores `record`; without `local.storageKey` it is new. Returns the result. */
-    async writeRecord(record) {
-      const storageKey = record.local.storageKey ?? createRouteKey(record, createId());
-      const isLive = record.deletedAt === null;
-      const storedRecord = {
-        ...(isLive ? computeRouteFields(record, await loadTracks(record)) : record),
-        local: { ...record.local, storageKey },
-      };
-      const previousTrackIds = getTrackIds(recordsByKey.get(storageKey) ?? {});
-      await writeRouteRecord(keyValueStore, storedRecord);
-      recordsByKey.set(storageKey, storedRecord);
-      hasUnpublishedChanges = true;
-      await removeUnreferencedTracks(difference(previousTrackIds, getTrackIds(storedRecord)));
-      return storedRecord;
+    /** Removes `record` from this device, leaving no tombstone. */
+    async removeRecord({ local: { storageKey } }) {
+      await keyValueStore.multiRemove([storageKey]);
+      indexRecord(storageKey, null);
     },
 
-    /** Removes `record` and its tracks from this device, leaving no tombstone. */
-    async removeRecord(record) {
-      await keyValueStore.multiRemove([record.local.storageKey]);
-      recordsByKey.delete(record.local.storageKey);
-      hasUnpublishedChanges = true;
-      await removeUnreferencedTracks(getTrackIds(record));
+    /** Recomputes the records whose tracks have arrived since they were written. */
+    async refreshRecords() {
+      for (const record of listRecords()) {
+        if (record.local.isAwaitingTracks && hasTracks(record)) await writeRecord(record);
+      }
     },
   };
+
+  async function removeOrphanTracks() {
+    const trackIds = [...orphanCandidateIds].filter((trackId) => !referenceCounts.get(trackId));
+    orphanCandidateIds.clear();
+    // An unreadable record may reference any track.
+    if (store.get(unreadableRouteCountAtom) > 0) return;
+    for (const trackId of trackIds) {
+      referenceCounts.delete(trackId);
+      // A failed removal is repeated at the next launch.
+      await tracks.removeTrack(trackId).catch(noop);
+    }
+  }
 
   /** Runs `operation(transaction)` alone, then publishes its writes. There is no rollback. */
   const runExclusive = (operation) =>
@@ -90,12 +125,13 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
       } finally {
         if (hasUnpublishedChanges) store.set(recordsAtom, listRecords());
         hasUnpublishedChanges = false;
+        await removeOrphanTracks();
       }
     });
 
   async function loadPage(keys) {
     const { records, unreadableCount } = await readRouteRecords(keyValueStore, keys);
-    for (const record of records) recordsByKey.set(record.local.storageKey, record);
+    for (const record of records) indexRecord(record.local.storageKey, record);
     store.set(unreadableRouteCountAtom, (count) => count + unreadableCount);
   }
 
@@ -110,8 +146,9 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
       store.set(recordsAtom, listRecords());
       onFirstPage();
       for (const keys of chunk(routeKeys.slice(FIRST_PAGE_SIZE), PAGE_SIZE)) await loadPage(keys);
-      hasUnpublishedChanges = true;
-      await removeUnreferencedTracks(tracks.listTrackIds());
+      for (const trackId of tracks.listTrackIds()) orphanCandidateIds.add(trackId);
+      // A full store must not prevent the launch.
+      await transaction.refreshRecords().catch(noop);
     });
 
   return { load, runExclusive, loadTracks, hasTracks, hasTrack: tracks.hasTrack };

@@ -1,5 +1,6 @@
 import { AppError } from '../../../core/AppError.js';
-import { getTrackIds, hasEqualAuthoredFields } from '../../../core/route/routeRecord.js';
+import { hasEqualAuthoredFields } from '../../../core/route/routeRecord.js';
+import { getDeviceName } from '../../../core/sync/protocol.js';
 import { encodeTrack } from '../../../core/track/trackCodec.js';
 import { accountAtom, openEditorCountAtom } from '../../state/atoms.js';
 import { routesByIdAtom } from '../../state/selectors.js';
@@ -12,6 +13,10 @@ export function createRouteService({ store, database, clock, createId, device })
   const createRevision = (ancestorIds) => ({
     revisionIds: [createId().slice(-REVISION_ID_LENGTH), ...ancestorIds],
     updatedAt: clock.now(),
+  });
+  const createLiveRevision = (ancestorIds) => ({
+    ...createRevision(ancestorIds),
+    updatedByDeviceName: getDeviceName(device),
   });
 
   function getRoute(routeId) {
@@ -29,21 +34,24 @@ export function createRouteService({ store, database, clock, createId, device })
   return {
     getRoute,
 
-    /** Stores every { route, tracksById } of `entries`, or none. Returns the stored records. */
-    addRoutes: (entries) =>
+    /**
+     * Stores every { route, tracksById } of `entries`, or none, and returns the stored records.
+     * `onProgress(fraction)` is awaited before each entry; if it rejects, nothing is kept.
+     */
+    addRoutes: (entries, onProgress) =>
       database.runExclusive(async (transaction) => {
         const local = { ownerId: store.get(accountAtom)?.userId ?? null, isDirty: true };
         const records = [];
         try {
           for (const { route, tracksById = {} } of entries) {
+            await onProgress?.(records.length / entries.length);
             await writeTracks(transaction, tracksById);
-            const revision = { ...createRevision([]), updatedByDeviceName: device.name };
-            records.push(await transaction.writeRecord({ ...route, ...revision, local }));
+            records.push(
+              await transaction.writeRecord({ ...route, ...createLiveRevision([]), local })
+            );
           }
         } catch (error) {
           for (const record of records) await transaction.removeRecord(record);
-          const trackIds = entries.flatMap(({ route }) => getTrackIds(route));
-          await transaction.removeUnreferencedTracks(trackIds);
           throw error;
         }
         return records;
@@ -51,8 +59,8 @@ export function createRouteService({ store, database, clock, createId, device })
 
     /**
      * Stores `update(latestRoute)` after the new tracks in `tracksById`, and returns the record.
-     * Changing an authored field of a finished route creates a revision. Nothing is written if
-     * `update` returns its argument.
+     * Finishing a route, or changing an authored field afterwards, creates a revision. Nothing is
+     * written if `update` returns its argument.
      */
     updateRoute: (routeId, update, tracksById = {}) =>
       database.runExclusive(async (transaction) => {
@@ -60,14 +68,15 @@ export function createRouteService({ store, database, clock, createId, device })
         const updatedRoute = update(route);
         if (updatedRoute === route) return route;
         const record = { ...updatedRoute, local: { ...route.local, isDirty: true } };
-        if (route.state !== 'FINISHED') {
+        if (updatedRoute.state !== 'FINISHED') {
           record.updatedAt = clock.now();
+        } else if (route.state !== 'FINISHED') {
+          Object.assign(record, createLiveRevision(route.revisionIds));
         } else if (!hasEqualAuthoredFields(route, updatedRoute)) {
           if (!database.hasTracks(route)) {
             throw new AppError('TRACK_MISSING', `Route ${routeId} references an absent track`);
           }
-          Object.assign(record, createRevision(route.revisionIds));
-          record.updatedByDeviceName = device.name;
+          Object.assign(record, createLiveRevision(route.revisionIds));
         }
         await writeTracks(transaction, tracksById);
         return transaction.writeRecord(record);

@@ -1,22 +1,93 @@
-import { previewSignIn, releaseRoutes, removeSyncedRoutes } from './routeOwnership.js';
-import { accountAtom } from '../../state/atoms.js';
+import { noop } from 'es-toolkit';
 
+import { createConflictResolver } from './createConflictResolver.js';
+import { createDeviceRegistry } from './createDeviceRegistry.js';
+import {
+  previewSignIn,
+  releaseRoutes,
+  removeSyncedRoutes,
+  resumeReleases,
+} from './routeOwnership.js';
+import { startSyncSession } from './startSyncSession.js';
+import { accountAtom } from '../../state/atoms.js';
+import { syncAccountAtom } from '../../state/syncAtoms.js';
+import { removeCheckpoint } from '../../storage/syncStorage.js';
+
+/** Keeps one sync session while a user is signed in and cloud sync is on. See docs/sync.md. */
 export function createSyncEngine(services) {
-  const { store, auth } = services;
+  const { store, auth, database, keyValueStore, routes } = services;
+  const devices = createDeviceRegistry(services);
+  let session = null;
+  let unsubscribe = noop;
+
+  const getUserId = () => store.get(accountAtom)?.userId ?? null;
+
+  function closeSession() {
+    session?.close();
+    session = null;
+  }
+
+  function restartSession() {
+    closeSession();
+    const userId = store.get(syncAccountAtom)?.userId;
+    if (!userId) return;
+    const onAccountDeleted = () => releaseDeletedAccount(userId);
+    session = startSyncSession(services, { userId, devices, onAccountDeleted });
+  }
+
+  /** Makes the routes of the deleted account `userId` unowned, and signs that user out. */
+  async function releaseDeletedAccount(userId) {
+    const isSignedIn = getUserId() === userId;
+    if (isSignedIn) closeSession();
+    await releaseRoutes(services, userId);
+    if (isSignedIn) await auth.signOut();
+    await removeCheckpoint(keyValueStore, userId);
+  }
+
+  /** Resolves when the run has ended. A failure is reported in syncActivityAtom. */
+  async function syncNow() {
+    if (!session) restartSession();
+    await session?.runNow();
+  }
+
   return {
-    start() {},
-    stop() {},
-    async syncNow() {},
+    ...createConflictResolver(services),
+    devices,
+    syncNow,
+    releaseDeletedAccount,
     previewSignIn: (userId) => previewSignIn(services, userId),
 
-    async detachAccount({ removeRoutes }) {
-      const userId = store.get(accountAtom)?.userId;
-      if (userId && removeRoutes) await removeSyncedRoutes(services, userId);
+    async start() {
+      await resumeReleases(services).catch(noop);
+      unsubscribe = store.sub(syncAccountAtom, () => {
+        devices.requireReport();
+        restartSession();
+      });
+      restartSession();
     },
 
-    async releaseDeletedAccount(userId) {
-      await releaseRoutes(services, userId);
-      await auth.signOut();
+    stop() {
+      unsubscribe();
+      closeSession();
+    },
+
+    /** Ends the session before a sign-out, discarding the response of a call in flight. */
+    async detachAccount({ removeRoutes }) {
+      closeSession();
+      const userId = getUserId();
+      if (!userId) return;
+      if (removeRoutes) await removeSyncedRoutes(services, userId);
+      await devices.unregisterDevice(userId);
+    },
+
+    /** Pushes a rejected route once more. */
+    async retryRoute(routeId) {
+      await database.runExclusive((transaction) => {
+        const route = routes.getRoute(routeId);
+        const local = { ...route.local, rejectedRevisionId: null };
+        return transaction.writeRecord({ ...route, local });
+      });
+      await syncNow();
     },
   };
 }

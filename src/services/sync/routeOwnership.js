@@ -1,8 +1,10 @@
 // What happens to the stored routes when an account is joined, left or deleted.
+import { compact, uniq } from 'es-toolkit';
+
 import { deriveId } from '../../../core/sync/hashText.js';
 import { isSyncable } from '../../../core/sync/localFlags.js';
 import { recordsAtom } from '../../state/atoms.js';
-import { updateCheckpoint } from '../../storage/syncStorage.js';
+import { readCheckpoint, updateCheckpoint } from '../../storage/syncStorage.js';
 
 export const selectOwnedRecords = (records, userId) =>
   records.filter((record) => record.local.ownerId === userId);
@@ -16,9 +18,9 @@ export function previewSignIn({ store }, userId) {
   };
 }
 
-/** Makes `userId` the owner of every unowned record that can sync. */
-export async function claimRoutes(transaction, userId) {
-  for (const record of selectOwnedRecords(transaction.listRecords(), null).filter(isSyncable)) {
+/** Makes `userId` the owner of every unowned record that satisfies `predicate`. */
+export async function claimRoutes(transaction, userId, predicate = isSyncable) {
+  for (const record of selectOwnedRecords(transaction.listRecords(), null).filter(predicate)) {
     await transaction.writeRecord({ ...record, local: { ...record.local, ownerId: userId } });
   }
 }
@@ -44,6 +46,8 @@ function createReleasedRecord(record, userId, hasTrack) {
     ...releasedRecord,
     conflictOfRouteId: record.conflictOfRouteId && deriveId(userId, record.conflictOfRouteId),
     snappedTrackId: hasTrack(record.snappedTrackId) ? record.snappedTrackId : null,
+    remoteId: null,
+    uploadedContentHash: null,
   };
 }
 
@@ -60,4 +64,13 @@ export function releaseRoutes({ database, keyValueStore }, userId) {
       }
     }
   });
+}
+
+/** Completes each releaseRoutes call that a kill interrupted. */
+export async function resumeReleases(services) {
+  const ownerIds = services.store.get(recordsAtom).map(({ local }) => local.ownerId);
+  for (const userId of compact(uniq(ownerIds))) {
+    const { isAccountDeleted } = await readCheckpoint(services.keyValueStore, userId);
+    if (isAccountDeleted) await releaseRoutes(services, userId);
+  }
 }

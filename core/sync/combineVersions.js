@@ -1,0 +1,54 @@
+import { compact, pick, sortBy, union } from 'es-toolkit';
+
+import { compareVersions } from './compareVersions.js';
+import { DERIVED_STOP_FIELDS } from './mergeDerivedFields.js';
+import { AppError } from '../AppError.js';
+import { MAX_STOP_COUNT } from '../limits.js';
+
+function takeStopFields(stop, { kind, fields, values }, updatedAt) {
+  if (kind === 'PRESENCE') return values.copy;
+  const derivedFields = kind === 'POSITION' ? DERIVED_STOP_FIELDS : [];
+  return { ...stop, ...pick(values.copy, [...fields, ...derivedFields]), updatedAt };
+}
+
+/**
+ * Returns the original with the copy's value for each difference that `choices` maps to 'copy' by
+ * its key; a difference without a choice takes its default. Stops are ordered by passing time, and
+ * the trim range is widened to include them.
+ */
+export function combineVersions(versions, choices, now) {
+  const route = { ...versions.original };
+  const stopsById = new Map(route.stops.map((stop) => [stop.id, stop]));
+  for (const difference of compareVersions(versions)) {
+    const { key, stopId, fields, values, defaultChoice } = difference;
+    if ((choices[key] ?? defaultChoice) === 'original') continue;
+    if (stopId === null) Object.assign(route, pick(values.copy, fields));
+    else stopsById.set(stopId, takeStopFields(stopsById.get(stopId), difference, now));
+  }
+
+  const stops = sortBy(compact([...stopsById.values()]), ['passingTime']);
+  if (stops.length > MAX_STOP_COUNT) {
+    const message = `The combined stop count ${stops.length} exceeds ${MAX_STOP_COUNT}`;
+    throw new AppError('STOP_LIMIT_REACHED', message);
+  }
+  const passingTimes = stops.map((stop) => stop.passingTime);
+  const { trimStartTime, trimEndTime } = route;
+  if (
+    trimStartTime !== null &&
+    trimEndTime !== null &&
+    trimStartTime >= trimEndTime &&
+    stops.length < 2
+  ) {
+    throw new AppError(
+      'ROUTE_TOO_SHORT',
+      `trimStartTime ${trimStartTime} is not before trimEndTime`
+    );
+  }
+  return {
+    ...route,
+    stops,
+    trimStartTime: trimStartTime === null ? null : Math.min(trimStartTime, ...passingTimes),
+    trimEndTime: trimEndTime === null ? null : Math.max(trimEndTime, ...passingTimes),
+    dismissedDwellTimes: union(route.dismissedDwellTimes, versions.copy.dismissedDwellTimes),
+  };
+}

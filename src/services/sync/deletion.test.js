@@ -1,0 +1,92 @@
+import { AppError } from '../../../core/AppError.js';
+import {
+  createSyncScenario,
+  pullWithoutTracks,
+  USER_ID,
+} from '../../../dev/testing/syncScenario.js';
+
+const DAY_MS = 86400000;
+const NO_ROUTES = { routes: [], copies: [] };
+
+let server, store, deviceA, deviceB, routeId, expectConvergence;
+
+beforeEach(async () => {
+  ({ server, store, deviceA, deviceB, routeId, expectConvergence } = await createSyncScenario());
+});
+
+function runAfterNextTransaction(operation) {
+  store.afterCall = async (methodName) => {
+    if (methodName !== 'runTransaction') return;
+    store.afterCall = null;
+    await operation();
+  };
+}
+
+test('a tombstone holds no route data', async () => {
+  await deviceA.deleteRoute(routeId);
+  expect(await expectConvergence()).toEqual(NO_ROUTES);
+  const fields = Object.keys(store.listRecords()[0]).sort();
+  expect(fields).toEqual(['deletedAt', 'id', 'revisionIds', 'updatedAt']);
+});
+
+test('a deletion wins with a clock a day behind, and the concurrent edit is a copy', async () => {
+  await deviceA.updateRoute(routeId, { name: 'A' });
+  deviceB.services.clock.setTime(deviceA.services.clock.now() - DAY_MS);
+  await deviceB.deleteRoute(routeId);
+  const expected = { routes: [], copies: [{ name: 'A (conflict copy)' }] };
+  expect(await expectConvergence()).toMatchObject(expected);
+});
+
+test('geocoding 60 days after a deletion neither restores nor copies the route', async () => {
+  await deviceA.deleteRoute(routeId);
+  await deviceA.sync();
+  await deviceB.services.clock.advance(60 * DAY_MS);
+  await deviceB.updateStop(routeId, 0, { geocodedName: 'Mill Road' });
+  expect(await expectConvergence()).toEqual(NO_ROUTES);
+});
+
+test('a repeat of the first push restores neither a deleted route nor its track', async () => {
+  await deviceA.deleteRoute(routeId);
+  await deviceA.sync();
+  expect(deviceA.requests[0].tracks).toHaveLength(1);
+  await server.handleRequest(USER_ID, deviceA.requests[0]);
+  expect(store.trackData.size).toBe(0);
+  expect(await expectConvergence()).toEqual(NO_ROUTES);
+});
+
+test('an edit pushed right after the deletion commits becomes a copy with its track', async () => {
+  const { rawTrackId } = await deviceB.updateRoute(routeId, { name: 'B' });
+  await deviceA.deleteRoute(routeId);
+  runAfterNextTransaction(deviceB.sync);
+  await deviceA.sync();
+  expect([...store.trackData.keys()]).toEqual([rawTrackId]);
+  expect(await expectConvergence()).toMatchObject({ routes: [], copies: [{ rawTrackId }] });
+});
+
+test('no track remains if the function stops right after the deletion commits', async () => {
+  await deviceA.deleteRoute(routeId);
+  runAfterNextTransaction(() => Promise.reject(new AppError('SERVER_ERROR', 'Instance stopped')));
+  await deviceA.sync();
+  expect(deviceA.getActivity().error.code).toBe('SERVER_ERROR');
+  expect(store.trackData.size).toBe(0);
+  expect(await expectConvergence()).toEqual(NO_ROUTES);
+});
+
+test('a route without its track cannot be edited, and a remote deletion removes it', async () => {
+  const { id } = await deviceA.addRoute();
+  await deviceA.sync();
+  await pullWithoutTracks(deviceB);
+  await deviceA.deleteRoute(id);
+  await deviceA.sync();
+  const edit = deviceB.updateRoute(id, { name: 'B' });
+  await expect(edit).rejects.toMatchObject({ code: 'TRACK_MISSING' });
+  expect(await expectConvergence()).toMatchObject({ routes: [{ id: routeId }], copies: [] });
+});
+
+test('a route without its track can be deleted', async () => {
+  const { id } = await deviceA.addRoute();
+  await deviceA.sync();
+  await pullWithoutTracks(deviceB);
+  await deviceB.deleteRoute(id);
+  expect(await expectConvergence()).toMatchObject({ routes: [{ id: routeId }], copies: [] });
+});

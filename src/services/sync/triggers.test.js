@@ -1,0 +1,128 @@
+import { range } from 'es-toolkit';
+
+import { AppError } from '../../../core/AppError.js';
+import { flushPromises } from '../../../dev/testing/createFakeClock.js';
+import { createSyncScenario, USER_ID } from '../../../dev/testing/syncScenario.js';
+import { waitingChangeCountAtom } from '../../state/syncAtoms.js';
+
+const HOUR_MS = 3600000;
+
+let server, deviceA, deviceB, routeId;
+
+async function advanceClocks(durationMs = 1000) {
+  for (const { services } of [deviceA, deviceB]) await services.clock.advance(durationMs);
+}
+
+async function renameOnA(name = 'A') {
+  await deviceA.updateRoute(routeId, { name });
+  await advanceClocks();
+}
+
+beforeEach(async () => {
+  ({ server, deviceA, deviceB, routeId } = await createSyncScenario());
+  for (const { services } of [deviceA, deviceB]) services.network.setValue(true);
+  await advanceClocks();
+  for (const { requests } of [deviceA, deviceB]) requests.length = 0;
+});
+
+test('a burst of edits reaches the other device with one call each, and calls stop', async () => {
+  for (const index of range(5)) await deviceA.updateRoute(routeId, { name: `A ${index}` });
+  await advanceClocks(HOUR_MS);
+  expect(deviceB.getRoute(routeId).name).toBe('A 4');
+  expect([deviceA.requests.length, deviceB.requests.length]).toEqual([1, 1]);
+});
+
+test.each([
+  ['reconnects', ({ network }, value) => network.setValue(value)],
+  ['returns to the foreground', ({ appState }, value) => appState.setValue(value)],
+  ['turns cloud sync on', ({ settings }, cloudSync) => settings.updateSettings({ cloudSync })],
+])('a device pulls when it %s, and not before', async (_, setCondition) => {
+  await setCondition(deviceB.services, false);
+  await renameOnA();
+  expect(deviceB.requests).toEqual([]);
+  await setCondition(deviceB.services, true);
+  await advanceClocks();
+  expect(deviceB.getRoute(routeId).name).toBe('A');
+});
+
+test('a device pushes at launch what it had not sent, and remembers its last sync', async () => {
+  const { lastSyncedAt } = deviceA.getActivity();
+  await deviceA.updateRoute(routeId, { name: 'A' });
+  await deviceA.relaunch();
+  await flushPromises();
+  expect(deviceA.getActivity().lastSyncedAt).toBe(lastSyncedAt);
+  await advanceClocks();
+  expect(deviceB.getRoute(routeId).name).toBe('A');
+});
+
+test('with cloud sync off, neither an edit nor syncNow makes a call', async () => {
+  await deviceA.services.settings.updateSettings({ cloudSync: false });
+  await renameOnA();
+  await deviceA.sync();
+  expect(deviceA.requests).toEqual([]);
+});
+
+test('one call is in flight at a time, and an edit made during it follows', async () => {
+  let resumeCall;
+  deviceA.interceptOnce((deliver) =>
+    new Promise((resolve) => (resumeCall = resolve)).then(deliver)
+  );
+  await renameOnA('First');
+  await renameOnA('Second');
+  const pendingSync = deviceA.sync();
+  await advanceClocks();
+  expect(deviceA.requests).toHaveLength(1);
+  resumeCall();
+  await pendingSync;
+  await advanceClocks();
+  expect(deviceB.listRoutes()).toMatchObject([{ name: 'Second' }]);
+});
+
+test('failures back off up to 5 minutes, whatever is edited, and sync then recovers', async () => {
+  const callTimes = [];
+  deviceA.intercept = async () => {
+    callTimes.push(deviceA.services.clock.now());
+    throw new AppError('SERVER_ERROR', 'Status 503');
+  };
+  await renameOnA();
+  await deviceA.addRoute();
+  await advanceClocks(HOUR_MS);
+  expect(callTimes.length).toBeGreaterThan(12);
+  callTimes.slice(1).forEach((time, index) => {
+    const ceilingMs = Math.min(300000, 2000 * 2 ** index);
+    expect(time - callTimes[index]).toBeGreaterThanOrEqual(ceilingMs / 2);
+    expect(time - callTimes[index]).toBeLessThanOrEqual(ceilingMs);
+  });
+  expect(deviceA.services.store.get(waitingChangeCountAtom)).toBe(2);
+  deviceA.intercept = null;
+  await advanceClocks(300000);
+  expect(deviceB.listRoutes()).toHaveLength(2);
+  expect(deviceA.getActivity().error).toBeNull();
+});
+
+test('an app that is too old for the server keeps its data and stops calling', async () => {
+  deviceA.intercept = (_, request) =>
+    server.handleRequest(USER_ID, { ...request, protocolVersion: 0 });
+  await renameOnA();
+  await deviceA.addRoute();
+  await advanceClocks(HOUR_MS);
+  expect(deviceA.getActivity().error.code).toBe('APP_TOO_OLD');
+  expect(deviceA.requests).toHaveLength(1);
+  expect(deviceA.getRoute(routeId)).toMatchObject({ name: 'A', local: { isDirty: true } });
+});
+
+test('the device document is written at sign-in and after changes, and removed at sign-out', async () => {
+  const { cloudStore, sync } = deviceA.services;
+  const deviceId = await sync.devices.getDeviceId();
+  const fields = { name: 'Test phone', platform: 'android', lastSyncedAt: expect.any(Number) };
+  await advanceClocks(HOUR_MS);
+  await deviceA.sync();
+  expect(cloudStore.deviceWrites).toEqual([[USER_ID, deviceId, fields]]);
+  await renameOnA('First');
+  await renameOnA('Second');
+  await deviceA.signOut(false);
+  expect(cloudStore.deviceWrites.slice(1)).toEqual([
+    [USER_ID, deviceId, fields],
+    [USER_ID, deviceId, null],
+  ]);
+});
