@@ -1,0 +1,141 @@
+import { delay, range } from 'es-toolkit';
+
+import {
+  callAuth,
+  createEmulatorUser,
+  getAdminServices,
+  postFunction,
+} from '../../../dev/testing/emulators.js';
+import { createOperator } from '../../../dev/testing/timetable.js';
+
+const { auth, firestore } = getAdminServices();
+afterAll(() => firestore.terminate());
+
+const createGuest = () => createEmulatorUser({ isAnonymous: true });
+const getOutcome = ({ status, body }) => `${status} ${body.error?.code ?? 'OK'}`;
+const callAs = async ({ idToken }, name) => getOutcome(await postFunction(name, {}, idToken));
+const createCode = async ({ idToken }) =>
+  (await postFunction('createLinkCode', {}, idToken)).body.code;
+const redeemCode = async (body, guest) =>
+  postFunction('redeemLinkCode', body, (guest ?? (await createGuest())).idToken);
+const listCodes = async ({ userId }) =>
+  (await firestore.collection('linkCodes').where('userId', '==', userId).get()).docs;
+const createCustomToken = async (owner) =>
+  (await redeemCode({ code: await createCode(owner) })).body.customToken;
+// Revocation has a resolution of one second.
+const waitForNextSecond = () => delay(1000);
+
+describe('link codes', () => {
+  test('a code is stored hashed, survives a preview, and signs in once', async () => {
+    const owner = await createOperator();
+    const code = await createCode(owner);
+    const [snapshot] = await listCodes(owner);
+    expect(JSON.stringify([snapshot.id, snapshot.data()])).not.toMatch(
+      new RegExp(code.replaceAll('-', '-?'), 'i')
+    );
+    expect(snapshot.get('expiresAt').toMillis() - snapshot.get('createdAt')).toBe(600000);
+
+    const preview = await redeemCode({ code, isPreview: true });
+    expect(preview.body).toEqual({
+      userId: owner.userId,
+      email: owner.email,
+      timetableLabel: 'Sample Transit',
+      deletedUserIds: [],
+    });
+    const { body } = await redeemCode({ code: ` ${code.toLowerCase().replaceAll('0', 'o')} ` });
+    const { idToken } = await callAuth('signInWithCustomToken', { token: body.customToken });
+    expect((await auth.verifyIdToken(idToken)).uid).toBe(owner.userId);
+    expect(getOutcome(await redeemCode({ code }))).toBe('403 INVALID_LINK_CODE');
+  });
+
+  test('an expired code is refused', async () => {
+    const owner = await createEmulatorUser();
+    const code = await createCode(owner);
+    await (await listCodes(owner))[0].ref.update({ expiresAt: new Date() });
+    expect(getOutcome(await redeemCode({ code }))).toBe('403 INVALID_LINK_CODE');
+  });
+
+  test('a password change invalidates outstanding codes', async () => {
+    const owner = await createEmulatorUser();
+    const code = await createCode(owner);
+    await waitForNextSecond();
+    await auth.updateUser(owner.userId, { password: 'another-password' });
+    expect(getOutcome(await redeemCode({ code }))).toBe('403 INVALID_LINK_CODE');
+  });
+
+  test('of two simultaneous redemptions exactly one succeeds', async () => {
+    const code = await createCode(await createEmulatorUser());
+    const guests = await Promise.all(range(2).map(createGuest));
+    const responses = await Promise.all(guests.map((guest) => redeemCode({ code }, guest)));
+    expect(responses.map(getOutcome).sort()).toEqual(['200 OK', '403 INVALID_LINK_CODE']);
+  });
+
+  test('after five wrong codes a caller is refused even the right one', async () => {
+    const code = await createCode(await createEmulatorUser());
+    const guest = await createGuest();
+    for (const index of range(5)) {
+      const body = { code: `0000-0000-000${index}`, isPreview: index % 2 === 0 };
+      expect(getOutcome(await redeemCode(body, guest))).toBe('403 INVALID_LINK_CODE');
+    }
+    expect(getOutcome(await redeemCode({ code }, guest))).toBe('429 RATE_LIMITED');
+    expect(getOutcome(await redeemCode({ code }))).toBe('200 OK');
+  });
+
+  test('an anonymous user cannot create a code', async () => {
+    expect(await callAs(await createGuest(), 'createLinkCode')).toBe('403 ACCOUNT_REQUIRED');
+  });
+
+  test('a device signed in by code cannot manage the account', async () => {
+    const token = await createCustomToken(await createEmulatorUser());
+    const session = await callAuth('signInWithCustomToken', { token });
+    for (const name of ['createLinkCode', 'deleteAccount', 'signOutOtherDevices']) {
+      expect(await callAs(session, name)).toBe('403 PASSWORD_REQUIRED');
+    }
+  });
+});
+
+test('signOutOtherDevices revokes tokens, codes and custom tokens', async () => {
+  const owner = await createEmulatorUser();
+  const token = await createCustomToken(owner);
+  const code = await createCode(owner);
+  await waitForNextSecond();
+  expect(await callAs(owner, 'signOutOtherDevices')).toBe('200 OK');
+  expect(await callAs(owner, 'getAccount')).toBe('401 TOKEN_REVOKED');
+  expect(getOutcome(await redeemCode({ code }))).toBe('403 INVALID_LINK_CODE');
+  const lateSession = await callAuth('signInWithCustomToken', { token });
+  expect(await callAs(lateSession, 'getAccount')).toBe('401 TOKEN_REVOKED');
+});
+
+describe('deleteAccount', () => {
+  async function createUserWithData() {
+    const user = await createOperator();
+    const part = firestore.doc(`users/${user.userId}/tracks/track-1/parts/0`);
+    await part.set({ text: 'path' });
+    return { ...user, hasData: async () => (await part.get()).exists };
+  }
+
+  test("removes the caller's user, data and codes, and nobody else's", async () => {
+    const [user, otherUser] = await Promise.all(range(2).map(createUserWithData));
+    await createCode(user);
+    await postFunction('deleteAccount', { userId: otherUser.userId }, user.idToken);
+    expect([await user.hasData(), await otherUser.hasData()]).toEqual([false, true]);
+    expect(await listCodes(user)).toHaveLength(0);
+    expect(await callAs(user, 'getAccount')).toBe('401 ACCOUNT_DELETED');
+    const ownerIds = [user.userId, otherUser.userId];
+    const { body } = await postFunction('getAccount', { ownerIds }, otherUser.idToken);
+    expect(body.deletedUserIds).toEqual([user.userId]);
+  });
+
+  test('an interrupted deletion is completed at the next sign-in', async () => {
+    const user = await createUserWithData();
+    await firestore.doc(`deletedUsers/${user.userId}`).set({});
+    expect(await callAs(user, 'getAccount')).toBe('401 ACCOUNT_DELETED');
+    expect(await user.hasData()).toBe(false);
+  });
+
+  test('an anonymous user can delete itself', async () => {
+    const guest = await createGuest();
+    expect(await callAs(guest, 'deleteAccount')).toBe('200 OK');
+    await expect(auth.getUser(guest.userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+  });
+});

@@ -1,0 +1,77 @@
+import { delay } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+
+import { createBackend } from './createBackend.js';
+import { getEmulatorOptions } from '../../dev/ports.js';
+import { createFinishedRoute } from '../../dev/testing/createFinishedRoute.js';
+import { createTestDevice } from '../../dev/testing/createTestDevice.js';
+import { createEmulatorUser, getAdminServices, postFunction } from '../../dev/testing/emulators.js';
+import { accountAtom } from '../state/atoms.js';
+
+async function openDevice(user) {
+  const { auth, callFunction } = createBackend({ ...getEmulatorOptions(), appName: randomUUID() });
+  const device = await createTestDevice({ auth, callFunction });
+  if (user)
+    await device.account.completeSignIn(await device.account.verifyCredentials('PASSWORD', user));
+  return device;
+}
+
+const getAuthUser = ({ auth }) => new Promise((resolve) => auth.subscribe(resolve));
+
+test('verifying credentials changes neither the account nor the token', async () => {
+  const user = await createEmulatorUser();
+  const { account, routes, store, callFunction } = await openDevice(user);
+  await routes.addRoutes([createFinishedRoute()]);
+  const candidate = await account.verifyCredentials('PASSWORD', await createEmulatorUser());
+  expect(candidate).toMatchObject({ joiningCount: 0, hiddenCount: 1, timetableLabel: null });
+  expect(store.get(accountAtom).userId).toBe(user.userId);
+  expect((await callFunction('getAccount')).userId).toBe(user.userId);
+});
+
+test('creating an account can be repeated with the same password only', async () => {
+  const user = await createEmulatorUser();
+  const { verifyCredentials } = (await openDevice()).account;
+  expect((await verifyCredentials('NEW_ACCOUNT', user)).account.userId).toBe(user.userId);
+  await expect(
+    verifyCredentials('NEW_ACCOUNT', { ...user, password: 'another-password' })
+  ).rejects.toMatchObject({ code: 'EMAIL_IN_USE' });
+});
+
+test('a deleted anonymous user is replaced without failing the call', async () => {
+  const device = await openDevice();
+  const getErrorCode = () => device.callFunction('getAccount').catch((error) => error.code);
+  expect(await getErrorCode()).toBe('ACCOUNT_REQUIRED');
+  const { userId } = await getAuthUser(device);
+  await getAdminServices().auth.deleteUser(userId);
+  expect(await getErrorCode()).toBe('ACCOUNT_REQUIRED');
+  expect((await getAuthUser(device)).userId).not.toBe(userId);
+});
+
+test('signing out other devices spares this one and its calls in flight', async () => {
+  const user = await createEmulatorUser();
+  const [phone, tablet] = [await openDevice(user), await openDevice(user)];
+  // Revocation has a resolution of one second.
+  await delay(1000);
+  let isFinished = false;
+  const revocation = phone.account.signOutOtherDevices(user.password).finally(() => {
+    isFinished = true;
+  });
+  while (!isFinished) await phone.callFunction('getAccount');
+  await revocation;
+  await expect(tablet.callFunction('getAccount')).rejects.toMatchObject({
+    code: 'UNAUTHENTICATED',
+  });
+  expect((await phone.callFunction('getAccount')).userId).toBe(user.userId);
+  expect(phone.store.get(accountAtom).userId).toBe(user.userId);
+  expect(tablet.store.get(accountAtom)).toBeNull();
+});
+
+test("a deleted account's routes join the next account, though the device missed the deletion", async () => {
+  const user = await createEmulatorUser();
+  const { account, auth, routes } = await openDevice(user);
+  await routes.addRoutes([createFinishedRoute()]);
+  await auth.signOut();
+  await postFunction('deleteAccount', {}, user.idToken);
+  const candidate = await account.verifyCredentials('PASSWORD', await createEmulatorUser());
+  expect(candidate).toMatchObject({ joiningCount: 1, hiddenCount: 0 });
+});
