@@ -11,11 +11,6 @@ const StopEditorMap = ({ route, stop, tracks, dwell, form, insets }) => {
     () => route.stops.map((other) => (other.id === stop.id ? { ...other, lat, lon } : other)),
     [route.stops, stop.id, lat, lon]
   );
-  // The camera follows the stored position, so that the map stays still while the pin moves.
-  const focusPoint = useMemo(
-    () => (stop.lat === null ? null : { lat: stop.lat, lon: stop.lon }),
-    [stop.lat, stop.lon]
-  );
   const suggestions = useMemo(() => (dwell ? [dwell] : []), [dwell]);
   const onMove = tracks ? form.setPosition : undefined;
   return (
@@ -24,7 +19,7 @@ const StopEditorMap = ({ route, stop, tracks, dwell, form, insets }) => {
       stops={stops}
       suggestions={suggestions}
       selectedStopId={stop.id}
-      focusPoint={focusPoint}
+      focusPoint={{ lat, lon }}
       insets={insets}
       onPressMap={onMove}
       onDragStop={onMove}
