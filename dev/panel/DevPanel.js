@@ -1,5 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
+import GpxRidePicker from './GpxRidePicker.js';
+import PanelSelect from './PanelSelect.js';
 import { TEST_LOGINS } from '../accounts/testLogins.js';
 import { BASE_PORT, getPorts } from '../ports.js';
 
@@ -19,7 +21,7 @@ const FAULT_LABELS = {
 };
 
 const DevPanel = ({ browserDevice }) => {
-  const { controls, setControls, services, town } = browserDevice;
+  const { bus, controls, setControls, services, town } = browserDevice;
   const values = useSyncExternalStore(controls.subscribe, controls.getValue);
   const { hostname, port } = window.location;
   const otherDeviceName = services.device.name === 'Phone' ? 'Tablet' : 'Phone';
@@ -28,42 +30,25 @@ const DevPanel = ({ browserDevice }) => {
 
   return (
     <div className="dev-controls">
-      <label>
-        Bus line
-        <select
-          value={values.lineIndex}
-          onChange={({ target }) => setControls({ lineIndex: Number(target.value) })}>
-          {town.lines.map(({ properties }, lineIndex) => (
-            <option key={lineIndex} value={lineIndex}>
-              {properties.name}
-            </option>
-          ))}
-        </select>
-      </label>
-      <label>
-        Speed-up while recording
-        <select
-          value={values.speedUp}
-          onChange={({ target }) => setControls({ speedUp: Number(target.value) })}>
-          {SPEED_UPS.map((speedUp) => (
-            <option key={speedUp} value={speedUp}>
-              {speedUp}×
-            </option>
-          ))}
-        </select>
-      </label>
-      <label>
-        Location permission
-        <select
-          value={values.permission}
-          onChange={({ target }) => setControls({ permission: target.value })}>
-          {Object.entries(PERMISSION_LABELS).map(([permission, label]) => (
-            <option key={permission} value={permission}>
-              {label}
-            </option>
-          ))}
-        </select>
-      </label>
+      <PanelSelect
+        label="Bus line"
+        options={town.lines.map(({ properties }, lineIndex) => [lineIndex, properties.name])}
+        value={values.lineIndex}
+        onChange={(lineIndex) => setControls({ lineIndex })}
+      />
+      <GpxRidePicker key={values.lineIndex} bus={bus} />
+      <PanelSelect
+        label="Speed-up while recording"
+        options={SPEED_UPS.map((speedUp) => [speedUp, `${speedUp}×`])}
+        value={values.speedUp}
+        onChange={(speedUp) => setControls({ speedUp })}
+      />
+      <PanelSelect
+        label="Location permission"
+        options={Object.entries(PERMISSION_LABELS)}
+        value={values.permission}
+        onChange={(permission) => setControls({ permission })}
+      />
       <div>
         {Object.entries(FAULT_LABELS).map(([controlName, label]) => (
           <label key={controlName} className="dev-checkbox">

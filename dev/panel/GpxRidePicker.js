@@ -1,0 +1,42 @@
+import { noop, sortBy } from 'es-toolkit';
+import { useState } from 'react';
+
+import { parseGpx } from '../../core/formats/gpx/parseGpx.js';
+import { browserFiles } from '../standIns/browserFiles.js';
+
+const DEFAULT_ACCURACY_M = 10;
+
+async function readRide(file) {
+  const { tracks } = await parseGpx(await file.readText(), noop);
+  const fixes = tracks
+    .flatMap(({ segments }) => segments.flatMap((segment) => segment.fixes))
+    .filter((fix) => fix?.fixTimestamp)
+    .map((fix) => ({ ...fix, accuracyM: fix.accuracyM ?? DEFAULT_ACCURACY_M }));
+  if (fixes.length < 2) throw new Error(`A ride needs 2 timed points, got ${fixes.length}`);
+  return sortBy(fixes, ['fixTimestamp']);
+}
+
+/** Lets the simulated `bus` drive a recorded ride instead of a line. */
+const GpxRidePicker = ({ bus }) => {
+  const [status, setStatus] = useState(null);
+
+  async function pickRide() {
+    const file = await browserFiles.pickFile();
+    if (!file) return;
+    try {
+      bus.loadRide(await readRide(file));
+      setStatus(`The bus drives ${file.name}.`);
+    } catch (error) {
+      setStatus(`${file.name}: ${error.message}`);
+    }
+  }
+
+  return (
+    <>
+      <button onClick={pickRide}>Drive a GPX ride…</button>
+      {status && <p role="status">{status}</p>}
+    </>
+  );
+};
+
+export default GpxRidePicker;
