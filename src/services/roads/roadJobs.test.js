@@ -1,0 +1,163 @@
+import { range } from 'es-toolkit';
+
+import { getSnapStatus } from './getSnapStatus.js';
+import { AppError } from '../../../core/AppError.js';
+import { translatePoint } from '../../../core/geo/sphere.js';
+import { createMemoryTileSource } from '../../../dev/roads/createMemoryTileSource.js';
+import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js';
+import { createRoadFunctions } from '../../../dev/testing/createRoadFunctions.js';
+import { createTestDevice, relaunchTestDevice } from '../../../dev/testing/createTestDevice.js';
+import { getJobId, jobsAtom } from '../../state/jobAtoms.js';
+
+const HOUR_MS = 3600000;
+const ROUTE_ID = 'route-1';
+const getPoint = (eastM, northM) => translatePoint({ lat: 52.3, lon: -1.5 }, eastM, northM);
+
+const roadElements = [
+  ...[
+    [0, 0],
+    [1000, 0],
+    [0, 500],
+  ].map(([eastM, northM], index) => ({ type: 'node', id: index + 1, ...getPoint(eastM, northM) })),
+  { type: 'way', id: 1, refs: [1, 2], tags: { highway: 'tertiary', name: 'Mill Road' } },
+  { type: 'way', id: 2, refs: [1, 3], tags: { highway: 'tertiary', name: 'High Street' } },
+];
+
+/** Returns an offline device with one route of five stops, `northM` beside Mill Road. */
+async function createDevice({ northM = 6, lengthM = 1000 } = {}) {
+  const callFunction = jest.fn(createRoadFunctions(await createMemoryTileSource(roadElements)));
+  const device = await createTestDevice({ callFunction });
+  const startedAt = device.clock.now();
+  const waypoints = range(0, lengthM, 20).map((eastM) => ({
+    ...getPoint(eastM, northM),
+    recordedAt: startedAt + eastM * 100,
+    segmentIndex: 0,
+    accuracyM: 8,
+    speedMps: 10,
+  }));
+  await device.routes.addRoutes([createFinishedRoute({ id: ROUTE_ID, waypoints, stopCount: 5 })]);
+  return device;
+}
+
+async function connectDevice(device) {
+  device.network.setValue(true);
+  await device.clock.advance();
+}
+
+const getRoute = (device) => device.routes.getRoute(ROUTE_ID);
+const getNames = (device) => getRoute(device).stops.map(({ name }) => name);
+const getStatus = (device) =>
+  getSnapStatus(getRoute(device), device.store.get(jobsAtom).get(getJobId('SNAP', ROUTE_ID)));
+const countCalls = (device, functionName) =>
+  device.callFunction.mock.calls.filter(([name]) => name === functionName).length;
+
+describe('naming', () => {
+  test('five offline stops on one street get five names in one call after a restart', async () => {
+    const device = await relaunchTestDevice(await createDevice());
+    const { revisionIds } = getRoute(device);
+    expect(getNames(device)).toEqual(range(1, 6).map((seq) => `Stop ${seq}`));
+    await connectDevice(device);
+    expect(getNames(device)).toEqual(range(1, 6).map((seq) => `Mill Road (${seq})`));
+    expect(countCalls(device, 'reverseGeocode')).toBe(1);
+    expect(getRoute(device).revisionIds).toEqual(revisionIds);
+  });
+
+  test('a reply in flight replaces neither a manual name nor the name of a moved stop', async () => {
+    const device = await createDevice();
+    const [first, second] = getRoute(device).stops;
+    const callRoadFunction = device.callFunction.getMockImplementation();
+    device.callFunction.mockImplementationOnce(async (name, body) => {
+      expect(name).toBe('reverseGeocode');
+      await device.editor.updateStop(ROUTE_ID, first.id, { manualName: 'Depot' });
+      await device.editor.updateStop(ROUTE_ID, second.id, getPoint(0, 300));
+      return callRoadFunction(name, body);
+    });
+    await connectDevice(device);
+    expect(getNames(device).slice(0, 3)).toEqual(['Depot', 'High Street', 'Mill Road (1)']);
+  });
+
+  test('a moved stop with an automatic name is named again', async () => {
+    const device = await createDevice();
+    await connectDevice(device);
+    await device.editor.updateStop(ROUTE_ID, getRoute(device).stops[0].id, getPoint(0, 300));
+    await device.clock.advance();
+    expect(getNames(device)[0]).toBe('High Street');
+  });
+
+  test('stops beyond the road data are requested again only after a day', async () => {
+    const device = await createDevice({ lengthM: 5000 });
+    await connectDevice(device);
+    expect(getNames(device)).toEqual(['Mill Road', 'Stop 2', 'Stop 3', 'Stop 4', 'Stop 5']);
+    const relaunchedDevice = await relaunchTestDevice(device);
+    await relaunchedDevice.clock.advance(23 * HOUR_MS);
+    expect(countCalls(device, 'reverseGeocode')).toBe(1);
+    await relaunchedDevice.clock.advance(2 * HOUR_MS);
+    expect(countCalls(device, 'reverseGeocode')).toBe(2);
+  });
+});
+
+describe('snapping', () => {
+  test('a queued snap survives a restart, keeps the raw track and moves no stop', async () => {
+    const device = await relaunchTestDevice(await createDevice());
+    const getPositions = () => getRoute(device).stops.map(({ lat, lon }) => [lat, lon]);
+    const positions = getPositions();
+    expect(getStatus(device)).toBe('PENDING');
+    await connectDevice(device);
+    expect(getStatus(device)).toBe('DONE');
+    const { rawTrack, snappedTrack } = await device.database.loadTracks(getRoute(device));
+    expect(rawTrack.waypoints.at(-1).lat).toBeCloseTo(getPoint(0, 6).lat, 5);
+    expect(snappedTrack.waypoints.at(-1).lat).toBeCloseTo(getPoint(0, 0).lat, 5);
+    expect(getPositions()).toEqual(positions);
+  });
+
+  test('no path is sent while snapping is switched off', async () => {
+    const device = await createDevice();
+    await device.settings.updateSettings({ snapEnabled: false });
+    await connectDevice(device);
+    expect([getStatus(device), countCalls(device, 'snapRoute')]).toEqual(['NONE', 0]);
+  });
+
+  test('missing road data is no failure and is not retried unasked', async () => {
+    const device = await createDevice({ northM: 50000 });
+    await connectDevice(device);
+    await device.clock.advance(48 * HOUR_MS);
+    expect([getStatus(device), countCalls(device, 'snapRoute')]).toEqual(['NONE', 1]);
+  });
+
+  test.each(['TIMEOUT', 'INVALID_REQUEST'])(
+    '%s fails the snap until Retry, and delays naming',
+    async (code) => {
+      const device = await createDevice();
+      const error = new AppError(code, 'The call failed');
+      device.callFunction.mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+      await connectDevice(device);
+      expect([getStatus(device), getNames(device)[0]]).toEqual(['FAILED', 'Stop 1']);
+      await device.clock.advance(HOUR_MS);
+      expect([getStatus(device), getNames(device)[0]]).toEqual(['FAILED', 'Mill Road (1)']);
+      device.jobs.retryJob('SNAP', ROUTE_ID);
+      await device.clock.advance();
+      expect(getStatus(device)).toBe('DONE');
+    }
+  );
+
+  test('an unreachable server keeps the snap pending', async () => {
+    const device = await createDevice();
+    const error = new AppError('NETWORK_UNAVAILABLE', 'The connection failed');
+    device.callFunction.mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+    await connectDevice(device);
+    expect(getStatus(device)).toBe('PENDING');
+    await device.clock.advance(60000);
+    expect(getStatus(device)).toBe('DONE');
+  });
+});
+
+test('deleting a route removes its stored jobs', async () => {
+  const device = await createDevice({ northM: 50000 });
+  const listJobKeys = () =>
+    [...device.keyValueStore.entries.keys()].filter((key) => key.startsWith('job:'));
+  await connectDevice(device);
+  expect(listJobKeys()).toHaveLength(2);
+  await device.routes.deleteRoute(ROUTE_ID);
+  await device.clock.advance();
+  expect(listJobKeys()).toEqual([]);
+});
