@@ -98,6 +98,7 @@ export const lightTheme = createTheme(MD3LightTheme, {
   onWarningContainer: '#664A00',
   routePalette: ['#C62F4B', '#1F62C4', '#1B7A4B', '#6B4BB3', '#B4530A'],
   onRoute: '#FFFFFF',
+  backdrop: 'rgba(16, 22, 23, 0.45)',
   mapGround: '#E6EBE4',
   mapGrid: '#CBD4CC',
 });
@@ -126,6 +127,7 @@ export const darkTheme = createTheme(MD3DarkTheme, {
   onWarningContainer: '#FFE08F',
   routePalette: ['#FF8096', '#86B4FF', '#6FD39F', '#BDA4F5', '#FFAB66'],
   onRoute: '#101617',
+  backdrop: 'rgba(0, 0, 0, 0.7)',
   mapGround: '#1B2426',
   mapGrid: '#313E40',
 });

@@ -1,7 +1,4 @@
-import { useAtomValue } from 'jotai';
-
 import { getSnapStatus } from '../../services/roads/getSnapStatus.js';
-import { isOnlineAtom } from '../../state/atoms.js';
 import Notice from '../common/Notice.js';
 import { useJob } from '../hooks/useJob.js';
 import { useServices } from '../hooks/useServices.js';
@@ -12,11 +9,10 @@ const FAILURE_CAUSES = {
   BACKEND_NOT_CONFIGURED: 'No server is set up.',
 };
 
-/** Says why a route's path is not snapped yet, and offers Retry where that applies. */
+/** Says why a route's path could not be snapped, and offers Retry. */
 const SnapNotice = ({ route }) => {
   const { jobs } = useServices();
   const job = useJob('SNAP', route.id);
-  const isOnline = useAtomValue(isOnlineAtom);
   if (!job) return null;
 
   const status = getSnapStatus(route, job);
@@ -32,9 +28,7 @@ const SnapNotice = ({ route }) => {
   if (status === 'NONE') {
     return <Notice tone="neutral" icon="road-variant" title="No road data here" action={action} />;
   }
-  const isReachable = isOnline && errorCode !== 'NETWORK_UNAVAILABLE';
-  const title = isReachable ? 'Snapping to roads…' : 'Will snap to roads when online';
-  return <Notice tone="neutral" icon="road-variant" title={title} />;
+  return null;
 };
 
 export default SnapNotice;
