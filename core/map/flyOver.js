@@ -7,7 +7,7 @@ import {
   RADIANS_PER_DEGREE,
   wrapAngleDeg,
 } from '../geo/sphere.js';
-import { getOffsetsM } from '../track/waypoints.js';
+import { findPartitionIndex, getOffsetsM } from '../track/waypoints.js';
 
 export const FLY_OVER_PITCH_DEG = 55;
 const FIRST_KILOMETER_DURATION_MS = 20000;
@@ -20,16 +20,12 @@ const SMOOTHING_KEYFRAME_COUNT = 5;
 /** Returns { lat, lon, recordedAt } at `offsetM` along `waypoints`; never a point inside a pause. */
 function locateOffset(waypoints, offsetM) {
   const offsetsM = getOffsetsM(waypoints);
-  let low = 0;
-  let high = waypoints.length - 1;
-  while (high - low > 1) {
-    const middle = (low + high) >> 1;
-    if (offsetsM[middle] < offsetM) low = middle;
-    else high = middle;
-  }
-  const [from, to] = [waypoints[low], waypoints[high]];
-  const lengthM = offsetsM[high] - offsetsM[low];
-  const fraction = lengthM > 0 ? clamp((offsetM - offsetsM[low]) / lengthM, 0, 1) : 0;
+  const isBefore = (index) => offsetsM[index] < offsetM;
+  const toIndex = findPartitionIndex(0, waypoints.length - 1, isBefore);
+  const fromIndex = Math.max(0, toIndex - 1);
+  const [from, to] = [waypoints[fromIndex], waypoints[toIndex]];
+  const lengthM = offsetsM[toIndex] - offsetsM[fromIndex];
+  const fraction = lengthM > 0 ? (offsetM - offsetsM[fromIndex]) / lengthM : 0;
   return {
     ...interpolatePoint(from, to, fraction),
     recordedAt: from.recordedAt + (to.recordedAt - from.recordedAt) * fraction,

@@ -1,6 +1,6 @@
 // A marker is { id, kind, lat, lon, size, zIndex } plus the fields that its kind draws. All values
 // are primitives, so a view can skip the markers that have not changed.
-import { minBy } from 'es-toolkit';
+import { minBy, uniq } from 'es-toolkit';
 
 import { hasPosition, projectToScreen } from './camera.js';
 
@@ -18,9 +18,9 @@ const MARKER_KINDS = {
   SUGGESTION: { size: DISC_SIZE, zIndex: 4 },
   STOP: { size: DISC_SIZE, zIndex: 5 },
   SELECTED_STOP: { size: HALO_SIZE, zIndex: 6 },
+  SELECTED_SUGGESTION: { size: HALO_SIZE, zIndex: 6 },
   VEHICLE: { size: HALO_SIZE, zIndex: 7 },
 };
-const DOT_KINDS = { STOP: 'STOP_DOT', SUGGESTION: 'SUGGESTION_DOT' };
 
 export const createMarker = (kind, id, { lat, lon }, fields) => ({
   ...fields,
@@ -30,6 +30,8 @@ export const createMarker = (kind, id, { lat, lon }, fields) => ({
   lat,
   lon,
 });
+
+const changeKind = (marker, kind) => ({ ...marker, ...MARKER_KINDS[kind], kind });
 
 /** Returns a spatial hash of screen offsets that finds any offset closer than `spacing`. */
 function createCollisionGrid(spacing) {
@@ -53,23 +55,37 @@ function createCollisionGrid(spacing) {
   };
 }
 
-/** Returns a marker per positioned stop and suggestion, ordered by its claim to a full disc. */
-export function createStopMarkers({ stops, suggestions, selectedStopId, isDraggable }) {
-  const positionedStops = stops.filter(hasPosition);
-  const selectedStop = positionedStops.find(({ id }) => id === selectedStopId);
-  const leadingStops = [selectedStop, positionedStops[0], positionedStops.at(-1)].filter(Boolean);
+/**
+ * Returns a marker per positioned stop and suggestion, ordered by its claim to a full disc. Unless a
+ * stop is selected, the suggestion at `focusPoint` is.
+ */
+export function createStopMarkers({ stops, suggestions, selectedStopId, focusPoint, isDraggable }) {
+  const stopMarkers = stops.filter(hasPosition).map((stop) =>
+    createMarker('STOP', stop.id, stop, {
+      stopId: stop.id,
+      seq: stop.seq,
+      isEstimated: stop.positionSource === 'ESTIMATED',
+    })
+  );
+  const suggestionMarkers = suggestions.map((suggestion, suggestionIndex) =>
+    createMarker('SUGGESTION', `suggestion-${suggestionIndex}`, suggestion, { suggestionIndex })
+  );
+  const markers = uniq([
+    ...stopMarkers.slice(0, 1),
+    ...stopMarkers.slice(-1),
+    ...stopMarkers,
+    ...suggestionMarkers,
+  ]);
+  const selected =
+    stopMarkers.find(({ id }) => id === selectedStopId) ??
+    suggestionMarkers.find(({ lat, lon }) => lat === focusPoint?.lat && lon === focusPoint?.lon);
+  if (!selected) return markers;
   return [
-    ...[...new Set([...leadingStops, ...positionedStops])].map((stop) =>
-      createMarker(stop === selectedStop ? 'SELECTED_STOP' : 'STOP', stop.id, stop, {
-        stopId: stop.id,
-        seq: stop.seq,
-        isEstimated: stop.positionSource === 'ESTIMATED',
-        isDraggable: isDraggable && stop === selectedStop,
-      })
-    ),
-    ...suggestions.map((suggestion, suggestionIndex) =>
-      createMarker('SUGGESTION', `suggestion-${suggestionIndex}`, suggestion, { suggestionIndex })
-    ),
+    {
+      ...changeKind(selected, `SELECTED_${selected.kind}`),
+      isDraggable: isDraggable && selected.kind === 'STOP',
+    },
+    ...markers.filter((marker) => marker !== selected),
   ];
 }
 
@@ -89,9 +105,7 @@ export function layOutMarkers(markers, region, spacingScale = 1) {
     dotGrid.addOffset(offset);
     if (!isCrowded) discGrid.addOffset(offset);
     if (Math.abs(offset.x) > region.halfWidth || Math.abs(offset.y) > region.halfHeight) continue;
-    drawnMarkers.push(
-      isCrowded ? createMarker(DOT_KINDS[marker.kind], marker.id, marker, marker) : marker
-    );
+    drawnMarkers.push(isCrowded ? changeKind(marker, `${marker.kind}_DOT`) : marker);
   }
   return drawnMarkers;
 }

@@ -80,6 +80,14 @@ test('a stop without a position has no marker, and an estimated one is flagged',
   ]);
 });
 
+test('a suggestion beside a stop is a dot until it has the focus', () => {
+  const content = { stops: createStopRow(1, 0), suggestions: [translatePoint(ORIGIN, 60, 0)] };
+  const listKinds = (focusPoint) =>
+    drawMarkers({ ...content, focusPoint }, 15).map(({ kind }) => kind);
+  expect(listKinds(null)).toEqual(['STOP', 'SUGGESTION_DOT']);
+  expect(listKinds(content.suggestions[0])).toEqual(['SELECTED_SUGGESTION', 'STOP_DOT']);
+});
+
 test('only the selected stop is draggable', () => {
   const content = { stops: createStopRow(3, 200), selectedStopId: 'stop-2', isDraggable: true };
   const markers = drawMarkers(content, 15);

@@ -1,4 +1,4 @@
-import { darkTheme, lightTheme } from '../../src/styles/theme.js';
+import { lightTheme } from '../../src/styles/theme.js';
 
 export const LIGHT_PALETTE = {
   ground: lightTheme.colors.mapGround,
@@ -18,15 +18,15 @@ export const LIGHT_PALETTE = {
 };
 
 export const DARK_PALETTE = {
-  ground: darkTheme.colors.mapGround,
-  park: '#1A3128',
-  water: '#153547',
-  building: '#232E30',
-  extrudedBuilding: '#3B4A4D',
-  roadCasing: '#161E20',
-  road: '#334143',
-  majorRoad: '#465556',
-  motorway: '#3D4C5A',
+  ground: '#222C2E',
+  park: '#20392E',
+  water: '#183D52',
+  building: '#2A3638',
+  extrudedBuilding: '#445457',
+  roadCasing: '#1B2426',
+  road: '#3B4A4C',
+  majorRoad: '#526263',
+  motorway: '#455666',
   symbol: '#728381',
   label: '#B0BDBB',
   parkLabel: '#82B795',

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import { memo, useEffect, useRef } from 'react';
 import { Platform, View } from 'react-native';
 import { Marker } from 'react-native-maps';
@@ -15,9 +15,10 @@ const NativeMarker = ({ marker, size, renderMarker, handlersRef }) => {
   const markerRef = useRef(null);
 
   // Android draws the child into a bitmap, and stops watching it for changes when idle.
+  const appearanceKey = marker && JSON.stringify(omit(marker, ['lat', 'lon']));
   useEffect(() => {
-    if (Platform.OS === 'android' && marker) markerRef.current.redraw();
-  }, [marker, renderMarker]);
+    if (Platform.OS === 'android' && appearanceKey) markerRef.current.redraw();
+  }, [appearanceKey, renderMarker]);
 
   return (
     <Marker

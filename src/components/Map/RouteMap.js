@@ -25,11 +25,11 @@ const EMPTY_LIST = [];
 
 /**
  * The map of one route; it fills its parent. It follows `vehicle`, else centres `focusPoint`, else
- * fits the route. `insets` is { top, bottom }: the margins that the screen covers. The remaining
- * props are those of MapContent.
+ * fits the route. `insets` is { top, bottom }: the margins that the screen covers. `onClearFocus`
+ * adds a button that leaves the focus for the whole route. The other props are those of MapContent.
  */
-const RouteMap = ({ focusPoint, insets, isFlyingOver, onFlyOverClose, ...contentProps }) => {
-  const { waypoints = EMPTY_LIST, stops = EMPTY_LIST, vehicle, selectedStopId } = contentProps;
+const RouteMap = ({ insets, isFlyingOver, onFlyOverClose, onClearFocus, ...contentProps }) => {
+  const { waypoints = EMPTY_LIST, stops = EMPTY_LIST, vehicle, focusPoint } = contentProps;
   const styles = useStyles();
   const { MapView } = useServices().maps;
   const [size, setSize] = useState({ width: 0, height: 0 });
@@ -49,7 +49,8 @@ const RouteMap = ({ focusPoint, insets, isFlyingOver, onFlyOverClose, ...content
     bounds: useMemo(() => computeBounds([...pathBounds, ...stops]), [pathBounds, stops]),
     vehicle,
     focusPoint: hasPosition(focusPoint) ? focusPoint : null,
-    focusId: selectedStopId,
+    focusId: contentProps.selectedStopId,
+    onClearFocus,
   });
   const flyOverProps = flyOver && {
     camera: isGrid
@@ -88,7 +89,6 @@ const RouteMap = ({ focusPoint, insets, isFlyingOver, onFlyOverClose, ...content
             ) : (
               <MapButtons
                 cameraControl={cameraControl}
-                hasTarget={Boolean(vehicle) || hasPosition(focusPoint)}
                 isGrid={isGrid}
                 onToggleGrid={MapView && !isOnline ? () => setPrefersGrid(!isGrid) : null}
               />

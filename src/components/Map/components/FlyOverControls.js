@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import FlyOverSlider from './FlyOverSlider.js';
-import { radii, sizes, spacing } from '../../../styles/theme.js';
+import MapSurface from './MapSurface.js';
+import { sizes, spacing } from '../../../styles/theme.js';
 import IconAction from '../../common/IconAction.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
@@ -27,7 +27,7 @@ const FlyOverControls = ({ flyOver, stops, onClose }) => {
   const { formatDistance } = useFormatters();
   const distanceText = [flyOver.frame.offsetM, flyOver.lengthM].map(formatDistance).join(' of ');
   return (
-    <View style={styles.card}>
+    <MapSurface style={styles.card}>
       <IconAction
         {...getPlaybackAction(flyOver)}
         style={styles.playButton}
@@ -40,22 +40,17 @@ const FlyOverControls = ({ flyOver, stops, onClose }) => {
         <SecondaryText variant="bodySmall">{distanceText}</SecondaryText>
       </FlyOverSlider>
       <IconAction icon="close" label="Close fly-over" onPress={() => onClose()} />
-    </View>
+    </MapSurface>
   );
 };
 
-const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
+const useStyles = createStylesHook(({ colors }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     margin: spacing.md,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
-    borderRadius: radii.xl,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.outlineVariant,
-    backgroundColor: colors.surface,
-    boxShadow: floatingShadow,
   },
   playButton: { backgroundColor: colors.primaryContainer },
 }));

@@ -1,19 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { Divider, useTheme } from 'react-native-paper';
 
+import MapSurface from './MapSurface.js';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../../core/map/camera.js';
-import { radii, spacing } from '../../../styles/theme.js';
+import { spacing } from '../../../styles/theme.js';
 import IconAction from '../../common/IconAction.js';
-import { createStylesHook } from '../../hooks/createStylesHook.js';
 
 /** The buttons in the map's bottom right corner. They wrap to the left on a short map. */
-const MapButtons = ({ cameraControl, hasTarget, isGrid, onToggleGrid }) => {
-  const { camera, isManual, zoomBy, resetCamera } = cameraControl;
-  const styles = useStyles();
+const MapButtons = ({ cameraControl, isGrid, onToggleGrid }) => {
+  const { camera, canReset, returnsToTarget, zoomBy, resetCamera } = cameraControl;
   const { colors } = useTheme();
   return (
     <View style={styles.buttons}>
-      <View style={styles.pill}>
+      <MapSurface>
         <IconAction
           icon="plus"
           label="Zoom in"
@@ -27,31 +26,31 @@ const MapButtons = ({ cameraControl, hasTarget, isGrid, onToggleGrid }) => {
           disabled={camera.zoom <= MIN_ZOOM}
           onPress={() => zoomBy(-1)}
         />
-      </View>
+      </MapSurface>
       {onToggleGrid && (
-        <View style={styles.pill}>
+        <MapSurface>
           <IconAction
             icon={isGrid ? 'map-outline' : 'grid'}
             label={isGrid ? 'Show streets' : 'Show grid'}
             onPress={onToggleGrid}
           />
-        </View>
+        </MapSurface>
       )}
-      {isManual && (
-        <View style={styles.pill}>
+      {canReset && (
+        <MapSurface>
           <IconAction
-            icon={hasTarget ? 'crosshairs-gps' : 'fit-to-screen-outline'}
-            label={hasTarget ? 'Recentre' : 'Show whole route'}
+            icon={returnsToTarget ? 'crosshairs-gps' : 'fit-to-screen-outline'}
+            label={returnsToTarget ? 'Recentre' : 'Show whole route'}
             iconColor={colors.primary}
             onPress={resetCamera}
           />
-        </View>
+        </MapSurface>
       )}
     </View>
   );
 };
 
-const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
+const styles = StyleSheet.create({
   buttons: {
     flex: 1,
     flexDirection: 'column-reverse',
@@ -62,14 +61,7 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
     marginBottom: spacing.md,
     pointerEvents: 'box-none',
   },
-  pill: {
-    borderRadius: radii.pill,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.outlineVariant,
-    backgroundColor: colors.surface,
-    boxShadow: floatingShadow,
-  },
   divider: { marginHorizontal: spacing.md },
-}));
+});
 
 export default MapButtons;

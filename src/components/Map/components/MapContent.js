@@ -26,6 +26,7 @@ const MapContent = ({
   stops,
   suggestions = EMPTY_LIST,
   selectedStopId,
+  focusPoint,
   vehicle,
   onPressStop,
   onPressSuggestion,
@@ -40,6 +41,7 @@ const MapContent = ({
     stops,
     suggestions,
     selectedStopId,
+    focusPoint,
     vehicle,
     isDraggable: Boolean(onDragStop),
   });

@@ -13,8 +13,8 @@ const RAISED_DISC_SIZE = DISC_SIZE + spacing.sm;
 function getAccessibilityProps({ kind, seq, isEstimated }) {
   const describe = (role, label) => ({ accessible: true, role, 'aria-label': label, tabIndex: -1 });
   if (kind === 'VEHICLE') return describe('img', 'Position of the bus');
-  if (kind === 'SUGGESTION') return describe('button', 'Map pin where the bus stood');
-  if (kind !== 'STOP' && kind !== 'SELECTED_STOP') return { 'aria-hidden': true };
+  if (kind.endsWith('SUGGESTION')) return describe('button', 'Map pin where the bus stood');
+  if (!kind.endsWith('STOP')) return { 'aria-hidden': true };
   return describe('button', `Map pin ${seq}${isEstimated ? ', estimated' : ''}`);
 }
 
@@ -32,13 +32,14 @@ const MapMarker = ({ color, ...marker }) => {
     SUGGESTION: [styles.suggestion, styles.dashed],
     STOP: [{ borderColor: color }, isEstimated && styles.dashed],
     SELECTED_STOP: [styles.raised, { backgroundColor: color }, isEstimated && styles.dashed],
+    SELECTED_SUGGESTION: [styles.raised, styles.suggestion, styles.dashed],
     VEHICLE: [
       styles.raised,
       styles.vehicle,
       hasHeading && { transform: [{ rotate: `${headingDeg}deg` }] },
     ],
   };
-  const label = { SUGGESTION: '?', STOP: seq, SELECTED_STOP: seq }[kind];
+  const label = { SUGGESTION: '?', SELECTED_SUGGESTION: '?', STOP: seq, SELECTED_STOP: seq }[kind];
   return (
     <View
       {...getAccessibilityProps(marker)}

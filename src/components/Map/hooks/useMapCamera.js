@@ -37,7 +37,7 @@ function isPointVisible(camera, point, { width, height, top, right, bottom, left
  * user moves it; it is null while there is nothing to show. `transition` tells the view how to reach
  * it: EASE, JUMP, or NONE if the view is there already.
  */
-export function useMapCamera({ viewport, bounds, vehicle, focusPoint, focusId }) {
+export function useMapCamera({ viewport, bounds, vehicle, focusPoint, focusId, onClearFocus }) {
   const [manualMove, setManualMove] = useState(null);
   const [chosenZoom, setChosenZoom] = useState(focusPoint ? CLOSE_UP_ZOOM : null);
   const target = vehicle ?? focusPoint;
@@ -73,15 +73,18 @@ export function useMapCamera({ viewport, bounds, vehicle, focusPoint, focusId })
     }
   }
 
+  const returnsToTarget = Boolean(target) && !onClearFocus;
   function resetCamera() {
-    if (target) setChosenZoom(clampZoom(camera.zoom));
+    setChosenZoom(returnsToTarget ? clampZoom(camera.zoom) : null);
     setManualMove(null);
+    onClearFocus?.();
   }
 
   return {
     camera,
     transition: manualMove?.transition ?? (vehicle ? 'JUMP' : 'EASE'),
-    isManual: manualMove !== null,
+    canReset: Boolean(manualMove || (focusPoint && onClearFocus)),
+    returnsToTarget,
     zoomBy,
     holdCamera: (heldCamera) => setManualMove({ camera: heldCamera, transition: 'NONE' }),
     resetCamera,

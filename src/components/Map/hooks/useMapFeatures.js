@@ -18,14 +18,15 @@ function useDrawRegion(camera, size) {
 
 /** Returns the { lines, markers } to draw for `camera`, and the `pressableMarkers` among them. */
 export function useMapFeatures(camera, size, content) {
-  const { waypoints, outages, stops, suggestions, selectedStopId, isDraggable, vehicle } = content;
+  const { waypoints, outages, vehicle } = content;
+  const { stops, suggestions, selectedStopId, focusPoint, isDraggable } = content;
   const region = useDrawRegion(camera, size);
   const path = useMemo(() => preparePath(waypoints, outages), [waypoints, outages]);
   const lines = useMemo(() => selectLines(path, region), [path, region]);
 
   const stopMarkers = useMemo(
-    () => createStopMarkers({ stops, suggestions, selectedStopId, isDraggable }),
-    [stops, suggestions, selectedStopId, isDraggable]
+    () => createStopMarkers({ stops, suggestions, selectedStopId, focusPoint, isDraggable }),
+    [stops, suggestions, selectedStopId, focusPoint, isDraggable]
   );
   const spacingScale = camera.pitchDeg > 0 ? PITCHED_SPACING_SCALE : 1;
   const pressableMarkers = useMemo(
