@@ -1,18 +1,25 @@
-const MAX_EARLY_TAP_MS = 10000;
-const MAX_LATE_TAP_MS = 17000;
+import { findPartitionIndex } from '../track/waypoints.js';
+
+const MAX_EARLY_TAP_MS = 11000;
+const MAX_LATE_TAP_MS = 15500;
+
+/** Returns the index of the first dwell that has not ended at `time`, or `dwells.length`. */
+function findDwellIndex(dwells, time) {
+  return findPartitionIndex(0, dwells.length, (index) => dwells[index].departureTime < time);
+}
 
 /** Returns the dwell that gave `stop` its times, else the one around its passingTime, or null. */
 export function findStopDwell({ arrivalTime, departureTime, passingTime }, dwells) {
   const time = arrivalTime === null ? passingTime : (arrivalTime + departureTime) / 2;
-  return dwells.find((dwell) => dwell.arrivalTime <= time && time <= dwell.departureTime) ?? null;
+  const dwell = dwells[findDwellIndex(dwells, time)];
+  return dwell?.arrivalTime <= time ? dwell : null;
 }
 
 /** Returns { stopIndex, dwell, cost } for each dwell around a stop. cost is 0 inside, at most 1. */
 function listMatches(stops, dwells) {
   const matches = [];
-  let dwellIndex = 0;
   stops.forEach(({ passingTime }, stopIndex) => {
-    while (dwells[dwellIndex]?.departureTime < passingTime) dwellIndex++;
+    const dwellIndex = findDwellIndex(dwells, passingTime);
     for (const dwell of dwells.slice(Math.max(0, dwellIndex - 1), dwellIndex + 1)) {
       const earlyCost = (dwell.arrivalTime - passingTime) / MAX_EARLY_TAP_MS;
       const lateCost = (passingTime - dwell.departureTime) / MAX_LATE_TAP_MS;

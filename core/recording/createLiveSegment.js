@@ -5,8 +5,6 @@ import { convertNodes } from './segmentTracks.js';
 import { interpolatePoint } from '../geo/sphere.js';
 import { findIndexAtTime } from '../track/waypoints.js';
 
-const MAX_FIX_AGE_MS = 3000;
-
 /**
  * One segment in progress. It keeps its fixes in receiver time and converts on every read, so a
  * better clock offset corrects the whole segment at no cost. Its interface is in phone time.
@@ -54,14 +52,10 @@ export function createLiveSegment({ segmentIndex, startedAt, resolution, maxWayp
       return { lat, lon, recordedAt, accuracyM, speedMps, headingDeg };
     },
 
-    /** Returns `fix`, by default the newest, if it is accepted and current at `time`; else null. */
-    getCurrentFix(time, fix = recentFixes.at(-1)) {
-      const isCurrent =
-        fix &&
-        time - getOffsetMs() - fix.recordedAt <= MAX_FIX_AGE_MS &&
-        recentFixes[findIndexAtTime(recentFixes, fix.recordedAt)] === fix;
-      return isCurrent ? fix : null;
-    },
+    /** Returns the newest accepted fix, as an argument for getFixAgeMs and isFixRejected. */
+    getNewestFix: () => recentFixes.at(-1),
+    getFixAgeMs: (fix, time) => time - getOffsetMs() - fix.recordedAt,
+    isFixRejected: builder.isFixRejected,
 
     /** Returns the interpolated { lat, lon } at `time`, or null until a later fix is known. */
     estimatePosition(time) {
@@ -71,7 +65,8 @@ export function createLiveSegment({ segmentIndex, startedAt, resolution, maxWayp
       if (index === points.length) return null;
       const to = points[index];
       const from = points[index - 1] ?? to;
-      const fraction = (receiverTime - from.recordedAt) / (to.recordedAt - from.recordedAt || 1);
+      const intervalMs = to.recordedAt - from.recordedAt;
+      const fraction = (receiverTime - from.recordedAt) / (intervalMs || 1);
       return interpolatePoint(from, to, fraction);
     },
   };

@@ -1,6 +1,7 @@
 import { createFixFilter, MAX_SPEED_MPS, REORDER_WINDOW_SIZE } from './createFixFilter.js';
 import { estimateMotion, NEIGHBOR_COUNT } from './estimateMotion.js';
 import { getFinalNode, INITIAL_SELECTION, selectWaypoints } from './selectWaypoints.js';
+import { findIndexAtTime } from '../track/waypoints.js';
 
 // Covers every fix that the filter can revise, and the neighbours that depend on it.
 const HISTORY_SIZE = REORDER_WINDOW_SIZE + 2 * NEIGHBOR_COUNT;
@@ -64,7 +65,14 @@ export function createSegmentBuilder(resolution) {
     return updateNodes();
   }
 
+  /** Returns whether `fix`, which was once accepted, has been dropped since. */
+  function isFixRejected(fix) {
+    const index = findIndexAtTime(recentFixes, fix.recordedAt);
+    return recentFixes[index] !== fix && (index > 0 || evictedCount === 0);
+  }
+
   return {
+    isFixRejected,
     nodes,
     recentFixes,
     addFixes,

@@ -4,6 +4,7 @@
 import { clamp } from 'es-toolkit';
 
 import { detectDwell, getDriftRadiusM, isDwell } from './detectDwell.js';
+import { inferGapSample } from './inferGapSample.js';
 import { computeAngleDifferenceDeg, computeBearingDeg, computeDistanceM } from '../geo/sphere.js';
 
 export const BASE_SPACING_M = { LOW: 50, MEDIUM: 20, HIGH: 8 };
@@ -21,13 +22,16 @@ export const INITIAL_SELECTION = {
   nodeBeforeDwell: null,
 };
 
-function appendNode(previous, sample, position = sample, isDwellEnd = false) {
+/** Appends a node for `sample`; inside a `dwell`, at the dwell's position and with speed 0. */
+function appendNode(previous, sample, dwell = null, isDwellEnd = false) {
+  const position = dwell ?? sample;
+  const measuredSpeedMps = sample.isSpeedMeasured ? sample.speedMps : null;
   return {
     lat: position.lat,
     lon: position.lon,
     recordedAt: sample.recordedAt,
     accuracyM: sample.accuracyM,
-    speedMps: sample.speedMps,
+    speedMps: dwell ? 0 : measuredSpeedMps,
     altitudeM: sample.altitudeM,
     headingDeg: sample.headingDeg,
     isSpeedMeasured: sample.isSpeedMeasured,
@@ -74,8 +78,7 @@ function applySpacingRule({ lastNode, lastSample }, sample, baseSpacingM) {
   return computeDistanceM(lastNode, sample) >= spacingM ? appendNode(lastNode, sample) : lastNode;
 }
 
-/** Returns the selection after `sample`, an output of estimateMotion. */
-export function selectWaypoints(selection, sample, resolution) {
+function applySample(selection, sample, resolution) {
   const dwellCandidate = detectDwell(selection.dwellCandidate, sample, selection.lastSample);
   const nodeBeforeDwell =
     dwellCandidate?.arrival === sample ? selection.lastNode : selection.nodeBeforeDwell;
@@ -85,9 +88,16 @@ export function selectWaypoints(selection, sample, resolution) {
   return { lastNode, lastSample: sample, dwellCandidate, nodeBeforeDwell };
 }
 
+/** Returns the selection after `sample`, an output of estimateMotion. */
+export function selectWaypoints(selection, sample, resolution) {
+  const gapSample = inferGapSample(selection.lastSample, sample);
+  const previousSelection = gapSample ? applySample(selection, gapSample, resolution) : selection;
+  return applySample(previousSelection, sample, resolution);
+}
+
 /** Returns the last node of a segment that ends now. It is always at the last sample's time. */
 export function getFinalNode({ lastNode, lastSample, dwellCandidate }) {
   if (lastNode?.recordedAt === lastSample?.recordedAt) return lastNode;
   const isDrifting = isDwell(dwellCandidate) && !lastSample.isSpeedMeasured;
-  return appendNode(lastNode, lastSample, isDrifting ? dwellCandidate : lastSample);
+  return appendNode(lastNode, lastSample, isDrifting ? dwellCandidate : null);
 }

@@ -10,24 +10,36 @@ const MAX_QUEUE_LENGTH_M = 100;
 const MAX_CREEP_DURATION_S = 120;
 const MAX_ORIGIN_OFFSET_M = 100;
 
-function continuesQueue(queue, dwell) {
-  const distanceM = computeDistanceM(queue.at(-1), dwell);
-  const durationS = (dwell.arrivalTime - queue.at(-1).departureTime) / 1000;
+function continuesQueue(queue, dwell, offsetM) {
+  const durationS = (dwell.arrivalTime - queue.dwells.at(-1).departureTime) / 1000;
+  const maxCreepM = Math.max(SAME_POSITION_RADIUS_M, MAX_CREEP_SPEED_MPS * durationS);
   return (
     durationS <= MAX_CREEP_DURATION_S &&
-    distanceM <= Math.max(SAME_POSITION_RADIUS_M, MAX_CREEP_SPEED_MPS * durationS) &&
-    computeDistanceM(queue[0], dwell) <= MAX_QUEUE_LENGTH_M
+    offsetM - queue.endOffsetM <= maxCreepM &&
+    offsetM - queue.startOffsetM <= MAX_QUEUE_LENGTH_M &&
+    // Offsets do not advance during a pause.
+    computeDistanceM(queue.dwells.at(-1), dwell) <= Math.min(maxCreepM, MAX_QUEUE_LENGTH_M)
   );
 }
 
-/** Groups consecutive dwells between which the vehicle only crept forward. */
-function groupQueues(dwells) {
+/** Groups consecutive dwells between which the vehicle only crept forward along the track. */
+function groupQueues({ waypoints, dwells }) {
   const queues = [];
   for (const dwell of dwells) {
-    if (queues.length > 0 && continuesQueue(queues.at(-1), dwell)) queues.at(-1).push(dwell);
-    else queues.push([dwell]);
+    const { offsetM } = locateTime(waypoints, dwell.arrivalTime);
+    if (queues.length === 0 || !continuesQueue(queues.at(-1), dwell, offsetM)) {
+      queues.push({ dwells: [], startOffsetM: offsetM });
+    }
+    queues.at(-1).dwells.push(dwell);
+    queues.at(-1).endOffsetM = offsetM;
   }
   return queues;
+}
+
+function createSuggestion({ dwells, startOffsetM }) {
+  const dwell = maxBy(dwells, ({ arrivalTime, departureTime }) => departureTime - arrivalTime);
+  const isOrigin = startOffsetM <= MAX_ORIGIN_OFFSET_M;
+  return { ...dwell, passingTime: isOrigin ? dwell.departureTime : dwell.arrivalTime };
 }
 
 /**
@@ -35,19 +47,13 @@ function groupQueues(dwells) {
  * queue that has no stop, is not dismissed and is inside the trim range.
  * passingTime is the arrival, except at the origin, where it is the departure.
  */
-export function suggestStops(route, { waypoints, dwells }) {
-  const stopDwells = new Set(route.stops.map((stop) => findStopDwell(stop, dwells)));
+export function suggestStops(route, track) {
+  const stopDwells = new Set(route.stops.map((stop) => findStopDwell(stop, track.dwells)));
   const dismissedTimes = new Set(route.dismissedDwellTimes);
   const isResolved = (dwell) => stopDwells.has(dwell) || dismissedTimes.has(dwell.arrivalTime);
 
-  function createSuggestion(queue) {
-    const dwell = maxBy(queue, ({ arrivalTime, departureTime }) => departureTime - arrivalTime);
-    const isOrigin = locateTime(waypoints, queue[0].arrivalTime).offsetM <= MAX_ORIGIN_OFFSET_M;
-    return { ...dwell, passingTime: isOrigin ? dwell.departureTime : dwell.arrivalTime };
-  }
-
-  return groupQueues(dwells)
-    .filter((queue) => !queue.some(isResolved))
+  return groupQueues(track)
+    .filter((queue) => !queue.dwells.some(isResolved))
     .map(createSuggestion)
     .filter(
       ({ passingTime }) =>

@@ -80,7 +80,7 @@ export function createRecorder(services) {
 
   const requireSession = (command) => () =>
     runCommand(() => {
-      if (!session) throw new AppError('ROUTE_NOT_FOUND', 'No route is RECORDING or PAUSED');
+      if (!session) throw new AppError('NOT_RECORDING', 'No route is RECORDING or PAUSED');
       return command(session);
     });
 

@@ -5,13 +5,9 @@ import { AppError } from '../../../core/AppError.js';
 import { MAX_STOP_COUNT } from '../../../core/limits.js';
 import { createLiveTrack } from '../../../core/recording/createLiveTrack.js';
 import { createTapLocator } from '../../../core/recording/createTapLocator.js';
-import {
-  getLastRecordedTime,
-  insertStop,
-  removeStop,
-  setEstimatedPosition,
-} from '../../../core/recording/recordingEdits.js';
+import { getLastRecordedTime, reviseStopPosition } from '../../../core/recording/recordingEdits.js';
 import { createStop } from '../../../core/route/routeRecord.js';
+import { insertStop, removeStop } from '../../../core/route/stopEdits.js';
 import { liveRecordingAtom } from '../../state/recordingAtoms.js';
 import { createChunkWriter } from '../../storage/recordingStorage.js';
 
@@ -90,7 +86,7 @@ export function createRecordingSession(services, route, storedTrack) {
       const receivedAt = readTime();
       chunkWriter.markDirty(liveTrack.addFixes(fixes, receivedAt, endTime));
       for (const { stopId, position } of tapLocator.reviseTaps(receivedAt)) {
-        buffer.queueRouteUpdate((latest) => setEstimatedPosition(latest, stopId, position));
+        buffer.queueRouteUpdate((latest) => reviseStopPosition(latest, stopId, position));
       }
       publishProgress();
       await buffer.flushIfDue(fixes.length);
@@ -104,12 +100,7 @@ export function createRecordingSession(services, route, storedTrack) {
       }
       lastTapTime = passingTime;
       const id = createId();
-      const fix = tapLocator.addTap(id, passingTime);
-      const stop = createStop({
-        id,
-        passingTime,
-        ...(fix && { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM, positionSource: 'FIX' }),
-      });
+      const stop = createStop({ id, passingTime, ...tapLocator.addTap(id, passingTime) });
       buffer.queueRouteUpdate((latest) => insertStop(latest, stop));
       await buffer.flushRouteUpdates();
       haptics.confirmAction();

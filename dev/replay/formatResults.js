@@ -1,0 +1,52 @@
+import { omit } from 'es-toolkit';
+
+import { describeFileError } from '../../core/formats/describeFileError.js';
+import { suggestStops } from '../../core/recording/suggestStops.js';
+import { createTestDevice } from '../testing/createTestDevice.js';
+
+/** Returns the message that the app would show for `error`, or what is wrong with the ride file. */
+export function describeReplayError(error) {
+  const messages = {
+    RIDE_INVALID: `This is not a valid ride file. ${error.message}`,
+    RIDE_UNREADABLE: `Could not read this file. ${error.message}`,
+    NOT_RECORDING: 'This ride has a pause, resume or finish event outside its recording.',
+    STOP_FIELD_INVALID: error.details?.reason,
+  };
+  return messages[error.code] ?? describeFileError(error);
+}
+
+/** Returns the JSON output for one result of replayFile. */
+export function createReport({
+  route,
+  rawTrack,
+  snappedTrack,
+  snapStatus,
+  snapDurationMs,
+  stopErrors,
+}) {
+  return {
+    route: { ...omit(route, ['stops', 'thumbnail', 'local']), snapStatus },
+    waypoints: rawTrack.waypoints,
+    snappedWaypoints: snappedTrack?.waypoints ?? null,
+    stops: route.stops,
+    suggestedStops: suggestStops(route, rawTrack),
+    snapDurationMs,
+    warnings: [...new Set(stopErrors.map(describeReplayError))],
+  };
+}
+
+/** Returns the content of one export of all `results`; `format` is GPX or CSV. */
+export async function exportResults(results, format) {
+  const { routes, exporter } = await createTestDevice();
+  const records = await routes.addRoutes(
+    results.map(({ route, rawTrack, snappedTrack }) => ({
+      route,
+      tracksById: {
+        [route.rawTrackId]: rawTrack,
+        ...(snappedTrack && { [route.snappedTrackId]: snappedTrack }),
+      },
+    }))
+  );
+  const routeIds = records.map(({ id }) => id);
+  return (await exporter.createFile(routeIds, { format })).content;
+}
