@@ -1,9 +1,10 @@
-import { compact, pick, sortBy, union } from 'es-toolkit';
+import { attempt, compact, pick, sortBy, union } from 'es-toolkit';
 
 import { compareVersions } from './compareVersions.js';
 import { DERIVED_STOP_FIELDS } from './mergeDerivedFields.js';
 import { AppError } from '../AppError.js';
 import { MAX_STOP_COUNT } from '../limits.js';
+import { setTrim } from '../route/trimEdits.js';
 
 function takeStopFields(stop, { kind, fields, values }, updatedAt) {
   if (kind === 'PRESENCE') return values.copy;
@@ -11,12 +12,22 @@ function takeStopFields(stop, { kind, fields, values }, updatedAt) {
   return { ...stop, ...pick(values.copy, [...fields, ...derivedFields]), updatedAt };
 }
 
+/** Moves each trimmed boundary to its stop, or removes the trim if no path would remain. */
+function retrimRoute(route, tracks) {
+  const trimTimes = { START: route.trimStartTime, END: route.trimEndTime };
+  return Object.entries(trimTimes).reduce(
+    (result, [boundary, time]) =>
+      attempt(() => setTrim(result, tracks, boundary, time !== null))[1] ?? result,
+    { ...route, trimStartTime: null, trimEndTime: null }
+  );
+}
+
 /**
  * Returns the original with the copy's value for each difference that `choices` maps to 'copy' by
  * its key; a difference without a choice takes its default. Stops are ordered by passing time, and
- * the trim range is widened to include them.
+ * the trim range follows them.
  */
-export function combineVersions(versions, choices, now) {
+export function combineVersions(versions, choices, { tracks, now }) {
   const route = { ...versions.original };
   const stopsById = new Map(route.stops.map((stop) => [stop.id, stop]));
   for (const difference of compareVersions(versions)) {
@@ -31,24 +42,6 @@ export function combineVersions(versions, choices, now) {
     const message = `The combined stop count ${stops.length} exceeds ${MAX_STOP_COUNT}`;
     throw new AppError('STOP_LIMIT_REACHED', message);
   }
-  const passingTimes = stops.map((stop) => stop.passingTime);
-  const { trimStartTime, trimEndTime } = route;
-  if (
-    trimStartTime !== null &&
-    trimEndTime !== null &&
-    trimStartTime >= trimEndTime &&
-    stops.length < 2
-  ) {
-    throw new AppError(
-      'ROUTE_TOO_SHORT',
-      `trimStartTime ${trimStartTime} is not before trimEndTime`
-    );
-  }
-  return {
-    ...route,
-    stops,
-    trimStartTime: trimStartTime === null ? null : Math.min(trimStartTime, ...passingTimes),
-    trimEndTime: trimEndTime === null ? null : Math.max(trimEndTime, ...passingTimes),
-    dismissedDwellTimes: union(route.dismissedDwellTimes, versions.copy.dismissedDwellTimes),
-  };
+  const dismissedDwellTimes = union(route.dismissedDwellTimes, versions.copy.dismissedDwellTimes);
+  return retrimRoute({ ...route, stops, dismissedDwellTimes }, tracks);
 }

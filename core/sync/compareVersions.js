@@ -41,20 +41,29 @@ function compareStops(stopId, values) {
   return [{ key: `${stopId}:PRESENCE`, kind: 'PRESENCE', stopId, values, defaultChoice }];
 }
 
+/** Removes what differs without a user's choice: the name suffix, and trims that followed a stop. */
+function normalizeCopy(original, copy) {
+  const normalizeTrim = (field) => (copy[field] === null ? null : (original[field] ?? copy[field]));
+  return {
+    ...copy,
+    name: copy.name === createCopyName(original.name) ? original.name : removeCopySuffix(copy.name),
+    trimStartTime: normalizeTrim('trimStartTime'),
+    trimEndTime: normalizeTrim('trimEndTime'),
+  };
+}
+
 /**
  * Returns the differences, route fields first and then stops in time order. Each is
  * { key, kind, stopId, fields, values, defaultChoice }. `values` holds each version's route, or its
  * stop if `stopId` is set; for the kind PRESENCE, one of the stops is null.
  */
 export function compareVersions({ original, copy }) {
-  const hasEqualName = copy.name === createCopyName(original.name);
-  const name = hasEqualName ? original.name : removeCopySuffix(copy.name);
   const stops = unionBy(original.stops, copy.stops, ({ id }) => id);
   const [originalStops, copyStops] = [original, copy].map(
     (route) => new Map(route.stops.map((stop) => [stop.id, stop]))
   );
   return [
-    ...compareFields({ original, copy: { ...copy, name } }, ROUTE_FIELD_GROUPS, null),
+    ...compareFields({ original, copy: normalizeCopy(original, copy) }, ROUTE_FIELD_GROUPS, null),
     ...sortBy(stops, ['passingTime']).flatMap(({ id }) =>
       compareStops(id, { original: originalStops.get(id) ?? null, copy: copyStops.get(id) ?? null })
     ),

@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit';
+import { noop, sortBy, uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 
 import { createFakeAuth } from './createFakeAuth.js';
@@ -49,7 +49,8 @@ export async function createSyncDevice(server, { createId = randomUUID, sampleJi
       device.isKilled = false;
     },
 
-    sync: () => device.services.sync.syncNow(),
+    /** Resolves after a failure too, which getActivity reports. */
+    sync: () => device.services.sync.syncNow().catch(noop),
     signIn: (userId) => signInTestDevice(device.services, userId),
     signOut: (removeRoutes) => device.services.account.signOut({ removeRoutes }),
     getActivity: () => device.services.store.get(syncActivityAtom),

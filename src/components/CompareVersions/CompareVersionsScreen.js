@@ -1,5 +1,18 @@
+import VersionsForm from './components/VersionsForm.js';
+import EmptyState from '../common/EmptyState.js';
 import Page from '../common/Page.js';
+import { useEditorLock } from '../hooks/useEditorLock.js';
+import { useConflictVersions } from '../status/useConflictVersions.js';
 
-const CompareVersionsScreen = () => <Page title="CompareVersions" />;
+const CompareVersionsScreen = ({ route: { params } }) => {
+  useEditorLock();
+  const { original, copy } = useConflictVersions(params.routeId);
+  if (original) return <VersionsForm key={copy.id} original={original} copy={copy} />;
+  return (
+    <Page title="Compare versions">
+      <EmptyState icon="check" message="There is only one version of this route now." />
+    </Page>
+  );
+};
 
 export default CompareVersionsScreen;

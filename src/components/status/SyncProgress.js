@@ -1,32 +1,26 @@
 import { useAtomValue } from 'jotai';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar, Text } from 'react-native-paper';
 
+import SyncProgressBar from './SyncProgressBar.js';
+import { describeSyncError } from '../../../core/sync/syncText.js';
 import { syncActivityAtom } from '../../state/syncAtoms.js';
-import { radii } from '../../styles/theme.js';
-import Card from '../common/Card.js';
+import Notice from '../common/Notice.js';
 
-const MIN_ROUTE_COUNT = 10;
+// Retrying does not end these failures; the user has to act.
+const BLOCKING_ERROR_CODES = ['APP_TOO_OLD', 'SERVER_TOO_OLD', 'STORAGE_WRITE_FAILED'];
 
-/** Shows how far a long sync has come. Renders nothing for an ordinary one. */
+/** For Route List: the progress of a long sync, or why sync cannot go on. */
 const SyncProgress = ({ style }) => {
-  const { progress } = useAtomValue(syncActivityAtom);
-  if (!progress || progress.totalCount < MIN_ROUTE_COUNT) return null;
-  const { doneCount, totalCount } = progress;
+  const { error } = useAtomValue(syncActivityAtom);
+  if (!BLOCKING_ERROR_CODES.includes(error?.code)) return <SyncProgressBar style={style} />;
   return (
-    <Card padded style={style}>
-      <Text variant="titleSmall">{`Syncing routes · ${doneCount} of ${totalCount}`}</Text>
-      <View>
-        <ProgressBar
-          aria-label="Sync progress"
-          progress={doneCount / totalCount}
-          style={styles.bar}
-        />
-      </View>
-    </Card>
+    <Notice
+      tone="warning"
+      icon="cloud-alert"
+      title="Sync has stopped"
+      message={describeSyncError(error)}
+      style={style}
+    />
   );
 };
-
-const styles = StyleSheet.create({ bar: { borderRadius: radii.pill } });
 
 export default SyncProgress;

@@ -178,6 +178,22 @@ describe('after the account is deleted', () => {
     expect(deviceB.requests).toHaveLength(1);
   });
 
+  test('routes released late merge with those already pulled from the new account', async () => {
+    await deviceA.updateRoute(routeId, { name: 'A' });
+    await deviceB.updateRoute(routeId, { name: 'B' });
+    await store.deleteAccount();
+    await deviceA.sync();
+    for (const device of [deviceA, deviceB]) {
+      await device.signIn(OTHER_USER_ID);
+      await device.sync();
+    }
+    await deviceB.services.sync.releaseDeletedAccount(USER_ID);
+    expect(await expectConvergence(OTHER_USER_ID)).toMatchObject({
+      routes: [{ name: 'A' }],
+      copies: [{ name: 'B (conflict copy)' }],
+    });
+  });
+
   test('releasing an account that is not signed in leaves the current one signed in', async () => {
     await deviceA.signIn(OTHER_USER_ID);
     await deviceA.services.sync.releaseDeletedAccount(USER_ID);

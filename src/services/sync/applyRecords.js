@@ -1,4 +1,4 @@
-import { selectOwnedRecords } from './routeOwnership.js';
+import { mapOwnedRecords } from './routeOwnership.js';
 import { applyPushResult, applyServerRecord } from '../../../core/sync/applyResponse.js';
 import { openEditorCountAtom } from '../../state/atoms.js';
 import { updateCheckpoint } from '../../storage/syncStorage.js';
@@ -19,9 +19,7 @@ function waitForClosedEditors(store) {
 
 /** Returns a { previous, record } for each stored record that the response changes. */
 function planWrites(storedRecords, userId, { response, transfers }) {
-  const previousById = new Map(
-    selectOwnedRecords(storedRecords, userId).map((record) => [record.id, record])
-  );
+  const previousById = mapOwnedRecords(storedRecords, userId);
   const plannedById = new Map();
   const getRecord = (id) => plannedById.get(id) ?? previousById.get(id);
   for (const result of response.results) {

@@ -1,8 +1,9 @@
+import { AppError } from '../../../core/AppError.js';
 import { combineVersions } from '../../../core/sync/combineVersions.js';
 import { removeCopySuffix } from '../../../core/sync/conflictCopy.js';
 import { routesByIdAtom } from '../../state/selectors.js';
 
-export function createConflictResolver({ store, routes, clock }) {
+export function createConflictResolver({ store, database, routes, clock }) {
   return {
     /** Makes a conflict copy an ordinary route. It takes its original's name if that is deleted. */
     keepConflictCopy: (copyId) =>
@@ -14,8 +15,14 @@ export function createConflictResolver({ store, routes, clock }) {
 
     /** Applies `choices`, as combineVersions takes them, to the original; then deletes the copy. */
     async combineConflictCopy(copyId, choices) {
-      await routes.updateRoute(routes.getRoute(copyId).conflictOfRouteId, (original) =>
-        combineVersions({ original, copy: routes.getRoute(copyId) }, choices, clock.now())
+      const originalId = routes.getRoute(copyId).conflictOfRouteId;
+      const tracks = await database.loadTracks(routes.getRoute(originalId));
+      if (!tracks) throw new AppError('TRACK_MISSING', `Route ${originalId} lacks a track`);
+      await routes.updateRoute(originalId, (original) =>
+        combineVersions({ original, copy: routes.getRoute(copyId) }, choices, {
+          tracks,
+          now: clock.now(),
+        })
       );
       await routes.deleteRoute(copyId);
     },

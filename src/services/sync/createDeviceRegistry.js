@@ -1,12 +1,14 @@
 import { Mutex } from 'async-mutex';
-import { noop } from 'es-toolkit';
+import { noop, orderBy } from 'es-toolkit';
 
+import { AppError } from '../../../core/AppError.js';
 import { getDeviceName } from '../../../core/sync/protocol.js';
 import { isOnlineAtom } from '../../state/atoms.js';
 import { loadDeviceId, readCheckpoint } from '../../storage/syncStorage.js';
 
 const MIN_REPORT_INTERVAL_MS = 60000;
 const UNREGISTER_TIMEOUT_MS = 2000;
+const LIST_TIMEOUT_MS = 15000;
 
 /** Maintains the account's list of devices. It is informative, so no failure here fails a sync. */
 export function createDeviceRegistry({
@@ -22,7 +24,28 @@ export function createDeviceRegistry({
   let isReportRequired = false;
 
   return {
-    getDeviceId,
+    /** Reports { devices, error }, most recently synced first. Returns the unsubscribe function. */
+    watchOtherDevices(userId, listener) {
+      let notify = listener;
+      const reportError = (error) => notify({ devices: null, error });
+      // Without a connection, a Firestore listener waits instead of failing.
+      const cancelTimeout = clock.schedule(
+        () => reportError(new AppError('TIMEOUT', `No snapshot within ${LIST_TIMEOUT_MS} ms`)),
+        LIST_TIMEOUT_MS
+      );
+      async function reportDevices(allDevices) {
+        cancelTimeout();
+        const deviceId = await getDeviceId().catch(noop);
+        const devices = allDevices.filter(({ id }) => id !== deviceId);
+        notify({ devices: orderBy(devices, ['lastSyncedAt'], ['desc']), error: null });
+      }
+      const unsubscribe = cloudStore.watchDevices(userId, reportDevices, reportError);
+      return () => {
+        notify = noop;
+        cancelTimeout();
+        unsubscribe();
+      };
+    },
 
     /** Makes the next run write this device's document, which a sign-out may have removed. */
     requireReport() {

@@ -10,7 +10,7 @@ import {
 } from './routeOwnership.js';
 import { startSyncSession } from './startSyncSession.js';
 import { accountAtom } from '../../state/atoms.js';
-import { syncAccountAtom } from '../../state/syncAtoms.js';
+import { syncAccountAtom, syncActivityAtom } from '../../state/syncAtoms.js';
 import { removeCheckpoint } from '../../storage/syncStorage.js';
 
 /** Keeps one sync session while a user is signed in and cloud sync is on. See docs/sync.md. */
@@ -44,10 +44,12 @@ export function createSyncEngine(services) {
     await removeCheckpoint(keyValueStore, userId);
   }
 
-  /** Resolves when the run has ended. A failure is reported in syncActivityAtom. */
+  /** Starts a run, even if the device reports no network. Rejects if the run fails. */
   async function syncNow() {
     if (!session) restartSession();
     await session?.runNow();
+    const { error } = store.get(syncActivityAtom);
+    if (error) throw error;
   }
 
   return {

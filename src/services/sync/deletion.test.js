@@ -1,4 +1,5 @@
 import { AppError } from '../../../core/AppError.js';
+import { createTombstone } from '../../../dev/testing/syncRequests.js';
 import {
   createSyncScenario,
   pullWithoutTracks,
@@ -81,6 +82,24 @@ test('a route without its track cannot be edited, and a remote deletion removes 
   const edit = deviceB.updateRoute(id, { name: 'B' });
   await expect(edit).rejects.toMatchObject({ code: 'TRACK_MISSING' });
   expect(await expectConvergence()).toMatchObject({ routes: [{ id: routeId }], copies: [] });
+});
+
+test('a track that is absent when requested is requested again for a conflict copy', async () => {
+  const { id } = await deviceA.addRoute();
+  await deviceA.sync();
+  await deviceA.updateRoute(id, { name: 'A' });
+  deviceB.intercept = async (deliver, request) => {
+    if (request.requestedTrackIds.length === 0) return deliver();
+    deviceB.intercept = null;
+    const records = [createTombstone(deviceB.getRoute(id))];
+    await server.handleRequest(USER_ID, { ...request, records });
+    const response = await deliver();
+    await deviceA.sync();
+    deviceB.sync();
+    return response;
+  };
+  await deviceB.sync();
+  expect(deviceB.listTrackIds()).toHaveLength(2);
 });
 
 test('a route without its track can be deleted', async () => {

@@ -3,11 +3,15 @@ import { compact, uniq } from 'es-toolkit';
 
 import { deriveId } from '../../../core/sync/hashText.js';
 import { isSyncable } from '../../../core/sync/localFlags.js';
+import { mergeRouteRecords } from '../../../core/sync/mergeRouteRecords.js';
 import { recordsAtom } from '../../state/atoms.js';
 import { readCheckpoint, updateCheckpoint } from '../../storage/syncStorage.js';
 
 export const selectOwnedRecords = (records, userId) =>
   records.filter((record) => record.local.ownerId === userId);
+
+export const mapOwnedRecords = (records, userId) =>
+  new Map(selectOwnedRecords(records, userId).map((record) => [record.id, record]));
 
 /** Returns how many routes signing in as `userId` would add to that account, and would hide. */
 export function previewSignIn({ store }, userId) {
@@ -18,10 +22,30 @@ export function previewSignIn({ store }, userId) {
   };
 }
 
-/** Makes `userId` the owner of every unowned record that satisfies `predicate`. */
-export async function claimRoutes(transaction, userId, predicate = isSyncable) {
-  for (const record of selectOwnedRecords(transaction.listRecords(), null).filter(predicate)) {
-    await transaction.writeRecord({ ...record, local: { ...record.local, ownerId: userId } });
+/** Merges `record` into the owned record with its id, which another device released and pushed. */
+async function mergeIntoOwnedRecord(transaction, ownedRecordsById, record) {
+  const { local, ...ownedRecord } = ownedRecordsById.get(record.id);
+  const { record: mergedRecord, conflictCopy } = mergeRouteRecords(ownedRecord, record);
+  if (conflictCopy && !ownedRecordsById.has(conflictCopy.id)) {
+    await transaction.writeRecord({
+      ...conflictCopy,
+      local: { ownerId: local.ownerId, isDirty: true },
+    });
+  }
+  await transaction.writeRecord({ ...mergedRecord, local: { ...local, isDirty: true } });
+  await transaction.removeRecord(record);
+}
+
+/** Makes `userId` the owner of every unowned record that can sync. */
+export async function claimRoutes(transaction, userId) {
+  const records = transaction.listRecords();
+  const ownedRecordsById = mapOwnedRecords(records, userId);
+  for (const record of selectOwnedRecords(records, null).filter(isSyncable)) {
+    if (ownedRecordsById.has(record.id)) {
+      await mergeIntoOwnedRecord(transaction, ownedRecordsById, record);
+    } else {
+      await transaction.writeRecord({ ...record, local: { ...record.local, ownerId: userId } });
+    }
   }
 }
 

@@ -5,8 +5,16 @@ import { rewindForServerReset, rewindForUnreadableRecords } from './rewindCursor
 import { claimRoutes } from './routeOwnership.js';
 import { sendRequest } from './sendRequest.js';
 import { storeTracks } from './storeTracks.js';
+import { getTrackIds } from '../../../core/route/routeRecord.js';
 import { recordsAtom } from '../../state/atoms.js';
 import { updateCheckpoint } from '../../storage/syncStorage.js';
+
+function updateAnsweredTrackIds(answeredTrackIds, { tracks, records, results }) {
+  for (const { id } of tracks) answeredTrackIds.add(id);
+  // A conflict copy can bring back a track that was deleted with its original.
+  const returnedRecords = [...records, ...results.map(({ record }) => record ?? {})];
+  for (const trackId of returnedRecords.flatMap(getTrackIds)) answeredTrackIds.delete(trackId);
+}
 
 /** Makes one syncRoutes call and applies its response. Returns the count of records left to pull. */
 async function exchangePage(services, context, run) {
@@ -17,7 +25,7 @@ async function exchangePage(services, context, run) {
     return buildRequest(transaction, context, selectTransfers(candidates, context, run));
   });
   const response = await sendRequest(services, context, { request, transfers });
-  for (const { id } of response.tracks) run.answeredTrackIds.add(id);
+  updateAnsweredTrackIds(run.answeredTrackIds, response);
   await storeTracks(context, response.tracks);
   await applyRecords(services, context, { response, transfers });
   run.hasChanges ||= response.cursor !== request.cursor;

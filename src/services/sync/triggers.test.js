@@ -112,8 +112,8 @@ test('an app that is too old for the server keeps its data and stops calling', a
 });
 
 test('the device document is written at sign-in and after changes, and removed at sign-out', async () => {
-  const { cloudStore, sync } = deviceA.services;
-  const deviceId = await sync.devices.getDeviceId();
+  const { cloudStore } = deviceA.services;
+  const [[, deviceId]] = cloudStore.deviceWrites;
   const fields = { name: 'Test phone', platform: 'android', lastSyncedAt: expect.any(Number) };
   await advanceClocks(HOUR_MS);
   await deviceA.sync();

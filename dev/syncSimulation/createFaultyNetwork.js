@@ -1,0 +1,68 @@
+import { noop, pull } from 'es-toolkit';
+
+import { AppError } from '../../core/AppError.js';
+
+const LOSS_PROBABILITY = 0.12;
+const DUPLICATE_PROBABILITY = 0.1;
+const SERVER_PAUSE_PROBABILITY = 0.15;
+const MAX_REQUEST_COUNT = 500;
+
+/**
+ * Turns each request, response and pause between two store calls into a pending event, so that the
+ * schedule chooses their order. While `isFaulty`, messages are also lost and duplicated.
+ */
+export function createFaultyNetwork(random, log) {
+  const events = [];
+  const duplicates = [];
+
+  const sampleFault = (probability) => network.isFaulty && random.sampleBoolean(probability);
+  const waitForEvent = () => network.isFaulty && new Promise((resolve) => events.push(resolve));
+
+  async function transmit(description) {
+    await waitForEvent();
+    const isLost = sampleFault(LOSS_PROBABILITY);
+    log(`${description} ${isLost ? 'is lost' : 'arrives'}`);
+    if (isLost)
+      throw new AppError(random.sampleItem(['NETWORK_UNAVAILABLE', 'TIMEOUT']), description);
+  }
+
+  function runRandomItem(callbacks) {
+    const callback = random.sampleItem(callbacks);
+    pull(callbacks, [callback]);
+    callback?.();
+  }
+
+  const network = {
+    isFaulty: false,
+    isOverloaded: false,
+    runEvent: () => runRandomItem(events),
+    deliverDuplicate: () => runRandomItem(duplicates),
+
+    connectDevice(device) {
+      device.intercept = async (deliver) => {
+        // An endless loop of calls would otherwise never yield to the schedule.
+        network.isOverloaded ||= device.requests.length > MAX_REQUEST_COUNT;
+        if (network.isOverloaded) return new Promise(noop);
+        // The token is read after the request is built, so the account may change in between.
+        if (sampleFault(LOSS_PROBABILITY)) await waitForEvent();
+        const tokenUserId = device.services.auth.getUserId();
+        if (sampleFault(DUPLICATE_PROBABILITY)) {
+          duplicates.push(() => deliver(tokenUserId).catch(noop));
+        }
+        await transmit(`A request of ${device.name}`);
+        return deliver(tokenUserId).finally(() => transmit(`A response to ${device.name}`));
+      };
+    },
+
+    connectStore(store) {
+      store.afterCall = () => sampleFault(SERVER_PAUSE_PROBABILITY) && waitForEvent();
+    },
+
+    /** Ends the faults and delivers everything that is pending. */
+    recover() {
+      network.isFaulty = false;
+      for (const callback of [...events.splice(0), ...duplicates.splice(0)]) callback();
+    },
+  };
+  return network;
+}

@@ -1,0 +1,7 @@
+import { createMemorySyncStore } from './createMemorySyncStore.js';
+import { testSyncStoreContract } from './testSyncStoreContract.js';
+
+testSyncStoreContract(() => {
+  const store = createMemorySyncStore('surveyor');
+  return { store, markDeleted: store.deleteAccount };
+});

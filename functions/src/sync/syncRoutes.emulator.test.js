@@ -1,0 +1,206 @@
+import { range } from 'es-toolkit';
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { createFirestoreSyncStore } from './createFirestoreSyncStore.js';
+import { handleSyncRequest } from './handleSyncRequest.js';
+import { MAX_REQUEST_BYTES } from '../../../core/limits.js';
+import { omitLocalFields } from '../../../core/sync/recordSchema.js';
+import { decodeTrack } from '../../../core/track/trackCodec.js';
+import { createEmulatorSyncServer } from '../../../dev/testing/createEmulatorSyncServer.js';
+import { createSyncDevice } from '../../../dev/testing/createSyncDevice.js';
+import {
+  createEmulatorUser,
+  getAdminServices,
+  postFunction,
+} from '../../../dev/testing/emulators.js';
+import { createPush, createSyncRequest } from '../../../dev/testing/syncRequests.js';
+import { createMaximalPush } from '../../../dev/testing/testSyncStoreContract.js';
+
+const { auth, firestore } = getAdminServices();
+const { record, tracks } = createPush();
+
+afterAll(() => firestore.terminate());
+
+const createPushRequest = ({ userId }, fields) =>
+  createSyncRequest(userId, { records: [record], tracks, ...fields });
+
+async function expectRefusal(
+  user,
+  { body = createPushRequest(user), idToken = user.idToken },
+  status,
+  code
+) {
+  const response = await postFunction('syncRoutes', body, idToken);
+  expect([response.status, response.body.error?.code]).toEqual([status, code]);
+  expect(await firestore.doc(`users/${user.userId}`).listCollections()).toEqual([]);
+}
+
+async function createDevice(user) {
+  const device = await createSyncDevice(createEmulatorSyncServer(user));
+  await device.signIn(user.userId);
+  return device;
+}
+
+describe('tokens', () => {
+  test('a missing, malformed or forged token is refused', async () => {
+    const user = await createEmulatorUser();
+    const [header, payload] = user.idToken.split('.');
+    const claims = { ...JSON.parse(Buffer.from(payload, 'base64url')), aud: 'another-project' };
+    const forgedToken = `${header}.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.`;
+    for (const idToken of [null, 'not-a-token', forgedToken]) {
+      await expectRefusal(user, { idToken }, 401, 'UNAUTHENTICATED');
+    }
+  });
+
+  test('a revoked token is refused', async () => {
+    const user = await createEmulatorUser();
+    // Revocation times have a resolution of one second.
+    await delay(1100);
+    await auth.revokeRefreshTokens(user.userId);
+    await expectRefusal(user, {}, 401, 'TOKEN_REVOKED');
+  });
+
+  test('an anonymous user is refused', async () => {
+    await expectRefusal(
+      await createEmulatorUser({ isAnonymous: true }),
+      {},
+      403,
+      'ACCOUNT_REQUIRED'
+    );
+  });
+
+  test('a push after deleteAccount is refused, and no route or track remains', async () => {
+    const user = await createEmulatorUser();
+    expect((await postFunction('syncRoutes', createPushRequest(user), user.idToken)).status).toBe(
+      200
+    );
+    expect((await postFunction('deleteAccount', {}, user.idToken)).status).toBe(200);
+    await expectRefusal(user, {}, 401, 'ACCOUNT_DELETED');
+  });
+});
+
+describe('ids of another user', () => {
+  test('as userId are refused', async () => {
+    const [owner, caller] = [await createEmulatorUser(), await createEmulatorUser()];
+    for (const user of [owner, caller]) {
+      await expectRefusal(
+        user,
+        { body: createPushRequest(owner), idToken: caller.idToken },
+        403,
+        'USER_MISMATCH'
+      );
+    }
+  });
+
+  test('as route and track ids reach nothing', async () => {
+    const [owner, caller] = [await createEmulatorUser(), await createEmulatorUser()];
+    await postFunction('syncRoutes', createPushRequest(owner), owner.idToken);
+    const request = createPushRequest(caller, {
+      tracks: [],
+      requestedTrackIds: [record.rawTrackId],
+    });
+    const { body } = await postFunction('syncRoutes', request, caller.idToken);
+    expect(body).toMatchObject({
+      results: [{ status: 'TRACK_REQUIRED' }],
+      records: [],
+      tracks: [{ data: null }],
+    });
+  });
+});
+
+describe('bodies', () => {
+  let user;
+
+  beforeAll(async () => {
+    user = await createEmulatorUser();
+  });
+
+  test.each([
+    ['a route id with a slash', { records: [{ ...record, id: 'a/b/c' }] }],
+    ['a reserved route id', { records: [{ ...record, id: '__name__' }] }],
+    ['a track id with a slash', { tracks: [{ ...tracks[0], id: '../../other' }] }],
+    ['a requested id with a slash', { requestedTrackIds: ['a/trackParts/0'] }],
+    ['a repeated route id', { records: [record, record] }],
+    ['51 records', { records: range(51).map((index) => ({ id: `route-${index}` })) }],
+    ['a null record', { records: [null] }],
+    ['a negative cursor', { cursor: -1 }],
+    ['no protocolVersion', { protocolVersion: undefined }],
+  ])('%s is refused', (_, fields) =>
+    expectRefusal(user, { body: createPushRequest(user, fields) }, 400, 'INVALID_REQUEST')
+  );
+
+  test('malformed JSON is refused', () => expectRefusal(user, { body: '{"records":' }, 400));
+
+  test('an oversized body is refused', () => {
+    const body = createPushRequest(user, {
+      tracks: [{ id: 'large', data: 'A'.repeat(MAX_REQUEST_BYTES) }],
+    });
+    return expectRefusal(user, { body }, 413, 'REQUEST_TOO_LARGE');
+  });
+
+  test.each([
+    [0, 'APP_TOO_OLD'],
+    [2, 'SERVER_TOO_OLD'],
+  ])('protocolVersion %d gives %s, whatever the other fields', (protocolVersion, code) =>
+    expectRefusal(user, { body: { protocolVersion } }, 400, code)
+  );
+});
+
+test('a route at both limits syncs whole from one device to another', async () => {
+  const user = await createEmulatorUser();
+  const [sender, receiver] = [await createDevice(user), await createDevice(user)];
+  const push = createMaximalPush();
+  const tracksById = Object.fromEntries(push.tracks.map(({ id, data }) => [id, decodeTrack(data)]));
+  const [route] = await sender.services.routes.addRoutes([{ route: push.record, tracksById }]);
+  await sender.services.sync.syncNow();
+  await receiver.services.sync.syncNow();
+  expect(omitLocalFields(receiver.getRoute(route.id))).toEqual(omitLocalFields(route));
+  for (const { id, data } of push.tracks) {
+    const storedData = await receiver.services.database.runExclusive((transaction) =>
+      transaction.readEncodedTrack(id)
+    );
+    expect(storedData === data).toBe(true);
+  }
+});
+
+test('three devices that sync at once lose nothing', async () => {
+  const user = await createEmulatorUser();
+  const devices = await Promise.all(range(3).map(() => createDevice(user)));
+  const { id } = await devices[0].addRoute();
+  for (const device of devices) await device.sync();
+  await Promise.all(
+    devices.map(async (device, deviceIndex) => {
+      await device.updateStop(id, deviceIndex, { notes: `Note ${deviceIndex}` });
+      for (const routeIndex of range(3)) {
+        await device.addRoute({ name: `Route ${deviceIndex}.${routeIndex}` });
+        await device.sync();
+      }
+    })
+  );
+  for (const device of [...devices, ...devices]) await device.services.sync.syncNow();
+  const [routes, ...otherRouteLists] = devices.map((device) =>
+    device.listRoutes().map(omitLocalFields)
+  );
+  expect(otherRouteLists).toEqual([routes, routes]);
+  expect(routes).toHaveLength(12);
+  const notes = routes.flatMap(({ stops }) => stops.map((stop) => stop.notes)).filter(Boolean);
+  expect(notes.sort()).toEqual(['Note 0', 'Note 1', 'Note 2']);
+});
+
+// In this process, as in a deployed instance: the emulator would start a process per request.
+test('50 users who push the same ids at once each keep their own route', async () => {
+  const userIds = range(50).map(() => firestore.collection('users').doc().id);
+  const sendRequests = (createRequest) =>
+    Promise.all(
+      userIds.map((userId) =>
+        handleSyncRequest(createFirestoreSyncStore(firestore, userId), createRequest(userId))
+      )
+    );
+  await sendRequests((userId) =>
+    createPushRequest({ userId }, { records: [{ ...record, name: userId }] })
+  );
+  const pages = await sendRequests((userId) =>
+    createSyncRequest(userId, { requestedTrackIds: [record.rawTrackId] })
+  );
+  expect(pages).toMatchObject(userIds.map((name) => ({ records: [{ name }], tracks })));
+});

@@ -1,0 +1,32 @@
+import Card from '../../common/Card.js';
+import RadioRow from '../../common/RadioRow.js';
+import Section from '../../common/Section.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { describeDifference } from '../describeDifference.js';
+
+const DifferenceCard = ({ difference, labels, utcOffsetMinutes, choice, onChoose }) => {
+  const { formatTime, formatDistance } = useFormatters();
+  const { title, texts } = describeDifference(difference, {
+    formatDistance,
+    formatTime: (time) => formatTime(time, utcOffsetMinutes),
+  });
+  return (
+    <Section title={title}>
+      <Card role="radiogroup" aria-label={title}>
+        {Object.entries(texts).map(([version, text]) => (
+          <RadioRow
+            key={version}
+            selected={choice === version}
+            icon={choice === version ? 'radiobox-marked' : 'radiobox-blank'}
+            right={null}
+            title={text}
+            description={labels[version]}
+            onPress={() => onChoose(version)}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+};
+
+export default DifferenceCard;

@@ -1,0 +1,27 @@
+import Card from '../../common/Card.js';
+import ListRow from '../../common/ListRow.js';
+import Section from '../../common/Section.js';
+
+const TITLES = {
+  original: 'Pick all from the current route',
+  copy: 'Pick all from the conflict copy',
+};
+
+const PickAllCard = ({ differenceCount, labels, onPick }) => (
+  <Section title={`${differenceCount} differences`}>
+    <Card>
+      {Object.entries(TITLES).map(([version, title]) => (
+        <ListRow
+          key={version}
+          icon="check-all"
+          title={title}
+          description={labels[version]}
+          right={null}
+          onPress={() => onPick(version)}
+        />
+      ))}
+    </Card>
+  </Section>
+);
+
+export default PickAllCard;

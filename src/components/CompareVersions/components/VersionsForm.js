@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+
+import DifferenceCard from './DifferenceCard.js';
+import { compareVersions } from '../../../../core/sync/compareVersions.js';
+import { describeError } from '../../../../core/text/describeError.js';
+import ActionButton from '../../common/ActionButton.js';
+import Page from '../../common/Page.js';
+import SecondaryText from '../../common/SecondaryText.js';
+import TextButton from '../../common/TextButton.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useVersionLabels } from '../useVersionLabels.js';
+import PickAllCard from './PickAllCard.js';
+
+const PAGE_SIZE = 30;
+const MIN_PICK_ALL_COUNT = 4;
+const ERROR_MESSAGES = {
+  STOP_LIMIT_REACHED: 'That is too many stops for one route. Leave some out, or keep both.',
+};
+
+const VersionsForm = ({ original, copy }) => {
+  const navigation = useNavigation();
+  const { snackbar, sync } = useServices();
+  const differences = useMemo(() => compareVersions({ original, copy }), [original, copy]);
+  const labels = useVersionLabels(original, copy);
+  const [choices, setChoices] = useState({});
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const resolution = useAsyncAction((resolveConflict) =>
+    snackbar.runWithRetry(resolveConflict, (error) => describeError(error, ERROR_MESSAGES))
+  );
+
+  async function keepBoth() {
+    await sync.keepConflictCopy(copy.id);
+    navigation.goBack();
+    snackbar.showMessage('Both versions are kept as separate routes');
+  }
+
+  async function combineVersions() {
+    await sync.combineConflictCopy(copy.id, choices);
+    navigation.popTo('RouteReview', { routeId: original.id });
+    snackbar.showMessage('Versions combined');
+  }
+
+  const pickAll = (choice) =>
+    setChoices(Object.fromEntries(differences.map(({ key }) => [key, choice])));
+  const instruction =
+    differences.length > 0
+      ? 'Both versions are safe. Pick what to keep.'
+      : 'The versions now match. Combine them to remove the copy.';
+  return (
+    <Page
+      title="Compare versions"
+      footer={
+        <>
+          <ActionButton
+            fill
+            variant="secondary"
+            label="Keep both"
+            onPress={() => resolution.run(keepBoth)}
+          />
+          <ActionButton fill label="Combine" onPress={() => resolution.run(combineVersions)} />
+        </>
+      }>
+      <SecondaryText variant="bodyLarge">{`${original.name} was changed on two devices. ${instruction}`}</SecondaryText>
+      {differences.length >= MIN_PICK_ALL_COUNT && (
+        <PickAllCard differenceCount={differences.length} labels={labels} onPick={pickAll} />
+      )}
+      {differences.slice(0, visibleCount).map((difference) => (
+        <DifferenceCard
+          key={difference.key}
+          difference={difference}
+          labels={labels}
+          utcOffsetMinutes={original.utcOffsetMinutes}
+          choice={choices[difference.key] ?? difference.defaultChoice}
+          onChoose={(choice) => setChoices({ ...choices, [difference.key]: choice })}
+        />
+      ))}
+      {differences.length > visibleCount && (
+        <TextButton
+          label={`Show more (${differences.length - visibleCount} left)`}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </Page>
+  );
+};
+
+export default VersionsForm;

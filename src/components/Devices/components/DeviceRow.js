@@ -1,0 +1,20 @@
+import { formatTimeAgo } from '../../../../core/sync/syncText.js';
+import ListRow from '../../common/ListRow.js';
+import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+
+const REFRESH_INTERVAL_MS = 30000;
+const PLATFORMS = {
+  ios: { icon: 'apple', label: 'iOS' },
+  android: { icon: 'android', label: 'Android' },
+};
+const OTHER_PLATFORM = { icon: 'monitor', label: 'Computer' };
+
+const DeviceRow = ({ device: { name, platform, lastSyncedAt }, right }) => {
+  const now = useCurrentTime(REFRESH_INTERVAL_MS);
+  const { icon, label } = PLATFORMS[platform] ?? OTHER_PLATFORM;
+  const syncText =
+    lastSyncedAt === null ? 'Not syncing' : `Synced ${formatTimeAgo(lastSyncedAt, now)}`;
+  return <ListRow icon={icon} title={name} description={`${label} · ${syncText}`} right={right} />;
+};
+
+export default DeviceRow;
