@@ -67,6 +67,7 @@ function formatStop(stop, route) {
       accuracyM: stop.accuracyM,
       positionSource: stop.positionSource,
       nameSource: stop.nameSource,
+      isNameNumbered: stop.nameSource === 'GEOCODED' && stop.name !== stop.geocodedName ? 1 : null,
     }
   );
   return `  <wpt ${formatPosition(stop)}>\n${fields}  </wpt>\n`;

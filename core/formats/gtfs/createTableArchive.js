@@ -10,9 +10,13 @@ const NEWLINE = '\r\n';
 export function createTableArchive(modifiedTime) {
   const parts = [];
   const streamsByName = new Map();
-  const zip = new Zip((error, part) => {
-    if (error) throw error;
-    parts.push(part);
+  const zip = new Zip();
+  const completion = new Promise((resolve, reject) => {
+    zip.ondata = (error, part, isFinal) => {
+      parts.push(part);
+      if (error) reject(error);
+      else if (isFinal) resolve();
+    };
   });
 
   return {
@@ -29,9 +33,10 @@ export function createTableArchive(modifiedTime) {
       streamsByName.get(fileName).push(strToU8(text));
     },
 
-    finishArchive() {
+    async finishArchive() {
       for (const stream of streamsByName.values()) stream.push(new Uint8Array(), true);
       zip.end();
+      await completion;
       return concatBytes(...parts);
     },
   };

@@ -16,19 +16,24 @@ import { selectTimeZone } from '../timeZones.js';
 
 const PARSED_FRACTION = 0.7;
 const CONVERTED_FRACTION = 0.95;
+const REPLACEMENT_CHARACTER = '\uFFFD';
 // OSMTracker gives every track one fixed name, and puts the user's name in the file name.
 const DEFAULT_TRACK_NAME_PATTERN = /OSMTracker|^untitled$/i;
 
-function createFields({ fields, extensions }, fallbackName) {
-  const hasName = fields.name?.trim() && !DEFAULT_TRACK_NAME_PATTERN.test(fields.name);
-  const name = hasName || (extensions.routeId && fields.name) ? fields.name : fallbackName;
+function selectName({ fields: { name = '' }, extensions }, fallbackName) {
+  if (extensions.routeId) return name;
+  const isDescriptive = name.trim() && !DEFAULT_TRACK_NAME_PATTERN.test(name);
+  return collapseWhitespace(isDescriptive ? name : fallbackName);
+}
+
+function createFields(gpxTrack, fallbackName) {
   const {
     serviceType = 'REGULAR',
     direction = null,
     session = null,
-  } = pickValidRouteFields(pick(extensions, ['serviceType', 'direction', 'session']));
+  } = pickValidRouteFields(pick(gpxTrack.extensions, ['serviceType', 'direction', 'session']));
   return {
-    name: truncateText(collapseWhitespace(name), MAX_ROUTE_NAME_LENGTH),
+    name: truncateText(selectName(gpxTrack, fallbackName), MAX_ROUTE_NAME_LENGTH),
     serviceType,
     direction: serviceType === 'REGULAR' ? direction : null,
     session: serviceType === 'SCHOOL' ? session : null,
@@ -96,6 +101,7 @@ export async function createPreview(text, { fileName, resolution, getTimeZone, o
     });
   }
 
+  countOmission('CHARACTER_UNDECODABLE', text.split(REPLACEMENT_CHARACTER).length - 1);
   countOmission('PLANNED_ROUTE', gpx.plannedRouteCount);
   return {
     drafts: await addMarkerStops(drafts, gpx.markers, {

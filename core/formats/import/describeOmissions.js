@@ -17,6 +17,7 @@ const OMISSION_TEXTS = {
   MARKER_OFF_PATH: ['waypoint', 'far from the path'],
   STOP_OVER_LIMIT: ['waypoint', `over the limit of ${MAX_STOP_COUNT} stops a route`],
   NOTES_TRUNCATED: ['note', `cut to ${MAX_NOTES_LENGTH} characters`],
+  CHARACTER_UNDECODABLE: ['letter', 'that cannot be read unless the file is saved as UTF-8'],
 };
 
 /** Returns one phrase per reason in `omissionCounts`, such as "2 tracks with no times". */

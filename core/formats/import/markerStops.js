@@ -1,5 +1,5 @@
 // Turns GPX markers into stops.
-import { sortBy, uniq } from 'es-toolkit';
+import { minBy, sortBy, uniq } from 'es-toolkit';
 
 import { pickValidStopFields } from './pickValidFields.js';
 import { computeDistanceM } from '../../geo/sphere.js';
@@ -19,11 +19,13 @@ const SEPARATE_POSITION_DISTANCE_M = 150;
 const getLabel = ({ fields }) => collapseWhitespace(fields.name ?? '');
 
 /** Returns the name fields of an exported stop. A name edited in another tool becomes manual. */
-function restoreName({ fields, extensions: { nameSource } }) {
+function restoreName({ fields, extensions: { nameSource, isNameNumbered } }) {
   const name = fields.name ?? '';
   if (!name.trim() || (nameSource === 'FALLBACK' && /^Stop \d+$/.test(name))) return {};
   if (nameSource !== 'GEOCODED') return { manualName: name };
-  return pickValidStopFields({ geocodedName: name.replace(/ \(\d+\)$/, '') });
+  return pickValidStopFields({
+    geocodedName: isNameNumbered ? name.replace(/ \(\d+\)$/, '') : name,
+  });
 }
 
 /** Returns the stop that Stoptrace exported as `marker`. */
@@ -81,8 +83,10 @@ const startsInLowerCase = (label) => label[0] !== label[0].toUpperCase();
 
 function createGroupStop(group, countLabelPositions) {
   const labels = group.map(getLabel).filter(Boolean);
-  const names = labels.filter((label) => countLabelPositions(label) < PRESET_POSITION_COUNT);
-  const [manualName = null] = sortBy(names, [countLabelPositions, startsInLowerCase]);
+  // Keyboards capitalize a typed name, so a lower-case label is more likely a button's.
+  const scoreLabel = (label) => countLabelPositions(label) + (startsInLowerCase(label) ? 1 : 0);
+  const names = labels.filter((label) => scoreLabel(label) < PRESET_POSITION_COUNT);
+  const manualName = minBy(names, scoreLabel) ?? null;
   const descriptions = group.flatMap(({ fields }) => [fields.desc?.trim(), fields.cmt?.trim()]);
   const [{ fix, passingTime }] = group;
   const isTapped = passingTime === fix.fixTimestamp;

@@ -42,7 +42,7 @@ export function createExporter({ store, database, routes: routeService, files, c
     const addRoute = async (route, onRouteProgress) =>
       writer.addEntry(await loadEntry(route, isRaw), onRouteProgress);
     await forEachItem(routes, addRoute, onProgress);
-    return { fileName: getFileName(routes, format), mimeType, content: writer.finishFile() };
+    return { fileName: getFileName(routes, format), mimeType, content: await writer.finishFile() };
   }
 
   /** Opens the share sheet with the result of createFile. */

@@ -39,14 +39,14 @@ const StopChoice = ({ draft: { route, stops, markerCount, selectedStopIds }, onC
     <Section title="Waypoints that become stops">
       <Card>
         <ListRow
-          title={`${selectedStopIds.length} of ${stops.length} chosen`}
+          title={`${selectedStopIds.length} of ${stops.length} selected`}
           description={
             markerCount > stops.length &&
             `${formatCount(markerCount, 'waypoint')}; taps at one spot are joined`
           }
           right={
             <TextButton
-              label={isAllSelected ? 'Clear all' : 'Choose all'}
+              label={isAllSelected ? 'Select none' : 'Select all'}
               onPress={() => onChange(isAllSelected ? [] : stops.map(({ id }) => id))}
             />
           }

@@ -1,0 +1,265 @@
+import { clamp, omit, range } from 'es-toolkit';
+
+import { describeFileError } from '../../../core/formats/describeFileError.js';
+import { describeOmissions } from '../../../core/formats/import/describeOmissions.js';
+import { translatePoint } from '../../../core/geo/sphere.js';
+import { MAX_IMPORT_BYTES, MAX_STOP_COUNT } from '../../../core/limits.js';
+import { createTestDevice } from '../../../dev/testing/createTestDevice.js';
+import { createGpxText, createPickedFile, importGpxText } from '../../../dev/testing/gpxFiles.js';
+import { routesAtom } from '../../state/selectors.js';
+
+const START_TIME = Date.UTC(2019, 9, 22, 11);
+
+const createPoint = (eastM, timeS, fields) => ({
+  ...translatePoint({ lat: 5.4, lon: -4 }, eastM, 0),
+  recordedAt: timeS === null ? null : START_TIME + timeS * 1000,
+  ...fields,
+});
+
+/** Returns 1 km at 10 m/s, one point a second, with a dwell at 500 m from 50 s to 80 s. */
+const createRide = (startS = 0) =>
+  range(131).map((timeS) => createPoint(10 * (timeS - clamp(timeS - 50, 0, 30)), startS + timeS));
+const createRideText = (markers, points = createRide()) =>
+  createGpxText({ tracks: [{ name: 'Line 54', segments: [points] }], markers });
+const RIDE_TEXT = createRideText([createPoint(500, 60, { name: 'Marché' })]);
+
+let services;
+beforeEach(async () => {
+  services = await createTestDevice();
+});
+afterEach(() => services.stop());
+
+const previewText = (text, fileName) =>
+  services.importer.previewFile(createPickedFile(text, fileName));
+const importStops = async (...markers) =>
+  (await importGpxText(services, createRideText(markers)))[0].stops;
+
+test('filters and thins another tool’s track, and gives its stops their dwells', async () => {
+  const points = createRide().with(20, createPoint(3000, 20));
+  const text = createRideText([createPoint(500, 60, { name: 'Marché', desc: 'Abri' })], points);
+  const [route] = await importGpxText(services, text);
+  const { rawTrack } = await services.database.loadTracks(route);
+  expect(route).toMatchObject({
+    name: 'Line 54',
+    state: 'FINISHED',
+    distanceM: 1000,
+    durationS: 130,
+  });
+  expect(rawTrack.waypoints.length).toBeLessThan(60);
+  expect(rawTrack.waypoints[0].accuracyM).toBe(10);
+  expect(route.stops).toMatchObject([
+    {
+      name: 'Marché',
+      notes: 'Abri',
+      offsetM: 500,
+      passingTime: START_TIME + 60000,
+      arrivalTime: expect.closeTo(START_TIME + 50000, -4),
+      departureTime: expect.closeTo(START_TIME + 80000, -4),
+    },
+  ]);
+});
+
+test.each([
+  ['a byte order mark and a blank line', (text) => `\uFEFF\n${text}`],
+  ['CRLF', (text) => text.replaceAll('\n', '\r\n')],
+  ['single quotes', (text) => text.replaceAll('"', "'")],
+  [
+    'a namespace prefix',
+    (text) => text.replace(/<(\/?)(?=\w)/g, '<$1g:').replace('xmlns', 'xmlns:g'),
+  ],
+  ['GPX 1.0', (text) => text.replace('1.1', '1.0').replace('GPX/1/1', 'GPX/1/0')],
+  ['CDATA and comments', (text) => text.replace('Marché', '<![CDATA[Mar]]><!-- x -->ch&#233;')],
+  ['padded values', (text) => text.replace(/<(time|name)>/g, '<$1>\n  ')],
+  ['decimal commas', (text) => text.replace(/((?:lat|lon)="-?\d+)\./g, '$1,')],
+  ['times without a zone', (text) => text.replace(/T(11:.{5})\.000Z/g, ' $1')],
+])('reads the same route from a file saved with %s', async (_, convertText) => {
+  const variantText = convertText(RIDE_TEXT);
+  expect(variantText).not.toBe(RIDE_TEXT);
+  expect(await previewText(variantText)).toEqual(await previewText(RIDE_TEXT));
+});
+
+test('takes the UTC offset that the times state', async () => {
+  const [route] = await importGpxText(services, RIDE_TEXT.replaceAll('.000Z', '-03:00'));
+  expect(route).toMatchObject({
+    startedAt: START_TIME + 3 * 3600000,
+    utcOffsetMinutes: -180,
+    timeZone: 'Etc/GMT+3',
+  });
+});
+
+test('names a route after the file if the track has only a default name', async () => {
+  const text = RIDE_TEXT.replace('Line 54', 'Tracked with OSMTracker for Android™');
+  const { drafts } = await previewText(text, '54___Abobo.gpx');
+  expect(drafts[0].fields).toEqual({
+    name: '54 Abobo',
+    serviceType: 'REGULAR',
+    direction: null,
+    session: null,
+  });
+});
+
+describe('markers', () => {
+  test('taps at one position within seconds are one stop, named by the most specific label', async () => {
+    const stops = await importStops(
+      createPoint(100, 10, { name: 'Full' }),
+      createPoint(140, 14, { name: 'Forum' }),
+      createPoint(500, 52, { name: 'Marché' }),
+      createPoint(500, 78, { name: 'Full' }),
+      createPoint(700, 100, { name: 'Full' })
+    );
+    expect(stops).toMatchObject([
+      { name: 'Forum', notes: 'Full', passingTime: START_TIME + 10000 },
+      { name: 'Marché', notes: 'Full' },
+      { name: 'Stop 3', nameSource: 'FALLBACK', notes: 'Full' },
+    ]);
+  });
+
+  test('one without a time, or made on another day, takes its time from the track', async () => {
+    const stops = await importStops(createPoint(900, null), createPoint(200, -86400));
+    expect(stops.map(({ passingTime }) => Math.round((passingTime - START_TIME) / 1000))).toEqual([
+      20, 120,
+    ]);
+  });
+
+  test('one made just before the first point keeps its time', async () => {
+    const [route] = await importGpxText(services, createRideText([createPoint(0, -40)]));
+    expect(route).toMatchObject({
+      startedAt: START_TIME - 40000,
+      stops: [{ passingTime: START_TIME - 40000 }],
+    });
+  });
+
+  test('each goes to the run that passed it at its time', async () => {
+    const text = createGpxText({
+      tracks: [{ segments: [createRide()] }, { segments: [createRide(200)] }],
+      markers: [createPoint(900, 320, { name: 'Second' }), createPoint(100, 10, { name: 'First' })],
+    });
+    expect(await importGpxText(services, text)).toMatchObject([
+      { stops: [{ name: 'First' }] },
+      { stops: [{ name: 'Second' }] },
+    ]);
+  });
+
+  test('a name that is too long is kept in the notes', async () => {
+    const name = `N${'🚌'.repeat(60)}`;
+    expect(await importStops(createPoint(100, 10, { name }))).toMatchObject([
+      { name: name.slice(0, 99), notes: name },
+    ]);
+  });
+
+  test('only the selected ones become stops, up to the stop limit', async () => {
+    const points = range(MAX_STOP_COUNT + 2).map((index) => createPoint(index * 100, index * 10));
+    const {
+      drafts: [draft],
+      omissionCounts,
+    } = await previewText(createRideText(points, points));
+    const fields = { ...draft.fields, direction: 'LOOP' };
+    const importSelection = (selectedStopIds) =>
+      services.importer.importDrafts([{ ...draft, fields, selectedStopIds }]);
+    expect(omissionCounts).toEqual({ STOP_OVER_LIMIT: 2 });
+    expect(await importSelection([401, 3])).toMatchObject([
+      { stops: [{ offsetM: 300 }, { offsetM: 40100 }] },
+    ]);
+    await expect(importSelection(range(points.length))).rejects.toMatchObject({
+      code: 'TOO_MANY_STOPS',
+    });
+  });
+});
+
+test('counts everything that it leaves out', async () => {
+  const points = createRide()
+    .with(5, createPoint(50, null))
+    .with(6, createPoint(60, -1024 * 7 * 86400))
+    .with(10, createPoint(100, 10, { lat: 91 }))
+    .with(20, createPoint(3000, 20));
+  const text = createGpxText({
+    tracks: [
+      { segments: [points, []] },
+      { segments: [[createPoint(0, null), createPoint(90, null)]] },
+    ],
+    markers: [
+      createPoint(9000, 10),
+      { lat: 'north', lon: 1 },
+      createPoint(0, 0, { desc: 'x'.repeat(501) }),
+    ],
+  }).replace('<trk>', '<rte/><trk>');
+  expect(describeOmissions((await previewText(text)).omissionCounts)).toEqual([
+    '1 track with no times',
+    '1 planned route with no recorded track',
+    '1 point with no valid position',
+    '2 points with no valid time',
+    '1 point with poor accuracy, a repeated time or an impossible jump',
+    '1 waypoint with no valid position',
+    '1 waypoint far from the path',
+    '1 note cut to 500 characters',
+  ]);
+});
+
+test('counts the letters that a legacy encoding made unreadable', async () => {
+  const { omissionCounts } = await previewText(Buffer.from(RIDE_TEXT, 'latin1').toString());
+  expect(describeOmissions(omissionCounts)).toEqual([expect.stringMatching(/^1 letter .*UTF-8/)]);
+});
+
+test('orders segments by time and bridges no gap between them', async () => {
+  const ride = createRide();
+  const text = createGpxText({ tracks: [{ segments: [ride.slice(110), ride.slice(0, 31)] }] });
+  expect(await importGpxText(services, text)).toMatchObject([{ distanceM: 500, durationS: 50 }]);
+});
+
+test.each([
+  ['is empty', ' \n'],
+  ['not a GPX file', 'lat,lon\n1,2'],
+  ['not a GPX file', '<kml></kml>'],
+  ['not saved as UTF-8', Buffer.from(`\uFEFF${RIDE_TEXT}`, 'utf16le').toString()],
+  ['its end is missing', RIDE_TEXT.slice(0, 2000)],
+  ['damaged at line 4', `\n${RIDE_TEXT.replace('</wpt>', '</trk>')}`],
+  ['no track, only 1 waypoint', createGpxText({ markers: [createPoint(0, 0)] })],
+  ['too few points', createRideText([], [createPoint(0, 0)])],
+  ['at different times', createRideText([], [createPoint(0, 0), createPoint(50, 0)])],
+  [
+    'no times',
+    createRideText(
+      [],
+      createRide().map((point) => omit(point, ['recordedAt']))
+    ),
+  ],
+  ['no valid positions', RIDE_TEXT.replaceAll('lat=', 'y=')],
+  [
+    'too few accurate points',
+    RIDE_TEXT.replaceAll('</trkpt>', '<extensions><hAcc>80</hAcc></extensions></trkpt>'),
+  ],
+  ['nested too deeply', `<gpx>${'<a>'.repeat(100000)}`],
+  ['XML entities', '<!DOCTYPE gpx [<!ENTITY a "aa"><!ENTITY b "&a;&a;">]><gpx>&b;</gpx>'],
+])('refuses a file with the cause "%s"', async (cause, text) => {
+  expect(await previewText(text).catch(describeFileError)).toContain(cause);
+});
+
+test('refuses an oversized file without reading it', async () => {
+  const file = { name: 'large.gpx', sizeBytes: MAX_IMPORT_BYTES + 1, readText: jest.fn() };
+  expect(await services.importer.previewFile(file).catch(describeFileError)).toContain(
+    'over 25 MB'
+  );
+  expect(file.readText).not.toHaveBeenCalled();
+});
+
+test('stores no route of a file if one of them cannot be written', async () => {
+  const text = createGpxText({
+    tracks: [0, 200].map((startS) => ({ segments: [createRide(startS)] })),
+  });
+  const initialKeys = await services.keyValueStore.getAllKeys();
+  let routeWriteCount = 0;
+  services.keyValueStore.beforeWrite = ([[key, value]]) => {
+    if (value && key.startsWith('route:') && ++routeWriteCount === 2) throw new Error('ENOSPC');
+  };
+  await expect(importGpxText(services, text)).rejects.toMatchObject({
+    code: 'STORAGE_WRITE_FAILED',
+  });
+  expect(services.store.get(routesAtom)).toEqual([]);
+  expect(await services.keyValueStore.getAllKeys()).toEqual(initialKeys);
+});
+
+test('marks a ride that has been imported before', async () => {
+  expect((await previewText(RIDE_TEXT)).drafts[0].isDuplicate).toBe(false);
+  await importGpxText(services, RIDE_TEXT);
+  expect((await previewText(RIDE_TEXT)).drafts[0].isDuplicate).toBe(true);
+});
