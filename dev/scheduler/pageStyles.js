@@ -41,4 +41,8 @@ tbody tr { border-top: 1px solid var(--line); }
   display: inline-block; min-width: 24px; border: 3px solid var(--primary); border-radius: 16px;
   font-size: 12px; font-weight: 700; line-height: 24px;
 }
+@media (width < 480px) {
+  table { font-size: 14px; }
+  th, td { padding-inline: 4px; }
+}
 `;

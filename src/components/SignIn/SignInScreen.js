@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 
-import IntroCard from './components/IntroCard.js';
 import SignInPage from './components/SignInPage.js';
 import { describeJoiningRoutes } from './describeSignIn.js';
 import { settingsAtom } from '../../state/atoms.js';
+import BannerCard from '../Account/components/BannerCard.js';
 import { useServices } from '../hooks/useServices.js';
 
 /** With `purpose` SYNC, signing in also turns cloud sync on. */
@@ -11,7 +11,8 @@ const SignInScreen = ({ navigation, route }) => {
   const { account, settings, snackbar, sync } = useServices();
   const { cloudSync } = useAtomValue(settingsAtom);
   const willSync = cloudSync || route.params?.purpose === 'SYNC';
-  const joiningText = willSync && describeJoiningRoutes(sync.previewSignIn(null).joiningCount);
+  const joiningText = describeJoiningRoutes(sync.previewSignIn(null).joiningCount);
+  const syncText = `Keep your routes on all your devices. ${joiningText}`;
 
   async function handleSignIn(candidate) {
     await account.completeSignIn(candidate);
@@ -27,10 +28,10 @@ const SignInScreen = ({ navigation, route }) => {
       canCreateAccount
       willSync={willSync}
       onSignIn={handleSignIn}>
-      <IntroCard
+      <BannerCard
         icon="cloud-sync-outline"
-        title={willSync ? 'Your routes on all your devices' : 'Your Stoptrace account'}
-        message={joiningText || 'One account serves Cloud sync and timetable uploads.'}
+        title={willSync ? 'Cloud sync' : 'Stoptrace account'}
+        message={willSync ? syncText : 'One account serves Cloud sync and timetable uploads.'}
       />
     </SignInPage>
   );

@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 
 export function describeJoiningRoutes(routeCount) {
-  if (routeCount === 0) return null;
+  if (routeCount === 0) return '';
   return `${formatCount(routeCount, 'route')} on this device will join the account.`;
 }
 

@@ -1,5 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { validateCredentials } from '../../../core/accounts/credentials.js';
 import { expiredAccountAtom } from '../../state/accountAtoms.js';
@@ -44,6 +45,7 @@ export function useSignInForm({ willLink, onSignIn }) {
     setMode,
     setField: (name, value) => setFields((previous) => ({ ...previous, [name]: value })),
     submitForm() {
+      Keyboard.dismiss();
       setSubmission({ mode, fields });
       if (values) run(verifyCredentials);
     },

@@ -22,8 +22,8 @@ const PasswordDialog = ({ confirmLabel, onSubmit, onCancel, ...dialogProps }) =>
       onConfirm={run}
       onCancel={isRunning ? noop : onCancel}
       {...dialogProps}>
+      {/* Uncontrolled: a Portal renders one commit late, which would move the caret. */}
       <PasswordField
-        value={password}
         error={error && describePasswordError(error)}
         onChangeText={setPassword}
         onSubmitEditing={run}

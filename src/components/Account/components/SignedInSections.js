@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
+import BannerCard from './BannerCard.js';
 import PasswordDialog from './PasswordDialog.js';
 import SignOutDialog from './SignOutDialog.js';
 import DeviceAccessActions from '../../Devices/components/DeviceAccessActions.js';
-import IntroCard from '../../SignIn/components/IntroCard.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -23,12 +23,12 @@ const SignedInSections = ({ account: { userId, email, signInMethod } }) => {
 
   return (
     <>
-      <IntroCard
+      <BannerCard
         icon="account-circle-outline"
-        title={email}
-        message={`Signed in with ${hasPassword ? 'a password' : 'a link code'}`}>
+        title="Signed in"
+        message={hasPassword ? email : `${email}\nBy link code`}>
         <ListRow icon="logout" title="Sign out" onPress={() => setDialogName('SIGN_OUT')} />
-      </IntroCard>
+      </BannerCard>
       <DeviceAccessActions />
       {hasPassword && (
         <Card>

@@ -2,8 +2,9 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
+import BannerCard from './BannerCard.js';
 import { expiredAccountAtom, hasGuestUserAtom } from '../../../state/accountAtoms.js';
-import IntroCard from '../../SignIn/components/IntroCard.js';
+import Card from '../../common/Card.js';
 import ConfirmDialog from '../../common/ConfirmDialog.js';
 import ListRow from '../../common/ListRow.js';
 import Notice from '../../common/Notice.js';
@@ -33,23 +34,25 @@ const SignedOutSections = () => {
           message="This happens when the password changes, another device signs this one out, or the account is deleted. Your routes are still here."
         />
       )}
-      <IntroCard
+      <BannerCard
         icon="account-circle-outline"
         title="Not signed in"
         message="Recording, review and export need no account. Sign in for Cloud sync and timetable uploads."
       />
       {hasGuestUser && (
-        <IntroCard
-          icon="incognito"
-          title="Guest ID"
-          message="This device uses a random ID to name stops and snap paths. No routes or positions are kept with it.">
+        <Card>
+          <ListRow
+            icon="incognito"
+            title="Guest ID"
+            description="This device uses a random ID to name stops and snap paths. No routes or positions are kept with it."
+          />
           <ListRow
             icon="delete-outline"
             color={colors.error}
             title="Delete guest ID"
             onPress={() => setIsConfirming(true)}
           />
-        </IntroCard>
+        </Card>
       )}
       {isConfirming && (
         <ConfirmDialog

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import UploadList from './UploadList.js';
 import { formatLocalTime } from '../../../../core/text/formatTime.js';
 import { accountAtom } from '../../../state/atoms.js';
-import IntroCard from '../../SignIn/components/IntroCard.js';
+import BannerCard from '../../Account/components/BannerCard.js';
 import ActionButton from '../../common/ActionButton.js';
 import ConfirmDialog from '../../common/ConfirmDialog.js';
 import Page from '../../common/Page.js';
@@ -32,7 +32,11 @@ const LinkedPage = ({ title, link: { accountLabel, linkedAt } }) => {
           onPress={() => setIsConfirming(true)}
         />
       }>
-      <IntroCard icon="link-variant" title={accountLabel} message={`Linked on ${date}\n${email}`} />
+      <BannerCard
+        icon="link-variant"
+        title={accountLabel}
+        message={`Linked on ${date}\n${email}`}
+      />
       <UploadList />
       {isConfirming && (
         <ConfirmDialog

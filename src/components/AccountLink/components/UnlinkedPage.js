@@ -5,9 +5,10 @@ import { describeAccountError } from '../../../../core/accounts/describeAccountE
 import { countUploads } from '../../../../core/accounts/uploadStatus.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { accountAtom, recordsAtom, settingsAtom } from '../../../state/atoms.js';
-import IntroCard from '../../SignIn/components/IntroCard.js';
+import BannerCard from '../../Account/components/BannerCard.js';
 import SignInPage from '../../SignIn/components/SignInPage.js';
 import ActionButton from '../../common/ActionButton.js';
+import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
 import Notice from '../../common/Notice.js';
 import Page from '../../common/Page.js';
@@ -24,7 +25,7 @@ const UnlinkedPage = ({ title }) => {
   const { isRunning, error, run } = useAsyncAction(timetable.linkAccount);
   const uploadText = ` Linking sends ${formatCount(uploadCount, 'route')} from this device.`;
   const intro = (
-    <IntroCard
+    <BannerCard
       icon="link-variant-off"
       title="Not linked"
       message={`Link your scheduling account and finished routes upload themselves.${uploadCount > 0 ? uploadText : ''}`}
@@ -49,13 +50,18 @@ const UnlinkedPage = ({ title }) => {
       footer={<ActionButton fill label="Link" loading={isRunning} onPress={run} />}>
       {error && <Notice message={describeAccountError(error)} />}
       {intro}
-      <IntroCard icon="account-circle-outline" title={account.email} message="The account to link">
+      <Card>
+        <ListRow
+          icon="account-circle-outline"
+          title="Account to link"
+          description={account.email}
+        />
         <ListRow
           icon="account-switch-outline"
           title="Use another account or a link code"
           onPress={() => setIsSigningIn(true)}
         />
-      </IntroCard>
+      </Card>
     </Page>
   );
 };

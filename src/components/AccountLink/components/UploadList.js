@@ -23,6 +23,14 @@ const UploadList = () => {
   const retryFailedJobs = () => failedJobs.forEach((job) => jobs.retryJob(job.kind, job.routeId));
   return (
     <Section title={summarizeUploadJobs(uploadJobs)}>
+      {failedJobs.length > 0 && (
+        <ActionButton
+          variant="secondary"
+          icon="refresh"
+          label="Retry now"
+          onPress={retryFailedJobs}
+        />
+      )}
       <Card>
         {uploadJobs.length === 0 && (
           <ListRow
@@ -38,14 +46,6 @@ const UploadList = () => {
           <TextButton label="Show more" onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
         )}
       </Card>
-      {failedJobs.length > 0 && (
-        <ActionButton
-          variant="secondary"
-          icon="refresh"
-          label="Retry now"
-          onPress={retryFailedJobs}
-        />
-      )}
     </Section>
   );
 };

@@ -18,7 +18,7 @@ const LinkCodeField = ({ form }) => (
     <Notice
       tone="info"
       icon="information-outline"
-      message="A code gives this device access to all of the account’s routes. Get one on a signed-in device: Settings, Your devices, Add a device."
+      message="A code gives this device access to all of the account’s routes. Get one on a signed-in device: Settings, Your account, Add a device."
     />
   </>
 );

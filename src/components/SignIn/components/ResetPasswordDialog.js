@@ -41,7 +41,7 @@ const ResetPasswordDialog = ({ initialEmail, onClose }) => {
       onConfirm={run}
       onCancel={onClose}>
       <EmailField
-        value={email}
+        defaultValue={initialEmail}
         error={emailError ?? (error && describeAccountError(error))}
         onChangeText={setEmail}
         onSubmitEditing={run}

@@ -32,9 +32,7 @@ const SignInPage = ({
   const footer = (
     <View style={styles.footer}>
       {form.error && <Notice message={describeAccountError(form.error)} />}
-      {!form.error && !isOnline && (
-        <Notice tone="neutral" icon="wifi-off" message="You are offline. Connect to continue." />
-      )}
+
       <ActionButton
         label={isNewAccount ? 'Create account' : submitLabel}
         loading={form.isRunning}
@@ -45,6 +43,9 @@ const SignInPage = ({
   return (
     <Page title={isNewAccount ? 'Create an account' : title} footer={footer}>
       {children}
+      {!isOnline && (
+        <Notice tone="warning" icon="wifi-off" message="You are offline. Connect to continue." />
+      )}
       {!isNewAccount && (
         <SegmentedChoice
           label="Sign in with"
