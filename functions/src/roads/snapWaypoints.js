@@ -1,12 +1,12 @@
 import { RoadNetwork } from './RoadNetwork.js';
 import { matchTrack } from './matching/matchTrack.js';
-import { MAX_GAP_M } from './matching/parameters.js';
 import { assertTileCount } from './tiles/createTileSource.js';
 import { addTileIds } from './tiles/tileGrid.js';
 import { computeDistanceM } from '../../../core/geo/sphere.js';
 
 const CORRIDOR_STEP_M = 100;
 const CORRIDOR_MARGIN_M = 250;
+const MAX_GAP_M = 30000;
 const MAX_GAP_MARGIN_M = 2000;
 
 /** Returns the tiles along `waypoints`. The corridor widens across an outage. */

@@ -2,51 +2,93 @@ import { correctState, createPriorState } from './driftFilter.js';
 import * as parameters from './parameters.js';
 import { computeRouteCost, startRoute } from './routeSteps.js';
 
+const OUTLIER_VARIANCE = parameters.OUTLIER_SIGMA_M ** 2;
+const MAX_OUTLIER_RESIDUAL_COST = 6;
+
 /**
- * The hidden states of one observation: for each edge, the cheapest way to be on it.
- * Candidate: { cost, previous, step, prediction, state }, where `step` is its route and `previous`
- * is a candidate of the previous observation.
+ * Returns a hidden state. `previous` is a candidate of the previous observation, `step` ends the
+ * route, `prediction` and `state` are the drift filter's before and after the observation, and
+ * `outlierStartS` is the time since which the observations have been outliers.
  */
+function createCandidate(cost, previous, step, prediction, state, outlierStartS) {
+  return { cost, previous, step, prediction, state, outlierStartS };
+}
+
+/** Returns the candidate of a bus that is on no mapped road. */
+export const createOffRoadCandidate = (cost, previous) =>
+  createCandidate(cost, previous, null, null, null, null);
+
+function getOutlierCost({ outlierStartS }, { timeS }) {
+  const isRepeated =
+    outlierStartS !== null && timeS - outlierStartS <= parameters.MAX_OUTLIER_DURATION_S;
+  return isRepeated ? parameters.REPEATED_OUTLIER_COST : parameters.OUTLIER_COST;
+}
+
+const computeCrossTrackM = (state, edge) =>
+  Math.abs(state.driftX * edge.unitY - state.driftY * edge.unitX);
+
+/** The candidates of one observation: `offRoad`, and the cheapest on each edge inside the beam. */
 export class CandidateSet {
-  constructor(observation, offRoadCost) {
+  constructor(observation, offRoad, beamWidth) {
     this.observation = observation;
-    this.candidatesByEdge = new Map();
-    /** Candidates at or above this cost are outside the beam. */
-    this.maxCost = offRoadCost + parameters.OFF_ROAD_SWITCH_COST;
+    this.offRoad = offRoad;
+    this.beamWidth = beamWidth;
+    this.candidates = [];
+    this.best = offRoad;
+    /** The lowest cost that is outside the beam. */
+    this.maxCost = offRoad.cost + parameters.OFF_ROAD_SWITCH_COST + beamWidth;
+    this.evaluationCount = 0;
   }
 
-  /** Adds a candidate on the last edge of a route, unless it is outside the beam or dominated. */
+  /** Adds a candidate on the edge of `step` unless it is too costly; returns whether it did. */
   addCandidate(previous, step, prediction) {
-    const { observation } = this;
-    const maxCost = Math.min(this.maxCost, this.candidatesByEdge.get(step.edge)?.cost ?? Infinity);
+    const { observation, candidates } = this;
+    this.evaluationCount++;
+    let index = 0;
+    while (index < candidates.length && candidates[index].step.edge !== step.edge) index++;
+    const maxCost =
+      index < candidates.length ? Math.min(this.maxCost, candidates[index].cost) : this.maxCost;
     const maxStateCost = maxCost - step.entryCost;
+    // At the start of a newly entered edge, the end of the edge before is as good a candidate.
+    const isEntered = step.parent !== null && step !== previous.step;
+
     let state = correctState(
       prediction,
       step,
+      isEntered,
       observation,
       observation.noiseVariance,
       maxStateCost
     );
-    if (state && state.driftX ** 2 + state.driftY ** 2 > observation.radiusM ** 2) state = null;
-
-    const maxOutlierCost = (state?.cost ?? maxStateCost) - parameters.OUTLIER_COST;
-    if (prediction.cost < maxOutlierCost) {
-      const variance = parameters.OUTLIER_SIGMA_M ** 2;
-      const outlierState = correctState(prediction, step, observation, variance, maxOutlierCost);
-      if (outlierState) {
-        state = outlierState;
-        state.cost += parameters.OUTLIER_COST;
-      }
+    if (state && computeCrossTrackM(state, step.edge) > observation.radiusM) state = null;
+    const outlierCost = getOutlierCost(previous, observation);
+    const maxOutlierCost = Math.min(
+      prediction.cost + MAX_OUTLIER_RESIDUAL_COST,
+      (state ? state.cost : maxStateCost) - outlierCost
+    );
+    const outlierState = correctState(
+      prediction,
+      step,
+      isEntered,
+      observation,
+      OUTLIER_VARIANCE,
+      maxOutlierCost
+    );
+    if (outlierState) {
+      state = outlierState;
+      state.cost += outlierCost;
     }
-    if (!state) return;
 
-    const cost = state.cost + computeRouteCost(step, state.offsetM);
-    if (cost >= maxCost) return;
-    this.candidatesByEdge.set(step.edge, { cost, previous, step, prediction, state });
-    this.maxCost = Math.min(this.maxCost, cost + parameters.BEAM_WIDTH);
+    const cost = state ? state.cost + computeRouteCost(step, state.offsetM) : Infinity;
+    if (cost >= maxCost) return false;
+    const outlierStartS = outlierState && (previous.outlierStartS ?? observation.timeS);
+    candidates[index] = createCandidate(cost, previous, step, prediction, state, outlierStartS);
+    if (cost < this.best.cost) this.best = candidates[index];
+    this.maxCost = Math.min(this.maxCost, cost + this.beamWidth);
+    return true;
   }
 
-  /** Adds a new route, starting at `cost`, on each edge near the observation. */
+  /** Starts a route at `cost` on each edge near the observation. */
   addNearbyCandidates(network, previous, cost) {
     if (cost >= this.maxCost) return;
     const { observation } = this;
@@ -56,14 +98,11 @@ export class CandidateSet {
     }
   }
 
-  /** Returns the candidates inside the beam, cheapest first. */
+  /** Returns the candidates on roads that are inside the beam, cheapest first. */
   listCandidates() {
-    const candidates = [];
-    for (const candidate of this.candidatesByEdge.values()) {
-      if (candidate.cost < this.maxCost) candidates.push(candidate);
-    }
-    return candidates
+    return this.candidates
+      .filter((candidate) => candidate.cost < this.maxCost)
       .sort((first, second) => first.cost - second.cost)
-      .slice(0, parameters.MAX_HYPOTHESIS_COUNT);
+      .slice(0, parameters.MAX_CANDIDATE_COUNT);
   }
 }

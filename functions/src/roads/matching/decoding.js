@@ -1,42 +1,81 @@
-import { CandidateSet } from './candidates.js';
+import { CandidateSet, createOffRoadCandidate } from './candidates.js';
 import * as parameters from './parameters.js';
+import { TransitionSearch } from './transitions.js';
+import { HttpError } from '../../http/HttpError.js';
 
-const createOffRoadCandidate = (cost, previous) => ({
-  cost,
-  previous,
-  step: null,
-  prediction: null,
-  state: null,
-});
+const WIDENING_WINDOW_LENGTH = 3;
+const REWIND_LENGTH = 7;
+// Across a long outage, only the cheapest candidates are worth a search of their own.
+const MAX_EVALUATIONS_PER_OBSERVATION = 5000;
+const MAX_EVALUATIONS_PER_TRACK = 2e7;
 
-/**
- * Viterbi decoding with a beam. Returns the most likely candidate of each observation. One extra
- * state, whose `step` is null, stands for a bus that is on no mapped road.
- */
-export function decodeObservations(observations, transitionSearch) {
-  let candidates = [];
-  let offRoad = createOffRoadCandidate(0, null);
-  for (const observation of observations) {
-    const exitCost = (candidates[0]?.cost ?? Infinity) + parameters.OFF_ROAD_SWITCH_COST;
-    const nextOffRoad = createOffRoadCandidate(
-      Math.min(offRoad.cost, exitCost) +
-        parameters.OFF_ROAD_COST +
-        parameters.OFF_ROAD_COST_PER_M * observation.travelM,
-      exitCost < offRoad.cost ? candidates[0] : offRoad
-    );
-    const candidateSet = new CandidateSet(observation, nextOffRoad.cost);
-    for (const source of candidates) {
-      if (source.cost < candidateSet.maxCost) transitionSearch.addTransitions(source, candidateSet);
-    }
+function traceCandidates(lastCandidate) {
+  const candidates = [];
+  for (let candidate = lastCandidate; candidate.previous; candidate = candidate.previous) {
+    candidates.push(candidate);
+  }
+  return candidates.reverse();
+}
 
-    const entryCost = offRoad.previous ? parameters.OFF_ROAD_SWITCH_COST : 0;
-    candidateSet.addNearbyCandidates(transitionSearch.network, offRoad, offRoad.cost + entryCost);
-    candidates = candidateSet.listCandidates();
-    offRoad = nextOffRoad;
+/** Viterbi decoding, with a beam, of the segments of one track. */
+export class Decoder {
+  constructor(network) {
+    this.network = network;
+    this.transitionSearch = new TransitionSearch(network);
+    this.evaluationCount = 0;
   }
 
-  const sequence = [];
-  let candidate = candidates[0]?.cost < offRoad.cost ? candidates[0] : offRoad;
-  for (; candidate.previous; candidate = candidate.previous) sequence.push(candidate);
-  return sequence.reverse();
+  /**
+   * Returns the most likely candidate of each observation. The beam is narrow while it explains
+   * the observations. When it does not, the last few are decoded once more with the wide beam,
+   * which admits rare manoeuvres such as U-turns and wrong-way travel.
+   */
+  decodeObservations(observations) {
+    // Set i belongs to observation i - 1.
+    const sets = [new CandidateSet(null, createOffRoadCandidate(0, null), 0)];
+    let lastWideIndex = 1;
+    for (let index = 1; index <= observations.length; index++) {
+      const isWide = index <= lastWideIndex;
+      const beamWidth = isWide ? parameters.WIDE_BEAM_WIDTH : parameters.NARROW_BEAM_WIDTH;
+      sets[index] = this.createNextSet(sets[index - 1], observations[index - 1], beamWidth);
+      const expiredIndex = index - REWIND_LENGTH - WIDENING_WINDOW_LENGTH;
+      if (expiredIndex > 0) sets[expiredIndex] = null;
+
+      const windowStart = sets[Math.max(0, index - WIDENING_WINDOW_LENGTH)];
+      if (sets[index].best.cost - windowStart.best.cost <= parameters.WIDENING_COST) continue;
+      const keptIndex = isWide ? index : Math.max(lastWideIndex, index - REWIND_LENGTH);
+      lastWideIndex = Math.max(lastWideIndex, index + 1);
+      index = keptIndex;
+    }
+    return traceCandidates(sets.at(-1).best);
+  }
+
+  createNextSet(previousSet, observation, beamWidth) {
+    const { offRoad } = previousSet;
+    const sources = previousSet.listCandidates();
+    const exitCost =
+      sources.length > 0 ? sources[0].cost + parameters.OFF_ROAD_SWITCH_COST : Infinity;
+    const travelCost =
+      parameters.OFF_ROAD_COST + parameters.OFF_ROAD_COST_PER_M * observation.travelM;
+    const nextOffRoad = createOffRoadCandidate(
+      Math.min(offRoad.cost, exitCost) + travelCost,
+      exitCost < offRoad.cost ? sources[0] : offRoad
+    );
+
+    const set = new CandidateSet(observation, nextOffRoad, beamWidth);
+    for (const source of sources) {
+      if (source.cost >= set.maxCost || set.evaluationCount > MAX_EVALUATIONS_PER_OBSERVATION)
+        break;
+      this.transitionSearch.addTransitions(source, set);
+    }
+    const entryCost = offRoad.previous ? offRoad.cost + parameters.OFF_ROAD_SWITCH_COST : 0;
+    set.addNearbyCandidates(this.network, offRoad, entryCost);
+
+    this.evaluationCount += set.evaluationCount;
+    if (this.evaluationCount > MAX_EVALUATIONS_PER_TRACK) {
+      const message = `track needs more than ${MAX_EVALUATIONS_PER_TRACK} candidate evaluations`;
+      throw new HttpError(413, 'TRACK_TOO_COMPLEX', message);
+    }
+    return set;
+  }
 }

@@ -51,9 +51,11 @@ export function predictState(state, { travelM, travelVariance, driftDecay, drift
 
 /**
  * Returns `prediction` corrected by an observation of the bus on the edge of `step`, or null if
- * the resulting cost is not below `maxCost`.
+ * the resulting cost is not below `maxCost`, or if `isEntered` is set and the bus has not moved
+ * past the entry of the edge.
  */
-export function correctState(prediction, step, observation, noiseVariance, maxCost) {
+export function correctState(prediction, step, isEntered, observation, noiseVariance, maxCost) {
+  if (prediction.cost >= maxCost) return null;
   const { offsetM, driftX, driftY, oo, ox, oy, xx, xy, yy } = prediction;
   const { from, unitX, unitY, lengthM } = step.edge;
   const alongM = offsetM - step.startM;
@@ -76,12 +78,13 @@ export function correctState(prediction, step, observation, noiseVariance, maxCo
   const weightE = (nn * residualE - en * residualN) * inverseDeterminant;
   const weightN = (ee * residualN - en * residualE) * inverseDeterminant;
   const residualCost = prediction.cost + (residualE * weightE + residualN * weightN) / 2;
-  if (!(residualCost < maxCost)) return null;
+  const freeOffsetM = offsetM + oe * weightE + on * weightN;
+  if (residualCost >= maxCost || (isEntered && freeOffsetM <= step.entryM)) return null;
 
   const gainOE = (oe * nn - on * en) * inverseDeterminant;
   const gainON = (on * ee - oe * en) * inverseDeterminant;
   const newOO = oo - gainOE * oe - gainON * on;
-  const freeOffsetM = offsetM + oe * weightE + on * weightN;
+  // Constraining the offset to the edge adds cost, and moves the correlated drift with it.
   const newOffsetM = Math.max(step.entryM, Math.min(step.startM + lengthM, freeOffsetM));
   const clampWeight = (newOffsetM - freeOffsetM) / newOO;
   const cost = residualCost + (clampWeight * (newOffsetM - freeOffsetM)) / 2;

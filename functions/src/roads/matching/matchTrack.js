@@ -1,18 +1,17 @@
-import { decodeObservations } from './decoding.js';
+import { Decoder } from './decoding.js';
 import { limitWaypoints } from './limitWaypoints.js';
 import { createObservations } from './observations.js';
 import { buildPath } from './pathBuilding.js';
-import { TransitionSearch } from './transitions.js';
 import { MAX_WAYPOINT_COUNT } from '../../../../core/limits.js';
 import { splitSegments } from '../../../../core/track/waypoints.js';
 
 /** Returns `waypoints` matched to a RoadNetwork, segment by segment, or null if none matches. */
 export function matchTrack(waypoints, network) {
-  const transitionSearch = new TransitionSearch(network);
+  const decoder = new Decoder(network);
   let isMatched = false;
   const path = splitSegments(waypoints).flatMap((segment) => {
     const measurements = createObservations(segment);
-    const sequence = decodeObservations(measurements.observations, transitionSearch);
+    const sequence = decoder.decodeObservations(measurements.observations);
     isMatched ||= sequence.some((candidate) => candidate.step);
     return buildPath(segment, measurements, sequence);
   });

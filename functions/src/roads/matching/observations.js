@@ -1,62 +1,91 @@
+import { median } from 'es-toolkit';
+
+import { computeIntervalS, estimateSpeedScale, estimateTravel } from './odometry.js';
 import * as parameters from './parameters.js';
 import {
-  computeDistanceM,
   METERS_PER_DEGREE,
+  projectOntoEdge,
   RADIANS_PER_DEGREE,
+  wrapAngleDeg,
 } from '../../../../core/geo/sphere.js';
 
-function computeSigmaM({ accuracyM }) {
-  const receiverSigmaM =
-    parameters.SIGMA_PER_ACCURACY * (accuracyM || parameters.DEFAULT_ACCURACY_M);
-  return Math.sqrt(receiverSigmaM ** 2 + parameters.CENTERLINE_SIGMA_M ** 2);
+const MIN_NOISE_SAMPLE_COUNT = 5;
+const MAX_NOISE_SAMPLE_COUNT = 50;
+// For Gaussian noise, the median deviation from the line between two neighbours is 0.83 sigma.
+const SIGMA_PER_MEDIAN_DEVIATION = 1.2;
+
+export const computeEastM = (from, observation) =>
+  wrapAngleDeg(observation.lon - from.lon) * observation.lonScale;
+export const computeNorthM = (from, observation) =>
+  (observation.lat - from.lat) * METERS_PER_DEGREE;
+
+function computeDriftSigmaM(waypoint) {
+  const accuracyM = waypoint.accuracyM > 0 ? waypoint.accuracyM : parameters.DEFAULT_ACCURACY_M;
+  const sigmaM = parameters.SIGMA_PER_ACCURACY * Math.min(accuracyM, parameters.MAX_ACCURACY_M);
+  return Math.sqrt(sigmaM ** 2 + parameters.CENTERLINE_SIGMA_M ** 2);
 }
 
-/** Returns { travelM, variance }: the distance driven between two consecutive waypoints. */
-function estimateTravel(from, to) {
-  const durationS = (to.recordedAt - from.recordedAt) / 1000;
-  const chordM = computeDistanceM(from, to);
-  const chordVariance = (parameters.CHORD_SIGMA_FRACTION * chordM + computeSigmaM(to)) ** 2;
-  if (from.speedMps != null && to.speedMps != null) {
-    const variance =
-      (parameters.SPEED_SIGMA_MPS * durationS) ** 2 +
-      (parameters.ACCELERATION_DENSITY * durationS ** 3) / 12;
-    const travelM = ((from.speedMps + to.speedMps) / 2) * durationS;
-    if (variance < chordVariance) return { travelM, variance };
+/** Estimates the uncorrelated position error, which depends on how much the receiver smooths. */
+function estimateNoiseSigmaM(waypoints) {
+  const deviationsM = [];
+  const stride = Math.ceil(waypoints.length / MAX_NOISE_SAMPLE_COUNT);
+  for (let index = 1; index < waypoints.length - 1; index += stride) {
+    const { distanceM } = projectOntoEdge(
+      waypoints[index],
+      waypoints[index - 1],
+      waypoints[index + 1]
+    );
+    deviationsM.push(distanceM);
   }
-  return { travelM: chordM, variance: chordVariance };
+  const deviationM = deviationsM.length < MIN_NOISE_SAMPLE_COUNT ? 0 : median(deviationsM);
+  return Math.max(parameters.MIN_NOISE_SIGMA_M, SIGMA_PER_MEDIAN_DEVIATION * deviationM);
 }
 
-/** Returns { observations, odometerM } for the waypoints of one segment. */
+/**
+ * Returns { observations, odometerM } for the waypoints of one segment. `odometerM` holds the
+ * estimated distance driven up to each waypoint. An observation is a waypoint far enough from the
+ * previous observation, with the travel since then and the parameters of its position error.
+ */
 export function createObservations(waypoints) {
+  const speedScale = estimateSpeedScale(waypoints);
+  const noiseSigmaM = estimateNoiseSigmaM(waypoints);
   const odometerM = new Float64Array(waypoints.length);
   const observations = [];
   let previousIndex = 0;
   let travelVariance = 0;
-  waypoints.forEach((waypoint, index) => {
+  let maxTravelM = 0;
+  for (let index = 0; index < waypoints.length; index++) {
+    const waypoint = waypoints[index];
+    const sigmaM = computeDriftSigmaM(waypoint);
     if (index > 0) {
-      const travel = estimateTravel(waypoints[index - 1], waypoint);
+      const travel = estimateTravel(waypoints[index - 1], waypoint, speedScale, sigmaM);
       odometerM[index] = odometerM[index - 1] + travel.travelM;
       travelVariance += travel.variance;
+      maxTravelM += travel.maxTravelM;
     }
     const travelM = odometerM[index] - odometerM[previousIndex];
-    const isEnd = index === 0 || index === waypoints.length - 1;
-    if (!isEnd && travelM < parameters.OBSERVATION_SPACING_M) return;
-    const durationS = (waypoint.recordedAt - waypoints[previousIndex].recordedAt) / 1000;
-    const sigmaM = computeSigmaM(waypoint);
+    const intervalS = computeIntervalS(waypoints[previousIndex], waypoint);
+    const isClose =
+      travelM < parameters.OBSERVATION_SPACING_M && intervalS < parameters.OBSERVATION_INTERVAL_S;
+    if (isClose && index > 0 && index < waypoints.length - 1) continue;
     observations.push({
       waypointIndex: index,
+      timeS: computeIntervalS(waypoints[0], waypoint),
       lat: waypoint.lat,
       lon: waypoint.lon,
       lonScale: METERS_PER_DEGREE * Math.cos(waypoint.lat * RADIANS_PER_DEGREE),
       travelM,
       travelVariance,
-      driftDecay: Math.exp(-durationS / parameters.DRIFT_TIME_S),
+      maxTravelM,
+      driftDecay: Math.exp(-intervalS / parameters.DRIFT_TIME_S),
       driftVariance: sigmaM ** 2,
-      noiseVariance: parameters.MIN_NOISE_SIGMA_M ** 2,
+      // In a sparse track, the estimate measures the bends of the road instead.
+      noiseVariance: Math.min(noiseSigmaM, sigmaM) ** 2,
       radiusM: parameters.ROAD_RADIUS_M + parameters.ROAD_RADIUS_SIGMAS * sigmaM,
     });
     previousIndex = index;
     travelVariance = 0;
-  });
+    maxTravelM = 0;
+  }
   return { observations, odometerM };
 }

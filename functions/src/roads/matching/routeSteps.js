@@ -4,46 +4,43 @@
 import * as parameters from './parameters.js';
 
 function createStep(edge, parent, startM, entryM, entryCost) {
-  const wrongWayCostPerM = edge.isWrongWay ? parameters.WRONG_WAY_COST_PER_M : 0;
-  const costPerM = parameters.CLASS_COSTS_PER_M[edge.road.roadClass] + wrongWayCostPerM;
+  const { road, isWrongWay } = edge;
+  const costPerM =
+    (road.isBusRoad ? 0 : parameters.CLASS_COSTS_PER_M[road.roadClass]) +
+    (isWrongWay ? parameters.WRONG_WAY_COST_PER_M : 0);
   return { edge, parent, startM, entryM, entryCost, costPerM };
 }
 
-const getEntryCost = (edge) =>
-  parameters.CLASS_ENTRY_COSTS[edge.road.roadClass] +
-  (edge.isWrongWay ? parameters.WRONG_WAY_ENTRY_COST : 0);
-
-const computeChangeCost = (edge, nextEdge) =>
-  Math.max(0, getEntryCost(nextEdge) - getEntryCost(edge));
-
-export const computeRouteCost = (step, offsetM) =>
-  step.entryCost + step.costPerM * (offsetM - step.entryM);
-
-export const startRoute = (edge) => createStep(edge, null, 0, 0, getEntryCost(edge));
+const getEntryCost = ({ road, isWrongWay }) =>
+  (road.isBusRoad ? 0 : parameters.CLASS_ENTRY_COSTS[road.roadClass]) +
+  (isWrongWay ? parameters.WRONG_WAY_ENTRY_COST : 0);
 
 function computeTurnCost(edge, nextEdge, branchCount) {
   if (branchCount === 1) return parameters.DEAD_END_U_TURN_COST;
   if (nextEdge.to === edge.from) return parameters.U_TURN_COST;
   if (branchCount === 2) return 0;
-  return parameters.TURN_COST * (1 - edge.unitX * nextEdge.unitX - edge.unitY * nextEdge.unitY);
+  const cosine = edge.unitX * nextEdge.unitX + edge.unitY * nextEdge.unitY;
+  return parameters.RIGHT_ANGLE_COST * (1 - cosine);
 }
 
-/** Returns `step` followed by `nextEdge`, which is one of the `branchCount` edges at its end. */
-export function extendRoute(step, nextEdge, branchCount) {
-  const endM = step.startM + step.edge.lengthM;
-  const cost =
-    computeRouteCost(step, endM) +
-    computeTurnCost(step.edge, nextEdge, branchCount) +
-    computeChangeCost(step.edge, nextEdge);
-  return createStep(nextEdge, step, endM, endM, cost);
+/** Returns the cost of leaving `edge` by `nextEdge`, at a point with `branchCount` edges. */
+export function computeManeuverCost(edge, nextEdge, branchCount) {
+  const downgradeCost = Math.max(0, getEntryCost(nextEdge) - getEntryCost(edge));
+  return computeTurnCost(edge, nextEdge, branchCount) + downgradeCost;
 }
+
+export const computeRouteCost = (step, offsetM) =>
+  step.entryCost + step.costPerM * (offsetM - step.entryM);
+
+export const getEndM = (step) => step.startM + step.edge.lengthM;
+
+export const startRoute = (edge) => createStep(edge, null, 0, 0, getEntryCost(edge));
+
+export const extendRoute = (step, nextEdge, entryCost) =>
+  createStep(nextEdge, step, getEndM(step), getEndM(step), entryCost);
 
 /** Returns `step` followed by a U-turn at `offsetM` onto `reverseEdge`. */
 export function reverseRoute(step, reverseEdge, offsetM) {
-  const remainingM = step.startM + step.edge.lengthM - offsetM;
-  const cost =
-    computeRouteCost(step, offsetM) +
-    parameters.U_TURN_COST +
-    computeChangeCost(step.edge, reverseEdge);
-  return createStep(reverseEdge, step, offsetM - remainingM, offsetM, cost);
+  const cost = computeRouteCost(step, offsetM) + computeManeuverCost(step.edge, reverseEdge, 2);
+  return createStep(reverseEdge, step, 2 * offsetM - getEndM(step), offsetM, cost);
 }

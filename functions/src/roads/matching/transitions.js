@@ -1,20 +1,22 @@
+import { clamp } from 'es-toolkit';
 import FlatQueue from 'flatqueue';
 
 import { predictState, reverseState } from './driftFilter.js';
+import { computeEastM, computeNorthM } from './observations.js';
 import * as parameters from './parameters.js';
-import { computeRouteCost, extendRoute, reverseRoute } from './routeSteps.js';
-import { METERS_PER_DEGREE, wrapAngleDeg } from '../../../../core/geo/sphere.js';
+import {
+  computeManeuverCost,
+  computeRouteCost,
+  extendRoute,
+  getEndM,
+  reverseRoute,
+} from './routeSteps.js';
 
-// Orders routes of equal cost by their length.
+// Makes the search prefer the shorter of two routes of similar cost.
 const PRIORITY_PER_M = 0.02;
+const MAX_POSITION_ERROR_M = 2 * parameters.OUTLIER_SIGMA_M;
 
-function computeRemainingM(node, observation) {
-  const eastM = wrapAngleDeg(observation.lon - node.lon) * observation.lonScale;
-  const northM = (observation.lat - node.lat) * METERS_PER_DEGREE;
-  return Math.sqrt(eastM * eastM + northM * northM);
-}
-
-/** Finds the transitions from the candidates of one observation to those of the next. */
+/** Finds the routes from the candidates of one observation to the next observation. */
 export class TransitionSearch {
   constructor(network) {
     this.network = network;
@@ -22,48 +24,68 @@ export class TransitionSearch {
     this.searchId = 0;
   }
 
-  /** Adds to `candidateSet` the continuations of `source`, including an immediate U-turn. */
+  /** Adds the continuations of the candidate `source` to `candidateSet`. */
   addTransitions(source, candidateSet) {
+    const prediction = predictState(source.state, candidateSet.observation);
+    this.searchRoutes(source, source.step, prediction, candidateSet);
+    if (source.cost + parameters.U_TURN_COST < candidateSet.maxCost)
+      this.addUTurn(source, candidateSet);
+  }
+
+  /** A road may have no node for hundreds of metres, so a bus can also turn inside an edge. */
+  addUTurn(source, candidateSet) {
     const { observation } = candidateSet;
     const { step, state } = source;
-    this.searchRoutes(source, step, predictState(state, observation), candidateSet);
-    if (source.cost + parameters.U_TURN_COST >= candidateSet.maxCost) return;
-    const { from, to } = step.edge;
+    const { from, to, unitX, unitY } = step.edge;
     const reverseEdge = this.network.getOutgoingEdges(to).find((edge) => edge.to === from);
     if (!reverseEdge) return;
-    const prediction = predictState(reverseState(state, observation.travelM), observation);
+    const observedOffsetM =
+      step.startM +
+      unitX * (computeEastM(from, observation) - state.driftX) +
+      unitY * (computeNorthM(from, observation) - state.driftY);
+    const turnOffsetM = (state.offsetM + observation.travelM + observedOffsetM) / 2;
     this.searchRoutes(
       source,
-      reverseRoute(step, reverseEdge, state.offsetM),
-      prediction,
+      reverseRoute(step, reverseEdge, clamp(turnOffsetM, state.offsetM, getEndM(step))),
+      predictState(reverseState(state, observation.travelM), observation),
       candidateSet
     );
   }
 
-  /** A* from `firstStep`, which ends where no longer route can be inside the beam. */
+  /** A* from `firstStep`. A route ends where no extension of it can be inside the beam. */
   searchRoutes(source, firstStep, prediction, candidateSet) {
     const { network, queue } = this;
     const { observation } = candidateSet;
+    const maxOffsetM = source.state.offsetM + observation.maxTravelM + observation.radiusM;
     const searchId = ++this.searchId;
-    for (let step = firstStep; step; step = queue.pop()) {
+    let maxPriority = Infinity;
+    queue.clear();
+    queue.push(firstStep, Infinity);
+    while (queue.length > 0 && queue.peekValue() <= maxPriority) {
+      const priority = queue.peekValue();
+      const step = queue.pop();
       const { edge } = step;
       if (edge.searchId === searchId) continue;
       edge.searchId = searchId;
-      candidateSet.addCandidate(source, step, prediction);
+      if (candidateSet.addCandidate(source, step, prediction)) {
+        maxPriority = Math.min(maxPriority, priority + 2 * candidateSet.beamWidth);
+      }
 
-      const endM = step.startM + edge.lengthM;
-      const remainingM = computeRemainingM(edge.to, observation);
-      const minOffsetM = endM + Math.max(0, remainingM - 2 * parameters.OUTLIER_SIGMA_M);
-      const excessM = Math.max(0, minOffsetM - prediction.offsetM);
-      const maxRouteCost =
-        candidateSet.maxCost - prediction.cost - excessM ** 2 / (2 * prediction.oo);
-      if (computeRouteCost(step, endM) >= maxRouteCost) continue;
+      const endM = getEndM(step);
+      const remainingM = Math.sqrt(
+        computeEastM(edge.to, observation) ** 2 + computeNorthM(edge.to, observation) ** 2
+      );
+      const minOffsetM = endM + Math.max(0, remainingM - MAX_POSITION_ERROR_M);
+      const excessCost = Math.max(0, minOffsetM - prediction.offsetM) ** 2 / (2 * prediction.oo);
+      const maxRouteCost = candidateSet.maxCost - prediction.cost - excessCost;
+      const endCost = computeRouteCost(step, endM);
+      if (minOffsetM > maxOffsetM || endCost >= maxRouteCost) continue;
 
       const nextEdges = network.getOutgoingEdges(edge.to);
       for (const nextEdge of nextEdges) {
-        const nextStep = extendRoute(step, nextEdge, nextEdges.length);
-        if (nextStep.entryCost >= maxRouteCost) continue;
-        queue.push(nextStep, nextStep.entryCost + (endM + remainingM) * PRIORITY_PER_M);
+        const cost = endCost + computeManeuverCost(edge, nextEdge, nextEdges.length);
+        if (cost >= maxRouteCost || nextEdge.searchId === searchId) continue;
+        queue.push(extendRoute(step, nextEdge, cost), cost + (endM + remainingM) * PRIORITY_PER_M);
       }
     }
   }

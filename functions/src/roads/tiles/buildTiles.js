@@ -79,17 +79,21 @@ export async function buildTiles(readBatches) {
 
   const spool = await spoolRoads(readBatches());
   const nodeTable = createNodeTable(collectNodeIds(spool));
+  const busStopIds = new Set();
   for await (const elements of readBatches()) {
     for (const element of elements) {
       if (element.type !== 'node') continue;
       nodeTable.setNode(element);
       const busStop = parseBusStop(element);
-      if (busStop) writeBusStop(busStop, getWriter(computeTileId(busStop)));
+      if (!busStop) continue;
+      writeBusStop(busStop, getWriter(computeTileId(busStop)));
+      busStopIds.add(busStop.id);
     }
   }
 
   const wayIds = [];
   for (const { attributes, nodeIds } of readSpooledRoads(spool)) {
+    attributes.isBusRoad ||= nodeIds.some((id) => busStopIds.has(id));
     const runs = splitByTile(nodeIds.map(nodeTable.getNode));
     for (const { tileId, nodes } of runs) writeRoad({ ...attributes, nodes }, getWriter(tileId));
     if (runs.length > 0) wayIds.push(attributes.wayId);

@@ -1,6 +1,6 @@
 // A tile part is a Protocol Buffers message that decodes to { roads, busStops }.
-// Road: { wayId, name, ref, roadClass, isOneWay, nodes: [{ id, lat, lon }] }, the consecutive
-// nodes of one OSM way whose edges touch the tile. Roads that share a node id are connected.
+// Road: { wayId, name, ref, roadClass, isOneWay, isBusRoad, nodes: [{ id, lat, lon }] }, the
+// consecutive nodes of one OSM way whose edges touch the tile. Roads connect at equal node ids.
 // Bus stop: { id, name, lat, lon }. An absent name or ref is null.
 import { PbfReader } from 'pbf';
 
@@ -43,6 +43,7 @@ export function writeRoadAttributes(road, writer) {
   writer.writeString(road.ref ?? '');
   writer.writeVarint(road.roadClass);
   writer.writeBoolean(road.isOneWay);
+  writer.writeBoolean(road.isBusRoad);
 }
 
 export function readRoadAttributes(reader) {
@@ -52,6 +53,7 @@ export function readRoadAttributes(reader) {
     ref: reader.readString() || null,
     roadClass: reader.readVarint(),
     isOneWay: reader.readBoolean(),
+    isBusRoad: reader.readBoolean(),
   };
 }
 
