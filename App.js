@@ -7,16 +7,21 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import LaunchGate from './src/LaunchGate.js';
 import RootNavigator from './src/RootNavigator.js';
+import DecorativeIcon from './src/components/common/DecorativeIcon.js';
 import SnackbarHost from './src/components/common/SnackbarHost.js';
 import { ServicesContext } from './src/components/hooks/useServices.js';
 import { darkTheme, lightTheme } from './src/styles/theme.js';
+
+const PAPER_SETTINGS = { icon: DecorativeIcon };
 
 const App = ({ services }) => (
   <ServicesContext value={services}>
     <StoreProvider store={services.store}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <PaperProvider theme={useColorScheme() === 'dark' ? darkTheme : lightTheme}>
+          <PaperProvider
+            settings={PAPER_SETTINGS}
+            theme={useColorScheme() === 'dark' ? darkTheme : lightTheme}>
             <StatusBar style="auto" />
             <LaunchGate>
               <RootNavigator />
