@@ -3,6 +3,7 @@ import { chunk, noop } from 'es-toolkit';
 
 import { computeRouteFields } from '../../../core/route/computeRouteFields.js';
 import { getTrackIds } from '../../../core/route/routeRecord.js';
+import { computeContentHash } from '../../../core/sync/computeContentHash.js';
 import { recordsAtom, unreadableRouteCountAtom } from '../../state/atoms.js';
 import { createTrackStorage } from '../../storage/createTrackStorage.js';
 import {
@@ -70,9 +71,10 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
     const isLive = record.deletedAt === null;
     // With a corrupt track, the record keeps the computed fields that it has.
     const recordTracks = isLive ? await loadTracks(record).catch(() => null) : null;
+    const contentHash = record.uploadedContentHash ? computeContentHash(record) : null;
     const storedRecord = {
       ...(isLive ? computeRouteFields(record, recordTracks) : record),
-      local: { ...record.local, storageKey, isAwaitingTracks: !hasTracks(record) },
+      local: { ...record.local, storageKey, contentHash, isAwaitingTracks: !hasTracks(record) },
     };
     await writeRouteRecord(keyValueStore, storedRecord);
     indexRecord(storageKey, storedRecord);

@@ -1,0 +1,101 @@
+import * as fc from 'fast-check';
+import * as v from 'valibot';
+
+import { combineVersions } from './combineVersions.js';
+import { compareVersions } from './compareVersions.js';
+import { createConflictCopy } from './conflictCopy.js';
+import { recordSchema } from './recordSchema.js';
+import { createPush } from '../../dev/testing/syncRequests.js';
+import { AUTHORED_STOP_FIELDS, getAuthoredFields } from '../route/routeRecord.js';
+import { decodeTrack } from '../track/trackCodec.js';
+
+const { record: base, tracks } = createPush({ waypointCount: 100, stopCount: 4 });
+const context = { tracks: { rawTrack: decodeTrack(tracks[0].data), snappedTrack: null }, now: 1 };
+const [first, second, third, fourth] = base.stops;
+
+const createVersions = (originalChanges, copyChanges) => ({
+  original: { ...base, ...originalChanges },
+  copy: createConflictCopy({ ...base, ...copyChanges }),
+});
+const chooseAll = (versions, choice) =>
+  Object.fromEntries(compareVersions(versions).map(({ key }) => [key, choice]));
+
+test('the suffix and truncation of a copy name are not differences', () => {
+  const changes = { name: 'x'.repeat(80) };
+  expect(compareVersions(createVersions(changes, changes))).toEqual([]);
+});
+
+test.each(AUTHORED_STOP_FIELDS)('a difference in the stop field %s is listed', (field) => {
+  const versions = createVersions({ stops: [first] }, { stops: [{ ...first, [field]: 1 }] });
+  expect(compareVersions(versions)).not.toEqual([]);
+});
+
+test('the defaults keep every stop, prefer a value to a blank, and then the later edit', () => {
+  const versions = createVersions(
+    { stops: [{ ...first, updatedAt: 9 }, { ...second, manualName: 'Old', updatedAt: 1 }, third] },
+    {
+      stops: [
+        { ...first, notes: 'Shelter', updatedAt: 1 },
+        { ...second, manualName: 'New', updatedAt: 2 },
+        fourth,
+      ],
+    }
+  );
+  expect(compareVersions(versions).map(({ kind }) => kind)).toEqual([
+    'NOTES',
+    'STOP_NAME',
+    'PRESENCE',
+    'PRESENCE',
+  ]);
+  expect(combineVersions(versions, {}, context).stops).toMatchObject([
+    { notes: 'Shelter' },
+    { manualName: 'New' },
+    third,
+    fourth,
+  ]);
+});
+
+test('choosing the copy everywhere gives its content, and a position brings its name', () => {
+  const changes = {
+    name: 'School run',
+    serviceType: 'SCHOOL',
+    direction: null,
+    session: 'AM',
+    stops: [{ ...first, lat: 52.31, geocodedName: 'Mill Road' }, fourth],
+  };
+  const versions = createVersions({}, changes);
+  const route = combineVersions(versions, chooseAll(versions, 'copy'), context);
+  expect(getAuthoredFields(route)).toEqual(getAuthoredFields({ ...base, ...changes }));
+  expect(route.stops[0].geocodedName).toBe('Mill Road');
+});
+
+test('a trim moves to the last stop of the combined route', () => {
+  const versions = createVersions({ stops: [first, second], trimEndTime: second.passingTime }, {});
+  expect(combineVersions(versions, {}, context).trimEndTime).toBe(fourth.passingTime);
+});
+
+test('a combination of more than 400 stops is refused', () => {
+  const createStops = () => ({ stops: createPush({ stopCount: 201 }).record.stops });
+  expect(() => combineVersions(createVersions(createStops(), createStops()), {}, context)).toThrow(
+    '402 exceeds 400'
+  );
+});
+
+test('any choice between any passing times gives a valid route in time order', () => {
+  const stops = fc
+    .array(fc.nat(1000), { minLength: 4, maxLength: 4 })
+    .chain((times) =>
+      fc.subarray(
+        times
+          .sort((left, right) => left - right)
+          .map((passingTime, index) => ({ ...base.stops[index], passingTime }))
+      )
+    );
+  const choices = fc.infiniteStream(fc.constantFrom('original', 'copy'));
+  const property = fc.property(stops, stops, choices, (originalStops, copyStops, choiceStream) => {
+    const versions = createVersions({ stops: originalStops }, { stops: copyStops });
+    const entries = compareVersions(versions).map(({ key }) => [key, choiceStream.next().value]);
+    return v.is(recordSchema, combineVersions(versions, Object.fromEntries(entries), context));
+  });
+  fc.assert(property, { seed: 1, numRuns: 300 });
+});
