@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 import simplify from 'simplify-js';
 
 import { computeNorthing, computePointsPerDegree } from './camera.js';
@@ -7,6 +7,8 @@ import { wrapAngleDeg } from '../geo/sphere.js';
 export const MAX_DRAWN_POINT_COUNT = 2000;
 export const MAX_LINE_COUNT = 200;
 const TOLERANCE_POINTS = 0.4;
+// Consecutive waypoints share a bounding box, so that hidden stretches are skipped a block at a time.
+const BLOCK_LENGTH = 128;
 
 /** Returns the runs { startIndex, endIndex, isDashed } of equally styled, connected edges. */
 function findRuns(waypoints, outages) {
@@ -41,37 +43,64 @@ export function preparePath(waypoints, outages) {
     eastings[index] = wrapAngleDeg(waypoints[index].lon - originLon);
     northings[index] = computeNorthing(waypoints[index].lat);
   }
-  return { waypoints, originLon, eastings, northings, runs: findRuns(waypoints, outages) };
+  const blocks = range(0, waypoints.length, BLOCK_LENGTH).map((startIndex) => {
+    const [[minX, maxX], [minY, maxY]] = [eastings, northings]
+      .map((values) => values.subarray(startIndex, startIndex + BLOCK_LENGTH))
+      .map((values) => [Math.min.apply(null, values), Math.max.apply(null, values)]);
+    return { minX, minY, maxX, maxY };
+  });
+  return { waypoints, originLon, eastings, northings, blocks, runs: findRuns(waypoints, outages) };
 }
 
-/** Returns each waypoint's Cohen–Sutherland outcode: one bit per side of `region` it lies beyond. */
-function computeOutcodes({ originLon, eastings, northings }, region) {
+/**
+ * Returns the Cohen–Sutherland outcodes of the waypoints and blocks: one bit per side of `region`
+ * that they lie beyond. The waypoints of a hidden block take its outcode.
+ */
+function computeOutcodes({ originLon, eastings, northings, blocks }, region) {
   const scale = computePointsPerDegree(region.zoom);
-  const centerX = wrapAngleDeg(region.lon - originLon);
-  const centerY = computeNorthing(region.lat);
-  const maxX = region.halfWidth / scale;
-  const maxY = region.halfHeight / scale;
+  const [west, east] = [-1, 1].map(
+    (sign) => wrapAngleDeg(region.lon - originLon) + (sign * region.halfWidth) / scale
+  );
+  const [south, north] = [-1, 1].map(
+    (sign) => computeNorthing(region.lat) + (sign * region.halfHeight) / scale
+  );
+  const getOutcode = (x, y) =>
+    (x < west ? 1 : x > east ? 2 : 0) | (y < south ? 4 : y > north ? 8 : 0);
   const outcodes = new Uint8Array(eastings.length);
-  for (let index = 0; index < outcodes.length; index++) {
-    const x = eastings[index] - centerX;
-    const y = northings[index] - centerY;
-    outcodes[index] = (x < -maxX ? 1 : x > maxX ? 2 : 0) | (y < -maxY ? 4 : y > maxY ? 8 : 0);
-  }
-  return outcodes;
+  const blockOutcodes = blocks.map(
+    ({ minX, minY, maxX, maxY }) => getOutcode(minX, minY) & getOutcode(maxX, maxY)
+  );
+  blockOutcodes.forEach((blockOutcode, blockIndex) => {
+    const startIndex = blockIndex * BLOCK_LENGTH;
+    const endIndex = Math.min(startIndex + BLOCK_LENGTH, outcodes.length);
+    if (blockOutcode !== 0) {
+      outcodes.fill(blockOutcode, startIndex, endIndex);
+      return;
+    }
+    for (let index = startIndex; index < endIndex; index++) {
+      outcodes[index] = getOutcode(eastings[index], northings[index]);
+    }
+  });
+  return { outcodes, blockOutcodes };
 }
 
 /**
  * Returns the vertices { x, y, index } of `run` that shape its visible part, at least `tolerance`
  * apart, or [] if none of it is visible. A stretch beyond one side collapses to one hidden edge.
  */
-function clipRun({ eastings, northings }, { startIndex, endIndex }, outcodes, tolerance) {
+function clipRun({ eastings, northings }, run, { outcodes, blockOutcodes }, tolerance) {
+  const { startIndex, endIndex } = run;
   const createVertex = (index) => ({ x: eastings[index], y: northings[index], index });
   let previous = createVertex(startIndex);
   const vertices = [previous];
   let sharedOutcode = outcodes[startIndex];
   for (let index = startIndex + 1; index < endIndex; index++) {
     sharedOutcode &= outcodes[index] & outcodes[index + 1];
-    if (sharedOutcode !== 0) continue;
+    if (sharedOutcode !== 0) {
+      const startsHiddenBlock = index % BLOCK_LENGTH === 0 && blockOutcodes[index / BLOCK_LENGTH];
+      if (startsHiddenBlock) index += BLOCK_LENGTH - 2;
+      continue;
+    }
     const deltaX = eastings[index] - previous.x;
     const deltaY = northings[index] - previous.y;
     if (outcodes[index] === 0 && deltaX * deltaX + deltaY * deltaY < tolerance * tolerance)

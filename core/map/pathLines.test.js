@@ -21,6 +21,11 @@ const createWaypoints = (tuples) =>
 const drawLines = (waypoints, { outages = [], camera = createCamera(ORIGIN, 15) } = {}) =>
   selectLines(preparePath(waypoints, outages), computeDrawRegion(camera, SIZE));
 
+const subdivideEdges = (points, stepCount) =>
+  windowed(points, 2).flatMap((edge) =>
+    range(stepCount + 1).map((step) => interpolatePoint(...edge, step / stepCount))
+  );
+
 const listTimesS = ({ points }) => points.map(({ recordedAt }) => recordedAt / 1000);
 
 test('fewer than two waypoints draw no line', () => {
@@ -79,9 +84,9 @@ test('inside the view, the drawn line and the track are within one point of each
   const camera = createCamera(ORIGIN, 16);
   const isInView = ({ x, y }) => Math.abs(x) < SIZE.width / 2 && Math.abs(y) < SIZE.height / 2;
   const measureDeviationM = (points, otherPoints) => {
-    const samples = windowed(points, 2)
-      .flatMap((edge) => range(21).map((step) => interpolatePoint(...edge, step / 20)))
-      .filter((sample) => isInView(projectToScreen(camera, sample)));
+    const samples = subdivideEdges(points, 20).filter((sample) =>
+      isInView(projectToScreen(camera, sample))
+    );
     const measureDistanceM = (sample) =>
       Math.min(
         ...windowed(otherPoints, 2).map((edge) => projectOntoEdge(sample, ...edge).distanceM)
@@ -92,7 +97,8 @@ test('inside the view, the drawn line and the track are within one point of each
   fc.assert(
     fc.property(fc.array(fc.tuple(offsetM, offsetM), { minLength: 20 }), (tuples) => {
       const waypoints = createWaypoints(tuples);
-      const drawnPoints = drawLines(waypoints, { camera })[0]?.points ?? [];
+      const denseWaypoints = subdivideEdges(waypoints, 100);
+      const drawnPoints = drawLines(denseWaypoints, { camera })[0]?.points ?? [];
       expect(measureDeviationM(waypoints, drawnPoints)).toBeLessThan(computeMetersPerPoint(camera));
       expect(measureDeviationM(drawnPoints, waypoints)).toBeLessThan(computeMetersPerPoint(camera));
     }),
