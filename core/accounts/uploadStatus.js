@@ -1,12 +1,9 @@
-import { compact, memoize } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
-import { computeContentHash } from '../sync/computeContentHash.js';
 import { formatCount } from '../text/formatQuantity.js';
 
-export const getContentHash = memoize(computeContentHash, { cache: new WeakMap() });
-
 export const isUploadCurrent = (route) =>
-  route.uploadedContentHash !== null && route.uploadedContentHash === getContentHash(route);
+  route.uploadedContentHash !== null && route.uploadedContentHash === route.local.contentHash;
 
 /** Unfinished routes, tombstones and unresolved conflict copies are never sent. */
 export const isUploadable = (record) =>

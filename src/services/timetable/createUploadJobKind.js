@@ -1,10 +1,7 @@
 import { atom } from 'jotai/vanilla';
 
-import {
-  getContentHash,
-  isUploadable,
-  isUploadCurrent,
-} from '../../../core/accounts/uploadStatus.js';
+import { isUploadable, isUploadCurrent } from '../../../core/accounts/uploadStatus.js';
+import { computeContentHash } from '../../../core/sync/computeContentHash.js';
 import { omitLocalFields } from '../../../core/sync/recordSchema.js';
 import { timetableLinkAtom, unconfirmedRouteIdsAtom } from '../../state/accountAtoms.js';
 import { routesAtom } from '../../state/selectors.js';
@@ -37,7 +34,9 @@ export function createUploadJobKind({ store, database, routes, sync, timetable, 
     if (!store.get(timetableLinkAtom) || !isUploadable(route) || !database.hasTracks(route))
       return null;
     const isUnconfirmed = store.get(unconfirmedRouteIdsAtom).includes(route.id);
-    return isUploadCurrent(route) && !isUnconfirmed ? null : getContentHash(route);
+    if (isUploadCurrent(route) && !isUnconfirmed) return null;
+    // An edit resets the attempts. Late names and snapping do not, and go with the next attempt.
+    return route.revisionIds[0];
   }
 
   async function sendRoute(route, userId) {
@@ -59,7 +58,7 @@ export function createUploadJobKind({ store, database, routes, sync, timetable, 
     const { userId } = store.get(timetableLinkAtom);
     if (route.remoteId !== null) await timetable.setUploadUnconfirmed(route.id, true);
     const { remoteId } = await sendRoute(route, userId);
-    const uploadedContentHash = getContentHash(route);
+    const uploadedContentHash = computeContentHash(route);
     await routes.updateRoute(route.id, (latestRoute) =>
       latestRoute.local.ownerId === userId
         ? { ...latestRoute, remoteId, uploadedContentHash }
