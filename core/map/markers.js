@@ -13,8 +13,8 @@ const PRESS_RADIUS = 24;
 
 const MARKER_KINDS = {
   PATH_END: { size: DOT_SIZE, zIndex: 1 },
-  SUGGESTION_DOT: { size: DOT_SIZE, zIndex: 2 },
-  STOP_DOT: { size: DOT_SIZE, zIndex: 3 },
+  STOP_DOT: { size: DOT_SIZE, zIndex: 2 },
+  SUGGESTION_DOT: { size: DOT_SIZE, zIndex: 3 },
   SUGGESTION: { size: DISC_SIZE, zIndex: 4 },
   STOP: { size: DISC_SIZE, zIndex: 5 },
   SELECTED_STOP: { size: HALO_SIZE, zIndex: 6 },
@@ -91,15 +91,17 @@ export function createStopMarkers({ stops, suggestions, selectedStopId, focusPoi
 
 /**
  * Returns the `markers` to draw in `region`. One that would overlap an earlier disc becomes a dot,
- * and a dot that would overlap an earlier marker is omitted. Markers outside `region` take part,
- * so panning changes no marker's kind. `spacingScale` multiplies the distance between discs.
+ * and a dot that would overlap an earlier marker of its own sort is omitted. Markers outside `region`
+ * take part, so panning changes no marker's kind. `spacingScale` multiplies the spacing of discs.
  */
 export function layOutMarkers(markers, region, spacingScale = 1) {
   const discGrid = createCollisionGrid(DISC_SPACING * spacingScale);
-  const dotGrid = createCollisionGrid(DOT_SPACING);
+  const stopGrid = createCollisionGrid(DOT_SPACING);
+  const suggestionGrid = createCollisionGrid(DOT_SPACING);
   const drawnMarkers = [];
   for (const marker of markers) {
     const offset = projectToScreen(region, marker);
+    const dotGrid = marker.stopId ? stopGrid : suggestionGrid;
     const isCrowded = discGrid.hasCollision(offset);
     if (isCrowded && dotGrid.hasCollision(offset)) continue;
     dotGrid.addOffset(offset);
