@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 
 import { computeRouteFields } from './computeRouteFields.js';
 import { createPlanarRoute, getPlanarTime } from '../../dev/testing/createPlanarRoute.js';
+import { PLANAR_RIDES } from '../../dev/testing/planarRides.js';
 
 // prettier-ignore
 const PATHS = {
@@ -10,7 +11,6 @@ const PATHS = {
   spur: [[0, 0], [1000, 0], [1000, 10], [0, 10]],
   loop: [[0, 0, { waitS: 360 }], [500, 0], [500, 500], [0, 500], [0, 0]],
   figureOfEight: [[-500, 0], [500, 0], [500, 500], [0, 500], [0, -500], [-500, -500], [-500, 0]],
-  gaps: [[0, 0], [1000, 0], [1500, 0, { gap: 'PAUSE' }], [2000, 0], [5000, 0, { gap: 'OUTAGE' }], [6000, 0]],
 };
 
 function computeRoute(options) {
@@ -56,9 +56,10 @@ test('the leg around a spur measures 1,010 m and 101 s', () => {
 });
 
 test('legs across a pause or an outage are marked, also on a snapped track', () => {
-  const stops = [500, 1000, 1800, 5500, 5900].map((eastM) => [eastM, 0, eastM / 10]);
-  const { route, tracks } = createPlanarRoute({ corners: PATHS.gaps, stops });
-  const snappedCorners = PATHS.gaps.filter(([, , options]) => options?.gap !== 'OUTAGE');
+  const { route, tracks } = createPlanarRoute(PLANAR_RIDES.gaps);
+  const snappedCorners = PLANAR_RIDES.gaps.corners.filter(
+    ([, , options]) => options?.gap !== 'OUTAGE'
+  );
   const snappedTrack = createPlanarRoute({ corners: snappedCorners }).tracks.rawTrack;
   const { stops: legs } = computeRouteFields(route, { ...tracks, snappedTrack });
   expect(legs.map(({ legGap }) => legGap)).toEqual([null, null, 'PAUSE', 'OUTAGE', null]);

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 
 import { suggestStops } from '../../../core/recording/suggestStops.js';
 
@@ -30,6 +31,17 @@ export function useStopRows(route, tracks) {
       ].sort((first, second) => first.point.passingTime - second.point.passingTime),
     [route.stops, visibleSuggestions]
   );
+
+  // Stop Editor can step to other stops; the one that it closes on becomes the selection.
+  const editedStopId = useNavigationState(({ routes }) => routes.at(-1).params?.stopId);
+  useEffect(() => {
+    if (!editedStopId) return;
+    return () =>
+      setSelection((current) => ({
+        key: editedStopId,
+        shouldScroll: current?.key !== editedStopId,
+      }));
+  }, [editedStopId]);
 
   return {
     rows,

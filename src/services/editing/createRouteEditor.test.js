@@ -12,19 +12,7 @@ import {
   getPlanarTime,
 } from '../../../dev/testing/createPlanarRoute.js';
 import { createTestDevice, relaunchTestDevice } from '../../../dev/testing/createTestDevice.js';
-
-// prettier-ignore
-const RIDES = {
-  straight: { corners: [[0, 0], [3000, 0]], stops: [[500, 0, 50], [1000, 0, 100], [2000, 0, 200]] },
-  spur: { corners: [[0, 0], [1000, 0], [1000, 10], [0, 10]], stops: [[800, 0, 80], [200, 10, 181]] },
-  depot: { corners: [[0, 0], [12000, 0], [12000, 5000]], stops: [[0, 0, 0], [6000, 0, 600], [12000, 0, 1200]] },
-  terminus: { corners: [[0, 0, { waitS: 360 }], [3000, 0]], stops: [[1200, 0, 480]], dwells: [[0, 0, 0, 360]] },
-  lateTap: {
-    corners: [[0, 0], [500, 0, { waitS: 20 }], [2000, 0]],
-    stops: [[600, 0, 80, { arrivalTime: getPlanarTime(50), departureTime: getPlanarTime(70) }], [1500, 0, 170]],
-    dwells: [[500, 0, 50, 70]],
-  },
-};
+import { PLANAR_RIDES } from '../../../dev/testing/planarRides.js';
 
 async function openRide(ride) {
   const device = await createTestDevice();
@@ -43,7 +31,7 @@ async function openRide(ride) {
 
 describe('editing a stop', () => {
   test('renaming it later leaves its position and times unchanged, also after a relaunch', async () => {
-    const { device, editor, id, original } = await openRide(RIDES.straight);
+    const { device, editor, id, original } = await openRide(PLANAR_RIDES.straight);
     await device.clock.advance(900000);
     await editor.updateStop(id, 'stop2', { manualName: 'Library' });
     expect((await relaunchTestDevice(device)).routes.getRoute(id).stops[1]).toEqual({
@@ -59,7 +47,7 @@ describe('editing a stop', () => {
     const stops = [0, 60, 480].map((timeS) => [timeS, 0, timeS]);
     // At this offset the ride starts at 23:58.
     const { editor, id, original, getRoute } = await openRide({
-      ...RIDES.straight,
+      ...PLANAR_RIDES.straight,
       stops,
       utcOffsetMinutes: -464,
     });
@@ -72,7 +60,7 @@ describe('editing a stop', () => {
   });
 
   test('a time that breaks the order is refused, and nothing is stored', async () => {
-    const { editor, id, original, getRoute } = await openRide(RIDES.straight);
+    const { editor, id, original, getRoute } = await openRide(PLANAR_RIDES.straight);
     await expect(
       editor.updateStop(id, 'stop2', { passingTime: getPlanarTime(201), notes: 'Shelter' })
     ).rejects.toMatchObject({
@@ -84,8 +72,8 @@ describe('editing a stop', () => {
 
   test('moving it recomputes both legs and resets its automatic names; undo restores them', async () => {
     const names = { geocodedName: 'Mill Road', mappedStopName: 'The Mill' };
-    const stops = RIDES.straight.stops.with(1, [1000, 0, 100, names]);
-    const { editor, id, original, getRoute } = await openRide({ ...RIDES.straight, stops });
+    const stops = PLANAR_RIDES.straight.stops.with(1, [1000, 0, 100, names]);
+    const { editor, id, original, getRoute } = await openRide({ ...PLANAR_RIDES.straight, stops });
     const edit = await editor.updateStop(id, 'stop2', getPlanarPoint(1200, 8));
     expect(getRoute().stops.slice(1)).toMatchObject([
       { name: 'Stop 2', mappedStopName: null, positionSource: 'MANUAL', distFromPrevM: 700 },
@@ -96,7 +84,7 @@ describe('editing a stop', () => {
   });
 
   test('saving unchanged values creates no revision', async () => {
-    const { editor, id, original, getRoute } = await openRide(RIDES.straight);
+    const { editor, id, original, getRoute } = await openRide(PLANAR_RIDES.straight);
     expect(
       await editor.updateStop(id, 'stop1', pick(original.stops[0], ['lat', 'lon', 'notes']))
     ).toBeNull();
@@ -106,7 +94,7 @@ describe('editing a stop', () => {
 
 describe('undo', () => {
   test('is a new revision that keeps later changes to other fields', async () => {
-    const { editor, id, getRoute } = await openRide(RIDES.straight);
+    const { editor, id, getRoute } = await openRide(PLANAR_RIDES.straight);
     const edit = await editor.updateStop(id, 'stop2', { manualName: 'Library' });
     await editor.updateStop(id, 'stop2', { notes: 'Shelter' });
     await editor.updateRouteFields(id, { name: '16 Front' });
@@ -117,7 +105,7 @@ describe('undo', () => {
   });
 
   test('restores the service fields together', async () => {
-    const { editor, id, getRoute } = await openRide(RIDES.straight);
+    const { editor, id, getRoute } = await openRide(PLANAR_RIDES.straight);
     const edit = await editor.updateRouteFields(id, { direction: 'LOOP' });
     await editor.updateRouteFields(id, { serviceType: 'SCHOOL', direction: null, session: 'AM' });
     await editor.undoEdit(edit);
@@ -129,14 +117,14 @@ describe('undo', () => {
   });
 
   test('is refused if the old time no longer fits the order', async () => {
-    const { editor, id } = await openRide(RIDES.straight);
+    const { editor, id } = await openRide(PLANAR_RIDES.straight);
     const edit = await editor.updateStop(id, 'stop2', { passingTime: getPlanarTime(150) });
     await editor.updateStop(id, 'stop1', { passingTime: getPlanarTime(120) });
     await expect(editor.undoEdit(edit)).rejects.toMatchObject({ code: 'UNDO_CONFLICT' });
   });
 
   test('can be retried after a failed write, and applies once', async () => {
-    const { device, editor, id, getRoute } = await openRide(RIDES.straight);
+    const { device, editor, id, getRoute } = await openRide(PLANAR_RIDES.straight);
     const edit = await editor.deleteStop(id, 'stop2');
     device.keyValueStore.beforeWrite = () => Promise.reject(new Error('The disk is full'));
     await expect(editor.undoEdit(edit)).rejects.toMatchObject({ code: 'STORAGE_WRITE_FAILED' });
@@ -148,7 +136,7 @@ describe('undo', () => {
 
 describe('dwells', () => {
   test('the accepted origin has its departure time, so the first leg excludes the wait', async () => {
-    const { editor, id, tracks, getRoute } = await openRide(RIDES.terminus);
+    const { editor, id, tracks, getRoute } = await openRide(PLANAR_RIDES.terminus);
     const [origin] = suggestStops(getRoute(), tracks.rawTrack);
     await Promise.all([editor.acceptSuggestion(id, origin), editor.acceptSuggestion(id, origin)]);
     expect(getRoute().stops).toMatchObject([
@@ -161,7 +149,7 @@ describe('dwells', () => {
   });
 
   test('a dismissed suggestion can be brought back', async () => {
-    const { editor, id, tracks, getRoute } = await openRide(RIDES.terminus);
+    const { editor, id, tracks, getRoute } = await openRide(PLANAR_RIDES.terminus);
     const listSuggestions = () => suggestStops(getRoute(), tracks.rawTrack);
     await editor.dismissSuggestions(id, listSuggestions());
     expect(listSuggestions()).toHaveLength(0);
@@ -170,7 +158,7 @@ describe('dwells', () => {
   });
 
   test('aligning moves a late tap to its dwell and keeps its passing time', async () => {
-    const { editor, id, getRoute } = await openRide(RIDES.lateTap);
+    const { editor, id, getRoute } = await openRide(PLANAR_RIDES.lateTap);
     await editor.setTrim(id, 'START', true);
     await editor.alignStops(id);
     expect(getRoute().stops).toMatchObject([
@@ -180,7 +168,7 @@ describe('dwells', () => {
   });
 
   test('aligning skips a stop that the user has positioned', async () => {
-    const { editor, id } = await openRide(RIDES.lateTap);
+    const { editor, id } = await openRide(PLANAR_RIDES.lateTap);
     await editor.updateStop(id, 'stop1', getPlanarPoint(510, 5));
     expect(await editor.alignStops(id)).toBeNull();
   });
@@ -193,7 +181,7 @@ describe('inserting a stop', () => {
   ])(
     'on pass %d of a spur takes its order and time from the track',
     async (passIndex, expectedOffsetsM, expectedTimeS) => {
-      const { editor, id, tracks, getRoute } = await openRide(RIDES.spur);
+      const { editor, id, tracks, getRoute } = await openRide(PLANAR_RIDES.spur);
       const passes = findPassesNear(tracks.rawTrack.waypoints, getPlanarPoint(500, -20), 50);
       await editor.insertStop(id, passes[passIndex]);
       expect(getRoute().stops.map(({ offsetM }) => offsetM)).toEqual(expectedOffsetsM);
@@ -203,7 +191,7 @@ describe('inserting a stop', () => {
 
   test('is refused at the stop limit', async () => {
     const stops = range(MAX_STOP_COUNT).map((index) => [index, 0, index / 10]);
-    const { editor, id, tracks } = await openRide({ ...RIDES.straight, stops });
+    const { editor, id, tracks } = await openRide({ ...PLANAR_RIDES.straight, stops });
     const [pass] = findPassesNear(tracks.rawTrack.waypoints, getPlanarPoint(900, 0), 50);
     await expect(editor.insertStop(id, pass)).rejects.toMatchObject({ code: 'STOP_LIMIT_REACHED' });
   });
@@ -211,7 +199,7 @@ describe('inserting a stop', () => {
 
 describe('trimming', () => {
   test('ending at the last stop omits the run to the depot, reversibly', async () => {
-    const { editor, id, tracks, original, getRoute } = await openRide(RIDES.depot);
+    const { editor, id, tracks, original, getRoute } = await openRide(PLANAR_RIDES.depot);
     const edit = await editor.setTrim(id, 'END', true);
     expect(getRoute()).toMatchObject({ distanceM: 12000, durationS: 1200 });
     expect(getOffsetsM(getRoutePath(getRoute(), tracks)).at(-1)).toBeCloseTo(12000, 0);
@@ -220,7 +208,7 @@ describe('trimming', () => {
   });
 
   test('the end follows the last stop when it is moved or deleted', async () => {
-    const { editor, id, getRoute } = await openRide(RIDES.depot);
+    const { editor, id, getRoute } = await openRide(PLANAR_RIDES.depot);
     await editor.setTrim(id, 'END', true);
     await editor.updateStop(id, 'stop3', getPlanarPoint(12000, 300));
     expect([getRoute().distanceM, getRoute().stops[2].distFromPrevM]).toEqual([12300, 6300]);
@@ -231,7 +219,7 @@ describe('trimming', () => {
   });
 
   test('a route cannot start and end at its only stop', async () => {
-    const { editor, id } = await openRide(RIDES.terminus);
+    const { editor, id } = await openRide(PLANAR_RIDES.terminus);
     await editor.setTrim(id, 'START', true);
     await expect(editor.setTrim(id, 'END', true)).rejects.toMatchObject({
       code: 'TRIM_RANGE_EMPTY',

@@ -2,6 +2,7 @@ import { computeDistanceM } from '../../../../core/geo/sphere.js';
 import { findAlignableStops } from '../../../../core/route/dwellEdits.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import ListRow from '../../common/ListRow.js';
+import TextButton from '../../common/TextButton.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 
 const TITLE = 'Move to where the bus stopped';
@@ -17,7 +18,7 @@ const AlignStopsRow = ({ stops, dwells, onPress }) => {
     <ListRow
       title={TITLE}
       description={`Repairs early and late taps. Moves ${formatCount(distancesM.length, 'stop')} by up to ${formatDistance(Math.max(...distancesM))}.`}
-      onPress={onPress}
+      right={<TextButton label="Move" accessibilityLabel="Move all stops" onPress={onPress} />}
     />
   );
 };

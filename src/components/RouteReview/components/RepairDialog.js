@@ -44,14 +44,19 @@ const RepairDialog = ({ route, tracks, suggestions, onClose }) => {
         ))}
         {suggestions.length > 0 && (
           <ListRow
-            title={`Dismiss ${formatCount(suggestions.length, 'suggested stop')}`}
-            onPress={() => run(editor.dismissSuggestions, suggestions)}
+            title={formatCount(suggestions.length, 'suggested stop')}
+            right={
+              <TextButton
+                label="Dismiss all"
+                onPress={() => run(editor.dismissSuggestions, suggestions)}
+              />
+            }
           />
         )}
         {dismissedCount > 0 && (
           <ListRow
-            title={`Bring back ${formatCount(dismissedCount, 'suggestion')}`}
-            onPress={() => run(editor.restoreSuggestions)}
+            title={formatCount(dismissedCount, 'dismissed suggestion')}
+            right={<TextButton label="Bring back" onPress={() => run(editor.restoreSuggestions)} />}
           />
         )}
       </View>

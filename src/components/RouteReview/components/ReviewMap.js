@@ -33,6 +33,7 @@ const ReviewMap = ({ route, tracks, stopRows, isRaw, onOpenStop, ...mapProps }) 
         onPressStop={(stopId) => (stopId === selectedRow?.key ? onOpenStop : revealRow)(stopId)}
         onPressSuggestion={(suggestion) => revealRow(getSuggestionKey(suggestion))}
         onPressMap={handlePressMap}
+        onClearFocus={() => setSelection(null)}
       />
       {passes.length > 0 && (
         <InsertStopDialog

@@ -4,14 +4,19 @@ import { Text } from 'react-native-paper';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { formatLocalTime, formatRoundedDuration } from '../../../../core/text/formatTime.js';
 import { formatService } from '../../../../core/text/routeLabels.js';
+import { getSnapStatus } from '../../../services/roads/getSnapStatus.js';
 import { spacing } from '../../../styles/theme.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useJob } from '../../hooks/useJob.js';
+
+const SNAP_STATUS_LABELS = { DONE: 'Snapped to roads', PENDING: 'Not snapped yet' };
 
 /** The route's totals and service. `children` stand at its right edge. */
 const RouteBanner = ({ route, children }) => {
   const styles = useStyles();
   const { formatDistance } = useFormatters();
+  const snapJob = useJob('SNAP', route.id);
   const totals = [
     formatDistance(route.distanceM),
     formatRoundedDuration(route.durationS),
@@ -20,8 +25,8 @@ const RouteBanner = ({ route, children }) => {
   const facts = [
     formatService(route),
     formatLocalTime(route.startedAt, route.utcOffsetMinutes, 'd MMM'),
-  ];
-  if (route.snappedTrackId) facts.push('Snapped to roads');
+    SNAP_STATUS_LABELS[getSnapStatus(route, snapJob)],
+  ].filter(Boolean);
   return (
     <View style={styles.banner}>
       <View style={styles.text}>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import StopRow from './StopRow.js';
@@ -11,6 +11,7 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useRouteColor } from '../../hooks/useRouteColor.js';
 import { useServices } from '../../hooks/useServices.js';
 import { computeColumns, layOutRows } from '../tableLayout.js';
+import { useLayoutHeight } from '../useLayoutHeight.js';
 
 /** The virtualised rows of `stopRows` (useStopRows) and the totals. `children` scroll above them. */
 const StopTable = ({
@@ -20,7 +21,7 @@ const StopTable = ({
   children,
 }) => {
   const listRef = useRef(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
+  const [headerHeight, handleHeaderLayout] = useLayoutHeight(0);
   const color = useRouteColor(route.name);
   const { uses24HourClock } = useServices().device;
   const { width, fontScale } = useWindowDimensions();
@@ -72,7 +73,7 @@ const StopTable = ({
         })}
         windowSize={7}
         ListHeaderComponent={
-          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+          <View onLayout={handleHeaderLayout}>
             {children}
             {items.length > 0 && <TableHeadings columns={columns} />}
           </View>

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import RepairDialog from './RepairDialog.js';
-import { spacing } from '../../../styles/theme.js';
+import ChipRow from '../../common/ChipRow.js';
 import PillChip from '../../common/PillChip.js';
 import { useServices } from '../../hooks/useServices.js';
 
@@ -17,7 +16,7 @@ const StopTools = ({ route, tracks, stopRows, onRevealMap }) => {
   }
 
   return (
-    <View style={styles.tools}>
+    <ChipRow>
       {suggestions.length > 0 && (
         <PillChip
           icon="map-marker-question-outline"
@@ -36,18 +35,8 @@ const StopTools = ({ route, tracks, stopRows, onRevealMap }) => {
           onClose={() => setIsRepairing(false)}
         />
       )}
-    </View>
+    </ChipRow>
   );
 };
-
-const styles = StyleSheet.create({
-  tools: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xxs,
-  },
-});
 
 export default StopTools;

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Animated, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
@@ -8,6 +7,7 @@ import RouteBanner from './RouteBanner.js';
 import { radii, sizes, spacing } from '../../../styles/theme.js';
 import IconAction from '../../common/IconAction.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
+import { useLayoutHeight } from '../useLayoutHeight.js';
 import { useSheetDrag } from '../useSheetDrag.js';
 
 const HALF_HEIGHT_FRACTION = 0.52;
@@ -24,8 +24,8 @@ const TableSheetLayout = ({
 }) => {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const [screenHeight, setScreenHeight] = useState(useWindowDimensions().height);
-  const [bannerHeight, setBannerHeight] = useState(sizes.topBar);
+  const [screenHeight, handleScreenLayout] = useLayoutHeight(useWindowDimensions().height);
+  const [bannerHeight, handleBannerLayout] = useLayoutHeight(sizes.topBar);
   const topBarBottom = top + spacing.sm + sizes.topBar;
   const heights = {
     COLLAPSED: bannerHeight + bottom,
@@ -34,15 +34,9 @@ const TableSheetLayout = ({
   };
   const { height, gesture } = useSheetDrag(heights, position, onPositionChange);
   const isExpanded = position === 'EXPANDED';
-  // A screen that another one covers may be laid out with no height.
-  const createLayoutHandler =
-    (setHeight) =>
-    ({ nativeEvent: { layout } }) => {
-      if (layout.height > 0) setHeight(layout.height);
-    };
 
   return (
-    <View style={styles.screen} onLayout={createLayoutHandler(setScreenHeight)}>
+    <View style={styles.screen} onLayout={handleScreenLayout}>
       {renderMap({
         top: topBarBottom + sizes.touchTarget,
         bottom: Math.min(heights[position], heights.HALF),
@@ -53,7 +47,7 @@ const TableSheetLayout = ({
       </SafeAreaView>
       <Animated.View style={[styles.sheet, { height, paddingBottom: bottom }]}>
         <GestureDetector gesture={gesture}>
-          <View collapsable={false} onLayout={createLayoutHandler(setBannerHeight)}>
+          <View collapsable={false} onLayout={handleBannerLayout}>
             <RouteBanner route={route}>
               <IconAction
                 icon={isExpanded ? 'chevron-down' : 'chevron-up'}

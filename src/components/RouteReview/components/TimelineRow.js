@@ -75,7 +75,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 3,
     backgroundColor: colors.stopDisc,
   },
-  suggestedDisc: { borderWidth: 2, borderStyle: 'dashed', borderColor: colors.outline },
+  suggestedDisc: {
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.onAccent,
+    backgroundColor: colors.accent,
+  },
   number: { color: colors.onStopDisc },
   selectedNumber: { color: colors.onRoute },
 }));

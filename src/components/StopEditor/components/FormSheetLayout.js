@@ -5,7 +5,7 @@ import { radii, sizes, spacing } from '../../../styles/theme.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 
 const MAP_HEIGHT_FRACTION = 0.38;
-const MIN_MAP_HEIGHT = 220;
+const MIN_MAP_HEIGHT = 232;
 const MIN_SHEET_HEIGHT = 320;
 
 /** A map above a sheet. When the keyboard opens, the sheet covers the map before it shrinks. */
@@ -18,7 +18,7 @@ const FormSheetLayout = ({ topBar, chips, renderMap, children }) => {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.layer, styles.map, { height: mapHeight + radii.lg }]}>
-        {renderMap({ top: topBarBottom, bottom: radii.lg })}
+        {renderMap({ top: topBarBottom, bottom: radii.lg + sizes.touchTarget })}
       </View>
       <SafeAreaView
         edges={['top', 'left', 'right']}
@@ -36,7 +36,7 @@ const FormSheetLayout = ({ topBar, chips, renderMap, children }) => {
   );
 };
 
-const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
+const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   layer: { position: 'absolute', top: 0, left: 0, right: 0 },
   map: { backgroundColor: colors.mapGround },
@@ -49,7 +49,7 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
     backgroundColor: colors.surface,
-    boxShadow: floatingShadow,
+    boxShadow: `0 0 0 1px ${colors.outlineVariant}`,
     overflow: 'hidden',
   },
 }));

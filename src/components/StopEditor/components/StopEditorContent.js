@@ -1,5 +1,5 @@
-import DwellChip from './DwellChip.js';
 import FormSheetLayout from './FormSheetLayout.js';
+import MoveChip from './MoveChip.js';
 import PositionWarningDialog from './PositionWarningDialog.js';
 import StopEditorFooter from './StopEditorFooter.js';
 import StopEditorMap from './StopEditorMap.js';
@@ -32,7 +32,7 @@ const StopEditorContent = ({ route, stop, isClosing, onClose, onOpenStop }) => {
           onOpenStop={onOpenStop}
         />
       }
-      chips={<DwellChip dwell={dwell} form={form} />}
+      chips={tracks && <MoveChip dwell={dwell} form={form} />}
       renderMap={(insets) => (
         <StopEditorMap
           route={route}
