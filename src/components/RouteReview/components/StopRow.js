@@ -18,14 +18,15 @@ const StopRow = ({ stop, columns, nameLineCount, utcOffsetMinutes, onOpen, ...ro
   const distance = hasLeg ? formatDistance(stop.distFromPrevM) : '–';
   const duration = hasLeg ? formatDuration(stop.timeFromPrevS) : '–';
   const details = listStopDetails(stop);
-  const labelParts = [`Edit stop ${stop.seq}`, stop.name, `passed ${time}`];
-  if (hasLeg) labelParts.push(`${distance} and ${duration} from previous`);
+  const labelParts = [`Edit stop ${stop.seq}`, stop.name, time];
+  if (hasLeg) labelParts.push(distance, duration);
 
   return (
     <TimelineRow seq={stop.seq} {...rowProps}>
       <TouchableRipple
         role="button"
         aria-label={[...labelParts, ...details.map(({ text }) => text)].join(', ')}
+        accessibilityHint="The figures are the passing time, and the distance and time from the previous stop."
         onPress={() => onOpen(stop.id)}
         style={styles.button}>
         <View>
