@@ -1,7 +1,7 @@
 import { deburr, memoize } from 'es-toolkit';
 
-// Upper case, because it also unifies the two Greek sigmas and the Turkish dotless i.
-const foldText = (text) => deburr(text).toUpperCase();
+// deburr decomposes only Latin letters. Upper case unifies the Greek sigmas and the dotless i.
+const foldText = (text) => deburr(text.normalize('NFKD')).toUpperCase();
 
 const getFoldedName = memoize((route) => foldText(route.name), { cache: new WeakMap() });
 

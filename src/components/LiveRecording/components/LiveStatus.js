@@ -8,6 +8,7 @@ import PillChip from '../../common/PillChip.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useServices } from '../../hooks/useServices.js';
+import { RECORDING_MESSAGES } from '../describeRecordingError.js';
 import { useLiveProgress } from '../useLiveProgress.js';
 
 /** The most urgent problem of the recording, or else its GPS and background indicators. */
@@ -30,13 +31,7 @@ const LiveStatus = ({ route }) => {
     );
   }
   if (isWaypointLimitReached) {
-    return (
-      <Notice
-        title="This route is full"
-        message="Finish it, and record the rest as a new route."
-        style={styles.notice}
-      />
-    );
+    return <Notice message={RECORDING_MESSAGES.WAYPOINT_LIMIT_REACHED} style={styles.notice} />;
   }
   if (route.state === 'PAUSED') {
     return (

@@ -1,5 +1,6 @@
 import { useTheme } from 'react-native-paper';
 
+import { MAX_ACCURACY_M } from '../../../../core/recording/createFixFilter.js';
 import { ACCESS_PROBLEM_TEXTS } from '../../LocationAccess/accessProblems.js';
 import { useAccessProblem } from '../../LocationAccess/useAccessProblem.js';
 import Card from '../../common/Card.js';
@@ -8,7 +9,6 @@ import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useGpsPreview } from '../useGpsPreview.js';
 
-const MAX_ACCURACY_M = 50;
 const MAX_PREVIEW_AGE_MS = 20000;
 
 const GpsReadiness = () => {

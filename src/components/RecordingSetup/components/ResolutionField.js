@@ -1,8 +1,8 @@
+import { BASE_SPACING_M } from '../../../../core/recording/selectWaypoints.js';
 import { RESOLUTION_LABELS } from '../../../../core/text/routeLabels.js';
 import ChoiceField from '../../common/ChoiceField.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 
-const BASE_SPACING_M = { LOW: 50, MEDIUM: 20, HIGH: 8 };
 const ADVICE = {
   LOW: 'Enough for long, straight routes.',
   MEDIUM: 'Right for most routes.',

@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { unfinishedRouteAtom } from '../../../state/selectors.js';
 import { spacing } from '../../../styles/theme.js';
-import { describeRecordingError } from '../../LiveRecording/describeRecordingError.js';
+import {
+  RECORDING_MESSAGES,
+  describeRecordingError,
+} from '../../LiveRecording/describeRecordingError.js';
 import ActionButton from '../../common/ActionButton.js';
 import Notice from '../../common/Notice.js';
 import SecondaryText from '../../common/SecondaryText.js';
@@ -18,7 +21,7 @@ const StartFooter = ({ prompt, error, isValid, isStarting, onStart }) => {
       {isBlocked && (
         <Notice
           tone="warning"
-          message="Finish the route that you are recording first."
+          message={RECORDING_MESSAGES.RECORDING_IN_PROGRESS}
           action={{ label: 'Open it', onPress: () => navigation.navigate('LiveRecording') }}
         />
       )}

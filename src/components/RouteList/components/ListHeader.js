@@ -7,6 +7,7 @@ import { unreadableRouteCountAtom } from '../../../state/atoms.js';
 import { unfinishedRouteAtom } from '../../../state/selectors.js';
 import { spacing } from '../../../styles/theme.js';
 import Notice from '../../common/Notice.js';
+import SyncProgress from '../../status/SyncProgress.js';
 
 const ListHeader = () => {
   const unfinishedRoute = useAtomValue(unfinishedRouteAtom);
@@ -14,6 +15,7 @@ const ListHeader = () => {
   return (
     <View style={styles.header}>
       {unfinishedRoute && <UnfinishedRouteCard route={unfinishedRoute} />}
+      <SyncProgress />
       {unreadableCount > 0 && (
         <Notice
           tone="warning"
