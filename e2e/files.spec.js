@@ -118,6 +118,27 @@ test('a GTFS feed asks for the agency and service once', async ({ device }) => {
   });
 });
 
+test('a long export shows progress, and leaving the screen cancels it', async ({ device }) => {
+  const { page } = device;
+  const fileNames = [];
+  page.on('download', (download) => fileNames.push(download.suggestedFilename()));
+  await device.addRoutes([createFinishedRoute({ waypointCount: 5000 })]);
+  await openExportOfAllRoutes(device);
+  // With timers paused, the export waits at its first progress report.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60000);
+  await getButton(page, 'Share').click();
+  await expect(page.getByRole('progressbar', { name: 'Preparing the file' })).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Share')).toHaveCount(0);
+  await page.clock.resume();
+
+  await getButton(page, 'Export').click();
+  await chooseFormat(device, 'Stop table');
+  const { fileName } = await shareFile(device);
+  expect(fileNames).toEqual([fileName]);
+});
+
 test('a failed export names its cause', async ({ device }) => {
   await device.addRoutes([createFinishedRoute({ stopCount: 0 })]);
   await openExportOfAllRoutes(device);

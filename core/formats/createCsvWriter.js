@@ -44,21 +44,29 @@ const COLUMNS = {
   time_zone: (_, route) => route.timeZone,
 };
 
-/** Throws AppError NO_STOPS if the table of `routes` would have no rows. */
-export function createCsvWriter({ routes }) {
+const applyDecimalComma = (value) =>
+  typeof value === 'number' ? String(value).replace('.', ',') : value;
+
+/**
+ * `usesDecimalComma` selects the dialect that Excel expects in such locales, with semicolons.
+ * Throws AppError NO_STOPS if the table of `routes` would have no rows.
+ */
+export function createCsvWriter({ routes, usesDecimalComma }) {
   if (routes.every(({ stops }) => stops.length === 0)) {
     throw new AppError('NO_STOPS', `None of the ${routes.length} routes has a stop`);
   }
-  const parts = [BYTE_ORDER_MARK + [...Object.keys(COLUMNS), 'attribution'].join(',')];
+  const delimiter = usesDecimalComma ? ';' : ',';
+  const parts = [BYTE_ORDER_MARK + [...Object.keys(COLUMNS), 'attribution'].join(delimiter)];
 
   return {
     addEntry({ route, hasOsmData }) {
       if (route.stops.length === 0) return;
-      const rows = route.stops.map((stop) => [
-        ...Object.values(COLUMNS).map((getValue) => getValue(stop, route)),
-        hasOsmData ? `© ${OSM_AUTHOR}` : null,
-      ]);
-      parts.push(Papa.unparse(rows, { newline: NEWLINE, quotes: hasSeparator }));
+      const rows = route.stops.map((stop) => {
+        const row = Object.values(COLUMNS).map((getValue) => getValue(stop, route));
+        row.push(hasOsmData ? `© ${OSM_AUTHOR}` : null);
+        return usesDecimalComma ? row.map(applyDecimalComma) : row;
+      });
+      parts.push(Papa.unparse(rows, { delimiter, newline: NEWLINE, quotes: hasSeparator }));
     },
 
     finishFile: () => parts.join(NEWLINE) + NEWLINE,

@@ -9,7 +9,8 @@ const EXPORT_AGAIN = 'Export it again from the app that made it.';
 function describeUnusableTracks({ omissionCounts, markerCount, plannedRouteCount }) {
   const advice = 'Choose a recording of a ride, with a time at each point.';
   const trackTexts = describeOmissions(omissionCounts);
-  if (trackTexts.length > 0) return `This file has only ${trackTexts.join(' and ')}. ${advice}`;
+  if (trackTexts.length > 0)
+    return `Nothing to import: this file has ${trackTexts.join(' and ')}. ${advice}`;
   const contents = [
     plannedRouteCount && formatCount(plannedRouteCount, 'planned route'),
     markerCount && formatCount(markerCount, 'waypoint'),

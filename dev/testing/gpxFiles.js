@@ -24,8 +24,8 @@ export const createGpxText = ({ tracks = [], markers = [] }) =>
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<gpx version="1.1" creator="Test logger" xmlns="http://www.topografix.com/GPX/1/1">',
     ...markers.map((marker) => formatPoint('wpt', marker)),
-    ...tracks.flatMap(({ name, segments }) => [
-      `<trk>${formatElement('name', name)}`,
+    ...tracks.flatMap(({ name = '', segments }) => [
+      `<trk>${formatElement('name', escapeXml(name))}`,
       ...segments.flatMap((points) => [
         '<trkseg>',
         ...points.map((point) => formatPoint('trkpt', point)),
@@ -51,3 +51,12 @@ export async function importGpxText({ importer }, text, options) {
   }
   return importer.importDrafts(drafts, options);
 }
+
+/** Functions that rewrite a GPX text as another tool would save the same document. */
+export const GPX_VARIANTS = {
+  'a byte order mark': (text) => `\uFEFF${text.trimStart()}`,
+  CRLF: (text) => text.replace(/\r?\n/g, '\r\n'),
+  'single quotes': (text) => text.replace(/="([^"']*)"/g, "='$1'"),
+  'a namespace prefix': (text) =>
+    text.replace(/<(\/?)(?=\w+[\s/>])/g, '<$1g:').replace('xmlns=', 'xmlns:g='),
+};

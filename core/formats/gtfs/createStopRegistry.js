@@ -11,13 +11,12 @@ import {
 } from '../../geo/sphere.js';
 import { findPartitionIndex, getOffsetsM } from '../../track/waypoints.js';
 
-// Early and late taps scatter along the road; only GPS error scatters across it.
-const MAX_ALONG_TRACK_M = 70;
-const MAX_CROSS_TRACK_M = 30;
-const MAX_HEADING_DIFFERENCE_DEG = 50;
-// Runs of one service pass a corner stop alike, whichever side of the corner they were tapped on.
-const MAX_SERVICE_HEADING_DIFFERENCE_DEG = 110;
-const HEADING_SPAN_M = 10;
+// Runs of one service call at the same stops, so early and late taps match, even around a corner.
+const SAME_SERVICE_LIMITS = { distanceM: 70, crossTrackM: 70, headingDifferenceDeg: 110 };
+// Another service may call at the next bay, on a parallel street or on the cross street.
+const OTHER_SERVICE_LIMITS = { distanceM: 50, crossTrackM: 25, headingDifferenceDeg: 45 };
+const MAX_DIFFERENT_NAME_DISTANCE_M = 30;
+const HEADING_WINDOW_M = 30;
 // Within one run, only stops this far apart along the path can be one stop, as on a loop.
 const MIN_REVISIT_DISTANCE_M = 300;
 const CELL_SIZE_DEG = 100 / METERS_PER_DEGREE;
@@ -27,8 +26,14 @@ function computeHeadingDeg(waypoints, offsetM) {
   const offsetsM = getOffsetsM(waypoints);
   const findIndex = (targetM) =>
     findPartitionIndex(1, waypoints.length - 1, (index) => offsetsM[index] < targetM);
-  const from = waypoints[findIndex(offsetM - HEADING_SPAN_M) - 1];
-  return computeBearingDeg(from, waypoints[findIndex(offsetM + HEADING_SPAN_M)]);
+  const endM = Math.min(
+    Math.max(offsetM + HEADING_WINDOW_M / 2, HEADING_WINDOW_M),
+    offsetsM[offsetsM.length - 1]
+  );
+  return computeBearingDeg(
+    waypoints[findIndex(endM - HEADING_WINDOW_M) - 1],
+    waypoints[findIndex(endM)]
+  );
 }
 
 /** Returns the keys of the 3 × 3 grid cells around `point`; the first is its own. */
@@ -50,14 +55,14 @@ function measureMatchM(visit, feedStop) {
     stop.nameSource === 'MANUAL' &&
     feedStop.nameSource === 'MANUAL' &&
     stop.name.toLowerCase() !== feedStop.name.toLowerCase();
-  if (distanceM > (hasOtherManualName ? MAX_CROSS_TRACK_M : MAX_ALONG_TRACK_M)) return Infinity;
+  if (hasOtherManualName && distanceM > MAX_DIFFERENT_NAME_DISTANCE_M) return Infinity;
 
-  const differenceDeg = computeAngleDifferenceDeg(headingDeg, feedStop.headingDeg);
+  const limits = feedStop.serviceKeys.has(serviceKey) ? SAME_SERVICE_LIMITS : OTHER_SERVICE_LIMITS;
   const headingRad = headingDeg * RADIANS_PER_DEGREE;
-  const crossTrackM = Math.abs(x * Math.cos(headingRad) - y * Math.sin(headingRad));
-  const isMatch = feedStop.serviceKeys.has(serviceKey)
-    ? differenceDeg <= MAX_SERVICE_HEADING_DIFFERENCE_DEG
-    : differenceDeg <= MAX_HEADING_DIFFERENCE_DEG && crossTrackM <= MAX_CROSS_TRACK_M;
+  const isMatch =
+    distanceM <= limits.distanceM &&
+    Math.abs(x * Math.cos(headingRad) - y * Math.sin(headingRad)) <= limits.crossTrackM &&
+    computeAngleDifferenceDeg(headingDeg, feedStop.headingDeg) <= limits.headingDifferenceDeg;
   return isMatch ? distanceM : Infinity;
 }
 

@@ -19,6 +19,13 @@ const CONVERTED_FRACTION = 0.95;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 // OSMTracker gives every track one fixed name, and puts the user's name in the file name.
 const DEFAULT_TRACK_NAME_PATTERN = /OSMTracker|^untitled$/i;
+const TIMESTAMP_PATTERN = /\d{4}([ -]\d\d){2}(([ T-]\d\d){3})?/;
+
+/** Returns the words of `fileName` without its timestamp, so that runs of one route share a name. */
+function convertFileName(fileName) {
+  const stem = fileName.replace(/\.\w+$/, '').replace(/_/g, ' ');
+  return stem.replace(TIMESTAMP_PATTERN, ' ').trim() || stem;
+}
 
 function selectName({ fields: { name = '' }, extensions }, fallbackName) {
   if (extensions.routeId) return name;
@@ -74,7 +81,7 @@ function createDraft(gpxTrack, { routeFields, tracks }, { fallbackName, resoluti
  */
 export async function createPreview(text, { fileName, resolution, getTimeZone, onProgress }) {
   const gpx = await parseGpx(text, scaleProgress(onProgress, 0, PARSED_FRACTION));
-  const fallbackName = gpx.name?.trim() || fileName.replace(/\.\w+$/, '').replace(/_/g, ' ');
+  const fallbackName = gpx.name?.trim() || convertFileName(fileName);
   const omissionCounts = {};
   const countOmission = (reason, count) => {
     if (count > 0) omissionCounts[reason] = (omissionCounts[reason] ?? 0) + count;

@@ -1,4 +1,4 @@
-import { MAX_NOTES_LENGTH, MAX_STOP_COUNT, MAX_WAYPOINT_COUNT } from '../../limits.js';
+import { MAX_NOTES_LENGTH, MAX_STOP_COUNT } from '../../limits.js';
 import { formatCount } from '../../text/formatQuantity.js';
 
 // Maps a reason to [noun, qualifier].
@@ -8,7 +8,7 @@ const OMISSION_TEXTS = {
   TRACK_WITHOUT_TIMES: ['track', 'with no times'],
   TRACK_WITH_EQUAL_TIMES: ['track', 'with too few points at different times'],
   TRACK_INACCURATE: ['track', 'with too few accurate points'],
-  TRACK_TOO_LONG: ['track', `over the limit of ${MAX_WAYPOINT_COUNT.toLocaleString('en')} points`],
+  TRACK_TOO_LONG: ['track', 'with too many points for one route'],
   PLANNED_ROUTE: ['planned route', 'with no recorded track'],
   POINT_WITHOUT_POSITION: ['point', 'with no valid position'],
   POINT_WITHOUT_TIME: ['point', 'with no valid time'],

@@ -2,15 +2,18 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
 import ContentNotices from './components/ContentNotices.js';
+import DecimalCommaSwitch from './components/DecimalCommaSwitch.js';
 import FeedSection from './components/FeedSection.js';
 import FormatChoice from './components/FormatChoice.js';
 import SelectionSummary from './components/SelectionSummary.js';
 import { describeFileError } from '../../../core/formats/describeFileError.js';
+import { MAX_IMPORT_BYTES } from '../../../core/limits.js';
 import { settingsAtom } from '../../state/atoms.js';
 import { routesByIdAtom } from '../../state/selectors.js';
 import ActionButton from '../common/ActionButton.js';
 import ChoiceField from '../common/ChoiceField.js';
 import EmptyState from '../common/EmptyState.js';
+import Notice from '../common/Notice.js';
 import Page from '../common/Page.js';
 import ProgressButton from '../common/ProgressButton.js';
 import SecondaryText from '../common/SecondaryText.js';
@@ -18,6 +21,8 @@ import { useProgressAction } from '../hooks/useProgressAction.js';
 import { useServices } from '../hooks/useServices.js';
 
 const PATH_LABELS = { SNAPPED: 'Snapped to roads', RAW: 'As recorded' };
+const OVERSIZED_MESSAGE =
+  'That file is too large to import back. For a backup, export fewer routes at a time.';
 
 const ExportScreen = ({ navigation, route: { params } }) => {
   const { exporter } = useServices();
@@ -28,9 +33,12 @@ const ExportScreen = ({ navigation, route: { params } }) => {
   const [format, setFormat] = useState('GPX');
   const [path, setPath] = useState('SNAPPED');
   const [sharedFormat, setSharedFormat] = useState(null);
-  const share = useProgressAction((onProgress) => {
+  const [isOversized, setIsOversized] = useState(false);
+  const share = useProgressAction(async (onProgress) => {
     setSharedFormat(format);
-    return exporter.shareRoutes(routeIds, { format, isRaw: path === 'RAW', onProgress });
+    const isRaw = path === 'RAW';
+    const { content } = await exporter.shareRoutes(routeIds, { format, isRaw, onProgress });
+    setIsOversized(format === 'GPX' && content.length > MAX_IMPORT_BYTES);
   });
   const editFeedDetails = () => navigation.navigate('FeedDetails');
 
@@ -57,9 +65,11 @@ const ExportScreen = ({ navigation, route: { params } }) => {
           />
         )
       }>
+      {isOversized && <Notice tone="warning" message={OVERSIZED_MESSAGE} />}
       <SelectionSummary routes={routes} />
       <FormatChoice value={format} onChange={setFormat} />
       <ContentNotices routes={routes} format={format} />
+      {format === 'CSV' && <DecimalCommaSwitch />}
       {format === 'GTFS' && <FeedSection feedDetails={feedDetails} onEdit={editFeedDetails} />}
       {routes.some((route) => route.snappedTrackId) && (
         <ChoiceField label="Path" options={PATH_LABELS} value={path} onChange={setPath} />

@@ -4,17 +4,20 @@ import { useEffect, useState } from 'react';
 
 import ServiceDayChoice from './components/ServiceDayChoice.js';
 import { createFeedFields, validateFeedFields } from '../../../core/formats/gtfs/feedDetails.js';
+import { describeError } from '../../../core/text/describeError.js';
+import { formatCount } from '../../../core/text/formatQuantity.js';
 import { settingsAtom } from '../../state/atoms.js';
-import ActionButton from '../common/ActionButton.js';
 import Page from '../common/Page.js';
+import ProgressButton from '../common/ProgressButton.js';
 import SecondaryText from '../common/SecondaryText.js';
 import Section from '../common/Section.js';
 import TextField from '../common/TextField.js';
 import UnsavedChangesGuard from '../common/UnsavedChangesGuard.js';
+import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useServices } from '../hooks/useServices.js';
 
 const FeedDetailsScreen = ({ navigation }) => {
-  const { exporter, settings, snackbar } = useServices();
+  const { exporter, settings } = useServices();
   const { feedDetails } = useAtomValue(settingsAtom);
   const [initialFields] = useState(() => createFeedFields(feedDetails, exporter.getToday()));
   const [fields, setFields] = useState(initialFields);
@@ -25,11 +28,15 @@ const FeedDetailsScreen = ({ navigation }) => {
     if (status === 'SAVED') navigation.goBack();
   }, [status, navigation]);
 
-  const handleSave = () =>
-    snackbar.runWithRetry(async () => {
-      if (values) await settings.updateSettings({ feedDetails: values });
-      setStatus(values ? 'SAVED' : 'REJECTED');
-    });
+  const save = useAsyncAction(async () => {
+    if (values) await settings.updateSettings({ feedDetails: values });
+    setStatus(values ? 'SAVED' : 'REJECTED');
+  });
+  // On a small screen, the invalid field can be out of view.
+  const errorSummary =
+    status === 'REJECTED' &&
+    !values &&
+    `Correct ${formatCount(Object.keys(errors).length, 'field')} to save.`;
   const getFieldProps = (name, changeEvent = 'onChangeText') => ({
     value: fields[name],
     error: status === 'REJECTED' ? errors[name] : undefined,
@@ -39,7 +46,13 @@ const FeedDetailsScreen = ({ navigation }) => {
   return (
     <Page
       title="Agency and service"
-      footer={<ActionButton fill label="Save" onPress={handleSave} />}>
+      footer={
+        <ProgressButton
+          label="Save"
+          action={save}
+          errorMessage={save.error ? describeError(save.error) : errorSummary}
+        />
+      }>
       <SecondaryText>
         A GTFS feed says who runs the buses and on which days. Stoptrace remembers this for your
         next feed.

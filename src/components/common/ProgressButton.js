@@ -6,11 +6,11 @@ import Notice from './Notice.js';
 import SecondaryText from './SecondaryText.js';
 import { radii, spacing } from '../../styles/theme.js';
 
-/** A footer button for `action`, a useProgressAction result, below its progress or `errorMessage`. */
+/** A footer button that runs `action`, below its progress, if it reports any, or `errorMessage`. */
 const ProgressButton = ({ action, progressLabel, errorMessage, ...buttonProps }) => (
   <View style={styles.column}>
     {errorMessage ? <Notice message={errorMessage} /> : null}
-    {action.isRunning && (
+    {action.isRunning && action.progress !== undefined && (
       <>
         <SecondaryText>
           {progressLabel} · {Math.round(action.progress * 100)}%

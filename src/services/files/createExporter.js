@@ -37,15 +37,15 @@ export function createExporter({ store, database, routes: routeService, files, c
   async function createFile(routeIds, { format, isRaw = false, onProgress = noop }) {
     const { mimeType, createWriter } = FORMATS[format];
     const routes = sortBy(routeIds.map(routeService.getRoute), ['startedAt']);
-    const { feedDetails } = store.get(settingsAtom);
-    const writer = createWriter({ routes, feedDetails, createdAt: clock.now() });
+    const { feedDetails, usesDecimalComma } = store.get(settingsAtom);
+    const writer = createWriter({ routes, feedDetails, usesDecimalComma, createdAt: clock.now() });
     const addRoute = async (route, onRouteProgress) =>
       writer.addEntry(await loadEntry(route, isRaw), onRouteProgress);
     await forEachItem(routes, addRoute, onProgress);
     return { fileName: getFileName(routes, format), mimeType, content: await writer.finishFile() };
   }
 
-  /** Opens the share sheet with the result of createFile. */
+  /** Opens the share sheet with the result of createFile, and returns it. */
   async function shareRoutes(routeIds, options) {
     const file = await createFile(routeIds, options);
     try {
@@ -53,6 +53,7 @@ export function createExporter({ store, database, routes: routeService, files, c
     } catch (error) {
       throw new AppError('SHARE_FAILED', `Sharing ${file.fileName} failed: ${error.message}`);
     }
+    return file;
   }
 
   const getToday = () => getLocalDate(clock.now(), device.getTimeZone().utcOffsetMinutes);

@@ -176,6 +176,15 @@ describe('CSV', () => {
     }
   );
 
+  test('uses semicolons and decimal commas if the setting is on', async () => {
+    await services.settings.updateSettings({ usesDecimalComma: true });
+    const content = await exportCsv(
+      createEntry([{ manualName: 'St. Ives', lat: 52.3, lon: -1.5 }])
+    );
+    expect(content).toContain(';name;latitude;longitude;');
+    expect(content).toContain(';St. Ives;52,3;-1,5;');
+  });
+
   test('refuses routes without any stop', async () => {
     expect(await exportCsv(createEntry([])).catch(describeFileError)).toContain('no stops');
   });

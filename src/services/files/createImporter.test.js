@@ -5,7 +5,12 @@ import { describeOmissions } from '../../../core/formats/import/describeOmission
 import { translatePoint } from '../../../core/geo/sphere.js';
 import { MAX_IMPORT_BYTES, MAX_STOP_COUNT } from '../../../core/limits.js';
 import { createTestDevice } from '../../../dev/testing/createTestDevice.js';
-import { createGpxText, createPickedFile, importGpxText } from '../../../dev/testing/gpxFiles.js';
+import {
+  createGpxText,
+  createPickedFile,
+  GPX_VARIANTS,
+  importGpxText,
+} from '../../../dev/testing/gpxFiles.js';
 import { routesAtom } from '../../state/selectors.js';
 
 const START_TIME = Date.UTC(2019, 9, 22, 11);
@@ -60,13 +65,8 @@ test('filters and thins another tool’s track, and gives its stops their dwells
 });
 
 test.each([
-  ['a byte order mark and a blank line', (text) => `\uFEFF\n${text}`],
-  ['CRLF', (text) => text.replaceAll('\n', '\r\n')],
-  ['single quotes', (text) => text.replaceAll('"', "'")],
-  [
-    'a namespace prefix',
-    (text) => text.replace(/<(\/?)(?=\w)/g, '<$1g:').replace('xmlns', 'xmlns:g'),
-  ],
+  ...Object.entries(GPX_VARIANTS),
+  ['a leading blank line', (text) => `\n${text}`],
   ['GPX 1.0', (text) => text.replace('1.1', '1.0').replace('GPX/1/1', 'GPX/1/0')],
   ['CDATA and comments', (text) => text.replace('Marché', '<![CDATA[Mar]]><!-- x -->ch&#233;')],
   ['padded values', (text) => text.replace(/<(time|name)>/g, '<$1>\n  ')],
@@ -89,7 +89,7 @@ test('takes the UTC offset that the times state', async () => {
 
 test('names a route after the file if the track has only a default name', async () => {
   const text = RIDE_TEXT.replace('Line 54', 'Tracked with OSMTracker for Android™');
-  const { drafts } = await previewText(text, '54___Abobo.gpx');
+  const { drafts } = await previewText(text, '54___Abobo_2019-10-22_11-38-43.gpx');
   expect(drafts[0].fields).toEqual({
     name: '54 Abobo',
     serviceType: 'REGULAR',

@@ -3,14 +3,12 @@ import { useCallback, useEffect, useState } from 'react';
 
 import DraftItem from './DraftItem.js';
 import PagedList from './PagedList.js';
+import PreviewHeader from './PreviewHeader.js';
 import { describeFileError } from '../../../../core/formats/describeFileError.js';
-import { describeOmissions } from '../../../../core/formats/import/describeOmissions.js';
 import { validateRouteFields } from '../../../../core/route/routeFields.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
-import Notice from '../../common/Notice.js';
 import Page from '../../common/Page.js';
 import ProgressButton from '../../common/ProgressButton.js';
-import SecondaryText from '../../common/SecondaryText.js';
 import UnsavedChangesGuard from '../../common/UnsavedChangesGuard.js';
 import { useProgressAction } from '../../hooks/useProgressAction.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -28,7 +26,6 @@ const ImportPreview = ({ preview }) => {
   const [expandedIndex, setExpandedIndex] = useState(-1);
   const [importedRoutes, setImportedRoutes] = useState(null);
   const selectedDrafts = drafts.filter((draft) => draft.isSelected);
-  const omissions = describeOmissions(preview.omissionCounts);
 
   const updateDraft = useCallback(
     (draftIndex, changes) =>
@@ -76,12 +73,11 @@ const ImportPreview = ({ preview }) => {
           errorMessage={save.error && !isErrorResolved && describeFileError(save.error)}
         />
       }>
-      <SecondaryText>
-        {formatCount(drafts.length, 'ride')} found in {preview.fileName}
-      </SecondaryText>
-      {omissions.length > 0 && (
-        <Notice tone="warning" title="Left out" message={omissions.join('\n')} />
-      )}
+      <PreviewHeader
+        preview={preview}
+        isAllSelected={selectedDrafts.length === drafts.length}
+        onSelectAll={(isSelected) => setDrafts(drafts.map((draft) => ({ ...draft, isSelected })))}
+      />
       <PagedList items={drafts} requiredIndex={expandedIndex} renderItem={renderDraft} />
       <UnsavedChangesGuard hasChanges={drafts !== initialDrafts && !importedRoutes} />
     </Page>
