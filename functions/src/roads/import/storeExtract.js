@@ -10,12 +10,17 @@ const MANIFEST_COLLECTION = 'roadExtracts';
 const SAMPLE_SIZE = 1000;
 const MAX_BATCH_LENGTH = 400;
 const BATCH_SIZE_BYTES = 3 * 1024 * 1024;
-const MIN_SHARED_WAYS_IN_REGION = 0.5;
-const MIN_SHARED_WAYS_IN_SUPERSET = 0.9;
+const MIN_FRACTION_IN_NEW_VERSION = 0.5;
+const MIN_WAY_FRACTION_IN_SUPERSET = 0.9;
 
 function sampleEvenly(values) {
   const step = Math.ceil(values.length / SAMPLE_SIZE);
   return values.filter((_, index) => index % step === 0);
+}
+
+function computeSharedFraction(sample, values) {
+  const sampleSet = new Set(sample);
+  return values.filter((value) => sampleSet.has(value)).length / sampleSet.size;
 }
 
 /**
@@ -23,13 +28,13 @@ function sampleEvenly(values) {
  * name is not enough, since unrelated files are often all called roads.osm.pbf.
  */
 function isReplacement(extract, region, manifest) {
-  const sample = new Set(manifest.wayIdSample);
-  const sharedFraction = extract.wayIds.filter((id) => sample.has(id)).length / sample.size;
-  if (region === manifest.region) return sharedFraction >= MIN_SHARED_WAYS_IN_REGION;
-  return (
-    sharedFraction >= MIN_SHARED_WAYS_IN_SUPERSET &&
-    manifest.tileIdSample.every((tileId) => extract.partsByTileId.has(tileId))
-  );
+  const wayFraction = computeSharedFraction(manifest.wayIdSample, extract.wayIds);
+  const tileFraction = computeSharedFraction(manifest.tileIdSample, [
+    ...extract.partsByTileId.keys(),
+  ]);
+  return region === manifest.region
+    ? Math.min(wayFraction, tileFraction) >= MIN_FRACTION_IN_NEW_VERSION
+    : wayFraction >= MIN_WAY_FRACTION_IN_SUPERSET && tileFraction === 1;
 }
 
 async function writeTiles(firestore, partsByTileId, sharedFields, onProgress) {

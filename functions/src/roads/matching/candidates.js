@@ -93,8 +93,9 @@ export class CandidateSet {
     if (cost >= this.maxCost) return;
     const { observation } = this;
     for (const { edge, fraction } of network.findEdges(observation, observation.radiusM)) {
-      const prior = createPriorState(cost, fraction * edge.lengthM, observation);
-      this.addCandidate(previous, startRoute(edge), prior);
+      const offsetM = fraction * edge.lengthM;
+      const prior = createPriorState(cost, offsetM, observation);
+      this.addCandidate(previous, startRoute(edge, offsetM), prior);
     }
   }
 

@@ -55,10 +55,9 @@ export class Decoder {
     const sources = previousSet.listCandidates();
     const exitCost =
       sources.length > 0 ? sources[0].cost + parameters.OFF_ROAD_SWITCH_COST : Infinity;
-    const travelCost =
-      parameters.OFF_ROAD_COST + parameters.OFF_ROAD_COST_PER_M * observation.travelM;
+    const travelCost = parameters.OFF_ROAD_COST_PER_M * observation.travelM;
     const nextOffRoad = createOffRoadCandidate(
-      Math.min(offRoad.cost, exitCost) + travelCost,
+      Math.min(offRoad.cost, exitCost) + travelCost + parameters.OFF_ROAD_COST,
       exitCost < offRoad.cost ? sources[0] : offRoad
     );
 
@@ -68,7 +67,9 @@ export class Decoder {
         break;
       this.transitionSearch.addTransitions(source, set);
     }
-    const entryCost = offRoad.previous ? offRoad.cost + parameters.OFF_ROAD_SWITCH_COST : 0;
+    const entryCost = offRoad.previous
+      ? offRoad.cost + travelCost + parameters.OFF_ROAD_SWITCH_COST
+      : 0;
     set.addNearbyCandidates(this.network, offRoad, entryCost);
 
     this.evaluationCount += set.evaluationCount;

@@ -34,7 +34,12 @@ export const computeRouteCost = (step, offsetM) =>
 
 export const getEndM = (step) => step.startM + step.edge.lengthM;
 
-export const startRoute = (edge) => createStep(edge, null, 0, 0, getEntryCost(edge));
+/** Returns a route that starts `offsetM` along `edge`; the part before that is not charged. */
+export function startRoute(edge, offsetM) {
+  const step = createStep(edge, null, 0, 0, getEntryCost(edge));
+  step.entryCost -= step.costPerM * offsetM;
+  return step;
+}
 
 export const extendRoute = (step, nextEdge, entryCost) =>
   createStep(nextEdge, step, getEndM(step), getEndM(step), entryCost);

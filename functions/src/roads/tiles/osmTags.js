@@ -17,6 +17,7 @@ const PATH_HIGHWAYS = ['path', 'cycleway', 'footway'];
 const MINOR_SERVICES = ['parking_aisle', 'driveway', 'drive-through', 'emergency_access'];
 const ALLOWED_ACCESS = ['yes', 'designated', 'official', 'permissive'];
 const DENIED_ACCESS = ['no', 'private', 'agricultural', 'forestry', 'emergency', 'military'];
+const ONE_WAY_VALUES = ['yes', 'true', '1', '-1'];
 const CONTRAFLOW_KEY = /^(lanes:(bus|psv)|(bus|psv)(:lanes)?):backward$/;
 const BUSWAY_KEY = /^busway(:|$)/;
 
@@ -57,8 +58,8 @@ function getBusDirection(tags) {
   const isImplied =
     tags.highway === 'motorway' || tags.junction === 'roundabout' || tags.junction === 'circular';
   const value = tags['oneway:bus'] ?? tags['oneway:psv'] ?? tags.oneway ?? (isImplied && 'yes');
-  if (value === '-1') return -1;
-  return ['yes', 'true', '1'].includes(value) && !hasContraflowLane(tags) ? 1 : 0;
+  if (!ONE_WAY_VALUES.includes(value) || hasContraflowLane(tags)) return 0;
+  return value === '-1' ? -1 : 1;
 }
 
 /** Returns the attributes and `nodeIds` of the road that `way` is, or null if it is not one. */

@@ -1,0 +1,266 @@
+import { mean, range } from 'es-toolkit';
+import * as fc from 'fast-check';
+
+import { snapWaypoints } from './snapWaypoints.js';
+import { projectPoint, translatePoint } from '../../../core/geo/sphere.js';
+import { buildTrack } from '../../../core/recording/buildTrack.js';
+import { getOffsetsM, locateTime, splitSegments } from '../../../core/track/waypoints.js';
+import { createMemoryTileSource } from '../../../dev/roads/createMemoryTileSource.js';
+import { createGridRoads, createRoadElements } from '../../../dev/roads/planarRoads.js';
+import { simulateRide } from '../../../dev/simulation/simulateRide.js';
+import {
+  createPlanarRoute,
+  getPlanarPoint,
+  getPlanarTime,
+} from '../../../dev/testing/createPlanarRoute.js';
+import { createSampleTown } from '../../../dev/town/createSampleTown.js';
+import { createTownElements } from '../../../dev/town/createTownElements.js';
+
+const DRIFT_M = [3, 4];
+
+/** Parses "eastM,northM" positions. A third value, PAUSE or OUTAGE, hides the way there. */
+const parseCorners = (text) =>
+  text.split(' ').map((corner) => {
+    const [eastM, northM, gap] = corner.split(',');
+    return [Number(eastM), Number(northM), { gap }];
+  });
+
+const createRoad = (text, tags) => ({
+  positions: parseCorners(text).map((corner) => corner.slice(0, 2)),
+  tags,
+});
+
+/** Returns the waypoints of a drive at 10 m/s, each displaced by DRIFT_M. */
+function createDrive(text) {
+  const { waypoints } = createPlanarRoute({ corners: parseCorners(text), spacingM: 20 }).tracks
+    .rawTrack;
+  return waypoints.map((waypoint) => ({ ...waypoint, ...translatePoint(waypoint, ...DRIFT_M) }));
+}
+
+const snapToRoads = async (waypoints, roads) =>
+  snapWaypoints(waypoints, await createMemoryTileSource(createRoadElements(roads)));
+
+function getPosition(point) {
+  const { x, y } = projectPoint(getPlanarPoint(0, 0), point);
+  return [Math.round(x) + 0, Math.round(y) + 0];
+}
+
+const getNorthingsM = (path) => [...new Set(path.map((point) => getPosition(point)[1]))];
+
+function expectLength(path, expectedM, toleranceM = 5) {
+  expect(Math.abs(getOffsetsM(path).at(-1) - expectedM)).toBeLessThanOrEqual(toleranceM);
+}
+
+describe('geometry and times', () => {
+  test('the path holds the road nodes between sparse waypoints, at interpolated times', async () => {
+    const waypoints = createDrive('0,0 330,0 330,300').filter((_, index) => index % 4 === 0);
+    const path = await snapToRoads(waypoints, [createRoad('-50,0 330,0 330,400')]);
+    const corner = path.find((point) => String(getPosition(point)) === '330,0');
+    expect(Math.abs(corner.recordedAt - getPlanarTime(33))).toBeLessThan(1000);
+    expectLength(path, 630);
+  });
+
+  test('a road is followed across tiles, also where a tile holds none of its nodes', async () => {
+    const roads = [createRoad('0,0 9000,0'), createRoad('9000,0 9000,3000 9000,6000')];
+    const path = await snapToRoads(createDrive('4000,0 9000,0 9000,5000'), roads);
+    expect(path.map(getPosition).filter(([x, y]) => x !== 9000 && y !== 0)).toEqual([]);
+    expectLength(path, 10000);
+  });
+
+  test('a ride across the antimeridian is snapped', async () => {
+    const getPoint = (eastM, northM) => translatePoint({ lat: -16.8, lon: 179.995 }, eastM, northM);
+    const elements = createRoadElements([createRoad('-50,0 500,0 600,0 1500,0')], getPoint);
+    const waypoints = createDrive('0,0 1400,0').map((point) => ({
+      ...point,
+      ...getPoint(...getPosition(point)),
+    }));
+    const path = await snapWaypoints(waypoints, await createMemoryTileSource(elements));
+    expect(new Set(path.map((point) => point.lat))).toEqual(new Set([-16.8]));
+    expectLength(path, 1400);
+  });
+
+  test.each(['LOW', 'MEDIUM', 'HIGH'])(
+    'passing times select the offsets of the stops at %s',
+    async (resolution) => {
+      const tileSource = await createMemoryTileSource(createTownElements());
+      for (const line of createSampleTown().lines) {
+        const { fixes, truth } = simulateRide(line, { seed: 5 });
+        const { waypoints } = await buildTrack([fixes], resolution);
+        const path = await snapWaypoints(waypoints, tileSource);
+        const errorsM = truth.stops.map((stop) =>
+          Math.abs(locateTime(path, stop.arrivalTime).offsetM - stop.offsetM)
+        );
+        expect(mean(errorsM)).toBeLessThan(10);
+        expectLength(path, truth.distanceM, 20);
+      }
+    }
+  );
+
+  test('fixes reflected onto a parallel street do not move the path', async () => {
+    const waypoints = createDrive('20,0 1100,0').map((point, index) =>
+      index >= 20 && index < 24 ? { ...point, ...translatePoint(point, 0, 55) } : point
+    );
+    expect(getNorthingsM(await snapToRoads(waypoints, createGridRoads(1200, 120, 60)))).toEqual([
+      0,
+    ]);
+  });
+
+  test('a fix is trusted according to its accuracy', async () => {
+    const snapWithAccuracy = (accuracyM) =>
+      snapToRoads(
+        createDrive('0,45 600,45').map((point) => ({ ...point, accuracyM })),
+        [createRoad('0,0 700,0')]
+      );
+    expect(await snapWithAccuracy(3)).toBeNull();
+    expect(getNorthingsM(await snapWithAccuracy(35))).toEqual([0]);
+  });
+
+  test.each([null, 0, 36])('a constant speedMps of %s at 10 m/s is ignored', async (speedMps) => {
+    const waypoints = createDrive('50,0 800,0 800,750').map((point) => ({ ...point, speedMps }));
+    expectLength(await snapToRoads(waypoints, createGridRoads(1000, 1000, 100)), 1500);
+  });
+});
+
+describe('bus rules', () => {
+  test('a bus-only road is preferred to an equally near public road', async () => {
+    const roads = [
+      createRoad('0,4 200,4 240,-2 760,-2 800,4 1000,4', { highway: 'primary' }),
+      createRoad('200,4 240,10 760,10 800,4', { highway: 'service', access: 'no', bus: 'yes' }),
+    ];
+    expect((await snapToRoads(createDrive('0,0 1000,0'), roads)).map(getPosition)).toContainEqual([
+      760, 10,
+    ]);
+  });
+
+  test('the carriageway of the direction of travel is preferred to the nearer one', async () => {
+    const roads = [
+      createRoad('0,-10 900,-10', { oneway: 'yes' }),
+      createRoad('900,5 0,5', { oneway: 'yes' }),
+    ];
+    expect(getNorthingsM(await snapToRoads(createDrive('0,0 800,0'), roads))).toEqual([-10]);
+  });
+
+  test('a terminus loop is driven once', async () => {
+    const roads = [
+      createRoad('0,0 400,0'),
+      createRoad('400,0 440,-30 440,30 400,0', { highway: 'service', oneway: 'yes' }),
+    ];
+    expectLength(
+      await snapToRoads(createDrive('100,0 400,0 440,-30 440,30 400,0 100,0'), roads),
+      760,
+      10
+    );
+  });
+
+  test('a spur is driven to its end and back', async () => {
+    const roads = [createRoad('0,0 400,0 800,0'), createRoad('400,0 400,150')];
+    const path = await snapToRoads(createDrive('50,0 400,0 400,150 400,0 750,0'), roads);
+    expect(path.map(getPosition)).toContainEqual([400, 150]);
+    expectLength(path, 1000);
+  });
+
+  test('a U-turn far from any node stays where the bus turned', async () => {
+    const path = await snapToRoads(createDrive('100,0 700,0 100,0'), [createRoad('0,0 2000,0')]);
+    expect(getNorthingsM(path)).toEqual([0]);
+    expectLength(path, 1200, 15);
+  });
+});
+
+describe('gaps and missing roads', () => {
+  test('an outage is routed along the roads', async () => {
+    const waypoints = createDrive('0,0 2000,0 2000,2000').filter(
+      (_, index) => index < 25 || index > 175
+    );
+    const path = await snapToRoads(waypoints, [createRoad('-50,0 2000,0 2000,2100')]);
+    expect(path.map(getPosition)).toContainEqual([2000, 0]);
+    expectLength(path, 4000);
+  });
+
+  test('an outage is left straight if the only road is too long for its duration', async () => {
+    const roads = [createRoad('0,0 500,0 500,600 900,600 900,0 1500,0')];
+    expectLength(await snapToRoads(createDrive('0,0 480,0 920,0,OUTAGE 1400,0'), roads), 1400);
+  });
+
+  test('segments are not joined across a pause', async () => {
+    const path = await snapToRoads(createDrive('0,0 400,0 900,0,PAUSE 1300,0'), [
+      createRoad('0,0 600,0 1400,0'),
+    ]);
+    expect(splitSegments(path)).toHaveLength(2);
+    expect(path.map(getPosition)).not.toContainEqual([600, 0]);
+    expectLength(path, 800);
+  });
+
+  const bypass = createRoad('0,0 400,0 400,80 600,80 600,0 1000,0');
+
+  test('200 m against a one-way street follow that street, not the legal detour', async () => {
+    const path = await snapToRoads(createDrive('0,0 980,0'), [
+      bypass,
+      createRoad('600,0 400,0', { oneway: 'yes' }),
+    ]);
+    expect(getNorthingsM(path)).toEqual([0]);
+    expectLength(path, 980);
+  });
+
+  test('200 m of unmapped road keep the raw waypoints', async () => {
+    const waypoints = createDrive('0,0 980,0');
+    const path = await snapToRoads(waypoints, [bypass]);
+    expect(path).toEqual(expect.arrayContaining(waypoints.slice(22, 29)));
+    expect(Math.max(...getNorthingsM(path))).toBe(DRIFT_M[1]);
+    expectLength(path, 980);
+  });
+
+  test('an unmapped diversion is not replaced by the road that it avoids', async () => {
+    const path = await snapToRoads(createDrive('0,0 400,0 400,60 600,60 600,0 980,0'), [
+      createRoad('0,0 1000,0'),
+    ]);
+    expectLength(path, 1100, 25);
+  });
+
+  test('a ride that leaves the road data continues with its raw waypoints', async () => {
+    const waypoints = createDrive('0,0 9000,0');
+    const path = await snapToRoads(waypoints, [createRoad('0,0 1000,0')]);
+    expect(getNorthingsM(path.slice(0, 45))).toEqual([0]);
+    expect(path.slice(-390)).toEqual(waypoints.slice(-390));
+  });
+
+  test.each([300, 50000])(
+    'the result is null if the nearest road is %i m away',
+    async (distanceM) => {
+      const road = createRoad(`0,${distanceM} 1000,${distanceM}`);
+      expect(await snapToRoads(createDrive('0,0 1000,0'), [road])).toBeNull();
+    }
+  );
+});
+
+test('any track gives finite positions, ordered times and the same segment bounds', async () => {
+  const tileSource = await createMemoryTileSource(
+    createRoadElements(createGridRoads(1000, 1000, 100))
+  );
+  const moves = fc.array(
+    fc.record({
+      deltasM: fc.tuple(...range(2).map(() => fc.constantFrom(0, 0, 5, -20, 25, 300))),
+      intervalMs: fc.constantFrom(0, 1, 2000, 2000, 600000),
+      isResume: fc.constantFrom(...range(9).map((index) => index === 8)),
+      accuracyM: fc.constantFrom(null, -1, 0, 5, 1e9),
+      speedMps: fc.constantFrom(null, -1, 0, 10, 1e9),
+    }),
+    { minLength: 2, maxLength: 40, size: 'max' }
+  );
+  const getBounds = (track) =>
+    splitSegments(track).map((segment) => [segment[0].recordedAt, segment.at(-1).recordedAt]);
+  const property = fc.asyncProperty(moves, async (steps) => {
+    let last = { ...getPlanarPoint(200, 200), recordedAt: 0, segmentIndex: 0 };
+    const waypoints = steps.map(({ deltasM, intervalMs, isResume, ...measurements }) => {
+      const recordedAt = last.recordedAt + intervalMs;
+      const segmentIndex = last.segmentIndex + Number(isResume);
+      last = { ...translatePoint(last, ...deltasM), ...measurements, recordedAt, segmentIndex };
+      return last;
+    });
+    const path = (await snapWaypoints(waypoints, tileSource)) ?? waypoints;
+    const times = path.map((point) => point.recordedAt);
+    expect(path.flatMap(getPosition).every((valueM) => Math.abs(valueM) < 15000)).toBe(true);
+    expect(times).toEqual(times.toSorted((first, second) => first - second));
+    expect(getBounds(path)).toEqual(getBounds(waypoints));
+  });
+  await fc.assert(property, { seed: 1, numRuns: 300 });
+});
