@@ -12,7 +12,7 @@ const MESSAGES = {
   INVALID_LINK_CODE:
     'This code is wrong, has expired or has been used. Check it, or get a new one.',
   OPERATOR_REQUIRED:
-    'This account cannot upload to a timetable. Ask your administrator for operator access. Cloud sync works without it.',
+    'This account cannot upload to a timetable. Ask your administrator for operator access. You can still use it for Cloud sync.',
   SCHEDULER_NOT_CONFIGURED: 'No timetable service is set up. Ask your administrator.',
   SCHEDULER_UNAVAILABLE: 'The timetable service is not answering.',
 };

@@ -11,7 +11,7 @@ function getEmulatorClients() {
 }
 
 /** Creates an account, in the shape of TEST_LOGINS, on the emulators. It can be repeated. */
-export async function seedAccount({ userId, email, password, timetableAccount = null }) {
+async function seedAccount({ userId, email, password, timetableAccount = null }) {
   const { auth, firestore } = getEmulatorClients();
   await auth.createUser({ uid: userId, email, password, emailVerified: true }).catch((error) => {
     if (!error.code?.endsWith('-already-exists')) throw error;

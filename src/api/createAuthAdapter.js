@@ -87,6 +87,16 @@ export function createAuthAdapter(instances, postRequest) {
         }
       }),
 
+    /** Deletes the anonymous user, if the device has one. */
+    deleteGuestUser: () =>
+      runOnPrimary(async (auth) => {
+        if (!auth.currentUser?.isAnonymous) return;
+        await callAsUser(auth.currentUser, 'deleteAccount').catch((error) => {
+          if (error.code !== 'ACCOUNT_DELETED') throw error;
+        });
+        await signOut(auth);
+      }),
+
     signOut: async () => (isConfigured ? runOnPrimary(signOut) : undefined),
   };
 }

@@ -39,11 +39,12 @@ test('creating an account can be repeated with the same password only', async ()
 
 test('a deleted anonymous user is replaced without failing the call', async () => {
   const device = await openDevice();
-  const getErrorCode = () => device.callFunction('getAccount').catch((error) => error.code);
-  expect(await getErrorCode()).toBe('ACCOUNT_REQUIRED');
+  const getErrorCode = () =>
+    device.callFunction('redeemLinkCode', { code: '000000000000' }).catch((error) => error.code);
+  expect(await getErrorCode()).toBe('INVALID_LINK_CODE');
   const { userId } = await getAuthUser(device);
   await getAdminServices().auth.deleteUser(userId);
-  expect(await getErrorCode()).toBe('ACCOUNT_REQUIRED');
+  expect(await getErrorCode()).toBe('INVALID_LINK_CODE');
   expect((await getAuthUser(device)).userId).not.toBe(userId);
 });
 
@@ -74,4 +75,17 @@ test("a deleted account's routes join the next account, though the device missed
   await postFunction('deleteAccount', {}, user.idToken);
   const candidate = await account.verifyCredentials('PASSWORD', await createEmulatorUser());
   expect(candidate).toMatchObject({ joiningCount: 1, hiddenCount: 0 });
+});
+
+test('an account function is not called with an anonymous token', async () => {
+  const { callFunction } = await openDevice();
+  await callFunction('reverseGeocode', { points: [] });
+  await expect(callFunction('getAccount')).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+});
+
+test('a late request to delete the guest user spares the account that replaced it', async () => {
+  const user = await createEmulatorUser();
+  const { auth, callFunction } = await openDevice(user);
+  await auth.deleteGuestUser();
+  expect((await callFunction('getAccount')).userId).toBe(user.userId);
 });

@@ -2,10 +2,16 @@ import { signInAnonymously, signOut } from 'firebase/auth';
 
 import { AppError } from '../../core/AppError.js';
 
-/** Returns callFunction(name, body), which signs in anonymously if the device has no user. */
+const ANONYMOUS_FUNCTION_NAMES = ['snapRoute', 'reverseGeocode', 'redeemLinkCode'];
+
+/** Returns callFunction(name, body), which signs in anonymously if the function needs no account. */
 export function createFunctionCaller({ runOnPrimary }, postRequest) {
-  const getCredentials = (forceRefresh) =>
+  const getCredentials = (name, forceRefresh) =>
     runOnPrimary(async (auth) => {
+      const hasAccount = auth.currentUser?.isAnonymous === false;
+      if (!hasAccount && !ANONYMOUS_FUNCTION_NAMES.includes(name)) {
+        throw new AppError('UNAUTHENTICATED', `Function ${name} requires an account`);
+      }
       const user = auth.currentUser ?? (await signInAnonymously(auth)).user;
       return { user, idToken: await user.getIdToken(forceRefresh) };
     });
@@ -19,7 +25,7 @@ export function createFunctionCaller({ runOnPrimary }, postRequest) {
     });
 
   async function attemptCall(name, body, isRetry) {
-    const { user, idToken } = await getCredentials(isRetry);
+    const { user, idToken } = await getCredentials(name, isRetry);
     try {
       return await postRequest(name, idToken, body);
     } catch (error) {

@@ -120,11 +120,6 @@ export function createAccountService(services) {
         await endSession();
       }),
 
-    async deleteGuestUser() {
-      await callFunction('deleteAccount');
-      await auth.signOut();
-    },
-
     async createLinkCode(password) {
       const expiresAt = clock.now() + LINK_CODE_TTL_MS;
       const { code } = await auth.callWithPassword('createLinkCode', password);

@@ -11,7 +11,7 @@ import Notice from '../../common/Notice.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const SignedOutSections = () => {
-  const { account, snackbar } = useServices();
+  const { auth, snackbar } = useServices();
   const { colors } = useTheme();
   const expiredAccount = useAtomValue(expiredAccountAtom);
   const hasGuestUser = useAtomValue(hasGuestUserAtom);
@@ -20,7 +20,7 @@ const SignedOutSections = () => {
   function handleDelete() {
     setIsConfirming(false);
     snackbar.runWithRetry(async () => {
-      await account.deleteGuestUser();
+      await auth.deleteGuestUser();
       snackbar.showMessage('Guest ID deleted');
     });
   }
