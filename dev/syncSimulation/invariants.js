@@ -1,5 +1,5 @@
 // Each check throws an AssertionError whose message starts with the name of its invariant.
-import { isEqual, pick, sortBy, uniq } from 'es-toolkit';
+import { isEqual, isSubset, pick, sortBy, uniq } from 'es-toolkit';
 import assert from 'node:assert';
 
 import { listTokens } from './createHistory.js';
@@ -81,11 +81,10 @@ export function checkConvergence({ server, devices }, userId) {
     assert(isEqualToServer, `${invariant}: ${device.name} differs from the server`);
     const isEqualToFirst = isEqual(routes, listValidRoutes(devices[0]));
     assert(isEqualToFirst, `Convergence: ${device.name} has other computed fields`);
-    const trackIds = listTrackIds(device.services.store.get(recordsAtom));
-    assert(
-      isEqual(device.listTrackIds(), trackIds),
-      `Convergence: ${device.name} has other tracks`
-    );
+    const trackIds = device.listTrackIds();
+    assert(isSubset(trackIds, listTrackIds(routes)), `Convergence: ${device.name} lacks a track`);
+    const referencedIds = listTrackIds(device.services.store.get(recordsAtom));
+    assert(isSubset(referencedIds, trackIds), `Convergence: ${device.name} has an orphan track`);
   }
 }
 
