@@ -1,7 +1,7 @@
 import { createClockEstimator } from './createClockEstimator.js';
 import { isUsableFix } from './createFixFilter.js';
 import { createSegmentBuilder, normalizeFix } from './createSegmentBuilder.js';
-import { convertNodes } from './segmentTracks.js';
+import { convertNodes, shiftTrack } from './segmentTracks.js';
 import { interpolatePoint } from '../geo/sphere.js';
 import { findIndexAtTime } from '../track/waypoints.js';
 
@@ -41,7 +41,7 @@ export function createLiveSegment({ segmentIndex, startedAt, resolution, maxWayp
     /** Returns the waypoints in [startIndex, endIndex), and the dwells that end among them. */
     getTrack(startIndex = 0, endIndex = Infinity) {
       const selectedNodes = nodes.slice(startIndex, Math.min(endIndex, maxWaypointCount));
-      return convertNodes(selectedNodes, segmentIndex, getOffsetMs());
+      return shiftTrack(convertNodes(selectedNodes, segmentIndex), getOffsetMs(), startedAt);
     },
 
     getLastFix() {

@@ -95,7 +95,9 @@ function deriveHeadingDeg(fixes, index) {
 export function estimateMotion(fixes, index, previousSample) {
   const fix = fixes[index];
   const isSpeedMeasured = fix.speedMps > 0;
-  const hasSpeedSource = isSpeedMeasured || (previousSample?.hasSpeedSource ?? false);
+  const hasSpeedSource =
+    previousSample?.hasSpeedSource ||
+    fixes.slice(index, index + NEIGHBOR_COUNT + 1).some(({ speedMps }) => speedMps > 0);
   const speedMps = isSpeedMeasured
     ? fix.speedMps
     : (deriveSpeedMps(fixes, index, hasSpeedSource && fix.speedMps === 0) ?? fix.speedMps);

@@ -1,27 +1,26 @@
-/** Returns the track of a segment's waypoint `nodes`, with `clockOffsetMs` added to each time. */
-export function convertNodes(nodes, segmentIndex, clockOffsetMs = 0) {
+/** Returns the track of a segment's waypoint `nodes`. */
+export function convertNodes(nodes, segmentIndex) {
   const waypoints = [];
   const dwells = [];
   for (const node of nodes) {
-    const { lat, lon, accuracyM, speedMps, altitudeM } = node;
-    const recordedAt = node.recordedAt + clockOffsetMs;
+    const { lat, lon, recordedAt, accuracyM, speedMps, altitudeM } = node;
     waypoints.push({ lat, lon, recordedAt, segmentIndex, accuracyM, speedMps, altitudeM });
     if (node.isDwellEnd) {
-      const arrivalTime = node.previous.recordedAt + clockOffsetMs;
-      dwells.push({ lat, lon, arrivalTime, departureTime: recordedAt });
+      dwells.push({ lat, lon, arrivalTime: node.previous.recordedAt, departureTime: recordedAt });
     }
   }
   return { waypoints, dwells };
 }
 
-/** Returns `track` with `shiftMs` added to each time. */
-export function shiftTrack({ waypoints, dwells }, shiftMs) {
+/** Returns `track` with `shiftMs` added to each time, and no time before `minTime`. */
+export function shiftTrack({ waypoints, dwells }, shiftMs, minTime) {
+  const shiftTime = (time) => Math.max(minTime, time + shiftMs);
   return {
-    waypoints: waypoints.map((point) => ({ ...point, recordedAt: point.recordedAt + shiftMs })),
+    waypoints: waypoints.map((point) => ({ ...point, recordedAt: shiftTime(point.recordedAt) })),
     dwells: dwells.map((dwell) => ({
       ...dwell,
-      arrivalTime: dwell.arrivalTime + shiftMs,
-      departureTime: dwell.departureTime + shiftMs,
+      arrivalTime: shiftTime(dwell.arrivalTime),
+      departureTime: shiftTime(dwell.departureTime),
     })),
   };
 }

@@ -14,6 +14,7 @@ const MAX_SPACING_FACTOR = 3;
 const TURN_ANGLE_DEG = 25;
 const CORNER_ANGLE_DEG = 60;
 const MIN_TURN_SPEED_MPS = 1;
+const MIN_GAP_MS = 15000;
 
 export const INITIAL_SELECTION = {
   lastNode: null,
@@ -59,6 +60,15 @@ function exceedsAngle(firstDeg, secondDeg, limitDeg) {
   return firstDeg !== null && computeAngleDifferenceDeg(firstDeg, secondDeg) > limitDeg;
 }
 
+/** Returns whether the edge from `lastSample` to `sample` leaves a corner or spans a gap. */
+function isPathBreak(lastSample, sample) {
+  return (
+    sample.recordedAt - lastSample.recordedAt >= MIN_GAP_MS ||
+    (exceedsAngle(lastSample.headingDeg, sample.headingDeg, CORNER_ANGLE_DEG) &&
+      exceedsAngle(lastSample.headingDeg, computeBearingDeg(lastSample, sample), TURN_ANGLE_DEG))
+  );
+}
+
 function applySpacingRule({ lastNode, lastSample }, sample, baseSpacingM) {
   if (!lastNode) return appendNode(null, sample);
   if (lastNode.isDwellEnd && isDrift(sample, lastNode)) return lastNode;
@@ -66,16 +76,13 @@ function applySpacingRule({ lastNode, lastSample }, sample, baseSpacingM) {
   const isTurn =
     sample.speedMps >= MIN_TURN_SPEED_MPS &&
     exceedsAngle(lastNode.headingDeg, sample.headingDeg, TURN_ANGLE_DEG);
-  if (isTurn) {
-    const isPastCorner =
-      lastSample.recordedAt > lastNode.recordedAt &&
-      exceedsAngle(lastSample.headingDeg, sample.headingDeg, CORNER_ANGLE_DEG) &&
-      exceedsAngle(lastSample.headingDeg, computeBearingDeg(lastSample, sample), TURN_ANGLE_DEG);
-    return appendNode(isPastCorner ? appendNode(lastNode, lastSample) : lastNode, sample);
-  }
   const speedRatio = sample.speedMps / REFERENCE_SPEED_MPS;
   const spacingM = baseSpacingM * clamp(speedRatio, MIN_SPACING_FACTOR, MAX_SPACING_FACTOR);
-  return computeDistanceM(lastNode, sample) >= spacingM ? appendNode(lastNode, sample) : lastNode;
+  if (!isTurn && computeDistanceM(lastNode, sample) < spacingM) return lastNode;
+
+  const keepsLastSample =
+    lastSample.recordedAt > lastNode.recordedAt && isPathBreak(lastSample, sample);
+  return appendNode(keepsLastSample ? appendNode(lastNode, lastSample) : lastNode, sample);
 }
 
 function applySample(selection, sample, resolution) {

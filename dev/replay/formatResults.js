@@ -15,15 +15,11 @@ export function describeReplayError(error) {
   return messages[error.code] ?? describeFileError(error);
 }
 
-/** Returns the JSON output for one result of replayFile. */
-export function createReport({
-  route,
-  rawTrack,
-  snappedTrack,
-  snapStatus,
-  snapDurationMs,
-  stopErrors,
-}) {
+/** Returns the JSON output for what replayFile returned. */
+export function createReport({ results, snapDurationMs, stopErrors }) {
+  const [{ route, snapStatus, rawTrack, snappedTrack }] = results;
+  const warnings = [...new Set(stopErrors.map(describeReplayError))];
+  if (results.length > 1) warnings.push(`This is the first of ${results.length} tracks.`);
   return {
     route: { ...omit(route, ['stops', 'thumbnail', 'local']), snapStatus },
     waypoints: rawTrack.waypoints,
@@ -31,7 +27,7 @@ export function createReport({
     stops: route.stops,
     suggestedStops: suggestStops(route, rawTrack),
     snapDurationMs,
-    warnings: [...new Set(stopErrors.map(describeReplayError))],
+    warnings,
   };
 }
 

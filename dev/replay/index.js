@@ -11,7 +11,10 @@ const USAGE =
 async function loadRoadFunctions(pbfPath) {
   const { createMemoryTileSource } = await import('../roads/createMemoryTileSource.js');
   const { createRoadFunctions } = await import('../testing/createRoadFunctions.js');
-  return createRoadFunctions(await createMemoryTileSource(pbfPath));
+  const tileSource = await createMemoryTileSource(pbfPath).catch((error) => {
+    throw new Error(`--roads: ${error.message}`);
+  });
+  return createRoadFunctions(tileSource);
 }
 
 async function runReplay() {
@@ -35,9 +38,9 @@ async function runReplay() {
   const results = [];
   for (const filePath of filePaths) {
     try {
-      const result = await replayFile(filePath, options);
-      if (format === 'JSON') console.log(JSON.stringify(createReport(result)));
-      else results.push(result);
+      const replay = await replayFile(filePath, options);
+      if (format === 'JSON') console.log(JSON.stringify(createReport(replay)));
+      else results.push(...replay.results);
     } catch (error) {
       process.exitCode = 1;
       if (!(error instanceof AppError)) console.error(error);

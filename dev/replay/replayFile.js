@@ -15,14 +15,15 @@ async function recordRide(device, text, onStopError) {
   return playEvents(device, ride, onStopError);
 }
 
-/** Imports the first track of a GPX file. */
+function fillDirection({ fields, ...draft }) {
+  const direction = fields.serviceType === 'REGULAR' ? (fields.direction ?? 'OUTBOUND') : null;
+  return { ...draft, fields: { ...fields, direction } };
+}
+
 async function importGpx({ importer }, name, bytes) {
   const file = { name, sizeBytes: bytes.length, readText: async () => bytes.toString() };
   const { drafts } = await importer.previewFile(file);
-  const { fields } = drafts[0];
-  const direction = fields.serviceType === 'REGULAR' ? (fields.direction ?? 'OUTBOUND') : null;
-  const [route] = await importer.importDrafts([{ ...drafts[0], fields: { ...fields, direction } }]);
-  return route.id;
+  return (await importer.importDrafts(drafts.map(fillDirection))).map(({ id }) => id);
 }
 
 async function runRoadJobs({ network, clock, store }) {
@@ -32,9 +33,16 @@ async function runRoadJobs({ network, clock, store }) {
   }
 }
 
+async function loadResult({ routes, store, database }, routeId) {
+  const route = routes.getRoute(routeId);
+  const snapStatus = getSnapStatus(route, store.get(jobsAtom).get(getJobId('SNAP', routeId)));
+  return { route, snapStatus, ...(await database.loadTracks(route)) };
+}
+
 /**
  * Passes one ride or GPX file through a new device's services.
- * Returns { route, rawTrack, snappedTrack, snapStatus, snapDurationMs, stopErrors }.
+ * Returns { results, snapDurationMs, stopErrors }, with a result of
+ * { route, snapStatus, rawTrack, snappedTrack } per route. stopErrors are the refused taps.
  */
 export async function replayFile(filePath, { callRoadFunction = null, alignsStops = false } = {}) {
   const [readError, bytes] = await attemptAsync(() => readFile(filePath));
@@ -52,10 +60,10 @@ export async function replayFile(filePath, { callRoadFunction = null, alignsStop
   await device.settings.updateSettings({ snapEnabled: false });
 
   const stopErrors = [];
-  const routeId = /\.gpx$/i.test(filePath)
+  const routeIds = /\.gpx$/i.test(filePath)
     ? await importGpx(device, path.basename(filePath), bytes)
-    : await recordRide(device, bytes.toString(), (error) => stopErrors.push(error));
-  if (alignsStops) await device.editor.alignStops(routeId);
+    : [await recordRide(device, bytes.toString(), (error) => stopErrors.push(error))];
+  if (alignsStops) for (const routeId of routeIds) await device.editor.alignStops(routeId);
   if (callRoadFunction) {
     // Naming finishes first, so that it does not count towards snapDurationMs.
     await runRoadJobs(device);
@@ -63,11 +71,6 @@ export async function replayFile(filePath, { callRoadFunction = null, alignsStop
     await runRoadJobs(device);
   }
 
-  const route = device.routes.getRoute(routeId);
-  const snapStatus = getSnapStatus(
-    route,
-    device.store.get(jobsAtom).get(getJobId('SNAP', routeId))
-  );
-  const tracks = await device.database.loadTracks(route);
-  return { route, ...tracks, snapStatus, snapDurationMs, stopErrors };
+  const results = await Promise.all(routeIds.map((routeId) => loadResult(device, routeId)));
+  return { results, snapDurationMs, stopErrors };
 }

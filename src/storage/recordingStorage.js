@@ -60,7 +60,7 @@ function parseChunk([key, value]) {
   }
 }
 
-export async function readRecordedTrack(keyValueStore, routeId) {
+export async function readRecordedTrack(keyValueStore, { id: routeId, segments }) {
   const allKeys = await keyValueStore.getAllKeys();
   const keys = allKeys.filter((key) => key.startsWith(getRoutePrefix(routeId)));
   const entries = keys.length > 0 ? await keyValueStore.multiGet(keys) : [];
@@ -69,7 +69,13 @@ export async function readRecordedTrack(keyValueStore, routeId) {
     Object.values(groupBy(chunks, (chunk) => chunk.segmentIndex)).flatMap((segmentChunks) => {
       // The offset only falls, so the lowest is the latest estimate.
       const offsetMs = Math.min(...segmentChunks.map((chunk) => chunk.clockOffsetMs));
-      return segmentChunks.map((chunk) => shiftTrack(chunk.track, offsetMs - chunk.clockOffsetMs));
+      return segmentChunks.map((chunk) =>
+        shiftTrack(
+          chunk.track,
+          offsetMs - chunk.clockOffsetMs,
+          segments[chunk.segmentIndex].startedAt
+        )
+      );
     })
   );
 }

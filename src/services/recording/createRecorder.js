@@ -59,7 +59,7 @@ export function createRecorder(services) {
   async function restoreSession() {
     const route = store.get(unfinishedRouteAtom);
     if (session || !route) return;
-    const track = await readRecordedTrack(keyValueStore, route.id);
+    const track = await readRecordedTrack(keyValueStore, route);
     session = createRecordingSession(services, route, track);
     if (route.state !== 'RECORDING') return;
     const endTime = getLastRecordedTime(route, track);
