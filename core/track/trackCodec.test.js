@@ -1,5 +1,5 @@
 import { attempt, range } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { decodeTrack, encodeTrack } from './trackCodec.js';
 import { simulateRide } from '../../dev/simulation/simulateRide.js';

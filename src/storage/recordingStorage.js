@@ -1,4 +1,4 @@
-// The track of the unfinished route, under keys `recording:<routeId>:<segmentIndex>:<chunkIndex>`.
+// The unfinished route's track, under `recording:<routeId>:track:<segmentIndex>:<chunkIndex>`.
 // A value is `<clockOffsetMs>:<encoded track>`, with the offset that its times were computed from.
 import { groupBy, range, sortBy } from 'es-toolkit';
 
@@ -9,7 +9,8 @@ import { decodeTrack, encodeTrack } from '../../core/track/trackCodec.js';
 const KEY_PREFIX = 'recording:';
 const WAYPOINTS_PER_CHUNK = 100;
 
-const getRoutePrefix = (routeId) => `${KEY_PREFIX}${routeId}:`;
+export const getRoutePrefix = (routeId) => `${KEY_PREFIX}${routeId}:`;
+const getTrackPrefix = (routeId) => `${getRoutePrefix( routeId)}track:`;
 
 /** Stores one live `segment`, rewriting only the chunks that have changed. */
 export function createChunkWriter(keyValueStore, routeId, segment) {
@@ -20,7 +21,7 @@ export function createChunkWriter(keyValueStore, routeId, segment) {
     const startIndex = chunkIndex * WAYPOINTS_PER_CHUNK;
     const track = segment.getTrack(startIndex, startIndex + WAYPOINTS_PER_CHUNK);
     return [
-      `${getRoutePrefix(routeId)}${segment.segmentIndex}:${chunkIndex}`,
+      `${getTrackPrefix(routeId)}${segment.segmentIndex}:${chunkIndex}`,
       `${segment.getClockOffsetMs()}:${encodeTrack(track)}`,
     ];
   }
@@ -50,7 +51,7 @@ export function createChunkWriter(keyValueStore, routeId, segment) {
 
 /** Returns [chunk], or [] for a damaged value, whose waypoints then show as a gap in the track. */
 function parseChunk([key, value]) {
-  const [segmentIndex, chunkIndex] = key.split(':').slice(2).map(Number);
+  const [segmentIndex, chunkIndex] = key.split(':').slice(3).map(Number);
   const [offsetText, encodedTrack] = value.split(':');
   try {
     const track = decodeTrack(encodedTrack);
@@ -62,7 +63,7 @@ function parseChunk([key, value]) {
 
 export async function readRecordedTrack(keyValueStore, { id: routeId, segments }) {
   const allKeys = await keyValueStore.getAllKeys();
-  const keys = allKeys.filter((key) => key.startsWith(getRoutePrefix(routeId)));
+  const keys = allKeys.filter((key) => key.startsWith(getTrackPrefix(routeId)));
   const entries = keys.length > 0 ? await keyValueStore.multiGet(keys) : [];
   const chunks = sortBy(entries.flatMap(parseChunk), ['segmentIndex', 'chunkIndex']);
   return joinTracks(
@@ -80,8 +81,8 @@ export async function readRecordedTrack(keyValueStore, { id: routeId, segments }
   );
 }
 
-/** Removes the chunks of every route for which `isObsolete(routeId)` is true. */
-export async function removeRecordedTracks(keyValueStore, isObsolete) {
+/** Removes the chunks and stop log pages of every route for which `isObsolete(routeId)` is true. */
+export async function removeRecordings(keyValueStore, isObsolete) {
   const allKeys = await keyValueStore.getAllKeys();
   const keys = allKeys.filter((key) => key.startsWith(KEY_PREFIX) && isObsolete(key.split(':')[1]));
   if (keys.length > 0) await keyValueStore.multiRemove(keys);

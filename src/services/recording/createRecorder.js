@@ -12,7 +12,7 @@ import {
 import { createRoute } from '../../../core/route/routeRecord.js';
 import { launchAtom, unreadableRouteCountAtom } from '../../state/atoms.js';
 import { routesByIdAtom, unfinishedRouteAtom } from '../../state/selectors.js';
-import { readRecordedTrack, removeRecordedTracks } from '../../storage/recordingStorage.js';
+import { readRecordedTrack, removeRecordings } from '../../storage/recordingStorage.js';
 
 const MIN_WAYPOINT_COUNT = 2;
 
@@ -52,7 +52,7 @@ export function createRecorder(services) {
     session = null;
     await Promise.all([close(), stopUpdates()]);
     // A failed removal is repeated at the next launch.
-    await removeRecordedTracks(keyValueStore, (id) => id === routeId).catch(noop);
+    await removeRecordings(keyValueStore, (id) => id === routeId).catch(noop);
   }
 
   /** Loads the unfinished route, if any. One that was killed while recording becomes PAUSED. */
@@ -143,7 +143,7 @@ export function createRecorder(services) {
     if (!session?.isRecording()) await stopUpdates();
     // An unreadable record may be that of the unfinished route.
     if (store.get(unreadableRouteCountAtom) > 0) return;
-    await removeRecordedTracks(keyValueStore, (id) => id !== session?.routeId).catch(noop);
+    await removeRecordings(keyValueStore, (id) => id !== session?.routeId).catch(noop);
   }
 
   // Route List can delete the unfinished route without the recorder.

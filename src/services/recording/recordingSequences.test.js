@@ -1,5 +1,5 @@
 import { noop, range, sumBy } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { AppError } from '../../../core/AppError.js';
 import { suggestStops } from '../../../core/recording/suggestStops.js';

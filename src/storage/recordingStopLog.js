@@ -1,0 +1,61 @@
+// The stops of an unfinished route are stored as a log of splices, so that a tap writes a constant
+// number of bytes however many stops there are. A stop log is { pageCount, splices }: full pages
+// are sealed under `recording:<routeId>:stops:<pageIndex>`, and the rest is in the route record.
+import { omit, range, sumBy } from 'es-toolkit';
+
+import { readJsonEntries } from './readJsonEntries.js';
+import { getRoutePrefix } from './recordingStorage.js';
+import { writeEntries } from './writeEntries.js';
+
+const STOPS_PER_PAGE = 5;
+
+const isUnfinished = ({ state }) => state === 'RECORDING' || state === 'PAUSED';
+const getPageKey = (routeId, pageIndex) => `${getRoutePrefix(routeId)}stops:${pageIndex}`;
+
+/** Returns the splices, at most one, that turn `oldStops` into `newStops`, compared by identity. */
+function diffStops(oldStops, newStops) {
+  const maxEqualCount = Math.min(oldStops.length, newStops.length);
+  let index = 0;
+  while (index < maxEqualCount && oldStops[index] === newStops[index]) index++;
+  let suffixCount = 0;
+  while (
+    index + suffixCount < maxEqualCount &&
+    oldStops.at(-1 - suffixCount) === newStops.at(-1 - suffixCount)
+  ) {
+    suffixCount++;
+  }
+  const deleteCount = oldStops.length - suffixCount - index;
+  const stops = newStops.slice(index, newStops.length - suffixCount);
+  return deleteCount + stops.length > 0 ? [{ index, deleteCount, stops }] : [];
+}
+
+/**
+ * Returns `record` with `local.stopLog` extended from that of `previousRecord`, if it is unfinished.
+ * A page that this seals takes effect only once the returned record is stored.
+ */
+export async function updateStopLog(keyValueStore, record, previousRecord) {
+  if (!isUnfinished(record)) return { ...record, local: omit(record.local, ['stopLog']) };
+  const previousLog = previousRecord?.local.stopLog;
+  const newSplices = diffStops(previousLog ? previousRecord.stops : [], record.stops);
+  let { pageCount, splices } = previousLog ?? { pageCount: 0, splices: [] };
+  if (sumBy(splices, ({ stops }) => stops.length) >= STOPS_PER_PAGE) {
+    await writeEntries(keyValueStore, [[getPageKey(record.id, pageCount), JSON.stringify(splices)]]);
+    pageCount++;
+    splices = [];
+  }
+  const stopLog = { pageCount, splices: [...splices, ...newSplices] };
+  return { ...record, local: { ...record.local, stopLog } };
+}
+
+/** Returns a stored `record` with the stops of its log, if it has one; null if that is unreadable. */
+export async function restoreLoggedStops(keyValueStore, record) {
+  const { stopLog } = record.local;
+  if (!stopLog) return record;
+  const keys = range(stopLog.pageCount).map((pageIndex) => getPageKey(record.id, pageIndex));
+  const pagesByKey = new Map(keys.length > 0 ? (await readJsonEntries(keyValueStore, keys)).entries : []);
+  const pages = [...keys.map((key) => pagesByKey.get(key)), stopLog.splices];
+  if (!pages.every(Array.isArray)) return null;
+  const stops = [];
+  for (const splice of pages.flat()) stops.splice(splice.index, splice.deleteCount, ...splice.stops);
+  return { ...record, stops };
+}
