@@ -39,7 +39,13 @@ function addStationarySample(candidate, sample) {
   const distanceM = computeDistanceM(candidate, sample);
   const radiusM = getDriftRadiusM(sample);
   const inlierTime = distanceM <= radiusM ? sample.recordedAt : candidate.inlierTime;
-  if (sample.recordedAt - inlierTime > MAX_OUTLIER_DURATION_MS) return createCandidate(sample);
+  // The first fix after a gap reports a poor accuracy, which must not hide a move during the gap.
+  const hasMovedInGap =
+    sample.recordedAt - candidate.departure.recordedAt > MAX_OUTLIER_DURATION_MS &&
+    distanceM > getDriftRadiusM(candidate.departure);
+  if (hasMovedInGap || sample.recordedAt - inlierTime > MAX_OUTLIER_DURATION_MS) {
+    return createCandidate(sample);
+  }
 
   // Huber weighting bounds the influence of a reflected signal on the mean.
   const sampleWeight = getWeight(sample) * Math.min(1, radiusM / distanceM);

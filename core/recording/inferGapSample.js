@@ -4,6 +4,7 @@ const MIN_GAP_MS = 5000;
 const MAX_GAP_MS = 60000;
 const MAX_GAP_DISTANCE_M = 200;
 const ACCELERATION_MPS2 = 1;
+const MIN_MOVING_SPEED_MPS = 2;
 const CRUISE_SPEED_MPS = 10;
 
 /** Returns how long a bus takes over `distanceM` that start or end at a standstill. */
@@ -22,10 +23,9 @@ export function inferGapSample(from, to) {
     return null;
   const distanceM = computeDistanceM(from, to);
   const travelMs = estimateTravelMs(distanceM);
-  const { isSpeedMeasured } = from.isStationary ? to : from;
-  if (!isSpeedMeasured || distanceM > MAX_GAP_DISTANCE_M || travelMs === 0 || travelMs >= gapMs) {
-    return null;
-  }
+  const { isSpeedMeasured, speedMps } = from.isStationary ? to : from;
+  if (!isSpeedMeasured || speedMps < MIN_MOVING_SPEED_MPS) return null;
+  if (distanceM > MAX_GAP_DISTANCE_M || travelMs === 0 || travelMs >= gapMs) return null;
   return from.isStationary
     ? { ...from, recordedAt: to.recordedAt - travelMs }
     : { ...to, recordedAt: from.recordedAt + travelMs };
