@@ -39,7 +39,9 @@ export async function updateStopLog(keyValueStore, record, previousRecord) {
   const newSplices = diffStops(previousLog ? previousRecord.stops : [], record.stops);
   let { pageCount, splices } = previousLog ?? { pageCount: 0, splices: [] };
   if (sumBy(splices, ({ stops }) => stops.length) >= STOPS_PER_PAGE) {
-    await writeEntries(keyValueStore, [[getPageKey(record.id, pageCount), JSON.stringify(splices)]]);
+    await writeEntries(keyValueStore, [
+      [getPageKey(record.id, pageCount), JSON.stringify(splices)],
+    ]);
     pageCount++;
     splices = [];
   }
@@ -52,10 +54,13 @@ export async function restoreLoggedStops(keyValueStore, record) {
   const { stopLog } = record.local;
   if (!stopLog) return record;
   const keys = range(stopLog.pageCount).map((pageIndex) => getPageKey(record.id, pageIndex));
-  const pagesByKey = new Map(keys.length > 0 ? (await readJsonEntries(keyValueStore, keys)).entries : []);
+  const pagesByKey = new Map(
+    keys.length > 0 ? (await readJsonEntries(keyValueStore, keys)).entries : []
+  );
   const pages = [...keys.map((key) => pagesByKey.get(key)), stopLog.splices];
   if (!pages.every(Array.isArray)) return null;
   const stops = [];
-  for (const splice of pages.flat()) stops.splice(splice.index, splice.deleteCount, ...splice.stops);
+  for (const splice of pages.flat())
+    stops.splice(splice.index, splice.deleteCount, ...splice.stops);
   return { ...record, stops };
 }

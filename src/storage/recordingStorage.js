@@ -10,7 +10,7 @@ const KEY_PREFIX = 'recording:';
 const WAYPOINTS_PER_CHUNK = 100;
 
 export const getRoutePrefix = (routeId) => `${KEY_PREFIX}${routeId}:`;
-const getTrackPrefix = (routeId) => `${getRoutePrefix( routeId)}track:`;
+const getTrackPrefix = (routeId) => `${getRoutePrefix(routeId)}track:`;
 
 /** Stores one live `segment`, rewriting only the chunks that have changed. */
 export function createChunkWriter(keyValueStore, routeId, segment) {
