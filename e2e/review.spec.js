@@ -137,6 +137,23 @@ test('all stops can be moved to where the bus stopped', async ({ device }) => {
   await expect(getStopButton(device, 2)).toContainText('1.0 km');
 });
 
+test('the map switches between the snapped and the recorded path', async ({ device }) => {
+  const entry = createPlanarRoute({ ...PLANAR_RIDES.straight, snappedTrackId: 'snapped' });
+  entry.tracksById.snapped = {
+    waypoints: entry.tracks.rawTrack.waypoints.slice(0, 201),
+    dwells: [],
+  };
+  await openReview(device, entry);
+  await expect(device.page.getByText('Snapped to roads')).toBeVisible();
+  await expect(getSummary(device)).toContainText('2.0 km');
+  const measureTailLength = async () =>
+    (await getMarkerCenter(device.page.getByTestId('map-path-end').last())).x -
+    (await getPinCenter(device, 3)).x;
+  expect(await measureTailLength()).toBeLessThan(2);
+  await getCheckbox(device, 'As recorded').click();
+  await expect.poll(measureTailLength).toBeGreaterThan(50);
+});
+
 test('dragging the banner hides and shows the table', async ({ device }) => {
   const { page } = device;
   await openReview(device, createFinishedRoute({ stopCount: 12 }));

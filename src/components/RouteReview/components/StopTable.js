@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import StopRow from './StopRow.js';
 import SuggestionRow from './SuggestionRow.js';
 import TableHeadings from './TableHeadings.js';
 import TableTotals from './TableTotals.js';
-import { sizes } from '../../../styles/theme.js';
-import EmptyState from '../../common/EmptyState.js';
+import { sizes, spacing } from '../../../styles/theme.js';
+import Notice from '../../common/Notice.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useRouteColor } from '../../hooks/useRouteColor.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -79,12 +79,21 @@ const StopTable = ({
           </View>
         }
         ListEmptyComponent={
-          <EmptyState icon="bus-stop" message="No stops yet. Tap the path to add one." />
+          <Notice
+            tone="info"
+            icon="bus-stop"
+            message="No stops yet. Tap the path to add one."
+            style={styles.emptyNotice}
+          />
         }
       />
       <TableTotals route={route} />
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  emptyNotice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});
 
 export default StopTable;

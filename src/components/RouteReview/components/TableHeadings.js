@@ -18,7 +18,7 @@ const TableHeadings = ({ columns: { isStacked, distanceWidth, durationWidth } })
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  row: { flexDirection: 'row', paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   stop: { flex: 1 },
   leg: { textAlign: 'right' },
 });

@@ -1,5 +1,7 @@
+import { StyleSheet, View } from 'react-native';
+
 import { computeDistanceM } from '../../../../core/geo/sphere.js';
-import ChipRow from '../../common/ChipRow.js';
+import { spacing } from '../../../styles/theme.js';
 import PillChip from '../../common/PillChip.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 
@@ -10,7 +12,7 @@ const MoveChip = ({ dwell, form: { editedStop, setPosition } }) => {
   const { formatDistance } = useFormatters();
   const distanceM = dwell && editedStop.lat !== null ? computeDistanceM(editedStop, dwell) : 0;
   return (
-    <ChipRow>
+    <View style={styles.chip}>
       {distanceM < MIN_MOVE_DISTANCE_M ? (
         <PillChip icon="gesture-tap" label="Drag the pin or tap the map" />
       ) : (
@@ -20,8 +22,17 @@ const MoveChip = ({ dwell, form: { editedStop, setPosition } }) => {
           onPress={() => setPosition(dwell)}
         />
       )}
-    </ChipRow>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  chip: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+});
 
 export default MoveChip;
