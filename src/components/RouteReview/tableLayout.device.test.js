@@ -5,7 +5,7 @@ const createColumns = (tableWidth, fontScale) =>
   computeColumns({ tableWidth, fontScale, uses24HourClock: true });
 const layOutStops = (stopFields, columns) =>
   layOutRows(
-    stopFields.map((fields) => ({ stop: createStop(fields) })),
+    stopFields.map((fields) => ({ stop: createStop({ positionSource: 'FIX', ...fields }) })),
     columns
   );
 
