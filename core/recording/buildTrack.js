@@ -4,7 +4,7 @@ import { isUsableFix } from './createFixFilter.js';
 import { createSegmentBuilder, normalizeFix } from './createSegmentBuilder.js';
 import { convertNodes, joinTracks } from './segmentTracks.js';
 
-const DEFAULT_ACCURACY_M = 10;
+export const DEFAULT_ACCURACY_M = 10;
 const BATCH_SIZE = 2000;
 
 function prepareFixes(fixes) {

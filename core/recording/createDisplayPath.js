@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import simplify from 'simplify-js';
 
 import { projectPoint } from '../geo/sphere.js';
@@ -10,19 +11,20 @@ const INITIAL_TOLERANCE_M = 1;
 
 /** Returns at most SIMPLIFIED_COUNT of `entries`, keeping the ends of gaps if they are few. */
 function simplifyEntries(entries) {
-  const points = entries.map(({ waypoint }, index) => ({
-    ...projectPoint(entries[0].waypoint, waypoint),
+  // A restored track can be very long, and simplify is superlinear on a path that repeats itself.
+  const stride = Math.ceil(entries.length / MAX_DISPLAY_WAYPOINT_COUNT);
+  let points = range(0, entries.length, stride).map((index) => ({
+    ...projectPoint(entries[0].waypoint, entries[index].waypoint),
     index,
   }));
   const gapIndexes = entries
     .flatMap(({ followsGap }, index) => (followsGap ? [index - 1, index] : []))
     .slice(-SIMPLIFIED_COUNT / 2);
-  let keptPoints = points;
   let toleranceM = INITIAL_TOLERANCE_M;
-  for (; keptPoints.length + gapIndexes.length > SIMPLIFIED_COUNT; toleranceM *= 2) {
-    keptPoints = simplify(keptPoints, toleranceM);
+  for (; points.length + gapIndexes.length > SIMPLIFIED_COUNT; toleranceM *= 2) {
+    points = simplify(points, toleranceM);
   }
-  const keptIndexes = new Set([...gapIndexes, ...keptPoints.map(({ index }) => index)]);
+  const keptIndexes = new Set([...gapIndexes, ...points.map(({ index }) => index)]);
   return entries.filter((_, index) => keptIndexes.has(index));
 }
 

@@ -20,6 +20,7 @@ export function createLiveSegment({ segmentIndex, startedAt, resolution, maxWayp
     startedAt,
     getWaypointCount,
     getClockOffsetMs: getOffsetMs,
+    findWaypointIndex: (time) => findIndexAtTime(nodes, time - getOffsetMs()),
     getDistanceM: () => nodes[getWaypointCount() - 1]?.offsetM ?? 0,
 
     /** Adds those `fixes` that were taken up to `endTime`. Returns the unchanged waypoint count. */

@@ -11,7 +11,15 @@ export function createLiveTrack(resolution, storedTrack) {
   let segment = null;
   displayPath.replaceTail(0, closedTrack.waypoints);
 
-  const getTrack = () => (segment ? joinTracks([closedTrack, segment.getTrack()]) : closedTrack);
+  /** Returns { waypoints, dwells }. With `sinceTime`, what ends before that time may be omitted. */
+  function getTrack(sinceTime = -Infinity) {
+    if (!segment) return closedTrack;
+    const startIndex = segment.findWaypointIndex(sinceTime) - 1;
+    return joinTracks(
+      startIndex > 0 ? [segment.getTrack(startIndex)] : [closedTrack, segment.getTrack()]
+    );
+  }
+
   const getWaypointCount = () => closedTrack.waypoints.length + (segment?.getWaypointCount() ?? 0);
   const isFull = () => getWaypointCount() >= MAX_WAYPOINT_COUNT;
 

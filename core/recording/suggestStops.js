@@ -36,9 +36,9 @@ function groupQueues({ waypoints, dwells }) {
   return queues;
 }
 
-function createSuggestion({ dwells, startOffsetM }) {
+function createSuggestion({ dwells, startOffsetM }, queueIndex) {
   const dwell = maxBy(dwells, ({ arrivalTime, departureTime }) => departureTime - arrivalTime);
-  const isOrigin = startOffsetM <= MAX_ORIGIN_OFFSET_M;
+  const isOrigin = queueIndex === 0 && startOffsetM <= MAX_ORIGIN_OFFSET_M;
   return { ...dwell, passingTime: isOrigin ? dwell.departureTime : dwell.arrivalTime };
 }
 

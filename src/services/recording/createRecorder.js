@@ -161,7 +161,8 @@ export function createRecorder(services) {
     undoStop: (stopId) => requireSession(({ undoStop }) => undoStop(stopId))(),
     addStop: async () => session?.addStop() ?? null,
     isTooShort,
-    getLiveTrack: () => session?.liveTrack.getTrack() ?? { waypoints: [], dwells: [] },
+    getLiveTrack: (sinceTime) =>
+      session?.liveTrack.getTrack(sinceTime) ?? { waypoints: [], dwells: [] },
 
     async recover() {
       if (store.get(launchAtom).status !== 'READY') return;

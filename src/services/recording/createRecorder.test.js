@@ -79,6 +79,14 @@ describe('commands', () => {
     expect([getRoute(), getProgress(), getChunkKeys()]).toEqual([null, null, []]);
   });
 
+  test('returns only the recent part of the live track on request', async () => {
+    await playRide(device, [START, ...createFixEvents(0, 30)], 'HIGH');
+    const { waypoints } = device.recorder.getLiveTrack();
+    expect(device.recorder.getLiveTrack(getPlanarTime(20.5)).waypoints).toEqual(
+      waypoints.slice(20)
+    );
+  });
+
   test('pauses at the waypoint limit and keeps what was recorded', async () => {
     await playRide(device, [START], 'HIGH');
     for (const fixes of chunk(createFixEvents(0, MAX_WAYPOINT_COUNT + 50), 5000)) {
