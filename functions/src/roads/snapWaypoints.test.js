@@ -140,6 +140,21 @@ describe('bus rules', () => {
     expect(getNorthingsM(await snapToRoads(createDrive('0,0 800,0'), roads))).toEqual([-10]);
   });
 
+  test.each(['residential', 'service'])(
+    'a %s road 25 m beside a main road is kept',
+    async (highway) => {
+      const roads = [
+        createRoad('0,0 300,0 1500,0 1800,0', { highway: 'primary' }),
+        createRoad('300,0 360,25 1440,25 1500,0', { highway }),
+      ];
+      const path = await snapToRoads(
+        createDrive('0,-4 300,-4 360,21 1440,21 1500,-4 1780,-4'),
+        roads
+      );
+      expect(path.map(getPosition)).toContainEqual([1440, 25]);
+    }
+  );
+
   test('a terminus loop is driven once', async () => {
     const roads = [
       createRoad('0,0 400,0'),

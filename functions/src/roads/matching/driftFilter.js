@@ -1,7 +1,7 @@
 // A Kalman filter over the offset along one route and the drift of the position error:
 // fix = point at offsetM + (driftX, driftY) + noise.
 // State: { offsetM, driftX, driftY, cost } and the covariance of offset (o) and drift (x, y).
-import { METERS_PER_DEGREE, wrapAngleDeg } from '../../../../core/geo/sphere.js';
+import { computeEastM, computeNorthM } from './observations.js';
 
 const UNKNOWN_OFFSET_VARIANCE = 1e6;
 
@@ -59,10 +59,8 @@ export function correctState(prediction, step, isEntered, observation, noiseVari
   const { offsetM, driftX, driftY, oo, ox, oy, xx, xy, yy } = prediction;
   const { from, unitX, unitY, lengthM } = step.edge;
   const alongM = offsetM - step.startM;
-  const eastM = wrapAngleDeg(observation.lon - from.lon) * observation.lonScale;
-  const northM = (observation.lat - from.lat) * METERS_PER_DEGREE;
-  const residualE = eastM - unitX * alongM - driftX;
-  const residualN = northM - unitY * alongM - driftY;
+  const residualE = computeEastM(from, observation) - unitX * alongM - driftX;
+  const residualN = computeNorthM(from, observation) - unitY * alongM - driftY;
 
   // Covariances of the state with the east (e) and north (n) residuals, and of the residuals.
   const oe = oo * unitX + ox;

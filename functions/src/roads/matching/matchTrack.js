@@ -1,7 +1,7 @@
 import { Decoder } from './decoding.js';
 import { limitWaypoints } from './limitWaypoints.js';
 import { createObservations } from './observations.js';
-import { buildPath } from './pathBuilding.js';
+import { appendSegmentPath } from './pathBuilding.js';
 import { MAX_WAYPOINT_COUNT } from '../../../../core/limits.js';
 import { splitSegments } from '../../../../core/track/waypoints.js';
 
@@ -9,11 +9,12 @@ import { splitSegments } from '../../../../core/track/waypoints.js';
 export function matchTrack(waypoints, network) {
   const decoder = new Decoder(network);
   let isMatched = false;
-  const path = splitSegments(waypoints).flatMap((segment) => {
+  const path = [];
+  for (const segment of splitSegments(waypoints)) {
     const measurements = createObservations(segment);
     const sequence = decoder.decodeObservations(measurements.observations);
     isMatched ||= sequence.some((candidate) => candidate.step);
-    return buildPath(segment, measurements, sequence);
-  });
+    appendSegmentPath(path, segment, measurements, sequence);
+  }
   return isMatched ? limitWaypoints(path, MAX_WAYPOINT_COUNT) : null;
 }

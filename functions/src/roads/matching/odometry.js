@@ -4,15 +4,18 @@ import * as parameters from './parameters.js';
 import { computeDistanceM } from '../../../../core/geo/sphere.js';
 
 const CALIBRATION_DISTANCE_M = 150;
-const MAX_CALIBRATION_INTERVAL_S = 10;
+const MAX_INTEGRATION_INTERVAL_S = 12;
 const MIN_CALIBRATION_COUNT = 5;
 const MAX_SPEED_SCALE_ERROR = 0.3;
 
 export const computeIntervalS = (from, to) => (to.recordedAt - from.recordedAt) / 1000;
 
-/** Returns the trapezoidal integral of the speed, or NaN if either speed is unknown. */
-const integrateSpeedM = (from, to) =>
-  (((from.speedMps ?? NaN) + (to.speedMps ?? NaN)) / 2) * computeIntervalS(from, to);
+/** Returns the trapezoidal integral of the speed: NaN for an unknown speed or a long interval. */
+function integrateSpeedM(from, to) {
+  const intervalS = computeIntervalS(from, to);
+  if (intervalS === 0 || intervalS > MAX_INTEGRATION_INTERVAL_S) return NaN;
+  return (((from.speedMps ?? NaN) + (to.speedMps ?? NaN)) / 2) * intervalS;
+}
 
 /**
  * Returns the factor that makes the speeds of `waypoints` agree with their positions, or NaN if
@@ -26,8 +29,7 @@ export function estimateSpeedScale(waypoints) {
     const from = waypoints[index - 1];
     const to = waypoints[index];
     integralM += integrateSpeedM(from, to);
-    const isUsable = integralM >= 0 && computeIntervalS(from, to) <= MAX_CALIBRATION_INTERVAL_S;
-    if (isUsable) {
+    if (integralM >= 0) {
       const distanceM = computeDistanceM(start, to);
       if (distanceM < CALIBRATION_DISTANCE_M) continue;
       ratios.push(integralM / distanceM);
@@ -52,7 +54,7 @@ export function estimateTravel(from, to, speedScale, positionSigmaM) {
   const integralVariance =
     intervalS *
     (parameters.ODOMETER_DENSITY + (parameters.ACCELERATION_DENSITY * intervalS ** 2) / 12);
-  const isIntegralBetter = integralM >= 0 && intervalS > 0 && integralVariance < chordVariance;
+  const isIntegralBetter = integralM >= 0 && integralVariance < chordVariance;
   return {
     travelM: isIntegralBetter ? integralM : chordM,
     variance: isIntegralBetter ? integralVariance : chordVariance,

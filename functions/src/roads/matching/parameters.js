@@ -30,11 +30,13 @@ export const MAX_DETOUR_M = 300;
 export const MAX_DETOUR_SPEED_MPS = 10;
 
 // Route choice. The arrays are indexed by RoadClass; a bus road costs nothing.
-export const CLASS_COSTS_PER_M = [0.005, 0.012, 0.025, 0.035];
-export const CLASS_ENTRY_COSTS = [0, 1.5, 3, 5];
+export const CLASS_COSTS_PER_M = [0.007, 0.009, 0.012, 0.022];
+export const CLASS_ENTRY_COSTS = [0, 2, 3, 5];
 export const WRONG_WAY_COST_PER_M = 0.04;
 export const WRONG_WAY_ENTRY_COST = 8;
-export const RIGHT_ANGLE_COST = 1.5;
+/** The costs of a right angle at a junction, and between junctions. */
+export const TURN_COST = 1.2;
+export const BEND_COST = 0.5;
 export const U_TURN_COST = 10;
 export const DEAD_END_U_TURN_COST = 3;
 export const OFF_ROAD_SWITCH_COST = 12;

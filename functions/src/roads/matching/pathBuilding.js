@@ -64,9 +64,8 @@ function appendRoute(path, candidates, observations, waypoints, odometerM) {
   }
 }
 
-/** Returns the path of one segment. Where `sequence` is off the roads, it is the raw waypoints. */
-export function buildPath(waypoints, { observations, odometerM }, sequence) {
-  const path = [];
+/** Appends one segment to `path`. Where `sequence` is off the roads, the raw waypoints are kept. */
+export function appendSegmentPath(path, waypoints, { observations, odometerM }, sequence) {
   let rawIndex = 0;
   let startIndex = 0;
   sequence.forEach(({ step }, index) => {
@@ -77,5 +76,5 @@ export function buildPath(waypoints, { observations, odometerM }, sequence) {
     appendRoute(path, sliceRoute(sequence), sliceRoute(observations), waypoints, odometerM);
     rawIndex = observations[index].waypointIndex + 1;
   });
-  return path.concat(waypoints.slice(rawIndex));
+  while (rawIndex < waypoints.length) path.push(waypoints[rawIndex++]);
 }

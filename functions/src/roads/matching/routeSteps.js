@@ -18,9 +18,10 @@ const getEntryCost = ({ road, isWrongWay }) =>
 function computeTurnCost(edge, nextEdge, branchCount) {
   if (branchCount === 1) return parameters.DEAD_END_U_TURN_COST;
   if (nextEdge.to === edge.from) return parameters.U_TURN_COST;
-  if (branchCount === 2) return 0;
   const cosine = edge.unitX * nextEdge.unitX + edge.unitY * nextEdge.unitY;
-  return parameters.RIGHT_ANGLE_COST * (1 - cosine);
+  const rightAngleCost = branchCount === 2 ? parameters.BEND_COST : parameters.TURN_COST;
+  // Nearly proportional to the angle, so the number of nodes in a curve does not matter.
+  return rightAngleCost * Math.sqrt(Math.abs(1 - cosine));
 }
 
 /** Returns the cost of leaving `edge` by `nextEdge`, at a point with `branchCount` edges. */
