@@ -102,6 +102,15 @@ async function killDuringSignOut(simulation, device) {
   await device.signOut(true);
 }
 
+async function switchAccountDuringPush(simulation, device, route) {
+  await editStop(simulation, device, route);
+  device.isTokenDelayed = true;
+  device.sync();
+  await flushPromises();
+  device.isTokenDelayed = false;
+  await device.signIn(simulation.userIds.find((userId) => userId !== device.getSyncUserId()));
+}
+
 async function deleteAccount({ server, history, userIds, createAccount }) {
   const store = server.getStore(userIds[0]);
   for (const record of store.listRecords().filter(({ deletedAt }) => deletedAt === null)) {
@@ -133,6 +142,7 @@ const ACTIONS = [
   { run: signOut, weight: 3, needsScreen: true },
   { run: killDuringSignOut, weight: 1, needsScreen: true },
   { run: signIn, weight: 14, needsScreen: true },
+  { run: switchAccountDuringPush, weight: 2, needsScreen: true, needsRoute: true },
   { run: deleteAccount, weight: 1 },
 ];
 

@@ -44,7 +44,7 @@ export function createFaultyNetwork(random, log) {
         network.isOverloaded ||= device.requests.length > MAX_REQUEST_COUNT;
         if (network.isOverloaded) return new Promise(noop);
         // The token is read after the request is built, so the account may change in between.
-        if (sampleFault(LOSS_PROBABILITY)) await waitForEvent();
+        if (device.isTokenDelayed || sampleFault(LOSS_PROBABILITY)) await waitForEvent();
         const tokenUserId = device.services.auth.getUserId();
         if (sampleFault(DUPLICATE_PROBABILITY)) {
           duplicates.push(() => deliver(tokenUserId).catch(noop));

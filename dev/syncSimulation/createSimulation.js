@@ -44,6 +44,7 @@ export async function createSimulation(seed) {
     Object.assign(device, {
       name,
       editor: null,
+      isTokenDelayed: false,
       getSyncUserId: () => device.services.store.get(syncAccountAtom)?.userId,
       listValidRoutes: () => device.listRoutes().filter((route) => route.name !== INVALID_NAME),
     });

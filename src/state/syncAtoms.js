@@ -17,6 +17,9 @@ export const IDLE_SYNC_ACTIVITY = {
  */
 export const syncActivityAtom = atom(IDLE_SYNC_ACTIVITY);
 
+/** Incremented when a synced track is found corrupt, which starts a run to download it again. */
+export const invalidatedTrackCountAtom = atom(0);
+
 /** The account whose routes sync, or null while signed out or while cloud sync is off. */
 export const syncAccountAtom = atom((get) =>
   get(settingsAtom)?.cloudSync ? get(accountAtom) : null

@@ -5,6 +5,7 @@ import { computeRouteFields } from '../../../core/route/computeRouteFields.js';
 import { getTrackIds } from '../../../core/route/routeRecord.js';
 import { computeContentHash } from '../../../core/sync/computeContentHash.js';
 import { recordsAtom, unreadableRouteCountAtom } from '../../state/atoms.js';
+import { invalidatedTrackCountAtom } from '../../state/syncAtoms.js';
 import { createTrackStorage } from '../../storage/createTrackStorage.js';
 import {
   createRouteKey,
@@ -27,6 +28,7 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
   const referenceCounts = new Map();
   // The tracks that the current operation may leave without a reference.
   const orphanCandidateIds = new Set();
+  const invalidatedTrackIds = new Set();
   let hasUnpublishedChanges = false;
 
   const listRecords = () => [...recordsByKey.values()];
@@ -51,7 +53,7 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
 
   /**
    * Returns { rawTrack, snappedTrack }, or null unless every referenced track is stored.
-   * Throws AppError TRACK_CORRUPT; if the server has that track, the next sync replaces it.
+   * Throws AppError TRACK_CORRUPT; if the server has that track, sync replaces it.
    */
   async function loadTracks(route) {
     if (!hasTracks(route)) return null;
@@ -60,7 +62,11 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
       return { rawTrack, snappedTrack: await tracks.readTrack(route.snappedTrackId) };
     } catch (error) {
       const { trackId } = error.details;
-      if (route.local.syncedTrackIds?.includes(trackId)) tracks.invalidateTrack(trackId);
+      // Once per launch, so that a track which stays unreadable is not downloaded without end.
+      if (route.local.syncedTrackIds?.includes(trackId) && !invalidatedTrackIds.has(trackId)) {
+        tracks.invalidateTrack(trackId);
+        store.set(invalidatedTrackCountAtom, invalidatedTrackIds.add(trackId).size);
+      }
       throw error;
     }
   }

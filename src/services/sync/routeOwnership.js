@@ -39,8 +39,10 @@ async function mergeIntoOwnedRecord(transaction, ownedRecordsById, record) {
 /** Makes `userId` the owner of every unowned record that can sync. */
 export async function claimRoutes(transaction, userId) {
   const records = transaction.listRecords();
+  const unownedRecords = selectOwnedRecords(records, null).filter(isSyncable);
+  if (unownedRecords.length === 0) return;
   const ownedRecordsById = mapOwnedRecords(records, userId);
-  for (const record of selectOwnedRecords(records, null).filter(isSyncable)) {
+  for (const record of unownedRecords) {
     if (ownedRecordsById.has(record.id)) {
       await mergeIntoOwnedRecord(transaction, ownedRecordsById, record);
     } else {

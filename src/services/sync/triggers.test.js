@@ -55,6 +55,22 @@ test('a device pushes at launch what it had not sent, and remembers its last syn
   expect(deviceB.getRoute(routeId).name).toBe('A');
 });
 
+test('a synced track that is found corrupt is downloaded again, once', async () => {
+  const [[trackId]] = server.getStore(USER_ID).trackData;
+  server.getStore(USER_ID).trackData.set(trackId, 'AAAA');
+  deviceB.services.keyValueStore.entries.set(`track:${trackId}:0:1`, 'AAAA');
+  await deviceB.relaunch();
+  await advanceClocks();
+  for (const expectedCount of [1, 1]) {
+    const pendingTracks = deviceB.services.database.loadTracks(deviceB.getRoute(routeId));
+    await expect(pendingTracks).rejects.toMatchObject({ code: 'TRACK_CORRUPT' });
+    await advanceClocks();
+    expect(deviceB.requests.flatMap(({ requestedTrackIds }) => requestedTrackIds)).toHaveLength(
+      expectedCount
+    );
+  }
+});
+
 test('with cloud sync off, neither an edit nor syncNow makes a call', async () => {
   await deviceA.services.settings.updateSettings({ cloudSync: false });
   await renameOnA();

@@ -1,5 +1,5 @@
 import { isForegroundAtom, isOnlineAtom } from '../../state/atoms.js';
-import { waitingChangeCountAtom } from '../../state/syncAtoms.js';
+import { invalidatedTrackCountAtom, waitingChangeCountAtom } from '../../state/syncAtoms.js';
 
 const DEBOUNCE_MS = 300;
 
@@ -40,6 +40,7 @@ export function watchTriggers({ store, cloudStore }, context, scheduler) {
 
   const unsubscribers = [
     store.sub(waitingChangeCountAtom, () => isBackingOff() || checkChanges()),
+    store.sub(invalidatedTrackCountAtom, () => scheduleRun(0)),
     ...[isForegroundAtom, isOnlineAtom].map((conditionAtom) =>
       store.sub(conditionAtom, () => handleAvailability(store.get(conditionAtom)))
     ),

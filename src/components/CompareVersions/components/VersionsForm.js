@@ -14,7 +14,7 @@ import { useVersionLabels } from '../useVersionLabels.js';
 import PickAllCard from './PickAllCard.js';
 
 const PAGE_SIZE = 30;
-const MIN_PICK_ALL_COUNT = 4;
+const MIN_PICK_ALL_COUNT = 6;
 const ERROR_MESSAGES = {
   STOP_LIMIT_REACHED: 'That is too many stops for one route. Leave some out, or keep both.',
 };
