@@ -24,16 +24,11 @@ const BrowserMapView = ({ basemapUrl, attribution, ...props }) => {
   const map = useMapLibre(containerRef, mapStyle, props);
 
   useEffect(() => {
-    map?.setStyle(mapStyle);
-  }, [map, mapStyle]);
-
-  // Depends on mapStyle because setStyle empties the route source.
-  useEffect(() => {
     const features = lines.map(({ points, isDashed }) =>
       createFeature('LineString', points.map(getCoordinates), { isDashed })
     );
     map?.getSource('route').setData(createFeatureCollection(features));
-  }, [map, mapStyle, lines]);
+  }, [map, lines]);
 
   return (
     <View style={[styles.fill, isFlyingOver && styles.locked]}>

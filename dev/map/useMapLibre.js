@@ -1,6 +1,6 @@
 import maplibregl from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 import { MAX_ZOOM, MIN_ZOOM } from '../../core/map/camera.js';
 
@@ -25,12 +25,13 @@ const readCamera = (map) => ({
 });
 
 /**
- * Creates a map in `containerRef` and keeps it at `camera`. Returns null until its style has loaded.
+ * Creates a map in `containerRef` with `style` and `camera`. Returns null until it has loaded.
  * For browser tests, the container's `data-camera` holds the camera that is really shown.
  */
 export function useMapLibre(containerRef, style, { camera, transition, onCameraChange, onPress }) {
   const [map, setMap] = useState(null);
-  const getInitialOptions = useEffectEvent(() => ({ style, ...convertCamera(camera) }));
+  const appliedStyleRef = useRef(style);
+  const getCameraOptions = useEffectEvent(() => convertCamera(camera));
   const handleClick = useEffectEvent(({ lngLat }) => onPress(convertLngLat(lngLat)));
   const handleMove = useEffectEvent(({ target, originalEvent }) => {
     target.getContainer().setAttribute('data-camera', JSON.stringify(readCamera(target)));
@@ -38,8 +39,11 @@ export function useMapLibre(containerRef, style, { camera, transition, onCameraC
   });
 
   useEffect(() => {
+    // Keeps MapLibre's worker alive between screens.
+    maplibregl.prewarm();
     const newMap = new maplibregl.Map({
-      ...getInitialOptions(),
+      ...getCameraOptions(),
+      style: appliedStyleRef.current,
       container: containerRef.current,
       minZoom: MIN_ZOOM - ZOOM_OFFSET,
       maxZoom: MAX_ZOOM - ZOOM_OFFSET,
@@ -56,6 +60,12 @@ export function useMapLibre(containerRef, style, { camera, transition, onCameraC
     handleMove({ target: newMap });
     return () => newMap.remove();
   }, [containerRef]);
+
+  useEffect(() => {
+    if (!map || style === appliedStyleRef.current) return;
+    appliedStyleRef.current = style;
+    map.setStyle({ ...style, sources: map.getStyle().sources }, { validate: false });
+  }, [map, style]);
 
   const { lat, lon, zoom, headingDeg, pitchDeg } = camera;
   useLayoutEffect(() => {

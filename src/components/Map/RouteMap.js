@@ -3,13 +3,14 @@ import { useAtomValue } from 'jotai';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import FlyOverControls, { FLY_OVER_CONTROLS_HEIGHT } from './components/FlyOverControls.js';
+import FlyOverControls from './components/FlyOverControls.js';
 import GridMapView from './components/GridMapView.js';
 import MapButtons from './components/MapButtons.js';
 import MapContent from './components/MapContent.js';
 import MapPlaceholder from './components/MapPlaceholder.js';
 import { useFlyOver } from './hooks/useFlyOver.js';
 import { useMapCamera } from './hooks/useMapCamera.js';
+import { useViewport } from './hooks/useViewport.js';
 import {
   anchorCamera,
   computeBounds,
@@ -32,7 +33,6 @@ const RouteMap = ({ insets, isFlyingOver, onFlyOverClose, onClearFocus, ...conte
   const { waypoints = EMPTY_LIST, stops = EMPTY_LIST, vehicle, focusPoint } = contentProps;
   const styles = useStyles();
   const { MapView } = useServices().maps;
-  const [size, setSize] = useState({ width: 0, height: 0 });
   const [prefersGrid, setPrefersGrid] = useState(false);
   const isOnline = useAtomValue(isOnlineAtom);
   const isForeground = useAtomValue(isForegroundAtom);
@@ -40,9 +40,8 @@ const RouteMap = ({ insets, isFlyingOver, onFlyOverClose, onClearFocus, ...conte
   const isGrid = !MapView || (prefersGrid && !isOnline);
 
   const flyOver = useFlyOver(waypoints, isFlyingOver, isActive);
-  const margins = { top: 0, right: 0, bottom: 0, left: 0, ...insets };
-  const viewport = { ...size, ...margins };
-  if (flyOver) viewport.bottom += FLY_OVER_CONTROLS_HEIGHT;
+  const hasGridButton = Boolean(MapView) && !isOnline;
+  const { viewport, onLayout } = useViewport(insets, { isFlyingOver, hasGridButton });
   const pathBounds = useMemo(() => computeBounds(waypoints), [waypoints]);
   const cameraControl = useMapCamera({
     viewport,
@@ -61,14 +60,8 @@ const RouteMap = ({ insets, isFlyingOver, onFlyOverClose, onClearFocus, ...conte
     isFlyingOver: true,
   };
 
-  function handleLayout({ nativeEvent }) {
-    const { width, height } = nativeEvent.layout;
-    // A screen that another one covers may be laid out with no size.
-    if (width > 0 && height > 0) setSize({ width, height });
-  }
-
   return (
-    <View testID="route-map" style={styles.map} onLayout={handleLayout}>
+    <View testID="route-map" style={styles.map} onLayout={onLayout}>
       {cameraControl.camera ? (
         <>
           <MapContent
@@ -83,20 +76,20 @@ const RouteMap = ({ insets, isFlyingOver, onFlyOverClose, onClearFocus, ...conte
             onCameraChange={cameraControl.holdCamera}
             {...flyOverProps}
           />
-          <View style={[styles.controls, margins]}>
+          <View style={[styles.controls, insets]}>
             {flyOver ? (
               <FlyOverControls flyOver={flyOver} stops={stops} onClose={onFlyOverClose} />
             ) : (
               <MapButtons
                 cameraControl={cameraControl}
                 isGrid={isGrid}
-                onToggleGrid={MapView && !isOnline ? () => setPrefersGrid(!isGrid) : null}
+                onToggleGrid={hasGridButton ? () => setPrefersGrid(!isGrid) : null}
               />
             )}
           </View>
         </>
       ) : (
-        <MapPlaceholder size={size} />
+        <MapPlaceholder size={viewport} />
       )}
     </View>
   );
@@ -104,7 +97,15 @@ const RouteMap = ({ insets, isFlyingOver, onFlyOverClose, onClearFocus, ...conte
 
 const useStyles = createStylesHook(({ colors }) => ({
   map: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: colors.mapGround },
-  controls: { position: 'absolute', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  controls: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
 }));
 
 export default RouteMap;

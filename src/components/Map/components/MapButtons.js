@@ -3,8 +3,12 @@ import { Divider, useTheme } from 'react-native-paper';
 
 import MapSurface from './MapSurface.js';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../../core/map/camera.js';
-import { spacing } from '../../../styles/theme.js';
+import { sizes, spacing } from '../../../styles/theme.js';
 import IconAction from '../../common/IconAction.js';
+
+export const BUTTON_COLUMN_WIDTH = sizes.touchTarget + spacing.sm;
+/** The height below which the grid button wraps into a second column. */
+export const SINGLE_COLUMN_MIN_HEIGHT = 3 * BUTTON_COLUMN_WIDTH;
 
 /** The buttons in the map's bottom right corner. They wrap to the left on a short map. */
 const MapButtons = ({ cameraControl, isGrid, onToggleGrid }) => {

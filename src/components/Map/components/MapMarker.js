@@ -28,11 +28,11 @@ const MapMarker = ({ color, ...marker }) => {
   const discStyles = {
     PATH_END: [styles.dot, { backgroundColor: color, borderColor: color }],
     STOP_DOT: [styles.dot, { borderColor: color }],
-    SUGGESTION_DOT: [styles.suggestion, styles.accented],
+    SUGGESTION_DOT: styles.suggestion,
     SUGGESTION: [styles.suggestion, styles.dashed],
     STOP: [{ borderColor: color }, isEstimated && styles.dashed],
     SELECTED_STOP: [styles.raised, { backgroundColor: color }, isEstimated && styles.dashed],
-    SELECTED_SUGGESTION: [styles.raised, styles.suggestion, styles.accented, styles.dashed],
+    SELECTED_SUGGESTION: [styles.raised, styles.suggestion, styles.dashed],
     VEHICLE: [
       styles.raised,
       styles.vehicle,
@@ -84,8 +84,11 @@ const useStyles = createStylesHook(({ colors, fonts, floatingShadow }) => ({
   },
   dot: { borderWidth: RING_WIDTH - 1 },
   dashed: { borderStyle: 'dashed' },
-  suggestion: { borderWidth: RING_WIDTH - 1, borderColor: colors.onStopDisc },
-  accented: { backgroundColor: colors.accent },
+  suggestion: {
+    borderWidth: RING_WIDTH / 2,
+    borderColor: colors.onAccent,
+    backgroundColor: colors.accent,
+  },
   raised: {
     width: RAISED_DISC_SIZE,
     height: RAISED_DISC_SIZE,

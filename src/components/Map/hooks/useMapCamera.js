@@ -9,7 +9,8 @@ import {
   zoomCamera,
 } from '../../../../core/map/camera.js';
 import { DISC_SIZE } from '../../../../core/map/markers.js';
-import { sizes, spacing } from '../../../styles/theme.js';
+import { spacing } from '../../../styles/theme.js';
+import { BUTTON_COLUMN_WIDTH } from '../components/MapButtons.js';
 
 const FOLLOW_ZOOM = 15.5;
 const SELECTION_ZOOM = 16;
@@ -20,7 +21,7 @@ const FIT_MARGIN = DISC_SIZE / 2 + spacing.md;
 const addFitMargins = (viewport) => ({
   ...viewport,
   top: viewport.top + FIT_MARGIN,
-  right: viewport.right + FIT_MARGIN + sizes.touchTarget + spacing.sm,
+  right: viewport.right + FIT_MARGIN + BUTTON_COLUMN_WIDTH,
   bottom: viewport.bottom + FIT_MARGIN,
   left: viewport.left + FIT_MARGIN + spacing.xs,
 });
