@@ -8,6 +8,7 @@ import { METERS_PER_DEGREE, RADIANS_PER_DEGREE, wrapAngleDeg } from '../geo/sphe
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 19;
 const MAX_FIT_ZOOM = 17;
+const MIN_FIT_SIZE = 48;
 const WORLD_WIDTH_AT_ZOOM_0 = 256;
 const MAX_LATITUDE = 85;
 
@@ -63,6 +64,15 @@ export const anchorCamera = (point, zoom, { x, y }) =>
 export const zoomCamera = (camera, zoomDelta, anchor) =>
   anchorCamera(unprojectFromScreen(camera, anchor), clampZoom(camera.zoom + zoomDelta), anchor);
 
+/** Returns `camera` moved along its heading, so that the ground moves `distance` down the screen. */
+export function advanceCamera(camera, distance) {
+  const headingRad = camera.headingDeg * RADIANS_PER_DEGREE;
+  const groundDistance = distance / Math.cos(camera.pitchDeg * RADIANS_PER_DEGREE);
+  const x = groundDistance * Math.sin(headingRad);
+  const y = -groundDistance * Math.cos(headingRad);
+  return { ...camera, ...unprojectFromScreen(camera, { x, y }) };
+}
+
 /** Returns the centre of the uncovered part of a viewport, as an offset from the view's centre. */
 export const getVisibleCenter = ({ top, right, bottom, left }) => ({
   x: (left - right) / 2,
@@ -93,8 +103,8 @@ export function fitCamera([southWest, northEast], viewport) {
   const { width, height, top, right, bottom, left } = viewport;
   const [south, north] = [southWest.lat, northEast.lat].map(computeNorthing);
   const scale = Math.min(
-    Math.max(width - left - right, width / 4) / (northEast.lon - southWest.lon),
-    Math.max(height - top - bottom, height / 4) / (north - south)
+    Math.max(width - left - right, MIN_FIT_SIZE) / (northEast.lon - southWest.lon),
+    Math.max(height - top - bottom, MIN_FIT_SIZE) / (north - south)
   );
   const center = {
     lat: computeLatitude((south + north) / 2),

@@ -1,12 +1,7 @@
 import { clamp, mean, range } from 'es-toolkit';
 
-import { anchorCamera, computeMetersPerPoint, getVisibleCenter, MIN_ZOOM } from './camera.js';
-import {
-  computeBearingDeg,
-  interpolatePoint,
-  RADIANS_PER_DEGREE,
-  wrapAngleDeg,
-} from '../geo/sphere.js';
+import { advanceCamera, computeMetersPerPoint, getVisibleCenter, MIN_ZOOM } from './camera.js';
+import { computeBearingDeg, interpolatePoint, wrapAngleDeg } from '../geo/sphere.js';
 import { findPartitionIndex, getOffsetsM } from '../track/waypoints.js';
 
 export const FLY_OVER_PITCH_DEG = 55;
@@ -84,14 +79,7 @@ export function computeFlyOverFrame({ waypoints, lengthM, zoom, headingsDeg }, p
 }
 
 /** Returns the pitched camera that looks along `frame`, midway between the viewport's margins. */
-export function computeFlyOverCamera(frame, viewport) {
-  const { zoom, headingDeg } = frame;
-  const headingRad = headingDeg * RADIANS_PER_DEGREE;
-  const groundOffset =
-    getVisibleCenter(viewport).y / Math.cos(FLY_OVER_PITCH_DEG * RADIANS_PER_DEGREE);
-  const anchor = {
-    x: -groundOffset * Math.sin(headingRad),
-    y: groundOffset * Math.cos(headingRad),
-  };
-  return { ...anchorCamera(frame, zoom, anchor), headingDeg, pitchDeg: FLY_OVER_PITCH_DEG };
+export function computeFlyOverCamera({ lat, lon, zoom, headingDeg }, viewport) {
+  const camera = { lat, lon, zoom, headingDeg, pitchDeg: FLY_OVER_PITCH_DEG };
+  return advanceCamera(camera, getVisibleCenter(viewport).y);
 }

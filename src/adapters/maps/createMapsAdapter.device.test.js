@@ -11,7 +11,6 @@ import { computeDistanceM } from '../../../core/geo/sphere.js';
 import { nameStops } from '../../../core/route/stopNames.js';
 import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js';
 import RouteMap from '../../components/Map/RouteMap.js';
-import { FLY_OVER_CONTROLS_HEIGHT } from '../../components/Map/components/FlyOverControls.js';
 import { ServicesContext } from '../../components/hooks/useServices.js';
 import { isForegroundAtom, settingsAtom } from '../../state/atoms.js';
 import { lightTheme } from '../../styles/theme.js';
@@ -146,6 +145,12 @@ test('a pan stops following the bus until Recentre, which keeps the zoom', () =>
   expect(getLastCamera('setCamera').zoom).toBeCloseTo(17);
 });
 
+test('the native view ends above the sheet, with the focus at its centre', () => {
+  renderMap({ focusPoint: stops[2], insets: { bottom: 300 } });
+  expect(screen.getByTestId('native-map')).toHaveStyle({ top: 0, bottom: 300 });
+  expect(measureDistanceM(getMapProps().initialCamera, stops[2])).toBeLessThan(0.1);
+});
+
 test('presses and drags reach the screen once each', () => {
   const handlers = { onPressStop: jest.fn(), onPressMap: jest.fn(), onDragStop: jest.fn() };
   renderMap({ ...handlers, selectedStopId: stops[1].id });
@@ -168,8 +173,7 @@ test('the fly-over sets a pitched camera on each frame, on a map type that can b
   emitMapEvent('mapReady');
   expect(getMapProps().mapType).toBe('hybrid');
 
-  // Equal margins above and below put the camera's centre on the path.
-  setProps({ isSatellite: true, isFlyingOver: true, insets: { top: FLY_OVER_CONTROLS_HEIGHT } });
+  setProps({ isSatellite: true, isFlyingOver: true });
   expect(getMapProps().mapType).toBe(isAndroid ? 'hybrid' : 'hybridFlyover');
   for (let elapsedS = 0; elapsedS < 40; elapsedS++) act(() => jest.advanceTimersByTime(1000));
   const cameras = mockCommands.setCamera.mock.calls.map(([camera]) => camera);

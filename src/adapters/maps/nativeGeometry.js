@@ -1,9 +1,9 @@
 import { RADIANS_PER_DEGREE } from '../../../core/geo/sphere.js';
 import {
-  anchorCamera,
+  advanceCamera,
   computeMetersPerPoint,
   computePointsPerDegree,
-  unprojectFromScreen,
+  createCamera,
 } from '../../../core/map/camera.js';
 
 const MAPKIT_FIELD_OF_VIEW_DEG = 30;
@@ -21,7 +21,7 @@ export const convertFromLatLng = ({ latitude, longitude }) => ({ lat: latitude, 
 /** Returns a react-native-maps camera. Google Maps reads `zoom`, and Apple Maps reads `altitude`. */
 export function convertToNativeCamera(camera, { height, bottom }) {
   const { zoom, headingDeg, pitchDeg } = camera;
-  const center = pitchDeg > 0 ? camera : unprojectFromScreen(camera, { x: 0, y: -bottom / 2 });
+  const center = advanceCamera(camera, bottom / 2);
   const halfHeightM = (computeMetersPerPoint(camera) * (height - bottom)) / 2;
   const distanceM = halfHeightM / Math.tan((MAPKIT_FIELD_OF_VIEW_DEG / 2) * RADIANS_PER_DEGREE);
   return {
@@ -38,5 +38,5 @@ export function convertFromRegion(region, { width, bottom }) {
   // Android reports a negative longitudeDelta across the antimeridian.
   const spanDeg = region.longitudeDelta > 0 ? region.longitudeDelta : region.longitudeDelta + 360;
   const zoom = Math.log2(width / spanDeg / computePointsPerDegree(0));
-  return anchorCamera(convertFromLatLng(region), zoom, { x: 0, y: -bottom / 2 });
+  return advanceCamera(createCamera(convertFromLatLng(region), zoom), -bottom / 2);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { convertFromRegion, convertToNativeCamera } from './nativeGeometry.js';
 
@@ -22,6 +22,13 @@ export function useNativeCamera({ camera, transition, viewport, isFlyingOver, on
     if (transition === 'JUMP') mapRef.current.setCamera(nativeCamera);
     else mapRef.current.animateCamera(nativeCamera, { duration: EASE_DURATION_MS });
   }, [isReady, transition, lat, lon, zoom, headingDeg, pitchDeg, height, bottom]);
+
+  // A resized native view keeps its own centre, which would shift a camera that the user has set.
+  const restoreHeldCamera = useEffectEvent(() => {
+    if (!isReady || transition !== 'NONE') return;
+    mapRef.current.setCamera(convertToNativeCamera(camera, viewport));
+  });
+  useEffect(() => restoreHeldCamera(), [height, bottom]);
 
   function handleGesture() {
     if (isUserMoveRef.current || isFlyingOver) return;

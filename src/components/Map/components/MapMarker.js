@@ -29,10 +29,10 @@ const MapMarker = ({ color, ...marker }) => {
     PATH_END: [styles.dot, { backgroundColor: color, borderColor: color }],
     STOP_DOT: [styles.dot, { borderColor: color }],
     SUGGESTION_DOT: styles.suggestion,
-    SUGGESTION: [styles.suggestion, styles.dashed],
+    SUGGESTION: [styles.dashed, styles.suggestion],
     STOP: [{ borderColor: color }, isEstimated && styles.dashed],
-    SELECTED_STOP: [styles.raised, { backgroundColor: color }, isEstimated && styles.dashed],
-    SELECTED_SUGGESTION: [styles.raised, styles.suggestion, styles.dashed],
+    SELECTED_STOP: [styles.raised, { backgroundColor: color }],
+    SELECTED_SUGGESTION: [styles.raised, styles.dashed, styles.suggestion],
     VEHICLE: [
       styles.raised,
       styles.vehicle,
@@ -45,7 +45,11 @@ const MapMarker = ({ color, ...marker }) => {
       {...getAccessibilityProps(marker)}
       testID={`map-${kebabCase(kind)}`}
       collapsable={false}
-      style={[styles.frame, { width: size, height: size }]}>
+      style={[
+        styles.frame,
+        { width: size, height: size },
+        kind === 'STOP' && isEstimated && styles.rim,
+      ]}>
       {size > DISC_SIZE && <View style={[styles.halo, { backgroundColor: color }]} />}
       <View style={[styles.frame, styles.disc, discStyles[kind]]}>
         {label !== undefined && (
@@ -83,7 +87,8 @@ const useStyles = createStylesHook(({ colors, fonts, floatingShadow }) => ({
     backgroundColor: colors.stopDisc,
   },
   dot: { borderWidth: RING_WIDTH - 1 },
-  dashed: { borderStyle: 'dashed' },
+  dashed: { borderWidth: RING_WIDTH - 1, borderStyle: 'dashed' },
+  rim: { padding: RING_WIDTH / 2, borderRadius: radii.pill, backgroundColor: colors.stopDisc },
   suggestion: {
     borderWidth: RING_WIDTH / 2,
     borderColor: colors.onAccent,
