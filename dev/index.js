@@ -1,2 +1,3 @@
 // The development entry point: stand-ins in a browser, the real adapters on a phone.
 if (process.env.EXPO_OS === 'web') require('./browserEntry.js');
+else require('./phoneEntry.js');

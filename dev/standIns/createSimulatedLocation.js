@@ -5,8 +5,7 @@ export function createSimulatedLocation({ bus, controls, onFixes, onOpenSettings
   const watchers = new Set();
   let isUpdating = false;
 
-  async function deliverFixes() {
-    const fixes = bus.collectFixes();
+  async function deliverFixes(fixes = bus.collectFixes()) {
     if (fixes.length === 0) return;
     watchers.forEach((watcher) => watcher(fixes.at(-1)));
     if (isUpdating) await onFixes(fixes);

@@ -1,15 +1,22 @@
 import { computeDistanceM } from '../../core/geo/sphere.js';
 import { routesAtom } from '../../src/state/selectors.js';
 
+const BATCH_SIZE = 5;
 const MAX_STATIONARY_S = 600;
 
 /** Returns the functions through which browser tests and benchmarks drive a simulated device. */
 export function createTestHooks({ services, bus, setControls }) {
   const { clock, location, store, routes, database, settings } = services;
 
-  function driveOneSecond() {
-    clock.advance(1000);
-    return location.deliverFixes();
+  /** Drives second by second until `isDone()`, delivering fixes in batches as a locked phone does. */
+  async function driveUntil(isDone) {
+    const fixes = [];
+    while (!isDone()) {
+      clock.advance(1000);
+      fixes.push(...bus.collectFixes());
+      if (fixes.length >= BATCH_SIZE) await location.deliverFixes(fixes.splice(0));
+    }
+    await location.deliverFixes(fixes);
   }
 
   return {
@@ -22,20 +29,23 @@ export function createTestHooks({ services, bus, setControls }) {
     getBusState: () => ({ ...bus.getPosition(), time: clock.now() }),
     advanceClock: clock.advance,
 
-    async driveFor(durationS) {
-      for (let elapsedS = 0; elapsedS < durationS; elapsedS++) await driveOneSecond();
+    driveFor(durationS) {
+      const endTime = clock.now() + durationS * 1000;
+      return driveUntil(() => clock.now() >= endTime);
     },
 
-    async driveDistance(distanceM) {
+    driveDistance(distanceM) {
+      let position = bus.getPosition();
       let drivenM = 0;
-      for (let stationaryS = 0; drivenM < distanceM; stationaryS++) {
-        if (stationaryS > MAX_STATIONARY_S) throw new Error(`The bus stopped after ${drivenM} m`);
-        const from = bus.getPosition();
-        await driveOneSecond();
-        const stepM = computeDistanceM(from, bus.getPosition());
+      let stationaryS = 0;
+      return driveUntil(() => {
+        const stepM = computeDistanceM(position, bus.getPosition());
+        position = bus.getPosition();
         // Shorter steps are GPS drift.
         if (stepM > 1) [drivenM, stationaryS] = [drivenM + stepM, 0];
-      }
+        if (++stationaryS > MAX_STATIONARY_S) throw new Error(`The bus stopped after ${drivenM} m`);
+        return drivenM >= distanceM;
+      });
     },
   };
 }
