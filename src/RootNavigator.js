@@ -33,13 +33,19 @@ const RootNavigator = () => {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          // On iOS 26 the default turns any horizontal drag, such as a map pan, into Back.
+          fullScreenGestureEnabled: false,
           contentStyle: { backgroundColor: colors.background },
         }}>
         {safetyAccepted ? (
           <>
             <Stack.Screen name="RouteList" component={RouteListScreen} />
             <Stack.Screen name="RecordingSetup" component={RecordingSetupScreen} />
-            <Stack.Screen name="LiveRecording" component={LiveRecordingScreen} />
+            <Stack.Screen
+              name="LiveRecording"
+              component={LiveRecordingScreen}
+              options={{ gestureEnabled: false }}
+            />
             <Stack.Screen name="RouteReview" component={RouteReviewScreen} />
             <Stack.Screen name="RouteDetails" component={RouteDetailsScreen} />
             <Stack.Screen name="StopEditor" component={StopEditorScreen} />

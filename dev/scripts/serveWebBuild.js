@@ -13,7 +13,7 @@ export async function serveWebBuild() {
   const outputDirectory = getScratchDirectory('web');
   await runProcess(
     'expo',
-    ['export', 'dev', '--platform', 'web', '--output-dir', outputDirectory],
+    ['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev'],
     {
       stdio: ['ignore', 'ignore', 'inherit'],
     }

@@ -2,6 +2,7 @@ import { AppError } from '../../../core/AppError.js';
 import { findHeadingDeg } from '../../../core/track/findHeadingDeg.js';
 
 const MINUTE_MS = 60000;
+const HEADING_LOOKBACK_MS = 10 * MINUTE_MS;
 const MAX_RETRY_DELAY_MS = 120 * MINUTE_MS;
 const NO_ROAD_DATA_DELAY_MS = 24 * 60 * MINUTE_MS;
 
@@ -17,7 +18,7 @@ export function createGeocodeJobKind({ database, routes, recorder, callFunction,
     const isFinished = route.state === 'FINISHED';
     const track = isFinished
       ? (await database.loadTracks(route))?.rawTrack
-      : recorder.getLiveTrack();
+      : recorder.getLiveTrack(stops[0].passingTime - HEADING_LOOKBACK_MS);
     const points = stops.map((stop) => ({
       lat: stop.lat,
       lon: stop.lon,
