@@ -7,7 +7,9 @@ import { formatCount } from '../text/formatQuantity.js';
 const EXPORT_AGAIN = 'Export it again from the app that made it.';
 
 function describeUnusableTracks({ omissionCounts, markerCount, plannedRouteCount }) {
-  const advice = 'Choose a recording of a ride, with a time at each point.';
+  const advice = omissionCounts.TRACK_TOO_LONG
+    ? 'Split the recording into shorter rides.'
+    : 'Choose a recording of a ride, with a time at each point.';
   const trackTexts = describeOmissions(omissionCounts);
   if (trackTexts.length > 0)
     return `Nothing to import: this file has ${trackTexts.join(' and ')}. ${advice}`;

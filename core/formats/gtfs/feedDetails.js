@@ -4,6 +4,7 @@ import * as v from 'valibot';
 
 import { formatDate, parseDate } from './parseDate.js';
 import { parseWebAddress } from './parseWebAddress.js';
+import { validateFields } from '../../validateFields.js';
 import { collapseWhitespace } from '../plainText.js';
 
 const MAX_AGENCY_NAME_LENGTH = 100;
@@ -62,14 +63,7 @@ const feedFieldsSchema = v.pipe(
   )
 );
 
-/** Returns { values, errors }: the feed details (null if invalid) and a message per typed field. */
-export function validateFeedFields(fields) {
-  const { success, output, issues = [] } = v.safeParse(feedFieldsSchema, fields);
-  return {
-    values: success ? output : null,
-    errors: Object.fromEntries(issues.map((issue) => [v.getDotPath(issue), issue.message])),
-  };
-}
+export const validateFeedFields = (fields) => validateFields(feedFieldsSchema, fields);
 
 /** Returns the form's fields for `feedDetails`; without any, a year of weekdays from `today`. */
 export function createFeedFields(feedDetails, today) {

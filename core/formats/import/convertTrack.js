@@ -3,6 +3,8 @@ import { sumBy } from 'es-toolkit';
 import { MAX_WAYPOINT_COUNT } from '../../limits.js';
 import { buildTrack } from '../../recording/buildTrack.js';
 
+// Segments are stored in the route record, whose size is limited by the store and by sync.
+export const MAX_SEGMENT_COUNT = 1000;
 // A fix dated this far from the rest of its segment comes from a receiver without a valid date.
 const MAX_TIME_SPREAD_MS = 30 * 24 * 3600 * 1000;
 
@@ -30,6 +32,13 @@ function orderFixLists(fixLists) {
     .filter((fixes) => fixes.length > 0);
 }
 
+/** Some loggers start a segment at every fix. Such breaks are not pauses, so they are removed. */
+function joinFragments(fixLists) {
+  const isFragmented =
+    fixLists.length > MAX_SEGMENT_COUNT || countFixes(fixLists) < 2 * fixLists.length;
+  return isFragmented ? [fixLists.flat()] : fixLists;
+}
+
 function findSkipReason({ pointCount, positionedCount, timedCount, segments, waypointCount }) {
   if (pointCount < 2) return 'TRACK_TOO_SHORT';
   if (positionedCount < 2) return 'TRACK_WITHOUT_POSITIONS';
@@ -48,7 +57,7 @@ export async function convertTrack(gpxTrack, { resolution, countOmission, onProg
   const allLists = gpxTrack.segments.map(({ fixes }) => fixes);
   const positionedLists = allLists.map((fixes) => fixes.filter(Boolean));
   const timedLists = positionedLists.map(selectTimedFixes);
-  const fixLists = orderFixLists(timedLists);
+  const fixLists = joinFragments(orderFixLists(timedLists));
   const segments = fixLists.map((fixes) => ({
     startedAt: fixes[0].fixTimestamp,
     endedAt: fixes.at(-1).fixTimestamp,

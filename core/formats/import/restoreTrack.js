@@ -1,5 +1,6 @@
-import { attempt, chunk } from 'es-toolkit';
+import { attempt, chunk, intersection } from 'es-toolkit';
 
+import { MAX_SEGMENT_COUNT } from './convertTrack.js';
 import { pickValidRouteFields } from './pickValidFields.js';
 import { MAX_WAYPOINT_COUNT } from '../../limits.js';
 import { decodeTrack } from '../../track/trackCodec.js';
@@ -15,7 +16,7 @@ const parseTimeList = (text = '') =>
 function parseSegments(text) {
   const times = parseTimeList(text);
   const isOrdered = times.every((time, index) => time !== null && !(time < times[index - 1]));
-  if (!isOrdered || times.length % 2 === 1) return [];
+  if (!isOrdered || times.length % 2 === 1 || times.length > 2 * MAX_SEGMENT_COUNT) return [];
   return chunk(times, 2).map(([startedAt, endedAt]) => ({ startedAt, endedAt }));
 }
 
@@ -60,7 +61,10 @@ export function restoreTrack(gpxTrack, recording) {
   return {
     routeFields: {
       segments,
-      dismissedDwellTimes: parseTimeList(recording.dismissedDwellTimes).filter(Boolean),
+      dismissedDwellTimes: intersection(
+        rawTrack.dwells.map((dwell) => dwell.arrivalTime),
+        parseTimeList(recording.dismissedDwellTimes)
+      ),
       ...pickValidRouteFields({ resolution: extensions.resolution }),
     },
     // The trkpt elements take precedence over the recording, so that edits made in a GIS are kept.

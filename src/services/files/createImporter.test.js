@@ -200,6 +200,11 @@ test('counts the letters that a legacy encoding made unreadable', async () => {
   expect(describeOmissions(omissionCounts)).toEqual([expect.stringMatching(/^1 letter .*UTF-8/)]);
 });
 
+test('joins the segments of a logger that starts one at every point', async () => {
+  const text = createGpxText({ tracks: [{ segments: createRide().map((point) => [point]) }] });
+  expect(await importGpxText(services, text)).toMatchObject([{ distanceM: 1000, durationS: 130 }]);
+});
+
 test('orders segments by time and bridges no gap between them', async () => {
   const ride = createRide();
   const text = createGpxText({ tracks: [{ segments: [ride.slice(110), ride.slice(0, 31)] }] });
