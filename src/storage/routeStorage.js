@@ -1,8 +1,10 @@
 // Route records: one JSON value per key `route:<startedAt>:<random id>`. The key never changes,
 // and it sorts by start time, so the newest routes can be read first.
+import { compact } from 'es-toolkit';
 import * as v from 'valibot';
 
 import { readJsonEntries } from './readJsonEntries.js';
+import { restoreLoggedStops, updateStopLog } from './recordingStopLog.js';
 import { writeEntries } from './writeEntries.js';
 
 const KEY_PREFIX = 'route:';
@@ -35,13 +37,20 @@ export function selectRouteKeys(keys) {
 /** Returns { records, unreadableCount }. Each record's `local.storageKey` is its key. */
 export async function readRouteRecords(keyValueStore, keys) {
   const { entries } = await readJsonEntries(keyValueStore, keys);
-  const records = entries
+  const storedRecords = entries
     .filter(([, record]) => v.is(storedRecordSchema, record))
     .map(([storageKey, record]) => ({ ...record, local: { ...record.local, storageKey } }));
+  const records = compact(
+    await Promise.all(storedRecords.map((record) => restoreLoggedStops(keyValueStore, record)))
+  );
   return { records, unreadableCount: keys.length - records.length };
 }
 
-export function writeRouteRecord(keyValueStore, record) {
+/** Stores `newRecord` in place of `previousRecord`, if any, and returns it as stored. */
+export async function writeRouteRecord(keyValueStore, newRecord, previousRecord) {
+  const record = await updateStopLog(keyValueStore, newRecord, previousRecord);
   const { storageKey, ...local } = record.local;
-  return writeEntries(keyValueStore, [[storageKey, JSON.stringify({ ...record, local })]]);
+  const value = JSON.stringify({ ...record, ...(local.stopLog && { stops: [] }), local });
+  await writeEntries(keyValueStore, [[storageKey, value]]);
+  return record;
 }

@@ -51,6 +51,15 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
     hasUnpublishedChanges = true;
   }
 
+  /** Acts once per launch, so that a track which stays unreadable is not downloaded without end. */
+  function invalidateSyncedTrack(trackId) {
+    const isSynced = listRecords().some(({ local }) => local.syncedTrackIds?.includes(trackId));
+    if (!isSynced || invalidatedTrackIds.has(trackId)) return;
+    tracks.invalidateTrack(trackId);
+    hasUnpublishedChanges = true;
+    store.set(invalidatedTrackCountAtom, invalidatedTrackIds.add(trackId).size);
+  }
+
   /**
    * Returns { rawTrack, snappedTrack }, or null unless every referenced track is stored.
    * Throws AppError TRACK_CORRUPT; if the server has that track, sync replaces it.
@@ -61,12 +70,7 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
       const rawTrack = await tracks.readTrack(route.rawTrackId);
       return { rawTrack, snappedTrack: await tracks.readTrack(route.snappedTrackId) };
     } catch (error) {
-      const { trackId } = error.details;
-      // Once per launch, so that a track which stays unreadable is not downloaded without end.
-      if (route.local.syncedTrackIds?.includes(trackId) && !invalidatedTrackIds.has(trackId)) {
-        tracks.invalidateTrack(trackId);
-        store.set(invalidatedTrackCountAtom, invalidatedTrackIds.add(trackId).size);
-      }
+      invalidateSyncedTrack(error.details.trackId);
       throw error;
     }
   }
@@ -78,11 +82,12 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
     // With a corrupt track, the record keeps the computed fields that it has.
     const recordTracks = isLive ? await loadTracks(record).catch(() => null) : null;
     const contentHash = record.uploadedContentHash ? computeContentHash(record) : null;
-    const storedRecord = {
+    const newRecord = {
       ...(isLive ? computeRouteFields(record, recordTracks) : record),
       local: { ...record.local, storageKey, contentHash, isAwaitingTracks: !hasTracks(record) },
     };
-    await writeRouteRecord(keyValueStore, storedRecord);
+    const previousRecord = recordsByKey.get(storageKey);
+    const storedRecord = await writeRouteRecord(keyValueStore, newRecord, previousRecord);
     indexRecord(storageKey, storedRecord);
     return storedRecord;
   }

@@ -62,7 +62,7 @@ test('a synced track that is found corrupt is downloaded again, once', async () 
   await deviceB.relaunch();
   await advanceClocks();
   for (const expectedCount of [1, 1]) {
-    const pendingTracks = deviceB.services.database.loadTracks(deviceB.getRoute(routeId));
+    const pendingTracks = deviceB.services.database.loadTracks({ rawTrackId: trackId });
     await expect(pendingTracks).rejects.toMatchObject({ code: 'TRACK_CORRUPT' });
     await advanceClocks();
     expect(deviceB.requests.flatMap(({ requestedTrackIds }) => requestedTrackIds)).toHaveLength(
