@@ -1,10 +1,11 @@
 import { useCallback } from 'react';
 import { useTheme } from 'react-native-paper';
 
+import GridMapView from './GridMapView.js';
 import MapMarker from './MapMarker.js';
 import { computeMetersPerPoint } from '../../../../core/map/camera.js';
 import { findPressedMarker } from '../../../../core/map/markers.js';
-import { sizes } from '../../../styles/theme.js';
+import { darkTheme, sizes } from '../../../styles/theme.js';
 import { useMapFeatures } from '../hooks/useMapFeatures.js';
 
 const EMPTY_LIST = [];
@@ -47,6 +48,11 @@ const MapContent = ({
   });
   const renderMarker = useCallback((marker) => <MapMarker {...marker} color={color} />, [color]);
 
+  // Imagery is dark in either theme, so the line takes the dark theme's lighter tint.
+  const { dark: isDark, colors } = useTheme();
+  const lightTint = darkTheme.colors.routePalette[colors.routePalette.indexOf(color)] ?? color;
+  const hasImagery = viewProps.isSatellite && MapView !== GridMapView;
+
   function handlePress(point) {
     if (isFlyingOver) return;
     const targets = pressableMarkers.filter(({ stopId }) =>
@@ -72,9 +78,9 @@ const MapContent = ({
   return (
     <MapView
       {...viewProps}
-      isDark={useTheme().dark}
+      isDark={isDark}
       lines={lines}
-      lineColor={color}
+      lineColor={hasImagery ? lightTint : color}
       lineWidth={sizes.routeLine}
       markers={markers}
       renderMarker={renderMarker}
