@@ -2,11 +2,13 @@ import { readExtract } from '../../functions/src/roads/import/readExtract.js';
 import { buildTiles } from '../../functions/src/roads/tiles/buildTiles.js';
 import { createTileSource } from '../../functions/src/roads/tiles/createTileSource.js';
 
+const PRELOAD_TILE_COUNT = 500;
+
 /**
  * Resolves to a tile source over `roads`: the path of a .osm.pbf file, or an array of OSM elements.
- * The cache is filled with the first `preloadCount` tiles.
+ * The tiles of a city-sized input are indexed in advance, so that timings exclude that.
  */
-export async function createMemoryTileSource(roads, { preloadCount = 500 } = {}) {
+export async function createMemoryTileSource(roads) {
   const { partsByTileId } = await (Array.isArray(roads)
     ? buildTiles(() => [roads])
     : readExtract(roads));
@@ -14,6 +16,6 @@ export async function createMemoryTileSource(roads, { preloadCount = 500 } = {})
     const storedTileIds = tileIds.filter((tileId) => partsByTileId.has(tileId));
     return new Map(storedTileIds.map((tileId) => [tileId, [partsByTileId.get(tileId)]]));
   });
-  await tileSource.loadTiles(new Set([...partsByTileId.keys()].slice(0, preloadCount)));
+  await tileSource.loadTiles(new Set([...partsByTileId.keys()].slice(0, PRELOAD_TILE_COUNT)));
   return tileSource;
 }

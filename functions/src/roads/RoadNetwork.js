@@ -9,7 +9,8 @@ const MIN_EDGE_LENGTH_M = 0.01;
  *
  * Node: { id, lat, lon }.
  * Edge: { from, to, road, isWrongWay, lengthM, unitX, unitY }, a straight line between two nodes
- * in one direction of travel. Each edge has a reverse, on one-way roads too.
+ * in one direction of travel. Each edge has a reverse, on one-way roads too. Its `searchId` is
+ * the visited mark of route searches.
  */
 export class RoadNetwork {
   constructor(tiles) {

@@ -7,7 +7,8 @@ const WIDENING_WINDOW_LENGTH = 3;
 const REWIND_LENGTH = 7;
 // Across a long outage, only the cheapest candidates are worth a search of their own.
 const MAX_EVALUATIONS_PER_OBSERVATION = 5000;
-const MAX_EVALUATIONS_PER_TRACK = 2e7;
+// A noisy city ride takes about 1,500 a kilometre.
+const MAX_EVALUATIONS_PER_TRACK = 6e6;
 
 function traceCandidates(lastCandidate) {
   const candidates = [];
@@ -19,8 +20,9 @@ function traceCandidates(lastCandidate) {
 
 /** Viterbi decoding, with a beam, of the segments of one track. */
 export class Decoder {
-  constructor(network) {
+  constructor(network, maxEvaluationCount = MAX_EVALUATIONS_PER_TRACK) {
     this.network = network;
+    this.maxEvaluationCount = maxEvaluationCount;
     this.transitionSearch = new TransitionSearch(network);
     this.evaluationCount = 0;
   }
@@ -73,8 +75,8 @@ export class Decoder {
     set.addNearbyCandidates(this.network, offRoad, entryCost);
 
     this.evaluationCount += set.evaluationCount;
-    if (this.evaluationCount > MAX_EVALUATIONS_PER_TRACK) {
-      const message = `track needs more than ${MAX_EVALUATIONS_PER_TRACK} candidate evaluations`;
+    if (this.evaluationCount > this.maxEvaluationCount) {
+      const message = `track needs more than ${this.maxEvaluationCount} candidate evaluations`;
       throw new HttpError(413, 'TRACK_TOO_COMPLEX', message);
     }
     return set;
