@@ -134,6 +134,37 @@ describe('undo', () => {
   });
 });
 
+describe('while recording', () => {
+  async function openRecording() {
+    const device = await createTestDevice();
+    const fields = { name: '15', serviceType: 'REGULAR', direction: 'LOOP', session: null };
+    const id = await device.recorder.start({ ...fields, resolution: 'MEDIUM' });
+    return { ...device, id, stop: await device.recorder.addStop() };
+  }
+
+  test('a time in the future is refused, so that the next tap stays in order', async () => {
+    const { editor, clock, id, stop } = await openRecording();
+    await expect(
+      editor.updateStop(id, stop.id, { passingTime: clock.now() + 1000 })
+    ).rejects.toMatchObject({ code: 'PASSING_TIME_ORDER' });
+  });
+
+  test('undo after Finish cannot take a stop back to having no position', async () => {
+    const { editor, recorder, routes, clock, id, stop } = await openRecording();
+    const edit = await editor.updateStop(id, stop.id, getPlanarPoint(0, 5));
+    for (const timeS of range(1, 20)) {
+      clock.setTime(getPlanarTime(timeS));
+      const motion = { accuracyM: 5, speedMps: 10, headingDeg: 90, altitudeM: null };
+      await recorder.receiveFixes([
+        { ...getPlanarPoint(10 * timeS, 0), ...motion, fixTimestamp: clock.now() },
+      ]);
+    }
+    await recorder.finish();
+    await expect(editor.undoEdit(edit)).rejects.toMatchObject({ code: 'UNDO_CONFLICT' });
+    expect(routes.getRoute(id).stops).toMatchObject([getPlanarPoint(0, 5)]);
+  });
+});
+
 describe('dwells', () => {
   test('the accepted origin has its departure time, so the first leg excludes the wait', async () => {
     const { editor, id, tracks, getRoute } = await openRide(PLANAR_RIDES.terminus);
