@@ -48,3 +48,13 @@ export async function recordRoute(device, { distanceM = 900, stopCount = 3, ...o
   }
   return finishRecording(device);
 }
+
+/** Swipes a row of Route List to the left, which opens the delete dialog. */
+export async function swipeRouteRow(device, name) {
+  const { mouse } = device.page;
+  const { x, y, width, height } = await getRouteRow(device, name).boundingBox();
+  await mouse.move(x + 0.9 * width, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + 0.3 * width, y + height / 2, { steps: 4 });
+  await mouse.up();
+}

@@ -7,6 +7,7 @@ import Notice from '../../common/Notice.js';
 import PillChip from '../../common/PillChip.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { useServices } from '../../hooks/useServices.js';
 import { RECORDING_MESSAGES } from '../describeRecordingError.js';
 import { useLiveProgress } from '../useLiveProgress.js';
@@ -17,6 +18,7 @@ const LiveStatus = ({ route }) => {
   const { formatDistance } = useFormatters();
   const { currentFix, isWaitingForGps, writeError, isWaypointLimitReached } =
     useLiveProgress(route);
+  const isNarrowLayout = useIsNarrowLayout();
   const retry = useAsyncAction(recorder.retryWrite);
 
   if (writeError) {
@@ -52,7 +54,7 @@ const LiveStatus = ({ route }) => {
       ) : (
         <PillChip icon="crosshairs" label="Finding GPS" />
       )}
-      <PillChip icon="cellphone-lock" label="Records when locked" />
+      <PillChip icon={isNarrowLayout ? null : 'cellphone-lock'} label="Records when locked" />
     </ChipRow>
   );
 };

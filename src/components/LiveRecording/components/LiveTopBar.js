@@ -1,15 +1,17 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { spacing } from '../../../styles/theme.js';
 import RouteDisc from '../../common/RouteDisc.js';
 import TopBar from '../../common/TopBar.js';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import RecordingBadge from '../../status/RecordingBadge.js';
 
 const LiveTopBar = ({ route }) => (
   <TopBar>
     <View style={styles.row}>
-      <RouteDisc name={route.name} serviceType={route.serviceType} />
+      {!useIsNarrowLayout() && <RouteDisc name={route.name} serviceType={route.serviceType} />}
       <Text variant="bodyLarge" role="heading" numberOfLines={1} style={styles.name}>
         {route.name}
       </Text>
@@ -29,4 +31,4 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
 });
 
-export default LiveTopBar;
+export default memo(LiveTopBar);

@@ -19,7 +19,7 @@ const StopBanner = ({ route, onPressStop }) => {
   const { colors } = useTheme();
   const { recorder, snackbar } = useServices();
   const summarizeStop = useStopSummary(route);
-  // The stop that an undo reveals has no Undo, so that a double tap cannot remove it as well.
+  // Undo is disabled for the stop that an undo reveals, so that a double tap removes only one.
   const [revealedStopId, setRevealedStopId] = useState(null);
   const stop = route.stops.at(-1);
   const { title, description } = stop ? summarizeStop(stop) : EMPTY_SUMMARY;
@@ -52,8 +52,13 @@ const StopBanner = ({ route, onPressStop }) => {
       ) : (
         summary
       )}
-      {stop && stop.id !== revealedStopId && (
-        <TextButton label="Undo" color={colors.accent} onPress={undoStop} />
+      {stop && (
+        <TextButton
+          label="Undo"
+          color={colors.accent}
+          disabled={stop.id === revealedStopId}
+          onPress={undoStop}
+        />
       )}
     </View>
   );

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import EmptyList from './EmptyList.js';
 import ListHeader from './ListHeader.js';
 import RouteRow from './RouteRow.js';
+import { describeSyncError } from '../../../../core/sync/syncText.js';
 import { settingsAtom } from '../../../state/atoms.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
@@ -16,11 +17,12 @@ const DAY_CHECK_INTERVAL_MS = 60000;
 const RouteRows = ({ routes, selectedIds, onToggle, onDelete, onClearFilter }) => {
   const { device, snackbar, sync } = useServices();
   const { cloudSync } = useAtomValue(settingsAtom);
-  const refresh = useAsyncAction(() => snackbar.runWithRetry(sync.syncNow));
+  const refresh = useAsyncAction(() => snackbar.runWithRetry(sync.syncNow, describeSyncError));
   const now = useCurrentTime(DAY_CHECK_INTERVAL_MS);
   const currentDayNumber = getDayNumber(now, device.getTimeZone().utcOffsetMinutes);
   return (
     <FlatList
+      testID="route-list"
       data={routes}
       renderItem={({ item: route, index }) => (
         <RouteRow

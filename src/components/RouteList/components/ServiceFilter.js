@@ -5,6 +5,7 @@ import { spacing } from '../../../styles/theme.js';
 import ChipRow from '../../common/ChipRow.js';
 import IconAction from '../../common/IconAction.js';
 import PillChip from '../../common/PillChip.js';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 
 const OPTIONS = [
   { value: null, label: 'All' },
@@ -12,30 +13,34 @@ const OPTIONS = [
   { value: 'SCHOOL', label: SERVICE_TYPE_LABELS.SCHOOL, icon: 'bus-school' },
 ];
 
-const ServiceFilter = ({ serviceType, onChange, onStartSelection }) => (
-  <View style={styles.row}>
-    <View style={styles.chips}>
-      <ChipRow>
-        {OPTIONS.map(({ value, ...chipProps }) => (
-          <PillChip
-            key={chipProps.label}
-            selected={value === serviceType}
-            onPress={() => onChange(value)}
-            {...chipProps}
-          />
-        ))}
-      </ChipRow>
+const ServiceFilter = ({ serviceType, onChange, onStartSelection }) => {
+  const isNarrowLayout = useIsNarrowLayout();
+  return (
+    <View style={styles.row}>
+      <View style={styles.chips}>
+        <ChipRow>
+          {OPTIONS.map(({ value, label, icon }) => (
+            <PillChip
+              key={label}
+              label={label}
+              icon={isNarrowLayout ? null : icon}
+              selected={value === serviceType}
+              onPress={() => onChange(value)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      {onStartSelection && (
+        <IconAction
+          icon="checkbox-multiple-marked-outline"
+          label="Select routes"
+          onPress={onStartSelection}
+          style={styles.action}
+        />
+      )}
     </View>
-    {onStartSelection && (
-      <IconAction
-        icon="checkbox-multiple-marked-outline"
-        label="Select routes"
-        onPress={onStartSelection}
-        style={styles.action}
-      />
-    )}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,0 +1,110 @@
+import { range } from 'es-toolkit';
+
+import { expect, expectAccessible, test } from './support/fixtures.js';
+import { confirmDialog, getButton, getRouteRow, swipeRouteRow } from './support/recording.js';
+import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
+
+const SCHOOL_FIELDS = { serviceType: 'SCHOOL', direction: null, session: 'AM' };
+
+const addSampleRoutes = (device) =>
+  device.addRoutes([
+    createFinishedRoute({ name: '77 Broadway', startedAt: Date.parse('2025-03-03T16:10Z') }),
+    createFinishedRoute({ name: '15 Belmont', startedAt: Date.parse('2025-03-04T07:42Z') }),
+    createFinishedRoute({
+      name: 'École Moderne',
+      startedAt: Date.parse('2025-03-04T06:55Z'),
+      ...SCHOOL_FIELDS,
+    }),
+  ]);
+
+const expectRows = ({ page }, names) =>
+  expect(page.getByTestId('route-row')).toHaveText(names.map((name) => new RegExp(name)));
+
+test('routes are listed newest first by day, and can be searched and filtered', async ({
+  device,
+}) => {
+  const { page } = device;
+  await addSampleRoutes(device);
+  await expectRows(device, ['Belmont', 'École', 'Broadway']);
+  await expect(page.getByRole('heading')).toHaveText([
+    'Tuesday 4 March 2025',
+    'Monday 3 March 2025',
+  ]);
+  await expect(getRouteRow(device, 'École Moderne')).toContainText(
+    /School · AM · 06:55.*3\.0 km · 3 stops/
+  );
+  await expectAccessible(page);
+
+  await page.getByRole('searchbox').fill('ECOLE');
+  await expectRows(device, ['École']);
+  await page.getByRole('checkbox', { name: 'Regular' }).click();
+  await expect(page.getByText('No routes match.')).toBeVisible();
+  await getButton(page, 'Clear search').click();
+  await expectRows(device, ['Belmont', 'Broadway']);
+});
+
+test('swiping a route deletes it only after confirmation', async ({ device }) => {
+  await addSampleRoutes(device);
+  await swipeRouteRow(device, '77 Broadway');
+  await confirmDialog(device, 'Cancel');
+
+  await swipeRouteRow(device, '15 Belmont');
+  await expect(device.page.getByRole('dialog', { name: 'Delete 15 Belmont?' })).toContainText(
+    'Any copy in your timetable account is not deleted.'
+  );
+  await confirmDialog(device, 'Delete');
+  await expectRows(device, ['École', 'Broadway']);
+  await getRouteRow(device, '77 Broadway').click();
+  await expect(device.page.getByTestId('route-summary')).toBeVisible();
+
+  await device.relaunch();
+  await expectRows(device, ['École', 'Broadway']);
+});
+
+test('selected routes are exported or deleted together', async ({ device }) => {
+  const { page } = device;
+  await addSampleRoutes(device);
+  await getButton(page, 'Select routes').click();
+  await expect(getButton(page, 'Export')).toBeDisabled();
+  await getButton(page, 'Select all').click();
+  await getRouteRow(device, '15 Belmont').click();
+  await expect(page.getByRole('heading', { name: '2 selected' })).toBeVisible();
+  await expectAccessible(page);
+
+  await getButton(page, 'Export').click();
+  await expect(page.getByText('2 routes').first()).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await device.setControls({ isStorageFull: true });
+  await getButton(page, 'Delete').click();
+  await confirmDialog(device, 'Delete');
+  await expect(page.getByRole('alert')).toContainText('Could not save');
+  await device.setControls({ isStorageFull: false });
+  await confirmDialog(device, 'Delete');
+  await expectRows(device, ['Belmont']);
+  await expect(getButton(page, 'New route')).toBeVisible();
+});
+
+test('a long list renders only nearby rows, and an unreadable record hides no other', async ({
+  device,
+}) => {
+  const { page } = device;
+  await device.addRoutes(
+    range(100).map((index) =>
+      createFinishedRoute({
+        name: `Line ${index}`,
+        startedAt: 1e12 + index * 1e7,
+        waypointCount: 9,
+      })
+    )
+  );
+  await page.evaluate(() =>
+    window.stoptrace.services.keyValueStore.multiSet([['route:09999999999999:x', '{"id":']])
+  );
+  await device.relaunch();
+  await expect(page.getByText('1 saved route cannot be read')).toBeVisible();
+  await expect(getRouteRow(device, 'Line 99')).toBeVisible();
+  expect(await page.getByTestId('route-row').count()).toBeLessThan(40);
+  await page.getByRole('searchbox').fill('line 10');
+  await expectRows(device, ['Line 10']);
+});
