@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { buildTrack } from './buildTrack.js';
+import { createRandom } from '../../dev/simulation/createRandom.js';
 import { simulateRide } from '../../dev/simulation/simulateRide.js';
 import { getPlanarTime } from '../../dev/testing/createPlanarRoute.js';
 import {
@@ -44,6 +45,12 @@ test.each([
     headingDeg: getHeadingDeg(timeS),
   }));
   expect(getLengthM(await buildTrack([fixes], 'LOW'))).toBeCloseTo(400, 0);
+});
+
+test('does not take jitter for turns when the heading is unknown', async () => {
+  const { sampleNormal } = createRandom(1);
+  const fixes = createFixEvents(0, 300, () => ({ northM: 2 * sampleNormal(), headingDeg: null }));
+  expect((await buildTrack([fixes], 'LOW')).waypoints.length).toBeLessThan(70);
 });
 
 test.each([2, 10])('sees no dwell at %d m/s when the speed is reported as 0', async (speedMps) => {

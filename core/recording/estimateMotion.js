@@ -1,4 +1,5 @@
 import {
+  computeAngleDifferenceDeg,
   computeBearingDeg,
   computeDistanceM,
   METERS_PER_DEGREE,
@@ -76,15 +77,21 @@ function deriveSpeedMps(fixes, index, isZeroReported) {
   return speedMps ?? (gapSpeedMps === Infinity ? null : gapSpeedMps);
 }
 
-/** Returns the bearing to the first following fix beyond the position error, or null. */
+/**
+ * Returns the bearing ahead of the fix at `index`, or null if the vehicle hardly moves. It is
+ * measured to the farthest neighbour, unless the next fix deviates by more than jitter explains.
+ */
 function deriveHeadingDeg(fixes, index) {
   const fix = fixes[index];
-  const endIndex = Math.min(fixes.length - 1, index + NEIGHBOR_COUNT);
-  for (let nextIndex = index + 1; nextIndex <= endIndex; nextIndex++) {
-    const nextFix = fixes[nextIndex];
-    if (computeDistanceM(fix, nextFix) >= fix.accuracyM) return computeBearingDeg(fix, nextFix);
-  }
-  return null;
+  const farFix = fixes[Math.min(fixes.length - 1, index + NEIGHBOR_COUNT)];
+  if (computeDistanceM(fix, farFix) < fix.accuracyM) return null;
+  const nextFix = fixes[index + 1];
+  const farBearingDeg = computeBearingDeg(fix, farFix);
+  const nextBearingDeg = computeBearingDeg(fix, nextFix);
+  const jitterRad = (2 * fix.accuracyM) / computeDistanceM(fix, nextFix);
+  const deviationRad =
+    computeAngleDifferenceDeg(farBearingDeg, nextBearingDeg) * RADIANS_PER_DEGREE;
+  return deviationRad > jitterRad ? nextBearingDeg : farBearingDeg;
 }
 
 /**
