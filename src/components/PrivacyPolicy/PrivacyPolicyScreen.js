@@ -1,5 +1,20 @@
-import Page from '../common/Page.js';
+import { Text } from 'react-native-paper';
 
-const PrivacyPolicyScreen = () => <Page title="PrivacyPolicy" />;
+import { POLICY_SECTIONS } from './policySections.js';
+import Card from '../common/Card.js';
+import Page from '../common/Page.js';
+import Section from '../common/Section.js';
+
+const PrivacyPolicyScreen = () => (
+  <Page title="Privacy policy">
+    {Object.entries(POLICY_SECTIONS).map(([heading, text]) => (
+      <Section key={heading} title={heading}>
+        <Card padded>
+          <Text variant="bodyLarge">{text}</Text>
+        </Card>
+      </Section>
+    ))}
+  </Page>
+);
 
 export default PrivacyPolicyScreen;
