@@ -8,10 +8,13 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 
 const MAX_NAME_COUNT = 3;
 
+// Keeps a right-to-left name from reordering the number that starts the next name.
+const isolateDirection = (text) => `\u2068${text}\u2069`;
+
 function formatNames(routes) {
   const names = uniq(routes.map((route) => route.name));
   const hiddenCount = names.length - MAX_NAME_COUNT;
-  const list = names.slice(0, MAX_NAME_COUNT).join(', ');
+  const list = names.slice(0, MAX_NAME_COUNT).map(isolateDirection).join(', ');
   return hiddenCount > 0 ? `${list} and ${hiddenCount} more` : list;
 }
 
