@@ -10,4 +10,5 @@ export default {
   userInterfaceStyle,
   extra,
   platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/icon.png' },
 };

@@ -6,6 +6,7 @@ import { useServices } from '../hooks/useServices.js';
 const FAILURE_CAUSES = {
   TIMEOUT: 'It took too long.',
   TOO_MANY_ROAD_TILES: 'The route covers too large an area.',
+  TRACK_TOO_COMPLEX: 'The route is too long.',
   BACKEND_NOT_CONFIGURED: 'No server is set up.',
 };
 
