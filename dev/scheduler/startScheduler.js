@@ -18,7 +18,8 @@ const createJsonReply = (status, body) => ({
 
 /**
  * Starts the stand-in on the loopback interface and returns its http server. Besides the contract
- * under /api it serves its page at /, GET /routes?accountId= and POST /availability.
+ * under /api it serves its page at /, GET /routes and POST /availability. Each takes an optional
+ * accountId.
  */
 export async function startScheduler({ port, secret }) {
   const routesByPath = new Map();
@@ -51,9 +52,12 @@ export async function startScheduler({ port, secret }) {
     return { status: 303, headers: { Location: '/' } };
   }
 
-  async function getPage() {
+  const listRoutes = (accountId) =>
+    [...routesByPath.values()].filter((route) => !accountId || route.accountId === accountId);
+
+  async function getPage(accountId) {
     const body = renderPage({
-      routes: [...routesByPath.values()].reverse(),
+      routes: listRoutes(accountId).reverse(),
       isAvailable: !unavailableAccountIds.has(''),
       linkCode: await issueOperatorLinkCode(),
     });
@@ -66,11 +70,9 @@ export async function startScheduler({ port, secret }) {
     if (routeMatch) return putRoute(request, routeMatch);
     switch (`${request.method} ${pathname}`) {
       case 'GET /':
-        return getPage();
-      case 'GET /routes': {
-        const isRequested = ({ accountId }) => accountId === searchParams.get('accountId');
-        return createJsonReply(200, [...routesByPath.values()].filter(isRequested));
-      }
+        return getPage(searchParams.get('accountId'));
+      case 'GET /routes':
+        return createJsonReply(200, listRoutes(searchParams.get('accountId')));
       case 'POST /availability':
         return setAvailability(request);
       default:

@@ -1,0 +1,180 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  openSettingsRow,
+  returnToRouteList,
+  signIn,
+  submitCredentials,
+  submitLinkCode,
+} from './support/account.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+import { confirmDialog, getButton, getRouteRow } from './support/recording.js';
+import { getLocalUrl, PROJECT_ID } from '../dev/ports.js';
+import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
+import { callAuth, createEmulatorUser, getAdminServices } from '../dev/testing/emulators.js';
+
+const ONLINE = { controls: { isOffline: false } };
+const ROUTE_NAME = '15 Belmont';
+
+async function openSyncedDevice(openDevice, user) {
+  const device = await openDevice(ONLINE);
+  await device.addRoutes([createFinishedRoute({ name: ROUTE_NAME })]);
+  await signIn(device, user);
+  await expect(getRouteRow(device, ROUTE_NAME)).toContainText('Synced');
+  await openSettingsRow(device, 'Your account');
+  return device;
+}
+
+async function confirmWithPassword(device, password, label) {
+  await device.page.getByLabel('Password', { exact: true }).fill(password);
+  await confirmDialog(device, label);
+}
+
+test('creates an account from the Cloud sync switch, and stays signed in offline', async ({
+  openDevice,
+}) => {
+  const email = `user-${randomUUID()}@example.com`;
+  const device = await openDevice(ONLINE);
+  const { page } = device;
+  await device.addRoutes([createFinishedRoute(), createFinishedRoute()]);
+  await getButton(page, 'Settings').click();
+  await page.getByRole('switch', { name: 'Cloud sync' }).click();
+  await expect(page.getByText('2 routes on this device will join the account')).toBeVisible();
+  await getButton(page, 'Create an account').click();
+  await submitCredentials(device, { email: 'depot', password: 'short' }, 'Create account');
+  await expect(page.getByRole('alert')).toContainText(['Enter an email', 'at least 8']);
+  await expectAccessible(page);
+  await submitCredentials(
+    device,
+    { email: ` ${email.toUpperCase()} `, password: randomUUID() },
+    'Create account'
+  );
+  await expect(page.getByRole('switch', { name: 'Cloud sync' })).toBeChecked();
+
+  await device.setControls({ isOffline: true });
+  await device.relaunch();
+  await getButton(page, 'Settings').click();
+  await expect(page.getByRole('button', { name: 'Your account' })).toContainText(email);
+});
+
+test('refuses a wrong password, and signs in after a reset', async ({ openDevice }) => {
+  const credentials = { email: (await createEmulatorUser()).email, password: 'new-password' };
+  const device = await openDevice(ONLINE);
+  const { page } = device;
+  device.allowHttpStatus(400);
+  await openSettingsRow(device, 'Your account');
+  await getButton(page, 'Sign in').click();
+  await submitCredentials(device, credentials);
+  await expect(page.getByRole('alert')).toContainText('The email or password is not right');
+
+  await getButton(page, 'Forgot password?').click();
+  await confirmDialog(device, 'Send link');
+  await confirmDialog(device, 'Done');
+  const response = await fetch(
+    `${getLocalUrl('auth')}/emulator/v1/projects/${PROJECT_ID}/oobCodes`
+  );
+  const { oobCode } = (await response.json()).oobCodes.find(
+    ({ email }) => email === credentials.email
+  );
+  await callAuth('resetPassword', { oobCode, newPassword: credentials.password });
+  await getButton(page, 'Sign in').click();
+  await expect(getButton(page, 'Sign out')).toBeVisible();
+});
+
+test('removes synced routes on sign-out if asked, and restores them on sign-in', async ({
+  openDevice,
+}) => {
+  const user = await createEmulatorUser();
+  const device = await openSyncedDevice(openDevice, user);
+  await getButton(device.page, 'Sign out').click();
+  await device.page.getByRole('radio', { name: 'Remove from this device' }).click();
+  await expectAccessible(device.page);
+  await confirmDialog(device, 'Sign out');
+  await expect(getButton(device.page, 'Sign in')).toBeVisible();
+  expect(await device.getRoutes()).toEqual([]);
+  await returnToRouteList(device);
+  await signIn(device, user);
+  await expect(getRouteRow(device, ROUTE_NAME)).toContainText('Synced');
+});
+
+test("asks before hiding another account's routes", async ({ openDevice }) => {
+  const device = await openSyncedDevice(openDevice, await createEmulatorUser());
+  const { page } = device;
+  await getButton(page, 'Sign out').click();
+  await confirmDialog(device, 'Sign out');
+  await getButton(page, 'Sign in').click();
+  await submitCredentials(device, await createEmulatorUser());
+  await expect(page.getByRole('dialog')).toContainText(
+    '1 route from another account will be hidden'
+  );
+  await confirmDialog(device, 'Cancel');
+  expect(await device.getRoutes()).toHaveLength(1);
+  await getButton(page, 'Sign in').click();
+  await confirmDialog(device, 'Sign in');
+  await expect.poll(device.getRoutes).toEqual([]);
+});
+
+test('adds a device by link code, then signs it out', async ({ openDevice }) => {
+  const user = await createEmulatorUser();
+  const phone = await openSyncedDevice(openDevice, user);
+  const tablet = await openDevice({ ...ONLINE, name: 'Tablet' });
+  for (const device of [phone, tablet]) device.allowHttpStatus(401);
+  await phone.page.getByRole('button', { name: 'Add a device' }).click();
+  await confirmWithPassword(phone, user.password, 'Get code');
+  const code = await phone.page.getByText(/^\w{4}-\w{4}-\w{4}$/).textContent();
+  await expectAccessible(phone.page);
+  await confirmDialog(phone, 'Done');
+
+  await getButton(tablet.page, 'Settings').click();
+  await tablet.page.getByRole('switch', { name: 'Cloud sync' }).click();
+  await submitLinkCode(tablet, code);
+  await expect(tablet.page.getByRole('dialog')).toContainText(user.email);
+  await confirmDialog(tablet, 'Sign in');
+  await expect.poll(tablet.getRoutes).toHaveLength(1);
+  await tablet.page.getByRole('button', { name: 'Your account' }).click();
+  await expect(tablet.page.getByText('By link code')).toBeVisible();
+  await expect(
+    tablet.page.getByRole('button', { name: /^(Delete account|Add a device)/ })
+  ).toHaveCount(0);
+
+  await phone.page.getByRole('button', { name: 'Sign out other devices' }).click();
+  await confirmWithPassword(phone, user.password, 'Sign them out');
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+  for (const device of [phone, tablet])
+    await device.addRoutes([createFinishedRoute({ name: '77 Broadway' })]);
+  await expect(tablet.page.getByText(`${user.email} was signed out`)).toBeVisible();
+  expect(await tablet.getRoutes()).toHaveLength(2);
+  await returnToRouteList(phone);
+  await expect(getRouteRow(phone, '77 Broadway')).toContainText('Synced');
+});
+
+test('deletes the account and its cloud data only with its password', async ({ openDevice }) => {
+  const user = await createEmulatorUser();
+  const cloudRoutes = getAdminServices().firestore.collection(`users/${user.userId}/routes`);
+  const device = await openSyncedDevice(openDevice, user);
+  const { page } = device;
+  [400, 401].forEach(device.allowHttpStatus);
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await confirmWithPassword(device, 'wrong-password', 'Delete account');
+  await expect(page.getByText('That password is not right')).toBeVisible();
+  expect((await cloudRoutes.get()).size).toBe(1);
+  await confirmWithPassword(device, user.password, 'Delete account');
+  await expect(page.getByText('Account deleted.')).toBeVisible();
+  expect((await cloudRoutes.get()).size).toBe(0);
+  expect(await device.getRoutes()).toMatchObject([{ name: ROUTE_NAME, local: { ownerId: null } }]);
+});
+
+test('deletes the guest user that naming stops created', async ({ openDevice }) => {
+  const device = await openDevice(ONLINE);
+  const { page } = device;
+  const responses = ['reverseGeocode', 'snapRoute'].map((name) =>
+    page.waitForResponse(`**/${name}`)
+  );
+  await device.addRoutes([createFinishedRoute()]);
+  await Promise.all(responses);
+  await openSettingsRow(device, 'Your account');
+  await getButton(page, 'Delete guest ID').click();
+  await confirmDialog(device, 'Delete');
+  await expect(page.getByText('Guest ID deleted')).toBeVisible();
+  await expect(getButton(page, 'Delete guest ID')).toHaveCount(0);
+});
