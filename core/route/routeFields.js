@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 
 import { MAX_ROUTE_NAME_LENGTH } from '../limits.js';
+import { validateFields } from '../validateFields.js';
 
 export const SERVICE_TYPES = ['REGULAR', 'SCHOOL'];
 export const DIRECTIONS = ['INBOUND', 'OUTBOUND', 'LOOP'];
@@ -37,10 +38,4 @@ export const routeFieldsSchema = v.pipe(
 );
 
 /** Returns { values, errors }: the normalized fields (null if invalid) and a message per field. */
-export function validateRouteFields(fields) {
-  const { success, output, issues = [] } = v.safeParse(routeFieldsSchema, fields);
-  return {
-    values: success ? output : null,
-    errors: Object.fromEntries(issues.map((issue) => [v.getDotPath(issue), issue.message])),
-  };
-}
+export const validateRouteFields = (fields) => validateFields(routeFieldsSchema, fields);

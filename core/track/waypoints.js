@@ -63,7 +63,7 @@ export function locateTime(waypoints, time) {
 /** Returns one waypoint list per segment. */
 export function splitSegments(waypoints) {
   const segments = [];
-  let segmentIndex = null;
+  let segmentIndex = NaN;
   for (const waypoint of waypoints) {
     if (waypoint.segmentIndex !== segmentIndex) segments.push([]);
     segmentIndex = waypoint.segmentIndex;

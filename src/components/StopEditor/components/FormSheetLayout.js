@@ -18,11 +18,9 @@ const FormSheetLayout = ({ topBar, chips, renderMap, children }) => {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.layer, styles.map, { height: mapHeight + radii.lg }]}>
-        {renderMap({ top: topBarBottom, bottom: radii.lg + sizes.touchTarget })}
+        {renderMap({ top: topBarBottom + sizes.touchTarget, bottom: radii.lg })}
       </View>
-      <SafeAreaView
-        edges={['top', 'left', 'right']}
-        style={[styles.layer, styles.controls, { height: mapHeight }]}>
+      <SafeAreaView edges={['top', 'left', 'right']} style={[styles.layer, styles.controls]}>
         {topBar}
         {chips}
       </SafeAreaView>
@@ -40,7 +38,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   layer: { position: 'absolute', top: 0, left: 0, right: 0 },
   map: { backgroundColor: colors.mapGround },
-  controls: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+  controls: { pointerEvents: 'box-none' },
   spacer: { flexShrink: 1000, pointerEvents: 'none' },
   sheet: {
     flexGrow: 1,
