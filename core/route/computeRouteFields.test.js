@@ -1,7 +1,8 @@
-import { range, sumBy } from 'es-toolkit';
+import { mapValues, range, sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 
 import { computeRouteFields } from './computeRouteFields.js';
+import { createRoute, createStop } from './routeRecord.js';
 import { createPlanarRoute, getPlanarTime } from '../../dev/testing/createPlanarRoute.js';
 import { PLANAR_RIDES } from '../../dev/testing/planarRides.js';
 
@@ -93,4 +94,30 @@ test('any stops, track and trim range give ordered offsets and legs within the t
     expect(sumBy(stops, (stop) => stop.distFromPrevM)).toBeLessThanOrEqual(distanceM);
   });
   fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test('extreme, unordered and null values in a delivered route give finite results', () => {
+  const createNumber = (max) =>
+    fc.oneof(fc.constantFrom(-max, 0, max), fc.double({ min: -max, max, noNaN: true }));
+  const [lat, lon, time] = [90, 180, 2.5e14].map(createNumber);
+  const waypoint = fc.record(
+    mapValues({ lat, lon, recordedAt: time, segmentIndex: fc.nat(1) }, (value) => fc.option(value))
+  );
+  const routeFields = fc.record({
+    stops: fc.array(fc.record({ lat, lon, passingTime: time }).map(createStop)),
+    segments: fc.array(fc.record({ startedAt: time, endedAt: time })),
+    trimStartTime: fc.option(time, { freq: 2 }),
+    trimEndTime: fc.option(time, { freq: 2 }),
+  });
+  const property = fc.property(routeFields, fc.array(waypoint), (fields, waypoints) => {
+    const route = computeRouteFields(createRoute(fields), {
+      rawTrack: { waypoints },
+      snappedTrack: null,
+    });
+    expect(route.stops.every(({ offsetM }) => offsetM >= 0 && offsetM <= route.distanceM)).toBe(
+      true
+    );
+    expect(Number.isFinite(route.distanceM + route.durationS)).toBe(true);
+  });
+  fc.assert(property, { seed: 1, numRuns: 1000 });
 });

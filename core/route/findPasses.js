@@ -1,6 +1,8 @@
 // A pass is one approach of the path to a point. Loops, spurs and crossings give several.
 // Pass: the nearest point on it, { lat, lon, time, offsetM, distanceM, bearingDeg }, and the
 // interval { startTime, endTime } in which the vehicle was on the edges near that point.
+import { minBy, range } from 'es-toolkit';
+
 import {
   computeBearingDeg,
   computeDistanceM,
@@ -16,14 +18,12 @@ const SEPARATION_MARGIN_M = 2;
 // Passes this close together use the same street.
 const STREET_WIDTH_M = 30;
 
-/** Returns an upper bound of the distance from `point` to the waypoints in the index range. */
-function sampleMinDistanceM(waypoints, point, startIndex, endIndex) {
+/** Returns the index nearest to `point` among a sample of the waypoints in the index range. */
+function findNearestSampleIndex(waypoints, point, startIndex, endIndex) {
   const stride = Math.ceil(Math.sqrt(endIndex - startIndex + 1));
-  let minDistanceM = Infinity;
-  for (let index = startIndex; index <= endIndex; index += stride) {
-    minDistanceM = Math.min(minDistanceM, computeDistanceM(point, waypoints[index]));
-  }
-  return minDistanceM;
+  return minBy(range(startIndex, endIndex + 1, stride), (index) =>
+    computeDistanceM(point, waypoints[index])
+  );
 }
 
 /** Returns the point nearest to `point` on the edge that starts at waypoint `index`. */
@@ -59,9 +59,12 @@ export function findPasses(
   point,
   { toleranceM = 0, startIndex = 0, endIndex = waypoints.length - 1 } = {}
 ) {
+  if (waypoints.length === 0) return [];
   const offsetsM = getOffsetsM(waypoints);
   const candidates = [];
-  let minDistanceM = sampleMinDistanceM(waypoints, point, startIndex, endIndex);
+  // The sample bounds the search from the start. It is never skipped, so there is always a result.
+  const sampleIndex = findNearestSampleIndex(waypoints, point, startIndex, endIndex);
+  let minDistanceM = computeDistanceM(point, waypoints[sampleIndex]);
   let candidate = null;
   let peakDistanceM = 0;
   let peakTime = 0;
@@ -82,7 +85,8 @@ export function findPasses(
       const isOutOfRange = (otherIndex) =>
         offsetsM[otherIndex] < resumeOffsetM &&
         waypoints[otherIndex].segmentIndex === from.segmentIndex;
-      index = Math.max(index, findPartitionIndex(index, endIndex + 1, isOutOfRange) - 2);
+      const limitIndex = index < sampleIndex ? sampleIndex : endIndex;
+      index = Math.max(index, findPartitionIndex(index, limitIndex + 1, isOutOfRange) - 2);
       continue;
     }
 
