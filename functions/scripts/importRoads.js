@@ -26,7 +26,7 @@ function parseOptions() {
 /** Resolves to the result of `task(onProgress)`, and shows the fractions that it reports. */
 async function runWithProgress(label, task) {
   const format = `${label} [{bar}] {percentage}% {duration_formatted}`;
-  const bar = new SingleBar({ format, noTTYOutput: true, linewrap: true });
+  const bar = new SingleBar({ format, noTTYOutput: true, notTTYSchedule: 10000, linewrap: true });
   bar.start(1, 0);
   try {
     return await task((fraction) => bar.update(fraction));
@@ -40,7 +40,9 @@ async function importRoads({ path, projectId, region }) {
   const extract = await runWithProgress('Reading', (onProgress) => readExtract(path, onProgress));
   const replacedRegions = await runWithProgress('Writing', (onProgress) =>
     storeExtract(firestore, extract, { region, onProgress })
-  );
+  ).catch((error) => {
+    throw new Error(`${path} was not imported into project ${projectId}: ${error.message}`);
+  });
   const counts = `${extract.wayIds.length} roads in ${extract.partsByTileId.size} tiles`;
   console.log(`Imported "${region}" into project ${projectId}: ${counts}`);
   for (const name of replacedRegions) console.log(`Removed the earlier extract of "${name}"`);

@@ -1,6 +1,6 @@
 import { correctState, createPriorState } from './driftFilter.js';
 import * as parameters from './parameters.js';
-import { computeRouteCost, startRoute } from './routeSteps.js';
+import { computeRouteCost, getEndM, startRoute } from './routeSteps.js';
 
 const OUTLIER_VARIANCE = parameters.OUTLIER_SIGMA_M ** 2;
 const MAX_OUTLIER_RESIDUAL_COST = 6;
@@ -26,6 +26,12 @@ function getOutlierCost({ outlierStartS }, { timeS }) {
 
 const computeCrossTrackM = (state, edge) =>
   Math.abs(state.driftX * edge.unitY - state.driftY * edge.unitX);
+
+/** Returns whether `candidate` waits at a node without a junction, behind a cheaper candidate. */
+function isTrailing({ cost, step, state }, candidates) {
+  if (state.offsetM < getEndM(step) || step.edge.to.edges?.length !== 2) return false;
+  return candidates.some((other) => other.cost < cost && other.step.parent?.edge === step.edge);
+}
 
 /** The candidates of one observation: `offRoad`, and the cheapest on each edge inside the beam. */
 export class CandidateSet {
@@ -101,8 +107,10 @@ export class CandidateSet {
 
   /** Returns the candidates on roads that are inside the beam, cheapest first. */
   listCandidates() {
+    const isWide = this.beamWidth === parameters.WIDE_BEAM_WIDTH;
     return this.candidates
       .filter((candidate) => candidate.cost < this.maxCost)
+      .filter((candidate) => isWide || !isTrailing(candidate, this.candidates))
       .sort((first, second) => first.cost - second.cost)
       .slice(0, parameters.MAX_CANDIDATE_COUNT);
   }

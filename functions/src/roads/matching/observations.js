@@ -19,7 +19,7 @@ export const computeEastM = (from, observation) =>
 export const computeNorthM = (from, observation) =>
   (observation.lat - from.lat) * METERS_PER_DEGREE;
 
-function computeDriftSigmaM(waypoint) {
+function computeSigmaM(waypoint) {
   const accuracyM = waypoint.accuracyM > 0 ? waypoint.accuracyM : parameters.DEFAULT_ACCURACY_M;
   const sigmaM = parameters.SIGMA_PER_ACCURACY * Math.min(accuracyM, parameters.MAX_ACCURACY_M);
   return Math.sqrt(sigmaM ** 2 + parameters.CENTERLINE_SIGMA_M ** 2);
@@ -54,9 +54,10 @@ export function createObservations(waypoints) {
   let previousIndex = 0;
   let travelVariance = 0;
   let maxTravelM = 0;
+  let driftSigmaM = computeSigmaM(waypoints[0]);
   for (let index = 0; index < waypoints.length; index++) {
     const waypoint = waypoints[index];
-    const sigmaM = computeDriftSigmaM(waypoint);
+    const sigmaM = computeSigmaM(waypoint);
     if (index > 0) {
       const travel = estimateTravel(waypoints[index - 1], waypoint, speedScale, sigmaM);
       odometerM[index] = odometerM[index - 1] + travel.travelM;
@@ -68,6 +69,11 @@ export function createObservations(waypoints) {
     const isClose =
       travelM < parameters.OBSERVATION_SPACING_M && intervalS < parameters.OBSERVATION_INTERVAL_S;
     if (isClose && index > 0 && index < waypoints.length - 1) continue;
+
+    // Drift grows slowly, so a sudden loss of accuracy is noise in that fix alone.
+    const driftDecay = Math.exp(-intervalS / parameters.DRIFT_TIME_S);
+    const suddenSigmaM = Math.max(0, sigmaM - driftSigmaM) * driftDecay;
+    driftSigmaM = sigmaM - suddenSigmaM;
     observations.push({
       waypointIndex: index,
       timeS: computeIntervalS(waypoints[0], waypoint),
@@ -77,10 +83,10 @@ export function createObservations(waypoints) {
       travelM,
       travelVariance,
       maxTravelM,
-      driftDecay: Math.exp(-intervalS / parameters.DRIFT_TIME_S),
-      driftVariance: sigmaM ** 2,
+      driftDecay,
+      driftVariance: driftSigmaM ** 2,
       // In a sparse track, the estimate measures the bends of the road instead.
-      noiseVariance: Math.min(noiseSigmaM, sigmaM) ** 2,
+      noiseVariance: Math.min(noiseSigmaM, sigmaM) ** 2 + suddenSigmaM ** 2,
       radiusM: parameters.ROAD_RADIUS_M + parameters.ROAD_RADIUS_SIGMAS * sigmaM,
     });
     previousIndex = index;
