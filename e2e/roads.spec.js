@@ -1,0 +1,89 @@
+import { expect, test } from './support/fixtures.js';
+import {
+  addStop,
+  finishRecording,
+  getButton,
+  getRouteRow,
+  recordRoute,
+  startRecording,
+} from './support/recording.js';
+import { getStopButton, openStopEditor, saveStop } from './support/review.js';
+import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
+
+const ONLINE = { controls: { isOffline: false } };
+const STREET_NAME = / (at|near) /;
+
+test('acceptance 6: a stop added offline is named once online, unless it was edited', async ({
+  device,
+}) => {
+  const { page } = device;
+  await recordRoute(device, { stopCount: 2 });
+  await expect(getStopButton(device, 1)).toContainText('Stop 1');
+  await expect(page.getByText('Not snapped yet')).toBeVisible();
+  await openStopEditor(device, 2);
+  await saveStop(device, { Name: 'Depot gate' });
+  await expect(getStopButton(device, 2)).toContainText('Depot gate');
+
+  await device.setControls({ isOffline: false });
+
+  await expect(getStopButton(device, 1)).toContainText(STREET_NAME);
+  await expect(getStopButton(device, 2)).toContainText('Depot gate');
+  await expect(page.getByText('Snapped to roads')).toBeVisible();
+  const [{ stops }] = await device.getRoutes();
+  expect(stops.map(({ nameSource }) => nameSource)).toEqual(['GEOCODED', 'MANUAL']);
+});
+
+test('a stop is named at capture, and Finish does not wait for snapping, which times out', async ({
+  openDevice,
+}) => {
+  const device = await openDevice(ONLINE);
+  const { page } = device;
+  let isServerResponding = false;
+  await page.route('**/snapRoute', (route) => isServerResponding && route.continue());
+  await startRecording(device);
+  await device.driveDistance(400);
+  await addStop(device);
+  await expect(page.getByText(/^1 · /)).toContainText(STREET_NAME);
+  await finishRecording(device);
+  await expect(page.getByText('Not snapped yet')).toBeVisible();
+
+  await expect(page.getByText('It took too long.')).toBeVisible({ timeout: 60000 });
+  isServerResponding = true;
+  await getButton(page, 'Retry').click();
+  await expect(page.getByText('Snapped to roads')).toBeVisible();
+});
+
+test('a refused snap keeps the recorded path; after Retry both paths can be shown', async ({
+  openDevice,
+}) => {
+  const device = await openDevice(ONLINE);
+  const { page } = device;
+  device.allowHttpStatus(503);
+  await page.route('**/snapRoute', (route) => route.fulfill({ status: 503 }), { times: 1 });
+  const { distanceM } = await recordRoute(device, { stopCount: 1 });
+  await expect(page.getByText('Could not snap to roads')).toBeVisible();
+
+  await getButton(page, 'Retry').click();
+  await expect(page.getByText('Snapped to roads')).toBeVisible();
+  const [snappedRoute] = await device.getRoutes();
+  expect(snappedRoute.distanceM / distanceM).toBeCloseTo(1, 1);
+
+  await device.setControls({ isOffline: true });
+  await getButton(page, 'Show grid').click();
+  const drawnPath = page.getByTestId('grid-path');
+  await expect(drawnPath).toHaveAttribute('d', /L/);
+  const snappedPathData = await drawnPath.getAttribute('d');
+  await page.getByRole('checkbox', { name: 'As recorded' }).click();
+  await expect(drawnPath).not.toHaveAttribute('d', snappedPathData);
+});
+
+test('a route outside the road data says so and keeps its stop numbers', async ({ openDevice }) => {
+  const device = await openDevice(ONLINE);
+  await device.addRoutes([
+    createFinishedRoute({ name: 'Outback', origin: { lat: -25, lon: 131 } }),
+  ]);
+  await getRouteRow(device, 'Outback').click();
+  await expect(device.page.getByText('No road data here')).toBeVisible();
+  await expect(getButton(device.page, 'Retry')).toBeVisible();
+  await expect(getStopButton(device, 1)).toContainText('Stop 1');
+});
