@@ -1,4 +1,4 @@
-import { minBy, noop } from 'es-toolkit';
+import { minBy, noop, union } from 'es-toolkit';
 
 import { isForegroundAtom, isOnlineAtom } from '../../state/atoms.js';
 import { getJobId, jobsAtom } from '../../state/jobAtoms.js';
@@ -22,14 +22,19 @@ const INITIAL_HISTORY = { attempts: 0, nextAttemptAt: 0, lastError: null };
 export function createJobQueue({ store, keyValueStore, clock, jobKinds }) {
   const lanes = jobKinds.map((jobKind) => ({
     jobKind,
-    inputKeys: new WeakMap(),
     isRunning: false,
     cancelTimer: noop,
   }));
   let unsubscribers = [];
+  let reconciledRoutes = new Map();
   let isStarted = false;
 
   const getJobs = () => store.get(jobsAtom);
+  const listRouteIds = () =>
+    store
+      .get(routesAtom)
+      .map((route) => route.id)
+      .reverse();
 
   // A failed history write is ignored: it only makes the next launch retry the job sooner.
   function updateJob(job, changes) {
@@ -61,7 +66,8 @@ export function createJobQueue({ store, keyValueStore, clock, jobKinds }) {
     const waitingJobs = [...getJobs().values()].filter(
       ({ kind, nextAttemptAt }) => kind === lane.jobKind.kind && nextAttemptAt !== null
     );
-    const job = minBy(waitingJobs, ({ nextAttemptAt }) => nextAttemptAt);
+    // Among jobs that are equally due the newest runs first, so a backlog delays no recording.
+    const job = minBy(waitingJobs.reverse(), ({ nextAttemptAt }) => nextAttemptAt);
     if (!job) return;
     const delayMs = Math.max(0, job.nextAttemptAt - clock.now());
     lane.cancelTimer = clock.schedule(async () => {
@@ -74,25 +80,36 @@ export function createJobQueue({ store, keyValueStore, clock, jobKinds }) {
 
   const scheduleLanes = () => lanes.forEach(scheduleLane);
 
-  function reconcileJobs() {
+  /** Creates, replaces or ends the jobs of `routeIds` so that they match the routes. */
+  function reconcileJobs(routeIds, reconciledKinds) {
+    const routesById = store.get(routesByIdAtom);
     const previousJobs = getJobs();
-    const jobs = new Map();
-    for (const { jobKind, inputKeys } of lanes) {
-      for (const route of store.get(routesAtom)) {
-        if (!inputKeys.has(route)) inputKeys.set(route, jobKind.getInputKey(route));
-        const inputKey = inputKeys.get(route);
-        if (inputKey === null) continue;
-        const id = getJobId(jobKind.kind, route.id);
+    let jobs = null;
+    for (const { kind, getInputKey } of reconciledKinds) {
+      for (const routeId of routeIds) {
+        const route = routesById.get(routeId);
+        const inputKey = route ? getInputKey(route) : null;
+        const id = getJobId(kind, routeId);
         const previousJob = previousJobs.get(id);
-        const isUnchanged = previousJob?.inputKey === inputKey;
-        const identity = { id, kind: jobKind.kind, routeId: route.id, inputKey };
-        jobs.set(id, isUnchanged ? previousJob : { ...identity, ...INITIAL_HISTORY });
+        if (inputKey === (previousJob?.inputKey ?? null)) continue;
+        if (previousJob?.lastError) removeJob(keyValueStore, previousJob).catch(noop);
+        jobs ??= new Map(previousJobs);
+        if (inputKey === null) jobs.delete(id);
+        else jobs.set(id, { id, kind, routeId, inputKey, ...INITIAL_HISTORY });
       }
     }
-    const endedJobs = [...previousJobs.values()].filter((job) => jobs.get(job.id) !== job);
-    for (const job of endedJobs) if (job.lastError) removeJob(keyValueStore, job).catch(noop);
-    if (endedJobs.length > 0 || jobs.size !== previousJobs.size) store.set(jobsAtom, jobs);
+    if (!jobs) return;
+    store.set(jobsAtom, jobs);
     scheduleLanes();
+  }
+
+  function handleRoutesChange() {
+    const routesById = store.get(routesByIdAtom);
+    const changedIds = [];
+    routesById.forEach((route, id) => reconciledRoutes.get(id) !== route && changedIds.push(id));
+    reconciledRoutes.forEach((_route, id) => !routesById.has(id) && changedIds.push(id));
+    reconciledRoutes = routesById;
+    reconcileJobs(changedIds, jobKinds);
   }
 
   function handleConnectivityChange() {
@@ -102,12 +119,9 @@ export function createJobQueue({ store, keyValueStore, clock, jobKinds }) {
     scheduleLanes();
   }
 
-  const subscribeToDependencies = (lane) =>
-    lane.jobKind.dependencyAtoms.map((dependencyAtom) =>
-      store.sub(dependencyAtom, () => {
-        lane.inputKeys = new WeakMap();
-        reconcileJobs();
-      })
+  const subscribeToDependencies = (jobKind) =>
+    jobKind.dependencyAtoms.map((dependencyAtom) =>
+      store.sub(dependencyAtom, () => reconcileJobs(listRouteIds(), [jobKind]))
     );
 
   return {
@@ -116,13 +130,21 @@ export function createJobQueue({ store, keyValueStore, clock, jobKinds }) {
       store.set(jobsAtom, new Map(storedJobs.map((job) => [job.id, job])));
       isStarted = true;
       unsubscribers = [
-        store.sub(routesAtom, reconcileJobs),
+        store.sub(routesByIdAtom, handleRoutesChange),
         store.sub(isOnlineAtom, handleConnectivityChange),
         // Timers do not advance while the app is suspended.
         store.sub(isForegroundAtom, scheduleLanes),
-        ...lanes.flatMap(subscribeToDependencies),
+        ...jobKinds.flatMap(subscribeToDependencies),
       ];
-      reconcileJobs();
+      reconciledRoutes = store.get(routesByIdAtom);
+      reconcileJobs(
+        union(
+          listRouteIds(),
+          storedJobs.map((job) => job.routeId)
+        ),
+        jobKinds
+      );
+      scheduleLanes();
     },
 
     stop() {
