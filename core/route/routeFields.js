@@ -4,9 +4,9 @@ import * as v from 'valibot';
 import { MAX_ROUTE_NAME_LENGTH } from '../limits.js';
 import { validateFields } from '../validateFields.js';
 
-export const SERVICE_TYPES = ['REGULAR', 'SCHOOL'];
-export const DIRECTIONS = ['INBOUND', 'OUTBOUND', 'LOOP'];
-export const SESSIONS = ['AM', 'PM'];
+const SERVICE_TYPES = ['REGULAR', 'SCHOOL'];
+const DIRECTIONS = ['INBOUND', 'OUTBOUND', 'LOOP'];
+const SESSIONS = ['AM', 'PM'];
 export const RESOLUTIONS = ['LOW', 'MEDIUM', 'HIGH'];
 
 export const routeFieldsSchema = v.pipe(
