@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import {
@@ -12,6 +12,8 @@ import {
 } from './support/recording.js';
 import { getStopButton, saveStop } from './support/review.js';
 import { computeDistanceM } from '../core/geo/sphere.js';
+import { MAX_STOP_COUNT } from '../core/limits.js';
+import { createStop } from '../core/route/routeRecord.js';
 
 const formatClockTime = (time) => new Date(time).toISOString().slice(11, 19);
 const getBanner = (page) => page.getByTestId('stop-banner');
@@ -122,7 +124,11 @@ test('a double tap makes one stop, which the banner confirms, undoes and edits',
   await saveStop(device, { Name: 'Library' });
   await expect(getBanner(page)).toContainText('1 · Library');
   await expect(page.getByTestId('live-distance')).toHaveText(/^3\d\d m$/);
-  expect(await getStops(device)).toMatchObject([{ lat, lon, passingTime }]);
+
+  await getButton(page, 'Zoom out').click();
+  await page.getByTestId('map-stop').click();
+  await saveStop(device, { Notes: 'Shelter' });
+  expect(await getStops(device)).toMatchObject([{ lat, lon, passingTime, notes: 'Shelter' }]);
 });
 
 test('a stop added while waiting for GPS keeps its time and gets an estimated position', async ({
@@ -192,6 +198,28 @@ test('a stop that could not be stored is saved by Retry, with the time of its ta
   await expect(page.getByRole('alert')).toHaveCount(0);
   await device.relaunch();
   expect(await getStops(device)).toMatchObject([{ passingTime: time }]);
+});
+
+test('a tap past the stop limit says so and keeps every stop', async ({ openDevice }) => {
+  const device = await openDevice({ viewport: { width: 1024, height: 768 } });
+  const { page } = device;
+  await startRecording(device);
+  const [{ id, startedAt }] = await device.getRoutes();
+  const stops = range(MAX_STOP_COUNT).map((index) =>
+    createStop({ id: `stop-${index}`, passingTime: startedAt })
+  );
+  await page.evaluate(
+    (changes) =>
+      window.stoptrace.services.routes.updateRoute(changes.id, (route) => ({
+        ...route,
+        ...changes,
+      })),
+    { id, stops }
+  );
+  await getButton(page, 'Add Stop').click();
+  await expect(page.getByRole('alert')).toContainText(`A route can hold ${MAX_STOP_COUNT} stops.`);
+  await expect(page.getByTestId('live-stop-count')).toHaveText(String(MAX_STOP_COUNT));
+  await expectAccessible(page);
 });
 
 test('finishing without a path warns Route too short and offers Discard', async ({ device }) => {

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import ControlSheet from './components/ControlSheet.js';
@@ -14,6 +14,7 @@ const LiveRecordingScreen = ({ navigation }) => {
   const isWideLayout = useIsWideLayout();
   const route = useAtomValue(unfinishedRouteAtom);
   const [isFinishing, setIsFinishing] = useState(false);
+  const openFinishDialog = useCallback(() => setIsFinishing(true), []);
   const isRecording = route?.state === 'RECORDING';
 
   useEffect(() => (isRecording ? keepAwake.acquireLock() : undefined), [isRecording, keepAwake]);
@@ -24,7 +25,7 @@ const LiveRecordingScreen = ({ navigation }) => {
   return (
     <View style={[styles.screen, isWideLayout && styles.wideScreen]}>
       <LiveMap route={route} onPressStop={openStop} />
-      <ControlSheet route={route} onPressStop={openStop} onFinish={() => setIsFinishing(true)} />
+      <ControlSheet route={route} onPressStop={openStop} onFinish={openFinishDialog} />
       {isFinishing && <FinishDialog route={route} onClose={() => setIsFinishing(false)} />}
     </View>
   );

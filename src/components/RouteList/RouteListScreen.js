@@ -10,15 +10,15 @@ import SelectionActions from './components/SelectionActions.js';
 import SelectionBar from './components/SelectionBar.js';
 import ServiceFilter from './components/ServiceFilter.js';
 import { filterRoutes } from './filterRoutes.js';
+import { finishedRoutesAtom } from './finishedRoutesAtom.js';
 import { useRouteSelection } from './useRouteSelection.js';
-import { routesAtom } from '../../state/selectors.js';
 import { sizes } from '../../styles/theme.js';
 import DeleteRouteDialog from '../common/DeleteRouteDialog.js';
 
 const EMPTY_FILTER = { query: '', serviceType: null };
 
 const RouteListScreen = () => {
-  const allRoutes = useAtomValue(routesAtom);
+  const allRoutes = useAtomValue(finishedRoutesAtom);
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [routesToDelete, setRoutesToDelete] = useState(null);
   const { selectedIds, toggleRoute, selectRoutes, endSelection } = useRouteSelection();

@@ -6,14 +6,13 @@ const foldText = (text) => deburr(text.normalize('NFKD')).toUpperCase();
 const getFoldedName = memoize((route) => foldText(route.name), { cache: new WeakMap() });
 
 /**
- * Returns the finished `routes` whose name holds every word of `query`, ignoring case, accents
+ * Returns the `routes` whose name holds every word of `query`, ignoring case, accents
  * and the style of apostrophes. A null `serviceType` matches both types.
  */
 export function filterRoutes(routes, { query, serviceType }) {
   const terms = foldText(query).split(/[\s'’]+/);
   return routes.filter(
     (route) =>
-      route.state === 'FINISHED' &&
       (serviceType === null || route.serviceType === serviceType) &&
       terms.every((term) => term === '' || getFoldedName(route).includes(term))
   );

@@ -2,7 +2,6 @@ import { filterRoutes } from './filterRoutes.js';
 
 const createRoute = (name, fields) => ({
   name,
-  state: 'FINISHED',
   serviceType: 'REGULAR',
   ...fields,
 });
@@ -23,11 +22,7 @@ test.each([
   expect(filterRoutes(routes, { query, serviceType: null })).toEqual([routes[1]]);
 });
 
-test('keeps only finished routes of the chosen service type', () => {
-  const routes = [
-    createRoute('Regular'),
-    createRoute('School', { serviceType: 'SCHOOL' }),
-    createRoute('Unfinished', { serviceType: 'SCHOOL', state: 'PAUSED' }),
-  ];
+test('keeps only routes of the chosen service type', () => {
+  const routes = [createRoute('Regular'), createRoute('School', { serviceType: 'SCHOOL' })];
   expect(filterRoutes(routes, { query: '', serviceType: 'SCHOOL' })).toEqual([routes[1]]);
 });

@@ -22,7 +22,9 @@ const DeleteRouteDialog = ({ routes, onClose, onDeleted }) => {
   });
   const isSingle = routes.length === 1;
   const subject = isSingle ? 'Its path and stops' : 'Their paths and stops';
-  const scope = cloudSync ? 'all your synced devices' : 'this device';
+  // With sync off, the deletion of an account's route is sent when sync is next turned on.
+  const isSynced = cloudSync || routes.some((route) => route.local.ownerId);
+  const scope = isSynced ? 'all your synced devices' : 'this device';
   return (
     <ConfirmDialog
       destructive

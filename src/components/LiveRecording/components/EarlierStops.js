@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import EmptyState from '../../common/EmptyState.js';
 import ListRow from '../../common/ListRow.js';
 import { useStopSummary } from '../useStopSummary.js';
 
@@ -8,6 +9,9 @@ import { useStopSummary } from '../useStopSummary.js';
 const EarlierStops = ({ route, onPressStop }) => {
   const summarizeStop = useStopSummary(route);
   const stops = useMemo(() => route.stops.slice(0, -1).reverse(), [route.stops]);
+  if (stops.length === 0) {
+    return <EmptyState icon="bus-stop" message="Earlier stops will be listed here." />;
+  }
   return (
     <FlatList
       inverted

@@ -19,7 +19,6 @@ const LiveMap = ({ route, onPressStop }) => {
   const color = useRouteColor(route.name);
   const isWideLayout = useIsWideLayout();
   const [overlayHeight, setOverlayHeight] = useState(0);
-  const locatedStops = useMemo(() => route.stops.filter(({ lat }) => lat !== null), [route.stops]);
   const insets = useMemo(
     () => ({ top: overlayHeight, bottom: isWideLayout ? 0 : SHEET_OVERLAP }),
     [overlayHeight, isWideLayout]
@@ -31,7 +30,7 @@ const LiveMap = ({ route, onPressStop }) => {
           color={color}
           waypoints={liveRecording.displayWaypoints}
           outages={liveRecording.outages}
-          stops={locatedStops}
+          stops={route.stops}
           vehicle={liveRecording.lastFix}
           insets={insets}
           onPressStop={onPressStop}

@@ -26,7 +26,7 @@ const LiveStatus = ({ route }) => {
       <Notice
         icon="content-save-alert-outline"
         title="Could not save"
-        message="This phone may be full. Free some space, and leave Stoptrace running."
+        message="Free some space. Leave the app running."
         action={{ label: 'Retry', disabled: retry.isRunning, onPress: retry.run }}
         style={styles.notice}
       />

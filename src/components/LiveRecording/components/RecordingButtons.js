@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -78,4 +78,4 @@ const RecordingButtons = ({ isPaused, onFinish }) => {
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: spacing.md } });
 
-export default RecordingButtons;
+export default memo(RecordingButtons);
