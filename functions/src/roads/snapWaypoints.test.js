@@ -224,6 +224,12 @@ describe('gaps and missing roads', () => {
     expectLength(path, 980);
   });
 
+  test('sparse waypoints on an unmapped road are not taken for reflections', async () => {
+    const waypoints = createDrive('0,0 960,0').filter((_, index) => index % 3 === 0);
+    const roads = [createRoad('0,0 400,0 400,60 600,60 600,0 1000,0')];
+    expectLength(await snapToRoads(waypoints, roads), 960, 10);
+  });
+
   test('an unmapped diversion is not replaced by the road that it avoids', async () => {
     const path = await snapToRoads(createDrive('0,0 400,0 400,60 600,60 600,0 980,0'), [
       createRoad('0,0 1000,0'),

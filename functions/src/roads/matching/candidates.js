@@ -4,6 +4,7 @@ import { computeRouteCost, getEndM, startRoute } from './routeSteps.js';
 
 const OUTLIER_VARIANCE = parameters.OUTLIER_SIGMA_M ** 2;
 const MAX_OUTLIER_RESIDUAL_COST = 6;
+const MAX_IGNORED_DISTANCE_M = 70;
 
 /**
  * Returns a hidden state. `previous` is a candidate of the previous observation, `step` ends the
@@ -18,10 +19,14 @@ function createCandidate(cost, previous, step, prediction, state, outlierStartS)
 export const createOffRoadCandidate = (cost, previous) =>
   createCandidate(cost, previous, null, null, null, null);
 
-function getOutlierCost({ outlierStartS }, { timeS }) {
+function getOutlierCost({ outlierStartS }, { timeS, travelM }) {
   const isRepeated =
     outlierStartS !== null && timeS - outlierStartS <= parameters.MAX_OUTLIER_DURATION_S;
-  return isRepeated ? parameters.REPEATED_OUTLIER_COST : parameters.OUTLIER_COST;
+  // Ignoring a stretch of fixes must cost as much as leaving the roads there, or a detour around a
+  // missing road would pass as a reflection.
+  const ignoredM = Math.min(travelM, MAX_IGNORED_DISTANCE_M);
+  const cost = parameters.OFF_ROAD_COST + parameters.OFF_ROAD_COST_PER_M * ignoredM;
+  return isRepeated ? cost : cost + parameters.OUTLIER_START_COST;
 }
 
 const computeCrossTrackM = (state, edge) =>

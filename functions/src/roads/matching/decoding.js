@@ -1,13 +1,13 @@
 import { CandidateSet, createOffRoadCandidate } from './candidates.js';
 import * as parameters from './parameters.js';
-import { TransitionSearch } from './transitions.js';
+import { computeOffRoadTravelCost, TransitionSearch } from './transitions.js';
 import { HttpError } from '../../http/HttpError.js';
 
 const WIDENING_WINDOW_LENGTH = 3;
 const REWIND_LENGTH = 7;
 // Across a long outage, only the cheapest candidates are worth a search of their own.
 const MAX_EVALUATIONS_PER_OBSERVATION = 5000;
-// A noisy city ride takes about 1,500 a kilometre.
+// A noisy city ride takes about 1,000 a kilometre.
 const MAX_EVALUATIONS_PER_TRACK = 6e6;
 
 function traceCandidates(lastCandidate) {
@@ -57,7 +57,10 @@ export class Decoder {
     const sources = previousSet.listCandidates();
     const exitCost =
       sources.length > 0 ? sources[0].cost + parameters.OFF_ROAD_SWITCH_COST : Infinity;
-    const travelCost = parameters.OFF_ROAD_COST_PER_M * observation.travelM;
+    const travelCost = computeOffRoadTravelCost(
+      previousSet.observation ?? observation,
+      observation
+    );
     const nextOffRoad = createOffRoadCandidate(
       Math.min(offRoad.cost, exitCost) + travelCost + parameters.OFF_ROAD_COST,
       exitCost < offRoad.cost ? sources[0] : offRoad
@@ -65,9 +68,8 @@ export class Decoder {
 
     const set = new CandidateSet(observation, nextOffRoad, beamWidth);
     for (const source of sources) {
-      if (source.cost >= set.maxCost || set.evaluationCount > MAX_EVALUATIONS_PER_OBSERVATION)
-        break;
-      this.transitionSearch.addTransitions(source, set);
+      if (set.evaluationCount > MAX_EVALUATIONS_PER_OBSERVATION) break;
+      if (source.cost < set.maxCost) this.transitionSearch.addTransitions(source, set);
     }
     const entryCost = offRoad.previous
       ? offRoad.cost + travelCost + parameters.OFF_ROAD_SWITCH_COST

@@ -8,7 +8,7 @@ function computeRemovalErrorM(previous, waypoint, next) {
   return computeDistanceM(waypoint, interpolatePoint(previous, next, fraction));
 }
 
-/** Returns at most `maxCount` of `waypoints`, without those that matter least to shape and times. */
+/** Returns at most `maxCount` of `waypoints`, dropping the least significant. */
 export function limitWaypoints(waypoints, maxCount) {
   if (waypoints.length <= maxCount) return waypoints;
   const removals = waypoints

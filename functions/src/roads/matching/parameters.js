@@ -14,8 +14,8 @@ export const ROAD_RADIUS_SIGMAS = 3;
 
 // A reflected signal displaces several consecutive fixes.
 export const OUTLIER_SIGMA_M = 40;
-export const OUTLIER_COST = 6;
-export const REPEATED_OUTLIER_COST = 3;
+export const OUTLIER_START_COST = 3;
+export const MAX_JUMP_COST = 8;
 export const MAX_OUTLIER_DURATION_S = 15;
 
 // The variance of the distance driven in t seconds: from speeds, ODOMETER_DENSITY * t plus
@@ -39,7 +39,7 @@ export const TURN_COST = 1.2;
 export const BEND_COST = 0.5;
 export const U_TURN_COST = 10;
 export const DEAD_END_U_TURN_COST = 3;
-export const OFF_ROAD_SWITCH_COST = 12;
+export const OFF_ROAD_SWITCH_COST = 10;
 export const OFF_ROAD_COST = 2;
 export const OFF_ROAD_COST_PER_M = 0.06;
 

@@ -16,6 +16,21 @@ import {
 const PRIORITY_PER_M = 0.02;
 const MAX_POSITION_ERROR_M = 2 * parameters.OUTLIER_SIGMA_M;
 
+/**
+ * Returns the cost of driving between two observations without a road. A jump that the distance
+ * driven cannot explain is a reflection, and no evidence of a missing road.
+ */
+export function computeOffRoadTravelCost(from, to) {
+  const distanceM = Math.sqrt(computeEastM(from, to) ** 2 + computeNorthM(from, to) ** 2);
+  const variance =
+    to.travelVariance +
+    2 * (1 - to.driftDecay) * to.driftVariance +
+    from.noiseVariance +
+    to.noiseVariance;
+  const jumpCost = Math.max(0, distanceM - to.travelM) ** 2 / (2 * variance);
+  return parameters.OFF_ROAD_COST_PER_M * to.travelM + Math.min(jumpCost, parameters.MAX_JUMP_COST);
+}
+
 /** Finds the routes from the candidates of one observation to the next observation. */
 export class TransitionSearch {
   constructor(network) {
