@@ -1,6 +1,6 @@
-import { mapValues } from 'es-toolkit';
 import * as v from 'valibot';
 
+import { validateFields } from '../validateFields.js';
 import { linkCodeSchema } from './linkCode.js';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -43,7 +43,5 @@ const SCHEMAS = {
  * Returns { values, errors }: the normalized fields (null if invalid) and a message per field.
  */
 export function validateCredentials(mode, fields) {
-  const { success, output, issues } = v.safeParse(SCHEMAS[mode], fields, { abortPipeEarly: true });
-  if (success) return { values: output, errors: {} };
-  return { values: null, errors: mapValues(v.flatten(issues).nested, ([message]) => message) };
+  return validateFields(SCHEMAS[mode], fields, { abortPipeEarly: true });
 }

@@ -1,9 +1,11 @@
 import * as v from 'valibot';
 
+import { MINUTE_MS } from '../units.js';
+
 // Crockford's base 32, which omits I, L, O and U. Twelve characters hold 60 bits.
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const LINK_CODE_LENGTH = 12;
-export const LINK_CODE_TTL_MS = 10 * 60000;
+export const LINK_CODE_TTL_MS = 10 * MINUTE_MS;
 
 /** Returns the code for LINK_CODE_LENGTH `randomBytes`. */
 export function encodeLinkCode(randomBytes) {

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 
+import { isOwnableBy } from '../sync/localFlags.js';
 import { formatCount } from '../text/formatQuantity.js';
 
 export const isUploadCurrent = (route) =>
@@ -12,10 +13,7 @@ export const isUploadable = (record) =>
 /** Returns how many of `records` would be sent if the account `userId` were linked. */
 export function countUploads(records, userId) {
   return records.filter(
-    (record) =>
-      [null, userId].includes(record.local.ownerId) &&
-      isUploadable(record) &&
-      !isUploadCurrent(record)
+    (record) => isOwnableBy(record, userId) && isUploadable(record) && !isUploadCurrent(record)
   ).length;
 }
 

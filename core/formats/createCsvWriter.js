@@ -1,9 +1,9 @@
 // Writes the stop table. docs/file-formats.md defines the columns.
-import { round } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import { OSM_AUTHOR } from './createExportEntry.js';
 import { AppError } from '../AppError.js';
+import { roundCoordinate } from '../geo/roundCoordinate.js';
 import { formatLocalTime } from '../text/formatTime.js';
 import { DIRECTION_LABELS, SERVICE_TYPE_LABELS, SESSION_LABELS } from '../text/routeLabels.js';
 
@@ -28,8 +28,8 @@ const COLUMNS = {
   date: (stop, route) => formatTime(stop.passingTime, route, 'yyyy-MM-dd'),
   order: (stop) => stop.seq,
   name: (stop) => escapeText(stop.name),
-  latitude: (stop) => round(stop.lat, 6),
-  longitude: (stop) => round(stop.lon, 6),
+  latitude: (stop) => roundCoordinate(stop.lat),
+  longitude: (stop) => roundCoordinate(stop.lon),
   passing_time: (stop, route) => formatTime(stop.passingTime, route),
   arrival_time: (stop, route) => formatTime(stop.arrivalTime, route),
   departure_time: (stop, route) => formatTime(stop.departureTime, route),

@@ -1,6 +1,7 @@
 import { maxBy, minBy, trim } from 'es-toolkit';
 
 import { formatLocalTime } from '../text/formatTime.js';
+import { MINUTE_MS } from '../units.js';
 
 // A code point takes up to 4 bytes, and file systems allow 255 for the whole name.
 const MAX_NAME_CODE_POINT_COUNT = 50;
@@ -23,16 +24,15 @@ function createUniqueRouteStem(route, allRoutes) {
   const stem = createRouteStem(route);
   const collisionCount = allRoutes.filter((other) => {
     const leadMs = route.startedAt - other.startedAt;
-    const isEarlier = leadMs === 0 ? other.id < route.id : leadMs > 0 && leadMs < 60000;
+    const isEarlier = leadMs === 0 ? other.id < route.id : leadMs > 0 && leadMs < MINUTE_MS;
     return isEarlier && createRouteStem(other).toLowerCase() === stem.toLowerCase();
   }).length;
   return collisionCount === 0 ? stem : `${stem}_${collisionCount + 1}`;
 }
 
 function createSelectionStem(routes) {
-  const [first, last] = [minBy, maxBy].map((findExtreme) =>
-    findExtreme(routes, (route) => route.startedAt)
-  );
+  const first = minBy(routes, (route) => route.startedAt);
+  const last = maxBy(routes, (route) => route.startedAt);
   const [firstDate, lastDate] = [first, last].map((route) => formatStart(route, 'yyyy-MM-dd'));
   const subject = routes.every(({ name }) => name === first.name)
     ? `${sanitizeName(first.name)}_${routes.length}-runs`

@@ -1,7 +1,7 @@
+import { HOUR_MS } from '../units.js';
 import { createFileName } from './createFileName.js';
 
 const START_TIME = Date.UTC(2027, 0, 7, 7, 42);
-const HOUR_MS = 3600000;
 
 const createRoute = (fields) => ({
   id: 'a',

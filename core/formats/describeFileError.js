@@ -17,7 +17,8 @@ function describeUnusableTracks({ omissionCounts, markerCount, plannedRouteCount
     plannedRouteCount && formatCount(plannedRouteCount, 'planned route'),
     markerCount && formatCount(markerCount, 'waypoint'),
   ].filter(Boolean);
-  return `This file has no track${contents.length > 0 ? `, only ${contents.join(' and ')}` : ''}. ${advice}`;
+  const contentsText = contents.length > 0 ? `, only ${contents.join(' and ')}` : '';
+  return `This file has no track${contentsText}. ${advice}`;
 }
 
 // A message is a text, or a function of the error's details.

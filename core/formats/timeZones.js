@@ -1,7 +1,8 @@
 // Another tool's GPX names no time zone, so a route gets the device's, or one for a chosen offset.
 import { range } from 'es-toolkit';
 
-const DAY_MS = 24 * 3600 * 1000;
+import { DAY_MS, MINUTE_MS } from '../units.js';
+
 const FRACTIONAL_OFFSET_ZONES = new Map([
   [-570, 'Pacific/Marquesas'],
   [-210, 'America/St_Johns'],
@@ -41,7 +42,7 @@ export function selectTimeZone(utcOffsetMinutes, deviceZone) {
 
 /** Returns the local date of `time` as the epoch milliseconds of that date's UTC midnight. */
 export const getLocalDate = (time, utcOffsetMinutes) =>
-  Math.floor((time + utcOffsetMinutes * 60000) / DAY_MS) * DAY_MS;
+  Math.floor((time + utcOffsetMinutes * MINUTE_MS) / DAY_MS) * DAY_MS;
 
 /** Returns "UTC", "UTC+2" or "UTC−3:30". */
 export function formatUtcOffset(utcOffsetMinutes) {

@@ -1,6 +1,6 @@
 // Spherical geometry. A point is any object with `lat` and `lon` in degrees.
 
-export const EARTH_RADIUS_M = 6371008.8;
+const EARTH_RADIUS_M = 6371008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 

@@ -65,9 +65,8 @@ export function planFlyOver(waypoints) {
 /** Returns { lat, lon, recordedAt, offsetM, headingDeg, zoom } at `progress`, from 0 to 1. */
 export function computeFlyOverFrame({ waypoints, lengthM, zoom, headingsDeg }, progress) {
   const keyframePosition = progress * (headingsDeg.length - 1);
-  const [fromDeg, toDeg] = [Math.floor, Math.ceil].map(
-    (round) => headingsDeg[round(keyframePosition)]
-  );
+  const fromDeg = headingsDeg[Math.floor(keyframePosition)];
+  const toDeg = headingsDeg[Math.ceil(keyframePosition)];
   const headingDeg = wrapAngleDeg(fromDeg + (toDeg - fromDeg) * (keyframePosition % 1));
   const offsetM = lengthM * progress;
   return {

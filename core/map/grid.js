@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { METERS_PER_FOOT, METERS_PER_MILE } from '../units.js';
 import { computeMetersPerPoint, projectToScreen } from './camera.js';
 
 const MIN_CELL_SIZE = 48;
@@ -13,7 +14,7 @@ const listScales = (unit, metersPerUnit, maxMultiple = Infinity) =>
 
 const SCALES = {
   KM: [...listScales('m', 1, 500), ...listScales('km', 1000)],
-  MI: [...listScales('ft', 0.3048, 2000), ...listScales('mi', 1609.344)],
+  MI: [...listScales('ft', METERS_PER_FOOT, 2000), ...listScales('mi', METERS_PER_MILE)],
 };
 
 /** Returns { label, cellSize }: a round distance in `units`, and its length on screen. */

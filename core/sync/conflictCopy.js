@@ -1,12 +1,11 @@
 import { deriveId } from './hashText.js';
 import { MAX_ROUTE_NAME_LENGTH } from '../limits.js';
+import { truncateText } from '../text/plainText.js';
 
 const NAME_SUFFIX = ' (conflict copy)';
-const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 export function createCopyName(name) {
-  const prefix = name.slice(0, MAX_ROUTE_NAME_LENGTH - NAME_SUFFIX.length);
-  return prefix.replace(TRAILING_HIGH_SURROGATE, '').trimEnd() + NAME_SUFFIX;
+  return truncateText(name, MAX_ROUTE_NAME_LENGTH - NAME_SUFFIX.length).trimEnd() + NAME_SUFFIX;
 }
 
 export function removeCopySuffix(name) {

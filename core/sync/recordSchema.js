@@ -3,24 +3,25 @@
 import { omit } from 'es-toolkit';
 import * as v from 'valibot';
 
+import {
+  createRangeSchema,
+  idSchema,
+  latSchema,
+  lonSchema,
+  passengerCountSchema,
+  utcOffsetSchema,
+} from '../schemas.js';
 import { MAX_DEVICE_NAME_LENGTH } from './protocol.js';
 import {
   MAX_NOTES_LENGTH,
-  MAX_PASSENGER_COUNT,
   MAX_ROUTE_NAME_LENGTH,
   MAX_STOP_COUNT,
   MAX_STOP_NAME_LENGTH,
+  MAX_TIME,
 } from '../limits.js';
 import { RESOLUTIONS, routeFieldsSchema } from '../route/routeFields.js';
 
-const MAX_TIME = Date.UTC(10000, 0);
-const MAX_UTC_OFFSET_MINUTES = 18 * 60;
-
 const createTextSchema = (maxLength) => v.pipe(v.string(), v.maxLength(maxLength));
-const createRangeSchema = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
-
-/** An id that is safe as a Firestore document id and inside a storage key. */
-export const idSchema = v.pipe(v.string(), v.regex(/^[a-z\d][\w-]{0,127}$/i));
 
 export const uniqueIdsCheck = v.check(
   (items) => new Set(items.map(({ id }) => id)).size === items.length,
@@ -30,12 +31,11 @@ export const uniqueIdsCheck = v.check(
 const timeSchema = createRangeSchema(-MAX_TIME, MAX_TIME);
 const measureSchema = v.pipe(v.number(), v.finite());
 const stopNameSchema = v.pipe(createTextSchema(MAX_STOP_NAME_LENGTH), v.nonEmpty());
-const passengerCountSchema = v.pipe(createRangeSchema(0, MAX_PASSENGER_COUNT), v.integer());
 
 const stopSchema = v.strictObject({
   id: idSchema,
-  lat: createRangeSchema(-90, 90),
-  lon: createRangeSchema(-180, 180),
+  lat: latSchema,
+  lon: lonSchema,
   accuracyM: v.nullable(measureSchema),
   positionSource: v.picklist(['FIX', 'ESTIMATED', 'DWELL', 'MANUAL']),
   passingTime: timeSchema,
@@ -85,7 +85,7 @@ export const liveRecordSchema = v.pipe(
     startedAt: timeSchema,
     finishedAt: timeSchema,
     timeZone: v.nullable(createTextSchema(100)),
-    utcOffsetMinutes: createRangeSchema(-MAX_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES),
+    utcOffsetMinutes: utcOffsetSchema,
     segments: v.array(v.strictObject({ startedAt: timeSchema, endedAt: timeSchema })),
     rawTrackId: idSchema,
     trimStartTime: v.nullable(timeSchema),

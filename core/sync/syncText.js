@@ -1,6 +1,7 @@
 import { MAX_STOP_COUNT } from '../limits.js';
 import { describeError } from '../text/describeError.js';
 import { formatCount } from '../text/formatQuantity.js';
+import { formatTimeAgo } from '../text/formatTime.js';
 
 const ERROR_MESSAGES = {
   APP_TOO_OLD: 'Update Stoptrace to keep syncing. Your routes are safe on this device.',
@@ -22,11 +23,6 @@ const STOP_FIELD_LABELS = {
   boardingCount: 'passenger count',
   alightingCount: 'passenger count',
 };
-const TIME_UNITS = [
-  ['day', 86400000],
-  ['hour', 3600000],
-  ['minute', 60000],
-];
 
 export const describeSyncError = (error) => describeError(error, ERROR_MESSAGES);
 
@@ -42,12 +38,6 @@ export function describeRejection(field) {
     REJECTION_MESSAGES[routeField] ??
     'The server did not accept its details. Check them and try again.'
   );
-}
-
-/** Returns "just now", "5 minutes ago" or "2 days ago". */
-export function formatTimeAgo(time, now) {
-  const [unit, unitMs] = TIME_UNITS.find(([, durationMs]) => now - time >= durationMs) ?? [];
-  return unit ? `${formatCount(Math.floor((now - time) / unitMs), unit)} ago` : 'just now';
 }
 
 /** Returns the one-line state of sync on a device where it is turned on. */

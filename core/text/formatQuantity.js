@@ -1,5 +1,4 @@
-const METERS_PER_FOOT = 0.3048;
-const METERS_PER_MILE = 1609.344;
+import { METERS_PER_FOOT, METERS_PER_MILE } from '../units.js';
 
 export const SPEED_UNIT_LABELS = { KM: 'km/h', MI: 'mph' };
 

@@ -1,9 +1,18 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../units.js';
+import { formatCount } from './formatQuantity.js';
+
+const TIME_UNITS = [
+  ['day', DAY_MS],
+  ['hour', HOUR_MS],
+  ['minute', MINUTE_MS],
+];
+
 /** Formats `time` as the wall-clock time at `utcOffsetMinutes`, with a date-fns `pattern`. */
 export function formatLocalTime(time, utcOffsetMinutes, pattern) {
-  return format(new UTCDateMini(time + utcOffsetMinutes * 60000), pattern);
+  return format(new UTCDateMini(time + utcOffsetMinutes * MINUTE_MS), pattern);
 }
 
 const padNumber = (value) => String(value).padStart(2, '0');
@@ -22,4 +31,10 @@ export function formatRoundedDuration(durationS) {
   const minutes = Math.round(durationS / 60);
   if (minutes < 60) return `${minutes} min`;
   return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
+}
+
+/** Returns "just now", "5 minutes ago" or "2 days ago". */
+export function formatTimeAgo(time, now) {
+  const [unit, unitMs] = TIME_UNITS.find(([, durationMs]) => now - time >= durationMs) ?? [];
+  return unit ? `${formatCount(Math.floor((now - time) / unitMs), unit)} ago` : 'just now';
 }

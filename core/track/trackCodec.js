@@ -5,13 +5,12 @@ import { PbfReader, PbfWriter } from 'pbf';
 
 import { findIndexAtTime, splitSegments } from './waypoints.js';
 import { AppError } from '../AppError.js';
-import { MAX_WAYPOINT_COUNT } from '../limits.js';
+import { MAX_TIME, MAX_WAYPOINT_COUNT } from '../limits.js';
 
 const CODEC_VERSION = 1;
 const COORDINATE_SCALE = 1e6;
 const MEASUREMENT_SCALE = 10;
 const MAX_MEASUREMENT = 1e6;
-const MAX_TIME = Date.UTC(10000, 0);
 
 const scaleCoordinate = (degrees) => Math.round(degrees * COORDINATE_SCALE);
 

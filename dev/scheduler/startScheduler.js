@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import { json, text } from 'node:stream/consumers';
 import * as v from 'valibot';
 
+import { LOOPBACK_HOST } from '../ports.js';
 import { renderPage } from './renderPage.js';
 import { routeSchema } from './routeSchema.js';
 import { issueOperatorLinkCode } from '../accounts/seedAccounts.js';
@@ -87,6 +88,6 @@ export async function startScheduler({ port, secret }) {
     });
     response.writeHead(status, headers).end(body);
   });
-  await once(server.listen(port, '127.0.0.1'), 'listening');
+  await once(server.listen(port, LOOPBACK_HOST), 'listening');
   return server;
 }

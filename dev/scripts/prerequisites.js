@@ -7,7 +7,7 @@ import { LOOPBACK_HOST } from '../ports.js';
 const MIN_NODE_VERSION = '20.19.4';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function exitWithMessage(message) {
+function exitWithMessage(message) {
   console.error(message);
   process.exit(1);
 }

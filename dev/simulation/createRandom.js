@@ -11,8 +11,12 @@ export function createRandom(seed) {
   const sampleNormal = () =>
     Math.sqrt(-2 * Math.log(sampleUnit())) * Math.cos(2 * Math.PI * sampleUnit());
 
+  const sampleIndex = (length) => Math.floor(length * sampleUnit());
+
   return {
     sampleNormal,
+    sampleIndex,
+    sampleItem: (items) => items[sampleIndex(items.length)],
     sampleBoolean: (probability) => sampleUnit() < probability,
     sampleRange: ([minimum, maximum]) => minimum + (maximum - minimum) * sampleUnit(),
   };

@@ -4,6 +4,7 @@ import { createRandom } from './createRandom.js';
 import { simulateMotion } from './simulateMotion.js';
 import { computeBearingDeg, translatePoint } from '../../core/geo/sphere.js';
 import { getOffsetsM, locateTime } from '../../core/track/waypoints.js';
+import { DEFAULT_START_TIME } from '../testing/createFakeClock.js';
 
 /** The sigmas are per axis; the rates are probabilities per second. */
 const NOISE_PROFILES = {
@@ -11,7 +12,6 @@ const NOISE_PROFILES = {
   open: { sigmaM: 4, speedSigmaMps: 0.2, multipathRate: 0, outageRate: 0 },
   urban: { sigmaM: 12, speedSigmaMps: 0.5, multipathRate: 1 / 180, outageRate: 1 / 400 },
 };
-const DEFAULT_START_TIME = Date.UTC(2027, 0, 7, 7, 42);
 const DRIFT_DECAY = 0.93;
 const ACCURACY_PER_SIGMA = 1.5;
 const MULTIPATH_SIGMA_M = 35;

@@ -2,11 +2,11 @@
 // shows, for the actions that set `needsRoute`.
 import { listTokens } from './createHistory.js';
 import { computeContentHash } from '../../core/sync/computeContentHash.js';
+import { DAY_MS } from '../../core/units.js';
 import { accountAtom } from '../../src/state/atoms.js';
 import { flushPromises } from '../testing/createFakeClock.js';
 
 const STOP_COUNT = 2;
-const DAY_MS = 86400000;
 
 function recordChange({ history }, seenRoute, change) {
   const { id: routeId, rawTrackId } = seenRoute;

@@ -6,12 +6,6 @@ import { createRandom } from '../simulation/createRandom.js';
 import { createSyncDevice } from '../testing/createSyncDevice.js';
 import { createSyncServer } from '../testing/createSyncServer.js';
 
-function createSampler(seed) {
-  const random = createRandom(seed);
-  const sampleIndex = (length) => Math.floor(random.sampleRange([0, length]));
-  return { ...random, sampleIndex, sampleItem: (items) => items[sampleIndex(items.length)] };
-}
-
 /** Lets `clock.skewMs` shift the reported time, which moves no timer, and stops network jobs. */
 function prepareServices({ clock, jobs }) {
   const { now } = clock;
@@ -21,7 +15,7 @@ function prepareServices({ clock, jobs }) {
 
 /** Returns three online devices of one account, their server and a second account. */
 export async function createSimulation(seed) {
-  const random = createSampler(seed);
+  const random = createRandom(seed);
   const trace = [];
   const log = (line) => trace.push(line);
   const server = createSyncServer();

@@ -1,17 +1,14 @@
 // Access to the running emulators for tests and benchmarks.
-import { getApps, initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
-import { PROJECT_ID, getEmulatorOptions } from '../ports.js';
+import { getAdminClients } from '../../functions/src/http/getAdminClients.js';
+import { getEmulatorOptions } from '../ports.js';
 import { setEmulatorEnvironment } from '../scripts/environment.js';
 
 /** Returns the Admin SDK's { auth, firestore }. */
 export function getAdminServices() {
   setEmulatorEnvironment();
-  const app = getApps()[0] ?? initializeApp({ projectId: PROJECT_ID });
-  return { auth: getAuth(app), firestore: getFirestore(app) };
+  return getAdminClients();
 }
 
 async function postJson(url, body, headers) {

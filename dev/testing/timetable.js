@@ -1,6 +1,6 @@
 // Access to operators and the running scheduling stand-in, for tests and benchmarks.
 import { createEmulatorUser, getAdminServices } from './emulators.js';
-import { setTimetableAccount } from '../../functions/src/accounts/setTimetableAccount.js';
+import { setTimetableAccount } from '../../functions/src/accounts/timetableAccount.js';
 import { getLocalUrl } from '../ports.js';
 
 /** Creates an operator, like createEmulatorUser, whose timetable account id is its userId. */

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import * as v from 'valibot';
 
 import { emailSchema } from '../../core/accounts/credentials.js';
-import { setTimetableAccount } from '../src/accounts/setTimetableAccount.js';
+import { setTimetableAccount } from '../src/accounts/timetableAccount.js';
 import { getAdminClients } from '../src/http/getAdminClients.js';
 
 const USAGE = `Usage:

@@ -1,8 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { settingsAtom } from '../state/atoms.js';
-import { readJsonValue } from '../storage/readJsonEntries.js';
-import { writeEntries } from '../storage/writeEntries.js';
+import { readJsonValue, writeJsonValue } from '../storage/entries.js';
 
 const SETTINGS_KEY = 'settings';
 
@@ -23,7 +22,7 @@ export function createSettingsService({ store, keyValueStore, device }) {
     updateSettings: (changes) =>
       mutex.runExclusive(async () => {
         const settings = { ...store.get(settingsAtom), ...changes };
-        await writeEntries(keyValueStore, [[SETTINGS_KEY, JSON.stringify(settings)]]);
+        await writeJsonValue(keyValueStore, SETTINGS_KEY, settings);
         store.set(settingsAtom, settings);
       }),
   };

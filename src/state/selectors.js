@@ -1,3 +1,4 @@
+import { compact, uniq } from 'es-toolkit';
 import { atom } from 'jotai/vanilla';
 
 import { accountAtom, recordsAtom } from './atoms.js';
@@ -22,4 +23,9 @@ export const routesAtom = atom((get) =>
 /** The RECORDING or PAUSED route, or null. */
 export const unfinishedRouteAtom = atom(
   (get) => get(routesAtom).find((route) => route.state !== 'FINISHED') ?? null
+);
+
+/** The ids of the accounts that own a stored record. */
+export const ownerIdsAtom = atom((get) =>
+  compact(uniq(get(recordsAtom).map(({ local }) => local.ownerId)))
 );

@@ -2,7 +2,7 @@ import { atom } from 'jotai/vanilla';
 
 import { accountAtom, recordsAtom, settingsAtom } from './atoms.js';
 import { routesAtom } from './selectors.js';
-import { isAwaitingPush, isRejected } from '../../core/sync/localFlags.js';
+import { isAwaitingPush, isOwnableBy, isRejected } from '../../core/sync/localFlags.js';
 
 export const IDLE_SYNC_ACTIVITY = {
   isSyncing: false,
@@ -28,9 +28,8 @@ export const syncAccountAtom = atom((get) =>
 /** The number of records, tombstones included, that the next run will push. */
 export const waitingChangeCountAtom = atom((get) => {
   const userId = get(accountAtom)?.userId;
-  return get(recordsAtom).filter(
-    (record) => (record.local.ownerId ?? userId) === userId && isAwaitingPush(record)
-  ).length;
+  return get(recordsAtom).filter((record) => isOwnableBy(record, userId) && isAwaitingPush(record))
+    .length;
 });
 
 export const rejectedRouteCountAtom = atom((get) => get(routesAtom).filter(isRejected).length);

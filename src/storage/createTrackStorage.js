@@ -2,7 +2,7 @@
 import { groupBy, range } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
-import { writeEntries } from './writeEntries.js';
+import { writeEntries } from './entries.js';
 import { AppError } from '../../core/AppError.js';
 import { MAX_WAYPOINT_COUNT } from '../../core/limits.js';
 import { decodeTrack } from '../../core/track/trackCodec.js';

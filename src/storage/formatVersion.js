@@ -1,5 +1,4 @@
-import { readJsonValue } from './readJsonEntries.js';
-import { writeEntries } from './writeEntries.js';
+import { readJsonValue, writeJsonValue } from './entries.js';
 import { AppError } from '../../core/AppError.js';
 
 const FORMAT_VERSION = 1;
@@ -15,7 +14,7 @@ export async function openStorage(keyValueStore) {
     throw new AppError('STORAGE_TOO_NEW', `formatVersion ${version} exceeds ${FORMAT_VERSION}`);
   }
   if (version === null) {
-    await writeEntries(keyValueStore, [[FORMAT_VERSION_KEY, String(FORMAT_VERSION)]]);
+    await writeJsonValue(keyValueStore, FORMAT_VERSION_KEY, FORMAT_VERSION);
   }
   return { isFirstLaunch: version === null };
 }

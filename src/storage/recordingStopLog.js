@@ -3,9 +3,8 @@
 // are sealed under `recording:<routeId>:stops:<pageIndex>`, and the rest is in the route record.
 import { omit, range, sumBy } from 'es-toolkit';
 
-import { readJsonEntries } from './readJsonEntries.js';
+import { readJsonEntries, writeJsonValue } from './entries.js';
 import { getRoutePrefix } from './recordingStorage.js';
-import { writeEntries } from './writeEntries.js';
 
 const STOPS_PER_PAGE = 5;
 
@@ -39,9 +38,7 @@ export async function updateStopLog(keyValueStore, record, previousRecord) {
   const newSplices = diffStops(previousLog ? previousRecord.stops : [], record.stops);
   let { pageCount, splices } = previousLog ?? { pageCount: 0, splices: [] };
   if (sumBy(splices, ({ stops }) => stops.length) >= STOPS_PER_PAGE) {
-    await writeEntries(keyValueStore, [
-      [getPageKey(record.id, pageCount), JSON.stringify(splices)],
-    ]);
+    await writeJsonValue(keyValueStore, getPageKey(record.id, pageCount), splices);
     pageCount++;
     splices = [];
   }

@@ -2,7 +2,7 @@
 // A value is `<clockOffsetMs>:<encoded track>`, with the offset that its times were computed from.
 import { groupBy, range, sortBy } from 'es-toolkit';
 
-import { writeEntries } from './writeEntries.js';
+import { listKeys, writeEntries } from './entries.js';
 import { joinTracks, shiftTrack } from '../../core/recording/segmentTracks.js';
 import { decodeTrack, encodeTrack } from '../../core/track/trackCodec.js';
 
@@ -62,8 +62,7 @@ function parseChunk([key, value]) {
 }
 
 export async function readRecordedTrack(keyValueStore, { id: routeId, segments }) {
-  const allKeys = await keyValueStore.getAllKeys();
-  const keys = allKeys.filter((key) => key.startsWith(getTrackPrefix(routeId)));
+  const keys = await listKeys(keyValueStore, getTrackPrefix(routeId));
   const entries = keys.length > 0 ? await keyValueStore.multiGet(keys) : [];
   const chunks = sortBy(entries.flatMap(parseChunk), ['segmentIndex', 'chunkIndex']);
   return joinTracks(
@@ -83,7 +82,7 @@ export async function readRecordedTrack(keyValueStore, { id: routeId, segments }
 
 /** Removes the chunks and stop log pages of every route for which `isObsolete(routeId)` is true. */
 export async function removeRecordings(keyValueStore, isObsolete) {
-  const allKeys = await keyValueStore.getAllKeys();
-  const keys = allKeys.filter((key) => key.startsWith(KEY_PREFIX) && isObsolete(key.split(':')[1]));
+  const recordingKeys = await listKeys(keyValueStore, KEY_PREFIX);
+  const keys = recordingKeys.filter((key) => isObsolete(key.split(':')[1]));
   if (keys.length > 0) await keyValueStore.multiRemove(keys);
 }

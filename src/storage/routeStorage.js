@@ -3,9 +3,8 @@
 import { compact } from 'es-toolkit';
 import * as v from 'valibot';
 
-import { readJsonEntries } from './readJsonEntries.js';
+import { readJsonEntries, writeEntries } from './entries.js';
 import { restoreLoggedStops, updateStopLog } from './recordingStopLog.js';
-import { writeEntries } from './writeEntries.js';
 
 const KEY_PREFIX = 'route:';
 

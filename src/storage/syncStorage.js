@@ -1,6 +1,5 @@
 // Sync state: this installation's device id, and a checkpoint per user id.
-import { readJsonValue } from './readJsonEntries.js';
-import { writeEntries } from './writeEntries.js';
+import { readJsonValue, writeJsonValue } from './entries.js';
 
 const DEVICE_ID_KEY = 'sync:deviceId';
 const INITIAL_CHECKPOINT = {
@@ -23,8 +22,7 @@ export async function readCheckpoint(keyValueStore, userId) {
 /** Reads, changes and writes the checkpoint, so callers must hold the database mutex. */
 export async function updateCheckpoint(keyValueStore, userId, changes) {
   const checkpoint = { ...(await readCheckpoint(keyValueStore, userId)), ...changes };
-  await writeEntries(keyValueStore, [[getCheckpointKey(userId), JSON.stringify(checkpoint)]]);
-  return checkpoint;
+  await writeJsonValue(keyValueStore, getCheckpointKey(userId), checkpoint);
 }
 
 export function removeCheckpoint(keyValueStore, userId) {
@@ -36,6 +34,6 @@ export async function loadDeviceId(keyValueStore, createId) {
   const storedId = await readJsonValue(keyValueStore, DEVICE_ID_KEY);
   if (storedId) return storedId;
   const deviceId = createId();
-  await writeEntries(keyValueStore, [[DEVICE_ID_KEY, JSON.stringify(deviceId)]]);
+  await writeJsonValue(keyValueStore, DEVICE_ID_KEY, deviceId);
   return deviceId;
 }

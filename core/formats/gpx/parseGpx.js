@@ -69,7 +69,8 @@ export async function parseGpx(text, onProgress) {
       fixes = [];
     } else if (type === 'trk') {
       const utcOffsetMinutes = parseUtcOffsetMinutes(firstTimeText);
-      if (gpx.tracks.push({ fields, extensions, utcOffsetMinutes, segments }) > MAX_TRACK_COUNT) {
+      gpx.tracks.push({ fields, extensions, utcOffsetMinutes, segments });
+      if (gpx.tracks.length > MAX_TRACK_COUNT) {
         throw new AppError('TOO_MANY_TRACKS', `Track count exceeds ${MAX_TRACK_COUNT}`);
       }
       segments = [];

@@ -1,7 +1,10 @@
 // Parses the text of GPX elements and attributes. Absent or invalid text gives null.
 
+import { MINUTE_MS } from '../../units.js';
+
+// The pattern bounds the month and day, because Date.parse on Hermes does not.
 const TIME_PATTERN =
-  /^\s*(\d{4}-\d\d-\d\d)[T ](\d\d):([0-5]\d)(?::([0-6]\d(?:[.,]\d+)?))? ?(?:Z|UTC|([+-])(\d\d):?([0-5]\d)?)?\s*$/i;
+  /^\s*(\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01]))[T ](\d\d):([0-5]\d)(?::([0-6]\d(?:[.,]\d+)?))? ?(?:Z|UTC|([+-])(\d\d):?([0-5]\d)?)?\s*$/i;
 // Receivers without a date, and anonymized traces, write 1970 or year 1.
 const MIN_TIME = Date.UTC(1980, 0);
 const MAX_TIME = Date.UTC(2200, 0);
@@ -21,7 +24,10 @@ export function parseBoundedDecimal(text, min, max) {
 }
 
 function getOffsetMinutes(match) {
-  return match[5] ? Number(match[5] + (match[6] * 60 + Number(match[7] ?? 0))) : 0;
+  const sign = match[5];
+  if (!sign) return 0;
+  const minutes = Number(match[6]) * 60 + Number(match[7] ?? 0);
+  return sign === '-' ? -minutes : minutes;
 }
 
 /** Returns epoch milliseconds. A time without a zone is UTC, as GPX specifies. */
@@ -31,7 +37,8 @@ export function parseTime(text) {
   const offsetMinutes = getOffsetMinutes(match);
   if (match[2] > 24 || Math.abs(offsetMinutes) > MAX_UTC_OFFSET_MINUTES) return null;
   const minutes = match[2] * 60 + Number(match[3]) - offsetMinutes;
-  const time = Date.parse(match[1]) + minutes * 60000 + Math.round(parseDecimal(match[4]) * 1000);
+  const time =
+    Date.parse(match[1]) + minutes * MINUTE_MS + Math.round(parseDecimal(match[4]) * 1000);
   return time >= MIN_TIME && time < MAX_TIME ? time : null;
 }
 

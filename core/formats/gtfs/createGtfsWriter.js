@@ -1,5 +1,5 @@
 // Writes a draft GTFS feed. Notes are never written: a school stop can be a child's home.
-import { groupBy, maxBy, round } from 'es-toolkit';
+import { groupBy, maxBy } from 'es-toolkit';
 
 import { createShape } from './createShape.js';
 import { createStopRegistry } from './createStopRegistry.js';
@@ -7,10 +7,11 @@ import { createTableArchive } from './createTableArchive.js';
 import { WEEKDAYS } from './feedDetails.js';
 import { formatStopTimes } from './formatStopTimes.js';
 import { AppError } from '../../AppError.js';
+import { roundCoordinate } from '../../geo/roundCoordinate.js';
 import { formatLocalTime } from '../../text/formatTime.js';
+import { collapseWhitespace } from '../../text/plainText.js';
 import { getRouteNumber } from '../../text/routeLabels.js';
 import { OSM_AUTHOR, OSM_LICENSE_URL } from '../createExportEntry.js';
-import { collapseWhitespace } from '../plainText.js';
 import { forEachChunk } from '../progress.js';
 import { getOffsetZoneName } from '../timeZones.js';
 
@@ -57,8 +58,8 @@ const createCalendarRow = ({ serviceDays, startDate, endDate }) => ({
 const createStopRow = ({ id, name, lat, lon }) => ({
   stop_id: id,
   stop_name: collapseWhitespace(name),
-  stop_lat: round(lat, 6),
-  stop_lon: round(lon, 6),
+  stop_lat: roundCoordinate(lat),
+  stop_lon: roundCoordinate(lon),
 });
 
 /** Throws AppError NO_TRIPS or MIXED_TIME_ZONES if `routes` cannot form one feed. */
@@ -126,8 +127,8 @@ export function createGtfsWriter({ routes, feedDetails, createdAt }) {
     function addShapeRows(chunk, startIndex) {
       const shapeRows = chunk.map(({ lat, lon, distanceM }, index) => ({
         shape_id: trip.shape_id,
-        shape_pt_lat: round(lat, 6),
-        shape_pt_lon: round(lon, 6),
+        shape_pt_lat: roundCoordinate(lat),
+        shape_pt_lon: roundCoordinate(lon),
         shape_pt_sequence: startIndex + index + 1,
         shape_dist_traveled: distanceM,
       }));

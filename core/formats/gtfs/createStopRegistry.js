@@ -113,7 +113,8 @@ export function createStopRegistry() {
       if (visit.feedStop || offsetsM.some(isNeighbor)) return;
       visit.feedStop = feedStop;
       offsetsByFeedStop.set(feedStop, [...offsetsM, stop.offsetM]);
-      Object.assign(feedStop, interpolatePoint(feedStop, stop, 1 / ++feedStop.visitCount));
+      feedStop.visitCount++;
+      Object.assign(feedStop, interpolatePoint(feedStop, stop, 1 / feedStop.visitCount));
       if (NAME_SOURCE_RANKS[stop.nameSource] > NAME_SOURCE_RANKS[feedStop.nameSource]) {
         Object.assign(feedStop, { name: stop.name, nameSource: stop.nameSource });
       }

@@ -22,14 +22,14 @@ export function createTableArchive(modifiedTime) {
   return {
     /** Appends `rows`: objects whose keys are the table's columns. */
     addRows(fileName, rows) {
-      const header = !streamsByName.has(fileName);
-      if (header) {
+      const isNewTable = !streamsByName.has(fileName);
+      if (isNewTable) {
         const stream = new ZipDeflate(fileName, { level: COMPRESSION_LEVEL });
         stream.mtime = modifiedTime;
         zip.add(stream);
         streamsByName.set(fileName, stream);
       }
-      const text = Papa.unparse(rows, { header, newline: NEWLINE }) + NEWLINE;
+      const text = Papa.unparse(rows, { header: isNewTable, newline: NEWLINE }) + NEWLINE;
       streamsByName.get(fileName).push(strToU8(text));
     },
 

@@ -4,11 +4,12 @@ import * as v from 'valibot';
 
 import { formatDate, parseDate } from './parseDate.js';
 import { parseWebAddress } from './parseWebAddress.js';
+import { collapseWhitespace } from '../../text/plainText.js';
+import { DAY_MS } from '../../units.js';
 import { validateFields } from '../../validateFields.js';
-import { collapseWhitespace } from '../plainText.js';
 
 const MAX_AGENCY_NAME_LENGTH = 100;
-const DEFAULT_PERIOD_MS = 364 * 24 * 3600 * 1000;
+const DEFAULT_PERIOD_MS = 364 * DAY_MS;
 
 /** Maps the day columns of calendar.txt to their labels. */
 export const WEEKDAY_LABELS = {

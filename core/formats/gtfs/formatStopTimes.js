@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../units.js';
 import { getLocalDate } from '../timeZones.js';
 
 // A passing time farther than this from the stop's dwell was edited, and overrides the dwell.
@@ -24,7 +25,7 @@ function formatServiceTime(elapsedMs) {
 export function formatStopTimes({ stops, startedAt, trimStartTime, utcOffsetMinutes }) {
   const intervals = stops.map(getVisitInterval);
   let latestTime = Math.min(trimStartTime ?? startedAt, intervals[0][0]);
-  const midnightTime = getLocalDate(latestTime, utcOffsetMinutes) - utcOffsetMinutes * 60000;
+  const midnightTime = getLocalDate(latestTime, utcOffsetMinutes) - utcOffsetMinutes * MINUTE_MS;
   return intervals.map((interval) =>
     interval.map((time) => {
       latestTime = Math.max(latestTime, time);

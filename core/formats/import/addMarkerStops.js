@@ -4,7 +4,7 @@ import { createMarkerLocator } from './createMarkerLocator.js';
 import { createLabelCounter, mergeMarkers, restoreStop } from './markerStops.js';
 import { MAX_NOTES_LENGTH, MAX_STOP_COUNT, MAX_STOP_NAME_LENGTH } from '../../limits.js';
 import { assignDwells } from '../../recording/assignDwells.js';
-import { truncateText } from '../plainText.js';
+import { truncateText } from '../../text/plainText.js';
 import { forEachChunk } from '../progress.js';
 
 const MARKER_CHUNK_SIZE = 100;

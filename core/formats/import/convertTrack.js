@@ -2,11 +2,12 @@ import { sumBy } from 'es-toolkit';
 
 import { MAX_WAYPOINT_COUNT } from '../../limits.js';
 import { buildTrack } from '../../recording/buildTrack.js';
+import { DAY_MS } from '../../units.js';
 
 // Segments are stored in the route record, whose size is limited by the store and by sync.
 export const MAX_SEGMENT_COUNT = 1000;
 // A fix dated this far from the rest of its segment comes from a receiver without a valid date.
-const MAX_TIME_SPREAD_MS = 30 * 24 * 3600 * 1000;
+const MAX_TIME_SPREAD_MS = 30 * DAY_MS;
 
 const countFixes = (fixLists) => sumBy(fixLists, (fixes) => fixes.length);
 

@@ -3,10 +3,11 @@ import Flatbush from 'flatbush';
 
 import { projectOntoEdge } from '../../geo/sphere.js';
 import { locateTime } from '../../track/waypoints.js';
+import { MINUTE_MS } from '../../units.js';
 
 const MAX_PATH_DISTANCE_M = 200;
 // A surveyor marks the terminus shortly before the first track point, or after the last.
-const TIME_MARGIN_MS = 5 * 60000;
+const TIME_MARGIN_MS = 5 * MINUTE_MS;
 const CANDIDATE_EDGE_COUNT = 16;
 
 function createSpatialIndex(items, getBounds) {

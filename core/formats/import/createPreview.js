@@ -8,9 +8,9 @@ import { AppError } from '../../AppError.js';
 import { MAX_ROUTE_NAME_LENGTH } from '../../limits.js';
 import { computeRouteFields } from '../../route/computeRouteFields.js';
 import { createRoute } from '../../route/routeRecord.js';
+import { collapseWhitespace, truncateText } from '../../text/plainText.js';
 import { parseGpx } from '../gpx/parseGpx.js';
 import { parseDecimal } from '../gpx/parseValues.js';
-import { collapseWhitespace, truncateText } from '../plainText.js';
 import { forEachItem, scaleProgress } from '../progress.js';
 import { selectTimeZone } from '../timeZones.js';
 

@@ -4,8 +4,8 @@ import { minBy, sortBy, uniq } from 'es-toolkit';
 import { pickValidStopFields } from './pickValidFields.js';
 import { computeDistanceM } from '../../geo/sphere.js';
 import { createStop } from '../../route/routeRecord.js';
+import { collapseWhitespace } from '../../text/plainText.js';
 import { parseDecimal, parseTime } from '../gpx/parseValues.js';
-import { collapseWhitespace } from '../plainText.js';
 
 // Typing a name takes up to a minute at one position; two quick taps may span a moving bus.
 const MERGE_LIMITS = [

@@ -1,17 +1,19 @@
 import { deleteLinkCodes } from './linkCodes.js';
+import { getDeletionMarkerReference, getUserReference } from './userDocuments.js';
 import { HttpError } from '../http/HttpError.js';
-
-const getMarker = (firestore, userId) => firestore.collection('deletedUsers').doc(userId);
 
 /** Returns those of `userIds` whose deletion has started. */
 export async function findDeletedUserIds(firestore, userIds) {
-  const markers = await firestore.getAll(...userIds.map((id) => getMarker(firestore, id)));
+  const markers = await firestore.getAll(
+    ...userIds.map((id) => getDeletionMarkerReference(firestore, id))
+  );
   return markers.filter((marker) => marker.exists).map((marker) => marker.id);
 }
 
 /** Throws HttpError ACCOUNT_DELETED, so that `transaction` writes nothing after a deletion. */
 export async function assertNotDeleted(firestore, transaction, userId) {
-  if ((await transaction.get(getMarker(firestore, userId))).exists) throw createDeletedError();
+  if ((await transaction.get(getDeletionMarkerReference(firestore, userId))).exists)
+    throw createDeletedError();
 }
 
 export const createDeletedError = () =>
@@ -22,9 +24,9 @@ export const createDeletedError = () =>
  * the Auth user is deleted last, so that an interrupted deletion can be repeated.
  */
 export async function deleteAccountData({ firestore, auth }, userId) {
-  await getMarker(firestore, userId).set({ deletedAt: Date.now() });
+  await getDeletionMarkerReference(firestore, userId).set({ deletedAt: Date.now() });
   await Promise.all([
-    firestore.recursiveDelete(firestore.collection('users').doc(userId)),
+    firestore.recursiveDelete(getUserReference(firestore, userId)),
     deleteLinkCodes(firestore, userId),
   ]);
   await auth.deleteUser(userId).catch((error) => {

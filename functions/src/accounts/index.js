@@ -2,9 +2,10 @@ import * as v from 'valibot';
 
 import { createDeletedError, deleteAccountData, findDeletedUserIds } from './accountDeletion.js';
 import { consumeLinkCode, deleteLinkCodes, issueLinkCode } from './linkCodes.js';
+import { readTimetableAccount } from './timetableAccount.js';
+import { getUserReference } from './userDocuments.js';
 import { linkCodeSchema } from '../../../core/accounts/linkCode.js';
-import { idSchema } from '../../../core/sync/recordSchema.js';
-import { readTimetableAccount } from '../http/accessPolicies.js';
+import { idSchema } from '../../../core/schemas.js';
 import { createEndpoint } from '../http/createEndpoint.js';
 
 const emptySchema = v.object({});
@@ -68,7 +69,7 @@ export const signOutOtherDevices = createEndpoint({
   schema: emptySchema,
   requestsPerMinute: 10,
   async handle({ caller: { userId }, firestore, auth }) {
-    const user = firestore.collection('users').doc(userId);
+    const user = getUserReference(firestore, userId);
     // Firestore does not check revocation itself; the rules compare tokens with revokedAtS.
     await user.set({ revokedAtS: getTimeS() }, { merge: true });
     await Promise.all([

@@ -6,11 +6,12 @@ import {
   LINK_CODE_LENGTH,
   LINK_CODE_TTL_MS,
 } from '../../../core/accounts/linkCode.js';
+import { MINUTE_MS } from '../../../core/units.js';
 import { HttpError } from '../http/HttpError.js';
 import { isRevokedSince } from '../http/authenticateCaller.js';
 
 const MAX_FAILURE_COUNT = 5;
-const FAILURE_WINDOW_MS = 10 * 60000;
+const FAILURE_WINDOW_MS = 10 * MINUTE_MS;
 
 const getCodeReference = (firestore, code) =>
   firestore.collection('linkCodes').doc(createHash('sha256').update(code).digest('hex'));

@@ -2,13 +2,14 @@ import * as v from 'valibot';
 
 import { handleGeocodeRequest } from './handleGeocodeRequest.js';
 import { MAX_STOP_COUNT } from '../../../core/limits.js';
+import { createRangeSchema, latSchema, lonSchema } from '../../../core/schemas.js';
 import { createEndpoint } from '../http/createEndpoint.js';
 import { getFirestoreTileSource } from '../roads/tiles/firestoreTiles.js';
 
 const pointSchema = v.object({
-  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
-  lon: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
-  headingDeg: v.nullish(v.pipe(v.number(), v.minValue(0), v.maxValue(360)), null),
+  lat: latSchema,
+  lon: lonSchema,
+  headingDeg: v.nullish(createRangeSchema(0, 360), null),
 });
 
 export const reverseGeocode = createEndpoint({

@@ -1,14 +1,7 @@
 import { HttpError } from './HttpError.js';
+import { readTimetableAccount } from '../accounts/timetableAccount.js';
 
 const MAX_PASSWORD_AGE_S = 300;
-
-/** Returns { id, label } of the user's timetable account, or null unless the role is operator. */
-export async function readTimetableAccount(firestore, userId) {
-  const profile = (await firestore.collection('users').doc(userId).get()).data();
-  if (profile?.role !== 'operator' || !profile.timetableAccountId) return null;
-  const id = profile.timetableAccountId;
-  return { id, label: profile.timetableAccountLabel ?? id };
-}
 
 function requireAccount(caller) {
   if (caller.signInMethod === 'ANONYMOUS') {

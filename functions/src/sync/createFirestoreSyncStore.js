@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { decodeRecord, encodeRecord, MAX_FIELD_BYTES } from './recordCodec.js';
+import { getDeletionMarkerReference, getUserReference } from '../accounts/userDocuments.js';
 
 /** Firestore's getAll throws without references. */
 const readDocuments = async (reader, references) =>
@@ -17,8 +18,8 @@ const parseChange = (snapshot) => ({
  * A read by ids returns a list in the same order, with null for what is absent.
  */
 export function createFirestoreSyncStore(firestore, userId) {
-  const userReference = firestore.collection('users').doc(userId);
-  const markerReference = firestore.collection('deletedUsers').doc(userId);
+  const userReference = getUserReference(firestore, userId);
+  const markerReference = getDeletionMarkerReference(firestore, userId);
   const stateReference = userReference.collection('sync').doc('state');
   const routes = userReference.collection('routes');
   const queryChanges = (cursor) =>

@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 
+import { idSchema } from '../../../core/schemas.js';
 import {
   MAX_PUSH_RECORD_COUNT,
-  MAX_TRACK_COUNT,
+  MAX_REQUEST_TRACK_COUNT,
   PROTOCOL_VERSION,
 } from '../../../core/sync/protocol.js';
-import { idSchema, uniqueIdsCheck } from '../../../core/sync/recordSchema.js';
+import { uniqueIdsCheck } from '../../../core/sync/recordSchema.js';
 
 const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const createListSchema = (itemSchema, maxLength) =>
@@ -20,8 +21,8 @@ const currentRequestSchema = v.object({
     createListSchema(v.looseObject({ id: idSchema }), MAX_PUSH_RECORD_COUNT),
     uniqueIdsCheck
   ),
-  tracks: createListSchema(v.object({ id: idSchema, data: v.string() }), MAX_TRACK_COUNT),
-  requestedTrackIds: createListSchema(idSchema, MAX_TRACK_COUNT),
+  tracks: createListSchema(v.object({ id: idSchema, data: v.string() }), MAX_REQUEST_TRACK_COUNT),
+  requestedTrackIds: createListSchema(idSchema, MAX_REQUEST_TRACK_COUNT),
 });
 
 /** A request of another protocol version passes, for the handler to refuse by its version. */

@@ -1,5 +1,6 @@
-import { attempt, pick, round } from 'es-toolkit';
+import { attempt, pick } from 'es-toolkit';
 
+import { roundCoordinate } from '../../../core/geo/roundCoordinate.js';
 import { getRoutePath } from '../../../core/route/routePath.js';
 import { decodeTrack } from '../../../core/track/trackCodec.js';
 import { splitSegments } from '../../../core/track/waypoints.js';
@@ -30,21 +31,15 @@ const STOP_FIELDS = [
 
 const formatTime = (time) => (time === null ? null : new Date(time).toISOString());
 
-const isValidWaypoint = ({ lat, lon, recordedAt, segmentIndex }) =>
-  Math.abs(lat ?? NaN) <= 90 &&
-  Math.abs(lon ?? NaN) <= 180 &&
-  recordedAt !== null &&
-  segmentIndex !== null;
-
 function createPath(record, encodedTrack) {
   const [, track] = attempt(() => decodeTrack(encodedTrack));
-  if (!track?.waypoints.every(isValidWaypoint)) {
+  if (!track) {
     const details = { field: 'encodedTrack' };
     throw new HttpError(400, 'INVALID_REQUEST', 'encodedTrack is not a valid track', details);
   }
   const coordinates = splitSegments(getRoutePath(record, { rawTrack: track, snappedTrack: null }))
     .filter((segment) => segment.length > 1)
-    .map((segment) => segment.map(({ lat, lon }) => [round(lon, 6), round(lat, 6)]));
+    .map((segment) => segment.map(({ lat, lon }) => [roundCoordinate(lon), roundCoordinate(lat)]));
   return { type: 'MultiLineString', coordinates };
 }
 

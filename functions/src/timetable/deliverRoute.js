@@ -1,6 +1,7 @@
 import { createUploadPayload } from './createUploadPayload.js';
 import { isSuperseded, summarizeRevision } from './uploadOrder.js';
 import { assertNotDeleted } from '../accounts/accountDeletion.js';
+import { getUserReference } from '../accounts/userDocuments.js';
 
 // Lower than every reserved version, so the scheduling service never prefers it.
 const SUPERSEDED_VERSION = 0;
@@ -13,7 +14,7 @@ export async function deliverRoute({ firestore, scheduler }, caller, { record, e
   const { userId, timetableAccountId } = caller;
   const payload = createUploadPayload(record, encodedTrack);
   const revision = summarizeRevision(record);
-  const reference = firestore.collection('users').doc(userId).collection('uploads').doc(record.id);
+  const reference = getUserReference(firestore, userId).collection('uploads').doc(record.id);
 
   const reservation = await firestore.runTransaction(async (transaction) => {
     await assertNotDeleted(firestore, transaction, userId);

@@ -6,8 +6,7 @@ import { createCredentialVerifier } from './createCredentialVerifier.js';
 import { LINK_CODE_TTL_MS } from '../../../core/accounts/linkCode.js';
 import { expiredAccountAtom, hasGuestUserAtom } from '../../state/accountAtoms.js';
 import { accountAtom } from '../../state/atoms.js';
-import { readJsonValue } from '../../storage/readJsonEntries.js';
-import { writeEntries } from '../../storage/writeEntries.js';
+import { readJsonValue, writeJsonValue } from '../../storage/entries.js';
 
 const ACCOUNT_KEY = 'account';
 const SIGNED_OUT_STATE = { account: null, expiredAccount: null };
@@ -29,7 +28,7 @@ export function createAccountService(services) {
   let unsubscribe = noop;
 
   const publishState = (state) => store.set(publishStateAtom, state);
-  const writeState = (state) => writeEntries(keyValueStore, [[ACCOUNT_KEY, JSON.stringify(state)]]);
+  const writeState = (state) => writeJsonValue(keyValueStore, ACCOUNT_KEY, state);
 
   // If the write fails, the next launch reconciles the stored account again.
   async function clearAccount(expiredAccount = null) {

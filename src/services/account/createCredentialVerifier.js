@@ -1,7 +1,6 @@
-import { compact, uniq } from 'es-toolkit';
-
 import { countUploads } from '../../../core/accounts/uploadStatus.js';
 import { recordsAtom } from '../../state/atoms.js';
+import { ownerIdsAtom } from '../../state/selectors.js';
 
 /**
  * Returns verifyCredentials(mode, values), for the output of validateCredentials. It signs nobody
@@ -9,9 +8,6 @@ import { recordsAtom } from '../../state/atoms.js';
  * { account, timetableLabel, joiningCount, hiddenCount, uploadCount, openSession }.
  */
 export function createCredentialVerifier({ store, auth, callFunction, sync }) {
-  const listOwnerIds = () =>
-    compact(uniq(store.get(recordsAtom).map(({ local }) => local.ownerId)));
-
   async function createCandidate(description, signInMethod, openSession) {
     const { userId, email, timetableLabel, deletedUserIds } = description;
     for (const deletedUserId of deletedUserIds) await sync.releaseDeletedAccount(deletedUserId);
@@ -25,7 +21,9 @@ export function createCredentialVerifier({ store, auth, callFunction, sync }) {
   }
 
   async function describeSession(session) {
-    const description = await session.callFunction('getAccount', { ownerIds: listOwnerIds() });
+    const description = await session.callFunction('getAccount', {
+      ownerIds: store.get(ownerIdsAtom),
+    });
     return createCandidate(description, 'PASSWORD', async () => session);
   }
 
@@ -41,7 +39,7 @@ export function createCredentialVerifier({ store, auth, callFunction, sync }) {
 
   // The code is consumed only once the user has agreed.
   async function previewLinkCode(code) {
-    const request = { code, isPreview: true, ownerIds: listOwnerIds() };
+    const request = { code, isPreview: true, ownerIds: store.get(ownerIdsAtom) };
     return createCandidate(await callFunction('redeemLinkCode', request), 'LINK_CODE', async () => {
       const { customToken } = await callFunction('redeemLinkCode', { code });
       return auth.verifyCustomToken(customToken);

@@ -22,13 +22,8 @@ export function createExporter({ store, database, routes: routeService, files, c
   const getFileName = (routes, format) =>
     createFileName(routes, FORMATS[format].suffix, store.get(routesAtom));
 
-  async function loadEntry(route, isRaw) {
-    const tracks = await database.loadTracks(route);
-    if (!tracks) {
-      throw new AppError('TRACK_MISSING', `Route ${route.id} references an absent track`);
-    }
-    return createExportEntry(route, tracks, { isRaw });
-  }
+  const loadEntry = async (route, isRaw) =>
+    createExportEntry(route, await database.requireTracks(route), { isRaw });
 
   /**
    * Returns { fileName, mimeType, content } for the finished routes `routeIds`, oldest first.

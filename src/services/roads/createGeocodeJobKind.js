@@ -1,10 +1,10 @@
 import { AppError } from '../../../core/AppError.js';
 import { findHeadingDeg } from '../../../core/track/findHeadingDeg.js';
+import { DAY_MS, MINUTE_MS } from '../../../core/units.js';
 
-const MINUTE_MS = 60000;
 const HEADING_LOOKBACK_MS = 10 * MINUTE_MS;
 const MAX_RETRY_DELAY_MS = 120 * MINUTE_MS;
-const NO_ROAD_DATA_DELAY_MS = 24 * 60 * MINUTE_MS;
+const NO_ROAD_DATA_DELAY_MS = DAY_MS;
 
 const needsName = (stop) => stop.nameSource === 'FALLBACK' && stop.lat !== null;
 const getPositionKey = ({ lat, lon }) => `${lat},${lon}`;

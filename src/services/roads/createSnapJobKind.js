@@ -17,10 +17,9 @@ export function createSnapJobKind({ store, database, routes, callFunction, creat
     },
 
     async run(route) {
-      const tracks = await database.loadTracks(route);
-      if (!tracks) throw new AppError('TRACK_MISSING', `Track ${route.rawTrackId} is absent`);
+      const { rawTrack } = await database.requireTracks(route);
       const { track } = await callFunction('snapRoute', {
-        track: encodeTrack({ waypoints: tracks.rawTrack.waypoints, dwells: [] }),
+        track: encodeTrack({ waypoints: rawTrack.waypoints, dwells: [] }),
       });
       if (track === null) throw new AppError('NO_ROAD_DATA', `No road is near route ${route.id}`);
       const snappedTrackId = createId();

@@ -3,13 +3,13 @@ import { range } from 'es-toolkit';
 import { getSnapStatus } from './getSnapStatus.js';
 import { AppError } from '../../../core/AppError.js';
 import { translatePoint } from '../../../core/geo/sphere.js';
+import { HOUR_MS } from '../../../core/units.js';
 import { createMemoryTileSource } from '../../../dev/roads/createMemoryTileSource.js';
 import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js';
 import { createRoadFunctions } from '../../../dev/testing/createRoadFunctions.js';
 import { createTestDevice, relaunchTestDevice } from '../../../dev/testing/createTestDevice.js';
 import { getJobId, jobsAtom } from '../../state/jobAtoms.js';
 
-const HOUR_MS = 3600000;
 const ROUTE_ID = 'route-1';
 const getPoint = (eastM, northM) => translatePoint({ lat: 52.3, lon: -1.5 }, eastM, northM);
 

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { chunk, noop } from 'es-toolkit';
 
+import { AppError } from '../../../core/AppError.js';
 import { computeRouteFields } from '../../../core/route/computeRouteFields.js';
 import { getTrackIds } from '../../../core/route/routeRecord.js';
 import { computeContentHash } from '../../../core/sync/computeContentHash.js';
@@ -73,6 +74,13 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
       invalidateSyncedTrack(error.details.trackId);
       throw error;
     }
+  }
+
+  /** Like loadTracks, but throws AppError TRACK_MISSING instead of returning null. */
+  async function requireTracks(route) {
+    const routeTracks = await loadTracks(route);
+    if (routeTracks) return routeTracks;
+    throw new AppError('TRACK_MISSING', `Route ${route.id} references an absent track`);
   }
 
   /** Recomputes and stores `record`; without `local.storageKey` it is new. Returns the result. */
@@ -164,5 +172,5 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
       await transaction.refreshRecords().catch(noop);
     });
 
-  return { load, runExclusive, loadTracks, hasTracks, hasTrack: tracks.hasTrack };
+  return { load, runExclusive, loadTracks, requireTracks, hasTracks, hasTrack: tracks.hasTrack };
 }

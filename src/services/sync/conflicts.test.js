@@ -1,11 +1,10 @@
 import { range } from 'es-toolkit';
 
 import { computeContentHash } from '../../../core/sync/computeContentHash.js';
+import { HOUR_MS } from '../../../core/units.js';
 import { flushPromises } from '../../../dev/testing/createFakeClock.js';
 import { createSyncScenario, loseResponse, USER_ID } from '../../../dev/testing/syncScenario.js';
 import { conflictCopyIdsAtom } from '../../state/syncAtoms.js';
-
-const HOUR_MS = 3600000;
 
 let server, store, deviceA, deviceB, routeId, expectConvergence;
 

@@ -1,4 +1,3 @@
-import { AppError } from '../../../core/AppError.js';
 import { combineVersions } from '../../../core/sync/combineVersions.js';
 import { removeCopySuffix } from '../../../core/sync/conflictCopy.js';
 import { routesByIdAtom } from '../../state/selectors.js';
@@ -16,8 +15,7 @@ export function createConflictResolver({ store, database, routes, clock }) {
     /** Applies `choices`, as combineVersions takes them, to the original; then deletes the copy. */
     async combineConflictCopy(copyId, choices) {
       const originalId = routes.getRoute(copyId).conflictOfRouteId;
-      const tracks = await database.loadTracks(routes.getRoute(originalId));
-      if (!tracks) throw new AppError('TRACK_MISSING', `Route ${originalId} lacks a track`);
+      const tracks = await database.requireTracks(routes.getRoute(originalId));
       await routes.updateRoute(originalId, (original) =>
         combineVersions({ original, copy: routes.getRoute(copyId) }, choices, {
           tracks,

@@ -1,4 +1,5 @@
 import { AppError } from '../../../core/AppError.js';
+import { DAY_MS } from '../../../core/units.js';
 import { createTombstone } from '../../../dev/testing/syncRequests.js';
 import {
   createSyncScenario,
@@ -6,7 +7,6 @@ import {
   USER_ID,
 } from '../../../dev/testing/syncScenario.js';
 
-const DAY_MS = 86400000;
 const NO_ROUTES = { routes: [], copies: [] };
 
 let server, store, deviceA, deviceB, routeId, expectConvergence;

@@ -2,14 +2,14 @@
 import { minBy } from 'es-toolkit';
 
 import { getTrackIds } from '../../../core/route/routeRecord.js';
-import { isAwaitingPush, isSyncable } from '../../../core/sync/localFlags.js';
+import { isAwaitingPush, isOwnableBy, isSyncable } from '../../../core/sync/localFlags.js';
 import { MAX_PUSH_RECORD_COUNT } from '../../../core/sync/protocol.js';
 
 /** Returns the transfers of `userId`. A track in `answeredTrackIds` is not requested again. */
 export function listTransfers({ database }, records, userId, { answeredTrackIds }) {
   const isMissing = (trackId) => !database.hasTrack(trackId) && !answeredTrackIds.has(trackId);
   return records
-    .filter((record) => (record.local.ownerId ?? userId) === userId && isSyncable(record))
+    .filter((record) => isOwnableBy(record, userId) && isSyncable(record))
     .map((record) => ({
       record,
       isPush: isAwaitingPush(record),

@@ -1,10 +1,10 @@
 // What happens to the stored routes when an account is joined, left or deleted.
-import { compact, uniq } from 'es-toolkit';
 
 import { deriveId } from '../../../core/sync/hashText.js';
-import { isSyncable } from '../../../core/sync/localFlags.js';
+import { isOwnableBy, isSyncable } from '../../../core/sync/localFlags.js';
 import { mergeRouteRecords } from '../../../core/sync/mergeRouteRecords.js';
 import { recordsAtom } from '../../state/atoms.js';
+import { ownerIdsAtom } from '../../state/selectors.js';
 import { readCheckpoint, updateCheckpoint } from '../../storage/syncStorage.js';
 
 export const selectOwnedRecords = (records, userId) =>
@@ -18,7 +18,7 @@ export function previewSignIn({ store }, userId) {
   const routes = store.get(recordsAtom).filter((record) => record.deletedAt === null);
   return {
     joiningCount: selectOwnedRecords(routes, null).length,
-    hiddenCount: routes.filter(({ local }) => ![null, userId].includes(local.ownerId)).length,
+    hiddenCount: routes.filter((route) => !isOwnableBy(route, userId)).length,
   };
 }
 
@@ -94,8 +94,7 @@ export function releaseRoutes({ database, keyValueStore }, userId) {
 
 /** Completes each releaseRoutes call that a kill interrupted. */
 export async function resumeReleases(services) {
-  const ownerIds = services.store.get(recordsAtom).map(({ local }) => local.ownerId);
-  for (const userId of compact(uniq(ownerIds))) {
+  for (const userId of services.store.get(ownerIdsAtom)) {
     const { isAccountDeleted } = await readCheckpoint(services.keyValueStore, userId);
     if (isAccountDeleted) await releaseRoutes(services, userId);
   }

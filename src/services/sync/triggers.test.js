@@ -1,11 +1,10 @@
 import { range } from 'es-toolkit';
 
 import { AppError } from '../../../core/AppError.js';
+import { HOUR_MS } from '../../../core/units.js';
 import { flushPromises } from '../../../dev/testing/createFakeClock.js';
 import { createSyncScenario, USER_ID } from '../../../dev/testing/syncScenario.js';
 import { waitingChangeCountAtom } from '../../state/syncAtoms.js';
-
-const HOUR_MS = 3600000;
 
 let server, deviceA, deviceB, routeId;
 

@@ -8,8 +8,7 @@ import {
   unconfirmedRouteIdsAtom,
 } from '../../state/accountAtoms.js';
 import { accountAtom } from '../../state/atoms.js';
-import { readJsonValue } from '../../storage/readJsonEntries.js';
-import { writeEntries } from '../../storage/writeEntries.js';
+import { readJsonValue, writeJsonValue } from '../../storage/entries.js';
 
 const LINK_KEY = 'timetableLink';
 const UNCONFIRMED_UPLOADS_KEY = 'unconfirmedUploads';
@@ -26,7 +25,7 @@ export function createTimetableLink({ store, keyValueStore, clock, callFunction,
   let unsubscribe = noop;
 
   async function saveLink(link) {
-    await writeEntries(keyValueStore, [[LINK_KEY, JSON.stringify(link)]]);
+    await writeJsonValue(keyValueStore, LINK_KEY, link);
     store.set(storedLinkAtom, link);
   }
 
@@ -76,7 +75,7 @@ export function createTimetableLink({ store, keyValueStore, clock, callFunction,
     async setUploadUnconfirmed(routeId, isUnconfirmed) {
       if (store.get(unconfirmedRouteIdsAtom).includes(routeId) === isUnconfirmed) return;
       const routeIds = xor(store.get(unconfirmedRouteIdsAtom), [routeId]);
-      await writeEntries(keyValueStore, [[UNCONFIRMED_UPLOADS_KEY, JSON.stringify(routeIds)]]);
+      await writeJsonValue(keyValueStore, UNCONFIRMED_UPLOADS_KEY, routeIds);
       store.set(unconfirmedRouteIdsAtom, routeIds);
     },
   };

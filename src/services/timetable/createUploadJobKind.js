@@ -3,6 +3,7 @@ import { atom } from 'jotai/vanilla';
 import { isUploadable, isUploadCurrent } from '../../../core/accounts/uploadStatus.js';
 import { computeContentHash } from '../../../core/sync/computeContentHash.js';
 import { omitLocalFields } from '../../../core/sync/recordSchema.js';
+import { MINUTE_MS } from '../../../core/units.js';
 import { timetableLinkAtom, unconfirmedRouteIdsAtom } from '../../state/accountAtoms.js';
 import { routesAtom } from '../../state/selectors.js';
 import { claimRoutes } from '../sync/routeOwnership.js';
@@ -20,7 +21,7 @@ const PERMANENT_ERROR_CODES = [
 
 function getRetryDelayMs(error, attempts) {
   if (attempts >= MAX_ATTEMPT_COUNT || PERMANENT_ERROR_CODES.includes(error.code)) return null;
-  return BACKOFF_MINUTES[Math.min(attempts, BACKOFF_MINUTES.length) - 1] * 60000;
+  return BACKOFF_MINUTES[Math.min(attempts, BACKOFF_MINUTES.length) - 1] * MINUTE_MS;
 }
 
 /** The job kind that sends each finished route to the linked timetable account. */

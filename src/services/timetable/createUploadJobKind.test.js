@@ -2,6 +2,7 @@ import { AppError } from '../../../core/AppError.js';
 import { describeUploadError } from '../../../core/accounts/describeAccountError.js';
 import { getUploadStatus } from '../../../core/accounts/uploadStatus.js';
 import { encodeTrack } from '../../../core/track/trackCodec.js';
+import { DAY_MS, MINUTE_MS } from '../../../core/units.js';
 import { createSignal } from '../../../dev/standIns/createSignal.js';
 import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js';
 import { createTestDevice, relaunchTestDevice } from '../../../dev/testing/createTestDevice.js';
@@ -9,8 +10,6 @@ import { createTestCandidate } from '../../../dev/testing/signInTestDevice.js';
 import { timetableLinkAtom, uploadJobsAtom } from '../../state/accountAtoms.js';
 import { accountAtom } from '../../state/atoms.js';
 
-const MINUTE_MS = 60000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const ROUTE_ID = 'route-1';
 const UNAVAILABLE_ERROR = new AppError('SCHEDULER_UNAVAILABLE', 'status 503');
 

@@ -1,4 +1,4 @@
-import { formatTimeAgo } from '../../../../core/sync/syncText.js';
+import { formatTimeAgo } from '../../../../core/text/formatTime.js';
 import ListRow from '../../common/ListRow.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 

@@ -1,7 +1,8 @@
 import { useAtomValue } from 'jotai';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { describeSyncError, formatTimeAgo } from '../../../../core/sync/syncText.js';
+import { describeSyncError } from '../../../../core/sync/syncText.js';
+import { formatTimeAgo } from '../../../../core/text/formatTime.js';
 import { syncActivityAtom } from '../../../state/syncAtoms.js';
 import { sizes } from '../../../styles/theme.js';
 import ListRow from '../../common/ListRow.js';

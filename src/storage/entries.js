@@ -1,3 +1,24 @@
+// Reads and writes of the key-value store that every storage module shares.
+
+import { AppError } from '../../core/AppError.js';
+
+/** Writes [key, value] `entries`. Throws AppError STORAGE_WRITE_FAILED if the store refuses. */
+export async function writeEntries(keyValueStore, entries) {
+  try {
+    await keyValueStore.multiSet(entries);
+  } catch (error) {
+    throw new AppError('STORAGE_WRITE_FAILED', `Writing ${entries[0][0]} failed: ${error.message}`);
+  }
+}
+
+export function writeJsonValue(keyValueStore, key, value) {
+  return writeEntries(keyValueStore, [[key, JSON.stringify(value)]]);
+}
+
+export async function listKeys(keyValueStore, prefix) {
+  return (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
 /**
  * Reads `keys` and returns { entries, unreadableKeys }, where entries are [key, parsedValue].
  * A failed batch is read again key by key, so that one bad value hides no other.
