@@ -1,5 +1,6 @@
 import { minBy } from 'es-toolkit';
 
+import { abbreviateStreetNames } from './abbreviateStreetNames.js';
 import {
   CROSS_STREET_RADIUS_M,
   findCrossStreet,
@@ -21,12 +22,12 @@ function describeLocation(network, point) {
   if (!streetName) {
     const matches = network.findEdges(point, NEARBY_STREET_RADIUS_M);
     const nearbyName = matches.map(({ edge }) => getStreetName(edge)).find(Boolean);
-    return nearbyName && `Near ${nearbyName}`;
+    return nearbyName && `Near ${abbreviateStreetNames([nearbyName])[0]}`;
   }
   const crossStreet = findCrossStreet(network, point, streetEdge);
-  if (!crossStreet) return streetName;
+  if (!crossStreet) return abbreviateStreetNames([streetName])[0];
   const preposition = crossStreet.distanceM <= JUNCTION_RADIUS_M ? 'at' : 'near';
-  return `${streetName} ${preposition} ${crossStreet.name}`;
+  return abbreviateStreetNames([streetName, crossStreet.name]).join(` ${preposition} `);
 }
 
 function findBusStopName(network, point) {
