@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
+import BusStatus from './BusStatus.js';
 import GpxRidePicker from './GpxRidePicker.js';
 import PanelSelect from './PanelSelect.js';
 import { TEST_LOGINS } from '../accounts/testLogins.js';
@@ -13,7 +14,8 @@ const PERMISSION_LABELS = {
   DENIED: 'Denied',
   SERVICE_OFF: 'Location switched off',
 };
-const FAULT_LABELS = {
+const SWITCH_LABELS = {
+  isReversed: 'Drive the line backwards',
   isHalted: 'Halt the bus',
   isGpsCut: 'Cut GPS',
   isOffline: 'Go offline',
@@ -34,9 +36,10 @@ const DevPanel = ({ browserDevice }) => {
         label="Bus line"
         options={town.lines.map(({ properties }, lineIndex) => [lineIndex, properties.name])}
         value={values.lineIndex}
-        onChange={(lineIndex) => setControls({ lineIndex })}
+        onChange={(lineIndex) => setControls({ lineIndex, gpxRide: null })}
       />
-      <GpxRidePicker key={values.lineIndex} bus={bus} />
+      <BusStatus bus={bus} />
+      <GpxRidePicker ride={values.gpxRide} onChange={(gpxRide) => setControls({ gpxRide })} />
       <PanelSelect
         label="Speed-up while recording"
         options={SPEED_UPS.map((speedUp) => [speedUp, `${speedUp}×`])}
@@ -50,7 +53,7 @@ const DevPanel = ({ browserDevice }) => {
         onChange={(permission) => setControls({ permission })}
       />
       <div>
-        {Object.entries(FAULT_LABELS).map(([controlName, label]) => (
+        {Object.entries(SWITCH_LABELS).map(([controlName, label]) => (
           <label key={controlName} className="dev-checkbox">
             <input
               type="checkbox"

@@ -13,28 +13,29 @@ async function readRide(file) {
     .filter((fix) => fix?.fixTimestamp)
     .map((fix) => ({ ...fix, accuracyM: fix.accuracyM ?? DEFAULT_ACCURACY_M }));
   if (fixes.length < 2) throw new Error(`A ride needs 2 timed points, got ${fixes.length}`);
-  return sortBy(fixes, ['fixTimestamp']);
+  return { fileName: file.name, fixes: sortBy(fixes, ['fixTimestamp']) };
 }
 
-/** Lets the simulated `bus` drive a recorded ride instead of a line. */
-const GpxRidePicker = ({ bus }) => {
-  const [status, setStatus] = useState(null);
+/** Lets the simulated bus drive a recorded `ride` instead of a line. */
+const GpxRidePicker = ({ ride, onChange }) => {
+  const [errorText, setErrorText] = useState(null);
 
   async function pickRide() {
     const file = await browserFiles.pickFile();
     if (!file) return;
     try {
-      bus.loadRide(await readRide(file));
-      setStatus(`The bus drives ${file.name}.`);
+      onChange(await readRide(file));
+      setErrorText(null);
     } catch (error) {
-      setStatus(`${file.name}: ${error.message}`);
+      setErrorText(`${file.name}: ${error.message}`);
     }
   }
 
+  if (ride) return <button onClick={() => onChange(null)}>Return to the bus line</button>;
   return (
     <>
       <button onClick={pickRide}>Drive a GPX ride…</button>
-      {status && <p role="status">{status}</p>}
+      {errorText && <p role="alert">{errorText}</p>}
     </>
   );
 };

@@ -70,6 +70,11 @@
 .dev-controls p {
   margin: 6px 0 0;
 }
+.dev-controls .dev-status {
+  min-height: 2lh;
+  margin: -8px 0;
+  color: #b9c3ca;
+}
 .dev-controls code {
   display: block;
   color: #b9c3ca;

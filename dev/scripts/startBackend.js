@@ -7,7 +7,9 @@ import { createInterface } from 'node:readline';
 import { setEmulatorEnvironment } from './environment.js';
 import { requireFreePort } from './prerequisites.js';
 import { ROOT_DIRECTORY, getScratchDirectory, runProcess, startProcess } from './processes.js';
+import { acceptEarlierTokens } from '../accounts/acceptEarlierTokens.js';
 import { seedAccounts } from '../accounts/seedAccounts.js';
+import { TEST_LOGINS } from '../accounts/testLogins.js';
 import { LOOPBACK_HOST, PROJECT_ID, getLocalUrl, getPorts } from '../ports.js';
 import { seedRoads } from '../roads/seedRoads.js';
 import { startScheduler } from '../scheduler/startScheduler.js';
@@ -87,6 +89,8 @@ export async function startBackend({ host = LOOPBACK_HOST, roadsPath = null, isW
   await startEmulators(configPath, path.join(functionsDirectory, '../emulators.log'));
   setEmulatorEnvironment();
   await seedAccounts();
+  await Promise.all(TEST_LOGINS.map(acceptEarlierTokens));
   await seedRoads(roadsPath);
+  // Last: createBrowserBackend takes its response as the sign that seeding is complete.
   await startScheduler({ port: ports.scheduler, secret });
 }

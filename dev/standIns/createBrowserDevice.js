@@ -10,10 +10,13 @@ import { createSimulatedLocation } from './createSimulatedLocation.js';
 import { createServices } from '../../src/services/createServices.js';
 import { unfinishedRouteAtom } from '../../src/state/selectors.js';
 import { createBrowserMaps } from '../map/createBrowserMaps.js';
+import { reverseLine } from '../simulation/reverseLine.js';
 import { simulateRide } from '../simulation/simulateRide.js';
 
 const DEFAULT_CONTROLS = {
   lineIndex: 0,
+  isReversed: false,
+  gpxRide: null,
   speedUp: 5,
   permission: 'ALWAYS',
   isHalted: false,
@@ -21,6 +24,12 @@ const DEFAULT_CONTROLS = {
   isOffline: false,
   isStorageFull: false,
 };
+const RIDE_CONTROL_NAMES = ['lineIndex', 'isReversed', 'gpxRide'];
+
+function createRide({ lines }, { lineIndex, isReversed, gpxRide }) {
+  const line = lines[lineIndex] ?? lines[0];
+  return gpxRide ?? simulateRide(isReversed ? reverseLine(line) : line);
+}
 
 function describeDevice(name) {
   const { hour12, timeZone } = new Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions();
@@ -53,17 +62,21 @@ export function createBrowserDevice({ deviceName, town, initialControls }) {
   const bus = createSimulatedBus({ clock, controls, initialProgressMs: savedState.progressMs });
   window.addEventListener('pagehide', () => {
     const skewMs = clock.now() - Date.now();
-    const state = { controls: controls.getValue(), skewMs, progressMs: bus.getProgressMs() };
+    const state = {
+      controls: controls.getValue(),
+      skewMs,
+      progressMs: bus.getProgress().progressMs,
+    };
     localStorage.setItem(stateKey, JSON.stringify(state));
   });
 
+  const loadRide = () => bus.loadRide(createRide(town, controls.getValue()));
+
   function setControls(changes) {
     controls.setValue({ ...controls.getValue(), ...changes });
-    if (changes.lineIndex === undefined) return;
-    const line = town.lines[changes.lineIndex] ?? town.lines[0];
-    bus.loadRide(simulateRide(line, { seed: 1, profile: 'open' }).fixes);
+    if (RIDE_CONTROL_NAMES.some((name) => name in changes)) loadRide();
   }
-  setControls({ lineIndex: controls.getValue().lineIndex });
+  loadRide();
 
   const keyValueStore = createIndexedDbStore(deviceName);
   const services = createServices({

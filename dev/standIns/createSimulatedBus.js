@@ -1,22 +1,27 @@
+import { pick } from 'es-toolkit';
+
 const FIX_INTERVAL_MS = 1000;
 // A longer gap between a ride's fixes is replayed as a GPS outage.
 const MAX_FIX_AGE_MS = 1000;
 
 /**
- * Plays a ride, a list of fixes, against `clock`. The bus waits at the start
+ * Plays a ride, { fixes }, against `clock`. The bus waits at the start
  * until `depart`, drives on through pauses in the recording, and stands at the end.
  */
 export function createSimulatedBus({ clock, controls, initialProgressMs }) {
-  let fixes = [];
+  let ride = null;
   let fixIndex = 0;
   let progressMs = initialProgressMs;
   let hasDeparted = false;
   let lastTickTime = clock.now();
 
+  const getRideTime = () => ride.fixes[0].fixTimestamp + progressMs;
+
   function createNextFix() {
+    const { fixes } = ride;
     const isDriving = hasDeparted && !controls.getValue().isHalted && fixIndex < fixes.length - 1;
     if (isDriving) progressMs += FIX_INTERVAL_MS;
-    const rideTime = fixes[0].fixTimestamp + progressMs;
+    const rideTime = getRideTime();
     while (fixes[fixIndex + 1]?.fixTimestamp <= rideTime) fixIndex++;
     const fix = fixes[fixIndex];
     if (isDriving && rideTime - fix.fixTimestamp >= MAX_FIX_AGE_MS) return null;
@@ -32,12 +37,12 @@ export function createSimulatedBus({ clock, controls, initialProgressMs }) {
   }
 
   return {
-    getProgressMs: () => progressMs,
-    getPosition: () => ({ lat: fixes[fixIndex].lat, lon: fixes[fixIndex].lon }),
+    getProgress: () => ({ ride, progressMs, rideTime: getRideTime() }),
+    getPosition: () => pick(ride.fixes[fixIndex], ['lat', 'lon']),
 
-    loadRide(rideFixes) {
-      if (fixes.length > 0) rewindRide();
-      fixes = rideFixes;
+    loadRide(newRide) {
+      if (ride) rewindRide();
+      ride = newRide;
     },
 
     depart() {
