@@ -11,11 +11,14 @@ import Notice from '../../common/Notice.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const SignedOutSections = () => {
-  const { auth, snackbar } = useServices();
+  const { account, auth, snackbar } = useServices();
   const { colors } = useTheme();
   const expiredAccount = useAtomValue(expiredAccountAtom);
   const hasGuestUser = useAtomValue(hasGuestUserAtom);
   const [isConfirming, setIsConfirming] = useState(false);
+
+  const dismissExpiredAccount = () =>
+    snackbar.runWithRetry(() => account.signOut({ removeRoutes: false }));
 
   function handleDelete() {
     setIsConfirming(false);
@@ -32,6 +35,7 @@ const SignedOutSections = () => {
           tone="warning"
           title={`${expiredAccount.email} was signed out`}
           message="This happens when the password changes, another device signs this one out, or the account is deleted. Your routes are still here."
+          action={{ label: 'Dismiss', onPress: dismissExpiredAccount }}
         />
       )}
       <BannerCard
