@@ -4,14 +4,17 @@ import NativeLine from './NativeLine.js';
 import NativeMarker from './NativeMarker.js';
 import { assignSlots } from './assignSlots.js';
 
-/** The map's children, as an append-only list of slots. A marker slot's type is its size. */
+// Android reads a marker's zIndex only when it creates the marker.
+const getMarkerType = ({ size, zIndex }) => `MARKER ${size} ${zIndex}`;
+
+/** The map's children, as an append-only list of slots. */
 const NativeFeatures = (props) => {
   const { lines, lineColor, lineWidth, markers, renderMarker, onPress, onDragMarker } = props;
   const [assignment, setAssignment] = useState({ slots: [] });
   if (assignment.lines !== lines || assignment.markers !== markers) {
     const items = [
       ...lines.map((line) => ({ ...line, type: line.isDashed ? 'DASHED' : 'SOLID' })),
-      ...markers.map((marker) => ({ id: marker.id, type: marker.size, marker })),
+      ...markers.map((marker) => ({ id: marker.id, type: getMarkerType(marker), marker })),
     ];
     setAssignment({ lines, markers, slots: assignSlots(assignment.slots, items) });
   }
@@ -23,11 +26,10 @@ const NativeFeatures = (props) => {
   });
 
   return assignment.slots.map(({ type, item }, index) =>
-    typeof type === 'number' ? (
+    type.startsWith('MARKER') ? (
       <NativeMarker
         key={index}
         marker={item?.marker}
-        size={type}
         renderMarker={renderMarker}
         handlersRef={handlersRef}
       />

@@ -1,6 +1,6 @@
 import { isEqual, omit } from 'es-toolkit';
-import { memo, useEffect, useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { memo, useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
 import { convertFromLatLng, convertToLatLng, OFFSCREEN_POINT } from './nativeGeometry.js';
@@ -8,11 +8,12 @@ import { convertFromLatLng, convertToLatLng, OFFSCREEN_POINT } from './nativeGeo
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 /**
- * One marker slot; `marker` is undefined while it is vacant. Its single child keeps its `size` and
- * is never removed, since Android would replace it with a red pin.
+ * One marker slot; `marker` is undefined while it is vacant. It keeps the `size` and `zIndex` of its
+ * first marker. Its single child is never removed, since Android would replace it with a red pin.
  */
-const NativeMarker = ({ marker, size, renderMarker, handlersRef }) => {
+const NativeMarker = ({ marker, renderMarker, handlersRef }) => {
   const markerRef = useRef(null);
+  const [{ size, zIndex }] = useState(marker);
 
   // Android draws the child into a bitmap, and stops watching it for changes when idle.
   const appearanceKey = marker && JSON.stringify(omit(marker, ['lat', 'lon']));
@@ -25,7 +26,8 @@ const NativeMarker = ({ marker, size, renderMarker, handlersRef }) => {
       ref={markerRef}
       coordinate={convertToLatLng(marker ?? OFFSCREEN_POINT)}
       anchor={CENTER_ANCHOR}
-      zIndex={marker?.zIndex ?? 0}
+      zIndex={zIndex}
+      style={Platform.OS === 'android' && styles.unsorted}
       opacity={marker ? 1 : 0}
       draggable={Boolean(marker?.isDraggable)}
       onPress={() => marker && handlersRef.current.onPress({ lat: marker.lat, lon: marker.lon })}
@@ -38,5 +40,10 @@ const NativeMarker = ({ marker, size, renderMarker, handlersRef }) => {
     </Marker>
   );
 };
+
+const styles = StyleSheet.create({
+  // React Native mounts positioned siblings in zIndex order, which would insert before the end.
+  unsorted: { position: 'static', alignSelf: 'flex-start' },
+});
 
 export default memo(NativeMarker, isEqual);

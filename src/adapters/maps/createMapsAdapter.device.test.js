@@ -1,7 +1,8 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { sortBy } from 'es-toolkit';
 import Constants from 'expo-constants';
 import { createStore, Provider as StoreProvider } from 'jotai';
-import { Platform } from 'react-native';
+import { Platform, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 
@@ -95,9 +96,14 @@ test('camera commands wait for the map, and carry both zoom and altitude', () =>
   });
 });
 
-test('children are only appended, whatever happens to stops and lines', () => {
+test('children are only appended and keep their zIndex, whatever happens to stops and lines', () => {
+  // React Native sorts siblings by zIndex unless they are static. Only Android needs the order kept.
+  const getMountOrder = ({ props }) =>
+    isAndroid && StyleSheet.flatten(props.style)?.position !== 'static' ? (props.zIndex ?? 0) : 0;
   const listChildIds = () =>
-    screen.getAllByTestId(/native-(marker|line)/).map(({ props }) => props.instanceId);
+    sortBy(screen.getAllByTestId(/native-(marker|line)/), [getMountOrder]).map(
+      ({ props }) => `${props.instanceId} ${props.zIndex}`
+    );
   const { setProps } = renderMap({ stops: stops.slice(2) });
   const outages = [{ startTime: waypoints[40].recordedAt, endTime: waypoints[70].recordedAt }];
   for (const props of [{ outages }, { selectedStopId: stops[1].id }, { stops: [stops[3]] }]) {
@@ -166,6 +172,13 @@ test('presses and drags reach the screen once each', () => {
   expect(handlers.onPressStop.mock.calls).toEqual([[stops[1].id]]);
   expect(handlers.onPressMap.mock.calls).toEqual([[point, { metersPerPoint: expect.any(Number) }]]);
   expect(handlers.onDragStop.mock.calls).toEqual([[point]]);
+});
+
+test('the status bar is light only over satellite imagery', () => {
+  const { setProps } = renderMap({ isSatellite: true });
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
+  setProps({});
+  expect(screen.UNSAFE_queryByType(StatusBar)).toBeNull();
 });
 
 test('the fly-over sets a pitched camera on each frame, on a map type that can be pitched', () => {

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -20,6 +21,7 @@ import {
 import { computeFlyOverCamera } from '../../../core/map/flyOver.js';
 import { isForegroundAtom, isOnlineAtom } from '../../state/atoms.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
+import { useIsWideLayout } from '../hooks/useIsWideLayout.js';
 import { useServices } from '../hooks/useServices.js';
 
 const EMPTY_LIST = [];
@@ -39,6 +41,8 @@ const RouteMap = ({ insets, isFlyingOver, onFlyOverClose, onClearFocus, ...conte
   const isActive = useIsFocused() && isForeground;
   const isGrid = !MapView || (prefersGrid && !isOnline);
 
+  const isStatusBarOverImagery =
+    !useIsWideLayout() && isActive && contentProps.isSatellite && !isGrid;
   const flyOver = useFlyOver(waypoints, isFlyingOver, isActive);
   const hasGridButton = Boolean(MapView) && !isOnline;
   const { viewport, onLayout } = useViewport(insets, { isFlyingOver, hasGridButton });
@@ -64,6 +68,7 @@ const RouteMap = ({ insets, isFlyingOver, onFlyOverClose, onClearFocus, ...conte
     <View testID="route-map" style={styles.map} onLayout={onLayout}>
       {cameraControl.camera ? (
         <>
+          {isStatusBarOverImagery && <StatusBar style="light" />}
           <MapContent
             {...contentProps}
             MapView={isGrid ? GridMapView : MapView}
