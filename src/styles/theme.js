@@ -18,8 +18,8 @@ export const sizes = {
   wideLayoutMinWidth: 900,
 };
 
+// No fontFamily is set: with any, Android draws every weight below 700 as regular.
 const defineFont = (fontSize, lineHeight, fontWeight) => ({
-  fontFamily: 'System',
   fontSize,
   lineHeight,
   fontWeight,
@@ -29,7 +29,7 @@ const defineFont = (fontSize, lineHeight, fontWeight) => ({
 
 const fonts = {
   ...MD3LightTheme.fonts,
-  default: { fontFamily: 'System', fontWeight: '400', letterSpacing: 0 },
+  default: { fontWeight: '400', letterSpacing: 0 },
   displaySmall: defineFont(38, 46, '700'),
   headlineMedium: defineFont(26, 32, '700'),
   headlineSmall: defineFont(22, 28, '600'),

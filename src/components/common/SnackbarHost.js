@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,6 +24,8 @@ const SnackbarHost = () => {
 
   useEffect(() => {
     if (!snackbar) return;
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(snackbar.message);
     const timer = setTimeout(dismissMessage, snackbar.action ? ACTION_DURATION_MS : DURATION_MS);
     return () => clearTimeout(timer);
   }, [snackbar, dismissMessage]);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import SecondaryText from './SecondaryText.js';
@@ -60,6 +60,8 @@ const useStyles = createStylesHook(({ colors, fonts }) => ({
   // The input extends under the label, so that the whole box is its touch target.
   input: {
     ...fonts.bodyLarge,
+    // With a lineHeight, iOS draws the text too low and hides the last words of a long value.
+    ...Platform.select({ ios: { lineHeight: undefined } }),
     marginTop: -spacing.xl,
     paddingTop: spacing.xl + spacing.xxs,
     paddingBottom: spacing.sm + spacing.xxs,
