@@ -5,15 +5,15 @@ export const POLICY_SECTIONS = {
   'Stop names and snapping':
     'When you are online, the position and direction of each unnamed stop is sent to the Stoptrace server to find its street. If Snap to roads is on, the recorded path is sent too. The server answers, and neither stores nor logs these positions.',
   'Guest ID':
-    'If you are not signed in, those requests carry a random guest ID, which holds no name or email address. You can delete it in Settings, under Your account.',
+    'Those requests carry the sign-in of your account or, if you are not signed in, a random guest ID, which holds no name or email address. You can delete the guest ID in Settings, under Your account.',
   'Your account and Cloud sync':
-    'An account consists of your email address and password. With Cloud sync on, the server keeps your finished routes with their paths, stops, notes and counts, and the name, platform and last sync time of each device. Anyone who has your password or one of your link codes can read them.',
+    'An account consists of your email address and password. With Cloud sync on, the server keeps your finished routes with their paths, times, stops, notes and counts and the name of the device that last changed them, and the name, platform and last sync time of each device. Anyone who has your password or one of your link codes can read them.',
   'Timetable account':
-    'While a timetable account is linked, each finished route is sent to your scheduling service, with its stops, notes and counts. Deleting a route or your account does not delete that copy.',
+    'While a timetable account is linked, each finished route is sent to your scheduling service, with its path, times, stops, notes and counts. The server keeps the name of your timetable account and, for each uploaded route, its IDs and the times of its last change and upload. Deleting a route or your account does not delete the copy at the scheduling service.',
   'Maps and files':
-    'Apple Maps on iOS and Google Maps on Android draw the maps, and so learn which areas you view. An exported file goes only where you share it. GPX files and stop tables include your notes; GTFS feeds do not.',
+    'Apple Maps on iOS and Google Maps on Android draw the maps, and so learn which areas you view; their own privacy policies apply. An exported file goes only where you share it. GPX files and stop tables include your notes; GTFS feeds do not.',
   'Deleting your data':
-    'Deleting a synced route removes its content from the server and your other devices at their next sync; only its random ID and the time of deletion remain. Deleting your account, in Settings under Your account, removes your sign-in and everything that the server holds for you, except a marker with the random ID of the account.',
+    'Deleting a synced route removes its content from the server and your other devices at their next sync; only random IDs, the time of deletion and any record of its upload remain. Deleting your account, in Settings under Your account, removes your sign-in and everything that the server holds for you, except the random ID of the account and the time of deletion.',
   'Who runs the server':
     'The organisation that gave you Stoptrace runs the server on Google Firebase, and its administrators can read what is stored there. Firebase records the time and IP address of requests. Ask that organisation about your data.',
 };
