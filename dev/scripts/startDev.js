@@ -1,5 +1,5 @@
 // npm run dev -- [--lan] [--town DIRECTORY] [--no-backend]
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -24,6 +24,10 @@ async function startDev({ lan: isLan, town: townDirectory, 'no-backend': isBacke
   if (!isBackendSkipped) requireFirebaseCli();
   const port = getPorts().web;
   await requireFreePort(port);
+
+  // Expo would look for this file in dev/, and the app must know whether its build has a map key.
+  const variablesPath = path.join(ROOT_DIRECTORY, '.env.local');
+  if (isLan && existsSync(variablesPath)) process.loadEnvFile(variablesPath);
 
   const townUrl = townDirectory ? await publishTown(townDirectory) : '';
   const hostOption = isLan ? '--lan' : '--localhost';
