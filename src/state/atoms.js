@@ -3,7 +3,10 @@ import { atom } from 'jotai/vanilla';
 /** { status: 'LOADING' | 'READY' | 'FAILED', error }. */
 export const launchAtom = atom({ status: 'LOADING', error: null });
 
-/** { defaultResolution, snapEnabled, cloudSync, units, safetyAccepted }. */
+/**
+ * { defaultResolution, snapEnabled, cloudSync, units, safetyAccepted }, and once they are set,
+ * { feedDetails, usesDecimalComma, optionalAccessRequested }.
+ */
 export const settingsAtom = atom(null);
 
 /** The signed-in, non-anonymous user, { userId, email, signInMethod }, or null. */

@@ -6,8 +6,7 @@ import { handleSyncRequest } from './handleSyncRequest.js';
 import { MAX_REQUEST_BYTES } from '../../../core/limits.js';
 import { omitLocalFields } from '../../../core/sync/recordSchema.js';
 import { decodeTrack } from '../../../core/track/trackCodec.js';
-import { createEmulatorSyncServer } from '../../../dev/testing/createEmulatorSyncServer.js';
-import { createSyncDevice } from '../../../dev/testing/createSyncDevice.js';
+import { createEmulatorSyncDevice } from '../../../dev/testing/createEmulatorSyncDevice.js';
 import {
   createEmulatorUser,
   getAdminServices,
@@ -33,12 +32,6 @@ async function expectRefusal(
   const response = await postFunction('syncRoutes', body, idToken);
   expect([response.status, response.body.error?.code]).toEqual([status, code]);
   expect(await firestore.doc(`users/${user.userId}`).listCollections()).toEqual([]);
-}
-
-async function createDevice(user) {
-  const device = await createSyncDevice(createEmulatorSyncServer(user));
-  await device.signIn(user.userId);
-  return device;
 }
 
 describe('tokens', () => {
@@ -148,7 +141,10 @@ describe('bodies', () => {
 
 test('a route at both limits syncs whole from one device to another', async () => {
   const user = await createEmulatorUser();
-  const [sender, receiver] = [await createDevice(user), await createDevice(user)];
+  const [sender, receiver] = [
+    await createEmulatorSyncDevice(user),
+    await createEmulatorSyncDevice(user),
+  ];
   const push = createMaximalPush();
   const tracksById = Object.fromEntries(push.tracks.map(({ id, data }) => [id, decodeTrack(data)]));
   const [route] = await sender.services.routes.addRoutes([{ route: push.record, tracksById }]);
@@ -165,7 +161,7 @@ test('a route at both limits syncs whole from one device to another', async () =
 
 test('three devices that sync at once lose nothing', async () => {
   const user = await createEmulatorUser();
-  const devices = await Promise.all(range(3).map(() => createDevice(user)));
+  const devices = await Promise.all(range(3).map(() => createEmulatorSyncDevice(user)));
   const { id } = await devices[0].addRoute();
   for (const device of devices) await device.sync();
   await Promise.all(

@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 
-import DeviceAccessActions from './components/DeviceAccessActions.js';
+import DeviceAccessActions from './DeviceAccessActions.js';
 import DeviceRow from './components/DeviceRow.js';
 import OtherDevices from './components/OtherDevices.js';
 import { accountAtom } from '../../state/atoms.js';

@@ -1,7 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
+import { useCloseScreen } from '../hooks/useCloseScreen.js';
 import ServiceDayChoice from './components/ServiceDayChoice.js';
 import { createFeedFields, validateFeedFields } from '../../../core/formats/gtfs/feedDetails.js';
 import { describeError } from '../../../core/text/describeError.js';
@@ -16,30 +17,29 @@ import UnsavedChangesGuard from '../common/UnsavedChangesGuard.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useServices } from '../hooks/useServices.js';
 
-const FeedDetailsScreen = ({ navigation }) => {
+const FeedDetailsScreen = () => {
   const { exporter, settings } = useServices();
   const { feedDetails } = useAtomValue(settingsAtom);
   const [initialFields] = useState(() => createFeedFields(feedDetails, exporter.getToday()));
   const [fields, setFields] = useState(initialFields);
-  const [status, setStatus] = useState('EDITING');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { isClosing, closeScreen } = useCloseScreen();
   const { values, errors } = validateFeedFields(fields);
 
-  useEffect(() => {
-    if (status === 'SAVED') navigation.goBack();
-  }, [status, navigation]);
-
   const save = useAsyncAction(async () => {
-    if (values) await settings.updateSettings({ feedDetails: values });
-    setStatus(values ? 'SAVED' : 'REJECTED');
+    setIsSubmitted(true);
+    if (!values) return;
+    await settings.updateSettings({ feedDetails: values });
+    closeScreen();
   });
   // On a small screen, the invalid field can be out of view.
   const errorSummary =
-    status === 'REJECTED' &&
+    isSubmitted &&
     !values &&
     `Correct ${formatCount(Object.keys(errors).length, 'field')} to save.`;
   const getFieldProps = (name, changeEvent = 'onChangeText') => ({
     value: fields[name],
-    error: status === 'REJECTED' ? errors[name] : undefined,
+    error: isSubmitted ? errors[name] : undefined,
     [changeEvent]: (value) => setFields({ ...fields, [name]: value }),
   });
 
@@ -71,7 +71,7 @@ const FeedDetailsScreen = ({ navigation }) => {
         <TextField label="First day" autoCorrect={false} {...getFieldProps('startDate')} />
         <TextField label="Last day" autoCorrect={false} {...getFieldProps('endDate')} />
       </Section>
-      <UnsavedChangesGuard hasChanges={status !== 'SAVED' && !isEqual(fields, initialFields)} />
+      <UnsavedChangesGuard hasChanges={!isClosing && !isEqual(fields, initialFields)} />
     </Page>
   );
 };

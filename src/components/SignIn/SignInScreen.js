@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 
-import SignInPage from './components/SignInPage.js';
+import SignInPage from './SignInPage.js';
 import { describeJoiningRoutes } from './describeSignIn.js';
 import { settingsAtom } from '../../state/atoms.js';
 import BannerCard from '../Account/components/BannerCard.js';

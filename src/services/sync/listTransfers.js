@@ -25,8 +25,9 @@ export function listTransfers({ database }, records, userId, { answeredTrackIds 
 export function selectTransfers(transfers, { timeoutCounts }, { hasPulledAll }) {
   const countTimeouts = ({ record }) => timeoutCounts.get(record.id) ?? 0;
   const ordinaryTransfers = transfers.filter((transfer) => countTimeouts(transfer) === 0);
-  const isOnlySlowLeft = hasPulledAll && ordinaryTransfers.length === 0 && transfers.length > 0;
-  return isOnlySlowLeft
+  const hasOnlyTimedOutTransfers =
+    hasPulledAll && ordinaryTransfers.length === 0 && transfers.length > 0;
+  return hasOnlyTimedOutTransfers
     ? [minBy(transfers, countTimeouts)]
     : ordinaryTransfers.slice(0, MAX_PUSH_RECORD_COUNT);
 }

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
 import BannerCard from './BannerCard.js';
-import PasswordDialog from './PasswordDialog.js';
 import SignOutDialog from './SignOutDialog.js';
-import DeviceAccessActions from '../../Devices/components/DeviceAccessActions.js';
+import DeviceAccessActions from '../../Devices/DeviceAccessActions.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
+import PasswordDialog from '../../common/PasswordDialog.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const SignedInSections = ({ account: { userId, email, signInMethod } }) => {

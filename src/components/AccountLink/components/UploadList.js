@@ -1,6 +1,5 @@
 import { partition } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
-import { useState } from 'react';
 
 import UploadRow from './UploadRow.js';
 import { summarizeUploadJobs } from '../../../../core/accounts/uploadStatus.js';
@@ -8,17 +7,14 @@ import { uploadJobsAtom } from '../../../state/accountAtoms.js';
 import ActionButton from '../../common/ActionButton.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
+import PagedList from '../../common/PagedList.js';
 import Section from '../../common/Section.js';
-import TextButton from '../../common/TextButton.js';
 import { useServices } from '../../hooks/useServices.js';
-
-const PAGE_SIZE = 20;
 
 /** The waiting uploads, those with an error first. */
 const UploadList = () => {
   const { jobs } = useServices();
   const uploadJobs = useAtomValue(uploadJobsAtom);
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   const [failedJobs, queuedJobs] = partition(uploadJobs, (job) => job.lastError !== null);
   const retryFailedJobs = () => failedJobs.forEach((job) => jobs.retryJob(job.kind, job.routeId));
   return (
@@ -39,12 +35,10 @@ const UploadList = () => {
             description="Routes upload when you finish them, and again when you correct them."
           />
         )}
-        {[...failedJobs, ...queuedJobs].slice(0, rowCount).map((job) => (
-          <UploadRow key={job.id} job={job} />
-        ))}
-        {uploadJobs.length > rowCount && (
-          <TextButton label="Show more" onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
-        )}
+        <PagedList
+          items={[...failedJobs, ...queuedJobs]}
+          renderItem={(job) => <UploadRow key={job.id} job={job} />}
+        />
       </Card>
     </Section>
   );

@@ -2,18 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import DifferenceCard from './DifferenceCard.js';
+import PickAllCard from './PickAllCard.js';
 import { compareVersions } from '../../../../core/sync/compareVersions.js';
 import { describeError } from '../../../../core/text/describeError.js';
 import ActionButton from '../../common/ActionButton.js';
 import Page from '../../common/Page.js';
+import PagedList from '../../common/PagedList.js';
 import SecondaryText from '../../common/SecondaryText.js';
-import TextButton from '../../common/TextButton.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useVersionLabels } from '../useVersionLabels.js';
-import PickAllCard from './PickAllCard.js';
 
-const PAGE_SIZE = 30;
 const MIN_PICK_ALL_COUNT = 6;
 const ERROR_MESSAGES = {
   STOP_LIMIT_REACHED: 'That is too many stops for one route. Leave some out, or keep both.',
@@ -25,7 +24,6 @@ const VersionsForm = ({ original, copy }) => {
   const differences = useMemo(() => compareVersions({ original, copy }), [original, copy]);
   const labels = useVersionLabels(original, copy);
   const [choices, setChoices] = useState({});
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const resolution = useAsyncAction((resolveConflict) =>
     snackbar.runWithRetry(resolveConflict, (error) => describeError(error, ERROR_MESSAGES))
   );
@@ -66,22 +64,19 @@ const VersionsForm = ({ original, copy }) => {
       {differences.length >= MIN_PICK_ALL_COUNT && (
         <PickAllCard differenceCount={differences.length} labels={labels} onPick={pickAll} />
       )}
-      {differences.slice(0, visibleCount).map((difference) => (
-        <DifferenceCard
-          key={difference.key}
-          difference={difference}
-          labels={labels}
-          utcOffsetMinutes={original.utcOffsetMinutes}
-          choice={choices[difference.key] ?? difference.defaultChoice}
-          onChoose={(choice) => setChoices({ ...choices, [difference.key]: choice })}
-        />
-      ))}
-      {differences.length > visibleCount && (
-        <TextButton
-          label={`Show more (${differences.length - visibleCount} left)`}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      <PagedList
+        items={differences}
+        renderItem={(difference) => (
+          <DifferenceCard
+            key={difference.key}
+            difference={difference}
+            labels={labels}
+            utcOffsetMinutes={original.utcOffsetMinutes}
+            choice={choices[difference.key] ?? difference.defaultChoice}
+            onChoose={(choice) => setChoices({ ...choices, [difference.key]: choice })}
+          />
+        )}
+      />
     </Page>
   );
 };

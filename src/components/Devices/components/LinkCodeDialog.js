@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -9,13 +8,13 @@ import Notice from '../../common/Notice.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import TextButton from '../../common/TextButton.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
-import { useServices } from '../../hooks/useServices.js';
+import { useCurrentTime } from '../../hooks/useCurrentTime.js';
+
+const TICK_INTERVAL_MS = 1000;
 
 const LinkCodeDialog = ({ code, expiresAt, onClose }) => {
   const styles = useStyles();
-  const { clock } = useServices();
-  const [now, setNow] = useState(clock.now);
-  useEffect(() => clock.schedule(() => setNow(clock.now()), 1000), [clock, now]);
+  const now = useCurrentTime(TICK_INTERVAL_MS);
   return (
     <AppDialog
       title="Your link code"

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 
 import DraftItem from './DraftItem.js';
-import PagedList from './PagedList.js';
 import PreviewHeader from './PreviewHeader.js';
 import { describeFileError } from '../../../../core/formats/describeFileError.js';
 import { validateRouteFields } from '../../../../core/route/routeFields.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import Page from '../../common/Page.js';
+import PagedList from '../../common/PagedList.js';
 import ProgressButton from '../../common/ProgressButton.js';
 import UnsavedChangesGuard from '../../common/UnsavedChangesGuard.js';
 import { useProgressAction } from '../../hooks/useProgressAction.js';

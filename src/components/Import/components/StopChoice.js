@@ -2,11 +2,11 @@ import { xor } from 'es-toolkit';
 import { Divider } from 'react-native-paper';
 
 import CheckboxRow from './CheckboxRow.js';
-import PagedList from './PagedList.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
 import Notice from '../../common/Notice.js';
+import PagedList from '../../common/PagedList.js';
 import Section from '../../common/Section.js';
 import TextButton from '../../common/TextButton.js';
 import { useFormatters } from '../../hooks/useFormatters.js';

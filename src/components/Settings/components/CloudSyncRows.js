@@ -13,14 +13,14 @@ import {
 } from '../../../state/syncAtoms.js';
 import SwitchRow from '../../common/SwitchRow.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
-import { useServices } from '../../hooks/useServices.js';
+import { useSetting } from '../../hooks/useSetting.js';
 import SyncProgressBar from '../../status/SyncProgressBar.js';
 
 const REFRESH_INTERVAL_MS = 30000;
 
 const CloudSyncRows = () => {
   const navigation = useNavigation();
-  const { settings, snackbar } = useServices();
+  const setting = useSetting('cloudSync');
   const isSignedIn = useAtomValue(accountAtom) !== null;
   const isEnabled = useAtomValue(syncAccountAtom) !== null;
   const now = useCurrentTime(REFRESH_INTERVAL_MS);
@@ -34,7 +34,7 @@ const CloudSyncRows = () => {
 
   function handleChange(cloudSync) {
     if (!isSignedIn) navigation.navigate('SignIn', { purpose: 'SYNC' });
-    else snackbar.runWithRetry(() => settings.updateSettings({ cloudSync }));
+    else setting.onChange(cloudSync);
   }
 
   return (

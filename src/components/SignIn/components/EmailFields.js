@@ -2,9 +2,9 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import EmailField from './EmailField.js';
-import PasswordField from './PasswordField.js';
 import ResetPasswordDialog from './ResetPasswordDialog.js';
 import { MIN_PASSWORD_LENGTH } from '../../../../core/accounts/credentials.js';
+import PasswordField from '../../common/PasswordField.js';
 import TextButton from '../../common/TextButton.js';
 
 const EmailFields = ({ form, canCreateAccount }) => {

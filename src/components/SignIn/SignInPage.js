@@ -1,17 +1,15 @@
 import { useAtomValue } from 'jotai';
-import { StyleSheet, View } from 'react-native';
 
-import ConfirmSignInDialog from './ConfirmSignInDialog.js';
-import EmailFields from './EmailFields.js';
-import LinkCodeField from './LinkCodeField.js';
-import { describeAccountError } from '../../../../core/accounts/describeAccountError.js';
-import { isOnlineAtom } from '../../../state/atoms.js';
-import { spacing } from '../../../styles/theme.js';
-import ActionButton from '../../common/ActionButton.js';
-import Notice from '../../common/Notice.js';
-import Page from '../../common/Page.js';
-import SegmentedChoice from '../../common/SegmentedChoice.js';
-import { useSignInForm } from '../useSignInForm.js';
+import ProgressButton from '../common/ProgressButton.js';
+import ConfirmSignInDialog from './components/ConfirmSignInDialog.js';
+import EmailFields from './components/EmailFields.js';
+import LinkCodeField from './components/LinkCodeField.js';
+import { useSignInForm } from './useSignInForm.js';
+import { describeAccountError } from '../../../core/accounts/describeAccountError.js';
+import { isOnlineAtom } from '../../state/atoms.js';
+import Notice from '../common/Notice.js';
+import Page from '../common/Page.js';
+import SegmentedChoice from '../common/SegmentedChoice.js';
 
 const METHOD_LABELS = { PASSWORD: 'Email', LINK_CODE: 'Link code' };
 
@@ -30,15 +28,11 @@ const SignInPage = ({
   const isNewAccount = form.mode === 'NEW_ACCOUNT';
   // A refusal stands beside the button, where it is visible however far the form is scrolled.
   const footer = (
-    <View style={styles.footer}>
-      {form.error && <Notice message={describeAccountError(form.error)} />}
-
-      <ActionButton
-        label={isNewAccount ? 'Create account' : submitLabel}
-        loading={form.isRunning}
-        onPress={form.submitForm}
-      />
-    </View>
+    <ProgressButton
+      label={isNewAccount ? 'Create account' : submitLabel}
+      action={{ isRunning: form.isRunning, run: form.submitForm }}
+      errorMessage={form.error && describeAccountError(form.error)}
+    />
   );
   return (
     <Page title={isNewAccount ? 'Create an account' : title} footer={footer}>
@@ -72,7 +66,5 @@ const SignInPage = ({
     </Page>
   );
 };
-
-const styles = StyleSheet.create({ footer: { flex: 1, gap: spacing.sm } });
 
 export default SignInPage;

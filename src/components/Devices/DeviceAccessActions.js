@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
-import LinkCodeDialog from './LinkCodeDialog.js';
-import { accountAtom } from '../../../state/atoms.js';
-import PasswordDialog from '../../Account/components/PasswordDialog.js';
-import Card from '../../common/Card.js';
-import ListRow from '../../common/ListRow.js';
-import { useServices } from '../../hooks/useServices.js';
+import LinkCodeDialog from './components/LinkCodeDialog.js';
+import { accountAtom } from '../../state/atoms.js';
+import Card from '../common/Card.js';
+import ListRow from '../common/ListRow.js';
+import PasswordDialog from '../common/PasswordDialog.js';
+import { useServices } from '../hooks/useServices.js';
 
 /** Adds a device by link code, or signs the other devices out. Both need the password. */
 const DeviceAccessActions = () => {

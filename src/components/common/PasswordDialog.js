@@ -1,10 +1,10 @@
 import { noop } from 'es-toolkit';
 import { useState } from 'react';
 
-import { describeAccountError } from '../../../../core/accounts/describeAccountError.js';
-import PasswordField from '../../SignIn/components/PasswordField.js';
-import ConfirmDialog from '../../common/ConfirmDialog.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import ConfirmDialog from './ConfirmDialog.js';
+import PasswordField from './PasswordField.js';
+import { describeAccountError } from '../../../core/accounts/describeAccountError.js';
+import { useAsyncAction } from '../hooks/useAsyncAction.js';
 
 const describePasswordError = (error) =>
   error.code === 'INVALID_CREDENTIALS'

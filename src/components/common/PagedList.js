@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import TextButton from '../../common/TextButton.js';
+import TextButton from './TextButton.js';
 
 const PAGE_SIZE = 40;
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import IconAction from '../../common/IconAction.js';
-import TextField from '../../common/TextField.js';
+import IconAction from './IconAction.js';
+import TextField from './TextField.js';
 
 const PasswordField = (fieldProps) => {
   const [isVisible, setIsVisible] = useState(false);
