@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import appConfig from '../app.config.js';
 
 const { name, slug, version, scheme, userInterfaceStyle, extra } = appConfig;
@@ -10,5 +12,5 @@ export default {
   userInterfaceStyle,
   extra,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/icon.png' },
+  web: { favicon: path.resolve('assets/icon.png') },
 };

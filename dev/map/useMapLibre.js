@@ -56,6 +56,8 @@ export function useMapLibre(containerRef, style, { camera, transition, onCameraC
     newMap.keyboard.disableRotation();
     newMap.on('click', (event) => handleClick(event));
     newMap.on('move', (event) => handleMove(event));
+    // A resize, such as when the screen is hidden and shown again, displaces a running ease.
+    newMap.on('resize', () => newMap.jumpTo(getCameraOptions()));
     newMap.once('style.load', () => setMap(newMap));
     handleMove({ target: newMap });
     return () => newMap.remove();
