@@ -48,6 +48,8 @@ export default {
         androidForegroundServiceIcon: './assets/notification-icon.png',
       },
     ],
+    // The app is in English. A mirrored layout would displace the grid's markers and the slider.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -59,6 +59,11 @@ test('Android storage is not capped at its default of 6 MB', () => {
   });
 });
 
+test('Android does not mirror the layout in a right-to-left locale', () => {
+  const { string: strings } = config.android.strings.resources;
+  expect(strings.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL')._).toBe('false');
+});
+
 test('the app is told whether the Android manifest has a map key', () => {
   expect([findMapKey(config), config.extra.hasAndroidMapKey]).toEqual([undefined, false]);
   const keyedConfig = introspectConfig('test-key');

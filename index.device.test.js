@@ -102,6 +102,14 @@ afterEach(async () => {
   expect(console.error).not.toHaveBeenCalled();
 });
 
+test('the splash screen stays until the first screen is rendered', async () => {
+  const Root = await loadEntry();
+  expect(phone.isSplashHeld).toBe(true);
+  await testing.renderAsync(<Root />);
+  await testing.waitFor(() => expect(phone.isSplashHeld).toBe(false));
+  expect(testing.screen.getByText('I understand')).toBeTruthy();
+});
+
 test('records through the location task and shares a GPX file', async () => {
   await launchApp();
   await startRecording();

@@ -68,6 +68,7 @@ export function createFakePhone() {
     isServiceEnabled: true,
     foregroundStatus: 'undetermined',
     isPrecise: true,
+    isSplashHeld: false,
     prompts: [],
     task: null,
     storage: new Map(),
@@ -121,6 +122,10 @@ export function createFakePhone() {
     ExpoNetwork: { getNetworkStateAsync: phone.getNetworkState },
     ExpoSecureStore: createSecureStoreModule(phone),
     ExpoSharing: { shareAsync: phone.share },
+    ExpoSplashScreen: {
+      preventAutoHideAsync: async () => (phone.isSplashHeld = true),
+      hide: () => (phone.isSplashHeld = false),
+    },
     ExpoTaskManager: {
       __expo_module_name__: 'ExpoTaskManager',
       EVENT_NAME: TASK_EVENT_NAME,

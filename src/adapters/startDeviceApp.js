@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { useEffect } from 'react';
 
+import SplashScreenController from './SplashScreenController.js';
 import { createCredentialStore } from './createCredentialStore.js';
 import { createDeviceAdapters } from './createDeviceAdapters.js';
 import { defineLocationTask } from './location.js';
@@ -32,6 +33,11 @@ export function startDeviceApp(backendOptions) {
 
   registerRootComponent(function Root() {
     useEffect(handleMount, []);
-    return <App services={services} />;
+    return (
+      <>
+        <App services={services} />
+        <SplashScreenController store={services.store} />
+      </>
+    );
   });
 }

@@ -11,7 +11,7 @@ export const POLICY_SECTIONS = {
   'Timetable account':
     'While a timetable account is linked, each finished route is sent to your scheduling service, with its path, times, stops, notes and counts. The server keeps the name of your timetable account and, for each uploaded route, its IDs and the times of its last change and upload. Deleting a route or your account does not delete the copy at the scheduling service.',
   'Maps and files':
-    'Apple Maps on iOS and Google Maps on Android draw the maps, and so learn which areas you view; their own privacy policies apply. An exported file goes only where you share it. GPX files and stop tables include your notes; GTFS feeds do not.',
+    'Apple Maps on iOS and Google Maps on Android draw the maps, and so learn which areas you view; their own privacy policies apply. An exported file goes only where you share it. Copies of exported and imported files stay in the cache of the app until your device clears it. GPX files and stop tables include your notes; GTFS feeds do not.',
   'Deleting your data':
     'Deleting a synced route removes its content from the server and your other devices at their next sync; only random IDs, the time of deletion and any record of its upload remain. Deleting your account, in Settings under Your account, removes your sign-in and everything that the server holds for you, except the random ID of the account and the time of deletion.',
   'Who runs the server':
