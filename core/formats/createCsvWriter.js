@@ -1,10 +1,10 @@
 // Writes the stop table. docs/file-formats.md defines the columns.
 import Papa from 'papaparse';
 
-import { OSM_AUTHOR } from './createExportEntry.js';
 import { AppError } from '../AppError.js';
 import { roundCoordinate } from '../geo/roundCoordinate.js';
 import { formatLocalTime } from '../text/formatTime.js';
+import { OSM_AUTHOR } from '../text/osmCredit.js';
 import { DIRECTION_LABELS, SERVICE_TYPE_LABELS, SESSION_LABELS } from '../text/routeLabels.js';
 
 // Without a byte order mark, Excel reads UTF-8 as a legacy code page.

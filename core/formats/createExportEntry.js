@@ -1,9 +1,6 @@
 import { computeRouteFields } from '../route/computeRouteFields.js';
 import { getRoutePath } from '../route/routePath.js';
 
-export const OSM_AUTHOR = 'OpenStreetMap contributors';
-export const OSM_LICENSE_URL = 'https://www.openstreetmap.org/copyright';
-
 /**
  * Returns the input of the file writers: `route` with its distance and legs measured on the
  * exported path, and that path as `waypoints`. `isRaw` selects the raw track of a snapped route.

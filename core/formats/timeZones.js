@@ -1,8 +1,6 @@
 // Another tool's GPX names no time zone, so a route gets the device's, or one for a chosen offset.
 import { range } from 'es-toolkit';
 
-import { DAY_MS, MINUTE_MS } from '../units.js';
-
 const FRACTIONAL_OFFSET_ZONES = new Map([
   [-570, 'Pacific/Marquesas'],
   [-210, 'America/St_Johns'],
@@ -39,10 +37,6 @@ export function selectTimeZone(utcOffsetMinutes, deviceZone) {
   if (isDeviceOffset || !UTC_OFFSETS_MINUTES.includes(utcOffsetMinutes)) return deviceZone;
   return { timeZone: getOffsetZoneName(utcOffsetMinutes), utcOffsetMinutes };
 }
-
-/** Returns the local date of `time` as the epoch milliseconds of that date's UTC midnight. */
-export const getLocalDate = (time, utcOffsetMinutes) =>
-  Math.floor((time + utcOffsetMinutes * MINUTE_MS) / DAY_MS) * DAY_MS;
 
 /** Returns "UTC", "UTC+2" or "UTC−3:30". */
 export function formatUtcOffset(utcOffsetMinutes) {

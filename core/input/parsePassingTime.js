@@ -1,10 +1,10 @@
 import { clamp, minBy } from 'es-toolkit';
 
+import { DAY_MS } from '../units.js';
 import { normalizeNumericText } from './normalizeNumericText.js';
 import { AppError } from '../AppError.js';
 import { createPassingTimeOrderError } from '../route/stopEdits.js';
 
-const DAY_MS = 86400000;
 const MERIDIEM_PATTERN = / ?([ap])\.?(?: ?m\.?)?$/;
 const TIME_PATTERNS = [
   /^(\d{1,2}?)(\d\d)(\d\d)?$/,

@@ -2,6 +2,7 @@ import { memoize, sumBy } from 'es-toolkit';
 
 import { computeLegs } from './computeLegs.js';
 import { getRoutePath } from './routePath.js';
+import { getTrimRange } from './routeRecord.js';
 import { nameStops } from './stopNames.js';
 import { createThumbnail } from './thumbnail.js';
 import { getOffsetsM } from '../track/waypoints.js';
@@ -9,11 +10,11 @@ import { getOffsetsM } from '../track/waypoints.js';
 const getThumbnail = memoize(createThumbnail, { cache: new WeakMap() });
 
 /** Returns the recorded time inside the trim range. An open segment is measured up to `now`. */
-export function computeDurationS({ segments, trimStartTime, trimEndTime }, now) {
-  const durationMs = sumBy(segments, ({ startedAt, endedAt }) => {
-    const startTime = Math.max(startedAt, trimStartTime ?? -Infinity);
-    return Math.max(0, Math.min(endedAt ?? now, trimEndTime ?? Infinity) - startTime);
-  });
+export function computeDurationS(route, now) {
+  const [startTime, endTime] = getTrimRange(route);
+  const durationMs = sumBy(route.segments, ({ startedAt, endedAt }) =>
+    Math.max(0, Math.min(endedAt ?? now, endTime) - Math.max(startedAt, startTime))
+  );
   return Math.round(durationMs / 1000);
 }
 

@@ -1,12 +1,12 @@
 // Edits that take a stop's position or times from the recorded track.
-import { round, union } from 'es-toolkit';
+import { union } from 'es-toolkit';
 
 import { createStop } from './routeRecord.js';
 import { insertStop, updateStop } from './stopEdits.js';
+import { roundCoordinate } from '../geo/roundCoordinate.js';
 import { computeDistanceM } from '../geo/sphere.js';
 import { assignDwells, findStopDwell } from '../recording/assignDwells.js';
 
-const COORDINATE_DIGIT_COUNT = 6;
 // An inserted stop has an exact position, so it takes the times only of a dwell this near.
 const MAX_DWELL_DISTANCE_M = 30;
 
@@ -47,8 +47,8 @@ export function dismissSuggestions(route, suggestions) {
 export function insertStopOnPass(route, pass, rawTrack, stopId, now) {
   const stop = createStop({
     id: stopId,
-    lat: round(pass.lat, COORDINATE_DIGIT_COUNT),
-    lon: round(pass.lon, COORDINATE_DIGIT_COUNT),
+    lat: roundCoordinate(pass.lat),
+    lon: roundCoordinate(pass.lon),
     positionSource: 'MANUAL',
     passingTime: pass.time,
     updatedAt: now,

@@ -1,3 +1,4 @@
+import { getTrimRange } from './routeRecord.js';
 import { findIndexAtTime, locateTime } from '../track/waypoints.js';
 
 const trimmedPathCache = new WeakMap();
@@ -33,8 +34,7 @@ export const getUntrimmedPath = ({ rawTrack, snappedTrack }) =>
 export function getRoutePath(route, tracks, { isRaw = false } = {}) {
   const waypoints = isRaw ? tracks.rawTrack.waypoints : getUntrimmedPath(tracks);
   if (route.trimStartTime === null && route.trimEndTime === null) return waypoints;
-  const startTime = route.trimStartTime ?? -Infinity;
-  const endTime = route.trimEndTime ?? Infinity;
+  const [startTime, endTime] = getTrimRange(route);
   const entry = trimmedPathCache.get(waypoints);
   if (entry?.startTime === startTime && entry.endTime === endTime) return entry.path;
   const path = trimWaypoints(waypoints, startTime, endTime);

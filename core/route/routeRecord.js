@@ -1,12 +1,17 @@
 // The shape of a route record and its field classes. Times are epoch milliseconds.
 import { isEqual, pick } from 'es-toolkit';
 
+// The fields of each of these two groups are valid only in combination.
+export const SERVICE_FIELDS = ['serviceType', 'direction', 'session'];
+export const POSITION_FIELDS = ['lat', 'lon', 'accuracyM', 'positionSource'];
+
+/** The stop fields that are derived from its position. */
+export const DERIVED_STOP_FIELDS = ['geocodedName', 'mappedStopName'];
+
 /** A change to one of these fields is a user edit and creates a revision. */
 export const AUTHORED_ROUTE_FIELDS = [
   'name',
-  'serviceType',
-  'direction',
-  'session',
+  ...SERVICE_FIELDS,
   'trimStartTime',
   'trimEndTime',
   'dismissedDwellTimes',
@@ -15,10 +20,7 @@ export const AUTHORED_ROUTE_FIELDS = [
 ];
 export const AUTHORED_STOP_FIELDS = [
   'id',
-  'lat',
-  'lon',
-  'accuracyM',
-  'positionSource',
+  ...POSITION_FIELDS,
   'passingTime',
   'arrivalTime',
   'departureTime',
@@ -107,6 +109,11 @@ export function hasEqualAuthoredFields(firstRoute, secondRoute) {
       hasEqualFields(stop, secondStops[index], AUTHORED_STOP_FIELDS)
     )
   );
+}
+
+/** Returns [startTime, endTime] of the trim range. An untrimmed boundary is infinite. */
+export function getTrimRange({ trimStartTime, trimEndTime }) {
+  return [trimStartTime ?? -Infinity, trimEndTime ?? Infinity];
 }
 
 /** Returns the ids of the tracks that a route record or tombstone references. */

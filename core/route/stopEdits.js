@@ -1,12 +1,13 @@
 // Pure edits of a route's stop list, which stays ordered by passingTime.
 import { isUndefined, omitBy } from 'es-toolkit';
 
+import { HOUR_MS } from '../units.js';
 import { parseStopChanges } from './stopFields.js';
 import { AppError } from '../AppError.js';
 import { MAX_STOP_COUNT } from '../limits.js';
 
 // Lets the first and last stop take a scheduled time slightly outside the recording.
-const RECORDING_MARGIN_MS = 3600000;
+const RECORDING_MARGIN_MS = HOUR_MS;
 const MOVED_STOP_FIELDS = {
   positionSource: 'MANUAL',
   accuracyM: null,
@@ -66,11 +67,15 @@ export function updateStop(route, stopId, changes, now) {
   return assignStopFields(route, stopId, { ...(isMoved && MOVED_STOP_FIELDS), ...fields }, now);
 }
 
+export function checkStopCount(stopCount) {
+  if (stopCount > MAX_STOP_COUNT) {
+    throw new AppError('STOP_LIMIT_REACHED', `stopCount ${stopCount} exceeds ${MAX_STOP_COUNT}`);
+  }
+}
+
 /** Inserts `stop` in time order. Among equal times it goes as near to `preferredIndex` as it can. */
 export function insertStop(route, stop, preferredIndex = route.stops.length) {
-  if (route.stops.length >= MAX_STOP_COUNT) {
-    throw new AppError('STOP_LIMIT_REACHED', `Route ${route.id} has ${MAX_STOP_COUNT} stops`);
-  }
+  checkStopCount(route.stops.length + 1);
   const stops = [...route.stops];
   stops.splice(preferredIndex, 0, stop);
   return { ...route, stops: stops.sort((first, second) => first.passingTime - second.passingTime) };

@@ -3,12 +3,14 @@ import * as v from 'valibot';
 
 import { AppError } from '../AppError.js';
 import { MAX_NOTES_LENGTH, MAX_PASSENGER_COUNT, MAX_STOP_NAME_LENGTH } from '../limits.js';
+import { latSchema, lonSchema, passengerCountSchema } from '../schemas.js';
+import { collapseWhitespace } from '../text/plainText.js';
 
 const createTextSchema = (maxLength) =>
   v.pipe(v.string(), v.trim(), v.maxLength(maxLength, `Use ${maxLength} characters or fewer.`));
-const createAngleSchema = (maxDeg) => v.pipe(v.number(), v.minValue(-maxDeg), v.maxValue(maxDeg));
+
 const countSchema = v.message(
-  v.nullable(v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_PASSENGER_COUNT))),
+  v.nullable(passengerCountSchema),
   `Enter a whole number from 0 to ${MAX_PASSENGER_COUNT}.`
 );
 
@@ -18,13 +20,13 @@ const stopChangesSchema = v.partial(
     manualName: v.nullable(
       v.pipe(
         createTextSchema(MAX_STOP_NAME_LENGTH),
-        v.transform((name) => name.replace(/\s+/g, ' ') || null)
+        v.transform((name) => collapseWhitespace(name) || null)
       )
     ),
     notes: createTextSchema(MAX_NOTES_LENGTH),
     passingTime: v.pipe(v.number(), v.safeInteger()),
-    lat: createAngleSchema(90),
-    lon: createAngleSchema(180),
+    lat: latSchema,
+    lon: lonSchema,
     positionSource: v.picklist(['DWELL', 'MANUAL']),
     boardingCount: countSchema,
     alightingCount: countSchema,

@@ -1,4 +1,5 @@
 import { MAX_STOP_NAME_LENGTH } from '../limits.js';
+import { truncateText } from '../text/plainText.js';
 
 const getAutomaticName = (stop) => (stop?.manualName === null ? stop.geocodedName : null);
 
@@ -18,7 +19,7 @@ export function nameStops(stops) {
     if (automaticName !== null) {
       const isRepeated = runLength > 1 || automaticName === getAutomaticName(stops[index + 1]);
       const suffix = isRepeated ? ` (${runLength})` : '';
-      name = automaticName.slice(0, MAX_STOP_NAME_LENGTH - suffix.length) + suffix;
+      name = truncateText(automaticName, MAX_STOP_NAME_LENGTH - suffix.length) + suffix;
       nameSource = 'GEOCODED';
     }
     const isUnchanged = stop.seq === seq && stop.name === name && stop.nameSource === nameSource;

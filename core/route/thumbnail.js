@@ -1,4 +1,3 @@
-import { maxBy, minBy } from 'es-toolkit';
 import simplify from 'simplify-js';
 
 import { projectPoint } from '../geo/sphere.js';
@@ -7,6 +6,8 @@ import { splitSegments } from '../track/waypoints.js';
 export const THUMBNAIL_SIZE = 99;
 const MAX_SAMPLE_COUNT = 300;
 const TOLERANCE = 1.5;
+
+const findExtent = (values) => [Math.min(...values), Math.max(...values)];
 
 /** Returns SVG path data that draws `waypoints` centred in a square of THUMBNAIL_SIZE. */
 export function createThumbnail(waypoints) {
@@ -17,9 +18,8 @@ export function createThumbnail(waypoints) {
     const waypoint = waypoints[Math.min(index, waypoints.length - 1)];
     points.push({ ...projectPoint(waypoints[0], waypoint), segmentIndex: waypoint.segmentIndex });
   }
-  const [[minX, maxX], [minY, maxY]] = ['x', 'y'].map((axis) =>
-    [minBy, maxBy].map((findExtreme) => findExtreme(points, (point) => point[axis])[axis])
-  );
+  const [minX, maxX] = findExtent(points.map(({ x }) => x));
+  const [minY, maxY] = findExtent(points.map(({ y }) => y));
   const scale = THUMBNAIL_SIZE / Math.max(maxX - minX, maxY - minY, 1);
   const formatPoint = ({ x, y }) =>
     [x - (minX + maxX) / 2, (minY + maxY) / 2 - y]

@@ -2,6 +2,7 @@
 import { computeDurationS } from './computeRouteFields.js';
 import { getVisitTime, locateStop } from './locateStop.js';
 import { getUntrimmedPath } from './routePath.js';
+import { getTrimRange } from './routeRecord.js';
 import { hasEqualPosition } from './stopEdits.js';
 import { AppError } from '../AppError.js';
 import { locateTime } from '../track/waypoints.js';
@@ -22,9 +23,9 @@ function findTrimTime(waypoints, stop) {
 }
 
 /** Returns the length of the path inside the trim range. */
-function measureTrimRangeM({ trimStartTime, trimEndTime }, waypoints) {
-  const getOffsetM = (time) => locateTime(waypoints, time).offsetM;
-  return getOffsetM(trimEndTime ?? Infinity) - getOffsetM(trimStartTime ?? -Infinity);
+function measureTrimRangeM(route, waypoints) {
+  const [startTime, endTime] = getTrimRange(route);
+  return locateTime(waypoints, endTime).offsetM - locateTime(waypoints, startTime).offsetM;
 }
 
 /** Returns `route` trimmed at `boundary`, or null if it has no stop or no path would remain. */

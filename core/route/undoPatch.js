@@ -2,23 +2,21 @@
 // keeps every other change, including those that sync delivered in between.
 import { difference, differenceBy, isEqual, pick, union, without } from 'es-toolkit';
 
-import { AUTHORED_ROUTE_FIELDS, AUTHORED_STOP_FIELDS } from './routeRecord.js';
+import {
+  AUTHORED_ROUTE_FIELDS,
+  AUTHORED_STOP_FIELDS,
+  DERIVED_STOP_FIELDS,
+  POSITION_FIELDS,
+  SERVICE_FIELDS,
+} from './routeRecord.js';
 import { assignStopFields, insertStop, removeStop } from './stopEdits.js';
 
-// The fields of a group are valid only in combination, so they are restored together.
-const SERVICE_GROUP = ['serviceType', 'direction', 'session'];
-const POSITION_GROUP = [
-  'lat',
-  'lon',
-  'accuracyM',
-  'positionSource',
-  'geocodedName',
-  'mappedStopName',
-];
+const POSITION_GROUP = [...POSITION_FIELDS, ...DERIVED_STOP_FIELDS];
 const SCALAR_ROUTE_FIELDS = without(AUTHORED_ROUTE_FIELDS, 'dismissedDwellTimes');
 
 const getId = ({ id }) => id;
 
+/** If one field of `group` has changed, all of them are picked. */
 function pickPreviousValues(previous, current, fields, group) {
   const changedFields = fields.filter((field) => !isEqual(previous[field], current[field]));
   const isGroupChanged = changedFields.some((field) => group.includes(field));
@@ -40,7 +38,7 @@ export function createUndoPatch(previousRoute, route) {
     }
   });
   return {
-    routeFields: pickPreviousValues(previousRoute, route, SCALAR_ROUTE_FIELDS, SERVICE_GROUP),
+    routeFields: pickPreviousValues(previousRoute, route, SCALAR_ROUTE_FIELDS, SERVICE_FIELDS),
     addedDwellTimes: difference(route.dismissedDwellTimes, previousRoute.dismissedDwellTimes),
     removedDwellTimes: difference(previousRoute.dismissedDwellTimes, route.dismissedDwellTimes),
     addedStopIds: differenceBy(route.stops, previousRoute.stops, getId).map(getId),

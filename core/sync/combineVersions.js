@@ -1,9 +1,8 @@
 import { attempt, compact, pick, sortBy, union } from 'es-toolkit';
 
 import { compareVersions } from './compareVersions.js';
-import { DERIVED_STOP_FIELDS } from './mergeDerivedFields.js';
-import { AppError } from '../AppError.js';
-import { MAX_STOP_COUNT } from '../limits.js';
+import { DERIVED_STOP_FIELDS } from '../route/routeRecord.js';
+import { checkStopCount } from '../route/stopEdits.js';
 import { setTrim } from '../route/trimEdits.js';
 
 function takeStopFields(stop, { kind, fields, values }, updatedAt) {
@@ -38,10 +37,7 @@ export function combineVersions(versions, choices, { tracks, now }) {
   }
 
   const stops = sortBy(compact([...stopsById.values()]), ['passingTime']);
-  if (stops.length > MAX_STOP_COUNT) {
-    const message = `The combined stop count ${stops.length} exceeds ${MAX_STOP_COUNT}`;
-    throw new AppError('STOP_LIMIT_REACHED', message);
-  }
+  checkStopCount(stops.length);
   const dismissedDwellTimes = union(route.dismissedDwellTimes, versions.copy.dismissedDwellTimes);
   return retrimRoute({ ...route, stops, dismissedDwellTimes }, tracks);
 }

@@ -2,17 +2,18 @@
 import { isEqual, pick, sortBy, unionBy } from 'es-toolkit';
 
 import { createCopyName, removeCopySuffix } from './conflictCopy.js';
+import { POSITION_FIELDS, SERVICE_FIELDS } from '../route/routeRecord.js';
 
 /** Maps each kind of difference to the authored fields that are chosen together. */
 const ROUTE_FIELD_GROUPS = {
   ROUTE_NAME: ['name'],
-  SERVICE: ['serviceType', 'direction', 'session'],
+  SERVICE: SERVICE_FIELDS,
   TRIM_START: ['trimStartTime'],
   TRIM_END: ['trimEndTime'],
 };
 const STOP_FIELD_GROUPS = {
   STOP_NAME: ['manualName'],
-  POSITION: ['lat', 'lon', 'accuracyM', 'positionSource'],
+  POSITION: POSITION_FIELDS,
   TIMES: ['passingTime', 'arrivalTime', 'departureTime'],
   NOTES: ['notes'],
   BOARDING: ['boardingCount'],

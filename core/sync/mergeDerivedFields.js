@@ -1,9 +1,9 @@
 import { isEqual, pick } from 'es-toolkit';
 
 import { computeContentHash } from './computeContentHash.js';
+import { DERIVED_STOP_FIELDS } from '../route/routeRecord.js';
 
 const DERIVED_ROUTE_FIELDS = ['snappedTrackId', 'remoteId', 'uploadedContentHash'];
-export const DERIVED_STOP_FIELDS = ['geocodedName', 'mappedStopName'];
 
 const findValue = (sources, field) =>
   sources.find((source) => source[field] !== null)?.[field] ?? null;

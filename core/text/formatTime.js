@@ -15,6 +15,10 @@ export function formatLocalTime(time, utcOffsetMinutes, pattern) {
   return format(new UTCDateMini(time + utcOffsetMinutes * MINUTE_MS), pattern);
 }
 
+/** Returns the local date of `time` as the epoch milliseconds of that date's UTC midnight. */
+export const getLocalDate = (time, utcOffsetMinutes) =>
+  Math.floor((time + utcOffsetMinutes * MINUTE_MS) / DAY_MS) * DAY_MS;
+
 const padNumber = (value) => String(value).padStart(2, '0');
 
 /** Returns "0:41", "20:47" or "1:05:09". */

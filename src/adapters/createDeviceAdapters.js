@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { noop } from 'es-toolkit';
-import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -53,7 +52,7 @@ export function createDeviceAdapters() {
   return {
     createId: randomUUID,
     device: describeDevice(),
-    maps: createMapsAdapter(Constants.expoConfig.extra),
+    maps: createMapsAdapter(),
     appState,
     clock,
     files,

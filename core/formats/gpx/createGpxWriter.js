@@ -3,9 +3,10 @@ import { clamp } from 'es-toolkit';
 
 import { escapeXml, formatDecimal, formatUtcTime } from './xmlText.js';
 import { getRoutePath } from '../../route/routePath.js';
+import { getTrimRange } from '../../route/routeRecord.js';
+import { OSM_AUTHOR, OSM_LICENSE_URL } from '../../text/osmCredit.js';
 import { formatService } from '../../text/routeLabels.js';
 import { encodeTrack } from '../../track/trackCodec.js';
-import { OSM_AUTHOR, OSM_LICENSE_URL } from '../createExportEntry.js';
 import { forEachChunk } from '../progress.js';
 
 const GPX_NAMESPACE = 'http://www.topografix.com/GPX/1/1';
@@ -84,11 +85,8 @@ const formatSegmentEnd = ({ segmentIndex }) =>
   `      <extensions><st:segmentIndex>${segmentIndex}</st:segmentIndex></extensions>
     </trkseg>\n`;
 
-const clampToTrimRange = (time, { trimStartTime, trimEndTime }) =>
-  clamp(time, trimStartTime ?? -Infinity, trimEndTime ?? Infinity);
-
 function formatTrackFields({ route, isSnapped }) {
-  const formatBoundary = (time) => formatUtcTime(clampToTrimRange(time, route));
+  const formatBoundary = (time) => formatUtcTime(clamp(time, ...getTrimRange(route)));
   return formatFields(
     { name: route.name, desc: formatService(route) },
     {
@@ -109,12 +107,11 @@ function formatTrackFields({ route, isSnapped }) {
 
 /** Returns the raw waypoints and dwells as an element. Trimmed parts are not exported. */
 function formatRecording({ route, rawTrack }) {
+  const [startTime, endTime] = getTrimRange(route);
   const encodedTrack = encodeTrack({
     waypoints: getRoutePath(route, { rawTrack }, { isRaw: true }),
     dwells: rawTrack.dwells.filter(
-      ({ arrivalTime, departureTime }) =>
-        departureTime >= (route.trimStartTime ?? -Infinity) &&
-        arrivalTime <= (route.trimEndTime ?? Infinity)
+      ({ arrivalTime, departureTime }) => departureTime >= startTime && arrivalTime <= endTime
     ),
   });
   const dismissedTimes = route.dismissedDwellTimes.map(formatUtcTime).join(' ');

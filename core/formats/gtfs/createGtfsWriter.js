@@ -9,9 +9,9 @@ import { formatStopTimes } from './formatStopTimes.js';
 import { AppError } from '../../AppError.js';
 import { roundCoordinate } from '../../geo/roundCoordinate.js';
 import { formatLocalTime } from '../../text/formatTime.js';
+import { OSM_AUTHOR, OSM_LICENSE_URL } from '../../text/osmCredit.js';
 import { collapseWhitespace } from '../../text/plainText.js';
 import { getRouteNumber } from '../../text/routeLabels.js';
-import { OSM_AUTHOR, OSM_LICENSE_URL } from '../createExportEntry.js';
 import { forEachChunk } from '../progress.js';
 import { getOffsetZoneName } from '../timeZones.js';
 

@@ -1,5 +1,5 @@
+import { getLocalDate } from '../../text/formatTime.js';
 import { MINUTE_MS } from '../../units.js';
-import { getLocalDate } from '../timeZones.js';
 
 // A passing time farther than this from the stop's dwell was edited, and overrides the dwell.
 const MAX_DWELL_GAP_MS = 30000;

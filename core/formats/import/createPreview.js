@@ -7,7 +7,7 @@ import { restoreTrack } from './restoreTrack.js';
 import { AppError } from '../../AppError.js';
 import { MAX_ROUTE_NAME_LENGTH } from '../../limits.js';
 import { computeRouteFields } from '../../route/computeRouteFields.js';
-import { createRoute } from '../../route/routeRecord.js';
+import { createRoute, SERVICE_FIELDS } from '../../route/routeRecord.js';
 import { collapseWhitespace, truncateText } from '../../text/plainText.js';
 import { parseGpx } from '../gpx/parseGpx.js';
 import { parseDecimal } from '../gpx/parseValues.js';
@@ -38,7 +38,7 @@ function createFields(gpxTrack, fallbackName) {
     serviceType = 'REGULAR',
     direction = null,
     session = null,
-  } = pickValidRouteFields(pick(gpxTrack.extensions, ['serviceType', 'direction', 'session']));
+  } = pickValidRouteFields(pick(gpxTrack.extensions, SERVICE_FIELDS));
   return {
     name: truncateText(selectName(gpxTrack, fallbackName), MAX_ROUTE_NAME_LENGTH),
     serviceType,

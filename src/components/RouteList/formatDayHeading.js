@@ -1,14 +1,12 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-
-import { formatLocalTime } from '../../../core/text/formatTime.js';
+import { formatLocalTime, getLocalDate } from '../../../core/text/formatTime.js';
+import { DAY_MS } from '../../../core/units.js';
 
 /** Returns the number of days from the epoch to the local date of `time`. */
 export const getDayNumber = (time, utcOffsetMinutes) =>
-  Math.floor((time + utcOffsetMinutes * millisecondsInMinute) / millisecondsInDay);
+  getLocalDate(time, utcOffsetMinutes) / DAY_MS;
 
 const getRouteDayNumber = (route) => getDayNumber(route.startedAt, route.utcOffsetMinutes);
-const formatDay = (dayNumber, pattern) =>
-  formatLocalTime(dayNumber * millisecondsInDay, 0, pattern);
+const formatDay = (dayNumber, pattern) => formatLocalTime(dayNumber * DAY_MS, 0, pattern);
 
 /** Returns the heading above `route`, or null if `previousRoute` has the same local date. */
 export function formatDayHeading(route, previousRoute, currentDayNumber) {

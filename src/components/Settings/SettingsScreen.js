@@ -1,26 +1,20 @@
-import { useAtomValue } from 'jotai';
-
+import { useSetting } from '../hooks/useSetting.js';
 import AccountRows from './components/AccountRows.js';
 import ChoiceRow from './components/ChoiceRow.js';
 import CloudSyncRows from './components/CloudSyncRows.js';
 import { RESOLUTION_LABELS } from '../../../core/text/routeLabels.js';
-import { settingsAtom } from '../../state/atoms.js';
 import Card from '../common/Card.js';
 import ListRow from '../common/ListRow.js';
 import Page from '../common/Page.js';
 import Section from '../common/Section.js';
 import SwitchRow from '../common/SwitchRow.js';
-import { useServices } from '../hooks/useServices.js';
 
 const UNIT_LABELS = { KM: 'Kilometres', MI: 'Miles' };
 
 const SettingsScreen = ({ navigation }) => {
-  const { settings, snackbar } = useServices();
-  const values = useAtomValue(settingsAtom);
-  const bindSetting = (name) => ({
-    value: values[name],
-    onChange: (value) => snackbar.runWithRetry(() => settings.updateSettings({ [name]: value })),
-  });
+  const resolutionSetting = useSetting('defaultResolution');
+  const unitsSetting = useSetting('units');
+  const snapSetting = useSetting('snapEnabled');
   return (
     <Page title="Settings">
       <Section title="Recording">
@@ -28,14 +22,14 @@ const SettingsScreen = ({ navigation }) => {
           <ChoiceRow
             label="Default resolution"
             options={RESOLUTION_LABELS}
-            {...bindSetting('defaultResolution')}
+            {...resolutionSetting}
           />
-          <ChoiceRow label="Units" options={UNIT_LABELS} {...bindSetting('units')} />
+          <ChoiceRow label="Units" options={UNIT_LABELS} {...unitsSetting} />
           <SwitchRow
             icon="road-variant"
             title="Snap to roads"
             description="The recorded path is always kept"
-            {...bindSetting('snapEnabled')}
+            {...snapSetting}
           />
         </Card>
       </Section>

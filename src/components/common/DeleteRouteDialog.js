@@ -1,11 +1,9 @@
 import { useAtomValue, useStore } from 'jotai';
 
-import ConfirmDialog from './ConfirmDialog.js';
-import Notice from './Notice.js';
+import AsyncConfirmDialog from './AsyncConfirmDialog.js';
 import { describeError } from '../../../core/text/describeError.js';
 import { settingsAtom } from '../../state/atoms.js';
 import { routesByIdAtom } from '../../state/selectors.js';
-import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useServices } from '../hooks/useServices.js';
 
 /** Confirms and deletes finished `routes`. Calls `onDeleted` on success and `onClose` on cancel. */
@@ -13,29 +11,30 @@ const DeleteRouteDialog = ({ routes, onClose, onDeleted }) => {
   const store = useStore();
   const { deleteRoute } = useServices().routes;
   const { cloudSync } = useAtomValue(settingsAtom);
-  const deletion = useAsyncAction(async () => {
+
+  async function deleteRoutes() {
     for (const { id } of routes) {
       // An earlier attempt, or another device, may have deleted it already.
       if (store.get(routesByIdAtom).has(id)) await deleteRoute(id);
     }
     onDeleted();
-  });
+  }
+
   const isSingle = routes.length === 1;
   const subject = isSingle ? 'Its path and stops' : 'Their paths and stops';
   // With sync off, the deletion of an account's route is sent when sync is next turned on.
   const isSynced = cloudSync || routes.some((route) => route.local.ownerId);
   const scope = isSynced ? 'all your synced devices' : 'this device';
   return (
-    <ConfirmDialog
+    <AsyncConfirmDialog
       destructive
       title={isSingle ? `Delete ${routes[0].name}?` : `Delete ${routes.length} routes?`}
       message={`${subject} will be deleted from ${scope}. Any copy in your timetable account is not deleted.`}
       confirmLabel="Delete"
-      disabled={deletion.isRunning}
-      onConfirm={deletion.run}
-      onCancel={onClose}>
-      {deletion.error && <Notice message={describeError(deletion.error)} />}
-    </ConfirmDialog>
+      describeError={describeError}
+      onConfirm={deleteRoutes}
+      onCancel={onClose}
+    />
   );
 };
 

@@ -7,7 +7,7 @@ import { createFileName } from '../../../core/formats/createFileName.js';
 import { createGpxWriter } from '../../../core/formats/gpx/createGpxWriter.js';
 import { createGtfsWriter } from '../../../core/formats/gtfs/createGtfsWriter.js';
 import { forEachItem } from '../../../core/formats/progress.js';
-import { getLocalDate } from '../../../core/formats/timeZones.js';
+import { getLocalDate } from '../../../core/text/formatTime.js';
 import { settingsAtom } from '../../state/atoms.js';
 import { routesAtom } from '../../state/selectors.js';
 

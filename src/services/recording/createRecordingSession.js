@@ -1,13 +1,11 @@
 import { noop } from 'es-toolkit';
 
 import { createWriteBuffer } from './createWriteBuffer.js';
-import { AppError } from '../../../core/AppError.js';
-import { MAX_STOP_COUNT } from '../../../core/limits.js';
 import { createLiveTrack } from '../../../core/recording/createLiveTrack.js';
 import { createTapLocator } from '../../../core/recording/createTapLocator.js';
 import { getLastRecordedTime, reviseStopPosition } from '../../../core/recording/recordingEdits.js';
 import { createStop } from '../../../core/route/routeRecord.js';
-import { insertStop, removeStop } from '../../../core/route/stopEdits.js';
+import { checkStopCount, insertStop, removeStop } from '../../../core/route/stopEdits.js';
 import { liveRecordingAtom } from '../../state/recordingAtoms.js';
 import { createChunkWriter } from '../../storage/recordingStorage.js';
 
@@ -95,9 +93,7 @@ export function createRecordingSession(services, route, storedTrack) {
     async addStop() {
       const passingTime = readTime();
       if (!isRecording() || passingTime - lastTapTime < DOUBLE_TAP_INTERVAL_MS) return null;
-      if (buffer.getPendingRoute().stops.length >= MAX_STOP_COUNT) {
-        throw new AppError('STOP_LIMIT_REACHED', `Route ${routeId} has ${MAX_STOP_COUNT} stops`);
-      }
+      checkStopCount(buffer.getPendingRoute().stops.length + 1);
       lastTapTime = passingTime;
       const id = createId();
       const stop = createStop({ id, passingTime, ...tapLocator.addTap(id, passingTime) });

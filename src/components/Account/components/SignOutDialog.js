@@ -8,10 +8,9 @@ import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { uploadJobsAtom } from '../../../state/accountAtoms.js';
 import { routesAtom } from '../../../state/selectors.js';
 import { spacing } from '../../../styles/theme.js';
-import ConfirmDialog from '../../common/ConfirmDialog.js';
+import AsyncConfirmDialog from '../../common/AsyncConfirmDialog.js';
 import Notice from '../../common/Notice.js';
 import RadioRow from '../../common/RadioRow.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const SignOutDialog = ({ userId, onClose }) => {
@@ -22,17 +21,16 @@ const SignOutDialog = ({ userId, onClose }) => {
     ({ local }) => local.ownerId === userId && !local.isDirty
   );
   const [removeRoutes, setRemoveRoutes] = useState(false);
-  const { isRunning, error, run } = useAsyncAction(() => account.signOut({ removeRoutes }));
+
   const unsyncedText = ` ${formatCount(unsyncedRoutes.length, 'unsynced route')} will stay here.`;
   return (
-    <ConfirmDialog
+    <AsyncConfirmDialog
       title="Sign out?"
       message={`Sync and uploads stop on this device.${unsyncedRoutes.length > 0 ? unsyncedText : ''}`}
       confirmLabel="Sign out"
-      disabled={isRunning}
-      onConfirm={run}
+      describeError={describeAccountError}
+      onConfirm={() => account.signOut({ removeRoutes })}
       onCancel={onClose}>
-      {error && <Notice message={describeAccountError(error)} />}
       {uploadCount > 0 && (
         <Notice
           tone="warning"
@@ -54,7 +52,7 @@ const SignOutDialog = ({ userId, onClose }) => {
           />
         </View>
       )}
-    </ConfirmDialog>
+    </AsyncConfirmDialog>
   );
 };
 

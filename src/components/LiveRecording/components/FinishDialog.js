@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { formatCount } from '../../../../core/text/formatQuantity.js';
-import ConfirmDialog from '../../common/ConfirmDialog.js';
-import Notice from '../../common/Notice.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import AsyncConfirmDialog from '../../common/AsyncConfirmDialog.js';
 import { useServices } from '../../hooks/useServices.js';
 import { describeRecordingError } from '../describeRecordingError.js';
 
@@ -24,26 +22,27 @@ const FinishDialog = ({ route, onClose }) => {
   const { recorder } = useServices();
   // Read once, so that the dialog's action does not change under the user's finger.
   const [isTooShort] = useState(recorder.isTooShort);
-  const action = useAsyncAction(async () => {
+
+  async function endRecording() {
     if (isTooShort) {
       await recorder.discard();
       navigation.goBack();
     } else {
       navigation.replace('RouteReview', { routeId: await recorder.finish() });
     }
-  });
+  }
+
   return (
-    <ConfirmDialog
+    <AsyncConfirmDialog
       title={isTooShort ? 'Route too short' : 'Finish this route?'}
       message={describeOutcome(route.stops.length, isTooShort)}
       cancelLabel="Keep recording"
       confirmLabel={isTooShort ? 'Discard' : 'Finish'}
       destructive={isTooShort}
-      disabled={action.isRunning}
-      onConfirm={action.run}
-      onCancel={onClose}>
-      {action.error && <Notice message={describeRecordingError(action.error)} />}
-    </ConfirmDialog>
+      describeError={describeRecordingError}
+      onConfirm={endRecording}
+      onCancel={onClose}
+    />
   );
 };
 

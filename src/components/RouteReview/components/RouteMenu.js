@@ -7,6 +7,7 @@ import { Modal, Portal, useTheme } from 'react-native-paper';
 import { getReturnTripFields } from '../../../../core/route/returnTrip.js';
 import { unfinishedRouteAtom } from '../../../state/selectors.js';
 import { radii, sizes, spacing } from '../../../styles/theme.js';
+import { RECORDING_MESSAGES } from '../../LiveRecording/describeRecordingError.js';
 import Card from '../../common/Card.js';
 import DeleteRouteDialog from '../../common/DeleteRouteDialog.js';
 import IconAction from '../../common/IconAction.js';
@@ -26,7 +27,7 @@ const RouteMenu = ({ route, isEditable }) => {
   const editDetails = () => navigation.navigate('RouteDetails', { routeId: route.id });
   const recordReturnTrip = () =>
     isRecording
-      ? snackbar.showMessage('Finish the route that you are recording first.')
+      ? snackbar.showMessage(RECORDING_MESSAGES.RECORDING_IN_PROGRESS)
       : navigation.replace('RecordingSetup', { initialFields: getReturnTripFields(route) });
 
   function renderItem(icon, title, onSelect, color) {

@@ -1,10 +1,9 @@
 import { Pressable, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { DISC_SIZE } from '../../../../core/map/markers.js';
 import { radii, sizes, spacing } from '../../../styles/theme.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
-
-const DISC_SIZE = 28;
 
 /** A table row beside the route line. Its disc selects it. Without `seq` it is a suggestion. */
 const TimelineRow = ({
