@@ -6,6 +6,7 @@ import { routesAtom, routesByIdAtom } from '../../state/selectors.js';
 import { readJobs, removeJob, writeJob } from '../../storage/jobStorage.js';
 
 const UNREACHABLE_RETRY_DELAY_MS = 15000;
+const RATE_LIMIT_DELAY_MS = 60000;
 const INITIAL_HISTORY = { attempts: 0, nextAttemptAt: 0, lastError: null };
 
 /**
@@ -23,6 +24,7 @@ export function createJobQueue({ store, keyValueStore, clock, jobKinds }) {
   const lanes = jobKinds.map((jobKind) => ({
     jobKind,
     isRunning: false,
+    resumeTime: 0,
     cancelTimer: noop,
   }));
   let unsubscribers = [];
@@ -44,10 +46,16 @@ export function createJobQueue({ store, keyValueStore, clock, jobKinds }) {
     (updatedJob.lastError ? writeJob : removeJob)(keyValueStore, updatedJob).catch(noop);
   }
 
-  async function runJob({ run, getRetryDelayMs }, job) {
+  async function runJob(lane, job) {
+    const { run, getRetryDelayMs } = lane.jobKind;
     try {
       await run(store.get(routesByIdAtom).get(job.routeId));
     } catch (error) {
+      // The limit would refuse every other job of this kind too, and is no failure of this one.
+      if (error.code === 'RATE_LIMITED') {
+        lane.resumeTime = clock.now() + RATE_LIMIT_DELAY_MS;
+        return;
+      }
       const isUnreachable = error.code === 'NETWORK_UNAVAILABLE' || !store.get(isOnlineAtom);
       const attempts = isUnreachable ? job.attempts : job.attempts + 1;
       const delayMs = isUnreachable ? UNREACHABLE_RETRY_DELAY_MS : getRetryDelayMs(error, attempts);
@@ -69,10 +77,10 @@ export function createJobQueue({ store, keyValueStore, clock, jobKinds }) {
     // Among jobs that are equally due the newest runs first, so a backlog delays no recording.
     const job = minBy(waitingJobs.reverse(), ({ nextAttemptAt }) => nextAttemptAt);
     if (!job) return;
-    const delayMs = Math.max(0, job.nextAttemptAt - clock.now());
+    const delayMs = Math.max(0, Math.max(job.nextAttemptAt, lane.resumeTime) - clock.now());
     lane.cancelTimer = clock.schedule(async () => {
       lane.isRunning = true;
-      await runJob(lane.jobKind, job);
+      await runJob(lane, job);
       lane.isRunning = false;
       scheduleLane(lane);
     }, delayMs);

@@ -2,8 +2,7 @@ import { AppError } from '../../../core/AppError.js';
 import { decodeTrack, encodeTrack } from '../../../core/track/trackCodec.js';
 import { settingsAtom } from '../../state/atoms.js';
 
-// Errors that say nothing about the route itself; a backlog of routes can hit the rate limit.
-const RETRY_DELAYS_MS = { TRACK_MISSING: 30000, RATE_LIMITED: 60000 };
+const MISSING_TRACK_DELAY_MS = 30000;
 
 /** Snaps each finished route that has no snapped track. A failure waits for a manual retry. */
 export function createSnapJobKind({ store, database, routes, callFunction, createId }) {
@@ -32,6 +31,6 @@ export function createSnapJobKind({ store, database, routes, callFunction, creat
       );
     },
 
-    getRetryDelayMs: ({ code }) => RETRY_DELAYS_MS[code] ?? null,
+    getRetryDelayMs: ({ code }) => (code === 'TRACK_MISSING' ? MISSING_TRACK_DELAY_MS : null),
   };
 }

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { getSnapStatus } from './getSnapStatus.js';
 import { AppError } from '../../../core/AppError.js';
 import { translatePoint } from '../../../core/geo/sphere.js';
-import { HOUR_MS } from '../../../core/units.js';
+import { HOUR_MS, MINUTE_MS } from '../../../core/units.js';
 import { createMemoryTileSource } from '../../../dev/roads/createMemoryTileSource.js';
 import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js';
 import { createRoadFunctions } from '../../../dev/testing/createRoadFunctions.js';
@@ -160,4 +160,26 @@ test('deleting a route removes its stored jobs', async () => {
   await device.routes.deleteRoute(ROUTE_ID);
   await device.clock.advance();
   expect(listJobKeys()).toEqual([]);
+});
+
+test('a backlog over the rate limit costs one refused call per function and minute', async () => {
+  const device = await createDevice();
+  const { waypoints } = (await device.database.loadTracks(getRoute(device))).rawTrack;
+  const routes = await device.routes.addRoutes(
+    range(11).map(() => createFinishedRoute({ waypoints }))
+  );
+  const handleCall = device.callFunction.getMockImplementation();
+  const callCounts = {};
+  device.callFunction.mockImplementation(async (name, body) => {
+    const windowKey = `${name} ${Math.floor(device.clock.now() / MINUTE_MS)}`;
+    callCounts[windowKey] = (callCounts[windowKey] ?? 0) + 1;
+    if (callCounts[windowKey] > 4) throw new AppError('RATE_LIMITED', 'Limit is 4 per minute');
+    return handleCall(name, body);
+  });
+  await connectDevice(device);
+  await device.clock.advance(2 * MINUTE_MS);
+
+  expect(['snapRoute', 'reverseGeocode'].map((name) => countCalls(device, name))).toEqual([14, 14]);
+  expect(routes.filter(({ id }) => !device.routes.getRoute(id).snappedTrackId)).toEqual([]);
+  expect(device.store.get(jobsAtom).size).toBe(0);
 });
