@@ -26,7 +26,7 @@ function parseClockTime(text) {
   const [hours, minutes, seconds] = [hourText, minuteText, secondText].map(Number);
   if (hours > 24) throw createError('HOURS_OUT_OF_RANGE');
   if (minutes > 59 || seconds > 59) throw createError('MINUTES_OUT_OF_RANGE');
-  if (meridiem === 'a' ? hours > 12 : meridiem && hours % 24 === 0) {
+  if ((meridiem === 'a' && hours > 12) || (meridiem === 'p' && hours % 24 === 0)) {
     throw createError('MERIDIEM_CONFLICT');
   }
 

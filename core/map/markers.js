@@ -56,7 +56,7 @@ function createCollisionGrid(spacing) {
 }
 
 /**
- * Returns a marker per positioned stop and suggestion, ordered by its claim to a full disc. Unless a
+ * Returns a marker per positioned stop and suggestion, in order of priority for a full disc. Unless a
  * stop is selected, the suggestion at `focusPoint` is.
  */
 export function createStopMarkers({ stops, suggestions, selectedStopId, focusPoint, isDraggable }) {
@@ -91,7 +91,7 @@ export function createStopMarkers({ stops, suggestions, selectedStopId, focusPoi
 
 /**
  * Returns the `markers` to draw in `region`. One that would overlap an earlier disc becomes a dot,
- * and a dot that would overlap an earlier marker of its own sort is omitted. Markers outside `region`
+ * and a dot that would overlap an earlier marker of the same type is omitted. Markers outside `region`
  * take part, so panning changes no marker's kind. `spacingScale` multiplies the spacing of discs.
  */
 export function layOutMarkers(markers, region, spacingScale = 1) {

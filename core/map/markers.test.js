@@ -94,7 +94,7 @@ test('only the selected stop is draggable', () => {
   expect(markers.filter(({ isDraggable }) => isDraggable)).toMatchObject([{ seq: 2 }]);
 });
 
-test('a press selects the nearest marker within reach of a thumb', () => {
+test('a press selects the nearest marker within the press radius', () => {
   const suggestions = [translatePoint(ORIGIN, 0, 300)];
   const markers = drawMarkers({ stops: createStopRow(3, 70), suggestions }, 15);
   const pressAt = (...offset) => findPressedMarker(markers, translatePoint(ORIGIN, ...offset), 15);

@@ -44,10 +44,14 @@ export function preparePath(waypoints, outages) {
     northings[index] = computeNorthing(waypoints[index].lat);
   }
   const blocks = range(0, waypoints.length, BLOCK_LENGTH).map((startIndex) => {
-    const [[minX, maxX], [minY, maxY]] = [eastings, northings]
-      .map((values) => values.subarray(startIndex, startIndex + BLOCK_LENGTH))
-      .map((values) => [Math.min.apply(null, values), Math.max.apply(null, values)]);
-    return { minX, minY, maxX, maxY };
+    const blockEastings = eastings.subarray(startIndex, startIndex + BLOCK_LENGTH);
+    const blockNorthings = northings.subarray(startIndex, startIndex + BLOCK_LENGTH);
+    return {
+      minX: Math.min.apply(null, blockEastings),
+      minY: Math.min.apply(null, blockNorthings),
+      maxX: Math.max.apply(null, blockEastings),
+      maxY: Math.max.apply(null, blockNorthings),
+    };
   });
   return { waypoints, originLon, eastings, northings, blocks, runs: findRuns(waypoints, outages) };
 }
@@ -58,12 +62,12 @@ export function preparePath(waypoints, outages) {
  */
 function computeOutcodes({ originLon, eastings, northings, blocks }, region) {
   const scale = computePointsPerDegree(region.zoom);
-  const [west, east] = [-1, 1].map(
-    (sign) => wrapAngleDeg(region.lon - originLon) + (sign * region.halfWidth) / scale
-  );
-  const [south, north] = [-1, 1].map(
-    (sign) => computeNorthing(region.lat) + (sign * region.halfHeight) / scale
-  );
+  const centerX = wrapAngleDeg(region.lon - originLon);
+  const centerY = computeNorthing(region.lat);
+  const west = centerX - region.halfWidth / scale;
+  const east = centerX + region.halfWidth / scale;
+  const south = centerY - region.halfHeight / scale;
+  const north = centerY + region.halfHeight / scale;
   const getOutcode = (x, y) =>
     (x < west ? 1 : x > east ? 2 : 0) | (y < south ? 4 : y > north ? 8 : 0);
   const outcodes = new Uint8Array(eastings.length);

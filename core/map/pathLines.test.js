@@ -65,7 +65,7 @@ describe('the longest permitted track', () => {
   });
 });
 
-test('a tangle with thousands of pauses draws a bounded number of lines and points', () => {
+test('a self-crossing track with thousands of pauses draws a bounded number of lines and points', () => {
   const waypoints = createWaypoints(
     range(40000).map((index) => [500 * Math.sin(index), 500 * Math.cos(index * 1.3), index >> 4])
   );

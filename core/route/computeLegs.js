@@ -1,10 +1,5 @@
-import { memoize } from 'es-toolkit';
-
 import { locateStop } from './locateStop.js';
-import { findOutages, findPartitionIndex } from '../track/waypoints.js';
-
-/** findOutages, memoized for immutable tracks. */
-export const getOutages = memoize(findOutages, { cache: new WeakMap() });
+import { findPartitionIndex, getOutages } from '../track/waypoints.js';
 
 /**
  * Returns non-decreasing offsets, in whole metres so that legs sum exactly. Where stops lie out of

@@ -1,4 +1,4 @@
-// The route fields that a user enters, validated alike by forms and functions.
+// The route fields that a user enters, with one schema for forms and functions.
 import * as v from 'valibot';
 
 import { MAX_ROUTE_NAME_LENGTH } from '../limits.js';

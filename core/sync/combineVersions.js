@@ -14,11 +14,12 @@ function takeStopFields(stop, { kind, fields, values }, updatedAt) {
 /** Moves each trimmed boundary to its stop, or removes the trim if no path would remain. */
 function retrimRoute(route, tracks) {
   const trimTimes = { START: route.trimStartTime, END: route.trimEndTime };
-  return Object.entries(trimTimes).reduce(
-    (result, [boundary, time]) =>
-      attempt(() => setTrim(result, tracks, boundary, time !== null))[1] ?? result,
-    { ...route, trimStartTime: null, trimEndTime: null }
-  );
+  let result = { ...route, trimStartTime: null, trimEndTime: null };
+  for (const [boundary, time] of Object.entries(trimTimes)) {
+    const [, trimmedRoute] = attempt(() => setTrim(result, tracks, boundary, time !== null));
+    result = trimmedRoute ?? result;
+  }
+  return result;
 }
 
 /**

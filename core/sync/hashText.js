@@ -8,7 +8,7 @@ export function hashText(text) {
   return bytesToHex(sha256(utf8ToBytes(text)).subarray(0, HASH_BYTE_COUNT));
 }
 
-/** Returns an id in UUID layout that every device and the server compute alike from `sourceIds`. */
+/** Returns an id in UUID layout that is a deterministic function of `sourceIds`. */
 export function deriveId(...sourceIds) {
   return hashText(sourceIds.join('/')).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 }

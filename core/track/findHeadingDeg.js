@@ -9,11 +9,8 @@ const MAX_PATH_DISTANCE_M = 60;
 /** Returns the direction of travel at the stop's passingTime, or null if the stop is elsewhere. */
 export function findHeadingDeg(waypoints, stop) {
   const index = findIndexAtTime(waypoints, stop.passingTime);
-  for (
-    let expansion = 0;
-    expansion < Math.min(MAX_EXPANSION_COUNT, waypoints.length);
-    expansion++
-  ) {
+  const expansionCount = Math.min(MAX_EXPANSION_COUNT, waypoints.length);
+  for (let expansion = 0; expansion < expansionCount; expansion++) {
     const from = waypoints[Math.max(0, index - 1 - expansion)];
     const to = waypoints[Math.min(waypoints.length - 1, index + expansion)];
     if (computeDistanceM(from, to) >= MIN_BASELINE_M) {

@@ -1,5 +1,7 @@
 // Measurements over a waypoint list, which is ordered by `recordedAt`.
 // Waypoint: { lat, lon, recordedAt, segmentIndex, accuracyM, speedMps, altitudeM }.
+import { memoize } from 'es-toolkit';
+
 import { computeDistanceM, interpolatePoint } from '../geo/sphere.js';
 
 const OUTAGE_MIN_DURATION_MS = 30000;
@@ -91,3 +93,6 @@ export function findOutages(rawWaypoints) {
   }
   return outages;
 }
+
+/** findOutages, memoized for immutable tracks. */
+export const getOutages = memoize(findOutages, { cache: new WeakMap() });

@@ -65,7 +65,7 @@ export function createRuralArea(seed) {
   const lines = range(LINE_COUNT).map(() => {
     const path = [junctions[0]];
     for (let links = linksByJunction[0]; links.length > 0;) {
-      const { toIndex, positions, spur } = links[Math.floor(random.sampleRange([0, links.length]))];
+      const { toIndex, positions, spur } = random.sampleItem(links);
       const detour = random.sampleBoolean(0.2) ? [...spur, spur[1], spur[0]] : [spur[0]];
       path.push(
         ...positions.slice(1).flatMap((position) => (position === spur[0] ? detour : [position]))

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 
 import { getOffsetsM } from '../../core/track/waypoints.js';
 import { getPlanarPoint } from '../testing/createPlanarRoute.js';
+import { createFeature, getCoordinates } from '../town/geoJson.js';
 
 /**
  * Returns the OSM elements of `roads`: [{ positions, tags }]. Roads are residential unless `tags`
@@ -39,11 +40,7 @@ export function createBusLine(positions, stopSpacingM, getPoint = getPlanarPoint
   const points = positions.map((position) => getPoint(...position));
   const lengthM = getOffsetsM(points).at(-1);
   const legCount = Math.ceil(lengthM / stopSpacingM);
-  return {
-    type: 'Feature',
-    geometry: { type: 'LineString', coordinates: points.map(({ lat, lon }) => [lon, lat]) },
-    properties: {
-      stops: range(legCount + 1).map((index) => ({ offsetM: (lengthM * index) / legCount })),
-    },
-  };
+  return createFeature('LineString', points.map(getCoordinates), {
+    stops: range(legCount + 1).map((index) => ({ offsetM: (lengthM * index) / legCount })),
+  });
 }

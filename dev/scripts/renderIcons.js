@@ -1,8 +1,7 @@
 // Draws the images in assets/: node dev/scripts/renderIcons.js
-import { chromium } from '@playwright/test';
 import path from 'node:path';
 
-import { requireChromium } from './prerequisites.js';
+import { launchChromium } from './launchChromium.js';
 import appConfig from '../../app.config.js';
 
 const ACCENT_COLOR = '#FFC53D';
@@ -32,7 +31,7 @@ function drawMark({ size, extent, lineEnd, background = 'none', lineColor = ACCE
     </svg>`;
 }
 
-const browser = await chromium.launch({ executablePath: requireChromium() });
+const browser = await launchChromium();
 const page = await browser.newPage();
 for (const [name, options] of Object.entries(IMAGES)) {
   await page.setContent(drawMark(options));

@@ -1,4 +1,5 @@
 // Access to the running emulators for tests and benchmarks.
+import { delay } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 
 import { getAdminClients } from '../../functions/src/http/getAdminClients.js';
@@ -44,3 +45,6 @@ export function postFunction(name, body, idToken) {
   const headers = idToken ? { Authorization: `Bearer ${idToken}` } : {};
   return postJson(`${getEmulatorOptions().functionsUrl}/${name}`, body, headers);
 }
+
+/** Auth compares whole seconds, so a token can be revoked only once its second has passed. */
+export const waitUntilRevocable = () => delay(1100);

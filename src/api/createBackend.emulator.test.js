@@ -1,11 +1,15 @@
-import { delay } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 
 import { createBackend } from './createBackend.js';
 import { getEmulatorOptions } from '../../dev/ports.js';
 import { createFinishedRoute } from '../../dev/testing/createFinishedRoute.js';
 import { createTestDevice } from '../../dev/testing/createTestDevice.js';
-import { createEmulatorUser, getAdminServices, postFunction } from '../../dev/testing/emulators.js';
+import {
+  createEmulatorUser,
+  getAdminServices,
+  postFunction,
+  waitUntilRevocable,
+} from '../../dev/testing/emulators.js';
 import { accountAtom } from '../state/atoms.js';
 
 async function openDevice(user) {
@@ -48,11 +52,10 @@ test('a deleted anonymous user is replaced without failing the call', async () =
   expect((await getAuthUser(device)).userId).not.toBe(userId);
 });
 
-test('signing out other devices spares this one and its calls in flight', async () => {
+test('signing out other devices preserves this one and its calls in flight', async () => {
   const user = await createEmulatorUser();
   const [phone, tablet] = [await openDevice(user), await openDevice(user)];
-  // Revocation has a resolution of one second.
-  await delay(1000);
+  await waitUntilRevocable();
   let isFinished = false;
   const revocation = phone.account.signOutOtherDevices(user.password).finally(() => {
     isFinished = true;
@@ -83,7 +86,7 @@ test('an account function is not called with an anonymous token', async () => {
   await expect(callFunction('getAccount')).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
 });
 
-test('a late request to delete the guest user spares the account that replaced it', async () => {
+test('a late request to delete the guest user preserves the account that replaced it', async () => {
   const user = await createEmulatorUser();
   const { auth, callFunction } = await openDevice(user);
   await auth.deleteGuestUser();

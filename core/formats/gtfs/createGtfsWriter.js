@@ -25,6 +25,7 @@ export const canBeTrip = (route) => route.stops.length >= 2;
 /** Returns the most frequent zone of `routes`. Throws if a route's local time is not that zone's. */
 function selectAgencyTimeZone(routes) {
   const getZoneName = (route) => route.timeZone ?? getOffsetZoneName(route.utcOffsetMinutes);
+  // The prefix keeps an imported zone name such as "__proto__" from being an object key.
   const routeGroups = Object.values(groupBy(routes, (route) => `zone ${getZoneName(route)}`));
   const agencyRoutes = maxBy(routeGroups, (group) => group.length);
   const agencyTimeZone = getZoneName(agencyRoutes[0]);

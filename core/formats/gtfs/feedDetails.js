@@ -84,6 +84,7 @@ export function formatServiceDays(serviceDays) {
   const days = WEEKDAYS.filter((day) => serviceDays.includes(day));
   const labels = days.map((day) => WEEKDAY_LABELS[day]);
   if (days.length === WEEKDAYS.length) return 'Every day';
-  const isRange = days.length > 2 && WEEKDAYS.join().includes(days.join());
+  const spanLength = WEEKDAYS.indexOf(days.at(-1)) - WEEKDAYS.indexOf(days[0]) + 1;
+  const isRange = days.length > 2 && days.length === spanLength;
   return isRange ? `${labels[0]} to ${labels.at(-1)}` : labels.join(', ');
 }

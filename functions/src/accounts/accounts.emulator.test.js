@@ -1,10 +1,11 @@
-import { delay, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
 import {
   callAuth,
   createEmulatorUser,
   getAdminServices,
   postFunction,
+  waitUntilRevocable,
 } from '../../../dev/testing/emulators.js';
 import { createOperator } from '../../../dev/testing/timetable.js';
 
@@ -22,8 +23,6 @@ const listCodes = async ({ userId }) =>
   (await firestore.collection('linkCodes').where('userId', '==', userId).get()).docs;
 const createCustomToken = async (owner) =>
   (await redeemCode({ code: await createCode(owner) })).body.customToken;
-// Revocation has a resolution of one second.
-const waitForNextSecond = () => delay(1000);
 
 describe('link codes', () => {
   test('a code is stored hashed, survives a preview, and signs in once', async () => {
@@ -58,7 +57,7 @@ describe('link codes', () => {
   test('a password change invalidates outstanding codes', async () => {
     const owner = await createEmulatorUser();
     const code = await createCode(owner);
-    await waitForNextSecond();
+    await waitUntilRevocable();
     await auth.updateUser(owner.userId, { password: 'another-password' });
     expect(getOutcome(await redeemCode({ code }))).toBe('403 INVALID_LINK_CODE');
   });
@@ -70,7 +69,7 @@ describe('link codes', () => {
     expect(responses.map(getOutcome).sort()).toEqual(['200 OK', '403 INVALID_LINK_CODE']);
   });
 
-  test('after five wrong codes a caller is refused even the right one', async () => {
+  test('after five invalid codes a caller is refused even a valid one', async () => {
     const code = await createCode(await createEmulatorUser());
     const guest = await createGuest();
     for (const index of range(5)) {
@@ -98,7 +97,7 @@ test('signOutOtherDevices revokes tokens, codes and custom tokens', async () => 
   const owner = await createEmulatorUser();
   const token = await createCustomToken(owner);
   const code = await createCode(owner);
-  await waitForNextSecond();
+  await waitUntilRevocable();
   expect(await callAs(owner, 'signOutOtherDevices')).toBe('200 OK');
   expect(await callAs(owner, 'getAccount')).toBe('401 TOKEN_REVOKED');
   expect(getOutcome(await redeemCode({ code }))).toBe('403 INVALID_LINK_CODE');

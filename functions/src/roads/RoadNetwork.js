@@ -5,7 +5,7 @@ const MIN_EDGE_LENGTH_M = 0.01;
 
 /**
  * The road graph over a Map of indexed tiles, for one request. Nodes and edges are created when
- * they are first reached, so the cost follows the ride and not the density of its tiles.
+ * they are first reached, so the cost depends on the ride's length, not on tile density.
  *
  * Node: { id, lat, lon }.
  * Edge: { from, to, road, isWrongWay, lengthM, unitX, unitY }, a straight line between two nodes

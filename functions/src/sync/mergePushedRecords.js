@@ -38,8 +38,10 @@ async function planMerges(changeSet, incomingRecords) {
   return merges.map(({ record, conflictCopy }) => {
     const storedRecord = getStoredRecord(record);
     const isChanged = !storedRecord || !isUnchangedByMerge(storedRecord, record);
-    const records = [conflictCopy && !isKnown(conflictCopy) && conflictCopy, isChanged && record];
-    return { id: record.id, records: compact(records) };
+    const records = [];
+    if (conflictCopy && !isKnown(conflictCopy)) records.push(conflictCopy);
+    if (isChanged) records.push(record);
+    return { id: record.id, records };
   });
 }
 

@@ -1,5 +1,4 @@
 import { range } from 'es-toolkit';
-import { setTimeout as delay } from 'node:timers/promises';
 
 import { createFirestoreSyncStore } from './createFirestoreSyncStore.js';
 import { handleSyncRequest } from './handleSyncRequest.js';
@@ -11,6 +10,7 @@ import {
   createEmulatorUser,
   getAdminServices,
   postFunction,
+  waitUntilRevocable,
 } from '../../../dev/testing/emulators.js';
 import { createPush, createSyncRequest } from '../../../dev/testing/syncRequests.js';
 import { createMaximalPush } from '../../../dev/testing/testSyncStoreContract.js';
@@ -47,8 +47,7 @@ describe('tokens', () => {
 
   test('a revoked token is refused', async () => {
     const user = await createEmulatorUser();
-    // Revocation times have a resolution of one second.
-    await delay(1100);
+    await waitUntilRevocable();
     await auth.revokeRefreshTokens(user.userId);
     await expectRefusal(user, {}, 401, 'TOKEN_REVOKED');
   });

@@ -9,6 +9,7 @@ const DETAIL_LINE_HEIGHT = 18;
 const NARROW_CHARACTER_WIDTH = 7.2;
 const CAPITAL_WIDTH = 10;
 const FULL_WIDTH = 14.5;
+const FIRST_FULL_WIDTH_CODE_POINT = 0x1100;
 const MIN_NAME_WIDTH = 120;
 const MIN_SUGGESTION_WIDTH = 300;
 
@@ -61,7 +62,7 @@ export function computeColumns({ tableWidth, fontScale, uses24HourClock }) {
 }
 
 function estimateCharacterWidth(character) {
-  if (character.codePointAt(0) >= 0x1100) return FULL_WIDTH;
+  if (character.codePointAt(0) >= FIRST_FULL_WIDTH_CODE_POINT) return FULL_WIDTH;
   return /[a-ln-vx-z.,'()-]/.test(character) ? NARROW_CHARACTER_WIDTH : CAPITAL_WIDTH;
 }
 

@@ -7,7 +7,7 @@ import { useEditFeedback } from '../hooks/useEditFeedback.js';
 import { useServices } from '../hooks/useServices.js';
 
 /**
- * `submitForm(onSaved)` validates and stores `form`. A doubtful position first sets `warning`, a
+ * `submitForm(onSaved)` validates and stores `form`. An implausible position first sets `warning`, a
  * result of checkStopPosition, which `confirmPosition(point?)` or `dismissWarning()` answers.
  */
 export function useStopSaving({ route, tracks, form, onInvalidField }) {

@@ -1,6 +1,6 @@
 import { useRouteColor } from './useRouteColor.js';
-import { getOutages } from '../../../core/route/computeLegs.js';
 import { getRoutePath } from '../../../core/route/routePath.js';
+import { getOutages } from '../../../core/track/waypoints.js';
 
 const EMPTY_LIST = [];
 

@@ -156,7 +156,7 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
     store.set(unreadableRouteCountAtom, (count) => count + unreadableCount);
   }
 
-  /** Reads every record, newest first, and calls `onFirstPage` once a screenful is published. */
+  /** Reads every record, newest first, and calls `onFirstPage` once FIRST_PAGE_SIZE are published. */
   const load = (onFirstPage) =>
     runExclusive(async () => {
       const allKeys = await keyValueStore.getAllKeys();

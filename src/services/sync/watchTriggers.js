@@ -9,7 +9,7 @@ export function watchTriggers({ store, cloudStore }, context, scheduler) {
   let stopListener = null;
 
   function checkChanges() {
-    // A run takes up what changes while it lasts.
+    // A run in progress handles new changes itself.
     if (isRunning()) return;
     if (context.isPullRequested || context.notifiedSequence > context.cursor) scheduleRun(0);
     else if (store.get(waitingChangeCountAtom) > 0) scheduleRun(DEBOUNCE_MS);

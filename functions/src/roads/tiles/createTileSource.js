@@ -8,8 +8,15 @@ const CACHE_SIZE_BYTES = 128 * 1024 * 1024;
 // A running instance serves newly imported roads after at most this time.
 const CACHE_TTL_MS = 10 * 60 * 1000;
 
+// The approximate memory of an indexed tile.
+const TILE_BYTES = 2000;
+const BYTES_PER_VERTEX = 75;
+const BYTES_PER_OBJECT = 150;
+
 const estimateSizeBytes = ({ nodeIds, roads, busStops }) =>
-  2000 + 75 * nodeIds.length + 150 * (roads.length + busStops.length);
+  TILE_BYTES +
+  BYTES_PER_VERTEX * nodeIds.length +
+  BYTES_PER_OBJECT * (roads.length + busStops.length);
 
 /** Throws HttpError TOO_MANY_ROAD_TILES if the Set `tileIds` is too large for one call. */
 export function assertTileCount(tileIds) {
