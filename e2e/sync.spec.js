@@ -26,8 +26,9 @@ async function openSyncedDevices(openDevice, names = ['Phone', 'Tablet']) {
 
 async function addSyncedRoute(devices) {
   await devices[0].addRoutes([createFinishedRoute()]);
-  for (const device of devices)
+  for (const device of devices) {
     await expect(getRouteRow(device, ROUTE_NAME)).toContainText('Synced');
+  }
 }
 
 /** Edits a stop, from Route List to Route List. */

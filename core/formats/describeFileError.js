@@ -11,8 +11,9 @@ function describeUnusableTracks({ omissionCounts, markerCount, plannedRouteCount
     ? 'Split the recording into shorter rides.'
     : 'Choose a recording of a ride, with a time at each point.';
   const trackTexts = describeOmissions(omissionCounts);
-  if (trackTexts.length > 0)
+  if (trackTexts.length > 0) {
     return `Nothing to import: this file has ${trackTexts.join(' and ')}. ${advice}`;
+  }
   const contents = [
     plannedRouteCount && formatCount(plannedRouteCount, 'planned route'),
     markerCount && formatCount(markerCount, 'waypoint'),

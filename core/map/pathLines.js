@@ -107,8 +107,9 @@ function clipRun({ eastings, northings }, run, { outcodes, blockOutcodes }, tole
     }
     const deltaX = eastings[index] - previous.x;
     const deltaY = northings[index] - previous.y;
-    if (outcodes[index] === 0 && deltaX * deltaX + deltaY * deltaY < tolerance * tolerance)
+    if (outcodes[index] === 0 && deltaX * deltaX + deltaY * deltaY < tolerance * tolerance) {
       continue;
+    }
     previous = createVertex(index);
     vertices.push(previous);
     sharedOutcode = outcodes[index];

@@ -30,7 +30,8 @@ export function checkStopPosition(movedStop, stops, waypoints) {
   const [previous, next] = [stops[stopIndex - 1], stops[stopIndex + 1]];
   const getOffsetM = (stop) => locateStop(waypoints, stop).offsetM;
   const isReversed = (from, to) => getOffsetM(from) - getOffsetM(to) > ORDER_TOLERANCE_M;
-  if (previous && isReversed(previous, movedStop))
+  if (previous && isReversed(previous, movedStop)) {
     return { code: 'BEFORE_PREVIOUS', neighbor: previous };
+  }
   return next && isReversed(movedStop, next) ? { code: 'AFTER_NEXT', neighbor: next } : null;
 }

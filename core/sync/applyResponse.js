@@ -22,8 +22,9 @@ export function applyServerRecord(localRecord, serverRecord, ownerId) {
 /** Applies the server's `result` for `pushedRecord` to `localRecord`, which may have changed since. */
 export function applyPushResult(localRecord, pushedRecord, result) {
   const { local } = localRecord;
-  if (result.status === 'MERGED')
+  if (result.status === 'MERGED') {
     return applyServerRecord(localRecord, result.record, local.ownerId);
+  }
 
   const { syncedTrackIds = [] } = pushedRecord.local;
   // A required track outside syncedTrackIds would have been sent, had it been readable.

@@ -82,8 +82,9 @@ test('either rejects mutated bytes or returns a track that survives another roun
   fc.assert(
     fc.property(mutationsArbitrary, (mutations) => {
       const bytes = [...Buffer.from(encodedTrack, 'base64')];
-      for (const [index, count, values] of mutations)
+      for (const [index, count, values] of mutations) {
         bytes.splice(index % bytes.length, count, ...values);
+      }
       const [error, track] = attempt(() => decodeTrack(Buffer.from(bytes).toString('base64')));
       if (error) expect(error.code).toBe('TRACK_CORRUPT');
       else expect(decodeTrack(encodeTrack(track))).toEqual(track);

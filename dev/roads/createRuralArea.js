@@ -18,8 +18,9 @@ function createWindingPositions(from, to, random) {
   const positions = range(1, NODES_PER_ROAD).map((index) => {
     const along = (index + random.sampleRange([-0.35, 0.35])) / NODES_PER_ROAD;
     let across = 0;
-    for (const [frequency, amplitude] of waves)
+    for (const [frequency, amplitude] of waves) {
       across += amplitude * Math.sin(Math.PI * frequency * along);
+    }
     return [from[0] + eastM * along - northM * across, from[1] + northM * along + eastM * across];
   });
   return [from, ...positions, to];

@@ -13,8 +13,9 @@ export function createRoadElements(roads, getPoint = getPlanarPoint) {
   const nodes = new Map();
   function getNodeId(position) {
     const key = String(position);
-    if (!nodes.has(key))
+    if (!nodes.has(key)) {
       nodes.set(key, { type: 'node', id: nodes.size + 1, ...getPoint(...position) });
+    }
     return nodes.get(key).id;
   }
   const ways = roads.map(({ positions, tags }, index) => ({

@@ -60,8 +60,9 @@ function encodeDataBlock(elements) {
   }
   const group = encodeMessage((writer) => {
     const { type } = elements[0];
-    if (type === 'node')
+    if (type === 'node') {
       return writer.writeBytesField(2, encodeDenseNodes(elements, getStringIndex));
+    }
     for (const element of elements) {
       writer.writeBytesField(type === 'way' ? 3 : 4, encodeElement(element, getStringIndex));
     }

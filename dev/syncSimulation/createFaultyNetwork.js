@@ -22,8 +22,9 @@ export function createFaultyNetwork(random, log) {
     await waitForEvent();
     const isLost = sampleFault(LOSS_PROBABILITY);
     log(`${description} ${isLost ? 'is lost' : 'arrives'}`);
-    if (isLost)
+    if (isLost) {
       throw new AppError(random.sampleItem(['NETWORK_UNAVAILABLE', 'TIMEOUT']), description);
+    }
   }
 
   function runRandomItem(callbacks) {

@@ -52,8 +52,9 @@ async function settleAndCheck(simulation) {
     for (const userId of history.deletedUserIds) await services.sync.releaseDeletedAccount(userId);
   }
   for (const userId of userIds) {
-    for (const device of devices)
+    for (const device of devices) {
       if (device.getSyncUserId() !== userId) await device.signIn(userId);
+    }
     await waitUntilIdle(simulation);
     checkConvergence(simulation, userId);
   }

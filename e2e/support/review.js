@@ -24,8 +24,9 @@ export async function openStopEditor(device, seq) {
 
 /** Fills in `textsByLabel` in Stop Editor, saves, and waits until it has closed. */
 export async function saveStop(device, textsByLabel = {}) {
-  for (const [label, text] of Object.entries(textsByLabel))
+  for (const [label, text] of Object.entries(textsByLabel)) {
     await getField(device, label).fill(text);
+  }
   await getButton(device.page, 'Save').click();
   await expect(getField(device, 'Passing time')).toHaveCount(0);
 }

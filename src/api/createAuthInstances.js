@@ -19,8 +19,9 @@ export function createAuthInstances({ firebaseConfig, appName, persistence, emul
     }
     const app = initializeApp(firebaseConfig, name);
     const auth = initializeAuth(app, { persistence: instancePersistence });
-    if (emulatorHost)
+    if (emulatorHost) {
       connectAuthEmulator(auth, `http://${emulatorHost}`, { disableWarnings: true });
+    }
     return auth;
   }
 

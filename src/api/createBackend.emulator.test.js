@@ -15,8 +15,9 @@ import { accountAtom } from '../state/atoms.js';
 async function openDevice(user) {
   const { auth, callFunction } = createBackend({ ...getEmulatorOptions(), appName: randomUUID() });
   const device = await createTestDevice({ auth, callFunction });
-  if (user)
+  if (user) {
     await device.account.completeSignIn(await device.account.verifyCredentials('PASSWORD', user));
+  }
   return device;
 }
 

@@ -57,7 +57,8 @@ export async function restoreLoggedStops(keyValueStore, record) {
   const pages = [...keys.map((key) => pagesByKey.get(key)), stopLog.splices];
   if (!pages.every(Array.isArray)) return null;
   const stops = [];
-  for (const splice of pages.flat())
+  for (const splice of pages.flat()) {
     stops.splice(splice.index, splice.deleteCount, ...splice.stops);
+  }
   return { ...record, stops };
 }

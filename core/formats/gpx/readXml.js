@@ -46,8 +46,9 @@ export async function readXml(text, { onOpen, onClose }, onProgress) {
     textContent = '';
   });
   parser.on('doctype', (doctype) => {
-    if (doctype.includes('<!ENTITY'))
+    if (doctype.includes('<!ENTITY')) {
       throw new AppError('XML_ENTITIES', 'DOCTYPE declares entities');
+    }
   });
   parser.on('error', ({ message }) => {
     const leadingLineCount = text.slice(0, -xml.length).split('\n').length - 1;

@@ -92,8 +92,9 @@ export async function createPreview(text, { fileName, resolution, getTimeZone, o
     const result =
       restoreTrack(gpxTrack, gpx.recordingsByRouteId.get(gpxTrack.extensions.routeId)) ??
       (await convertTrack(gpxTrack, { resolution, countOmission, onProgress: onTrackProgress }));
-    if (result)
+    if (result) {
       drafts.push(createDraft(gpxTrack, result, { fallbackName, resolution, getTimeZone }));
+    }
   }
   await forEachItem(
     gpx.tracks,

@@ -12,8 +12,9 @@ export async function findDeletedUserIds(firestore, userIds) {
 
 /** Throws HttpError ACCOUNT_DELETED, so that `transaction` writes nothing after a deletion. */
 export async function assertNotDeleted(firestore, transaction, userId) {
-  if ((await transaction.get(getDeletionMarkerReference(firestore, userId))).exists)
+  if ((await transaction.get(getDeletionMarkerReference(firestore, userId))).exists) {
     throw createDeletedError();
+  }
 }
 
 export const createDeletedError = () =>

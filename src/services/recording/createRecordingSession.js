@@ -30,8 +30,9 @@ export function createRecordingSession(services, route, storedTrack) {
   let lastTapTime = -Infinity;
   let isClosed = false;
 
-  for (const stop of route.stops)
+  for (const stop of route.stops) {
     if (stop.lat === null) tapLocator.addTap(stop.id, stop.passingTime);
+  }
   publishProgress();
 
   const isRecording = () => endTime === Infinity;

@@ -32,8 +32,9 @@ export function createUploadJobKind({ store, database, routes, sync, timetable, 
   );
 
   function getInputKey(route) {
-    if (!store.get(timetableLinkAtom) || !isUploadable(route) || !database.hasTracks(route))
+    if (!store.get(timetableLinkAtom) || !isUploadable(route) || !database.hasTracks(route)) {
       return null;
+    }
     const isUnconfirmed = store.get(unconfirmedRouteIdsAtom).includes(route.id);
     if (isUploadCurrent(route) && !isUnconfirmed) return null;
     // An edit resets the attempts. Late names and snapping do not, and go with the next attempt.

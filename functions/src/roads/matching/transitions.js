@@ -43,8 +43,9 @@ export class TransitionSearch {
   addTransitions(source, candidateSet) {
     const prediction = predictState(source.state, candidateSet.observation);
     this.searchRoutes(source, source.step, prediction, candidateSet);
-    if (source.cost + parameters.U_TURN_COST < candidateSet.maxCost)
+    if (source.cost + parameters.U_TURN_COST < candidateSet.maxCost) {
       this.addUTurn(source, candidateSet);
+    }
   }
 
   /** A road may have no node for hundreds of metres, so a bus can also turn inside an edge. */

@@ -23,8 +23,9 @@ const RecordingButtons = ({ isPaused, onFinish }) => {
   // that it could not write, and LiveStatus offers to write it again.
   const addStop = () =>
     recorder.addStop().catch((error) => {
-      if (error.code !== 'STORAGE_WRITE_FAILED')
+      if (error.code !== 'STORAGE_WRITE_FAILED') {
         snackbar.showMessage(describeRecordingError(error));
+      }
     });
 
   async function resumeRecording() {

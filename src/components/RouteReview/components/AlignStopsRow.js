@@ -12,8 +12,9 @@ const AlignStopsRow = ({ stops, dwells, onPress }) => {
   const distancesM = findAlignableStops(stops, dwells).map(({ stop, dwell }) =>
     computeDistanceM(stop, dwell)
   );
-  if (distancesM.length === 0)
+  if (distancesM.length === 0) {
     return <ListRow title={TITLE} description="No stops left to move." />;
+  }
   return (
     <ListRow
       title={TITLE}
