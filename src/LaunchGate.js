@@ -18,7 +18,7 @@ const LaunchGate = ({ children }) => {
       {status === 'READY' && children}
       {status === 'FAILED' && (
         <EmptyState icon="database-alert-outline" message={describeError(error)}>
-          <ActionButton label="Try again" onPress={start} />
+          <ActionButton label="Retry" onPress={start} />
         </EmptyState>
       )}
     </View>

@@ -18,6 +18,10 @@ export const sizes = {
   wideLayoutMinWidth: 900,
 };
 
+// The limit for text that does not scroll, and for headlines. Beyond it, bars, buttons and banners
+// leave a small phone no room for content.
+export const MAX_PINNED_FONT_SCALE = 1.4;
+
 // No fontFamily is set: with any, Android draws every weight below 700 as regular.
 const defineFont = (fontSize, lineHeight, fontWeight) => ({
   fontSize,
@@ -25,6 +29,8 @@ const defineFont = (fontSize, lineHeight, fontWeight) => ({
   fontWeight,
   letterSpacing: 0,
   fontVariant: ['tabular-nums'],
+  // Paper's default is the app's direction, which truncates a right-to-left name at its start.
+  writingDirection: 'auto',
 });
 
 const fonts = {

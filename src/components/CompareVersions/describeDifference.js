@@ -4,12 +4,13 @@ import { computeDistanceM } from '../../../core/geo/sphere.js';
 import { formatCoordinates, formatCount } from '../../../core/text/formatQuantity.js';
 import { formatRoundedDuration } from '../../../core/text/formatTime.js';
 import { formatService } from '../../../core/text/routeLabels.js';
+import { isolateDirection } from '../../../core/text/typography.js';
 
 const POSITION_SOURCE_LABELS = {
   FIX: 'from GPS',
   ESTIMATED: 'estimated',
   DWELL: 'where the bus stopped',
-  MANUAL: 'placed by hand',
+  MANUAL: 'set by hand',
 };
 
 const formatTrim = (time, label) => (time === null ? 'As recorded' : label);
@@ -18,7 +19,9 @@ const formatPassengers = (count) =>
 const formatPosition = (stop) =>
   `${formatCoordinates(stop)} · ${POSITION_SOURCE_LABELS[stop.positionSource]}`;
 const formatPresence = (stop, formatTime) =>
-  stop ? `Keep ${stop.name}, passed at ${formatTime(stop.passingTime)}` : 'No stop here';
+  stop
+    ? `Keep ${isolateDirection(stop.name)}, passed at ${formatTime(stop.passingTime)}`
+    : 'No stop here';
 
 function formatTimes({ passingTime, arrivalTime, departureTime }, formatTime) {
   if (arrivalTime === null || departureTime === null) return formatTime(passingTime);

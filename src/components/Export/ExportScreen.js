@@ -12,11 +12,10 @@ import { settingsAtom } from '../../state/atoms.js';
 import { routesByIdAtom } from '../../state/selectors.js';
 import ActionButton from '../common/ActionButton.js';
 import ChoiceField from '../common/ChoiceField.js';
-import EmptyState from '../common/EmptyState.js';
+import DeletedPage from '../common/DeletedPage.js';
 import Notice from '../common/Notice.js';
 import Page from '../common/Page.js';
 import ProgressButton from '../common/ProgressButton.js';
-import SecondaryText from '../common/SecondaryText.js';
 import { useProgressAction } from '../hooks/useProgressAction.js';
 import { useServices } from '../hooks/useServices.js';
 
@@ -42,13 +41,7 @@ const ExportScreen = ({ navigation, route: { params } }) => {
   });
   const editFeedDetails = () => navigation.navigate('FeedDetails');
 
-  if (routes.length === 0) {
-    return (
-      <Page title="Export">
-        <EmptyState icon="delete-outline" message="This route has been deleted." />
-      </Page>
-    );
-  }
+  if (routes.length === 0) return <DeletedPage />;
   return (
     <Page
       title="Export"
@@ -74,7 +67,7 @@ const ExportScreen = ({ navigation, route: { params } }) => {
       {routes.some((route) => route.snappedTrackId) && (
         <ChoiceField label="Path" options={PATH_LABELS} value={path} onChange={setPath} />
       )}
-      <SecondaryText>{exporter.getFileName(routes, format)}</SecondaryText>
+      <Notice tone="neutral" icon="file-outline" message={exporter.getFileName(routes, format)} />
     </Page>
   );
 };

@@ -45,7 +45,7 @@ const ImportScreen = () => {
         <Notice title={`Could not import ${fileName}`} message={describeFileError(read.error)} />
       )}
       <EmptyState
-        icon="file-import-outline"
+        icon="tray-arrow-down"
         message="Choose a GPX file: a Stoptrace backup, a colleague’s run or a ride recorded with another app. You see what it holds before anything is saved."
       />
     </Page>

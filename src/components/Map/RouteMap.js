@@ -86,6 +86,7 @@ const RouteMap = ({ insets, isFlyingOver, onFlyOverClose, onClearFocus, ...conte
               <FlyOverControls flyOver={flyOver} stops={stops} onClose={onFlyOverClose} />
             ) : (
               <MapButtons
+                viewport={viewport}
                 cameraControl={cameraControl}
                 isGrid={isGrid}
                 onToggleGrid={hasGridButton ? () => setPrefersGrid(!isGrid) : null}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 
-import { sizes, spacing } from '../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
 
 function getButtonColors(colors, variant, disabled) {
   if (disabled) return [colors.surfaceVariant, colors.surfaceVariant, colors.outline];
@@ -26,10 +26,13 @@ const ActionButton = ({ label, icon, variant = 'primary', fill, loading, disable
       disabled={disabled || loading}
       onPress={() => onPress()}
       style={[styles.button, fill && styles.fill, { backgroundColor, borderColor }]}>
-      <View style={styles.content}>
+      <View style={[styles.content, fill && styles.fillContent]}>
         {loading && <ActivityIndicator aria-label="Working" size={sizes.smallIcon} color={color} />}
         {icon && !loading && <Icon source={icon} size={sizes.icon} color={color} />}
-        <Text variant="titleMedium" style={[styles.label, { color }]}>
+        <Text
+          variant="titleMedium"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={[styles.label, { color }]}>
           {label}
         </Text>
       </View>
@@ -53,6 +56,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  fillContent: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1, textAlign: 'center' },
 });
 

@@ -2,7 +2,7 @@ import { View, useWindowDimensions } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import BrandLine from './BrandLine.js';
-import { sizes, spacing } from '../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
 
 // In a shorter window the line would push the safety warnings out of view.
@@ -12,14 +12,19 @@ const MIN_HEIGHT_FOR_LINE = 700;
 const BrandBanner = () => {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < MIN_HEIGHT_FOR_LINE;
   return (
-    <View style={styles.banner}>
-      {height / fontScale >= MIN_HEIGHT_FOR_LINE && <BrandLine />}
+    <View style={[styles.banner, isShort && styles.shortBanner]}>
+      {!isShort && <BrandLine />}
       <View style={styles.column}>
-        <Text variant="displaySmall" role="heading" maxFontSizeMultiplier={1.4} style={styles.text}>
+        <Text
+          variant="displaySmall"
+          role="heading"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.text}>
           Stoptrace
         </Text>
-        <Text variant="bodyLarge" style={styles.text}>
+        <Text variant="bodyLarge" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} style={styles.text}>
           Ride the route once.{'\n'}Keep every stop and its time.
         </Text>
       </View>
@@ -29,6 +34,7 @@ const BrandBanner = () => {
 
 const useStyles = createStylesHook(({ colors }) => ({
   banner: { gap: spacing.lg, paddingVertical: spacing.xxl, backgroundColor: colors.banner },
+  shortBanner: { paddingVertical: spacing.lg },
   column: {
     width: '100%',
     maxWidth: sizes.contentMaxWidth,

@@ -3,14 +3,22 @@ import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
 
 import SecondaryText from './SecondaryText.js';
 import { sizes, spacing } from '../../styles/theme.js';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout.js';
 
-/** A row in a Card. With `onPress` it is a button, and `right` defaults to a chevron. */
-const ListRow = ({ icon, title, description, right, color, onPress, ...touchableProps }) => {
+const MIN_WIDTH_FOR_ICON = 260;
+
+/**
+ * A row in a Card. With `onPress` it is a button, and `right` defaults to a chevron. `icon` is
+ * decoration and is omitted at large text sizes; a mark that shows state belongs in `left`.
+ */
+const ListRow = ({ icon, title, description, left, right, color, onPress, ...touchableProps }) => {
   const { colors } = useTheme();
+  const hasIcon = !useIsNarrowLayout(MIN_WIDTH_FOR_ICON) && Boolean(icon);
   const chevron = onPress && <Icon source="chevron-right" size={sizes.icon} />;
   const content = (
     <View style={styles.row}>
-      {icon && <Icon source={icon} size={sizes.icon} color={color ?? colors.primary} />}
+      {left}
+      {hasIcon && <Icon source={icon} size={sizes.icon} color={color ?? colors.primary} />}
       <View style={styles.text}>
         <Text variant="titleMedium" style={color && { color }}>
           {title}

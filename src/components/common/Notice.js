@@ -2,19 +2,24 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
 import TextButton from './TextButton.js';
-import { radii, sizes, spacing } from '../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '../../styles/theme.js';
 import { useToneColors } from '../hooks/useToneColors.js';
 
-/** An inline status or error. `action` is an optional { label, onPress }. */
+/** A status or error. `action` is an optional { label, onPress }. Set `pinned` if it cannot scroll. */
 const Notice = ({
   tone = 'error',
   icon = 'alert-circle-outline',
   title,
   message,
   action,
+  pinned,
   style,
 }) => {
   const { backgroundColor, color } = useToneColors(tone);
+  const textProps = {
+    style: { color },
+    maxFontSizeMultiplier: pinned ? MAX_PINNED_FONT_SCALE : undefined,
+  };
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
@@ -22,12 +27,12 @@ const Notice = ({
       <Icon source={icon} size={sizes.icon} color={color} />
       <View style={styles.text}>
         {title ? (
-          <Text variant="titleSmall" style={{ color }}>
+          <Text variant="titleSmall" {...textProps}>
             {title}
           </Text>
         ) : null}
         {message ? (
-          <Text variant="bodyMedium" style={{ color }}>
+          <Text variant="bodyMedium" {...textProps}>
             {message}
           </Text>
         ) : null}

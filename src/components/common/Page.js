@@ -29,7 +29,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
   scrollView: { marginTop: spacing.xs },
-  content: { padding: spacing.lg, paddingTop: spacing.md, gap: spacing.md },
+  content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.md, gap: spacing.md },
   footer: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
 }));
 

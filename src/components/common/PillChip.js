@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import { radii, sizes, spacing } from '../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '../../styles/theme.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
 
 /** A chip for ChipRow. It is a button if `onPress` is set, and a toggle if `selected` is too. */
@@ -12,7 +12,10 @@ const PillChip = ({ label, icon, selected, onPress }) => {
   const renderPill = ({ pressed }) => (
     <View style={[styles.pill, selected && styles.selected, pressed && styles.pressed]}>
       {icon && <Icon source={icon} size={sizes.smallIcon} color={color} />}
-      <Text variant="labelLarge" style={[styles.label, { color }]}>
+      <Text
+        variant="labelLarge"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={[styles.label, { color }]}>
         {label}
       </Text>
     </View>

@@ -4,15 +4,15 @@ import { ProgressBar } from 'react-native-paper';
 import ActionButton from './ActionButton.js';
 import Notice from './Notice.js';
 import SecondaryText from './SecondaryText.js';
-import { radii, spacing } from '../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, radii, spacing } from '../../styles/theme.js';
 
 /** A footer button that runs `action`, below its progress, if it reports any, or `errorMessage`. */
 const ProgressButton = ({ action, progressLabel, errorMessage, ...buttonProps }) => (
   <View style={styles.column}>
-    {errorMessage ? <Notice message={errorMessage} /> : null}
+    {errorMessage ? <Notice pinned message={errorMessage} /> : null}
     {action.isRunning && action.progress !== undefined && (
       <>
-        <SecondaryText>
+        <SecondaryText maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {progressLabel} · {Math.round(action.progress * 100)}%
         </SecondaryText>
         <View style={styles.track}>

@@ -6,6 +6,7 @@ import RouteThumbnail from './RouteThumbnail.js';
 import SecondaryText from './SecondaryText.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { formatService } from '../../../core/text/routeLabels.js';
+import { joinFacts } from '../../../core/text/typography.js';
 import { spacing } from '../../styles/theme.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 
@@ -20,10 +21,13 @@ const RouteSummary = ({ route, leading, children }) => {
           <View style={styles.column}>
             <Text variant="titleMedium">{route.name}</Text>
             <SecondaryText>
-              {formatService(route)} · {formatShortTime(route.startedAt, route.utcOffsetMinutes)}
+              {joinFacts(
+                formatService(route),
+                formatShortTime(route.startedAt, route.utcOffsetMinutes)
+              )}
             </SecondaryText>
             <SecondaryText>
-              {formatDistance(route.distanceM)} · {formatCount(route.stops.length, 'stop')}
+              {joinFacts(formatDistance(route.distanceM), formatCount(route.stops.length, 'stop'))}
             </SecondaryText>
           </View>
           <RouteThumbnail route={route} />
@@ -38,7 +42,7 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   row: { flexDirection: 'row', gap: spacing.sm },
   column: { flex: 1 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.sm },
 });
 
 export default RouteSummary;

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconAction from './IconAction.js';
 import TextButton from './TextButton.js';
 import { snackbarAtom } from '../../state/atoms.js';
-import { radii, sizes, spacing } from '../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '../../styles/theme.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
 import { useServices } from '../hooks/useServices.js';
 
@@ -39,7 +39,10 @@ const SnackbarHost = () => {
   return (
     <View style={[styles.container, { top }]}>
       <View role="alert" aria-live="polite" style={styles.snackbar}>
-        <Text variant="bodyMedium" style={styles.message}>
+        <Text
+          variant="bodyMedium"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.message}>
           {message}
         </Text>
         {action && (

@@ -4,12 +4,12 @@ import { Icon, Text } from 'react-native-paper';
 import { radii, sizes, spacing } from '../../styles/theme.js';
 import { useToneColors } from '../hooks/useToneColors.js';
 
-const StatusBadge = ({ icon, label, tone = 'neutral' }) => {
+const StatusBadge = ({ icon, label, tone = 'neutral', ...textProps }) => {
   const { backgroundColor, color } = useToneColors(tone);
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       <Icon source={icon} size={sizes.smallIcon} color={color} />
-      <Text variant="labelMedium" style={[styles.label, { color }]}>
+      <Text variant="labelMedium" style={[styles.label, { color }]} {...textProps}>
         {label}
       </Text>
     </View>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 
-import { radii, sizes, spacing } from '../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '../../styles/theme.js';
 
 /** A text-only button of full touch size. */
 const TextButton = ({ label, accessibilityLabel, color, disabled, onPress }) => {
@@ -16,6 +16,7 @@ const TextButton = ({ label, accessibilityLabel, color, disabled, onPress }) => 
       style={styles.button}>
       <Text
         variant="titleSmall"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={{ color: disabled ? colors.outline : (color ?? colors.primary) }}>
         {label}
       </Text>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import IconAction from './IconAction.js';
-import { radii, sizes, spacing } from '../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '../../styles/theme.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
 
 /** The floating pill bar. `left` defaults to a Back button; `children` replace the title. */
@@ -14,7 +14,12 @@ const TopBar = ({ title, left, right, children }) => {
     <View style={styles.bar}>
       {left ?? <IconAction icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />}
       {children ?? (
-        <Text variant="bodyLarge" role="heading" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="bodyLarge"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.title}>
           {title}
         </Text>
       )}

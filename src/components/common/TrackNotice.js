@@ -14,7 +14,7 @@ const TrackNotice = ({ error, onRetry }) => {
     <Notice
       title="The saved path cannot be read"
       message="You can read the stops, but not edit or export this route."
-      action={{ label: 'Try again', onPress: onRetry }}
+      action={{ label: 'Retry', onPress: onRetry }}
     />
   );
 };

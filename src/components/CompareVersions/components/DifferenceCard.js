@@ -17,8 +17,6 @@ const DifferenceCard = ({ difference, labels, utcOffsetMinutes, choice, onChoose
           <RadioRow
             key={version}
             selected={choice === version}
-            icon={choice === version ? 'radiobox-marked' : 'radiobox-blank'}
-            right={null}
             title={text}
             description={labels[version]}
             onPress={() => onChoose(version)}

@@ -1,15 +1,13 @@
 import { sumBy, uniq } from 'es-toolkit';
 
 import { formatCount } from '../../../../core/text/formatQuantity.js';
+import { isolateDirection } from '../../../../core/text/typography.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
 import RouteSummary from '../../common/RouteSummary.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 
 const MAX_NAME_COUNT = 3;
-
-// Keeps a right-to-left name from reordering the number that starts the next name.
-const isolateDirection = (text) => `\u2068${text}\u2069`;
 
 function formatNames(routes) {
   const names = uniq(routes.map((route) => route.name));

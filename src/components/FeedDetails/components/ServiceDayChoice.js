@@ -25,7 +25,7 @@ const ServiceDayChoice = ({ value, error, onChange }) => (
 );
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  days: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xxs, columnGap: spacing.sm },
 });
 
 export default ServiceDayChoice;

@@ -7,6 +7,7 @@ import { validateRouteFields } from '../../../../core/route/routeFields.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { formatLocalTime, formatRoundedDuration } from '../../../../core/text/formatTime.js';
 import { formatService } from '../../../../core/text/routeLabels.js';
+import { joinFacts } from '../../../../core/text/typography.js';
 import { spacing } from '../../../styles/theme.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
@@ -44,7 +45,7 @@ const DraftItem = ({ draft, index, isOnly, isExpanded, showsErrors, onChange, on
   ];
   const rowProps = {
     title,
-    description: lines.map((parts) => parts.join(' · ')).join('\n'),
+    description: lines.map((parts) => joinFacts(...parts)).join('\n'),
     right: <RouteThumbnail route={{ name: title, thumbnail: route.thumbnail }} />,
   };
   const updateDraft = (changes) => onChange(index, changes);

@@ -21,7 +21,7 @@ const PreviewHeader = ({
         </SecondaryText>
         {drafts.length > 1 && (
           <TextButton
-            label={isAllSelected ? 'Skip all' : 'Include all'}
+            label={isAllSelected ? 'Select none' : 'Select all'}
             onPress={() => onSelectAll(!isAllSelected)}
           />
         )}

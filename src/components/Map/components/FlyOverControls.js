@@ -2,7 +2,7 @@ import { Text } from 'react-native-paper';
 
 import FlyOverSlider from './FlyOverSlider.js';
 import MapSurface from './MapSurface.js';
-import { sizes, spacing } from '../../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../../styles/theme.js';
 import IconAction from '../../common/IconAction.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
@@ -34,10 +34,12 @@ const FlyOverControls = ({ flyOver, stops, onClose }) => {
         onPress={flyOver.togglePlayback}
       />
       <FlyOverSlider progress={flyOver.progress} valueText={distanceText} onSeek={flyOver.seekTo}>
-        <Text variant="titleSmall" numberOfLines={1}>
+        <Text variant="titleSmall" numberOfLines={1} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {describePosition(flyOver, stops)}
         </Text>
-        <SecondaryText variant="bodySmall">{distanceText}</SecondaryText>
+        <SecondaryText variant="bodySmall" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+          {distanceText}
+        </SecondaryText>
       </FlyOverSlider>
       <IconAction icon="close" label="Close fly-over" onPress={() => onClose()} />
     </MapSurface>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { radii, spacing } from '../../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, radii, spacing } from '../../../styles/theme.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 
 /** A bar as long as one grid cell, `bottom` points above the map's bottom edge. */
@@ -9,7 +9,11 @@ const GridScale = ({ label, cellSize, bottom, isSatellite }) => {
   const styles = useStyles();
   return (
     <View style={[styles.scale, { bottom }]}>
-      <Text testID="grid-scale" variant="labelMedium" style={styles.label}>
+      <Text
+        testID="grid-scale"
+        variant="labelMedium"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={styles.label}>
         {label}
         {isSatellite && ' · No satellite view on the grid'}
       </Text>

@@ -9,21 +9,23 @@ import IconAction from '../../common/IconAction.js';
 export const BUTTON_COLUMN_WIDTH = sizes.touchTarget + spacing.sm;
 /** The height below which the grid button wraps into a second column. */
 export const SINGLE_COLUMN_MIN_HEIGHT = 3 * BUTTON_COLUMN_WIDTH;
+const ZOOM_COLUMN_HEIGHT = 2 * sizes.touchTarget + spacing.md;
 
 /** The buttons in the map's bottom right corner. They wrap to the left on a short map. */
-const MapButtons = ({ cameraControl, isGrid, onToggleGrid }) => {
+const MapButtons = ({ viewport, cameraControl, isGrid, onToggleGrid }) => {
   const { camera, canReset, returnsToTarget, zoomBy, resetCamera } = cameraControl;
   const { colors } = useTheme();
+  const isSingleRow = viewport.height - viewport.top - viewport.bottom < ZOOM_COLUMN_HEIGHT;
   return (
     <View style={styles.buttons}>
-      <MapSurface>
+      <MapSurface style={isSingleRow && styles.zoomRow}>
         <IconAction
           icon="plus"
           label="Zoom in"
           disabled={camera.zoom >= MAX_ZOOM}
           onPress={() => zoomBy(1)}
         />
-        <Divider style={styles.divider} />
+        {!isSingleRow && <Divider style={styles.divider} />}
         <IconAction
           icon="minus"
           label="Zoom out"
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.md,
     pointerEvents: 'box-none',
   },
+  zoomRow: { flexDirection: 'row-reverse' },
   divider: { marginHorizontal: spacing.md },
 });
 
