@@ -40,7 +40,7 @@ test('acceptance 3: a 3 km drive keeps three stops with their positions, times a
 
   expectWithin(distanceM, 3000, 200);
   await expect(page.getByTestId('route-summary')).toHaveText(
-    /^(2\.[89]|3\.[0-2]) km · .* · 3 stops$/
+    /^(2\.[89]|3\.[0-2])\skm\s· .*\s· 3\sstops$/
   );
   expect(stops).toHaveLength(3);
   for (const [index, stop] of stops.entries()) {

@@ -1,5 +1,7 @@
 import { Linking } from 'react-native';
+import { Icon } from 'react-native-paper';
 
+import { sizes } from '../../styles/theme.js';
 import BrandBanner from '../common/BrandBanner.js';
 import Card from '../common/Card.js';
 import ListRow from '../common/ListRow.js';
@@ -26,6 +28,7 @@ const AboutScreen = ({ navigation }) => {
         <ListRow
           role="link"
           icon="map-outline"
+          right={<Icon source="open-in-new" size={sizes.icon} />}
           title="Roads and street names"
           description="© OpenStreetMap contributors, under the Open Database Licence"
           onPress={() => snackbar.runWithRetry(() => Linking.openURL(OSM_COPYRIGHT_URL))}

@@ -12,7 +12,7 @@ import ServiceFilter from './components/ServiceFilter.js';
 import { filterRoutes } from './filterRoutes.js';
 import { finishedRoutesAtom } from './finishedRoutesAtom.js';
 import { useRouteSelection } from './useRouteSelection.js';
-import { sizes } from '../../styles/theme.js';
+import { sizes, spacing } from '../../styles/theme.js';
 import DeleteRouteDialog from '../common/DeleteRouteDialog.js';
 
 const EMPTY_FILTER = { query: '', serviceType: null };
@@ -39,11 +39,15 @@ const RouteListScreen = () => {
         ) : (
           <SearchBar query={filter.query} onChange={(query) => setFilter({ ...filter, query })} />
         )}
-        <ServiceFilter
-          serviceType={filter.serviceType}
-          onChange={(serviceType) => setFilter({ ...filter, serviceType })}
-          onStartSelection={!selectedRoutes && routes.length > 0 ? () => selectRoutes([]) : null}
-        />
+        {allRoutes.length === 0 ? (
+          <View style={styles.spacer} />
+        ) : (
+          <ServiceFilter
+            serviceType={filter.serviceType}
+            onChange={(serviceType) => setFilter({ ...filter, serviceType })}
+            onStartSelection={!selectedRoutes && routes.length > 0 ? () => selectRoutes([]) : null}
+          />
+        )}
         <RouteRows
           routes={routes}
           selectedIds={selectedIds}
@@ -73,6 +77,7 @@ const RouteListScreen = () => {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  spacer: { height: spacing.md },
   column: { flex: 1, width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
 });
 

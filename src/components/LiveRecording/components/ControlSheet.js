@@ -29,7 +29,7 @@ const ControlSheet = ({ route, onPressStop, onFinish }) => {
 
 const useStyles = createStylesHook(({ colors }) => ({
   sheet: { backgroundColor: colors.surface, overflow: 'hidden' },
-  bottomSheet: { borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl },
+  bottomSheet: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
   sidePanel: { width: sizes.sidePanel, justifyContent: 'flex-end' },
   controls: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

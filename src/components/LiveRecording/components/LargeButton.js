@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
-import { radii, sizes, spacing } from '../../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '../../../styles/theme.js';
 
 const LargeButton = ({ label, icon, color, backgroundColor, onPress }) => (
   <TouchableRipple
@@ -12,7 +12,10 @@ const LargeButton = ({ label, icon, color, backgroundColor, onPress }) => (
     style={[styles.button, { backgroundColor }]}>
     <View style={styles.content}>
       <Icon source={icon} size={sizes.routeDisc} color={color} />
-      <Text variant="headlineMedium" maxFontSizeMultiplier={1.6} style={{ color }}>
+      <Text
+        variant="headlineMedium"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={{ color }}>
         {label}
       </Text>
     </View>

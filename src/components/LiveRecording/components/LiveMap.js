@@ -12,7 +12,7 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useRouteColor } from '../../hooks/useRouteColor.js';
 
 // The map continues under the rounded corners of the sheet.
-const SHEET_OVERLAP = radii.xl;
+const SHEET_OVERLAP = radii.lg;
 
 const LiveMap = ({ route, onPressStop }) => {
   const liveRecording = useAtomValue(liveRecordingAtom);

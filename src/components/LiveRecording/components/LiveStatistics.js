@@ -3,6 +3,7 @@ import { Text } from 'react-native-paper';
 
 import { SPEED_UNIT_LABELS, convertSpeed } from '../../../../core/text/formatQuantity.js';
 import { formatDuration } from '../../../../core/text/formatTime.js';
+import { MAX_PINNED_FONT_SCALE } from '../../../styles/theme.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useLiveProgress } from '../useLiveProgress.js';
@@ -21,10 +22,13 @@ const LiveStatistics = ({ route }) => {
     <View style={styles.row}>
       {statistics.map(([key, label, value]) => (
         <View key={key} accessible style={styles.statistic}>
-          <Text variant="titleLarge" maxFontSizeMultiplier={1.4} testID={`live-${key}`}>
+          <Text
+            variant="titleLarge"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            testID={`live-${key}`}>
             {value}
           </Text>
-          <SecondaryText variant="bodySmall" maxFontSizeMultiplier={1.4}>
+          <SecondaryText variant="bodySmall" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {label}
           </SecondaryText>
         </View>

@@ -24,6 +24,7 @@ const LiveStatus = ({ route }) => {
   if (writeError) {
     return (
       <Notice
+        pinned
         icon="content-save-alert-outline"
         title="Could not save"
         message="Free some space. Leave the app running."
@@ -33,11 +34,14 @@ const LiveStatus = ({ route }) => {
     );
   }
   if (isWaypointLimitReached) {
-    return <Notice message={RECORDING_MESSAGES.WAYPOINT_LIMIT_REACHED} style={styles.notice} />;
+    return (
+      <Notice pinned message={RECORDING_MESSAGES.WAYPOINT_LIMIT_REACHED} style={styles.notice} />
+    );
   }
   if (route.state === 'PAUSED') {
     return (
       <Notice
+        pinned
         tone="warning"
         icon="pause-circle-outline"
         title="Nothing is being recorded"

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { spacing } from '../../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, spacing } from '../../../styles/theme.js';
 import RouteDisc from '../../common/RouteDisc.js';
 import TopBar from '../../common/TopBar.js';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
@@ -12,7 +12,12 @@ const LiveTopBar = ({ route }) => (
   <TopBar>
     <View style={styles.row}>
       {!useIsNarrowLayout() && <RouteDisc name={route.name} serviceType={route.serviceType} />}
-      <Text variant="bodyLarge" role="heading" numberOfLines={1} style={styles.name}>
+      <Text
+        variant="bodyLarge"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={styles.name}>
         {route.name}
       </Text>
       <RecordingBadge route={route} />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 
-import { sizes, spacing } from '../../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../../styles/theme.js';
 import TextButton from '../../common/TextButton.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -31,10 +31,17 @@ const StopBanner = ({ route, onPressStop }) => {
 
   const summary = (
     <View aria-live="polite" testID="stop-banner" style={styles.summary}>
-      <Text variant="titleMedium" numberOfLines={1} style={styles.title}>
+      <Text
+        variant="titleMedium"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={styles.title}>
         {title}
       </Text>
-      <Text variant="bodyMedium" maxFontSizeMultiplier={1.4} style={styles.description}>
+      <Text
+        variant="bodyMedium"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={styles.description}>
         {description}
       </Text>
     </View>

@@ -9,6 +9,7 @@ const WaitingForGpsNotice = ({ style }) => {
   const openSettings = () => snackbar.runWithRetry(location.openSettings);
   return (
     <Notice
+      pinned
       tone="warning"
       icon="satellite-variant"
       title="Waiting for GPS"

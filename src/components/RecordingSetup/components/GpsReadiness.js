@@ -26,7 +26,7 @@ const GpsReadiness = () => {
     }
     if (!preview?.accuracyM || now - preview.receivedAt > MAX_PREVIEW_AGE_MS) {
       const description = 'You can start now. Stop times are saved without it.';
-      return { icon: 'crosshairs', title: 'Looking for GPS', description };
+      return { icon: 'crosshairs', title: 'Finding GPS', description };
     }
     const accuracy = `Accurate to ${formatDistance(preview.accuracyM)}`;
     return preview.accuracyM > MAX_ACCURACY_M

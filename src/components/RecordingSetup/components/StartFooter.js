@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 import { StyleSheet, View } from 'react-native';
 
 import { unfinishedRouteAtom } from '../../../state/selectors.js';
-import { spacing } from '../../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, spacing } from '../../../styles/theme.js';
 import {
   RECORDING_MESSAGES,
   describeRecordingError,
@@ -20,14 +20,18 @@ const StartFooter = ({ prompt, error, isValid, isStarting, onStart }) => {
     <View style={styles.column}>
       {isBlocked && (
         <Notice
+          pinned
           tone="warning"
           message={RECORDING_MESSAGES.RECORDING_IN_PROGRESS}
           action={{ label: 'Open it', onPress: () => navigation.navigate('LiveRecording') }}
         />
       )}
-      {error && <Notice message={describeRecordingError(error)} />}
+      {error && <Notice pinned message={describeRecordingError(error)} />}
       {prompt && !isBlocked ? (
-        <SecondaryText aria-live="polite" style={styles.prompt}>
+        <SecondaryText
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.prompt}>
           {prompt}
         </SecondaryText>
       ) : null}

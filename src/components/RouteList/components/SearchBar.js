@@ -3,10 +3,11 @@ import { TextInput, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
 import { MAX_ROUTE_NAME_LENGTH } from '../../../../core/limits.js';
-import { sizes, spacing } from '../../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../../styles/theme.js';
 import IconAction from '../../common/IconAction.js';
 import TopBar from '../../common/TopBar.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 
 const SearchBar = ({ query, onChange }) => {
   const styles = useStyles();
@@ -25,13 +26,14 @@ const SearchBar = ({ query, onChange }) => {
       <TextInput
         role="searchbox"
         aria-label="Search routes"
-        placeholder="Search routes"
+        placeholder={useIsNarrowLayout() ? 'Search' : 'Search routes'}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_ROUTE_NAME_LENGTH}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         value={query}
         onChangeText={onChange}
         style={styles.input}

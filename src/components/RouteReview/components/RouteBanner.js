@@ -4,8 +4,9 @@ import { Text } from 'react-native-paper';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { formatLocalTime, formatRoundedDuration } from '../../../../core/text/formatTime.js';
 import { formatService } from '../../../../core/text/routeLabels.js';
+import { joinFacts } from '../../../../core/text/typography.js';
 import { getSnapStatus } from '../../../services/roads/getSnapStatus.js';
-import { spacing } from '../../../styles/theme.js';
+import { MAX_PINNED_FONT_SCALE, spacing } from '../../../styles/theme.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useJob } from '../../hooks/useJob.js';
@@ -17,24 +18,31 @@ const RouteBanner = ({ route, children }) => {
   const styles = useStyles();
   const { formatDistance } = useFormatters();
   const snapJob = useJob('SNAP', route.id);
-  const totals = [
+  const totals = joinFacts(
     formatDistance(route.distanceM),
     formatRoundedDuration(route.durationS),
-    formatCount(route.stops.length, 'stop'),
-  ];
-  const facts = [
+    formatCount(route.stops.length, 'stop')
+  );
+  const facts = joinFacts(
     formatService(route),
     formatLocalTime(route.startedAt, route.utcOffsetMinutes, 'd MMM'),
-    SNAP_STATUS_LABELS[getSnapStatus(route, snapJob)],
-  ].filter(Boolean);
+    SNAP_STATUS_LABELS[getSnapStatus(route, snapJob)]
+  );
   return (
     <View style={styles.banner}>
       <View style={styles.text}>
-        <Text variant="titleMedium" testID="route-summary" style={styles.totals}>
-          {totals.join(' · ')}
+        <Text
+          variant="titleMedium"
+          testID="route-summary"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.totals}>
+          {totals}
         </Text>
-        <Text variant="bodyMedium" style={styles.facts}>
-          {facts.join(' · ')}
+        <Text
+          variant="bodyMedium"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.facts}>
+          {facts}
         </Text>
       </View>
       {children}

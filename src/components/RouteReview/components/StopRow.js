@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   button: { flex: 1, justifyContent: 'center', paddingRight: spacing.lg },
   cells: { flexDirection: 'row', alignItems: 'center' },
   stackedCells: { flexWrap: 'wrap', justifyContent: 'flex-end' },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   stackedName: { width: '100%' },
   stackedTime: { flexGrow: 1 },
   figure: { paddingLeft: spacing.xs, textAlign: 'right' },

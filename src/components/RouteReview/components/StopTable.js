@@ -13,6 +13,8 @@ import { useServices } from '../../hooks/useServices.js';
 import { computeColumns, layOutRows } from '../tableLayout.js';
 import { useLayoutHeight } from '../useLayoutHeight.js';
 
+const MIN_HEIGHT_FOR_PINNED_TOTALS = 640;
+
 /** The virtualised rows of `stopRows` (useStopRows) and the totals. `children` scroll above them. */
 const StopTable = ({
   route,
@@ -24,7 +26,7 @@ const StopTable = ({
   const [headerHeight, handleHeaderLayout] = useLayoutHeight(0);
   const color = useRouteColor(route.name);
   const { uses24HourClock } = useServices().device;
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const tableWidth = useIsWideLayout() ? sizes.sidePanel : width;
   const columns = useMemo(
     () => computeColumns({ tableWidth, fontScale, uses24HourClock }),
@@ -59,6 +61,8 @@ const StopTable = ({
     );
   }
 
+  const isShort = height / fontScale < MIN_HEIGHT_FOR_PINNED_TOTALS;
+  const totals = <TableTotals route={route} />;
   return (
     <>
       <FlatList
@@ -86,8 +90,9 @@ const StopTable = ({
             style={styles.emptyNotice}
           />
         }
+        ListFooterComponent={isShort ? totals : null}
       />
-      <TableTotals route={route} />
+      {!isShort && totals}
     </>
   );
 };

@@ -43,7 +43,7 @@ const TableSheetLayout = ({
       })}
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.controls}>
         {topBar}
-        {chips}
+        {!isExpanded && chips}
       </SafeAreaView>
       <Animated.View style={[styles.sheet, { height, paddingBottom: bottom }]}>
         <GestureDetector gesture={gesture}>

@@ -1,3 +1,4 @@
+import { isolateDirection } from '../../../../core/text/typography.js';
 import { describeEditError } from '../../../services/editing/describeEditError.js';
 import ConfirmDialog from '../../common/ConfirmDialog.js';
 import Notice from '../../common/Notice.js';
@@ -16,7 +17,7 @@ const DeleteStopDialog = ({ route, stop, onCancel, onDeleted }) => {
     <ConfirmDialog
       destructive
       title={`Delete stop ${stop.seq}?`}
-      message={`${stop.name} will be removed from this route. The path stays as it is.`}
+      message={`${isolateDirection(stop.name)} will be removed from this route. The path stays as it is.`}
       confirmLabel="Delete"
       disabled={deletion.isRunning}
       onConfirm={deletion.run}

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   chip: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    paddingLeft: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
 });

@@ -1,4 +1,5 @@
 import { formatRoundedDuration } from '../../../../core/text/formatTime.js';
+import { joinFacts } from '../../../../core/text/typography.js';
 import IconAction from '../../common/IconAction.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import TextField from '../../common/TextField.js';
@@ -35,9 +36,11 @@ const PassingTimeField = ({ route, stop, onStep, ...inputProps }) => {
       />
       {arrivalTime !== null && departureTime !== null && (
         <SecondaryText>
-          Arrived {formatTime(arrivalTime, route.utcOffsetMinutes)} · left{' '}
-          {formatTime(departureTime, route.utcOffsetMinutes)} · waited{' '}
-          {formatRoundedDuration((departureTime - arrivalTime) / 1000)}
+          {joinFacts(
+            `Arrived ${formatTime(arrivalTime, route.utcOffsetMinutes)}`,
+            `left ${formatTime(departureTime, route.utcOffsetMinutes)}`,
+            `waited ${formatRoundedDuration((departureTime - arrivalTime) / 1000)}`
+          )}
         </SecondaryText>
       )}
     </>

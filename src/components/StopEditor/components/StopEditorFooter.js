@@ -11,7 +11,7 @@ const StopEditorFooter = ({ route, stop, saving, disabled, onClose }) => {
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <View style={styles.footer}>
-      {saving.error && <Notice message={describeEditError(saving.error)} />}
+      {saving.error && <Notice pinned message={describeEditError(saving.error)} />}
       <View style={styles.buttons}>
         <ActionButton
           fill
