@@ -1,0 +1,187 @@
+// Visits every screen and dialog, and audits each in the light and the dark theme.
+import { randomUUID } from 'node:crypto';
+
+import { submitCredentials, submitLinkCode } from './support/account.js';
+import { chooseFormat, pickFile } from './support/files.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+import { addStop, fillSetup, getButton, getRouteRow } from './support/recording.js';
+import { getField, getMarkerCenter, openReview, openStopEditor } from './support/review.js';
+import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
+import { createPlanarRoute } from '../dev/testing/createPlanarRoute.js';
+import { createGpxText } from '../dev/testing/gpxFiles.js';
+import { PLANAR_RIDES } from '../dev/testing/planarRides.js';
+import { createOperator } from '../dev/testing/timetable.js';
+
+const MIN_TARGET_SIZE = 48;
+// Map pins are exempt: the stop table has a full-size target for each.
+const TARGET_SELECTOR = `:is(input, textarea, [role=button], [role=checkbox], [role=link],
+  [role=menuitem], [role=radio], [role=slider], [role=switch]):not([aria-label^="Map pin"]):visible`;
+
+const listSmallTargets = (page) =>
+  page
+    .locator(TARGET_SELECTOR)
+    .evaluateAll(
+      (elements, minSize) =>
+        elements
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+          .map((element) => element.ariaLabel ?? element.textContent),
+      MIN_TARGET_SIZE
+    );
+
+/** Waits for `expectedText`, then runs axe in both themes and measures the touch targets. */
+async function auditScreen(page, expectedText) {
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await expectAccessible(page);
+  }
+  expect(await listSmallTargets(page)).toEqual([]);
+}
+
+/** Presses, in turn, the topmost buttons whose names start with `labels`. */
+async function pressButtons(page, ...labels) {
+  for (const label of labels) {
+    const name = new RegExp(`^${label}`);
+    await page.getByRole('button', { name }).last().click();
+  }
+}
+
+async function auditDialog(page, openLabel, expectedText, closeLabel = 'Cancel') {
+  await pressButtons(page, openLabel);
+  await auditScreen(page, expectedText);
+  await pressButtons(page, closeLabel);
+}
+
+test('the first-launch and settings screens are accessible', async ({ openDevice }) => {
+  const { page } = await openDevice({ settings: {} });
+  await auditScreen(page, 'Never use your phone');
+  for (const [label, expectedText] of [
+    ['I understand', 'No routes yet'],
+    ['Settings', 'Default resolution'],
+    ['About', 'Version'],
+    ['Privacy policy', 'On your device'],
+  ]) {
+    await pressButtons(page, label);
+    await auditScreen(page, expectedText);
+  }
+});
+
+test('the recording screens and dialogs are accessible', async ({ openDevice }) => {
+  const device = await openDevice({ controls: { permission: 'DENIED' } });
+  const { page } = device;
+  await fillSetup(device);
+  await auditScreen(page, 'Resolution');
+  await auditDialog(page, 'Back', 'Discard changes?', 'Keep editing');
+  await auditDialog(page, 'Start', 'Open Settings', 'Not now');
+
+  // Only Android discloses the background request.
+  await page.evaluate(() => (window.stoptrace.services.device.platform = 'android'));
+  await device.setControls({ permission: 'WHILE_IN_USE' });
+  await auditDialog(page, 'Start', 'Record with the screen locked', 'Not now');
+  await auditDialog(page, 'Finish', 'Route too short', 'Keep recording');
+  await device.driveDistance(100);
+  await addStop(device);
+  await auditScreen(page, 'Records when locked');
+  await pressButtons(page, 'Pause');
+  await auditScreen(page, 'Nothing is being recorded');
+  await auditDialog(page, 'Finish', 'Finish this route?', 'Keep recording');
+  await pressButtons(page, 'Back');
+  await auditScreen(page, 'Open recording');
+});
+
+test('Route Review and its dialogs are accessible', async ({ device }) => {
+  const { page } = device;
+  await openReview(device, createPlanarRoute(PLANAR_RIDES.terminus));
+  const { x, y } = await getMarkerCenter(getButton(page, 'Map pin 1'));
+  await page.mouse.click(x + 60, y);
+  await auditScreen(page, 'Insert a stop here?');
+  await pressButtons(page, 'Cancel');
+  await page.getByRole('checkbox', { name: '1 suggested' }).click();
+  await auditScreen(page, 'Bus waited');
+  await auditDialog(page, 'Tidy up', 'Start at first stop', 'Done');
+  await page.getByRole('checkbox', { name: 'Fly-over' }).click();
+  await auditDialog(page, 'Pause fly-over', 'Next:', 'Close fly-over');
+  await pressButtons(page, 'More actions');
+  await auditScreen(page, 'Record the return trip');
+  await page.getByRole('menuitem', { name: 'Edit details' }).click();
+  await auditScreen(page, 'Route name');
+});
+
+test('Stop Editor and its dialogs are accessible', async ({ device }) => {
+  const { page } = device;
+  await openReview(device, createPlanarRoute(PLANAR_RIDES.lateTap));
+  await openStopEditor(device, 1);
+  await auditScreen(page, 'Move to where the bus stopped');
+  await getField(device, 'Latitude, longitude').fill('1.01, 30.01');
+  await auditDialog(page, 'Save', 'Far from the path', 'Keep editing');
+  await auditDialog(page, 'Next stop', 'Save changes?', 'Discard');
+  await auditDialog(page, 'Delete stop', 'Delete stop 2?');
+});
+
+test('the list, export and import screens are accessible', async ({ device }) => {
+  const { page } = device;
+  const { route, tracksById } = createFinishedRoute();
+  await device.addRoutes([{ route, tracksById }]);
+  await auditScreen(page, route.name);
+  await pressButtons(page, 'Select routes', 'Select all');
+  await auditScreen(page, '1 selected');
+  await auditDialog(page, 'Delete', `Delete ${route.name}?`);
+  await pressButtons(page, 'Export');
+  await chooseFormat(device, 'Draft GTFS feed');
+  await auditScreen(page, 'Not set yet');
+  await pressButtons(page, 'Continue', 'Save');
+  await auditScreen(page, 'Correct 2 fields');
+
+  await device.relaunch();
+  await pickFile(device, 'not GPX');
+  await auditScreen(page, 'Could not import');
+  const { waypoints } = tracksById[route.rawTrackId];
+  const text = createGpxText({ tracks: [{ segments: [waypoints] }], markers: [waypoints[20]] });
+  await pickFile(device, text, { buttonLabel: 'Choose another file' });
+  await auditScreen(page, '1 ride found');
+});
+
+test('a conflict and its comparison are accessible', async ({ device }) => {
+  const { page } = device;
+  const entry = createFinishedRoute();
+  const changes = { id: randomUUID(), name: 'Belmont Road', conflictOfRouteId: entry.route.id };
+  await device.addRoutes([entry, { route: { ...entry.route, ...changes } }]);
+  await getRouteRow(device, changes.name).click();
+  await auditScreen(page, 'Changed on two devices');
+  await auditDialog(page, 'Compare versions', 'Pick what to keep', 'Keep both');
+  await auditScreen(page, 'Both versions are kept');
+});
+
+test('the account screens and dialogs are accessible', async ({ openDevice }) => {
+  const operator = await createOperator();
+  const device = await openDevice({ controls: { isOffline: false } });
+  const { page } = device;
+  await pressButtons(page, 'Settings');
+  await auditDialog(page, 'Your account', 'need no account', 'Back');
+  await pressButtons(page, 'Timetable account');
+  await auditScreen(page, 'Link your scheduling account');
+  await auditDialog(page, 'Forgot password', 'Reset your password');
+  await submitCredentials(device, operator, 'Link');
+  await auditScreen(page, 'No uploads pending');
+  await auditDialog(page, 'Unlink', 'This device stops uploading');
+
+  await pressButtons(page, 'Back', 'Your devices');
+  await auditScreen(page, 'None yet');
+  await auditDialog(page, 'Sign out other devices', 'They stop syncing');
+  await pressButtons(page, 'Add a device');
+  await page.getByLabel('Password', { exact: true }).fill(operator.password);
+  await auditScreen(page, 'Enter your password');
+  await pressButtons(page, 'Get code');
+  await auditScreen(page, 'Your link code');
+  const code = await page.getByText(/^\w{4}-\w{4}-\w{4}$/).textContent();
+
+  await pressButtons(page, 'Done', 'Back', 'Your account');
+  await auditScreen(page, 'Signed in');
+  await auditDialog(page, 'Delete account', 'Delete your account?');
+  await auditDialog(page, 'Sign out$', 'Sign out?', 'Sign out');
+  await pressButtons(page, 'Sign in');
+  await submitLinkCode(device, code);
+  await auditScreen(page, 'Sign in to this account?');
+  await pressButtons(page, 'Cancel');
+  await auditScreen(page, 'Stoptrace account');
+});
