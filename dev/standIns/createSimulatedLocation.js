@@ -11,6 +11,8 @@ export function createSimulatedLocation({ bus, controls, onFixes, onOpenSettings
     if (isUpdating) await onFixes(fixes);
   }
   setInterval(deliverFixes, POLL_INTERVAL_MS);
+  // On a fast clock the last polled fix is seconds old, which would make a tapped stop estimated.
+  window.addEventListener('click', () => deliverFixes(), { capture: true });
 
   async function getAccess() {
     const { permission } = controls.getValue();
