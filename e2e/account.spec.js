@@ -146,6 +146,13 @@ test('adds a device by link code, then signs it out', async ({ openDevice }) => 
   expect(await tablet.getRoutes()).toHaveLength(2);
   await returnToRouteList(phone);
   await expect(getRouteRow(phone, '77 Broadway')).toContainText('Synced');
+
+  const signedOutNotice = tablet.page.getByText('Routes are not synced or uploaded.');
+  await returnToRouteList(tablet);
+  await expect(signedOutNotice).toBeVisible();
+  await getButton(tablet.page, 'Details').click();
+  await getButton(tablet.page, 'Stay signed out').click();
+  await expect(signedOutNotice).toHaveCount(0);
 });
 
 test('deletes the account and its cloud data only with its password', async ({ openDevice }) => {

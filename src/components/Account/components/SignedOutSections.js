@@ -35,7 +35,7 @@ const SignedOutSections = () => {
           tone="warning"
           title={`${expiredAccount.email} was signed out`}
           message="This happens when the password changes, another device signs this one out, or the account is deleted. Your routes are still here."
-          action={{ label: 'Dismiss', onPress: dismissExpiredAccount }}
+          action={{ label: 'Stay signed out', onPress: dismissExpiredAccount }}
         />
       )}
       <BannerCard

@@ -7,6 +7,7 @@ import { unreadableRouteCountAtom } from '../../../state/atoms.js';
 import { unfinishedRouteAtom } from '../../../state/selectors.js';
 import { spacing } from '../../../styles/theme.js';
 import Notice from '../../common/Notice.js';
+import SignedOutNotice from '../../status/SignedOutNotice.js';
 import SyncProgress from '../../status/SyncProgress.js';
 
 const ListHeader = () => {
@@ -15,6 +16,7 @@ const ListHeader = () => {
   return (
     <View style={styles.header}>
       {unfinishedRoute && <UnfinishedRouteCard route={unfinishedRoute} />}
+      <SignedOutNotice />
       <SyncProgress />
       {unreadableCount > 0 && (
         <Notice
