@@ -97,6 +97,16 @@ test('a suggested stop is hidden behind a chip, and can be dismissed or added', 
   await expect(getStopRows(device)).toHaveText([/07:48:00/, /07:50:00\s*1.2 km\s*2:00/]);
 });
 
+test('all suggested stops can be added in one edit', async ({ device }) => {
+  await openReview(device, createPlanarRoute(PLANAR_RIDES.terminus));
+  await getButton(device.page, 'Tidy up').click();
+  await confirmDialog(device, 'Add all');
+  await confirmDialog(device, 'Done');
+  await expect(getStopRows(device)).toHaveText([/07:48:00/, /07:50:00/]);
+  await getButton(device.page, 'Undo last change').click();
+  await expect(getStopRows(device)).toHaveCount(1);
+});
+
 test('tapping the path of a spur asks which pass the new stop is on', async ({ device }) => {
   const { page } = device;
   await openReview(device, createPlanarRoute(PLANAR_RIDES.spur));

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { confirmDialog, fillSetup, getButton, startRecording } from './support/recording.js';
+import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
 
 const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
 
@@ -94,4 +95,16 @@ test('settings survive a relaunch and apply to the next recording', async ({ dev
   await expect(page.getByText('mph')).toBeVisible();
   await expect(page.getByTestId('live-distance')).toHaveText('0 ft');
   expect(await device.getRoutes()).toMatchObject([{ resolution: 'HIGH' }]);
+});
+
+test('offers each recent route name once', async ({ device }) => {
+  const { page } = device;
+  const names = ['15 Belmont', '77 Broadway', '15 Belmont'];
+  await device.addRoutes(names.map((name) => createFinishedRoute({ name })));
+  await getButton(page, 'New route').click();
+  const recentNames = page.getByRole('group', { name: 'Recent route names' });
+  await expect(recentNames.getByRole('button')).toHaveCount(2);
+  await getButton(recentNames, '77 Broadway').click();
+  await expect(page.getByRole('textbox', { name: 'Route name' })).toHaveValue('77 Broadway');
+  await expectAccessible(page);
 });

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 
 import BackgroundDisclosureDialog from './components/BackgroundDisclosureDialog.js';
 import GpsReadiness from './components/GpsReadiness.js';
+import RecentNames from './components/RecentNames.js';
 import ResolutionField from './components/ResolutionField.js';
 import StartFooter from './components/StartFooter.js';
 import { useRecordingStart } from './useRecordingStart.js';
@@ -48,7 +49,9 @@ const RecordingSetupScreen = ({ navigation, route: { params } }) => {
           onStart={() => start.run({ ...values, resolution: fields.resolution })}
         />
       }>
-      <RouteFieldsForm fields={fields} errors={{ name: nameError }} onChange={setFields} />
+      <RouteFieldsForm fields={fields} errors={{ name: nameError }} onChange={setFields}>
+        <RecentNames onSelect={(name) => setFields({ ...fields, name })} />
+      </RouteFieldsForm>
       <ResolutionField
         value={fields.resolution}
         onChange={(resolution) => setFields({ ...fields, resolution })}

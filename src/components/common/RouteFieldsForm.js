@@ -13,8 +13,9 @@ import { spacing } from '../../styles/theme.js';
 /**
  * Edits `fields`: { name, serviceType, direction, session }. `onChange` receives all of the
  * updated fields. `errors` maps a field name to its message, as validateRouteFields returns it.
+ * `children` stand under the name field.
  */
-const RouteFieldsForm = ({ fields, errors = {}, onChange }) => {
+const RouteFieldsForm = ({ fields, errors = {}, onChange, children }) => {
   const updateFields = (changes) => onChange({ ...fields, ...changes });
   const handleServiceTypeChange = (serviceType) => {
     if (serviceType !== fields.serviceType) {
@@ -42,6 +43,7 @@ const RouteFieldsForm = ({ fields, errors = {}, onChange }) => {
           ) : null
         }
       />
+      {children}
       <ChoiceField
         label="Service"
         options={SERVICE_TYPE_LABELS}

@@ -98,6 +98,15 @@ export function createRouteEditor({ store, routes, database, clock, createId }) 
         dwellEdits.acceptSuggestion(route, suggestion, createId(), now)
       ),
 
+    acceptSuggestions: (routeId, suggestions) =>
+      applyEdit('ADD_STOPS', routeId, (route, { now }) =>
+        suggestions.reduce(
+          (editedRoute, suggestion) =>
+            dwellEdits.acceptSuggestion(editedRoute, suggestion, createId(), now),
+          route
+        )
+      ),
+
     dismissSuggestions: (routeId, suggestions) =>
       applyEdit('DISMISS_SUGGESTIONS', routeId, (route) =>
         dwellEdits.dismissSuggestions(route, suggestions)

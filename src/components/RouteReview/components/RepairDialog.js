@@ -45,11 +45,18 @@ const RepairDialog = ({ route, tracks, suggestions, onClose }) => {
         {suggestions.length > 0 && (
           <ListRow
             title={formatCount(suggestions.length, 'suggested stop')}
+            description="Dismiss red lights and queues in the table, then add the rest."
             right={
-              <TextButton
-                label="Dismiss all"
-                onPress={() => run(editor.dismissSuggestions, suggestions)}
-              />
+              <View>
+                <TextButton
+                  label="Add all"
+                  onPress={() => run(editor.acceptSuggestions, suggestions)}
+                />
+                <TextButton
+                  label="Dismiss all"
+                  onPress={() => run(editor.dismissSuggestions, suggestions)}
+                />
+              </View>
             }
           />
         )}
