@@ -41,7 +41,10 @@ const RouteRow = ({ route, heading, isSelected, onToggle, onDelete }) => {
         onSwipeableOpenStartDrag={() => setIsSwiping(true)}
         onSwipeableClose={() => setIsSwiping(false)}
         onSwipeableWillOpen={() => onDelete([route])}
-        onSwipeableOpen={(direction, swipeable) => swipeable.close()}>
+        onSwipeableOpen={(_, swipeable) => {
+          setIsSwiping(false);
+          swipeable.close();
+        }}>
         <TouchableRipple
           role={isSelecting ? 'checkbox' : 'button'}
           aria-checked={isSelected}
