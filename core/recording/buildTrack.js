@@ -1,15 +1,14 @@
 import { chunk, noop, sumBy } from 'es-toolkit';
 
-import { isUsableFix } from './createFixFilter.js';
+import { applyDefaultAccuracy, isUsableFix } from './createFixFilter.js';
 import { createSegmentBuilder, normalizeFix } from './createSegmentBuilder.js';
 import { convertNodes, joinTracks } from './segmentTracks.js';
 
-export const DEFAULT_ACCURACY_M = 10;
 const BATCH_SIZE = 2000;
 
 function prepareFixes(fixes) {
   return fixes
-    .map((fix) => (fix.accuracyM == null ? { ...fix, accuracyM: DEFAULT_ACCURACY_M } : fix))
+    .map(applyDefaultAccuracy)
     .filter(isUsableFix)
     .map((fix) => normalizeFix(fix, Math.round(fix.fixTimestamp)))
     .sort((first, second) => first.recordedAt - second.recordedAt);
@@ -17,8 +16,7 @@ function prepareFixes(fixes) {
 
 /**
  * Resolves to { waypoints, dwells, rejectedFixCount }: what recording `fixLists` would give, with
- * one list per segment, in time order. A fix without accuracyM counts as DEFAULT_ACCURACY_M.
- * `onProgress(fraction)` is awaited after every batch.
+ * one list per segment, in time order. `onProgress(fraction)` is awaited after every batch.
  */
 export async function buildTrack(fixLists, resolution, onProgress = noop) {
   const fixCount = sumBy(fixLists, (fixes) => fixes.length);

@@ -53,10 +53,14 @@ test('does not take jitter for turns when the heading is unknown', async () => {
   expect((await buildTrack([fixes], 'LOW')).waypoints.length).toBeLessThan(70);
 });
 
-test.each([2, 10])('sees no dwell at %d m/s when the speed is reported as 0', async (speedMps) => {
+test.each([
+  [2, 0],
+  [10, 0],
+  [10, 0.2],
+])('sees no dwell at %d m/s when the speed is reported as %d', async (speedMps, reportedMps) => {
   const fixes = createFixEvents(0, 200, (timeS) => ({
     eastM: speedMps * timeS,
-    speedMps: timeS < 50 ? speedMps : 0,
+    speedMps: timeS < 50 ? speedMps : reportedMps,
   }));
   const track = await buildTrack([fixes], 'MEDIUM');
   expect(track.dwells).toEqual([]);
@@ -83,6 +87,24 @@ test('estimates an arrival that fell in a gap', async () => {
   expect(dwells).toMatchObject([{ arrivalTime: getPlanarTime(35) }]);
 });
 
+test('times a halt between fixes 5 s apart from their speeds', async () => {
+  const fixes = range(0, 51, 5).map((timeS) => {
+    const movingS = Math.min(0, timeS - 11) + Math.max(0, timeS - 39);
+    const speedMps = Math.abs(movingS);
+    return createFixEvent(timeS, { eastM: (movingS * speedMps) / 2, speedMps });
+  });
+  expect((await buildTrack([fixes], 'MEDIUM')).dwells).toMatchObject([
+    { arrivalTime: getPlanarTime(11), departureTime: getPlanarTime(39) },
+  ]);
+});
+
+test('allows for acceleration when the bus entered the gap slowly', async () => {
+  const slowFixes = createFixEvents(0, 20, (timeS) => ({ eastM: 2 * timeS, speedMps: 2 }));
+  const haltedFixes = createFixEvents(60, 70, () => ({ eastM: 228, speedMps: 0 }));
+  const { dwells } = await buildTrack([[...slowFixes, ...haltedFixes]], 'MEDIUM');
+  expect(dwells).toMatchObject([{ arrivalTime: getPlanarTime(47) }]);
+});
+
 test('keeps sparse fixes, and finds a dwell between two at one position', async () => {
   const fixes = [0, 500, 500, 1000].map((eastM, index) =>
     createFixEvent(60 * index, { eastM, accuracyM: null, speedMps: null, headingDeg: null })
@@ -92,6 +114,15 @@ test('keeps sparse fixes, and finds a dwell between two at one position', async 
   expect(dwells).toMatchObject([
     { arrivalTime: getPlanarTime(60), departureTime: getPlanarTime(120) },
   ]);
+});
+
+test('keeps a spur when the receiver repeats each position three times', async () => {
+  const fixes = createFixEvents(0, 60, (timeS) => ({
+    eastM: 300 - Math.abs(300 - 30 * Math.floor(timeS / 3)),
+    speedMps: null,
+    headingDeg: null,
+  }));
+  expect(getLengthM(await buildTrack([fixes], 'MEDIUM'))).toBeCloseTo(600, 0);
 });
 
 test('crosses the antimeridian', async () => {

@@ -7,8 +7,9 @@ const STEP_TOLERANCE_MS = 1500;
 /**
  * Relates the receiver's clock to the phone's during one segment that began at `startedAt`.
  * Receiver time is fixTimestamp with clock steps removed; adding getOffsetMs() gives phone time.
+ * `fitsTrack(fix, receiverTime)` tells a late fix from a misdated one, or returns null.
  */
-export function createClockEstimator(startedAt) {
+export function createClockEstimator(startedAt, fitsTrack) {
   let offsetMs = Infinity;
   // A lower offset would date a fix that is known not to be cached before startedAt.
   let minOffsetMs = -Infinity;
@@ -39,10 +40,10 @@ export function createClockEstimator(startedAt) {
 
   /**
    * Updates the offset from one non-empty delivery. Returns the receiver time of each of
-   * `fixTimestamps`; the caller drops those whose phone time is outside [startedAt, receivedAt].
+   * `fixes`; the caller drops those whose phone time is outside [startedAt, receivedAt].
    */
-  function convertTimestamps(fixTimestamps, receivedAt) {
-    const times = fixTimestamps.map((fixTimestamp) => Math.round(fixTimestamp) + stepMs);
+  function convertTimestamps(fixes, receivedAt) {
+    const times = fixes.map(({ fixTimestamp }) => Math.round(fixTimestamp) + stepMs);
     let newestTime = -Infinity;
     let newestPossibleTime = -Infinity;
     for (const time of times) {
@@ -51,7 +52,10 @@ export function createClockEstimator(startedAt) {
     }
     offsetMs = Math.min(offsetMs, receivedAt - newestPossibleTime);
 
-    if (newestPossibleTime + offsetMs >= Math.max(startedAt, receivedAt - MAX_LATENCY_MS)) {
+    const isPlausible =
+      fitsTrack(fixes[times.indexOf(newestTime)], newestTime) ??
+      newestPossibleTime + offsetMs >= Math.max(startedAt, receivedAt - MAX_LATENCY_MS);
+    if (isPlausible) {
       stepCandidate = null;
       if (minOffsetMs === -Infinity) updateWarmUp(newestTime, receivedAt);
       return times;

@@ -1,8 +1,8 @@
 import { createClockEstimator } from './createClockEstimator.js';
-import { isUsableFix } from './createFixFilter.js';
+import { applyDefaultAccuracy, isUsableFix } from './createFixFilter.js';
 import { createSegmentBuilder, normalizeFix } from './createSegmentBuilder.js';
 import { convertNodes, shiftTrack } from './segmentTracks.js';
-import { interpolatePoint } from '../geo/sphere.js';
+import { computeDistanceM, interpolatePoint } from '../geo/sphere.js';
 import { findIndexAtTime } from '../track/waypoints.js';
 
 /**
@@ -10,10 +10,34 @@ import { findIndexAtTime } from '../track/waypoints.js';
  * better clock offset corrects the whole segment at no cost. Its interface is in phone time.
  */
 export function createLiveSegment({ segmentIndex, startedAt, resolution, maxWaypointCount }) {
-  const { convertTimestamps, getOffsetMs } = createClockEstimator(startedAt);
+  const { convertTimestamps, getOffsetMs } = createClockEstimator(startedAt, fitsTrack);
   const builder = createSegmentBuilder(resolution);
   const { nodes, recentFixes } = builder;
+  // A receiver that reports accuracies omits one only from an invalid fix.
+  let hasAccuracySource = false;
   const getWaypointCount = () => Math.min(nodes.length, maxWaypointCount);
+
+  function interpolatePosition(receiverTime) {
+    const points = recentFixes[0]?.recordedAt <= receiverTime ? recentFixes : nodes;
+    const index = findIndexAtTime(points, receiverTime);
+    if (index === points.length) return null;
+    const to = points[index];
+    const from = points[index - 1] ?? to;
+    const intervalMs = to.recordedAt - from.recordedAt;
+    return interpolatePoint(from, to, (receiverTime - from.recordedAt) / (intervalMs || 1));
+  }
+
+  /**
+   * Returns whether `fix` is at least as near to the track at `receiverTime` as to the track's end,
+   * or null if the track does not cover that time.
+   */
+  function fitsTrack(fix, receiverTime) {
+    const lastFix = recentFixes.at(-1);
+    const isCovered = receiverTime <= lastFix?.recordedAt && receiverTime >= nodes[0].recordedAt;
+    if (!isCovered || !isUsableFix(fix)) return null;
+    const position = interpolatePosition(receiverTime);
+    return computeDistanceM(fix, position) <= computeDistanceM(fix, lastFix) + fix.accuracyM;
+  }
 
   return {
     segmentIndex,
@@ -27,11 +51,12 @@ export function createLiveSegment({ segmentIndex, startedAt, resolution, maxWayp
     addFixes(fixes, receivedAt, endTime) {
       const timedFixes = fixes.filter(({ fixTimestamp }) => Number.isFinite(fixTimestamp));
       if (timedFixes.length === 0) return nodes.length;
-      const fixTimestamps = timedFixes.map((fix) => fix.fixTimestamp);
-      const times = convertTimestamps(fixTimestamps, receivedAt);
+      const times = convertTimestamps(timedFixes, receivedAt);
       const maxTime = Math.min(receivedAt, endTime) - getOffsetMs();
+      hasAccuracySource ||= timedFixes.some(({ accuracyM }) => accuracyM > 0);
+      const ratedFixes = hasAccuracySource ? timedFixes : timedFixes.map(applyDefaultAccuracy);
       const usableFixes = [];
-      timedFixes.forEach((fix, index) => {
+      ratedFixes.forEach((fix, index) => {
         if (times[index] <= maxTime && isUsableFix(fix)) {
           usableFixes.push(normalizeFix(fix, times[index]));
         }
@@ -59,16 +84,6 @@ export function createLiveSegment({ segmentIndex, startedAt, resolution, maxWayp
     isFixRejected: builder.isFixRejected,
 
     /** Returns the interpolated { lat, lon } at `time`, or null until a later fix is known. */
-    estimatePosition(time) {
-      const receiverTime = time - getOffsetMs();
-      const points = recentFixes[0]?.recordedAt <= receiverTime ? recentFixes : nodes;
-      const index = findIndexAtTime(points, receiverTime);
-      if (index === points.length) return null;
-      const to = points[index];
-      const from = points[index - 1] ?? to;
-      const intervalMs = to.recordedAt - from.recordedAt;
-      const fraction = (receiverTime - from.recordedAt) / (intervalMs || 1);
-      return interpolatePoint(from, to, fraction);
-    },
+    estimatePosition: (time) => interpolatePosition(time - getOffsetMs()),
   };
 }

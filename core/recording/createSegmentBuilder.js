@@ -1,4 +1,5 @@
-import { createFixFilter, MAX_SPEED_MPS, REORDER_WINDOW_SIZE } from './createFixFilter.js';
+import { MAX_SPEED_MPS } from './classifyFix.js';
+import { createFixFilter, REORDER_WINDOW_SIZE } from './createFixFilter.js';
 import { estimateMotion, NEIGHBOR_COUNT } from './estimateMotion.js';
 import { getFinalNode, INITIAL_SELECTION, selectWaypoints } from './selectWaypoints.js';
 import { findIndexAtTime } from '../track/waypoints.js';

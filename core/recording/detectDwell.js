@@ -1,6 +1,6 @@
-// A candidate is a possible dwell in progress: its mean position (lat, lon, weight), its first and
-// last stationary sample (arrival, departure), the time of the last sample within the drift
-// radius (inlierTime), and the distance that the vehicle has travelled since departure (travelM).
+// A candidate is a possible dwell in progress: its weighted mean (lat, lon, accuracyM, weight), its
+// first and last stationary sample (arrival, departure), the time of the last sample within the
+// drift radius (inlierTime), and the distance travelled since departure (travelM).
 import { computeDistanceM, interpolatePoint } from '../geo/sphere.js';
 
 const MIN_DWELL_MS = 3000;
@@ -28,6 +28,7 @@ function createCandidate(sample) {
     lat: sample.lat,
     lon: sample.lon,
     weight: getWeight(sample),
+    accuracyM: sample.accuracyM,
     arrival: sample,
     departure: sample,
     inlierTime: sample.recordedAt,
@@ -50,11 +51,13 @@ function addStationarySample(candidate, sample) {
   // Huber weighting bounds the influence of a reflected signal on the mean.
   const sampleWeight = getWeight(sample) * Math.min(1, radiusM / distanceM);
   const weight = candidate.weight + sampleWeight;
-  const { lat, lon } = interpolatePoint(candidate, sample, sampleWeight / weight);
+  const fraction = sampleWeight / weight;
+  const { lat, lon } = interpolatePoint(candidate, sample, fraction);
   return {
     lat,
     lon,
     weight,
+    accuracyM: candidate.accuracyM + (sample.accuracyM - candidate.accuracyM) * fraction,
     arrival: candidate.arrival,
     departure: sample,
     inlierTime,

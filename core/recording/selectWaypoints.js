@@ -3,7 +3,7 @@
 // position, one at arrival and one at departure; the second has isDwellEnd set.
 import { clamp } from 'es-toolkit';
 
-import { detectDwell, getDriftRadiusM, isDwell } from './detectDwell.js';
+import { detectDwell, isDwell } from './detectDwell.js';
 import { inferGapSample } from './inferGapSample.js';
 import { computeAngleDifferenceDeg, computeBearingDeg, computeDistanceM } from '../geo/sphere.js';
 
@@ -35,7 +35,6 @@ function appendNode(previous, sample, dwell = null, isDwellEnd = false) {
     speedMps: dwell ? 0 : measuredSpeedMps,
     altitudeM: sample.altitudeM,
     headingDeg: sample.headingDeg,
-    isSpeedMeasured: sample.isSpeedMeasured,
     isDwellEnd,
     previous,
     index: previous ? previous.index + 1 : 0,
@@ -45,8 +44,7 @@ function appendNode(previous, sample, dwell = null, isDwellEnd = false) {
 
 /** Returns whether `point`, a sample or a node, cannot be told apart from drift around `dwell`. */
 function isDrift(point, dwell) {
-  const radiusM = point.isSpeedMeasured ? point.accuracyM : getDriftRadiusM(point);
-  return computeDistanceM(point, dwell) < radiusM;
+  return computeDistanceM(point, dwell) < Math.hypot(point.accuracyM, dwell.accuracyM);
 }
 
 function appendDwell(nodeBeforeDwell, dwell) {
@@ -71,7 +69,8 @@ function isPathBreak(lastSample, sample) {
 
 function applySpacingRule({ lastNode, lastSample }, sample, baseSpacingM) {
   if (!lastNode) return appendNode(null, sample);
-  if (lastNode.isDwellEnd && isDrift(sample, lastNode)) return lastNode;
+  const isAtDwell = (point) => lastNode.isDwellEnd && isDrift(point, lastNode);
+  if (isAtDwell(sample)) return lastNode;
 
   const isTurn =
     sample.speedMps >= MIN_TURN_SPEED_MPS &&
@@ -81,7 +80,9 @@ function applySpacingRule({ lastNode, lastSample }, sample, baseSpacingM) {
   if (!isTurn && computeDistanceM(lastNode, sample) < spacingM) return lastNode;
 
   const keepsLastSample =
-    lastSample.recordedAt > lastNode.recordedAt && isPathBreak(lastSample, sample);
+    lastSample.recordedAt > lastNode.recordedAt &&
+    !isAtDwell(lastSample) &&
+    isPathBreak(lastSample, sample);
   return appendNode(keepsLastSample ? appendNode(lastNode, lastSample) : lastNode, sample);
 }
 

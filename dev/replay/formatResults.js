@@ -1,6 +1,7 @@
 import { omit } from 'es-toolkit';
 
 import { describeFileError } from '../../core/formats/describeFileError.js';
+import { MAX_WAYPOINT_COUNT } from '../../core/limits.js';
 import { suggestStops } from '../../core/recording/suggestStops.js';
 import { createTestDevice } from '../testing/createTestDevice.js';
 
@@ -19,6 +20,11 @@ export function describeReplayError(error) {
 export function createReport({ results, snapDurationMs, stopErrors }) {
   const [{ route, snapStatus, rawTrack, snappedTrack }] = results;
   const warnings = [...new Set(stopErrors.map(describeReplayError))];
+  if (rawTrack.waypoints.length >= MAX_WAYPOINT_COUNT) {
+    warnings.push(
+      `Recording paused at ${MAX_WAYPOINT_COUNT} points, the most that a route can hold.`
+    );
+  }
   if (results.length > 1) warnings.push(`This is the first of ${results.length} tracks.`);
   return {
     route: { ...omit(route, ['stops', 'thumbnail', 'local']), snapStatus },

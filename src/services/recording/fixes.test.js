@@ -61,11 +61,28 @@ describe('standing still', () => {
     }
   });
 
+  test.each([3, 5, 15])('adds under 10 m with a fix every %d s', async (intervalS) => {
+    for (const noise of noiseModels) {
+      const fixes = createFixEvents(0, 420, createWanderingMotion([60, 360], noise));
+      const sparseFixes = fixes.filter((_, timeS) => timeS % intervalS === 0);
+      const { route, dwells } = await recordRide(sparseFixes, 'HIGH');
+      expect(Math.abs(route.distanceM - 1200)).toBeLessThan(10);
+      expect(dwells).toHaveLength(1);
+    }
+  });
+
   test.each(RESOLUTIONS)('adds under 10 m when the bus never moves at %s', async (resolution) => {
     for (const noise of noiseModels) {
       const fixes = createFixEvents(0, 300, createWanderingMotion([0, 300], noise));
       expect((await recordRide(fixes, resolution)).route.distanceM).toBeLessThan(10);
     }
+  });
+});
+
+describe('accuracy', () => {
+  test('records from a receiver that never reports it', async () => {
+    const { route } = await recordRide(createFixEvents(0, 100, () => ({ accuracyM: null })));
+    expect(route.distanceM).toBe(1000);
   });
 });
 
@@ -94,6 +111,32 @@ describe('jumps', () => {
     const { route, waypoints } = await recordRide(fixes, 'HIGH');
     expect(Math.abs(route.distanceM - 1000)).toBeLessThanOrEqual(10);
     expect(new Set(waypoints.map(({ lat }) => lat)).size).toBe(1);
+  });
+
+  test.each([10, null])('removes 6 s of reflected fixes when the speed is %s', async (speedMps) => {
+    const fixes = createFixEvents(0, 100, (timeS) => ({
+      northM: timeS >= 40 && timeS < 46 ? 40 : 0,
+      accuracyM: 18,
+      speedMps,
+    }));
+    const { route } = await recordRide([...fixes, createEvent('addStop', 43)], 'HIGH');
+    expect(route.distanceM).toBe(1000);
+    expect(route.stops[0].positionSource).toBe('ESTIMATED');
+    expect(computeDistanceM(route.stops[0], createFixEvent(43))).toBeLessThan(1);
+  });
+
+  test('restores the first fixes once the run that outnumbered them proves wrong', async () => {
+    const fixes = createFixEvents(0, 100, (timeS) => ({
+      northM: timeS >= 10 && timeS < 25 ? 9000 : 0,
+    }));
+    const { route } = await recordRide([...fixes, createEvent('addStop', 5)]);
+    expect(route.distanceM).toBe(1000);
+    expect(route.stops[0]).toMatchObject({ offsetM: 50, positionSource: 'FIX' });
+  });
+
+  test('removes a first fix 150 m off when the speed is unknown', async () => {
+    const fixes = createFixEvents(0, 101, (timeS) => ({ northM: timeS ? 0 : 150, speedMps: null }));
+    expect((await recordRide(fixes)).route.distanceM).toBe(1000);
   });
 
   test('removes a bad first fix after an outage', async () => {
@@ -135,6 +178,7 @@ describe('clocks', () => {
     [100, -ROLLOVER_MS],
     [100, -180000],
     [100, 180000],
+    [100, -18000],
   ])('continues when, at %d s, the receiver clock steps by %d ms', async (stepS, shiftMs) => {
     const { route, waypoints } = await recordRide([
       ...fixes.slice(0, stepS),
@@ -188,6 +232,13 @@ describe('delivery', () => {
       expect((await recordRide(lateFixes)).waypoints).toEqual(expected.waypoints);
     }
   );
+
+  test('does not take repeats that are all 90 s late for a clock step', async () => {
+    const fixes = createFixEvents(0, 200);
+    const repeats = fixes.map((fix) => ({ ...fix, receivedAt: fix.receivedAt + 90500 }));
+    const { waypoints } = await recordRide([...fixes, ...repeats]);
+    expect(waypoints).toEqual((await recordRide(fixes)).waypoints);
+  });
 
   test('records through a 6-minute outage and marks it', async () => {
     const device = await createTestDevice();
