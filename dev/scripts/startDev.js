@@ -1,6 +1,7 @@
 // npm run dev -- [--lan] [--town DIRECTORY] [--no-backend]
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import { requireFirebaseCli, requireFreePort, requireNodeVersion } from './prerequisites.js';
@@ -12,12 +13,21 @@ const { ROOT_DIRECTORY, startProcess, stopProcesses } = await import('./processe
 const { startBackend } = await import('./startBackend.js');
 const { loadTown } = await import('../town/loadTown.js');
 
+const POLL_INTERVAL_MS = 250;
+
 /** Writes the town in `directory` where Expo serves it, and returns its URL. */
 async function publishTown(directory) {
   const publicDirectory = path.join(ROOT_DIRECTORY, 'dev/public');
   mkdirSync(publicDirectory, { recursive: true });
   writeFileSync(path.join(publicDirectory, 'town.json'), JSON.stringify(await loadTown(directory)));
   return '/town.json';
+}
+
+/** Prints the app's address as soon as Expo answers at it. */
+async function announceWebServer() {
+  const url = getLocalUrl('web');
+  while (!(await fetch(`${url}/status`).catch(() => null))) await delay(POLL_INTERVAL_MS);
+  console.log(`Stoptrace: ${url} (Ctrl-C stops everything)`);
 }
 
 async function startDev({ lan: isLan, town: townDirectory, 'no-backend': isBackendSkipped }) {
@@ -34,7 +44,7 @@ async function startDev({ lan: isLan, town: townDirectory, 'no-backend': isBacke
   startProcess('expo', ['start', 'dev', '--dev-client', '--port', String(port), hostOption], {
     env: { EXPO_PUBLIC_TOWN_URL: townUrl, NODE_OPTIONS: '--dns-result-order=ipv4first' },
   }).exitCode.then(stopProcesses);
-  console.log(`Stoptrace: ${getLocalUrl('web')} (Ctrl-C stops everything)`);
+  announceWebServer();
   if (isBackendSkipped) return;
 
   await startBackend({

@@ -54,6 +54,7 @@ const SignedOutSections = () => {
             icon="delete-outline"
             color={colors.error}
             title="Delete guest ID"
+            right={null}
             onPress={() => setIsConfirming(true)}
           />
         </Card>
