@@ -111,8 +111,9 @@ describe.each(Object.keys(CALLERS))('as %s', (callerName) => {
 
   test('no query spans users', async () => {
     const firestore = CALLERS[callerName](userId).firestore();
-    for (const name of ['devices', 'routes', 'trackParts'])
+    for (const name of ['devices', 'routes', 'trackParts']) {
       await assertFails(firestore.collectionGroup(name).get());
+    }
   });
 });
 
