@@ -140,8 +140,9 @@ test('adds a device by link code, then signs it out', async ({ openDevice }) => 
   await phone.page.getByRole('button', { name: 'Sign out other devices' }).click();
   await confirmWithPassword(phone, user.password, 'Sign them out');
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
-  for (const device of [phone, tablet])
+  for (const device of [phone, tablet]) {
     await device.addRoutes([createFinishedRoute({ name: '77 Broadway' })]);
+  }
   await expect(tablet.page.getByText(`${user.email} was signed out`)).toBeVisible();
   expect(await tablet.getRoutes()).toHaveLength(2);
   await returnToRouteList(phone);

@@ -26,8 +26,9 @@ export function createBrowserBackend(deviceName, controls) {
   const requireNetwork =
     (operation) =>
     async (...parameters) => {
-      if (controls.getValue().isOffline)
+      if (controls.getValue().isOffline) {
         throw new AppError('NETWORK_UNAVAILABLE', 'isOffline is set');
+      }
       await requireSeededBackend();
       return operation(...parameters);
     };
