@@ -5,13 +5,16 @@ import { AppError } from '../AppError.js';
 
 const MAX_TEXT_LENGTH = 120;
 const DIGIT_COUNT = 7;
-const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
+const NUMBER = String.raw`(\d+(?:[.,]\d+)?|\.\d+)`;
 const ANGLE_PATTERN = new RegExp(
   `^([nsew])? ?([+-])? ?${NUMBER}(?:(?: ?° ?| )${NUMBER}(?:(?: ?' ?| )${NUMBER} ?"?| ?')?| ?°)? ?([nsew])?$`
 );
 const SEPARATOR_PATTERN = / ?[,;/] ?| /g;
 // The first angle of a pair that only its hemisphere letters separate, as in 45.5N122.7W.
 const UNSEPARATED_ANGLE_PATTERN = /^[nsew][^a-z ,;/]+(?=[nsew])|^[^a-z ]+[nsew](?=\d.*[nsew]$)/;
+// Brackets, trailing punctuation, and the scheme and zoom or uncertainty of a geo URI.
+const WRAPPER_PATTERN = /^(?:geo:|[([@ ])+|(?:\?z|;u)=[\d.]+$|[)\].,; ]+$/g;
+const LABELS_PATTERN = /^lat(?:itude)?[ :=]*(.+?) ?(?:lon|lng|long|longitude)\b[ :=]*/;
 
 /** Returns { degrees, axis, errorCode } for one latitude or longitude, or null if it is not one. */
 function parseAngle(text) {
@@ -73,7 +76,9 @@ export function parseCoordinates(text) {
   const createError = (code) =>
     new AppError(code, `text is not a position: ${text.slice(0, MAX_TEXT_LENGTH)}`);
   if (text.length > MAX_TEXT_LENGTH) throw createError('COORDINATES_UNREADABLE');
-  const normalizedText = normalizeNumericText(text).replace(/^(?:geo:|[([@ ])+|[)\].,; ]+$/g, '');
+  const normalizedText = normalizeNumericText(text)
+    .replace(WRAPPER_PATTERN, '')
+    .replace(LABELS_PATTERN, '$1 ');
   if (parseAngle(normalizedText)) throw createError('COORDINATES_INCOMPLETE');
 
   const interpretations = listInterpretations(

@@ -21,6 +21,9 @@ test.each([
   '45,532 -122,699',
   '(45.532, −122.699)',
   'geo:45.532,-122.699',
+  'geo:45.532,-122.699?z=17',
+  'lat: 45.532, lng: -122.699',
+  'Latitude 45,532\nLongitude -122,699',
   '+45.532 / –122.699',
   '45.532° N, 122.699° W',
   '45.532N122.699W',
@@ -44,6 +47,7 @@ test.each([
 
 test('a sign applies to an angle of less than one degree', () => {
   expect(parseCoordinates("51°30' -0°30'")).toEqual({ lat: 51.5, lon: -0.5 });
+  expect(parseCoordinates('51.5, -.5')).toEqual({ lat: 51.5, lon: -0.5 });
 });
 
 test.each([

@@ -6,9 +6,10 @@ import { AppError } from '../AppError.js';
 import { createPassingTimeOrderError } from '../route/stopEdits.js';
 
 const MERIDIEM_PATTERN = / ?([ap])\.?(?: ?m\.?)?$/;
+const UNIT_PATTERN = / ?(?:h|hrs?|uhr|m|min|s)?[.:]?$/;
 const TIME_PATTERNS = [
   /^(\d{1,2}?)(\d\d)(\d\d)?$/,
-  /^(\d{1,2})(?: ?[:.,h -] ?(\d{1,2})(?: ?[:.,m -] ?(\d{1,2})s?)?)?$/,
+  /^(\d{1,2})(?: ?[:;.,h -] ?(\d{1,2})(?: ?(?:[:;.,m -]|min) ?(\d{1,2}))?)?$/,
 ];
 
 /** Returns { hourOptions, minutes, seconds }. "7:05" has two hour options; "07:05" has one. */
@@ -17,7 +18,7 @@ function parseClockTime(text) {
     new AppError(code, `text is not a clock time: ${text.slice(0, 40)}`);
   const normalizedText = normalizeNumericText(text);
   const meridiem = MERIDIEM_PATTERN.exec(normalizedText)?.[1];
-  const digits = normalizedText.replace(MERIDIEM_PATTERN, '');
+  const digits = normalizedText.replace(meridiem ? MERIDIEM_PATTERN : UNIT_PATTERN, '');
   const match = TIME_PATTERNS.map((pattern) => pattern.exec(digits)).find(Boolean);
   if (!match) throw createError('TIME_UNREADABLE');
 

@@ -2,6 +2,7 @@ import { maxBy } from 'es-toolkit';
 
 import { findStopDwell } from './assignDwells.js';
 import { computeDistanceM } from '../geo/sphere.js';
+import { getTrimRange } from '../route/routeRecord.js';
 import { locateTime } from '../track/waypoints.js';
 
 const SAME_POSITION_RADIUS_M = 15;
@@ -50,14 +51,11 @@ function createSuggestion({ dwells, startOffsetM }, queueIndex) {
 export function suggestStops(route, track) {
   const stopDwells = new Set(route.stops.map((stop) => findStopDwell(stop, track.dwells)));
   const dismissedTimes = new Set(route.dismissedDwellTimes);
+  const [startTime, endTime] = getTrimRange(route);
   const isResolved = (dwell) => stopDwells.has(dwell) || dismissedTimes.has(dwell.arrivalTime);
 
   return groupQueues(track)
     .filter((queue) => !queue.dwells.some(isResolved))
     .map(createSuggestion)
-    .filter(
-      ({ passingTime }) =>
-        passingTime >= (route.trimStartTime ?? -Infinity) &&
-        passingTime <= (route.trimEndTime ?? Infinity)
-    );
+    .filter(({ passingTime }) => passingTime >= startTime && passingTime <= endTime);
 }

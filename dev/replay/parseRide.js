@@ -2,10 +2,8 @@ import * as v from 'valibot';
 
 import { AppError } from '../../core/AppError.js';
 import { RESOLUTIONS, routeFieldsSchema } from '../../core/route/routeFields.js';
+import { createRangeSchema, utcOffsetSchema } from '../../core/schemas.js';
 
-const MAX_UTC_OFFSET_MINUTES = 18 * 60;
-
-const createRangeSchema = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 const receivedAt = createRangeSchema(0, Date.UTC(9999, 0));
 const fixValue = v.nullish(v.number(), null);
 
@@ -38,10 +36,7 @@ const rideSchema = v.pipe(
   v.object({
     name: routeFieldsSchema.entries.name,
     resolution: v.optional(v.picklist(RESOLUTIONS), 'MEDIUM'),
-    utcOffsetMinutes: v.optional(
-      createRangeSchema(-MAX_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES),
-      0
-    ),
+    utcOffsetMinutes: v.optional(utcOffsetSchema, 0),
     events: v.pipe(
       v.array(eventSchema),
       v.check(

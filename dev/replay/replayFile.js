@@ -8,6 +8,7 @@ import { AppError } from '../../core/AppError.js';
 import { getSnapStatus } from '../../src/services/roads/getSnapStatus.js';
 import { getJobId, jobsAtom } from '../../src/state/jobAtoms.js';
 import { createTestDevice } from '../testing/createTestDevice.js';
+import { importGpxText } from '../testing/gpxFiles.js';
 
 async function recordRide(device, text, onStopError) {
   const ride = parseRide(text);
@@ -15,15 +16,8 @@ async function recordRide(device, text, onStopError) {
   return playEvents(device, ride, onStopError);
 }
 
-function fillDirection({ fields, ...draft }) {
-  const direction = fields.serviceType === 'REGULAR' ? (fields.direction ?? 'OUTBOUND') : null;
-  return { ...draft, fields: { ...fields, direction } };
-}
-
-async function importGpx({ importer }, name, bytes) {
-  const file = { name, sizeBytes: bytes.length, readText: async () => bytes.toString() };
-  const { drafts } = await importer.previewFile(file);
-  return (await importer.importDrafts(drafts.map(fillDirection))).map(({ id }) => id);
+async function importGpx(device, fileName, bytes) {
+  return (await importGpxText(device, bytes.toString(), { fileName })).map(({ id }) => id);
 }
 
 async function runRoadJobs({ network, clock, store }) {

@@ -44,8 +44,8 @@ export const createPickedFile = (text, name = 'ride.gpx') => ({
 });
 
 /** Imports every track and marker of `text`, as outbound by default. Returns the route records. */
-export async function importGpxText({ importer }, text, options) {
-  const { drafts } = await importer.previewFile(createPickedFile(text), options);
+export async function importGpxText({ importer }, text, { fileName, ...options } = {}) {
+  const { drafts } = await importer.previewFile(createPickedFile(text, fileName), options);
   for (const { fields } of drafts) {
     if (fields.serviceType === 'REGULAR') fields.direction ??= 'OUTBOUND';
   }
