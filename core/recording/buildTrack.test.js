@@ -67,6 +67,15 @@ test.each([
   expect(getLengthM(track)).toBeCloseTo(200 * speedMps, 0);
 });
 
+test('sees no dwell at 2 m/s with a poor accuracy and no speed', async () => {
+  const fixes = createFixEvents(0, 200, (timeS) => ({
+    eastM: 2 * timeS,
+    accuracyM: 50,
+    speedMps: null,
+  }));
+  expect((await buildTrack([fixes], 'MEDIUM')).dwells).toEqual([]);
+});
+
 test('keeps one dwell through a reflected signal and a speed spike', async () => {
   const getMotion = createHaltingMotion([[20, 60]]);
   const fixes = createFixEvents(0, 80, (timeS) => ({

@@ -51,8 +51,9 @@ export function createDisplayPath() {
     if (waypoints.length === 0 && !(entries.at(-1)?.trackIndex >= startIndex)) return;
     while (entries.at(-1)?.trackIndex >= startIndex) entries.pop();
     while (outageEndIndexes.at(-1) >= startIndex) outageEndIndexes.pop();
-    if (outages.length > outageEndIndexes.length)
+    if (outages.length > outageEndIndexes.length) {
       outages = outages.slice(0, outageEndIndexes.length);
+    }
     displayWaypoints = displayWaypoints.slice(0, entries.length);
     waypoints.forEach((waypoint, index) =>
       appendWaypoint(waypoint, startIndex + index, displayWaypoints.at(-1))

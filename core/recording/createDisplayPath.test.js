@@ -15,8 +15,9 @@ test('stays bounded, and keeps the shape and the ends of outages and segments', 
   waypoints.forEach((waypoint, index) => replaceTail(index, [waypoint]));
   const { displayWaypoints, outages } = getSnapshot();
   expect(displayWaypoints.length).toBeLessThanOrEqual(MAX_DISPLAY_WAYPOINT_COUNT);
-  for (const index of [0, 499, 500, 999, 1000, 9899])
+  for (const index of [0, 499, 500, 999, 1000, 9899]) {
     expect(displayWaypoints).toContain(waypoints[index]);
+  }
   expect(outages).toEqual(findOutages(waypoints));
   expect(getOffsetsM(displayWaypoints).at(-1) / getOffsetsM(waypoints).at(-1)).toBeGreaterThan(
     0.99

@@ -28,8 +28,8 @@ export function isUsableFix({ fixTimestamp, lat, lon, accuracyM }) {
 /** Orders the fixes of one segment, and drops repeated and physically impossible ones. */
 export function createFixFilter() {
   /**
-   * { recordedAt, fix, isTrusted, runs, displacedFixes } in time order. `runs` is the state after
-   * the fix; displacedFixes were removed in favour of the run that starts at the entry.
+   * { recordedAt, fix, isTrusted, isExcursion, runs, displacedFixes } in time order. `runs` is the
+   * state after the fix; displacedFixes were removed in favour of the run that starts at the entry.
    */
   const entries = [];
   let lastEvictedEntry = { recordedAt: -Infinity, runs: INITIAL_RUNS };
@@ -46,18 +46,19 @@ export function createFixFilter() {
       recordedAt,
       fix,
       isTrusted: false,
+      isExcursion: false,
       runs: null,
       displacedFixes: null,
     });
     return index;
   }
 
-  /** Removes the excursion that the entry at `index` returns from. Returns the first affected index. */
-  function removeExcursion(index) {
+  /** Marks the excursion that the entry at `index` ends, if any. Returns the first affected index. */
+  function markExcursion(index) {
     const { excursionTime } = entries[index].runs.acceptedRun;
     if (excursionTime === null || excursionTime <= lastEvictedEntry.recordedAt) return Infinity;
     const startIndex = findIndexAtTime(entries, excursionTime);
-    entries.splice(startIndex, index - startIndex);
+    for (const entry of entries.slice(startIndex, index)) entry.isExcursion = true;
     return startIndex;
   }
 
@@ -82,17 +83,26 @@ export function createFixFilter() {
     return rejectedIndex;
   }
 
+  /** Classifies the entry at `index`. Returns the index to classify next. */
+  function classifyEntry(index) {
+    const entry = entries[index];
+    const { runs } = index > 0 ? entries[index - 1] : lastEvictedEntry;
+    entry.runs = entry.isExcursion ? runs : classifyFix(runs, entry.fix, entry.isTrusted);
+    if (entry.isExcursion) return index + 1;
+    const affectedIndex = entry.runs.rejectedRun
+      ? resolveConflict(entry.runs)
+      : markExcursion(index);
+    return Math.min(index + 1, affectedIndex);
+  }
+
   /** Classifies the entries from `startIndex` on. Returns the lowest index that it visited. */
   function classifyEntries(startIndex) {
     let lowestIndex = startIndex;
-    for (let index = startIndex; index < entries.length;) {
-      const entry = entries[index];
-      const { runs } = index > 0 ? entries[index - 1] : lastEvictedEntry;
-      entry.runs = classifyFix(runs, entry.fix, entry.isTrusted);
-      const revisedIndex = entry.runs.rejectedRun
-        ? resolveConflict(entry.runs)
-        : removeExcursion(index);
-      index = Math.min(index + 1, revisedIndex);
+    // A late fix can change an excursion, so it is detected again.
+    while (entries[lowestIndex - 1]?.isExcursion) lowestIndex--;
+    for (const entry of entries.slice(lowestIndex)) entry.isExcursion = false;
+    for (let index = lowestIndex; index < entries.length;) {
+      index = classifyEntry(index);
       lowestIndex = Math.min(lowestIndex, index);
     }
     return lowestIndex;
@@ -118,7 +128,7 @@ export function createFixFilter() {
     const unchangedTime = (entries[changedIndex - 1] ?? lastEvictedEntry).recordedAt;
     const acceptedFixes = entries
       .slice(changedIndex)
-      .filter((entry) => entry.runs.rejectedRun === null)
+      .filter((entry) => entry.runs.rejectedRun === null && !entry.isExcursion)
       .map((entry) => entry.fix);
     if (entries.length > REORDER_WINDOW_SIZE) {
       lastEvictedEntry = entries.splice(0, entries.length - REORDER_WINDOW_SIZE / 2).pop();

@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import { getDriftRadiusM } from './detectDwell.js';
 import {
   computeAngleDifferenceDeg,
@@ -14,6 +16,7 @@ const MAX_NEIGHBOR_INTERVAL_MS = 4500;
 const STATIONARY_SPEED_MPS = 0.6;
 // The apparent speed of position drift, per metre of accuracyM.
 const DRIFT_RATE_PER_S = 0.1;
+const MAX_DRIFT_SPEED_MPS = 1.9;
 const STANDARD_ERROR_FACTOR = 2.5;
 const SCATTER_PER_ACCURACY = 0.25;
 // The mean speed over the neighbours just before a halt, or just after it.
@@ -61,7 +64,7 @@ function fitSpeed(fixes, index, beforeCount, afterCount, maxIntervalMs = MAX_NEI
 }
 
 const getDriftSpeedMps = ({ accuracyM }) =>
-  Math.max(STATIONARY_SPEED_MPS, DRIFT_RATE_PER_S * accuracyM);
+  clamp(DRIFT_RATE_PER_S * accuracyM, STATIONARY_SPEED_MPS, MAX_DRIFT_SPEED_MPS);
 
 /** Returns the mean speed between two fixes that are too far apart for fitSpeed, else Infinity. */
 function computeGapSpeedMps(from, to) {

@@ -26,8 +26,9 @@ function estimateTravelMs(distanceM, endSpeedMps) {
  */
 export function inferGapSample(from, to) {
   const gapMs = from ? to.recordedAt - from.recordedAt : 0;
-  if (gapMs < MIN_GAP_MS || gapMs > MAX_GAP_MS || from.isStationary === to.isStationary)
+  if (gapMs < MIN_GAP_MS || gapMs > MAX_GAP_MS || from.isStationary === to.isStationary) {
     return null;
+  }
   const distanceM = computeDistanceM(from, to);
   const { speedMps, isSpeedMeasured } = from.isStationary ? to : from;
   // Over a few seconds the distance is mostly noise, so the bus is taken to brake or accelerate only.

@@ -125,6 +125,16 @@ describe('jumps', () => {
     expect(computeDistanceM(route.stops[0], createFixEvent(43))).toBeLessThan(1);
   });
 
+  test('removes reflected fixes that arrive late or twice', async () => {
+    const fixes = createFixEvents(0, 100, (timeS) => ({
+      northM: timeS >= 40 && timeS < 48 ? 40 : 0,
+      accuracyM: 18,
+    }));
+    const lateFixes = fixes.slice(43, 45).map((fix) => ({ ...fix, receivedAt: getPlanarTime(60) }));
+    const { route } = await recordRide([...fixes.toSpliced(43, 1), ...lateFixes], 'HIGH');
+    expect(route.distanceM).toBe(1000);
+  });
+
   test('restores the first fixes once the run that outnumbered them proves wrong', async () => {
     const fixes = createFixEvents(0, 100, (timeS) => ({
       northM: timeS >= 10 && timeS < 25 ? 9000 : 0,
