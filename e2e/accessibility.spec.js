@@ -8,6 +8,7 @@ import { addStop, fillSetup, getButton, getRouteRow } from './support/recording.
 import { getField, getMarkerCenter, openReview, openStopEditor } from './support/review.js';
 import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
 import { createPlanarRoute } from '../dev/testing/createPlanarRoute.js';
+import { getAdminServices } from '../dev/testing/emulators.js';
 import { createGpxText } from '../dev/testing/gpxFiles.js';
 import { PLANAR_RIDES } from '../dev/testing/planarRides.js';
 import { createOperator } from '../dev/testing/timetable.js';
@@ -33,6 +34,7 @@ async function auditScreen(page, expectedText) {
   await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise(window.requestAnimationFrame));
     await expectAccessible(page);
   }
   expect(await listSmallTargets(page)).toEqual([]);
@@ -154,19 +156,29 @@ test('a conflict and its comparison are accessible', async ({ device }) => {
 
 test('the account screens and dialogs are accessible', async ({ openDevice }) => {
   const operator = await createOperator();
+  await getAdminServices()
+    .firestore.doc(`users/${operator.userId}/devices/tablet`)
+    .set({ name: 'Tablet', platform: 'ios', lastSyncedAt: Date.now() });
   const device = await openDevice({ controls: { isOffline: false } });
   const { page } = device;
-  await pressButtons(page, 'Settings');
-  await auditDialog(page, 'Your account', 'need no account', 'Back');
-  await pressButtons(page, 'Timetable account');
+  // Naming the stops creates the guest user.
+  await device.addRoutes([createFinishedRoute()]);
+  await pressButtons(page, 'Settings', 'Your account');
+  await auditScreen(page, 'Delete guest ID');
+  await auditDialog(page, 'Delete guest ID', 'Delete the guest ID?');
+  await pressButtons(page, 'Back', 'Timetable account');
   await auditScreen(page, 'Link your scheduling account');
-  await auditDialog(page, 'Forgot password', 'Reset your password');
+  await getField(device, 'Email').fill(operator.email);
+  await pressButtons(page, 'Forgot password');
+  await auditScreen(page, 'Reset your password');
+  await auditDialog(page, 'Send link', 'Check your email', 'Done');
   await submitCredentials(device, operator, 'Link');
   await auditScreen(page, 'No uploads pending');
   await auditDialog(page, 'Unlink', 'This device stops uploading');
 
   await pressButtons(page, 'Back', 'Your devices');
-  await auditScreen(page, 'None yet');
+  await auditScreen(page, 'Tablet');
+  await auditDialog(page, 'Remove Tablet', 'Remove Tablet from the list?');
   await auditDialog(page, 'Sign out other devices', 'They stop syncing');
   await pressButtons(page, 'Add a device');
   await page.getByLabel('Password', { exact: true }).fill(operator.password);

@@ -18,9 +18,10 @@ export const sizes = {
   wideLayoutMinWidth: 900,
 };
 
-// The limit for text that does not scroll, and for headlines. Beyond it, bars, buttons and banners
-// leave a small phone no room for content.
+// Beyond this, bars, buttons and banners leave a small phone no room for content.
 export const MAX_PINNED_FONT_SCALE = 1.4;
+// Beyond this, words break. At this scale a headline is still no smaller than body text at 200%.
+export const MAX_HEADLINE_FONT_SCALE = 1.6;
 
 // No fontFamily is set: with any, Android draws every weight below 700 as regular.
 const defineFont = (fontSize, lineHeight, fontWeight) => ({

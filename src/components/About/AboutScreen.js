@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 import { Icon } from 'react-native-paper';
 
+import { OSM_LICENSE_URL } from '../../../core/text/osmCredit.js';
 import { sizes } from '../../styles/theme.js';
 import BrandBanner from '../common/BrandBanner.js';
 import Card from '../common/Card.js';
@@ -9,8 +10,6 @@ import Page from '../common/Page.js';
 import SafetyWarnings from '../common/SafetyWarnings.js';
 import Section from '../common/Section.js';
 import { useServices } from '../hooks/useServices.js';
-
-const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 const AboutScreen = ({ navigation }) => {
   const { device, snackbar } = useServices();
@@ -31,7 +30,7 @@ const AboutScreen = ({ navigation }) => {
           right={<Icon source="open-in-new" size={sizes.icon} />}
           title="Roads and street names"
           description="© OpenStreetMap contributors, under the Open Database Licence"
-          onPress={() => snackbar.runWithRetry(() => Linking.openURL(OSM_COPYRIGHT_URL))}
+          onPress={() => snackbar.runWithRetry(() => Linking.openURL(OSM_LICENSE_URL))}
         />
       </Card>
       <Section title="Safety">

@@ -53,7 +53,7 @@ const FeedDetailsScreen = () => {
           errorMessage={save.error ? describeError(save.error) : errorSummary}
         />
       }>
-      <SecondaryText>
+      <SecondaryText variant="bodyLarge">
         A GTFS feed says who runs the buses and on which days. Stoptrace remembers this for your
         next feed.
       </SecondaryText>

@@ -11,7 +11,7 @@ import { Dialog, Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import SecondaryText from './SecondaryText.js';
-import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
+import { MAX_HEADLINE_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
 
 const WIDTH_FRACTION = 0.9;
 
@@ -45,7 +45,7 @@ const AppDialog = ({ title, message, actions, onDismiss, children }) => {
               <Text
                 variant="headlineSmall"
                 role="heading"
-                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+                maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
                 {title}
               </Text>
               {message ? <SecondaryText variant="bodyLarge">{message}</SecondaryText> : null}

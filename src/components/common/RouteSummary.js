@@ -9,13 +9,17 @@ import { formatService } from '../../../core/text/routeLabels.js';
 import { joinFacts } from '../../../core/text/typography.js';
 import { spacing } from '../../styles/theme.js';
 import { useFormatters } from '../hooks/useFormatters.js';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout.js';
+
+const MIN_WIDTH_FOR_DISC = 180;
 
 /** A finished route at a glance. `leading` replaces the disc; `children` hold badges. */
 const RouteSummary = ({ route, leading, children }) => {
   const { formatDistance, formatShortTime } = useFormatters();
+  const hasDisc = !useIsNarrowLayout(MIN_WIDTH_FOR_DISC);
   return (
     <View style={styles.summary}>
-      {leading ?? <RouteDisc name={route.name} serviceType={route.serviceType} />}
+      {leading ?? (hasDisc && <RouteDisc name={route.name} serviceType={route.serviceType} />)}
       <View style={styles.column}>
         <View style={styles.row}>
           <View style={styles.column}>

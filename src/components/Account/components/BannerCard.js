@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import { sizes, spacing } from '../../../styles/theme.js';
+import { MAX_HEADLINE_FONT_SCALE, sizes, spacing } from '../../../styles/theme.js';
 import Card from '../../common/Card.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 
@@ -14,7 +14,10 @@ const BannerCard = ({ icon, title, message, children }) => {
       <View style={styles.banner}>
         <View style={styles.titleRow}>
           <Icon source={icon} size={sizes.icon} color={colors.accent} />
-          <Text variant="titleLarge" style={styles.title}>
+          <Text
+            variant="titleLarge"
+            maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+            style={styles.title}>
             {title}
           </Text>
         </View>

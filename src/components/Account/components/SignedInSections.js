@@ -27,7 +27,12 @@ const SignedInSections = ({ account: { userId, email, signInMethod } }) => {
         icon="account-circle-outline"
         title="Signed in"
         message={hasPassword ? email : `${email}\nBy link code`}>
-        <ListRow icon="logout" title="Sign out" onPress={() => setDialogName('SIGN_OUT')} />
+        <ListRow
+          icon="logout"
+          title="Sign out"
+          right={null}
+          onPress={() => setDialogName('SIGN_OUT')}
+        />
       </BannerCard>
       <DeviceAccessActions />
       {hasPassword && (
@@ -37,6 +42,7 @@ const SignedInSections = ({ account: { userId, email, signInMethod } }) => {
             color={colors.error}
             title="Delete account"
             description="Removes the account and its routes from the cloud"
+            right={null}
             onPress={() => setDialogName('DELETE')}
           />
         </Card>

@@ -5,6 +5,7 @@ import DifferenceCard from './DifferenceCard.js';
 import PickAllCard from './PickAllCard.js';
 import { compareVersions } from '../../../../core/sync/compareVersions.js';
 import { describeError } from '../../../../core/text/describeError.js';
+import { isolateDirection } from '../../../../core/text/typography.js';
 import ActionButton from '../../common/ActionButton.js';
 import Page from '../../common/Page.js';
 import PagedList from '../../common/PagedList.js';
@@ -60,7 +61,7 @@ const VersionsForm = ({ original, copy }) => {
           <ActionButton fill label="Combine" onPress={() => resolution.run(combineVersions)} />
         </>
       }>
-      <SecondaryText variant="bodyLarge">{`${original.name} was changed on two devices. ${instruction}`}</SecondaryText>
+      <SecondaryText variant="bodyLarge">{`${isolateDirection(original.name)} was changed on two devices. ${instruction}`}</SecondaryText>
       {differences.length >= MIN_PICK_ALL_COUNT && (
         <PickAllCard differenceCount={differences.length} labels={labels} onPick={pickAll} />
       )}

@@ -13,7 +13,7 @@ const DeviceRow = ({ device: { name, platform, lastSyncedAt }, right }) => {
   const now = useCurrentTime(REFRESH_INTERVAL_MS);
   const { icon, label } = PLATFORMS[platform] ?? OTHER_PLATFORM;
   const syncText =
-    lastSyncedAt === null ? 'Not syncing' : `Synced ${formatTimeAgo(lastSyncedAt, now)}`;
+    lastSyncedAt === null ? 'Not synced yet' : `Synced ${formatTimeAgo(lastSyncedAt, now)}`;
   return <ListRow icon={icon} title={name} description={`${label} · ${syncText}`} right={right} />;
 };
 

@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { formatDuration } from '../../../../core/text/formatTime.js';
-import { radii, spacing } from '../../../styles/theme.js';
+import { joinFacts } from '../../../../core/text/typography.js';
+import { MAX_HEADLINE_FONT_SCALE, radii, spacing } from '../../../styles/theme.js';
 import AppDialog from '../../common/AppDialog.js';
 import Notice from '../../common/Notice.js';
 import SecondaryText from '../../common/SecondaryText.js';
@@ -23,11 +24,15 @@ const LinkCodeDialog = ({ code, expiresAt, onClose }) => {
       {now < expiresAt ? (
         <>
           <View style={styles.panel}>
-            <Text selectable variant="headlineSmall" style={styles.text}>
+            <Text
+              selectable
+              variant="headlineSmall"
+              maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+              style={styles.text}>
               {code}
             </Text>
             <Text variant="bodyMedium" style={styles.text}>
-              Works once · {formatDuration((expiresAt - now) / 1000)} left
+              {joinFacts('Works once', `${formatDuration((expiresAt - now) / 1000)} left`)}
             </Text>
           </View>
           <Notice

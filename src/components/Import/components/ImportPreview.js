@@ -66,7 +66,7 @@ const ImportPreview = ({ preview }) => {
       footer={
         <ProgressButton
           label={selectedDrafts.length > 1 ? `Import ${selectedDrafts.length} routes` : 'Import'}
-          icon="import"
+          icon="tray-arrow-down"
           disabled={selectedDrafts.length === 0}
           action={save}
           progressLabel="Importing"

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple } from 'react-native-paper';
 
-import { MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '../../../styles/theme.js';
+import { MAX_HEADLINE_FONT_SCALE, radii, sizes, spacing } from '../../../styles/theme.js';
 
 const LargeButton = ({ label, icon, color, backgroundColor, onPress }) => (
   <TouchableRipple
@@ -14,7 +14,7 @@ const LargeButton = ({ label, icon, color, backgroundColor, onPress }) => (
       <Icon source={icon} size={sizes.routeDisc} color={color} />
       <Text
         variant="headlineMedium"
-        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
         style={{ color }}>
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { liveRecordingAtom } from '../../../state/recordingAtoms.js';
 import { radii } from '../../../styles/theme.js';
 import RouteMap from '../../Map/RouteMap.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
+import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useRouteColor } from '../../hooks/useRouteColor.js';
 
 // The map continues under the rounded corners of the sheet.
@@ -18,7 +19,7 @@ const LiveMap = ({ route, onPressStop }) => {
   const liveRecording = useAtomValue(liveRecordingAtom);
   const color = useRouteColor(route.name);
   const isWideLayout = useIsWideLayout();
-  const [overlayHeight, setOverlayHeight] = useState(0);
+  const [overlayHeight, handleOverlayLayout] = useLayoutSize('height', 0);
   const insets = useMemo(
     () => ({ top: overlayHeight, bottom: isWideLayout ? 0 : SHEET_OVERLAP }),
     [overlayHeight, isWideLayout]
@@ -38,7 +39,7 @@ const LiveMap = ({ route, onPressStop }) => {
       )}
       <SafeAreaView
         edges={['top', 'left', 'right']}
-        onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+        onLayout={handleOverlayLayout}
         style={styles.overlay}>
         <LiveTopBar route={route} />
         <LiveStatus route={route} />

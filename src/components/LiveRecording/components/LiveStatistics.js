@@ -3,14 +3,15 @@ import { Text } from 'react-native-paper';
 
 import { SPEED_UNIT_LABELS, convertSpeed } from '../../../../core/text/formatQuantity.js';
 import { formatDuration } from '../../../../core/text/formatTime.js';
-import { MAX_PINNED_FONT_SCALE } from '../../../styles/theme.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useLiveProgress } from '../useLiveProgress.js';
+import { useMaxFigureScale } from '../useMaxFigureScale.js';
 
 const LiveStatistics = ({ route }) => {
   const { units, formatDistance } = useFormatters();
   const { elapsedS, distanceM, currentFix } = useLiveProgress(route);
+  const maxFigureScale = useMaxFigureScale();
   const speedMps = currentFix?.speedMps ?? null;
   const statistics = [
     ['elapsed', 'Elapsed', formatDuration(elapsedS)],
@@ -22,13 +23,10 @@ const LiveStatistics = ({ route }) => {
     <View style={styles.row}>
       {statistics.map(([key, label, value]) => (
         <View key={key} accessible style={styles.statistic}>
-          <Text
-            variant="titleLarge"
-            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-            testID={`live-${key}`}>
+          <Text variant="titleLarge" maxFontSizeMultiplier={maxFigureScale} testID={`live-${key}`}>
             {value}
           </Text>
-          <SecondaryText variant="bodySmall" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+          <SecondaryText variant="bodySmall" maxFontSizeMultiplier={maxFigureScale}>
             {label}
           </SecondaryText>
         </View>

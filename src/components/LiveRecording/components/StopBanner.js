@@ -6,6 +6,7 @@ import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../../styles/theme.js'
 import TextButton from '../../common/TextButton.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useMaxFigureScale } from '../useMaxFigureScale.js';
 import { useStopSummary } from '../useStopSummary.js';
 
 const EMPTY_SUMMARY = {
@@ -18,6 +19,7 @@ const StopBanner = ({ route, onPressStop }) => {
   const styles = useStyles();
   const { colors } = useTheme();
   const { recorder, snackbar } = useServices();
+  const maxFigureScale = useMaxFigureScale();
   const summarizeStop = useStopSummary(route);
   // Undo is disabled for the stop that an undo reveals, so that a double tap removes only one.
   const [revealedStopId, setRevealedStopId] = useState(null);
@@ -38,10 +40,7 @@ const StopBanner = ({ route, onPressStop }) => {
         style={styles.title}>
         {title}
       </Text>
-      <Text
-        variant="bodyMedium"
-        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-        style={styles.description}>
+      <Text variant="bodyMedium" maxFontSizeMultiplier={maxFigureScale} style={styles.description}>
         {description}
       </Text>
     </View>

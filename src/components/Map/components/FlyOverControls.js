@@ -50,7 +50,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    margin: spacing.md,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.md,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },

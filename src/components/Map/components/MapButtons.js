@@ -9,30 +9,32 @@ import IconAction from '../../common/IconAction.js';
 export const BUTTON_COLUMN_WIDTH = sizes.touchTarget + spacing.sm;
 /** The height below which the grid button wraps into a second column. */
 export const SINGLE_COLUMN_MIN_HEIGHT = 3 * BUTTON_COLUMN_WIDTH;
-const ZOOM_COLUMN_HEIGHT = 2 * sizes.touchTarget + spacing.md;
 
-/** The buttons in the map's bottom right corner. They wrap to the left on a short map. */
+/** The buttons in the map's bottom right corner. On a short map they wrap, or are omitted. */
 const MapButtons = ({ viewport, cameraControl, isGrid, onToggleGrid }) => {
   const { camera, canReset, returnsToTarget, zoomBy, resetCamera } = cameraControl;
   const { colors } = useTheme();
-  const isSingleRow = viewport.height - viewport.top - viewport.bottom < ZOOM_COLUMN_HEIGHT;
+  const freeHeight = viewport.height - viewport.top - viewport.bottom - spacing.md;
+  if (freeHeight < sizes.touchTarget) return null;
   return (
     <View style={styles.buttons}>
-      <MapSurface style={isSingleRow && styles.zoomRow}>
-        <IconAction
-          icon="plus"
-          label="Zoom in"
-          disabled={camera.zoom >= MAX_ZOOM}
-          onPress={() => zoomBy(1)}
-        />
-        {!isSingleRow && <Divider style={styles.divider} />}
-        <IconAction
-          icon="minus"
-          label="Zoom out"
-          disabled={camera.zoom <= MIN_ZOOM}
-          onPress={() => zoomBy(-1)}
-        />
-      </MapSurface>
+      {freeHeight >= 2 * sizes.touchTarget && (
+        <MapSurface>
+          <IconAction
+            icon="plus"
+            label="Zoom in"
+            disabled={camera.zoom >= MAX_ZOOM}
+            onPress={() => zoomBy(1)}
+          />
+          <Divider style={styles.divider} />
+          <IconAction
+            icon="minus"
+            label="Zoom out"
+            disabled={camera.zoom <= MIN_ZOOM}
+            onPress={() => zoomBy(-1)}
+          />
+        </MapSurface>
+      )}
       {onToggleGrid && (
         <MapSurface>
           <IconAction
@@ -63,11 +65,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap-reverse',
     alignContent: 'flex-start',
     gap: spacing.sm,
-    marginRight: spacing.md,
+    marginRight: spacing.lg,
     marginBottom: spacing.md,
     pointerEvents: 'box-none',
   },
-  zoomRow: { flexDirection: 'row-reverse' },
   divider: { marginHorizontal: spacing.md },
 });
 

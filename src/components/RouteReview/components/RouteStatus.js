@@ -26,7 +26,12 @@ const RouteStatus = ({ route, trackError, onRetryTracks }) => (
 );
 
 const styles = StyleSheet.create({
-  status: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  status: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xxs,
+  },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });
 

@@ -7,10 +7,12 @@ import TimelineRow from './TimelineRow.js';
 import { formatDuration } from '../../../../core/text/formatTime.js';
 import { spacing } from '../../../styles/theme.js';
 import SecondaryText from '../../common/SecondaryText.js';
+import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { listStopDetails } from '../tableLayout.js';
 
 const StopRow = ({ stop, columns, nameLineCount, utcOffsetMinutes, onOpen, ...rowProps }) => {
+  const styles = useStyles();
   const { formatDistance, formatTime } = useFormatters();
   const { isStacked, timeWidth, distanceWidth, durationWidth } = columns;
   const hasLeg = stop.seq > 1;
@@ -28,7 +30,7 @@ const StopRow = ({ stop, columns, nameLineCount, utcOffsetMinutes, onOpen, ...ro
         aria-label={[...labelParts, ...details.map(({ text }) => text)].join(', ')}
         accessibilityHint="The figures are the passing time, and the distance and time from the previous stop."
         onPress={() => onOpen(stop.id)}
-        style={styles.button}>
+        style={[styles.button, isStacked && styles.dividedButton]}>
         <View>
           <View style={[styles.cells, isStacked && styles.stackedCells]}>
             <Text
@@ -60,14 +62,18 @@ const StopRow = ({ stop, columns, nameLineCount, utcOffsetMinutes, onOpen, ...ro
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   button: { flex: 1, justifyContent: 'center', paddingRight: spacing.lg },
+  dividedButton: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.outlineVariant,
+  },
   cells: { flexDirection: 'row', alignItems: 'center' },
   stackedCells: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   name: { flex: 1, minWidth: 0 },
   stackedName: { width: '100%' },
   stackedTime: { flexGrow: 1 },
   figure: { paddingLeft: spacing.xs, textAlign: 'right' },
-});
+}));
 
 export default memo(StopRow);

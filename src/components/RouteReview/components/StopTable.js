@@ -8,10 +8,10 @@ import TableTotals from './TableTotals.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import Notice from '../../common/Notice.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
+import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useRouteColor } from '../../hooks/useRouteColor.js';
 import { useServices } from '../../hooks/useServices.js';
 import { computeColumns, layOutRows } from '../tableLayout.js';
-import { useLayoutHeight } from '../useLayoutHeight.js';
 
 const MIN_HEIGHT_FOR_PINNED_TOTALS = 640;
 
@@ -23,11 +23,12 @@ const StopTable = ({
   children,
 }) => {
   const listRef = useRef(null);
-  const [headerHeight, handleHeaderLayout] = useLayoutHeight(0);
+  const [headerHeight, handleHeaderLayout] = useLayoutSize('height', 0);
   const color = useRouteColor(route.name);
   const { uses24HourClock } = useServices().device;
   const { width, height, fontScale } = useWindowDimensions();
-  const tableWidth = useIsWideLayout() ? sizes.sidePanel : width;
+  const estimatedWidth = useIsWideLayout() ? sizes.sidePanel : width;
+  const [tableWidth, handleTableLayout] = useLayoutSize('width', estimatedWidth);
   const columns = useMemo(
     () => computeColumns({ tableWidth, fontScale, uses24HourClock }),
     [tableWidth, fontScale, uses24HourClock]
@@ -76,6 +77,7 @@ const StopTable = ({
           offset: headerHeight + items[index].offset,
         })}
         windowSize={7}
+        onLayout={handleTableLayout}
         ListHeaderComponent={
           <View onLayout={handleHeaderLayout}>
             {children}

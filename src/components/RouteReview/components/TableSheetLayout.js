@@ -7,7 +7,7 @@ import RouteBanner from './RouteBanner.js';
 import { radii, sizes, spacing } from '../../../styles/theme.js';
 import IconAction from '../../common/IconAction.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
-import { useLayoutHeight } from '../useLayoutHeight.js';
+import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useSheetDrag } from '../useSheetDrag.js';
 
 const HALF_HEIGHT_FRACTION = 0.52;
@@ -24,8 +24,8 @@ const TableSheetLayout = ({
 }) => {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const [screenHeight, handleScreenLayout] = useLayoutHeight(useWindowDimensions().height);
-  const [bannerHeight, handleBannerLayout] = useLayoutHeight(sizes.topBar);
+  const [screenHeight, handleScreenLayout] = useLayoutSize('height', useWindowDimensions().height);
+  const [bannerHeight, handleBannerLayout] = useLayoutSize('height', sizes.topBar);
   const topBarBottom = top + spacing.sm + sizes.topBar;
   const heights = {
     COLLAPSED: bannerHeight + bottom,

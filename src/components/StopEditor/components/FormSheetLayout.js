@@ -3,8 +3,9 @@ import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { radii, sizes, spacing } from '../../../styles/theme.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
+import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 
-const MAP_HEIGHT_FRACTION = 0.38;
+const MAP_HEIGHT_FRACTION = 0.36;
 const MIN_MAP_HEIGHT = 232;
 const MIN_SHEET_HEIGHT = 320;
 
@@ -14,13 +15,20 @@ const FormSheetLayout = ({ topBar, chips, renderMap, children }) => {
   const { top } = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const topBarBottom = top + spacing.sm + sizes.topBar;
+  const [controlsHeight, handleControlsLayout] = useLayoutSize(
+    'height',
+    topBarBottom + sizes.touchTarget + spacing.sm
+  );
   const mapHeight = Math.max(top + MIN_MAP_HEIGHT, Math.round(windowHeight * MAP_HEIGHT_FRACTION));
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.layer, styles.map, { height: mapHeight + radii.lg }]}>
-        {renderMap({ top: topBarBottom + sizes.touchTarget, bottom: radii.lg })}
+        {renderMap({ top: controlsHeight, bottom: radii.lg })}
       </View>
-      <SafeAreaView edges={['top', 'left', 'right']} style={[styles.layer, styles.controls]}>
+      <SafeAreaView
+        edges={['top', 'left', 'right']}
+        onLayout={handleControlsLayout}
+        style={[styles.layer, styles.controls]}>
         {topBar}
         {chips}
       </SafeAreaView>

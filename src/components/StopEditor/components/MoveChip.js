@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { computeDistanceM } from '../../../../core/geo/sphere.js';
+import { preventWrapping } from '../../../../core/text/typography.js';
 import { spacing } from '../../../styles/theme.js';
 import PillChip from '../../common/PillChip.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
@@ -18,7 +19,7 @@ const MoveChip = ({ dwell, form: { editedStop, setPosition } }) => {
       ) : (
         <PillChip
           icon="map-marker-left"
-          label={`Move to where the bus stopped (${formatDistance(distanceM)})`}
+          label={`Move to where the bus stopped (${preventWrapping(formatDistance(distanceM))})`}
           onPress={() => setPosition(dwell)}
         />
       )}

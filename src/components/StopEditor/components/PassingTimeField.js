@@ -1,5 +1,8 @@
+import { StyleSheet, View } from 'react-native';
+
 import { formatRoundedDuration } from '../../../../core/text/formatTime.js';
 import { joinFacts } from '../../../../core/text/typography.js';
+import { spacing } from '../../../styles/theme.js';
 import IconAction from '../../common/IconAction.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import TextField from '../../common/TextField.js';
@@ -19,7 +22,7 @@ const PassingTimeField = ({ route, stop, onStep, ...inputProps }) => {
     />
   );
   return (
-    <>
+    <View>
       <TextField
         label="Passing time"
         keyboardType="numbers-and-punctuation"
@@ -35,7 +38,7 @@ const PassingTimeField = ({ route, stop, onStep, ...inputProps }) => {
         {...inputProps}
       />
       {arrivalTime !== null && departureTime !== null && (
-        <SecondaryText>
+        <SecondaryText style={styles.dwell}>
           {joinFacts(
             `Arrived ${formatTime(arrivalTime, route.utcOffsetMinutes)}`,
             `left ${formatTime(departureTime, route.utcOffsetMinutes)}`,
@@ -43,8 +46,10 @@ const PassingTimeField = ({ route, stop, onStep, ...inputProps }) => {
           )}
         </SecondaryText>
       )}
-    </>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({ dwell: { marginTop: spacing.xs, marginLeft: spacing.xs } });
 
 export default PassingTimeField;

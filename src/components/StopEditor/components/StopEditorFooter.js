@@ -6,8 +6,10 @@ import { describeEditError } from '../../../services/editing/describeEditError.j
 import { spacing } from '../../../styles/theme.js';
 import ActionButton from '../../common/ActionButton.js';
 import Notice from '../../common/Notice.js';
+import { createStylesHook } from '../../hooks/createStylesHook.js';
 
 const StopEditorFooter = ({ route, stop, saving, disabled, onClose }) => {
+  const styles = useStyles();
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <View style={styles.footer}>
@@ -40,14 +42,16 @@ const StopEditorFooter = ({ route, stop, saving, disabled, onClose }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.outlineVariant,
   },
   buttons: { flexDirection: 'row', gap: spacing.md },
-});
+}));
 
 export default StopEditorFooter;

@@ -1,0 +1,49 @@
+import { expect, test } from './support/fixtures.js';
+import { getButton } from './support/recording.js';
+import { getStopButton, openReview } from './support/review.js';
+import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
+
+test('long and non-Latin stop names are shown in full, beside their times', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({ locale: 'en-US' });
+  const { page } = device;
+  const names = [
+    'Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch',
+    '東京都庁前バスターミナル西口・新宿中央公園方面のりば',
+    'محطة الحافلات المركزية إلى جامعة الملك سعود',
+  ];
+  const entry = createFinishedRoute();
+  entry.route.stops.forEach((stop, index) => (stop.manualName = names[index]));
+  await openReview(device, entry);
+  await getButton(page, 'Expand the stop table').click();
+
+  for (const width of [390, 320]) {
+    await page.setViewportSize({ width, height: 844 });
+    for (const [index, name] of names.entries()) {
+      const row = getStopButton(device, index + 1);
+      const measureOverflow = () =>
+        row.getByText(name).evaluate((element) => element.scrollHeight - element.clientHeight);
+      await expect(row.getByText(/ am$/)).toBeInViewport({ ratio: 1 });
+      // Less than half a line, because tall scripts extend beyond their line box.
+      await expect.poll(measureOverflow).toBeLessThan(10);
+    }
+  }
+});
+
+test('on a small phone, the totals scroll with the stops instead of covering them', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({ viewport: { width: 320, height: 568 } });
+  const totals = device.page.getByTestId('stop-totals');
+  await openReview(device, createFinishedRoute());
+  await expect(getStopButton(device, 2)).toBeInViewport({ ratio: 0.5 });
+  await totals.scrollIntoViewIfNeeded();
+  await expect(totals).toBeInViewport();
+});
+
+test('a right-to-left route name is truncated at its end', async ({ device }) => {
+  const name = 'محطة الحافلات المركزية إلى جامعة الملك سعود';
+  await openReview(device, createFinishedRoute({ name }));
+  await expect(device.page.getByRole('heading', { name })).toHaveCSS('direction', 'rtl');
+});
