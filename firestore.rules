@@ -1,8 +1,7 @@
 rules_version = '2';
 
 // Whatever is not allowed here is denied. Functions use the Admin SDK, which bypasses these rules:
-// they alone write roles and paid features. They alone read and write routes and tracks, because
-// rules cannot tell that a token's password was changed or its user disabled.
+// they alone write routes, tracks, roles and paid features.
 service cloud.firestore {
   match /databases/{database}/documents {
     // Firestore accepts an ID token until it expires, even after "Sign out other devices".
@@ -45,6 +44,18 @@ service cloud.firestore {
       }
 
       match /sync/state {
+        allow read: if isOwner(userId);
+      }
+
+      match /uploads/{routeId} {
+        allow read: if isOwner(userId);
+      }
+
+      match /routes/{routeId} {
+        allow read: if isOwner(userId);
+      }
+
+      match /tracks/{document=**} {
         allow read: if isOwner(userId);
       }
     }
