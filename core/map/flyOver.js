@@ -1,8 +1,9 @@
 import { clamp, mean, range } from 'es-toolkit';
 
+import { findPartitionIndex } from '../findPartitionIndex.js';
 import { advanceCamera, computeMetersPerPoint, getVisibleCenter, MIN_ZOOM } from './camera.js';
 import { computeBearingDeg, interpolatePoint, wrapAngleDeg } from '../geo/sphere.js';
-import { findPartitionIndex, getOffsetsM } from '../track/waypoints.js';
+import { getOffsetsM } from '../track/waypoints.js';
 
 export const FLY_OVER_PITCH_DEG = 55;
 const FIRST_KILOMETER_DURATION_MS = 20000;

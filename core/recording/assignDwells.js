@@ -1,4 +1,4 @@
-import { findPartitionIndex } from '../track/waypoints.js';
+import { findPartitionIndex } from '../findPartitionIndex.js';
 
 const MAX_EARLY_TAP_MS = 11000;
 const MAX_LATE_TAP_MS = 15500;

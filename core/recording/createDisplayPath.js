@@ -21,8 +21,9 @@ function simplifyEntries(entries) {
     .flatMap(({ followsGap }, index) => (followsGap ? [index - 1, index] : []))
     .slice(-SIMPLIFIED_COUNT / 2);
   let toleranceM = INITIAL_TOLERANCE_M;
-  for (; points.length + gapIndexes.length > SIMPLIFIED_COUNT; toleranceM *= 2) {
+  while (points.length + gapIndexes.length > SIMPLIFIED_COUNT) {
     points = simplify(points, toleranceM);
+    toleranceM *= 2;
   }
   const keptIndexes = new Set([...gapIndexes, ...points.map(({ index }) => index)]);
   return entries.filter((_, index) => keptIndexes.has(index));

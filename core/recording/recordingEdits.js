@@ -1,12 +1,12 @@
 // The changes that recording makes to a route record, as pure functions.
 import { assignDwells } from './assignDwells.js';
 import { createEstimatedPosition } from './createTapLocator.js';
+import { hasRecordedPosition } from '../route/routeRecord.js';
 import { locateTime } from '../track/waypoints.js';
 
 /** Sets a stop's `position` fields, unless the user has moved that stop. */
 export function reviseStopPosition(route, stopId, position) {
-  const isTarget = ({ id, positionSource }) =>
-    id === stopId && (positionSource === 'FIX' || positionSource === 'ESTIMATED');
+  const isTarget = (stop) => stop.id === stopId && hasRecordedPosition(stop);
   if (!route.stops.some(isTarget)) return route;
   const changes = { ...position, geocodedName: null, mappedStopName: null };
   const stops = route.stops.map((stop) => (isTarget(stop) ? { ...stop, ...changes } : stop));

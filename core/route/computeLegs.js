@@ -1,5 +1,6 @@
+import { findPartitionIndex } from '../findPartitionIndex.js';
 import { locateStop } from './locateStop.js';
-import { findPartitionIndex, getOutages } from '../track/waypoints.js';
+import { getOutages } from '../track/waypoints.js';
 
 /**
  * Returns non-decreasing offsets, in whole metres so that legs sum exactly. Where stops lie out of

@@ -1,7 +1,7 @@
 // Edits that take a stop's position or times from the recorded track.
 import { union } from 'es-toolkit';
 
-import { createStop } from './routeRecord.js';
+import { createStop, hasRecordedPosition } from './routeRecord.js';
 import { insertStop, updateStop } from './stopEdits.js';
 import { roundCoordinate } from '../geo/roundCoordinate.js';
 import { computeDistanceM } from '../geo/sphere.js';
@@ -16,7 +16,7 @@ export const getDwellPosition = ({ lat, lon }) => ({ lat, lon, positionSource: '
 /** Returns { stop, dwell } for each stop that has a dwell and that no user has positioned. */
 export function findAlignableStops(stops, dwells) {
   return stops
-    .filter(({ positionSource }) => positionSource === 'FIX' || positionSource === 'ESTIMATED')
+    .filter(hasRecordedPosition)
     .map((stop) => ({ stop, dwell: findStopDwell(stop, dwells) }))
     .filter(({ dwell }) => dwell !== null);
 }

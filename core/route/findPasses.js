@@ -3,13 +3,14 @@
 // interval { startTime, endTime } in which the vehicle was on the edges near that point.
 import { minBy, range } from 'es-toolkit';
 
+import { findPartitionIndex } from '../findPartitionIndex.js';
 import {
   computeBearingDeg,
   computeDistanceM,
   interpolatePoint,
   projectOntoEdge,
 } from '../geo/sphere.js';
-import { findPartitionIndex, getOffsetsM } from '../track/waypoints.js';
+import { getOffsetsM } from '../track/waypoints.js';
 
 // Two distance minima are separate passes if the path recedes to this multiple of the larger one,
 // plus the margin, between them. Smaller excursions are GPS noise.

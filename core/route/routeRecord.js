@@ -89,6 +89,10 @@ export function createStop(fields) {
   };
 }
 
+/** Returns whether the stop's position comes from the recorder, and not from a user's edit. */
+export const hasRecordedPosition = ({ positionSource }) =>
+  positionSource === 'FIX' || positionSource === 'ESTIMATED';
+
 /** Returns the authored content of a route record or tombstone. */
 export function getAuthoredFields(route) {
   return {

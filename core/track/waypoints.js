@@ -2,6 +2,7 @@
 // Waypoint: { lat, lon, recordedAt, segmentIndex, accuracyM, speedMps, altitudeM }.
 import { memoize } from 'es-toolkit';
 
+import { findPartitionIndex } from '../findPartitionIndex.js';
 import { computeDistanceM, interpolatePoint } from '../geo/sphere.js';
 
 const OUTAGE_MIN_DURATION_MS = 30000;
@@ -25,16 +26,6 @@ export function getOffsetsM(waypoints) {
     offsetCache.set(waypoints, offsetsM);
   }
   return offsetCache.get(waypoints);
-}
-
-/** Returns the first index in [low, high) that fails the monotonic `isBefore`, or `high`. */
-export function findPartitionIndex(low, high, isBefore) {
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (isBefore(middle)) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 /** Returns the index of the first waypoint recorded at or after `time`, or `waypoints.length`. */

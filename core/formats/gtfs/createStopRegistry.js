@@ -1,6 +1,7 @@
 // Decides which stops of different runs are one physical stop.
 import { sortBy } from 'es-toolkit';
 
+import { findPartitionIndex } from '../../findPartitionIndex.js';
 import {
   computeAngleDifferenceDeg,
   computeBearingDeg,
@@ -9,7 +10,7 @@ import {
   projectPoint,
   RADIANS_PER_DEGREE,
 } from '../../geo/sphere.js';
-import { findPartitionIndex, getOffsetsM } from '../../track/waypoints.js';
+import { getOffsetsM } from '../../track/waypoints.js';
 
 // Runs of one service call at the same stops, so early and late taps match, even around a corner.
 const SAME_SERVICE_LIMITS = { distanceM: 70, crossTrackM: 70, headingDifferenceDeg: 110 };
