@@ -42,6 +42,11 @@ test('on a small phone, the totals scroll with the stops instead of covering the
   await expect(totals).toBeInViewport();
 });
 
+test('the banner of a route from another year names the year', async ({ device }) => {
+  await openReview(device, createFinishedRoute({ startedAt: Date.UTC(2019, 9, 29, 8) }));
+  await expect(device.page.getByText('Inbound · 29 Oct 2019')).toBeVisible();
+});
+
 test('a right-to-left route name is truncated at its end', async ({ device }) => {
   const name = 'محطة الحافلات المركزية إلى جامعة الملك سعود';
   await openReview(device, createFinishedRoute({ name }));

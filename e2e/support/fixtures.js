@@ -39,7 +39,7 @@ export const test = baseTest.extend({
 
 /** Asserts that axe finds no serious or critical violation on `page`. */
 export async function expectAccessible(page) {
-  await page.evaluate(axe.source);
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
   const listViolations = async () =>
     (await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }))).violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -19,8 +19,9 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 
 function getBadgeProps({ fields, isDuplicate, isSelected }) {
   const { values } = validateRouteFields(fields);
-  if (!values && isSelected)
+  if (!values && isSelected) {
     return { tone: 'warning', icon: 'pencil-outline', label: 'Needs details' };
+  }
   if (isDuplicate) return { icon: 'content-copy', label: 'Already in your list' };
   if (!isSelected) return { icon: 'minus-circle-outline', label: 'Skipped' };
   return { tone: 'success', icon: 'check', label: formatService(values) };

@@ -10,6 +10,7 @@ import { MAX_PINNED_FONT_SCALE, spacing } from '../../../styles/theme.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useJob } from '../../hooks/useJob.js';
+import { useServices } from '../../hooks/useServices.js';
 
 const SNAP_STATUS_LABELS = { DONE: 'Snapped to roads', PENDING: 'Not snapped yet' };
 
@@ -18,6 +19,9 @@ const RouteBanner = ({ route, children }) => {
   const styles = useStyles();
   const { formatDistance } = useFormatters();
   const snapJob = useJob('SNAP', route.id);
+  const { clock } = useServices();
+  const formatYear = (time) => formatLocalTime(time, route.utcOffsetMinutes, 'yyyy');
+  const isCurrentYear = formatYear(route.startedAt) === formatYear(clock.now());
   const totals = joinFacts(
     formatDistance(route.distanceM),
     formatRoundedDuration(route.durationS),
@@ -25,7 +29,11 @@ const RouteBanner = ({ route, children }) => {
   );
   const facts = joinFacts(
     formatService(route),
-    formatLocalTime(route.startedAt, route.utcOffsetMinutes, 'd MMM'),
+    formatLocalTime(
+      route.startedAt,
+      route.utcOffsetMinutes,
+      isCurrentYear ? 'd MMM' : 'd MMM yyyy'
+    ),
     SNAP_STATUS_LABELS[getSnapStatus(route, snapJob)]
   );
   return (

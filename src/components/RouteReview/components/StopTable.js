@@ -18,7 +18,7 @@ const MIN_HEIGHT_FOR_PINNED_TOTALS = 640;
 /** The virtualised rows of `stopRows` (useStopRows) and the totals. `children` scroll above them. */
 const StopTable = ({
   route,
-  stopRows: { rows, selection, setSelection },
+  stopRows: { rows, suggestions, selection, setSelection },
   onOpenStop,
   children,
 }) => {
@@ -88,7 +88,11 @@ const StopTable = ({
           <Notice
             tone="info"
             icon="bus-stop"
-            message="No stops yet. Tap the path to add one."
+            message={
+              suggestions.length > 0
+                ? 'No stops yet. Add the suggested ones, or tap the path.'
+                : 'No stops yet. Tap the path to add one.'
+            }
             style={styles.emptyNotice}
           />
         }
