@@ -27,6 +27,7 @@ export default defineConfig([
       // `prettier --check` covers formatting, for every file type.
       'prettier/prettier': 'off',
       'react-hooks/exhaustive-deps': 'error',
+      curly: ['error', 'multi-line'],
     },
   },
   { files: ['{dev,e2e,bench}/**'], languageOptions: { globals: globals.browser } },

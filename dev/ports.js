@@ -1,6 +1,6 @@
 export const PROJECT_ID = 'demo-stoptrace';
 export const LOOPBACK_HOST = '127.0.0.1';
-export const BASE_PORT = 8081;
+const BASE_PORT = 8081;
 
 const SERVER_NAMES = [
   'web',
@@ -21,6 +21,9 @@ export function getPorts(portOffset = Number(process.env.STOPTRACE_PORT_OFFSET ?
     SERVER_NAMES.map((serverName, index) => [serverName, BASE_PORT + portOffset + index])
   );
 }
+
+/** Returns the ports of the set whose web server listens on `webPort`. */
+export const getPortsByWebPort = (webPort) => getPorts(webPort - BASE_PORT);
 
 export const getLocalUrl = (serverName) => `http://${LOOPBACK_HOST}:${getPorts()[serverName]}`;
 

@@ -4,7 +4,7 @@ import BusStatus from './BusStatus.js';
 import GpxRidePicker from './GpxRidePicker.js';
 import PanelSelect from './PanelSelect.js';
 import { TEST_LOGINS } from '../accounts/testLogins.js';
-import { BASE_PORT, getPorts } from '../ports.js';
+import { getPortsByWebPort } from '../ports.js';
 
 const SPEED_UPS = [1, 2, 5, 10, 30, 60];
 const PERMISSION_LABELS = {
@@ -67,7 +67,7 @@ const DevPanel = ({ browserDevice }) => {
       <button onClick={() => window.location.reload()}>Kill and relaunch the app</button>
       <button onClick={openOtherDevice}>Open a second device</button>
       <a
-        href={`http://${hostname}:${getPorts(port - BASE_PORT).scheduler}`}
+        href={`http://${hostname}:${getPortsByWebPort(port).scheduler}`}
         target="_blank"
         rel="noreferrer">
         Scheduling stand-in

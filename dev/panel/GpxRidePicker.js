@@ -2,16 +2,15 @@ import { noop, sortBy } from 'es-toolkit';
 import { useState } from 'react';
 
 import { parseGpx } from '../../core/formats/gpx/parseGpx.js';
+import { applyDefaultAccuracy } from '../../core/recording/createFixFilter.js';
 import { browserFiles } from '../standIns/browserFiles.js';
-
-const DEFAULT_ACCURACY_M = 10;
 
 async function readRide(file) {
   const { tracks } = await parseGpx(await file.readText(), noop);
   const fixes = tracks
     .flatMap(({ segments }) => segments.flatMap((segment) => segment.fixes))
     .filter((fix) => fix?.fixTimestamp)
-    .map((fix) => ({ ...fix, accuracyM: fix.accuracyM ?? DEFAULT_ACCURACY_M }));
+    .map(applyDefaultAccuracy);
   if (fixes.length < 2) throw new Error(`A ride needs 2 timed points, got ${fixes.length}`);
   return { fileName: file.name, fixes: sortBy(fixes, ['fixTimestamp']) };
 }

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { parseRide } from './parseRide.js';
 import { playEvents } from './playEvents.js';
 import { AppError } from '../../core/AppError.js';
-import { getSnapStatus } from '../../src/services/roads/getSnapStatus.js';
+import { getSnapStatus } from '../../core/route/getSnapStatus.js';
 import { getJobId, jobsAtom } from '../../src/state/jobAtoms.js';
 import { createTestDevice } from '../testing/createTestDevice.js';
 import { importGpxText } from '../testing/gpxFiles.js';

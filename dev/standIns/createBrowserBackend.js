@@ -3,12 +3,12 @@ import { indexedDBLocalPersistence } from 'firebase/auth';
 
 import { AppError } from '../../core/AppError.js';
 import { createBackend } from '../../src/api/createBackend.js';
-import { BASE_PORT, getEmulatorOptions, getPorts } from '../ports.js';
+import { getEmulatorOptions, getPortsByWebPort } from '../ports.js';
 
 /** Returns the real backend adapters on the emulators, behind the panel's offline switch. */
 export function createBrowserBackend(deviceName, controls) {
   const { hostname, port } = window.location;
-  const ports = getPorts(port - BASE_PORT);
+  const ports = getPortsByWebPort(port);
   const { auth, cloudStore, callFunction } = createBackend({
     ...getEmulatorOptions(hostname, ports),
     persistence: indexedDBLocalPersistence,

@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 import SignInPage from './SignInPage.js';
 import { describeJoiningRoutes } from './describeSignIn.js';
 import { settingsAtom } from '../../state/atoms.js';
-import BannerCard from '../Account/components/BannerCard.js';
+import BannerCard from '../common/BannerCard.js';
 import { useServices } from '../hooks/useServices.js';
 
 /** With `purpose` SYNC, signing in also turns cloud sync on. */

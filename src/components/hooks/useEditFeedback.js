@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useServices } from './useServices.js';
-import { describeEditError } from '../../services/editing/describeEditError.js';
+import { describeEditError } from '../../../core/route/describeEditError.js';
 
 const EDIT_MESSAGES = {
   UPDATE_ROUTE: 'Details changed',

@@ -1,4 +1,4 @@
-import { getSnapStatus } from '../../services/roads/getSnapStatus.js';
+import { getSnapStatus } from '../../../core/route/getSnapStatus.js';
 import Notice from '../common/Notice.js';
 import { useJob } from '../hooks/useJob.js';
 import { useServices } from '../hooks/useServices.js';

@@ -53,7 +53,7 @@ export function createRouteEditor({ store, routes, database, clock, createId }) 
       return edit;
     });
 
-  const forgetEdit = (edit) => store.set(editHistoryAtom, (edits) => without(edits, edit));
+  const removeFromHistory = (edit) => store.set(editHistoryAtom, (edits) => without(edits, edit));
 
   function revertEdit(edit, route, now) {
     try {
@@ -62,7 +62,7 @@ export function createRouteEditor({ store, routes, database, clock, createId }) 
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
     }
-    forgetEdit(edit);
+    removeFromHistory(edit);
     throw new AppError(
       'UNDO_CONFLICT',
       `A later change to ${route.id} conflicts with ${edit.type}`
@@ -126,7 +126,7 @@ export function createRouteEditor({ store, routes, database, clock, createId }) 
       mutex.runExclusive(async () => {
         if (!store.get(editHistoryAtom).includes(edit)) return;
         await storeTransform(edit.routeId, (route, { now }) => revertEdit(edit, route, now));
-        forgetEdit(edit);
+        removeFromHistory(edit);
       }),
   };
 }

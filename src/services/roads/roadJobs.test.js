@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 
-import { getSnapStatus } from './getSnapStatus.js';
 import { AppError } from '../../../core/AppError.js';
 import { translatePoint } from '../../../core/geo/sphere.js';
+import { getSnapStatus } from '../../../core/route/getSnapStatus.js';
 import { HOUR_MS, MINUTE_MS } from '../../../core/units.js';
 import { createMemoryTileSource } from '../../../dev/roads/createMemoryTileSource.js';
 import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
-import BannerCard from './BannerCard.js';
 import SignOutDialog from './SignOutDialog.js';
 import DeviceAccessActions from '../../Devices/DeviceAccessActions.js';
+import BannerCard from '../../common/BannerCard.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
 import PasswordDialog from '../../common/PasswordDialog.js';

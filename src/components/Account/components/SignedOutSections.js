@@ -2,8 +2,8 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
-import BannerCard from './BannerCard.js';
 import { expiredAccountAtom, hasGuestUserAtom } from '../../../state/accountAtoms.js';
+import BannerCard from '../../common/BannerCard.js';
 import Card from '../../common/Card.js';
 import ConfirmDialog from '../../common/ConfirmDialog.js';
 import ListRow from '../../common/ListRow.js';

@@ -5,9 +5,9 @@ import { describeAccountError } from '../../../../core/accounts/describeAccountE
 import { countUploads } from '../../../../core/accounts/uploadStatus.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { accountAtom, recordsAtom, settingsAtom } from '../../../state/atoms.js';
-import BannerCard from '../../Account/components/BannerCard.js';
 import SignInPage from '../../SignIn/SignInPage.js';
 import ActionButton from '../../common/ActionButton.js';
+import BannerCard from '../../common/BannerCard.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
 import Notice from '../../common/Notice.js';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { describeRecordingError } from '../../../../core/recording/describeRecordingError.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import AsyncConfirmDialog from '../../common/AsyncConfirmDialog.js';
 import { useServices } from '../../hooks/useServices.js';
-import { describeRecordingError } from '../describeRecordingError.js';
 
 function describeOutcome(stopCount, isTooShort) {
   const stops = formatCount(stopCount, 'stop');

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import WaitingForGpsNotice from './WaitingForGpsNotice.js';
+import { RECORDING_MESSAGES } from '../../../../core/recording/describeRecordingError.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import ChipRow from '../../common/ChipRow.js';
 import Notice from '../../common/Notice.js';
@@ -9,7 +10,6 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { useServices } from '../../hooks/useServices.js';
-import { RECORDING_MESSAGES } from '../describeRecordingError.js';
 import { useLiveProgress } from '../useLiveProgress.js';
 
 /** The most urgent problem of the recording, or else its GPS and background indicators. */

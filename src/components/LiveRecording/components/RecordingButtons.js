@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import LargeButton from './LargeButton.js';
+import { describeRecordingError } from '../../../../core/recording/describeRecordingError.js';
 import {
   getAccessProblem,
   requestForegroundAccess,
@@ -11,7 +12,6 @@ import { spacing } from '../../../styles/theme.js';
 import LocationAccessDialog from '../../LocationAccess/LocationAccessDialog.js';
 import ActionButton from '../../common/ActionButton.js';
 import { useServices } from '../../hooks/useServices.js';
-import { describeRecordingError } from '../describeRecordingError.js';
 
 const RecordingButtons = ({ isPaused, onFinish }) => {
   const { colors } = useTheme();

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { StyleSheet, View } from 'react-native';
 
-import { unfinishedRouteAtom } from '../../../state/selectors.js';
-import { MAX_PINNED_FONT_SCALE, spacing } from '../../../styles/theme.js';
 import {
   RECORDING_MESSAGES,
   describeRecordingError,
-} from '../../LiveRecording/describeRecordingError.js';
+} from '../../../../core/recording/describeRecordingError.js';
+import { unfinishedRouteAtom } from '../../../state/selectors.js';
+import { MAX_PINNED_FONT_SCALE, spacing } from '../../../styles/theme.js';
 import ActionButton from '../../common/ActionButton.js';
 import Notice from '../../common/Notice.js';
 import SecondaryText from '../../common/SecondaryText.js';

@@ -1,8 +1,8 @@
 import { pickBy } from 'es-toolkit';
 import { useState } from 'react';
 
+import { describeEditError } from '../../../../core/route/describeEditError.js';
 import { validateRouteFields } from '../../../../core/route/routeFields.js';
-import { describeEditError } from '../../../services/editing/describeEditError.js';
 import ActionButton from '../../common/ActionButton.js';
 import Notice from '../../common/Notice.js';
 import Page from '../../common/Page.js';

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import AlignStopsRow from './AlignStopsRow.js';
 import TrimRow from './TrimRow.js';
+import { describeEditError } from '../../../../core/route/describeEditError.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
-import { describeEditError } from '../../../services/editing/describeEditError.js';
 import { spacing } from '../../../styles/theme.js';
 import AppDialog from '../../common/AppDialog.js';
 import ListRow from '../../common/ListRow.js';

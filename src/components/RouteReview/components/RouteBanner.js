@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { getSnapStatus } from '../../../../core/route/getSnapStatus.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { formatLocalTime, formatRoundedDuration } from '../../../../core/text/formatTime.js';
 import { formatService } from '../../../../core/text/routeLabels.js';
 import { joinFacts } from '../../../../core/text/typography.js';
-import { getSnapStatus } from '../../../services/roads/getSnapStatus.js';
 import { MAX_PINNED_FONT_SCALE, spacing } from '../../../styles/theme.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useFormatters } from '../../hooks/useFormatters.js';

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Modal, Portal, useTheme } from 'react-native-paper';
 
+import { RECORDING_MESSAGES } from '../../../../core/recording/describeRecordingError.js';
 import { getReturnTripFields } from '../../../../core/route/returnTrip.js';
 import { unfinishedRouteAtom } from '../../../state/selectors.js';
 import { radii, sizes, spacing } from '../../../styles/theme.js';
-import { RECORDING_MESSAGES } from '../../LiveRecording/describeRecordingError.js';
 import Card from '../../common/Card.js';
 import DeleteRouteDialog from '../../common/DeleteRouteDialog.js';
 import IconAction from '../../common/IconAction.js';

@@ -1,5 +1,5 @@
+import { describeEditError } from '../../../../core/route/describeEditError.js';
 import { isolateDirection } from '../../../../core/text/typography.js';
-import { describeEditError } from '../../../services/editing/describeEditError.js';
 import AsyncConfirmDialog from '../../common/AsyncConfirmDialog.js';
 import { useEditFeedback } from '../../hooks/useEditFeedback.js';
 import { useServices } from '../../hooks/useServices.js';

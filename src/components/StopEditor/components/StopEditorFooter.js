@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import DeleteStopDialog from './DeleteStopDialog.js';
-import { describeEditError } from '../../../services/editing/describeEditError.js';
+import { describeEditError } from '../../../../core/route/describeEditError.js';
 import { spacing } from '../../../styles/theme.js';
 import ActionButton from '../../common/ActionButton.js';
 import Notice from '../../common/Notice.js';

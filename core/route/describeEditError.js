@@ -1,4 +1,4 @@
-import { describeError } from '../../../core/text/describeError.js';
+import { describeError } from '../text/describeError.js';
 
 const MESSAGES = {
   STOP_NOT_FOUND: 'This stop has been deleted.',

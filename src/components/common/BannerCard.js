@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import { MAX_HEADLINE_FONT_SCALE, sizes, spacing } from '../../../styles/theme.js';
-import Card from '../../common/Card.js';
-import { createStylesHook } from '../../hooks/createStylesHook.js';
+import Card from './Card.js';
+import { MAX_HEADLINE_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
+import { createStylesHook } from '../hooks/createStylesHook.js';
 
 /** The heading card of an account screen. `children` are rows under its banner. */
 const BannerCard = ({ icon, title, message, children }) => {

@@ -1,4 +1,4 @@
-import { describeError } from '../../../core/text/describeError.js';
+import { describeError } from '../text/describeError.js';
 
 export const RECORDING_MESSAGES = {
   LOCATION_UNAVAILABLE: 'GPS could not be started. Check that Location is on, then try again.',
