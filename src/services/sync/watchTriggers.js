@@ -2,6 +2,7 @@ import { isForegroundAtom, isOnlineAtom } from '../../state/atoms.js';
 import { invalidatedTrackCountAtom, waitingChangeCountAtom } from '../../state/syncAtoms.js';
 
 const DEBOUNCE_MS = 300;
+const LISTENER_RETRY_DELAY_MS = 30000;
 
 /** Schedules a run now, on foreground, on reconnect, and after each local or remote change. */
 export function watchTriggers({ store, cloudStore }, context, scheduler) {
@@ -27,10 +28,20 @@ export function watchTriggers({ store, cloudStore }, context, scheduler) {
     stopListener = null;
   }
 
+  // Firestore ends a listener after an error. The end of the next run restarts it.
+  function handleListenerError() {
+    detachListener();
+    scheduleRun(LISTENER_RETRY_DELAY_MS);
+  }
+
   function updateListener() {
     if (!store.get(isForegroundAtom) || !store.get(isOnlineAtom)) return detachListener();
     const { userId } = context;
-    stopListener ??= cloudStore.watchChangeSequence(userId, handleChangeSequence, detachListener);
+    stopListener ??= cloudStore.watchChangeSequence(
+      userId,
+      handleChangeSequence,
+      handleListenerError
+    );
   }
 
   function handleAvailability(isAvailable) {
