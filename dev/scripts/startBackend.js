@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createWriteStream, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
 
 import { setEmulatorEnvironment } from './environment.js';
 import { requireFreePort } from './prerequisites.js';
@@ -69,7 +70,7 @@ function startEmulators(configPath, logPath) {
     setTimeout(rejectWith, START_TIMEOUT_MS, `did not start in ${START_TIMEOUT_MS} ms`).unref();
     exitCode.then((code) => rejectWith(`exited with code ${code}`));
     createInterface(child.stdout).on('line', (line) => {
-      if (line.includes('Error:') || line.includes('Failed to load')) console.error(line);
+      if (/^Error:|Failed to load/.test(stripVTControlCharacters(line))) console.error(line);
       if (line.includes('All emulators ready')) resolve();
     });
   });
