@@ -11,7 +11,12 @@ import { expect, expectAccessible, test } from './support/fixtures.js';
 import { confirmDialog, getButton, getRouteRow } from './support/recording.js';
 import { getLocalUrl, PROJECT_ID } from '../dev/ports.js';
 import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
-import { callAuth, createEmulatorUser, getAdminServices } from '../dev/testing/emulators.js';
+import {
+  callAuth,
+  createEmulatorUser,
+  getAdminServices,
+  waitUntilRevocable,
+} from '../dev/testing/emulators.js';
 
 const ONLINE = { controls: { isOffline: false } };
 const ROUTE_NAME = '15 Belmont';
@@ -137,6 +142,7 @@ test('adds a device by link code, then signs it out', async ({ openDevice }) => 
     tablet.page.getByRole('button', { name: /^(Delete account|Add a device)/ })
   ).toHaveCount(0);
 
+  await waitUntilRevocable();
   await phone.page.getByRole('button', { name: 'Sign out other devices' }).click();
   await confirmWithPassword(phone, user.password, 'Sign them out');
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
