@@ -8,7 +8,7 @@ const NATIVE_PACKAGES = [
   'firebase',
   '@firebase',
 ];
-const ESM_PACKAGES = ['@noble/', 'flatbush', 'flatqueue', 'osm-pbf-parser-node', 'pbf'];
+const ESM_PACKAGES = ['@exodus/', '@noble/', 'flatbush', 'flatqueue', 'osm-pbf-parser-node', 'pbf'];
 
 const createIgnorePatterns = (packages) => [`/node_modules/(?!(${packages.join('|')}))`];
 

@@ -20,7 +20,7 @@ const GpxRidePicker = ({ ride, onChange }) => {
   const [errorText, setErrorText] = useState(null);
 
   async function pickRide() {
-    const file = await browserFiles.pickFile();
+    const [file] = await browserFiles.pickFiles();
     if (!file) return;
     try {
       onChange(await readRide(file));

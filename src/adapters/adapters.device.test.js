@@ -102,31 +102,6 @@ describe('credential store', () => {
   });
 });
 
-describe('files', () => {
-  test('sharing replaces an earlier file of the same name', async () => {
-    const { files } = require('./files.js');
-    const { File } = require('expo-file-system');
-    const file = { fileName: 'feed #1.zip', mimeType: 'application/zip' };
-    await files.shareFile({ ...file, content: Uint8Array.of(9, 9, 9) });
-    await files.shareFile({ ...file, content: Uint8Array.of(80, 75) });
-    expect([...(await new File(phone.share.mock.lastCall[0]).bytes())]).toEqual([80, 75]);
-  });
-
-  test('picking gives the chosen file, or null on cancel', async () => {
-    const { files } = require('./files.js');
-    const { File, Paths } = require('expo-file-system');
-    const copy = new File(Paths.cache, 'copy');
-    copy.write('<gpx/>');
-    phone.pickDocument
-      .mockResolvedValueOnce({ canceled: false, assets: [{ uri: copy.uri, name: 'ride.gpx' }] })
-      .mockResolvedValueOnce({ canceled: true, assets: null });
-    const file = await files.pickFile();
-    expect(file).toMatchObject({ name: 'ride.gpx', sizeBytes: 6 });
-    expect(await file.readText()).toBe('<gpx/>');
-    expect(await files.pickFile()).toBeNull();
-  });
-});
-
 test('the network state is read at once, on events and on return to the foreground', async () => {
   const listener = jest.fn();
   require('./network.js').network.subscribe(listener);

@@ -19,7 +19,7 @@ const ImportScreen = () => {
     setPreview({ ...(await importer.previewFile(file, { onProgress })), fileName: file.name });
   });
   const pick = useAsyncAction(async () => {
-    const file = await files.pickFile();
+    const [file] = await files.pickFiles();
     if (file) await read.run(file);
   });
   const openPicker = useEffectEvent(pick.run);
