@@ -13,6 +13,7 @@ const MESSAGES = {
   RATE_LIMITED: 'Too many attempts. Wait a few minutes and try again.',
   REQUEST_TOO_LARGE: 'This route is too large to send.',
   UNAUTHENTICATED: 'You have been signed out. Sign in again.',
+  SIGN_IN_REQUIRED: 'This belongs to an account that is signed out. Sign in to change it.',
   SERVER_ERROR: 'The server is not available. Try again later.',
   BACKEND_NOT_CONFIGURED: 'This copy of Stoptrace has no server set up. Ask your administrator.',
 };
