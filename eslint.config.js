@@ -5,6 +5,9 @@ import globals from 'globals';
 const DEV = '(^|/)dev/';
 const INJECTED = '/(adapters|api)/';
 const PLATFORM = '^(react|expo|@expo|@react-|firebase|axios|jotai$)';
+const CORE_EXCLUSIONS = [DEV, PLATFORM, '^node:', '/(src|functions)/'];
+/** A directory of core/ imports none of those before it. */
+const CORE_LAYERS = ['formats', 'network', 'recording', 'route', 'track', 'geo'];
 
 /** Returns a config block that forbids imports matching any of `patterns` in non-test `files`. */
 const restrictImports = (files, patterns) => ({
@@ -50,6 +53,12 @@ export default defineConfig([
   ),
   restrictImports(['src/services/**'], [DEV, INJECTED, PLATFORM, '/components/']),
   restrictImports(['src/{state,storage}/**'], [DEV, INJECTED, PLATFORM, '/(components|services)/']),
-  restrictImports(['core/**'], [DEV, PLATFORM, '^node:', '/(src|functions)/']),
+  restrictImports(['core/**'], CORE_EXCLUSIONS),
+  CORE_LAYERS.map((layer, index) =>
+    restrictImports(
+      [`core/${layer}/**`],
+      [...CORE_EXCLUSIONS, ...CORE_LAYERS.slice(0, index).map((name) => `\\.\\./${name}/`)]
+    )
+  ),
   restrictImports(['functions/**'], [DEV, '\\.\\./\\.\\./src/']),
 ]);

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 
 import { AppError } from '../AppError.js';
 import { roundCoordinate } from '../geo/roundCoordinate.js';
+import { getStopTimes } from '../route/stopTimes.js';
 import { formatLocalTime } from '../text/formatTime.js';
 import { OSM_AUTHOR } from '../text/osmCredit.js';
 import { DIRECTION_LABELS, SERVICE_TYPE_LABELS, SESSION_LABELS } from '../text/routeLabels.js';
@@ -31,8 +32,8 @@ const COLUMNS = {
   latitude: (stop) => roundCoordinate(stop.lat),
   longitude: (stop) => roundCoordinate(stop.lon),
   passing_time: (stop, route) => formatTime(stop.passingTime, route),
-  arrival_time: (stop, route) => formatTime(stop.arrivalTime, route),
-  departure_time: (stop, route) => formatTime(stop.departureTime, route),
+  arrival_time: (stop, route) => formatTime(getStopTimes(stop).dwell?.arrivalTime, route),
+  departure_time: (stop, route) => formatTime(getStopTimes(stop).dwell?.departureTime, route),
   leg_distance_m: (stop) => stop.distFromPrevM,
   leg_time_s: (stop) => stop.timeFromPrevS,
   leg_gap: (stop) => stop.legGap?.toLowerCase(),

@@ -1,6 +1,6 @@
 // The changes that recording makes to a route record, as pure functions.
-import { assignDwells } from './assignDwells.js';
 import { createEstimatedPosition } from './createTapLocator.js';
+import { assignDwells } from '../route/assignDwells.js';
 import { hasRecordedPosition } from '../route/routeRecord.js';
 import { locateTime } from '../track/waypoints.js';
 

@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
 
-import { findStopDwell } from './assignDwells.js';
 import { computeDistanceM } from '../geo/sphere.js';
+import { findStopDwells } from '../route/assignDwells.js';
 import { getTrimRange } from '../route/routeRecord.js';
 import { locateTime } from '../track/waypoints.js';
 
@@ -49,7 +49,7 @@ function createSuggestion({ dwells, startOffsetM }, queueIndex) {
  * passingTime is the arrival, except at the origin, where it is the departure.
  */
 export function suggestStops(route, track) {
-  const stopDwells = new Set(route.stops.map((stop) => findStopDwell(stop, track.dwells)));
+  const stopDwells = new Set(findStopDwells(route.stops, track));
   const dismissedTimes = new Set(route.dismissedDwellTimes);
   const [startTime, endTime] = getTrimRange(route);
   const isResolved = (dwell) => stopDwells.has(dwell) || dismissedTimes.has(dwell.arrivalTime);

@@ -1,6 +1,7 @@
-import { clamp, memoize, minBy } from 'es-toolkit';
+import { memoize, minBy } from 'es-toolkit';
 
 import { findPasses } from './findPasses.js';
+import { getStopTimes } from './stopTimes.js';
 import { findIndexAtTime, locateTime } from '../track/waypoints.js';
 
 /** A stop farther than this from the path is not on it. */
@@ -11,13 +12,6 @@ const SEARCH_WINDOW_MS = 60000;
 const WINDOW_GROWTH_FACTOR = 8;
 
 const getLocationCache = memoize(() => new Map(), { cache: new WeakMap() });
-
-/** Returns when the vehicle was at `stop`. A stop moved to its dwell keeps an early or late tap. */
-export function getVisitTime({ passingTime, positionSource, arrivalTime, departureTime }) {
-  if (positionSource !== 'DWELL') return passingTime;
-  const time = clamp(passingTime, arrivalTime ?? passingTime, departureTime ?? passingTime);
-  return Math.abs(time - passingTime) <= SEARCH_WINDOW_MS ? time : passingTime;
-}
 
 /** Returns the pass of `point` nearest to `time`, searching a window that grows from `windowMs`. */
 function selectPass(waypoints, point, time, windowMs) {
@@ -49,7 +43,7 @@ function computeLocation(waypoints, point, time) {
  * Results are memoized, so saving a route searches only for the stops that changed.
  */
 export function locateStop(waypoints, stop) {
-  const time = getVisitTime(stop);
+  const time = getStopTimes(stop).visitTime;
   const locations = getLocationCache(waypoints);
   const key = `${stop.lat},${stop.lon},${time}`;
   if (!locations.has(key)) locations.set(key, computeLocation(waypoints, stop, time));

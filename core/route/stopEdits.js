@@ -18,7 +18,7 @@ const MOVED_STOP_FIELDS = {
 export const hasEqualPosition = (first, second) =>
   first.lat === second.lat && first.lon === second.lon;
 
-function getStopIndex(route, stopId) {
+export function getStopIndex(route, stopId) {
   const stopIndex = route.stops.findIndex(({ id }) => id === stopId);
   if (stopIndex < 0) {
     throw new AppError('STOP_NOT_FOUND', `Route ${route.id} has no stop with id ${stopId}`);

@@ -1,6 +1,13 @@
 import { MAX_STOP_NAME_LENGTH } from '../limits.js';
 import { truncateText } from '../text/plainText.js';
 
+/** Returns whether the stop's automatic names were looked up at its present position. */
+export function hasCurrentNames({ lat, lon, geocodedName, geocodedPosition }) {
+  const isMoved =
+    geocodedPosition && (geocodedPosition.lat !== lat || geocodedPosition.lon !== lon);
+  return geocodedName !== null && !isMoved;
+}
+
 const getAutomaticName = (stop) => (stop?.manualName === null ? stop.geocodedName : null);
 
 /**

@@ -1,9 +1,10 @@
 // A route is trimmed at a boundary, START or END, to its first or last stop. Tracks never change.
 import { computeDurationS } from './computeRouteFields.js';
-import { getVisitTime, locateStop } from './locateStop.js';
+import { locateStop } from './locateStop.js';
 import { getUntrimmedPath } from './routePath.js';
 import { getTrimRange } from './routeRecord.js';
 import { hasEqualPosition } from './stopEdits.js';
+import { getStopTimes } from './stopTimes.js';
 import { AppError } from '../AppError.js';
 import { locateTime } from '../track/waypoints.js';
 
@@ -16,7 +17,7 @@ const MAX_VISIT_OFFSET_ERROR_M = 15;
 
 /** Prefers the stop's own time, because a position cannot tell the moments of a dwell apart. */
 function findTrimTime(waypoints, stop) {
-  const visitTime = getVisitTime(stop);
+  const { visitTime } = getStopTimes(stop);
   const { offsetM, time } = locateStop(waypoints, stop);
   const errorM = Math.abs(locateTime(waypoints, visitTime).offsetM - offsetM);
   return errorM <= MAX_VISIT_OFFSET_ERROR_M ? visitTime : time;

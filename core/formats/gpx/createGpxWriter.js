@@ -4,6 +4,7 @@ import { clamp } from 'es-toolkit';
 import { escapeXml, formatDecimal, formatUtcTime } from './xmlText.js';
 import { getRoutePath } from '../../route/routePath.js';
 import { getTrimRange } from '../../route/routeRecord.js';
+import { getStopTimes } from '../../route/stopTimes.js';
 import { OSM_AUTHOR, OSM_LICENSE_URL } from '../../text/osmCredit.js';
 import { formatService } from '../../text/routeLabels.js';
 import { encodeTrack } from '../../track/trackCodec.js';
@@ -47,10 +48,11 @@ const getServiceFields = ({ id, serviceType, direction, session }) => ({
 });
 
 function formatStop(stop, route) {
+  const { passingTime, dwell } = getStopTimes(stop);
   const fields = formatFields(
     // Free text needs standard elements: GDAL reads an extension "15 Belmont" as the number 15.
     {
-      time: formatUtcTime(stop.passingTime),
+      time: formatUtcTime(passingTime),
       name: stop.name,
       cmt: stop.mappedStopName,
       desc: stop.notes,
@@ -59,8 +61,8 @@ function formatStop(stop, route) {
     {
       seq: stop.seq,
       ...getServiceFields(route),
-      arrivalTime: stop.arrivalTime && formatUtcTime(stop.arrivalTime),
-      departureTime: stop.departureTime && formatUtcTime(stop.departureTime),
+      arrivalTime: dwell && formatUtcTime(dwell.arrivalTime),
+      departureTime: dwell && formatUtcTime(dwell.departureTime),
       distFromPrevM: stop.distFromPrevM,
       timeFromPrevS: stop.timeFromPrevS,
       boardingCount: stop.boardingCount,

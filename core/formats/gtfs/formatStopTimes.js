@@ -1,15 +1,6 @@
+import { getStopTimes } from '../../route/stopTimes.js';
 import { getLocalDate } from '../../text/formatTime.js';
 import { MINUTE_MS } from '../../units.js';
-
-// A passing time farther than this from the stop's dwell was edited, and overrides the dwell.
-const MAX_DWELL_GAP_MS = 30000;
-
-function getVisitInterval({ passingTime, arrivalTime, departureTime }) {
-  const hasDwell =
-    arrivalTime !== null &&
-    Math.max(arrivalTime - passingTime, passingTime - departureTime) <= MAX_DWELL_GAP_MS;
-  return hasDwell ? [arrivalTime, departureTime] : [passingTime, passingTime];
-}
 
 function formatServiceTime(elapsedMs) {
   const elapsedS = elapsedMs / 1000;
@@ -23,7 +14,9 @@ function formatServiceTime(elapsedMs) {
  * midnight before the run starts, so they pass 24:00:00, and they never decrease.
  */
 export function formatStopTimes({ stops, startedAt, trimStartTime, utcOffsetMinutes }) {
-  const intervals = stops.map(getVisitInterval);
+  const intervals = stops
+    .map(getStopTimes)
+    .map((times) => [times.arrivalTime, times.departureTime]);
   let latestTime = Math.min(trimStartTime ?? startedAt, intervals[0][0]);
   const midnightTime = getLocalDate(latestTime, utcOffsetMinutes) - utcOffsetMinutes * MINUTE_MS;
   return intervals.map((interval) =>

@@ -3,7 +3,7 @@ import { sortBy } from 'es-toolkit';
 import { createMarkerLocator } from './createMarkerLocator.js';
 import { createLabelCounter, mergeMarkers, restoreStop } from './markerStops.js';
 import { MAX_NOTES_LENGTH, MAX_STOP_COUNT, MAX_STOP_NAME_LENGTH } from '../../limits.js';
-import { assignDwells } from '../../recording/assignDwells.js';
+import { assignDwells } from '../../route/assignDwells.js';
 import { truncateText } from '../../text/plainText.js';
 import { forEachChunk } from '../progress.js';
 

@@ -2,6 +2,7 @@ import { attempt, pick } from 'es-toolkit';
 
 import { roundCoordinate } from '../../../core/geo/roundCoordinate.js';
 import { getRoutePath } from '../../../core/route/routePath.js';
+import { getStopTimes } from '../../../core/route/stopTimes.js';
 import { decodeTrack } from '../../../core/track/trackCodec.js';
 import { splitSegments } from '../../../core/track/waypoints.js';
 import { HttpError } from '../http/HttpError.js';
@@ -29,7 +30,17 @@ const STOP_FIELDS = [
   'alightingCount',
 ];
 
-const formatTime = (time) => (time === null ? null : new Date(time).toISOString());
+const formatTime = (time) => new Date(time).toISOString();
+
+function formatStop(stop) {
+  const { passingTime, dwell } = getStopTimes(stop);
+  return {
+    ...pick(stop, STOP_FIELDS),
+    passingTime: formatTime(passingTime),
+    arrivalTime: dwell && formatTime(dwell.arrivalTime),
+    departureTime: dwell && formatTime(dwell.departureTime),
+  };
+}
 
 function createPath(record, encodedTrack) {
   const [, track] = attempt(() => decodeTrack(encodedTrack));
@@ -54,11 +65,6 @@ export function createUploadPayload(record, encodedTrack) {
     finishedAt: formatTime(record.trimEndTime ?? record.finishedAt),
     snapped: record.snappedTrackId !== null,
     path: createPath(record, encodedTrack),
-    stops: record.stops.map((stop) => ({
-      ...pick(stop, STOP_FIELDS),
-      passingTime: formatTime(stop.passingTime),
-      arrivalTime: formatTime(stop.arrivalTime),
-      departureTime: formatTime(stop.departureTime),
-    })),
+    stops: record.stops.map(formatStop),
   };
 }

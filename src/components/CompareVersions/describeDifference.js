@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit';
 
 import { computeDistanceM } from '../../../core/geo/sphere.js';
+import { getStopTimes } from '../../../core/route/stopTimes.js';
 import { formatCoordinates, formatCount } from '../../../core/text/formatQuantity.js';
 import { formatRoundedDuration } from '../../../core/text/formatTime.js';
 import { formatService } from '../../../core/text/routeLabels.js';
@@ -23,9 +24,10 @@ const formatPresence = (stop, formatTime) =>
     ? `Keep ${isolateDirection(stop.name)}, passed at ${formatTime(stop.passingTime)}`
     : 'No stop here';
 
-function formatTimes({ passingTime, arrivalTime, departureTime }, formatTime) {
-  if (arrivalTime === null || departureTime === null) return formatTime(passingTime);
-  return `${formatTime(passingTime)} · waited ${formatRoundedDuration((departureTime - arrivalTime) / 1000)}`;
+function formatTimes(stop, formatTime) {
+  const { passingTime, dwell } = getStopTimes(stop);
+  if (!dwell) return formatTime(passingTime);
+  return `${formatTime(passingTime)} · waited ${formatRoundedDuration(dwell.durationS)}`;
 }
 
 /** Maps each kind of difference to [label, formatValue(value, formatTime)]. */

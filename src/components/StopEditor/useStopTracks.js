@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { findStopDwell } from '../../../core/recording/assignDwells.js';
+import { findStopDwells } from '../../../core/route/assignDwells.js';
 import { useRouteTracks } from '../hooks/useRouteTracks.js';
 import { useServices } from '../hooks/useServices.js';
 
@@ -15,8 +15,8 @@ export function useStopTracks(route, stop) {
   );
   const tracks = liveTracks ?? storedResult.tracks;
   const dwell = useMemo(
-    () => tracks && findStopDwell(stop, tracks.rawTrack.dwells),
-    [stop, tracks]
+    () => tracks && findStopDwells(route.stops, tracks.rawTrack)[route.stops.indexOf(stop)],
+    [route.stops, stop, tracks]
   );
   return { ...storedResult, tracks, dwell };
 }

@@ -5,7 +5,7 @@ import { AppError } from '../../../core/AppError.js';
 import * as dwellEdits from '../../../core/route/dwellEdits.js';
 import { validateRouteFields } from '../../../core/route/routeFields.js';
 import { hasEqualAuthoredFields } from '../../../core/route/routeRecord.js';
-import { removeStop, updateStop } from '../../../core/route/stopEdits.js';
+import { removeStop } from '../../../core/route/stopEdits.js';
 import { setTrim, updateTrimRange } from '../../../core/route/trimEdits.js';
 import { applyUndoPatch, createUndoPatch } from '../../../core/route/undoPatch.js';
 import { editHistoryAtom } from '../../state/editingAtoms.js';
@@ -24,7 +24,7 @@ function updateRouteFields(route, changes) {
  * Stores user edits. Each editing method resolves to an edit, { routeId, type, ... }, which
  * undoEdit accepts, or to null if it changed nothing.
  */
-export function createRouteEditor({ store, routes, database, clock, createId }) {
+export function createRouteEditor({ store, routes, database, recorder, clock, createId }) {
   const mutex = new Mutex();
 
   /** Stores `transform(latestRoute, { tracks, now })`. Returns what undoes it, or null. */
@@ -76,8 +76,14 @@ export function createRouteEditor({ store, routes, database, clock, createId }) 
 
     /** `changes` holds any of the fields in core/route/stopFields.js. */
     updateStop: (routeId, stopId, changes) =>
-      applyEdit('UPDATE_STOP', routeId, (route, { now }) =>
-        updateStop(route, stopId, changes, now)
+      applyEdit('UPDATE_STOP', routeId, (route, { tracks, now }) =>
+        dwellEdits.editStop(
+          route,
+          stopId,
+          changes,
+          tracks?.rawTrack ?? recorder.getLiveTrack(),
+          now
+        )
       ),
 
     deleteStop: (routeId, stopId) =>
@@ -90,7 +96,7 @@ export function createRouteEditor({ store, routes, database, clock, createId }) 
 
     alignStops: (routeId) =>
       applyEdit('ALIGN_STOPS', routeId, (route, { tracks, now }) =>
-        dwellEdits.alignStops(route, tracks.rawTrack.dwells, now)
+        dwellEdits.alignStops(route, tracks.rawTrack, now)
       ),
 
     acceptSuggestion: (routeId, suggestion) =>

@@ -7,9 +7,9 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 
 const TITLE = 'Move to where the bus stopped';
 
-const AlignStopsRow = ({ stops, dwells, onPress }) => {
+const AlignStopsRow = ({ stops, rawTrack, onPress }) => {
   const { formatDistance } = useFormatters();
-  const distancesM = findAlignableStops(stops, dwells).map(({ stop, dwell }) =>
+  const distancesM = findAlignableStops(stops, rawTrack).map(({ stop, dwell }) =>
     computeDistanceM(stop, dwell)
   );
   if (distancesM.length === 0) {

@@ -30,7 +30,7 @@ const RepairDialog = ({ route, tracks, suggestions, onClose }) => {
       <View style={styles.rows}>
         <AlignStopsRow
           stops={route.stops}
-          dwells={tracks.rawTrack.dwells}
+          rawTrack={tracks.rawTrack}
           onPress={() => run(editor.alignStops)}
         />
         {['START', 'END'].map((boundary) => (

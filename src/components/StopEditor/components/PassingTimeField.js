@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { getStopTimes } from '../../../../core/route/stopTimes.js';
 import { formatRoundedDuration } from '../../../../core/text/formatTime.js';
 import { joinFacts } from '../../../../core/text/typography.js';
 import { spacing } from '../../../styles/theme.js';
@@ -12,7 +13,7 @@ const STEP_S = 5;
 
 const PassingTimeField = ({ route, stop, onStep, ...inputProps }) => {
   const { formatTime } = useFormatters();
-  const { arrivalTime, departureTime } = stop;
+  const { dwell } = getStopTimes(stop);
   const renderStepButton = (sign, icon, direction) => (
     <IconAction
       icon={icon}
@@ -37,12 +38,12 @@ const PassingTimeField = ({ route, stop, onStep, ...inputProps }) => {
         }
         {...inputProps}
       />
-      {arrivalTime !== null && departureTime !== null && (
+      {dwell && (
         <SecondaryText style={styles.dwell}>
           {joinFacts(
-            `Arrived ${formatTime(arrivalTime, route.utcOffsetMinutes)}`,
-            `left ${formatTime(departureTime, route.utcOffsetMinutes)}`,
-            `waited ${formatRoundedDuration((departureTime - arrivalTime) / 1000)}`
+            `Arrived ${formatTime(dwell.arrivalTime, route.utcOffsetMinutes)}`,
+            `left ${formatTime(dwell.departureTime, route.utcOffsetMinutes)}`,
+            `waited ${formatRoundedDuration(dwell.durationS)}`
           )}
         </SecondaryText>
       )}

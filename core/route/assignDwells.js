@@ -1,5 +1,10 @@
+import { hasRecordedPosition } from './routeRecord.js';
+import { getStopTimes } from './stopTimes.js';
 import { findPartitionIndex } from '../findPartitionIndex.js';
+import { computeDistanceM } from '../geo/sphere.js';
 
+// A position that the user gave is exact, so it matches only a dwell this near.
+const MAX_DWELL_DISTANCE_M = 30;
 const MAX_EARLY_TAP_MS = 11000;
 const MAX_LATE_TAP_MS = 15500;
 
@@ -8,9 +13,7 @@ function findDwellIndex(dwells, time) {
   return findPartitionIndex(0, dwells.length, (index) => dwells[index].departureTime < time);
 }
 
-/** Returns the dwell that gave `stop` its times, else the one around its passingTime, or null. */
-export function findStopDwell({ arrivalTime, departureTime, passingTime }, dwells) {
-  const time = arrivalTime === null ? passingTime : (arrivalTime + departureTime) / 2;
+function findDwellAt(dwells, time) {
   const dwell = dwells[findDwellIndex(dwells, time)];
   return dwell?.arrivalTime <= time ? dwell : null;
 }
@@ -31,20 +34,33 @@ function listMatches(stops, dwells) {
 }
 
 /**
- * Returns `stops`, which are in time order, with arrivalTime and departureTime set from the dwells
- * of `track`. A tap inside a dwell takes it. An early or late tap takes the nearest free dwell.
+ * Returns, for each of `stops`, its dwell of `rawTrack` or null. A stop keeps the dwell that gave it
+ * its times. A tap inside a dwell takes it. An early or late tap takes the nearest free dwell.
  */
-export function assignDwells(stops, { dwells }) {
+export function findStopDwells(stops, { dwells }) {
+  const stopDwells = stops.map((stop) => {
+    const { arrivalTime, departureTime } = getStopTimes(stop);
+    return findDwellAt(dwells, (arrivalTime + departureTime) / 2);
+  });
+  const assignedDwells = new Set(stopDwells);
   const matches = listMatches(stops, dwells).sort((first, second) => first.cost - second.cost);
-  const dwellsByStopIndex = new Map();
-  const assignedDwells = new Set();
-  for (const { stopIndex, dwell, cost } of matches) {
-    if (dwellsByStopIndex.has(stopIndex) || (cost > 0 && assignedDwells.has(dwell))) continue;
-    dwellsByStopIndex.set(stopIndex, dwell);
+  for (const { stopIndex, dwell } of matches) {
+    if (stopDwells[stopIndex] || assignedDwells.has(dwell)) continue;
+    const stop = stops[stopIndex];
+    if (!hasRecordedPosition(stop) && computeDistanceM(stop, dwell) > MAX_DWELL_DISTANCE_M) {
+      continue;
+    }
+    stopDwells[stopIndex] = dwell;
     assignedDwells.add(dwell);
   }
-  return stops.map((stop, stopIndex) => {
-    const { arrivalTime = null, departureTime = null } = dwellsByStopIndex.get(stopIndex) ?? {};
+  return stopDwells;
+}
+
+/** Returns `stops`, which are in time order, with the arrivalTime and departureTime of their dwells. */
+export function assignDwells(stops, rawTrack) {
+  return findStopDwells(stops, rawTrack).map((dwell, stopIndex) => {
+    const stop = stops[stopIndex];
+    const { arrivalTime = null, departureTime = null } = dwell ?? {};
     const isUnchanged = stop.arrivalTime === arrivalTime && stop.departureTime === departureTime;
     return isUnchanged ? stop : { ...stop, arrivalTime, departureTime };
   });

@@ -1,5 +1,5 @@
-import { assignDwells, findStopDwell } from './assignDwells.js';
-import { createStop } from '../route/routeRecord.js';
+import { assignDwells, findStopDwells } from './assignDwells.js';
+import { createStop } from './routeRecord.js';
 
 const dwells = [
   { arrivalTime: 100000, departureTime: 120000 },
@@ -17,8 +17,8 @@ test.each([
   ['a tap between two taken dwells', [110, 127, 140], [0, -1, 1]],
 ])('matches %s', (_, tapTimesS, expectedDwellIndexes) => {
   const stops = tapTimesS.map((timeS) => createStop({ passingTime: 1000 * timeS }));
-  const dwellIndexes = assignDwells(stops, { dwells }).map((stop) =>
-    dwells.indexOf(findStopDwell(stop, dwells))
+  const dwellIndexes = findStopDwells(assignDwells(stops, { dwells }), { dwells }).map((dwell) =>
+    dwells.indexOf(dwell)
   );
   expect(dwellIndexes).toEqual(expectedDwellIndexes);
 });
