@@ -29,7 +29,7 @@ function hasOverlap(intervals, startTime, endTime) {
   return intervals[findPartitionIndex(0, intervals.length, hasEnded)]?.startTime < endTime;
 }
 
-/** Returns the route's stops with offsetM, distFromPrevM, timeFromPrevS and legGap computed. */
+/** Returns { offsetM, distFromPrevM, timeFromPrevS, legGap } for each of the route's stops. */
 export function computeLegs({ stops, segments }, waypoints, rawWaypoints) {
   const offsetsM = computeStopOffsetsM(stops, waypoints);
   const outages = getOutages(rawWaypoints);
@@ -47,14 +47,11 @@ export function computeLegs({ stops, segments }, waypoints, rawWaypoints) {
     const previousTime = stops[previousIndex].passingTime;
     // Times are truncated as they are displayed, so that the table's columns agree.
     const durationS = Math.floor(stop.passingTime / 1000) - Math.floor(previousTime / 1000);
-    const leg = {
+    return {
       offsetM: offsetsM[index],
       distFromPrevM: offsetsM[index] - offsetsM[previousIndex],
       timeFromPrevS: Math.max(0, durationS),
       legGap: index === 0 ? null : findLegGap(previousTime, stop.passingTime),
     };
-    // An unchanged stop keeps its identity, so that its table row does not render again.
-    const isUnchanged = Object.keys(leg).every((field) => leg[field] === stop[field]);
-    return isUnchanged ? stop : { ...stop, ...leg };
   });
 }

@@ -1,6 +1,7 @@
-import { memoize, sumBy } from 'es-toolkit';
+import { isEqual, memoize, sumBy } from 'es-toolkit';
 
 import { computeLegs } from './computeLegs.js';
+import { computeStopVisits } from './computeStopVisits.js';
 import { getRoutePath } from './routePath.js';
 import { getTrimRange } from './routeRecord.js';
 import { nameStops } from './stopNames.js';
@@ -18,6 +19,12 @@ export function computeDurationS(route, now) {
   return Math.round(durationMs / 1000);
 }
 
+/** An unchanged stop keeps its identity, so that its table row does not render again. */
+function assignChangedFields(stop, fields) {
+  const isUnchanged = Object.keys(fields).every((field) => isEqual(fields[field], stop[field]));
+  return isUnchanged ? stop : { ...stop, ...fields };
+}
+
 /**
  * Returns `route` with its computed fields updated from `tracks`: { rawTrack, snappedTrack }.
  * If `tracks` is null (unfinished route, or tracks not downloaded), only stops are renamed.
@@ -26,9 +33,13 @@ export function computeRouteFields(route, tracks) {
   const stops = nameStops(route.stops);
   if (!tracks) return { ...route, stops };
   const waypoints = getRoutePath(route, tracks);
+  const legs = computeLegs({ ...route, stops }, waypoints, tracks.rawTrack.waypoints);
+  const visits = computeStopVisits(stops, waypoints, tracks.rawTrack);
   return {
     ...route,
-    stops: computeLegs({ ...route, stops }, waypoints, tracks.rawTrack.waypoints),
+    stops: stops.map((stop, index) =>
+      assignChangedFields(stop, { ...legs[index], ...visits[index] })
+    ),
     distanceM: Math.round(getOffsetsM(waypoints)[waypoints.length - 1] ?? 0),
     durationS: computeDurationS(route, route.finishedAt),
     thumbnail: getThumbnail(waypoints),

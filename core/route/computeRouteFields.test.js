@@ -111,7 +111,7 @@ test('extreme, unordered and null values in a delivered route give finite result
   });
   const property = fc.property(routeFields, fc.array(waypoint), (fields, waypoints) => {
     const route = computeRouteFields(createRoute(fields), {
-      rawTrack: { waypoints },
+      rawTrack: { waypoints, dwells: [] },
       snappedTrack: null,
     });
     expect(route.stops.every(({ offsetM }) => offsetM >= 0 && offsetM <= route.distanceM)).toBe(

@@ -1,4 +1,4 @@
-import { memoize, minBy } from 'es-toolkit';
+import { memoize, minBy, pick } from 'es-toolkit';
 
 import { findPasses } from './findPasses.js';
 import { getStopTimes } from './stopTimes.js';
@@ -31,15 +31,18 @@ function selectPass(waypoints, point, time, windowMs) {
 
 function computeLocation(waypoints, point, time) {
   if (point.lat === null || point.lon === null) {
-    return { offsetM: locateTime(waypoints, time).offsetM, time, timeErrorMs: 0 };
+    return { offsetM: locateTime(waypoints, time).offsetM, time, distanceM: 0, timeErrorMs: 0 };
   }
   const pass = selectPass(waypoints, point, time, SEARCH_WINDOW_MS);
-  return { offsetM: pass.offsetM, time: pass.time, timeErrorMs: Math.abs(pass.time - time) };
+  return {
+    ...pick(pass, ['offsetM', 'time', 'distanceM']),
+    timeErrorMs: Math.abs(pass.time - time),
+  };
 }
 
 /**
- * Returns { offsetM, time, timeErrorMs } of the point nearest to `stop` on the pass that its time
- * selects. `timeErrorMs` is the difference of the two times. `waypoints` must not be empty.
+ * Returns { offsetM, time, distanceM, timeErrorMs } of the point nearest to `stop` on the pass that
+ * its time selects. `timeErrorMs` is the difference of the two times. `waypoints` must not be empty.
  * Results are memoized, so saving a route searches only for the stops that changed.
  */
 export function locateStop(waypoints, stop) {

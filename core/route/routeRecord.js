@@ -85,6 +85,8 @@ export function createStop(fields) {
     distFromPrevM: 0,
     timeFromPrevS: 0,
     legGap: null,
+    headingDeg: null,
+    dwellPosition: null,
     ...fields,
   };
 }

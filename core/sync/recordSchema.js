@@ -55,6 +55,8 @@ const stopSchema = v.strictObject({
   distFromPrevM: measureSchema,
   timeFromPrevS: measureSchema,
   legGap: v.nullable(createTextSchema(20)),
+  headingDeg: v.nullish(measureSchema),
+  dwellPosition: v.nullish(v.strictObject({ lat: latSchema, lon: lonSchema })),
 });
 
 const stopsSchema = v.pipe(

@@ -1,4 +1,5 @@
 import { AppError } from '../../../core/AppError.js';
+import { locateStop, MAX_PATH_DISTANCE_M } from '../../../core/route/locateStop.js';
 import { findHeadingDeg } from '../../../core/track/findHeadingDeg.js';
 import { DAY_MS, MINUTE_MS } from '../../../core/units.js';
 
@@ -8,6 +9,13 @@ const NO_ROAD_DATA_DELAY_MS = DAY_MS;
 
 const needsName = (stop) => stop.nameSource === 'FALLBACK' && stop.lat !== null;
 const getPositionKey = ({ lat, lon }) => `${lat},${lon}`;
+
+/** Returns the direction of travel at the stop's own position, or null if that is off the path. */
+function findStreetHeadingDeg(waypoints, stop) {
+  if (waypoints.length === 0) return null;
+  const { time, distanceM } = locateStop(waypoints, stop);
+  return distanceM <= MAX_PATH_DISTANCE_M ? findHeadingDeg(waypoints, time) : null;
+}
 
 /** Names all of a route's unnamed stops in one call. */
 export function createGeocodeJobKind({ database, routes, recorder, callFunction, clock }) {
@@ -22,7 +30,7 @@ export function createGeocodeJobKind({ database, routes, recorder, callFunction,
     const points = stops.map((stop) => ({
       lat: stop.lat,
       lon: stop.lon,
-      headingDeg: findHeadingDeg(track?.waypoints ?? [], stop),
+      headingDeg: findStreetHeadingDeg(track?.waypoints ?? [], stop),
     }));
     const { results } = await callFunction('reverseGeocode', { points });
 
