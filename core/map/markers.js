@@ -3,20 +3,26 @@
 import { minBy, uniq } from 'es-toolkit';
 
 import { hasPosition, projectToScreen } from './camera.js';
+import { createCollisionGrid } from './createCollisionGrid.js';
 
 export const DISC_SIZE = 28;
 const DOT_SIZE = 11;
-const HALO_SIZE = 60;
+const SHARED_STOP_SIZE = 26;
+export const HALO_SIZE = 60;
 const DISC_SPACING = DISC_SIZE + 6;
-const DOT_SPACING = DOT_SIZE + 3;
-const PRESS_RADIUS = 24;
+export const DOT_SPACING = DOT_SIZE + 3;
+// Perspective draws distant stops closer together.
+const PITCHED_SPACING_SCALE = 4;
+export const PRESS_RADIUS = 24;
 
 const MARKER_KINDS = {
   PATH_END: { size: DOT_SIZE, zIndex: 1 },
   STOP_DOT: { size: DOT_SIZE, zIndex: 2 },
+  VISIT: { size: DOT_SIZE, zIndex: 3 },
   SUGGESTION_DOT: { size: DOT_SIZE, zIndex: 3 },
   SUGGESTION: { size: DISC_SIZE, zIndex: 4 },
   STOP: { size: DISC_SIZE, zIndex: 5 },
+  SHARED_STOP: { size: SHARED_STOP_SIZE, zIndex: 6 },
   SELECTED_STOP: { size: HALO_SIZE, zIndex: 6 },
   SELECTED_SUGGESTION: { size: HALO_SIZE, zIndex: 6 },
   VEHICLE: { size: HALO_SIZE, zIndex: 7 },
@@ -32,28 +38,6 @@ export const createMarker = (kind, id, { lat, lon }, fields) => ({
 });
 
 const changeKind = (marker, kind) => ({ ...marker, ...MARKER_KINDS[kind], kind });
-
-/** Returns a spatial hash of screen offsets that finds any offset closer than `spacing`. */
-function createCollisionGrid(spacing) {
-  const cells = new Map();
-  const getCellKey = (x, y) => Math.floor(x / spacing) * 2 ** 24 + Math.floor(y / spacing);
-  return {
-    addOffset(offset) {
-      const key = getCellKey(offset.x, offset.y);
-      cells.set(key, [...(cells.get(key) ?? []), offset]);
-    },
-    hasCollision({ x, y }) {
-      const isNear = (other) => Math.hypot(other.x - x, other.y - y) < spacing;
-      for (let column = -1; column <= 1; column++) {
-        for (let row = -1; row <= 1; row++) {
-          const cell = cells.get(getCellKey(x + column * spacing, y + row * spacing));
-          if (cell?.some(isNear)) return true;
-        }
-      }
-      return false;
-    },
-  };
-}
 
 /**
  * Returns a marker per positioned stop and suggestion, in order of priority for a full disc. Unless a
@@ -92,22 +76,24 @@ export function createStopMarkers({ stops, suggestions, selectedStopId, focusPoi
 /**
  * Returns the `markers` to draw in `region`. One that would overlap an earlier disc becomes a dot,
  * and a dot that would overlap an earlier marker of the same type is omitted. Markers outside `region`
- * take part, so panning changes no marker's kind. `spacingScale` multiplies the spacing of discs.
+ * take part, so panning changes no marker's kind.
  */
-export function layOutMarkers(markers, region, spacingScale = 1) {
-  const discGrid = createCollisionGrid(DISC_SPACING * spacingScale);
+export function layOutMarkers(markers, region) {
+  const discGrid = createCollisionGrid(
+    DISC_SPACING * (region.isPitched ? PITCHED_SPACING_SCALE : 1)
+  );
   const stopGrid = createCollisionGrid(DOT_SPACING);
   const suggestionGrid = createCollisionGrid(DOT_SPACING);
   const drawnMarkers = [];
   for (const marker of markers) {
     const offset = projectToScreen(region, marker);
     const dotGrid = marker.stopId ? stopGrid : suggestionGrid;
-    const isCrowded = discGrid.hasCollision(offset);
-    if (isCrowded && dotGrid.hasCollision(offset)) continue;
+    const overlapsDisc = discGrid.hasCollision(offset);
+    if (overlapsDisc && dotGrid.hasCollision(offset)) continue;
     dotGrid.addOffset(offset);
-    if (!isCrowded) discGrid.addOffset(offset);
+    if (!overlapsDisc) discGrid.addOffset(offset);
     if (Math.abs(offset.x) > region.halfWidth || Math.abs(offset.y) > region.halfHeight) continue;
-    drawnMarkers.push(isCrowded ? changeKind(marker, `${marker.kind}_DOT`) : marker);
+    drawnMarkers.push(overlapsDisc ? changeKind(marker, `${marker.kind}_DOT`) : marker);
   }
   return drawnMarkers;
 }

@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit';
 import { useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
@@ -13,22 +14,28 @@ const SATELLITE_NOTE = 'The browser has no satellite imagery';
 
 /** The MapView stand-in for browsers. The app's MapContent lists its props. */
 const BrowserMapView = ({ basemapUrl, attribution, ...props }) => {
-  const { viewport, lines, markers, renderMarker, onDragMarker } = props;
-  const { isDark, isSatellite, isFlyingOver, lineColor, lineWidth } = props;
+  const { viewport, lines, getLineColor, markers, renderMarker, onDragMarker } = props;
+  const { isDark, isSatellite, isFlyingOver } = props;
   const styles = useStyles();
   const containerRef = useRef(null);
   const mapStyle = useMemo(
-    () => createMapStyle({ basemapUrl, isDark, isSatellite, isFlyingOver, lineColor, lineWidth }),
-    [basemapUrl, isDark, isSatellite, isFlyingOver, lineColor, lineWidth]
+    () => createMapStyle({ basemapUrl, isDark, isSatellite, isFlyingOver }),
+    [basemapUrl, isDark, isSatellite, isFlyingOver]
   );
   const map = useMapLibre(containerRef, mapStyle, props);
 
+  // A marker that moves renews the list of lines, but not the lines in it.
+  const drawnInputsRef = useRef([]);
   useEffect(() => {
-    const features = lines.map(({ points, isDashed }) =>
-      createFeature('LineString', points.map(getCoordinates), { isDashed })
-    );
-    map?.getSource('route').setData(createFeatureCollection(features));
-  }, [map, lines]);
+    const inputs = [map, getLineColor, ...lines];
+    if (!map || xor(inputs, drawnInputsRef.current).length === 0) return;
+    drawnInputsRef.current = inputs;
+    const features = lines.map((line) => {
+      const properties = { isDashed: line.isDashed, width: line.width, color: getLineColor(line) };
+      return createFeature('LineString', line.points.map(getCoordinates), properties);
+    });
+    map.getSource('route').setData(createFeatureCollection(features));
+  }, [map, lines, getLineColor]);
 
   return (
     <View style={[styles.fill, isFlyingOver && styles.locked]}>

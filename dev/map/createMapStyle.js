@@ -105,9 +105,9 @@ function createLabelLayers(palette) {
   ];
 }
 
-function createRouteLayers(lineColor, lineWidth) {
+function createRouteLayers() {
   const layer = { type: 'line', source: 'route' };
-  const paint = { 'line-color': lineColor, 'line-width': lineWidth };
+  const paint = { 'line-color': ['get', 'color'], 'line-width': ['get', 'width'] };
   const isDashed = ['get', 'isDashed'];
   return [
     { ...layer, id: 'route', filter: ['!', isDashed], layout: ROUND_LINE, paint },
@@ -116,8 +116,7 @@ function createRouteLayers(lineColor, lineWidth) {
 }
 
 /** Returns a MapLibre style with an empty `route` source. Without `glyphs` it uses local fonts. */
-export function createMapStyle(options) {
-  const { basemapUrl, isDark, isSatellite, isFlyingOver, lineColor, lineWidth } = options;
+export function createMapStyle({ basemapUrl, isDark, isSatellite, isFlyingOver }) {
   const streetPalette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
   const palette = isSatellite ? SATELLITE_PALETTE : streetPalette;
   return {
@@ -152,7 +151,7 @@ export function createMapStyle(options) {
         },
       }),
       ...createLabelLayers(palette),
-      ...createRouteLayers(lineColor, lineWidth),
+      ...createRouteLayers(),
     ],
   };
 }

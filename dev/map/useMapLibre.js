@@ -1,6 +1,13 @@
 import maplibregl from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 
 import { MAX_ZOOM, MIN_ZOOM } from '../../core/map/camera.js';
 
@@ -28,7 +35,8 @@ const readCamera = (map) => ({
  * Creates a map in `containerRef` with `style` and `camera`. Returns null until it has loaded.
  * For browser tests, the container's `data-camera` holds the camera that is really shown.
  */
-export function useMapLibre(containerRef, style, { camera, transition, onCameraChange, onPress }) {
+export function useMapLibre(containerRef, style, viewProps) {
+  const { ref, camera, transition, onCameraChange, onPress } = viewProps;
   const [map, setMap] = useState(null);
   const appliedStyleRef = useRef(style);
   const getCameraOptions = useEffectEvent(() => convertCamera(camera));
@@ -77,6 +85,10 @@ export function useMapLibre(containerRef, style, { camera, transition, onCameraC
     if (transition === 'JUMP' || map.getPitch() > 0) map.jumpTo(options);
     else map.easeTo({ ...options, duration: EASE_DURATION_MS });
   }, [map, transition, lat, lon, zoom, headingDeg, pitchDeg]);
+
+  useImperativeHandle(ref, () => ({
+    showCamera: (frameCamera) => map?.jumpTo(convertCamera(frameCamera)),
+  }));
 
   return map;
 }

@@ -13,6 +13,7 @@ export const sizes = {
   routeDisc: 38,
   thumbnail: 60,
   routeLine: 5,
+  overviewLine: 4,
   contentMaxWidth: 640,
   sidePanel: 420,
   wideLayoutMinWidth: 900,
@@ -22,6 +23,9 @@ export const sizes = {
 export const MAX_PINNED_FONT_SCALE = 1.4;
 // Beyond this, words break. At this scale a headline is still no smaller than body text at 200%.
 export const MAX_HEADLINE_FONT_SCALE = 1.6;
+
+/** Returns the six-digit hex `color` at 40% opacity. */
+export const fadeColor = (color) => `${color}66`;
 
 // No fontFamily is set: with any, Android draws every weight below 700 as regular.
 const defineFont = (fontSize, lineHeight, fontWeight) => ({

@@ -9,7 +9,7 @@ const getMarkerType = ({ size, zIndex }) => `MARKER ${size} ${zIndex}`;
 
 /** The map's children, as an append-only list of slots. */
 const NativeFeatures = (props) => {
-  const { lines, lineColor, lineWidth, markers, renderMarker, onPress, onDragMarker } = props;
+  const { lines, getLineColor, markers, renderMarker, onPress, onDragMarker } = props;
   const [assignment, setAssignment] = useState({ slots: [] });
   if (assignment.lines !== lines || assignment.markers !== markers) {
     const items = [
@@ -38,8 +38,8 @@ const NativeFeatures = (props) => {
         key={index}
         points={item?.points}
         isDashed={type === 'DASHED'}
-        color={lineColor}
-        width={lineWidth}
+        color={item ? getLineColor(item) : undefined}
+        width={item?.width}
       />
     )
   );

@@ -6,8 +6,8 @@ import { convertToLatLng, OFFSCREEN_POINT } from './nativeGeometry.js';
 
 const OFFSCREEN_POINTS = [OFFSCREEN_POINT, OFFSCREEN_POINT];
 
-/** One polyline slot; `points` is undefined while it is vacant. */
-const NativeLine = ({ points = OFFSCREEN_POINTS, isDashed, color, width }) => {
+/** One polyline slot; `points`, `color` and `width` are undefined while it is vacant. */
+const NativeLine = ({ points = OFFSCREEN_POINTS, isDashed, color = 'transparent', width = 1 }) => {
   // Android measures dashes in pixels, and draws them as dots if the cap is round.
   const gapLength = Platform.OS === 'android' ? width * PixelRatio.get() : width;
   return (

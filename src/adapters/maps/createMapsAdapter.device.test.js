@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { sortBy } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 import Constants from 'expo-constants';
 import { createStore, Provider as StoreProvider } from 'jotai';
 import { Platform, StatusBar, StyleSheet } from 'react-native';
@@ -8,10 +8,13 @@ import { ThemeProvider } from 'react-native-paper';
 
 import { createMapsAdapter } from './createMapsAdapter.js';
 import { convertFromLatLng, convertToLatLng } from './nativeGeometry.js';
-import { computeDistanceM } from '../../../core/geo/sphere.js';
+import { computeDistanceM, translatePoint } from '../../../core/geo/sphere.js';
+import { MAX_DOT_COUNT } from '../../../core/map/dots.js';
 import { nameStops } from '../../../core/route/stopNames.js';
 import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js';
 import RouteMap from '../../components/Map/RouteMap.js';
+import Dots from '../../components/Map/layers/Dots.js';
+import Paths from '../../components/Map/layers/Paths.js';
 import { ServicesContext } from '../../components/hooks/useServices.js';
 import { isForegroundAtom, settingsAtom } from '../../state/atoms.js';
 import { lightTheme } from '../../styles/theme.js';
@@ -198,4 +201,39 @@ test('the fly-over sets a pitched camera on each frame, on a map type that can b
 
   setProps({});
   expect(getLastCamera('animateCamera')).toEqual(getMapProps().initialCamera);
+});
+
+test('the fly-over renders the map a few times a second, not on each frame', () => {
+  renderMap({ isFlyingOver: true });
+  emitMapEvent('mapReady');
+  const renderedProps = range(120).map(() => {
+    act(() => jest.advanceTimersByTime(16));
+    return getMapProps();
+  });
+  expect(mockCommands.setCamera.mock.calls.length).toBeGreaterThanOrEqual(120);
+  expect(new Set(renderedProps).size).toBeLessThan(12);
+});
+
+test('further layers add their own colours, and thousands of stops add a bounded number of views', () => {
+  const points = range(5000).map((id) => ({
+    ...translatePoint(waypoints[0], (id % 70) * 45, Math.floor(id / 70) * 45),
+    id,
+  }));
+  const onPress = jest.fn();
+  renderMap({
+    children: (
+      <>
+        <Paths isFaint paths={[{ id: 'known', color: '#1F62C4', waypoints }]} />
+        <Dots points={points} color="#1F62C4" onPress={onPress} />
+      </>
+    ),
+  });
+  const lineColors = screen.getAllByTestId('native-line').map(({ props }) => props.strokeColor);
+  expect(lineColors).toEqual(['#1F62C466', 'red']);
+  const dots = screen.getAllByTestId('map-stop-dot', { includeHiddenElements: true });
+  expect(dots.length).toBeGreaterThan(50);
+  expect(dots.length).toBeLessThanOrEqual(MAX_DOT_COUNT);
+
+  emitMapEvent('press', { nativeEvent: { coordinate: convertToLatLng(points[0]) } });
+  expect(onPress.mock.calls).toEqual([[points[0]]]);
 });

@@ -1,11 +1,12 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 
 import { convertFromRegion, convertToNativeCamera } from './nativeGeometry.js';
 
 const EASE_DURATION_MS = 300;
 
 /** Returns the react-native-maps props that keep it at `camera` and report the user's gestures. */
-export function useNativeCamera({ camera, transition, viewport, isFlyingOver, onCameraChange }) {
+export function useNativeCamera(viewProps) {
+  const { ref, camera, transition, viewport, isFlyingOver, onCameraChange } = viewProps;
   const { lat, lon, zoom, headingDeg, pitchDeg } = camera;
   const { height, bottom } = viewport;
   const mapRef = useRef(null);
@@ -18,10 +19,17 @@ export function useNativeCamera({ camera, transition, viewport, isFlyingOver, on
     isUserMoveRef.current = false;
     const newCamera = { lat, lon, zoom, headingDeg, pitchDeg };
     const nativeCamera = convertToNativeCamera(newCamera, { height, bottom });
-    // iOS ignores the duration, so movements that must be timed arrive as one JUMP per frame.
     if (transition === 'JUMP') mapRef.current.setCamera(nativeCamera);
     else mapRef.current.animateCamera(nativeCamera, { duration: EASE_DURATION_MS });
   }, [isReady, transition, lat, lon, zoom, headingDeg, pitchDeg, height, bottom]);
+
+  // iOS ignores an animation's duration, so a movement that must be timed is shown frame by frame.
+  useImperativeHandle(ref, () => ({
+    showCamera(frameCamera) {
+      isUserMoveRef.current = false;
+      if (isReady) mapRef.current.setCamera(convertToNativeCamera(frameCamera, viewport));
+    },
+  }));
 
   // A resized native view keeps its own centre, which would shift a camera that the user has set.
   const restoreHeldCamera = useEffectEvent(() => {

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { groupBy } from 'es-toolkit';
+import { useImperativeHandle, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Path } from 'react-native-svg';
@@ -10,17 +11,36 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { useGridGestures } from '../hooks/useGridGestures.js';
 
 /** A flat, north-up MapView that needs no tiles. MapContent lists its props. */
-const GridMapView = (props) => {
-  const { camera, viewport, lines, lineColor, lineWidth, markers, renderMarker } = props;
+const GridMapView = ({ ref, ...props }) => {
+  const { viewport, lines, getLineColor, markers, renderMarker } = props;
+  // The grid has no camera of its own, so it renders for each one that is shown through `ref`.
+  const [shown, setShown] = useState(null);
+  useImperativeHandle(ref, () => ({
+    showCamera: (camera) => setShown({ camera, replacedCamera: props.camera }),
+  }));
+  const camera = shown?.replacedCamera === props.camera ? shown.camera : props.camera;
   const { gesture, draggedMarker } = useGridGestures(props);
   const [gridOrigin] = useState(camera);
   const scale = chooseGridScale(camera, useFormatters().units);
-  const formatLines = (isDashed) =>
-    formatLinesPath(
-      camera,
-      viewport,
-      lines.filter((line) => line.isDashed === isDashed)
+  const linesByStyle = groupBy(
+    lines,
+    (line) => `${getLineColor(line)} ${line.width} ${line.isDashed}`
+  );
+
+  function renderLines([styleKey, styledLines]) {
+    const [{ width, isDashed }] = styledLines;
+    return (
+      <Path
+        key={styleKey}
+        testID={isDashed ? 'grid-outages' : 'grid-path'}
+        d={formatLinesPath(camera, viewport, styledLines)}
+        stroke={getLineColor(styledLines[0])}
+        strokeWidth={width}
+        strokeLinecap={isDashed ? 'butt' : 'round'}
+        strokeDasharray={isDashed ? [2 * width, width] : undefined}
+      />
     );
+  }
 
   function getMarkerStyle({ size, zIndex, ...point }) {
     const { x, y } = projectToView(camera, viewport, point);
@@ -36,13 +56,8 @@ const GridMapView = (props) => {
             origin={projectToView(camera, viewport, gridOrigin)}
             cellSize={scale.cellSize}
           />
-          <G fill="none" stroke={lineColor} strokeWidth={lineWidth} strokeLinejoin="round">
-            <Path testID="grid-path" d={formatLines(false)} strokeLinecap="round" />
-            <Path
-              testID="grid-outages"
-              d={formatLines(true)}
-              strokeDasharray={[2 * lineWidth, lineWidth]}
-            />
+          <G fill="none" strokeLinejoin="round">
+            {Object.entries(linesByStyle).map(renderLines)}
           </G>
         </Svg>
         <GridScale {...scale} bottom={viewport.bottom} isSatellite={props.isSatellite} />

@@ -11,7 +11,7 @@ export const BUTTON_COLUMN_WIDTH = sizes.touchTarget + spacing.sm;
 export const SINGLE_COLUMN_MIN_HEIGHT = 3 * BUTTON_COLUMN_WIDTH;
 
 /** The buttons in the map's bottom right corner. On a short map they wrap, or are omitted. */
-const MapButtons = ({ viewport, cameraControl, isGrid, onToggleGrid }) => {
+const MapButtons = ({ viewport, cameraControl, fitLabel, isGrid, onToggleGrid }) => {
   const { camera, canReset, returnsToTarget, zoomBy, resetCamera } = cameraControl;
   const { colors } = useTheme();
   const freeHeight = viewport.height - viewport.top - viewport.bottom - spacing.md;
@@ -48,7 +48,7 @@ const MapButtons = ({ viewport, cameraControl, isGrid, onToggleGrid }) => {
         <MapSurface>
           <IconAction
             icon={returnsToTarget ? 'crosshairs-gps' : 'fit-to-screen-outline'}
-            label={returnsToTarget ? 'Recentre' : 'Show whole route'}
+            label={returnsToTarget ? 'Recentre' : fitLabel}
             iconColor={colors.primary}
             onPress={resetCamera}
           />

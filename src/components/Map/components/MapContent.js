@@ -4,75 +4,63 @@ import { useTheme } from 'react-native-paper';
 import GridMapView from './GridMapView.js';
 import MapMarker from './MapMarker.js';
 import { computeMetersPerPoint } from '../../../../core/map/camera.js';
+import { findPressedLine } from '../../../../core/map/findPressedLine.js';
 import { findPressedMarker } from '../../../../core/map/markers.js';
-import { darkTheme, sizes } from '../../../styles/theme.js';
+import { darkTheme, fadeColor } from '../../../styles/theme.js';
 import { useMapFeatures } from '../hooks/useMapFeatures.js';
 
-const EMPTY_LIST = [];
+const renderMarker = (marker) => <MapMarker {...marker} />;
 
 /**
- * Draws a route in `MapView` and resolves presses on it. `onDragStop` makes the selected stop
- * draggable. Every MapView takes the same props:
+ * Draws `layers` in `MapView` and resolves presses on them. Every MapView takes the same props:
  * - camera, transition (see useMapCamera) and viewport (see core/map/camera.js);
- * - lines, lineColor, lineWidth, markers and renderMarker(marker);
+ * - ref, which receives { showCamera(camera) }, for movements that render nothing above the view;
+ * - lines ({ id, points, width, isDashed }), getLineColor(line), markers and renderMarker(marker);
  * - isDark, isSatellite, isFlyingOver (3D, gestures off) and isActive (on screen, in the foreground);
  * - onCameraChange(camera), called for gestures only; onPress(point), called for presses on markers
- *   too; onDragMarker(point), called when a draggable marker is dropped.
+ *   too; onDragMarker(point), called when the draggable marker is dropped.
  */
-const MapContent = ({
-  MapView,
-  color,
-  waypoints,
-  outages = EMPTY_LIST,
-  stops,
-  suggestions = EMPTY_LIST,
-  selectedStopId,
-  focusPoint,
-  vehicle,
-  onPressStop,
-  onPressSuggestion,
-  onPressMap,
-  onDragStop,
-  ...viewProps
-}) => {
+const MapContent = ({ MapView, layers, onPressMap, ...viewProps }) => {
   const { camera, viewport, isFlyingOver, onCameraChange } = viewProps;
-  const { lines, markers, pressableMarkers } = useMapFeatures(camera, viewport, {
-    waypoints,
-    outages,
-    stops,
-    suggestions,
-    selectedStopId,
-    focusPoint,
-    vehicle,
-    isDraggable: Boolean(onDragStop),
-  });
-  const renderMarker = useCallback((marker) => <MapMarker {...marker} color={color} />, [color]);
-
-  // Imagery is dark in either theme, so the line takes the dark theme's lighter tint.
+  const { lines, markers } = useMapFeatures(layers, camera, viewport);
   const { dark: isDark, colors } = useTheme();
-  const lightTint = darkTheme.colors.routePalette[colors.routePalette.indexOf(color)] ?? color;
   const hasImagery = viewProps.isSatellite && MapView !== GridMapView;
+  const getLineColor = useCallback(
+    ({ color, isFaint }) => {
+      // Imagery is dark in either theme, so a line takes the dark theme's lighter tint.
+      const lightTint = darkTheme.colors.routePalette[colors.routePalette.indexOf(color)];
+      const lineColor = (hasImagery && lightTint) || color;
+      return isFaint ? fadeColor(lineColor) : lineColor;
+    },
+    [colors, hasImagery]
+  );
+
+  const getHandlers = ({ layerId }) => layers.find(({ id }) => id === layerId).getHandlers();
+  const findDragHandler = () =>
+    layers.map((layer) => layer.getHandlers().onDragMarker).find(Boolean);
+
+  function isPressTarget(feature) {
+    const { onPress, isPressable } = getHandlers(feature);
+    return isPressable?.(feature) ?? Boolean(onPress);
+  }
 
   function handlePress(point) {
     if (isFlyingOver) return;
-    const targets = pressableMarkers.filter(({ stopId }) =>
-      stopId ? onPressStop : onPressSuggestion
-    );
-    const marker = findPressedMarker(targets, point, camera.zoom);
-    if (marker?.stopId) {
-      onPressStop(marker.stopId);
-    } else if (marker) {
-      onPressSuggestion(suggestions[marker.suggestionIndex]);
+    const feature =
+      findPressedMarker(markers.filter(isPressTarget), point, camera.zoom) ??
+      findPressedLine(lines.filter(isPressTarget), point, camera.zoom);
+    if (feature) {
+      getHandlers(feature).onPress(feature);
     } else {
       // Holding the camera keeps a stop that this press moves under the finger.
-      if (onDragStop) onCameraChange(camera);
+      if (findDragHandler()) onCameraChange(camera);
       onPressMap?.(point, { metersPerPoint: computeMetersPerPoint(camera) });
     }
   }
 
   function handleDragMarker(point) {
     onCameraChange(camera);
-    onDragStop(point);
+    findDragHandler()(point);
   }
 
   return (
@@ -80,8 +68,7 @@ const MapContent = ({
       {...viewProps}
       isDark={isDark}
       lines={lines}
-      lineColor={hasImagery ? lightTint : color}
-      lineWidth={sizes.routeLine}
+      getLineColor={getLineColor}
       markers={markers}
       renderMarker={renderMarker}
       onPress={handlePress}

@@ -11,11 +11,17 @@ const RING_WIDTH = 3;
 const RAISED_DISC_SIZE = DISC_SIZE + spacing.sm;
 
 function getAccessibilityProps({ kind, seq, isEstimated }) {
-  const describe = (role, label) => ({ accessible: true, role, 'aria-label': label, tabIndex: -1 });
-  if (kind === 'VEHICLE') return describe('img', 'Position of the bus');
-  if (kind.endsWith('SUGGESTION')) return describe('button', 'Map pin where the bus stood');
+  const createProps = (role, label) => ({
+    accessible: true,
+    role,
+    'aria-label': label,
+    tabIndex: -1,
+  });
+  if (kind === 'VEHICLE') return createProps('img', 'Position of the bus');
+  if (kind === 'SHARED_STOP') return createProps('img', 'Position of the stop');
+  if (kind.endsWith('SUGGESTION')) return createProps('button', 'Map pin where the bus stood');
   if (!kind.endsWith('STOP')) return { 'aria-hidden': true };
-  return describe('button', `Map pin ${seq}${isEstimated ? ', estimated' : ''}`);
+  return createProps('button', `Map pin ${seq}${isEstimated ? ', estimated' : ''}`);
 }
 
 /** Draws one marker of core/map/markers.js, centred in a square of its `size`. */
@@ -28,6 +34,8 @@ const MapMarker = ({ color, ...marker }) => {
   const discStyles = {
     PATH_END: [styles.dot, { backgroundColor: color, borderColor: color }],
     STOP_DOT: [styles.dot, { borderColor: color }],
+    VISIT: [styles.visit, { backgroundColor: color }],
+    SHARED_STOP: [styles.sharedStop, { borderColor: color }],
     SUGGESTION_DOT: styles.suggestion,
     SUGGESTION: [styles.dashed, styles.suggestion],
     STOP: [{ borderColor: color }, isEstimated && styles.dashed],
@@ -48,7 +56,7 @@ const MapMarker = ({ color, ...marker }) => {
       style={[
         styles.frame,
         { width: size, height: size },
-        kind === 'STOP' && isEstimated && styles.rim,
+        (kind === 'SHARED_STOP' || (kind === 'STOP' && isEstimated)) && styles.rim,
       ]}>
       {size > DISC_SIZE && <View style={[styles.halo, { backgroundColor: color }]} />}
       <View style={[styles.frame, styles.disc, discStyles[kind]]}>
@@ -87,6 +95,8 @@ const useStyles = createStylesHook(({ colors, fonts, floatingShadow }) => ({
     backgroundColor: colors.stopDisc,
   },
   dot: { borderWidth: RING_WIDTH - 1 },
+  visit: { borderWidth: RING_WIDTH / 2, borderColor: colors.stopDisc },
+  sharedStop: { borderWidth: 2 * RING_WIDTH + 1, backgroundColor: colors.onPrimary },
   dashed: { borderWidth: RING_WIDTH - 1, borderStyle: 'dashed' },
   rim: { padding: RING_WIDTH / 2, borderRadius: radii.pill, backgroundColor: colors.stopDisc },
   suggestion: {

@@ -34,15 +34,15 @@ function isPointVisible(camera, point, { width, height, top, right, bottom, left
 }
 
 /**
- * Chooses the camera. It follows `vehicle`, else centres `focusPoint`, else fits `bounds`, until the
+ * Chooses the camera. It follows `followPoint`, else centres `focusPoint`, else fits `bounds`, until the
  * user moves it; it is null while there is nothing to show. `transition` tells the view how to reach
  * it: EASE, JUMP, or NONE if the view is there already.
  */
-export function useMapCamera({ viewport, bounds, vehicle, focusPoint, focusId, onClearFocus }) {
+export function useMapCamera({ viewport, bounds, followPoint, focusPoint, focusId, onClearFocus }) {
   const [manualMove, setManualMove] = useState(null);
   const [chosenZoom, setChosenZoom] = useState(focusPoint ? CLOSE_UP_ZOOM : null);
-  const target = vehicle ?? focusPoint;
-  const targetZoom = chosenZoom ?? (vehicle ? FOLLOW_ZOOM : SELECTION_ZOOM);
+  const target = followPoint ?? focusPoint;
+  const targetZoom = chosenZoom ?? (followPoint ? FOLLOW_ZOOM : SELECTION_ZOOM);
 
   // A new focus takes the camera back from the user, as does a focus that moves out of view.
   const [focus, setFocus] = useState({ id: focusId, lat: focusPoint?.lat, lon: focusPoint?.lon });
@@ -83,7 +83,7 @@ export function useMapCamera({ viewport, bounds, vehicle, focusPoint, focusId, o
 
   return {
     camera,
-    transition: manualMove?.transition ?? (vehicle ? 'JUMP' : 'EASE'),
+    transition: manualMove?.transition ?? (followPoint ? 'JUMP' : 'EASE'),
     canReset: Boolean(manualMove || (focusPoint && onClearFocus)),
     returnsToTarget,
     zoomBy,
