@@ -9,6 +9,7 @@ import LaunchGate from './src/LaunchGate.js';
 import RootNavigator from './src/RootNavigator.js';
 import DecorativeIcon from './src/components/common/DecorativeIcon.js';
 import SnackbarHost from './src/components/common/SnackbarHost.js';
+import TapGuard from './src/components/common/TapGuard.js';
 import { ServicesContext } from './src/components/hooks/useServices.js';
 import { darkTheme, lightTheme } from './src/styles/theme.js';
 
@@ -19,15 +20,17 @@ const App = ({ services }) => (
     <StoreProvider store={services.store}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <PaperProvider
-            settings={PAPER_SETTINGS}
-            theme={useColorScheme() === 'dark' ? darkTheme : lightTheme}>
-            <StatusBar style="auto" />
-            <LaunchGate>
-              <RootNavigator />
-              <SnackbarHost />
-            </LaunchGate>
-          </PaperProvider>
+          <TapGuard>
+            <PaperProvider
+              settings={PAPER_SETTINGS}
+              theme={useColorScheme() === 'dark' ? darkTheme : lightTheme}>
+              <StatusBar style="auto" />
+              <LaunchGate>
+                <RootNavigator />
+                <SnackbarHost />
+              </LaunchGate>
+            </PaperProvider>
+          </TapGuard>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </StoreProvider>

@@ -1,6 +1,8 @@
 // Another tool's GPX names no time zone, so a route gets the device's, or one for a chosen offset.
 import { range } from 'es-toolkit';
 
+import { MINUTE_MS } from '../units.js';
+
 const FRACTIONAL_OFFSET_ZONES = new Map([
   [-570, 'Pacific/Marquesas'],
   [-210, 'America/St_Johns'],
@@ -22,6 +24,24 @@ export const UTC_OFFSETS_MINUTES = [
   ...range(-12 * 60, 15 * 60, 60),
   ...FRACTIONAL_OFFSET_ZONES.keys(),
 ].sort((first, second) => first - second);
+
+/** Returns the offset that the IANA zone `timeZone` has at `time`. */
+export function getUtcOffsetMinutes(timeZone, time) {
+  // Hermes does not format timeZoneName reliably, so the offset is derived from the wall clock.
+  const wallClockText = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  }).format(time);
+  const [month, day, year, hour, minute] = wallClockText.match(/\d+/g).map(Number);
+  // With hour12 off, some engines write the first hour of a day as 24.
+  const wallClockTime = Date.UTC(year, month - 1, day, hour % 24, minute);
+  return wallClockTime / MINUTE_MS - Math.floor(time / MINUTE_MS);
+}
 
 /** Returns the name of an IANA zone that has `utcOffsetMinutes`, one of UTC_OFFSETS_MINUTES. */
 export function getOffsetZoneName(utcOffsetMinutes) {

@@ -3,6 +3,14 @@ import { deviceName, modelName } from 'expo-device';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
+import { getUtcOffsetMinutes } from '../../core/formats/timeZones.js';
+
+// Date's own offset is not used: Hermes caches it, and keeps it after the zone has changed.
+function getTimeZone(time = Date.now()) {
+  const { timeZone } = getCalendars()[0];
+  return { timeZone, utcOffsetMinutes: getUtcOffsetMinutes(timeZone, time) };
+}
+
 /** Returns the `device` adapter. */
 export function describeDevice() {
   return {
@@ -12,10 +20,6 @@ export function describeDevice() {
     appVersion: Constants.expoConfig.version,
     uses24HourClock: getCalendars()[0].uses24hourClock ?? true,
     usesMiles: ['us', 'uk'].includes(getLocales()[0].measurementSystem),
-    getTimeZone: (time = Date.now()) => ({
-      timeZone: getCalendars()[0].timeZone,
-      // Subtracted from 0, because negation would give -0 in UTC.
-      utcOffsetMinutes: 0 - new Date(time).getTimezoneOffset(),
-    }),
+    getTimeZone,
   };
 }

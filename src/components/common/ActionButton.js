@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { ActivityIndicator, Icon, Text, useTheme } from 'react-native-paper';
 
+import Touchable from './Touchable.js';
 import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
 
 function getButtonColors(colors, variant, disabled) {
@@ -18,13 +19,13 @@ const ActionButton = ({ label, icon, variant = 'primary', fill, loading, disable
   const { colors } = useTheme();
   const [backgroundColor, borderColor, color] = getButtonColors(colors, variant, disabled);
   return (
-    <TouchableRipple
+    <Touchable
       borderless
       role="button"
       aria-label={label}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, fill && styles.fill, { backgroundColor, borderColor }]}>
       <View style={[styles.content, fill && styles.fillContent]}>
         {loading && <ActivityIndicator aria-label="Working" size={sizes.smallIcon} color={color} />}
@@ -36,7 +37,7 @@ const ActionButton = ({ label, icon, variant = 'primary', fill, loading, disable
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 };
 

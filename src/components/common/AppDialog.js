@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import SecondaryText from './SecondaryText.js';
 import { MAX_HEADLINE_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
+import { useTapGuard } from '../hooks/useTapGuard.js';
 
 const WIDTH_FRACTION = 0.9;
 
@@ -29,6 +30,10 @@ const AppDialog = ({ title, message, actions, onDismiss, children }) => {
   useLayoutEffect(() => {
     Keyboard.dismiss();
   }, []);
+
+  // A dialog that a map opens would otherwise be dismissed by the second tap of a double tap.
+  const blockSecondTap = useTapGuard();
+  useLayoutEffect(blockSecondTap, [blockSecondTap]);
 
   return (
     <Portal>

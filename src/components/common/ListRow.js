@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { Icon, Text, useTheme } from 'react-native-paper';
 
 import SecondaryText from './SecondaryText.js';
+import Touchable from './Touchable.js';
 import { sizes, spacing } from '../../styles/theme.js';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout.js';
 
@@ -30,9 +31,9 @@ const ListRow = ({ icon, title, description, left, right, color, onPress, ...tou
   );
   if (!onPress) return content;
   return (
-    <TouchableRipple role="button" onPress={() => onPress()} {...touchableProps}>
+    <Touchable role="button" onPress={onPress} {...touchableProps}>
       {content}
-    </TouchableRipple>
+    </Touchable>
   );
 };
 

@@ -3,11 +3,13 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 
 import { MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '../../styles/theme.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
+import { useGuardedPress } from '../hooks/useTapGuard.js';
 
 /** A chip for ChipRow. It is a button if `onPress` is set, and a toggle if `selected` is too. */
 const PillChip = ({ label, icon, selected, onPress }) => {
   const styles = useStyles();
   const { colors } = useTheme();
+  const handlePress = useGuardedPress(onPress);
   const color = selected ? colors.onPrimaryContainer : colors.onSurface;
   const renderPill = ({ pressed }) => (
     <View style={[styles.pill, selected && styles.selected, pressed && styles.pressed]}>
@@ -26,7 +28,7 @@ const PillChip = ({ label, icon, selected, onPress }) => {
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-label={label}
       aria-checked={selected}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={styles.target}>
       {renderPill}
     </Pressable>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
+import Touchable from './Touchable.js';
 import { radii, sizes, spacing } from '../../styles/theme.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
 
@@ -12,7 +13,7 @@ const SegmentedChoice = ({ label, options, value, onChange }) => {
       {Object.entries(options).map(([optionValue, optionLabel]) => {
         const isSelected = optionValue === value;
         return (
-          <TouchableRipple
+          <Touchable
             key={optionValue}
             role="radio"
             aria-checked={isSelected}
@@ -23,7 +24,7 @@ const SegmentedChoice = ({ label, options, value, onChange }) => {
               style={isSelected && styles.selectedLabel}>
               {optionLabel}
             </Text>
-          </TouchableRipple>
+          </Touchable>
         );
       })}
     </View>

@@ -1,18 +1,19 @@
 import { StyleSheet } from 'react-native';
-import { Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
+import Touchable from './Touchable.js';
 import { MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '../../styles/theme.js';
 
 /** A text-only button of full touch size. */
 const TextButton = ({ label, accessibilityLabel, color, disabled, onPress }) => {
   const { colors } = useTheme();
   return (
-    <TouchableRipple
+    <Touchable
       borderless
       role="button"
       aria-label={accessibilityLabel}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}>
       <Text
         variant="titleSmall"
@@ -20,7 +21,7 @@ const TextButton = ({ label, accessibilityLabel, color, disabled, onPress }) => 
         style={{ color: disabled ? colors.outline : (color ?? colors.primary) }}>
         {label}
       </Text>
-    </TouchableRipple>
+    </Touchable>
   );
 };
 

@@ -1,7 +1,7 @@
 import StopChoice from './StopChoice.js';
-import TimeZoneChoice from './TimeZoneChoice.js';
 import { validateRouteFields } from '../../../../core/route/routeFields.js';
 import RouteFieldsForm from '../../common/RouteFieldsForm.js';
+import TimeZoneChoice from '../../common/TimeZoneChoice.js';
 
 const DraftEditor = ({ draft, showsErrors, onChange }) => (
   <>

@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, TouchableRipple } from 'react-native-paper';
+import { Icon, Text } from 'react-native-paper';
 
 import { MAX_HEADLINE_FONT_SCALE, radii, sizes, spacing } from '../../../styles/theme.js';
+import Touchable from '../../common/Touchable.js';
 
 const LargeButton = ({ label, icon, color, backgroundColor, onPress }) => (
-  <TouchableRipple
+  <Touchable
     borderless
     role="button"
     aria-label={label}
-    onPress={() => onPress()}
+    onPress={onPress}
     style={[styles.button, { backgroundColor }]}>
     <View style={styles.content}>
       <Icon source={icon} size={sizes.routeDisc} color={color} />
@@ -19,7 +20,7 @@ const LargeButton = ({ label, icon, color, backgroundColor, onPress }) => (
         {label}
       </Text>
     </View>
-  </TouchableRipple>
+  </Touchable>
 );
 
 const styles = StyleSheet.create({

@@ -38,6 +38,7 @@ const RecordingButtons = ({ isPaused, onFinish }) => {
     <>
       {isPaused ? (
         <LargeButton
+          key="resume"
           icon="play"
           label="Resume"
           color={colors.onPrimary}
@@ -46,6 +47,7 @@ const RecordingButtons = ({ isPaused, onFinish }) => {
         />
       ) : (
         <LargeButton
+          key="addStop"
           icon="bus-stop"
           label="Add Stop"
           color={colors.onAccent}

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Text, TouchableRipple, useTheme } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 
 import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../../styles/theme.js';
 import TextButton from '../../common/TextButton.js';
+import Touchable from '../../common/Touchable.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useMaxFigureScale } from '../useMaxFigureScale.js';
@@ -48,13 +49,13 @@ const StopBanner = ({ route, onPressStop }) => {
   return (
     <View style={styles.banner}>
       {stop ? (
-        <TouchableRipple
+        <Touchable
           role="button"
           accessibilityHint="Edits this stop"
           onPress={() => onPressStop(stop.id)}
           style={styles.target}>
           {summary}
-        </TouchableRipple>
+        </Touchable>
       ) : (
         summary
       )}

@@ -21,6 +21,7 @@ const MapButtons = ({ viewport, cameraControl, fitLabel, isGrid, onToggleGrid })
       {freeHeight >= 2 * sizes.touchTarget && (
         <MapSurface>
           <IconAction
+            repeatable
             icon="plus"
             label="Zoom in"
             disabled={camera.zoom >= MAX_ZOOM}
@@ -28,6 +29,7 @@ const MapButtons = ({ viewport, cameraControl, fitLabel, isGrid, onToggleGrid })
           />
           <Divider style={styles.divider} />
           <IconAction
+            repeatable
             icon="minus"
             label="Zoom out"
             disabled={camera.zoom <= MIN_ZOOM}

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { formatService } from '../../../../core/text/routeLabels.js';
 import { radii, spacing } from '../../../styles/theme.js';
 import RouteDisc from '../../common/RouteDisc.js';
+import Touchable from '../../common/Touchable.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import RecordingBadge from '../../status/RecordingBadge.js';
 
@@ -13,7 +14,7 @@ const UnfinishedRouteCard = ({ route }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <TouchableRipple
+    <Touchable
       borderless
       role="button"
       onPress={() => navigation.navigate('LiveRecording')}
@@ -30,7 +31,7 @@ const UnfinishedRouteCard = ({ route }) => {
           <RecordingBadge route={route} />
         </View>
       </View>
-    </TouchableRipple>
+    </Touchable>
   );
 };
 

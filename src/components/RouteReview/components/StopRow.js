@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TouchableRipple } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import StopDetail from './StopDetail.js';
 import TimelineRow from './TimelineRow.js';
 import { formatDuration } from '../../../../core/text/formatTime.js';
 import { spacing } from '../../../styles/theme.js';
 import SecondaryText from '../../common/SecondaryText.js';
+import Touchable from '../../common/Touchable.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { listStopDetails } from '../tableLayout.js';
@@ -25,7 +26,7 @@ const StopRow = ({ stop, columns, nameLineCount, utcOffsetMinutes, onOpen, ...ro
 
   return (
     <TimelineRow seq={stop.seq} {...rowProps}>
-      <TouchableRipple
+      <Touchable
         role="button"
         aria-label={[...labelParts, ...details.map(({ text }) => text)].join(', ')}
         accessibilityHint="The figures are the passing time, and the distance and time from the previous stop."
@@ -57,7 +58,7 @@ const StopRow = ({ stop, columns, nameLineCount, utcOffsetMinutes, onOpen, ...ro
             <StopDetail key={detail.icon} {...detail} />
           ))}
         </View>
-      </TouchableRipple>
+      </Touchable>
     </TimelineRow>
   );
 };

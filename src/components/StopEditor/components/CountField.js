@@ -10,6 +10,7 @@ const CountField = ({ label, onStep, ...inputProps }) => {
   const { fontScale } = useWindowDimensions();
   const renderStepButton = (delta, icon, amount) => (
     <IconAction
+      repeatable
       icon={icon}
       label={`${amount} ${label.toLowerCase()}`}
       disabled={inputProps.readOnly}

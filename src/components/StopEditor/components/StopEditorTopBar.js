@@ -17,7 +17,9 @@ const StopEditorTopBar = ({ route, stop, form, onSubmit, onOpenStop }) => {
   function renderNeighborButton(delta, icon, label) {
     const neighbor = route.stops[stop.seq - 1 + delta];
     const onPress = () => (form.hasChanges ? setPendingStopId : onOpenStop)(neighbor.id);
-    return <IconAction icon={icon} label={label} disabled={!neighbor} onPress={onPress} />;
+    return (
+      <IconAction repeatable icon={icon} label={label} disabled={!neighbor} onPress={onPress} />
+    );
   }
 
   function handleDiscard() {

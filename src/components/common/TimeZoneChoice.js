@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
+import Card from './Card.js';
+import IconAction from './IconAction.js';
+import ListRow from './ListRow.js';
+import Section from './Section.js';
 import {
   formatUtcOffset,
   selectTimeZone,
   UTC_OFFSETS_MINUTES,
-} from '../../../../core/formats/timeZones.js';
-import Card from '../../common/Card.js';
-import IconAction from '../../common/IconAction.js';
-import ListRow from '../../common/ListRow.js';
-import Section from '../../common/Section.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useServices } from '../../hooks/useServices.js';
+} from '../../../core/formats/timeZones.js';
+import { useFormatters } from '../hooks/useFormatters.js';
+import { useServices } from '../hooks/useServices.js';
 
 /** Sets the zone of a ride that was recorded elsewhere, by the local time at which it started. */
 const TimeZoneChoice = ({ route: { startedAt, utcOffsetMinutes }, onChange }) => {
@@ -30,6 +30,7 @@ const TimeZoneChoice = ({ route: { startedAt, utcOffsetMinutes }, onChange }) =>
           right={
             <View style={styles.stepper}>
               <IconAction
+                repeatable
                 icon="minus-circle-outline"
                 label="Earlier time zone"
                 {...getStepProps(
@@ -37,6 +38,7 @@ const TimeZoneChoice = ({ route: { startedAt, utcOffsetMinutes }, onChange }) =>
                 )}
               />
               <IconAction
+                repeatable
                 icon="plus-circle-outline"
                 label="Later time zone"
                 {...getStepProps(UTC_OFFSETS_MINUTES.find((offset) => offset > utcOffsetMinutes))}
