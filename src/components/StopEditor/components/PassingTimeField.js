@@ -16,6 +16,7 @@ const PassingTimeField = ({ route, stop, onStep, ...inputProps }) => {
   const { dwell } = getStopTimes(stop);
   const renderStepButton = (sign, icon, direction) => (
     <IconAction
+      repeatable
       icon={icon}
       label={`${STEP_S} seconds ${direction}`}
       disabled={inputProps.readOnly}
