@@ -6,7 +6,8 @@ import { useServices } from '../hooks/useServices.js';
 const FAILURE_CAUSES = {
   TIMEOUT: 'It took too long.',
   TOO_MANY_ROAD_TILES: 'The route covers too large an area.',
-  TRACK_TOO_COMPLEX: 'The route is too long.',
+  TRACK_TOO_COMPLEX: 'The path is too hard to follow.',
+  STORAGE_WRITE_FAILED: 'The result could not be saved on this device.',
   BACKEND_NOT_CONFIGURED: 'No server is set up.',
 };
 
@@ -21,7 +22,8 @@ const SnapNotice = ({ route }) => {
   const action = { label: 'Retry', onPress: () => jobs.retryJob('SNAP', route.id) };
   if (status === 'FAILED') {
     const cause = FAILURE_CAUSES[errorCode] ?? 'The server is not available.';
-    const message = `${cause} The recorded path is shown.`;
+    const nextStep = job.nextAttemptAt === null ? '' : ' Stoptrace will try again.';
+    const message = `${cause} The recorded path is shown.${nextStep}`;
     return (
       <Notice tone="warning" title="Could not snap to roads" message={message} action={action} />
     );

@@ -1,10 +1,10 @@
+import { computeBackoffMs } from './computeBackoffMs.js';
 import { AppError } from '../../../core/AppError.js';
 import { locateStop, MAX_PATH_DISTANCE_M } from '../../../core/route/locateStop.js';
 import { findHeadingDeg } from '../../../core/track/findHeadingDeg.js';
 import { DAY_MS, MINUTE_MS } from '../../../core/units.js';
 
 const HEADING_LOOKBACK_MS = 10 * MINUTE_MS;
-const MAX_RETRY_DELAY_MS = 120 * MINUTE_MS;
 const NO_ROAD_DATA_DELAY_MS = DAY_MS;
 
 const needsName = (stop) => stop.nameSource === 'FALLBACK' && stop.lat !== null;
@@ -18,7 +18,7 @@ function findStreetHeadingDeg(waypoints, stop) {
 }
 
 /** Names all of a route's unnamed stops in one call. */
-export function createGeocodeJobKind({ database, routes, recorder, callFunction, clock }) {
+export function createGeocodeJobKind({ database, recorder, callFunction, clock }) {
   /** Maps the key of a position with no road data to the time when it may be requested again. */
   const retryTimes = new Map();
 
@@ -48,7 +48,7 @@ export function createGeocodeJobKind({ database, routes, recorder, callFunction,
     dependencyAtoms: [],
     getInputKey: (route) => route.stops.filter(needsName).map(getPositionKey).join(' ') || null,
 
-    async run(route) {
+    async run(route, saveResult) {
       const isDue = (stop) => (retryTimes.get(getPositionKey(stop)) ?? 0) <= clock.now();
       const stops = route.stops.filter(needsName).filter(isDue);
       const namesByPosition = stops.length > 0 ? await requestNames(route, stops) : new Map();
@@ -60,15 +60,13 @@ export function createGeocodeJobKind({ database, routes, recorder, callFunction,
         const names = namesByPosition.get(getPositionKey(stop));
         return names && stop.geocodedName === null ? { ...stop, ...names } : stop;
       };
-      await routes.updateRoute(route.id, (latestRoute) => ({
+      await saveResult((latestRoute) => ({
         ...latestRoute,
         stops: latestRoute.stops.map(applyName),
       }));
     },
 
-    getRetryDelayMs: ({ code }, attempts) =>
-      code === 'NO_ROAD_DATA'
-        ? NO_ROAD_DATA_DELAY_MS
-        : Math.min(MINUTE_MS * 2 ** (attempts - 1), MAX_RETRY_DELAY_MS),
+    getRetryDelayMs: ({ code }, attemptCount) =>
+      code === 'NO_ROAD_DATA' ? NO_ROAD_DATA_DELAY_MS : computeBackoffMs(attemptCount),
   };
 }

@@ -1,11 +1,26 @@
+import { computeBackoffMs } from './computeBackoffMs.js';
 import { AppError } from '../../../core/AppError.js';
 import { decodeTrack, encodeTrack } from '../../../core/track/trackCodec.js';
 import { settingsAtom } from '../../state/atoms.js';
 
 const MISSING_TRACK_DELAY_MS = 30000;
+// The same request would fail in the same way, so these wait for a manual retry.
+const PERMANENT_ERROR_CODES = [
+  'BACKEND_NOT_CONFIGURED',
+  'INVALID_REQUEST',
+  'NO_ROAD_DATA',
+  'REQUEST_TOO_LARGE',
+  'TOO_MANY_ROAD_TILES',
+  'TRACK_TOO_COMPLEX',
+];
 
-/** Snaps each finished route that has no snapped track. A failure waits for a manual retry. */
-export function createSnapJobKind({ store, database, routes, callFunction, createId }) {
+function getRetryDelayMs({ code }, attemptCount) {
+  if (PERMANENT_ERROR_CODES.includes(code)) return null;
+  return code === 'TRACK_MISSING' ? MISSING_TRACK_DELAY_MS : computeBackoffMs(attemptCount);
+}
+
+/** Snaps each finished route that has no snapped track. */
+export function createSnapJobKind({ store, database, callFunction, createId }) {
   return {
     kind: 'SNAP',
     dependencyAtoms: [settingsAtom],
@@ -15,15 +30,14 @@ export function createSnapJobKind({ store, database, routes, callFunction, creat
       return isRequired && store.get(settingsAtom).snapEnabled ? rawTrackId : null;
     },
 
-    async run(route) {
+    async run(route, saveResult) {
       const { rawTrack } = await database.requireTracks(route);
       const { track } = await callFunction('snapRoute', {
         track: encodeTrack({ waypoints: rawTrack.waypoints, dwells: [] }),
       });
       if (track === null) throw new AppError('NO_ROAD_DATA', `No road is near route ${route.id}`);
       const snappedTrackId = createId();
-      await routes.updateRoute(
-        route.id,
+      await saveResult(
         // Another device's snapped track may have arrived during the call.
         (latestRoute) =>
           latestRoute.snappedTrackId ? latestRoute : { ...latestRoute, snappedTrackId },
@@ -31,6 +45,6 @@ export function createSnapJobKind({ store, database, routes, callFunction, creat
       );
     },
 
-    getRetryDelayMs: ({ code }) => (code === 'TRACK_MISSING' ? MISSING_TRACK_DELAY_MS : null),
+    getRetryDelayMs,
   };
 }

@@ -124,21 +124,49 @@ describe('snapping', () => {
     expect([getStatus(device), countCalls(device, 'snapRoute')]).toEqual(['NONE', 1]);
   });
 
-  test.each(['TIMEOUT', 'INVALID_REQUEST'])(
-    '%s fails the snap until Retry, and delays naming',
+  test.each(['TIMEOUT', 'SERVER_ERROR'])(
+    '%s fails the snap until the next attempt',
     async (code) => {
       const device = await createDevice();
       const error = new AppError(code, 'The call failed');
       device.callFunction.mockRejectedValueOnce(error).mockRejectedValueOnce(error);
       await connectDevice(device);
       expect([getStatus(device), getNames(device)[0]]).toEqual(['FAILED', 'Stop 1']);
-      await device.clock.advance(HOUR_MS);
-      expect([getStatus(device), getNames(device)[0]]).toEqual(['FAILED', 'Mill Road (1)']);
-      device.jobs.retryJob('SNAP', ROUTE_ID);
-      await device.clock.advance();
-      expect(getStatus(device)).toBe('DONE');
+      await device.clock.advance(MINUTE_MS);
+      expect([getStatus(device), getNames(device)[0]]).toEqual(['DONE', 'Mill Road (1)']);
     }
   );
+
+  test('a track that the server refuses waits for Retry', async () => {
+    const device = await createDevice();
+    const error = new AppError('TRACK_TOO_COMPLEX', 'The call failed');
+    device.callFunction.mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+    await connectDevice(device);
+    await device.clock.advance(48 * HOUR_MS);
+    expect([getStatus(device), countCalls(device, 'snapRoute')]).toEqual(['FAILED', 1]);
+    device.jobs.retryJob('SNAP', ROUTE_ID);
+    await device.clock.advance();
+    expect(getStatus(device)).toBe('DONE');
+  });
+
+  test('a snap that version 1 left waiting for Retry after a 503 is retried', async () => {
+    const oldDevice = await createDevice();
+    const storedJob = {
+      id: `SNAP:${ROUTE_ID}`,
+      kind: 'SNAP',
+      routeId: ROUTE_ID,
+      inputKey: getRoute(oldDevice).rawTrackId,
+      attempts: 1,
+      nextAttemptAt: null,
+      lastError: { code: 'SERVER_ERROR', details: { status: 503 } },
+    };
+    oldDevice.keyValueStore.entries.set(`job:${storedJob.id}`, JSON.stringify(storedJob));
+    const device = await relaunchTestDevice(oldDevice);
+    await connectDevice(device);
+    expect(getStatus(device)).toBe('FAILED');
+    await device.clock.advance(MINUTE_MS);
+    expect(getStatus(device)).toBe('DONE');
+  });
 
   test('an unreachable server keeps the snap pending', async () => {
     const device = await createDevice();

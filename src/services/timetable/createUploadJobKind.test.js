@@ -84,7 +84,7 @@ test('uses no attempt while offline or unreachable', async () => {
   expect(uploadRoute).not.toHaveBeenCalled();
   device.network.setValue(true);
   await device.clock.advance(10 * MINUTE_MS);
-  expect(getJobs()).toMatchObject([{ attempts: 0 }]);
+  expect(getJobs()).toMatchObject([{ attemptCount: 0 }]);
   expect(getStatus()).toBe('PENDING');
 });
 
@@ -106,7 +106,7 @@ test('keeps the link and the backoff across a restart', async () => {
   await linkAndUpload();
   device = await relaunchTestDevice(device);
   await device.clock.advance(MINUTE_MS - 1);
-  expect(getJobs()).toMatchObject([{ attempts: 1 }]);
+  expect(getJobs()).toMatchObject([{ attemptCount: 1 }]);
   await device.clock.advance(1);
   expect(getStatus()).toBe('UPLOADED');
 });

@@ -16,7 +16,11 @@ const UploadList = () => {
   const { jobs } = useServices();
   const uploadJobs = useAtomValue(uploadJobsAtom);
   const [failedJobs, queuedJobs] = partition(uploadJobs, (job) => job.lastError !== null);
-  const retryFailedJobs = () => failedJobs.forEach((job) => jobs.retryJob(job.kind, job.routeId));
+  const retryFailedJobs = () =>
+    jobs.retryJobs(
+      'UPLOAD',
+      failedJobs.map((job) => job.routeId)
+    );
   return (
     <Section title={summarizeUploadJobs(uploadJobs)}>
       {failedJobs.length > 0 && (

@@ -10,6 +10,7 @@ import { radii, spacing } from '../../../styles/theme.js';
 import RouteSummary from '../../common/RouteSummary.js';
 import Section from '../../common/Section.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
+import SnapBadge from '../../status/SnapBadge.js';
 import SyncBadge from '../../status/SyncBadge.js';
 import UploadBadge from '../../status/UploadBadge.js';
 
@@ -58,6 +59,7 @@ const RouteRow = ({ route, heading, isSelected, onToggle, onDelete }) => {
             leading={isSelecting ? <SelectionMark isSelected={isSelected} /> : null}>
             <SyncBadge route={route} />
             <UploadBadge route={route} />
+            <SnapBadge route={route} />
           </RouteSummary>
         </TouchableRipple>
       </Swipeable>
