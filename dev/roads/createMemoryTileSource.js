@@ -12,10 +12,11 @@ export async function createMemoryTileSource(roads) {
   const { partsByTileId } = await (Array.isArray(roads)
     ? buildTiles(() => [roads])
     : readExtract(roads));
-  const tileSource = createTileSource(async (tileIds) => {
+  async function readLayers(tileIds) {
     const storedTileIds = tileIds.filter((tileId) => partsByTileId.has(tileId));
     return new Map(storedTileIds.map((tileId) => [tileId, [partsByTileId.get(tileId)]]));
-  });
+  }
+  const tileSource = createTileSource({ readLayers, readImportId: async () => '' });
   await tileSource.loadTiles(new Set([...partsByTileId.keys()].slice(0, PRELOAD_TILE_COUNT)));
   return tileSource;
 }

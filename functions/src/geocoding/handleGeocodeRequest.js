@@ -35,7 +35,7 @@ function findBusStopName(network, point) {
   const busStops = network
     .findTiles(point, BUS_STOP_RADIUS_M)
     .flatMap((tile) => tile.busStops)
-    .filter((busStop) => getDistanceM(busStop) <= BUS_STOP_RADIUS_M);
+    .filter((busStop) => busStop.name !== null && getDistanceM(busStop) <= BUS_STOP_RADIUS_M);
   return minBy(busStops, getDistanceM)?.name;
 }
 

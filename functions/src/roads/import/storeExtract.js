@@ -1,12 +1,13 @@
 // Each extract has its own tile documents, which the functions merge when they read a tile, and a
-// manifest in `roadExtracts`: { region, importedAt, hasRelations, wayIdSample, tileIdSample }.
+// manifest in `roadExtracts`:
+// { region, importedAt, completedAt, hasRelations, wayIdSample, tileIdSample }.
 import { chunk } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import { AppError } from '../../../../core/AppError.js';
-import { TILE_COLLECTION } from '../tiles/firestoreTiles.js';
+import { MANIFEST_COLLECTION, TILE_COLLECTION } from '../tiles/firestoreTiles.js';
 import { TILE_FORMAT_VERSION } from '../tiles/tileCodec.js';
 
-const MANIFEST_COLLECTION = 'roadExtracts';
 const SAMPLE_SIZE = 1000;
 const MAX_BATCH_LENGTH = 400;
 const BATCH_SIZE_BYTES = 3 * 1024 * 1024;
@@ -97,6 +98,7 @@ export async function storeExtract(firestore, extract, { region, onProgress }) {
   });
   const sharedFields = { extractId, importedAt, formatVersion: TILE_FORMAT_VERSION };
   await writeTiles(firestore, partsByTileId, sharedFields, onProgress);
+  await manifests.doc(extractId).update({ completedAt: FieldValue.serverTimestamp() });
   for (const manifest of replaced) await deleteExtract(firestore, manifest.ref);
   return replaced.map((manifest) => manifest.get('region'));
 }

@@ -1,8 +1,14 @@
 import { PbfReader, PbfWriter } from 'pbf';
 
 import { createNodeTable } from './createNodeTable.js';
-import { parseBusStop, parseRoad } from './osmTags.js';
-import { readRoadAttributes, writeBusStop, writeRoad, writeRoadAttributes } from './tileCodec.js';
+import { isTrafficSignal, parseBusStop, parseRoad } from './osmTags.js';
+import {
+  readRoadAttributes,
+  writeBusStop,
+  writeRoad,
+  writeRoadAttributes,
+  writeTrafficSignal,
+} from './tileCodec.js';
 import { addTileIds, computeTileId } from './tileGrid.js';
 
 // A Firestore document holds 1 MiB, and a part exceeds this size by at most one road.
@@ -84,6 +90,7 @@ export async function buildTiles(readBatches) {
     for (const element of elements) {
       if (element.type !== 'node') continue;
       nodeTable.setNode(element);
+      if (isTrafficSignal(element)) writeTrafficSignal(element, getWriter(computeTileId(element)));
       const busStop = parseBusStop(element);
       if (!busStop) continue;
       writeBusStop(busStop, getWriter(computeTileId(busStop)));

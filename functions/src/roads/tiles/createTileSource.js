@@ -5,18 +5,19 @@ import { MAX_ROAD_TILE_COUNT } from '../../../../core/limits.js';
 import { HttpError } from '../../http/HttpError.js';
 
 const CACHE_SIZE_BYTES = 128 * 1024 * 1024;
-// A running instance serves newly imported roads after at most this time.
+// A running instance serves changed roads after at most this time.
 const CACHE_TTL_MS = 10 * 60 * 1000;
+const MAX_ABSENT_TILE_COUNT = 100000;
 
 // The approximate memory of an indexed tile.
 const TILE_BYTES = 2000;
 const BYTES_PER_VERTEX = 75;
 const BYTES_PER_OBJECT = 150;
 
-const estimateSizeBytes = ({ nodeIds, roads, busStops }) =>
+const estimateSizeBytes = ({ nodeIds, roads, busStops, trafficSignals }) =>
   TILE_BYTES +
   BYTES_PER_VERTEX * nodeIds.length +
-  BYTES_PER_OBJECT * (roads.length + busStops.length);
+  BYTES_PER_OBJECT * (roads.length + busStops.length + trafficSignals.length);
 
 /** Throws HttpError TOO_MANY_ROAD_TILES if the Set `tileIds` is too large for one call. */
 export function assertTileCount(tileIds) {
@@ -27,34 +28,44 @@ export function assertTileCount(tileIds) {
 
 /**
  * Creates a cached source of indexed tiles. `readLayers(tileIds)` resolves to a Map from tileId to
- * the `layers` of indexTile, and omits tiles that have no data.
+ * the `layers` of indexTile, and omits tiles that have no data. `readImportId()` resolves to a
+ * string that changes with each import.
  */
-export function createTileSource(readLayers, { cacheSizeBytes = CACHE_SIZE_BYTES } = {}) {
+export function createTileSource({ readLayers, readImportId, cacheSizeBytes = CACHE_SIZE_BYTES }) {
   const cache = new LRUCache({
     maxSize: cacheSizeBytes,
     sizeCalculation: estimateSizeBytes,
     ttl: CACHE_TTL_MS,
   });
+  // Absence holds until the next import, so a retry succeeds as soon as an area has been imported.
+  const importIdsByAbsentTileId = new LRUCache({ max: MAX_ABSENT_TILE_COUNT });
+
+  async function readTiles(tileIds, tiles) {
+    const importId = await readImportId();
+    const unknownTileIds = tileIds.filter((id) => importIdsByAbsentTileId.get(id) !== importId);
+    const layersByTileId = await readLayers(unknownTileIds);
+    for (const tileId of unknownTileIds) {
+      if (layersByTileId.has(tileId)) {
+        tiles.set(tileId, indexTile(tileId, layersByTileId.get(tileId)));
+        cache.set(tileId, tiles.get(tileId));
+      } else {
+        importIdsByAbsentTileId.set(tileId, importId);
+      }
+    }
+  }
 
   return {
-    /**
-     * Resolves to a Map from tileId to tile, for those of the Set `tileIds` that have data.
-     * Absence is not cached, so that a retry succeeds as soon as an area has been imported.
-     */
+    /** Resolves to a Map from tileId to tile, for those of the Set `tileIds` that have data. */
     async loadTiles(tileIds) {
       assertTileCount(tileIds);
       const tiles = new Map();
-      const missingTileIds = [];
+      const uncachedTileIds = [];
       for (const tileId of tileIds) {
         const tile = cache.get(tileId);
         if (tile) tiles.set(tileId, tile);
-        else missingTileIds.push(tileId);
+        else uncachedTileIds.push(tileId);
       }
-      for (const [tileId, layers] of await readLayers(missingTileIds)) {
-        const tile = indexTile(tileId, layers);
-        tiles.set(tileId, tile);
-        cache.set(tileId, tile);
-      }
+      if (uncachedTileIds.length > 0) await readTiles(uncachedTileIds, tiles);
       return tiles;
     },
   };

@@ -8,18 +8,31 @@ const createReader = (storedTileIds) =>
       new Map(tileIds.filter((id) => storedTileIds.includes(id)).map((id) => [id, []]))
   );
 
-test('a stored tile is read once, and an absent tile on every call', async () => {
+const readImportId = async () => 'first';
+
+test('stored and absent tiles are read once', async () => {
   const readLayers = createReader([1]);
-  const tileSource = createTileSource(readLayers);
+  const tileSource = createTileSource({ readLayers, readImportId });
   await tileSource.loadTiles(new Set([1, 2]));
-  const tiles = await tileSource.loadTiles(new Set([1, 2]));
+  const tiles = await tileSource.loadTiles(new Set([1, 2, 3]));
   expect([...tiles.keys()]).toEqual([1]);
-  expect(readLayers).toHaveBeenLastCalledWith([2]);
+  expect(readLayers).toHaveBeenLastCalledWith([3]);
+});
+
+test('an absent tile is found at once after an import', async () => {
+  const storedTileIds = [];
+  const tileSource = createTileSource({
+    readLayers: createReader(storedTileIds),
+    readImportId: async () => storedTileIds.join(),
+  });
+  expect((await tileSource.loadTiles(new Set([1]))).size).toBe(0);
+  storedTileIds.push(1);
+  expect((await tileSource.loadTiles(new Set([1]))).size).toBe(1);
 });
 
 test('the cache evicts the oldest tiles, but a call still gets all of its own', async () => {
   const readLayers = createReader(range(100));
-  const tileSource = createTileSource(readLayers, { cacheSizeBytes: 20000 });
+  const tileSource = createTileSource({ readLayers, readImportId, cacheSizeBytes: 20000 });
   expect((await tileSource.loadTiles(new Set(range(100)))).size).toBe(100);
   await tileSource.loadTiles(new Set([0, 99]));
   expect(readLayers).toHaveBeenLastCalledWith([0]);

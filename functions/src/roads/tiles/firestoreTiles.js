@@ -6,6 +6,7 @@ import { createTileSource } from './createTileSource.js';
 import { TILE_FORMAT_VERSION } from './tileCodec.js';
 
 export const TILE_COLLECTION = 'roadTiles';
+export const MANIFEST_COLLECTION = 'roadExtracts';
 
 const MAX_IN_FILTER_LENGTH = 30;
 
@@ -19,7 +20,7 @@ async function readLayers(firestore, tileIds) {
   );
   const parts = snapshots
     .flatMap((snapshot) => snapshot.docs.map((document) => document.data()))
-    .filter((part) => part.formatVersion === TILE_FORMAT_VERSION);
+    .filter((part) => part.formatVersion <= TILE_FORMAT_VERSION);
   return new Map(
     groupByField(orderBy(parts, ['importedAt'], ['desc']), 'tileId').map((tileParts) => [
       tileParts[0].tileId,
@@ -28,8 +29,17 @@ async function readLayers(firestore, tileIds) {
   );
 }
 
+/** Resolves to the id of the last completed import. Manifests of version 1 are not found. */
+async function readImportId(firestore) {
+  const query = firestore.collection(MANIFEST_COLLECTION).orderBy('completedAt', 'desc').limit(1);
+  return (await query.select().get()).docs[0]?.id ?? '';
+}
+
 export function createFirestoreTileSource(firestore) {
-  return createTileSource((tileIds) => readLayers(firestore, tileIds));
+  return createTileSource({
+    readLayers: (tileIds) => readLayers(firestore, tileIds),
+    readImportId: () => readImportId(firestore),
+  });
 }
 
 /** Returns the tile source, and so the cache, that all requests on `firestore` share. */

@@ -30,12 +30,17 @@ export function indexTile(tileId, layers) {
   const roads = decodedLayers
     .map((parts) => parts.flatMap((part) => part.roads))
     .reduce(mergeRoads, []);
-  const busStops = decodedLayers.flat().flatMap((part) => part.busStops);
+  const mergeNodes = (field) =>
+    uniqBy(
+      decodedLayers.flat().flatMap((part) => part[field]),
+      (node) => node.id
+    );
   const vertexCount = sumBy(roads, (road) => road.nodes.length);
   const tile = {
     tileId,
     roads: roads.map(({ nodes, ...attributes }) => attributes),
-    busStops: uniqBy(busStops, (busStop) => busStop.id),
+    busStops: mergeNodes('busStops'),
+    trafficSignals: mergeNodes('trafficSignals'),
     nodeIds: new Float64Array(vertexCount),
     lats: new Float64Array(vertexCount),
     lons: new Float64Array(vertexCount),

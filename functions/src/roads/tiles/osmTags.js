@@ -21,7 +21,7 @@ const ONE_WAY_VALUES = ['yes', 'true', '1', '-1'];
 const CONTRAFLOW_KEY = /^(lanes:(bus|psv)|(bus|psv)(:lanes)?):backward$/;
 const BUSWAY_KEY = /^busway(:|$)/;
 
-export const NODE_TAG_KEYS = ['name', 'highway', 'public_transport', 'bus'];
+export const NODE_TAG_KEYS = ['name', 'highway', 'public_transport', 'bus', 'crossing'];
 
 /** Returns whether buses are admitted explicitly. `bus=no` with `psv=yes` only bars coaches. */
 function hasBusAccess({ highway, service, bus, psv }) {
@@ -79,11 +79,15 @@ export function parseRoad({ id, refs, tags }) {
   };
 }
 
-/** Returns the named bus stop that `node` is, or null if it is not one. */
+/** Returns the bus stop that `node` is, or null if it is not one. */
 export function parseBusStop({ id, lat, lon, tags }) {
-  if (!tags?.name) return null;
+  if (!tags) return null;
   const isBusStop =
     tags.highway === 'bus_stop' ||
     (tags.bus === 'yes' && ['platform', 'stop_position'].includes(tags.public_transport));
-  return isBusStop ? { id, name: tags.name, lat, lon } : null;
+  return isBusStop ? { id, name: tags.name ?? null, lat, lon } : null;
 }
+
+/** Returns whether `node` is a signal that stops road traffic, at a junction or a crossing. */
+export const isTrafficSignal = ({ tags }) =>
+  tags?.highway === 'traffic_signals' || tags?.crossing === 'traffic_signals';

@@ -1,4 +1,4 @@
-import { parseBusStop, parseRoad, RoadClass } from './osmTags.js';
+import { isTrafficSignal, parseBusStop, parseRoad, RoadClass } from './osmTags.js';
 
 const parseTags = (text) => Object.fromEntries(text.split(' ').map((tag) => tag.split('=')));
 const parseWay = (text) => parseRoad({ id: 1, refs: [1, 2], tags: parseTags(text) });
@@ -45,13 +45,21 @@ test('oneway=-1 reverses the nodes', () => {
 });
 
 test.each([
-  ['highway=bus_stop name=Depot', true],
-  ['public_transport=stop_position bus=yes name=Depot', true],
-  ['public_transport=platform tram=yes name=Depot', false],
-  ['highway=bus_stop', false],
-])('%s is a named bus stop: %s', (text, isBusStop) => {
+  ['highway=bus_stop name=Depot', { name: 'Depot' }],
+  ['public_transport=stop_position bus=yes name=Depot', { name: 'Depot' }],
+  ['highway=bus_stop', { name: null }],
+  ['public_transport=platform tram=yes name=Depot', null],
+])('%s is the bus stop %j', (text, fields) => {
   const node = { id: 1, lat: 2, lon: 3 };
   expect(parseBusStop({ ...node, tags: parseTags(text) })).toEqual(
-    isBusStop ? { ...node, name: 'Depot' } : null
+    fields && { ...node, ...fields }
   );
+});
+
+test.each([
+  ['highway=traffic_signals', true],
+  ['highway=crossing crossing=traffic_signals', true],
+  ['highway=crossing crossing=zebra', false],
+])('%s is a traffic signal: %s', (text, expected) => {
+  expect(isTrafficSignal({ tags: parseTags(text) })).toBe(expected);
 });

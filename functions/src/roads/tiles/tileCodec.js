@@ -1,14 +1,17 @@
-// A tile part is a Protocol Buffers message that decodes to { roads, busStops }.
+// A tile part is a Protocol Buffers message that decodes to { roads, busStops, trafficSignals }.
 // Road: { wayId, name, ref, roadClass, isOneWay, isBusRoad, nodes: [{ id, lat, lon }] }, the
 // consecutive nodes of one OSM way whose edges touch the tile. Roads connect at equal node ids.
 // Bus stop: { id, name, lat, lon }. An absent name or ref is null.
+// Traffic signal: { id, lat, lon }.
+// Version 1 is the same encoding, without traffic signals and unnamed bus stops.
 import { PbfReader } from 'pbf';
 
-export const TILE_FORMAT_VERSION = 1;
+export const TILE_FORMAT_VERSION = 2;
 export const COORDINATE_SCALE = 1e7;
 
 const ROAD_FIELD = 1;
 const BUS_STOP_FIELD = 2;
+const TRAFFIC_SIGNAL_FIELD = 3;
 const ORIGIN_NODE = { id: 0, lat: 0, lon: 0 };
 
 export const scaleCoordinate = (degrees) => Math.round(degrees * COORDINATE_SCALE);
@@ -66,17 +69,26 @@ export function writeRoad(road, writer) {
 
 export function writeBusStop(busStop, writer) {
   writer.writeMessage(BUS_STOP_FIELD, () => {
-    writer.writeString(busStop.name);
+    writer.writeString(busStop.name ?? '');
     writeNodes([busStop], writer);
   });
 }
 
-function readField(field, { roads, busStops }, reader) {
+export function writeTrafficSignal(node, writer) {
+  writer.writeMessage(TRAFFIC_SIGNAL_FIELD, () => writeNodes([node], writer));
+}
+
+function readField(field, { roads, busStops, trafficSignals }, reader) {
   reader.readVarint(); // The message length.
   if (field === ROAD_FIELD) roads.push({ ...readRoadAttributes(reader), nodes: readNodes(reader) });
-  else busStops.push({ name: reader.readString(), ...readNodes(reader)[0] });
+  else if (field === TRAFFIC_SIGNAL_FIELD) trafficSignals.push(readNodes(reader)[0]);
+  else busStops.push({ name: reader.readString() || null, ...readNodes(reader)[0] });
 }
 
 export function decodeTilePart(bytes) {
-  return new PbfReader(bytes).readFields(readField, { roads: [], busStops: [] });
+  return new PbfReader(bytes).readFields(readField, {
+    roads: [],
+    busStops: [],
+    trafficSignals: [],
+  });
 }
