@@ -2,20 +2,17 @@ import { useState } from 'react';
 
 import TextButton from './TextButton.js';
 
-const PAGE_SIZE = 40;
-
-/** Renders `items` one page at a time, and at least up to `requiredIndex`. */
-const PagedList = ({ items, requiredIndex = 0, renderItem }) => {
+/** Renders `items` one page at a time. */
+const PagedList = ({ items, pageSize = 40, renderItem }) => {
   const [pageCount, setPageCount] = useState(1);
-  const visiblePageCount = Math.max(pageCount, Math.floor(requiredIndex / PAGE_SIZE) + 1);
-  const hiddenCount = items.length - visiblePageCount * PAGE_SIZE;
+  const hiddenCount = items.length - pageCount * pageSize;
   return (
     <>
-      {items.slice(0, visiblePageCount * PAGE_SIZE).map(renderItem)}
+      {items.slice(0, pageCount * pageSize).map(renderItem)}
       {hiddenCount > 0 && (
         <TextButton
           label={`Show more (${hiddenCount})`}
-          onPress={() => setPageCount(visiblePageCount + 1)}
+          onPress={() => setPageCount(pageCount + 1)}
         />
       )}
     </>

@@ -6,8 +6,11 @@ import Notice from './Notice.js';
 import SecondaryText from './SecondaryText.js';
 import { MAX_PINNED_FONT_SCALE, radii, spacing } from '../../styles/theme.js';
 
-/** A footer button that runs `action`, below its progress, if it reports any, or `errorMessage`. */
-const ProgressButton = ({ action, progressLabel, errorMessage, ...buttonProps }) => (
+/**
+ * A footer button that runs `action`, below its progress, if it reports any, or `errorMessage`.
+ * If `cancellable`, it reads Cancel while a useProgressAction runs.
+ */
+const ProgressButton = ({ action, cancellable, progressLabel, errorMessage, ...buttonProps }) => (
   <View style={styles.column}>
     {errorMessage ? <Notice pinned message={errorMessage} /> : null}
     {action.isRunning && action.progress !== undefined && (
@@ -20,7 +23,11 @@ const ProgressButton = ({ action, progressLabel, errorMessage, ...buttonProps })
         </View>
       </>
     )}
-    <ActionButton loading={action.isRunning} onPress={action.run} {...buttonProps} />
+    {cancellable && action.isRunning ? (
+      <ActionButton label="Cancel" variant="secondary" onPress={action.cancel} />
+    ) : (
+      <ActionButton loading={action.isRunning} onPress={action.run} {...buttonProps} />
+    )}
   </View>
 );
 

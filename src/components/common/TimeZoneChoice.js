@@ -13,7 +13,11 @@ import { useFormatters } from '../hooks/useFormatters.js';
 import { useServices } from '../hooks/useServices.js';
 
 /** Sets the zone of a ride that was recorded elsewhere, by the local time at which it started. */
-const TimeZoneChoice = ({ route: { startedAt, utcOffsetMinutes }, onChange }) => {
+const TimeZoneChoice = ({
+  title = 'Time zone of the ride',
+  route: { startedAt, utcOffsetMinutes },
+  onChange,
+}) => {
   const { formatShortTime } = useFormatters();
   const deviceZone = useServices().device.getTimeZone(startedAt);
   const isDeviceZone = utcOffsetMinutes === deviceZone.utcOffsetMinutes;
@@ -22,7 +26,7 @@ const TimeZoneChoice = ({ route: { startedAt, utcOffsetMinutes }, onChange }) =>
     onPress: () => onChange(selectTimeZone(offsetMinutes, deviceZone)),
   });
   return (
-    <Section title="Time zone of the ride">
+    <Section title={title}>
       <Card>
         <ListRow
           title={`Started at ${formatShortTime(startedAt, utcOffsetMinutes)}`}

@@ -8,11 +8,13 @@ const YIELD_INTERVAL_MS = 50;
 
 /**
  * useAsyncAction for a long `action(onProgress, ...parameters)`. Awaiting `onProgress(fraction)`
- * updates `progress`, lets the screen render, and cancels the action once the screen is closed.
+ * updates `progress` and lets the screen render. It rejects, which sets no `error`, after `cancel()`
+ * or once the screen is closed.
  */
 export function useProgressAction(action) {
   const [progress, setProgress] = useState(0);
   const isMountedRef = useRef(true);
+  const isCancelledRef = useRef(false);
   useEffect(() => {
     isMountedRef.current = true;
     return () => {
@@ -20,18 +22,29 @@ export function useProgressAction(action) {
     };
   }, []);
 
-  const state = useAsyncAction((...parameters) => {
+  const state = useAsyncAction(async (...parameters) => {
     let yieldTime = -Infinity;
     async function reportProgress(fraction) {
-      if (performance.now() - yieldTime < YIELD_INTERVAL_MS) return;
-      setProgress(fraction);
-      await delay(0);
-      if (!isMountedRef.current) throw new AppError('CANCELLED', 'The screen was unmounted');
-      yieldTime = performance.now();
+      if (performance.now() - yieldTime >= YIELD_INTERVAL_MS) {
+        setProgress(fraction);
+        await delay(0);
+        yieldTime = performance.now();
+      }
+      if (isCancelledRef.current || !isMountedRef.current) {
+        throw new AppError('CANCELLED', 'cancel was called, or the screen was unmounted');
+      }
     }
+    isCancelledRef.current = false;
     setProgress(0);
-    return action(reportProgress, ...parameters);
+    try {
+      await action(reportProgress, ...parameters);
+    } catch (error) {
+      if (error.code !== 'CANCELLED') throw error;
+    }
   });
 
-  return { ...state, progress };
+  function cancel() {
+    isCancelledRef.current = true;
+  }
+  return { ...state, progress, cancel };
 }
