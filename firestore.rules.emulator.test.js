@@ -16,11 +16,22 @@ const createClaims = (provider, claims) => ({
   ...claims,
 });
 
+const LINK_USER_ID = 'link-phone';
+const LINKED_DEVICE = { ...DEVICE, lastSyncedAt: null, redeemedAtS: 1000 };
+const createLinkContext = (linkUserId, accountId, claims) =>
+  environment.authenticatedContext(
+    linkUserId,
+    createClaims('custom', { accountId, redeemedAtS: 1000, ...claims })
+  );
+
 // Each maps the uid in a path to a caller's context.
 const CALLERS = {
   owner: (userId) => environment.authenticatedContext(userId, createClaims('password')),
-  'owner by link code': (userId) =>
-    environment.authenticatedContext(userId, createClaims('custom')),
+  'linked device': (userId) => createLinkContext(LINK_USER_ID, userId),
+  'signed-out linked device': (userId) => createLinkContext('link-unlisted', userId),
+  "another account's linked device": () => createLinkContext(LINK_USER_ID, 'other'),
+  'link session of version 1.0': (userId) =>
+    environment.authenticatedContext(userId, createClaims('custom', { redeemedAtS: 1000 })),
   'anonymous owner': (userId) =>
     environment.authenticatedContext(userId, createClaims('anonymous')),
   'another user': () =>
@@ -34,7 +45,7 @@ const READS = ['get', 'list'];
 // Maps each path to the operations that its owner may perform.
 const OWNER_OPERATIONS = {
   'users/UID': ['get'],
-  'users/UID/devices/tablet': [...READS, 'update', 'delete', 'create'],
+  'users/UID/devices/tablet': [...READS, 'update', 'create'],
   'users/UID/sync/state': ['get'],
   'users/UID/uploads/route': READS,
   'users/UID/routes/route': READS,
@@ -50,6 +61,20 @@ const OWNER_OPERATIONS = {
   'unknown/UID': [],
 };
 
+const LINKED_DEVICE_OPERATIONS = {
+  'users/UID/devices/tablet': READS,
+  'users/UID/sync/state': ['get'],
+};
+
+function listExpectedOperations(callerName, path) {
+  const operationsByCaller = {
+    owner: OWNER_OPERATIONS[path],
+    'anonymous owner': OWNER_OPERATIONS[path].filter((name) => READS.includes(name)),
+    'linked device': LINKED_DEVICE_OPERATIONS[path],
+  };
+  return operationsByCaller[callerName] ?? [];
+}
+
 let environment;
 let userId;
 
@@ -63,8 +88,9 @@ beforeAll(async () => {
   });
 });
 
-beforeEach(() => {
+beforeEach(async () => {
   userId = randomUUID();
+  await writeAsServer(`users/${userId}/devices/${LINK_USER_ID}`, LINKED_DEVICE);
 });
 
 afterAll(() => environment.cleanup());
@@ -96,18 +122,12 @@ async function listAllowedOperations(reference) {
 }
 
 describe.each(Object.keys(CALLERS))('as %s', (callerName) => {
-  test.each(Object.entries(OWNER_OPERATIONS))(
-    '%s allows only its listed operations',
-    async (path, operations) => {
-      const expectedOperations = operations.filter(
-        (name) =>
-          callerName.startsWith('owner') ||
-          (callerName === 'anonymous owner' && READS.includes(name))
-      );
-      const reference = CALLERS[callerName](userId).firestore().doc(path.replace('UID', userId));
-      expect(await listAllowedOperations(reference)).toEqual(expectedOperations);
-    }
-  );
+  test.each(Object.keys(OWNER_OPERATIONS))('%s allows only its listed operations', async (path) => {
+    const reference = CALLERS[callerName](userId).firestore().doc(path.replace('UID', userId));
+    expect(await listAllowedOperations(reference)).toEqual(
+      listExpectedOperations(callerName, path)
+    );
+  });
 
   test('no query spans users', async () => {
     const firestore = CALLERS[callerName](userId).firestore();
@@ -122,6 +142,7 @@ test.each([
   { timetableAccountId: 'other' },
   { plan: 'premium' },
   { revokedAtS: 0 },
+  { redeemedAtS: 1000 },
 ])('the owner cannot write %j', async (fields) => {
   await assertFails(getOwnerReference().set(fields));
   await writeAsServer(`users/${userId}`, { role: null });
@@ -154,15 +175,26 @@ test('a deleted user can neither write a device document nor reach the marker', 
   ).toEqual([]);
 });
 
+test('a linked device alone updates its document, and can neither unlist nor renew itself', async () => {
+  const path = `users/${userId}/devices/${LINK_USER_ID}`;
+  const reference = CALLERS['linked device'](userId).firestore().doc(path);
+  await assertSucceeds(reference.set(DEVICE, { merge: true }));
+  await assertFails(reference.set(DEVICE));
+  await assertFails(reference.update({ redeemedAtS: 3000 }));
+  await assertFails(reference.delete());
+  await assertFails(CALLERS.owner(userId).firestore().doc(path).update({ name: 'Renamed' }));
+  await runAsServer(path, (stored) => stored.delete());
+  await assertFails(reference.set(DEVICE));
+});
+
 test('a sign-in from before the last revocation has no access', async () => {
   await writeAsServer(`users/${userId}`, { revokedAtS: 2000 });
-  const readState = (claims) =>
-    environment
-      .authenticatedContext(userId, createClaims('custom', claims))
-      .firestore()
-      .doc(`users/${userId}/sync/state`)
-      .get();
-  await assertFails(readState({ auth_time: 1999 }));
-  await assertFails(readState({ auth_time: 2500, redeemedAtS: 1999 }));
-  await assertSucceeds(readState({ auth_time: 2000 }));
+  const readState = (context) => context.firestore().doc(`users/${userId}/sync/state`).get();
+  const readAsOwner = (claims) =>
+    readState(environment.authenticatedContext(userId, createClaims('password', claims)));
+  const readAsLinkUser = (claims) => readState(createLinkContext(LINK_USER_ID, userId, claims));
+  await assertFails(readAsOwner({ auth_time: 1999 }));
+  await assertSucceeds(readAsOwner({ auth_time: 2000 }));
+  await assertFails(readAsLinkUser({ auth_time: 2500, redeemedAtS: 1999 }));
+  await assertSucceeds(readAsLinkUser({ redeemedAtS: 2000 }));
 });

@@ -119,20 +119,52 @@ test("asks before hiding another account's routes", async ({ openDevice }) => {
   await expect.poll(device.getRoutes).toEqual([]);
 });
 
-test('adds a device by link code, then signs it out', async ({ openDevice }) => {
+/** Gets a link code on `device`, which shows Your account. */
+async function createLinkCode(device, user) {
+  await device.page.getByRole('button', { name: 'Add a device' }).click();
+  await confirmWithPassword(device, user.password, 'Get code');
+  const code = await device.page.getByText(/^\w{4}-\w{4}-\w{4}$/).textContent();
+  await expectAccessible(device.page);
+  await confirmDialog(device, 'Done');
+  return code;
+}
+
+test('lists a link-code device that does not sync, and signs it out singly', async ({
+  openDevice,
+}) => {
   const user = await createEmulatorUser();
   const phone = await openSyncedDevice(openDevice, user);
   const tablet = await openDevice({ ...ONLINE, name: 'Tablet' });
-  for (const device of [phone, tablet]) device.allowHttpStatus(401);
-  await phone.page.getByRole('button', { name: 'Add a device' }).click();
-  await confirmWithPassword(phone, user.password, 'Get code');
-  const code = await phone.page.getByText(/^\w{4}-\w{4}-\w{4}$/).textContent();
+  tablet.allowHttpStatus(401);
+  await openSettingsRow(tablet, 'Your account');
+  await getButton(tablet.page, 'Sign in').click();
+  await submitLinkCode(tablet, await createLinkCode(phone, user));
+  await confirmDialog(tablet, 'Sign in');
+  await expect(tablet.page.getByText('By link code')).toBeVisible();
+
+  await getButton(phone.page, 'Back').click();
+  await phone.page.getByRole('button', { name: 'This device and 1 other' }).click();
+  await expect(phone.page.getByText('By link code · Not synced yet')).toBeVisible();
+  await getButton(phone.page, 'Sign out Tablet').click();
   await expectAccessible(phone.page);
-  await confirmDialog(phone, 'Done');
+  await confirmDialog(phone, 'Sign out');
+  await expect(phone.page.getByText('None yet.')).toBeVisible();
+  await expect(tablet.page.getByText(`${user.email} was signed out`)).toBeVisible();
+});
+
+test('syncs a device by link code, which learns while idle that it was signed out', async ({
+  openDevice,
+}) => {
+  const user = await createEmulatorUser();
+  const phone = await openSyncedDevice(openDevice, user);
+  const laptop = await openDevice({ ...ONLINE, name: 'Laptop' });
+  await signIn(laptop, user);
+  const tablet = await openDevice({ ...ONLINE, name: 'Tablet' });
+  for (const device of [phone, laptop, tablet]) device.allowHttpStatus(401);
 
   await getButton(tablet.page, 'Settings').click();
   await tablet.page.getByRole('switch', { name: 'Cloud sync' }).click();
-  await submitLinkCode(tablet, code);
+  await submitLinkCode(tablet, await createLinkCode(phone, user));
   await expect(tablet.page.getByRole('dialog')).toContainText(user.email);
   await confirmDialog(tablet, 'Sign in');
   await expect.poll(tablet.getRoutes).toHaveLength(1);
@@ -146,11 +178,10 @@ test('adds a device by link code, then signs it out', async ({ openDevice }) => 
   await phone.page.getByRole('button', { name: 'Sign out other devices' }).click();
   await confirmWithPassword(phone, user.password, 'Sign them out');
   await expect(phone.page.getByRole('dialog')).toHaveCount(0);
-  for (const device of [phone, tablet]) {
-    await device.addRoutes([createFinishedRoute({ name: '77 Broadway' })]);
-  }
   await expect(tablet.page.getByText(`${user.email} was signed out`)).toBeVisible();
-  expect(await tablet.getRoutes()).toHaveLength(2);
+  await expect(laptop.page.getByText('You have been signed out.')).toBeVisible();
+  expect(await tablet.getRoutes()).toHaveLength(1);
+  await phone.addRoutes([createFinishedRoute({ name: '77 Broadway' })]);
   await returnToRouteList(phone);
   await expect(getRouteRow(phone, '77 Broadway')).toContainText('Synced');
 

@@ -141,8 +141,9 @@ test('an edit to a route that another device deleted can be kept', async ({ open
 test('Your devices lists the other device, which can be removed from the list', async ({
   openDevice,
 }) => {
-  const [phone] = await openSyncedDevices(openDevice);
+  const [phone, tablet] = await openSyncedDevices(openDevice);
   await openSettingsRow(phone, 'This device and 1 other');
+  await tablet.setControls({ isOffline: true });
   await expectAccessible(phone.page);
   await getButton(phone.page, 'Remove Tablet from the list').click();
   await confirmDialog(phone, 'Remove');

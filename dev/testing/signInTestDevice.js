@@ -2,6 +2,7 @@
 export function createTestCandidate({ auth }, userId) {
   return {
     account: { userId, email: `${userId}@example.com`, signInMethod: 'PASSWORD' },
+    timetableAccountId: 'sample-transit',
     timetableLabel: 'Sample Transit',
     openSession: async () => auth.createSession(userId),
   };

@@ -87,6 +87,12 @@ export function createAuthAdapter(instances, postRequest) {
         }
       }),
 
+    /** Calls the function `name` without awaiting its response, so that a sign-out can follow. */
+    callDetached: (name, body) =>
+      runOnPrimary(async ({ currentUser: user }) => {
+        postRequest(name, await user.getIdToken(), body).catch(noop);
+      }),
+
     /** Deletes the anonymous user, if the device has one. */
     deleteGuestUser: () =>
       runOnPrimary(async (auth) => {

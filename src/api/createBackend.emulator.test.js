@@ -1,3 +1,4 @@
+import axios from 'axios';
 import { randomUUID } from 'node:crypto';
 
 import { createBackend } from './createBackend.js';
@@ -45,7 +46,9 @@ test('creating an account can be repeated with the same password only', async ()
 test('a deleted anonymous user is replaced without failing the call', async () => {
   const device = await openDevice();
   const getErrorCode = () =>
-    device.callFunction('redeemLinkCode', { code: '000000000000' }).catch((error) => error.code);
+    device
+      .callFunction('redeemLinkCode', { code: '000000000000', isPreview: true })
+      .catch((error) => error.code);
   expect(await getErrorCode()).toBe('INVALID_LINK_CODE');
   const { userId } = await getAuthUser(device);
   await getAdminServices().auth.deleteUser(userId);
@@ -92,4 +95,16 @@ test('a late request to delete the guest user preserves the account that replace
   const { auth, callFunction } = await openDevice(user);
   await auth.deleteGuestUser();
   expect((await callFunction('getAccount')).userId).toBe(user.userId);
+});
+
+test.each([
+  ['SERVER_ERROR', () => Promise.reject(Object.assign(new Error(), { response: { status: 401 } }))],
+  ['NETWORK_UNAVAILABLE', async () => ({ status: 200, data: '<html></html>' })],
+])("stays signed in after %s from a response that is not the function's", async (code, post) => {
+  const user = await createEmulatorUser();
+  const { store, callFunction } = await openDevice(user);
+  jest.spyOn(axios, 'post').mockImplementationOnce(post);
+  await expect(callFunction('getAccount')).rejects.toMatchObject({ code });
+  expect((await callFunction('getAccount')).userId).toBe(user.userId);
+  expect(store.get(accountAtom).userId).toBe(user.userId);
 });

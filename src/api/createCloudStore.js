@@ -1,5 +1,10 @@
 import { noop, once } from 'es-toolkit';
 
+function parseDevice(snapshot) {
+  const { redeemedAtS, ...fields } = snapshot.data();
+  return { ...fields, id: snapshot.id, isLinked: redeemedAtS !== undefined };
+}
+
 /**
  * The app's direct use of Firestore: the change listener and the device documents. Routes travel
  * only through syncRoutes. `emulatorHost` is an optional 'host:port'.
@@ -15,7 +20,7 @@ export function createCloudStore({ getApp, emulatorHost }) {
   });
 
   // The SDK is large, so it is evaluated on first use and not at launch.
-  async function connect() {
+  async function loadFirestore() {
     const sdk = await import('firebase/firestore');
     return { sdk, firestore: getFirestore(sdk, await getApp()) };
   }
@@ -24,7 +29,7 @@ export function createCloudStore({ getApp, emulatorHost }) {
   function watchReference(createReference, onSnapshot, onError) {
     let isCancelled = false;
     let unsubscribe = noop;
-    connect()
+    loadFirestore()
       .then(({ sdk, firestore }) => {
         if (isCancelled) return;
         unsubscribe = sdk.onSnapshot(
@@ -49,22 +54,25 @@ export function createCloudStore({ getApp, emulatorHost }) {
         onError
       ),
 
-    /** Reports [{ id, name, platform, lastSyncedAt }]. */
+    /** Reports [{ id, name, platform, lastSyncedAt, isLinked }]. */
     watchDevices: (userId, onChange, onError) =>
       watchReference(
         (sdk, firestore) => sdk.collection(firestore, 'users', userId, 'devices'),
-        (snapshot) => onChange(snapshot.docs.map((entry) => ({ ...entry.data(), id: entry.id }))),
+        (snapshot) => onChange(snapshot.docs.map(parseDevice)),
+        onError
+      ),
+
+    /** Reports one device, or null while it is not listed. */
+    watchDevice: (userId, deviceId, onChange, onError) =>
+      watchReference(
+        (sdk, firestore) => sdk.doc(firestore, 'users', userId, 'devices', deviceId),
+        (snapshot) => onChange(snapshot.exists() ? parseDevice(snapshot) : null),
         onError
       ),
 
     async saveDevice(userId, { id, ...fields }) {
-      const { sdk, firestore } = await connect();
-      await sdk.setDoc(sdk.doc(firestore, 'users', userId, 'devices', id), fields);
-    },
-
-    async removeDevice(userId, deviceId) {
-      const { sdk, firestore } = await connect();
-      await sdk.deleteDoc(sdk.doc(firestore, 'users', userId, 'devices', deviceId));
+      const { sdk, firestore } = await loadFirestore();
+      await sdk.setDoc(sdk.doc(firestore, 'users', userId, 'devices', id), fields, { merge: true });
     },
   };
 }

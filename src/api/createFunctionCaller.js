@@ -1,5 +1,6 @@
 import { signInAnonymously, signOut } from 'firebase/auth';
 
+import { TOKEN_ERROR_CODES } from './postToFunction.js';
 import { AppError } from '../../core/AppError.js';
 
 const ANONYMOUS_FUNCTION_NAMES = ['snapRoute', 'reverseGeocode', 'redeemLinkCode'];
@@ -29,9 +30,9 @@ export function createFunctionCaller({ runOnPrimary }, postRequest) {
     try {
       return await postRequest(name, idToken, body);
     } catch (error) {
-      // The sync engine releases a deleted account's routes before it signs out.
+      // A deleted account's routes are released before it is signed out.
       const isDeletedAccount = error.code === 'ACCOUNT_DELETED' && !user.isAnonymous;
-      if (error.details.status !== 401 || isDeletedAccount) throw error;
+      if (!TOKEN_ERROR_CODES.includes(error.code) || isDeletedAccount) throw error;
       const hasEnded = error.code !== 'UNAUTHENTICATED' && (await endSession(idToken));
       if (isRetry || (hasEnded && !user.isAnonymous)) {
         throw new AppError('UNAUTHENTICATED', error.message, error.details);

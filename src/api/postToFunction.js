@@ -1,13 +1,18 @@
 import axios from 'axios';
+import { isPlainObject } from 'es-toolkit';
 
 import { AppError } from '../../core/AppError.js';
 
 const TIMEOUT_MS = 30000;
 const PLATFORM_ERROR_CODES = { 413: 'REQUEST_TOO_LARGE', 429: 'RATE_LIMITED', 504: 'TIMEOUT' };
 
+/** The codes with which the functions refuse an ID token. Any other 401 is the platform's own. */
+export const TOKEN_ERROR_CODES = ['UNAUTHENTICATED', 'TOKEN_REVOKED', 'ACCOUNT_DELETED'];
+
 function convertResponseError({ status, data }) {
   const { code, message, details } = data?.error ?? {};
-  if (typeof code === 'string') return new AppError(code, message, { ...details, status });
+  const isRefusal = status === 401 ? TOKEN_ERROR_CODES.includes(code) : typeof code === 'string';
+  if (isRefusal) return new AppError(code, message, { ...details, status });
   const platformCode = PLATFORM_ERROR_CODES[status] ?? 'SERVER_ERROR';
   return new AppError(platformCode, `Response has status ${status}`, { status });
 }
@@ -22,6 +27,8 @@ export async function postToFunction(url, idToken, body = {}) {
       headers: { Authorization: `Bearer ${idToken}` },
       signal: controller.signal,
     });
+    // A captive portal answers 200 with a page of its own.
+    if (!isPlainObject(data)) throw new TypeError('The response body is not a JSON object');
     return data;
   } catch (error) {
     if (controller.signal.aborted) {

@@ -1,5 +1,10 @@
+import { deleteAuthUser, deleteDevices } from './devices.js';
 import { deleteLinkCodes } from './linkCodes.js';
-import { getDeletionMarkerReference, getUserReference } from './userDocuments.js';
+import {
+  getDeletionMarkerReference,
+  getDevicesReference,
+  getUserReference,
+} from './userDocuments.js';
 import { HttpError } from '../http/HttpError.js';
 
 /** Returns those of `userIds` whose deletion has started. */
@@ -26,11 +31,8 @@ export const createDeletedError = () =>
  */
 export async function deleteAccountData({ firestore, auth }, userId) {
   await getDeletionMarkerReference(firestore, userId).set({ deletedAt: Date.now() });
-  await Promise.all([
-    firestore.recursiveDelete(getUserReference(firestore, userId)),
-    deleteLinkCodes(firestore, userId),
-  ]);
-  await auth.deleteUser(userId).catch((error) => {
-    if (error.code !== 'auth/user-not-found') throw error;
-  });
+  await deleteLinkCodes(firestore, userId);
+  await deleteDevices(auth, getDevicesReference(firestore, userId));
+  await firestore.recursiveDelete(getUserReference(firestore, userId));
+  await deleteAuthUser(auth, userId);
 }

@@ -12,17 +12,33 @@ import { createOperator } from '../../../dev/testing/timetable.js';
 const { auth, firestore } = getAdminServices();
 afterAll(() => firestore.terminate());
 
+const DEVICE = { name: 'Tablet', platform: 'android' };
+
 const createGuest = () => createEmulatorUser({ isAnonymous: true });
 const getOutcome = ({ status, body }) => `${status} ${body.error?.code ?? 'OK'}`;
-const callAs = async ({ idToken }, name) => getOutcome(await postFunction(name, {}, idToken));
+const callAs = async ({ idToken }, name, body = {}) =>
+  getOutcome(await postFunction(name, body, idToken));
 const createCode = async ({ idToken }) =>
   (await postFunction('createLinkCode', {}, idToken)).body.code;
 const redeemCode = async (body, guest) =>
-  postFunction('redeemLinkCode', body, (guest ?? (await createGuest())).idToken);
+  postFunction(
+    'redeemLinkCode',
+    { isPreview: false, device: DEVICE, ...body },
+    (guest ?? (await createGuest())).idToken
+  );
 const listCodes = async ({ userId }) =>
   (await firestore.collection('linkCodes').where('userId', '==', userId).get()).docs;
 const createCustomToken = async (owner) =>
   (await redeemCode({ code: await createCode(owner) })).body.customToken;
+
+const listDevices = async ({ userId }) =>
+  (await firestore.collection(`users/${userId}/devices`).get()).docs.map((entry) => entry.data());
+
+async function linkDevice(owner) {
+  const { customToken, linkUserId } = (await redeemCode({ code: await createCode(owner) })).body;
+  const { idToken } = await callAuth('signInWithCustomToken', { token: customToken });
+  return { idToken, customToken, deviceId: linkUserId };
+}
 
 describe('link codes', () => {
   test('a code is stored hashed, survives a preview, and signs in once', async () => {
@@ -38,12 +54,13 @@ describe('link codes', () => {
     expect(preview.body).toEqual({
       userId: owner.userId,
       email: owner.email,
+      timetableAccountId: expect.any(String),
       timetableLabel: 'Sample Transit',
       deletedUserIds: [],
     });
     const { body } = await redeemCode({ code: ` ${code.toLowerCase().replaceAll('0', 'o')} ` });
     const { idToken } = await callAuth('signInWithCustomToken', { token: body.customToken });
-    expect((await auth.verifyIdToken(idToken)).uid).toBe(owner.userId);
+    expect((await postFunction('getAccount', {}, idToken)).body).toEqual(preview.body);
     expect(getOutcome(await redeemCode({ code }))).toBe('403 INVALID_LINK_CODE');
   });
 
@@ -83,14 +100,87 @@ describe('link codes', () => {
   test('an anonymous user cannot create a code', async () => {
     expect(await callAs(await createGuest(), 'createLinkCode')).toBe('403 ACCOUNT_REQUIRED');
   });
+});
 
-  test('a device signed in by code cannot manage the account', async () => {
-    const token = await createCustomToken(await createEmulatorUser());
-    const session = await callAuth('signInWithCustomToken', { token });
-    for (const name of ['createLinkCode', 'deleteAccount', 'signOutOtherDevices']) {
-      expect(await callAs(session, name)).toBe('403 PASSWORD_REQUIRED');
+describe('a device signed in by code', () => {
+  let owner, device;
+
+  beforeEach(async () => {
+    owner = await createEmulatorUser();
+    device = await linkDevice(owner);
+  });
+
+  test('is listed before it makes any call', async () => {
+    expect(await listDevices(owner)).toMatchObject([{ ...DEVICE, lastSyncedAt: null }]);
+  });
+
+  test('cannot manage the account or its other devices', async () => {
+    const { deviceId } = await linkDevice(owner);
+    for (const name of ['createLinkCode', 'deleteAccount', 'signOutOtherDevices', 'removeDevice']) {
+      expect(await callAs(device, name, { deviceId })).toBe('403 PASSWORD_REQUIRED');
     }
   });
+
+  test.each([
+    ['update', () => ({ password: 'another-password' })],
+    ['update', () => ({ email: `other-${owner.email}` })],
+    ['delete', () => ({})],
+  ])("leaves the account's sign-in as it is when it calls Auth's %s", async (method, getFields) => {
+    expect(
+      (await callAuth(method, { idToken: device.idToken, ...getFields() })).error
+    ).toBeUndefined();
+    const { email, password, userId } = owner;
+    expect((await callAuth('signInWithPassword', { email, password })).localId).toBe(userId);
+    expect(await callAs(owner, 'getAccount')).toBe('200 OK');
+  });
+
+  test.each(['owner', 'device'])('is signed out singly, and for good, by the %s', async (name) => {
+    const otherDevice = await linkDevice(owner);
+    const { deviceId, customToken: token } = device;
+    expect(await callAs({ owner, device }[name], 'removeDevice', { deviceId })).toBe('200 OK');
+    expect(await callAs(device, 'getAccount')).toBe('401 TOKEN_REVOKED');
+    await expect(auth.getUser(deviceId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+    const replayedSession = await callAuth('signInWithCustomToken', { token });
+    expect(await callAs(replayedSession, 'getAccount')).toBe('401 TOKEN_REVOKED');
+    expect(await callAs(otherDevice, 'getAccount')).toBe('200 OK');
+    expect(await listDevices(owner)).toHaveLength(1);
+  });
+
+  test('is signed out by a password change, and unlisted at the next sign-in', async () => {
+    const credentials = { email: owner.email, password: 'another-password' };
+    await waitUntilRevocable();
+    await auth.updateUser(owner.userId, { password: credentials.password });
+    expect(await callAs(device, 'getAccount')).toBe('401 TOKEN_REVOKED');
+    await callAs(await callAuth('signInWithPassword', credentials), 'getAccount');
+    expect(await listDevices(owner)).toEqual([]);
+  });
+
+  test('has no access while the account is disabled', async () => {
+    await auth.updateUser(owner.userId, { disabled: true });
+    expect(await callAs(device, 'getAccount')).toBe('401 TOKEN_REVOKED');
+  });
+
+  test('is deleted with the account, and is told so', async () => {
+    await callAs(owner, 'deleteAccount');
+    expect(await callAs(device, 'getAccount')).toBe('401 ACCOUNT_DELETED');
+    expect((await auth.getUsers([{ uid: device.deviceId }])).users).toEqual([]);
+  });
+});
+
+test("a link session of version 1.0, which is the account's own user, is refused", async () => {
+  const { userId } = await createEmulatorUser();
+  const token = await auth.createCustomToken(userId, { redeemedAtS: Math.ceil(Date.now() / 1000) });
+  const session = await callAuth('signInWithCustomToken', { token });
+  expect(await callAs(session, 'getAccount')).toBe('401 TOKEN_REVOKED');
+});
+
+test('removing a device that the app listed deletes no user of that id', async () => {
+  const [owner, otherUser] = await Promise.all(range(2).map(() => createEmulatorUser()));
+  const deviceId = otherUser.userId;
+  await firestore.doc(`users/${owner.userId}/devices/${deviceId}`).set(DEVICE);
+  expect(await callAs(owner, 'removeDevice', { deviceId })).toBe('200 OK');
+  expect(await listDevices(owner)).toEqual([]);
+  expect(await callAs(otherUser, 'getAccount')).toBe('200 OK');
 });
 
 test('signOutOtherDevices revokes tokens, codes and custom tokens', async () => {

@@ -1,25 +1,34 @@
 import * as v from 'valibot';
 
 import { createDeletedError, deleteAccountData, findDeletedUserIds } from './accountDeletion.js';
+import { deleteDevice, deleteDevices } from './devices.js';
 import { consumeLinkCode, deleteLinkCodes, issueLinkCode } from './linkCodes.js';
 import { readTimetableAccount } from './timetableAccount.js';
-import { getUserReference } from './userDocuments.js';
+import { getDevicesReference, getUserReference } from './userDocuments.js';
 import { linkCodeSchema } from '../../../core/accounts/linkCode.js';
 import { idSchema } from '../../../core/schemas.js';
+import { MAX_DEVICE_NAME_LENGTH } from '../../../core/sync/protocol.js';
+import { HttpError } from '../http/HttpError.js';
+import { getRevocationTimeS } from '../http/authenticateCaller.js';
 import { createEndpoint } from '../http/createEndpoint.js';
 
 const emptySchema = v.object({});
 /** The accounts that own routes on the calling device. */
 const ownerIdsSchema = v.optional(v.pipe(v.array(idSchema), v.maxLength(1000)), []);
 
-const getTimeS = () => Math.floor(Date.now() / 1000);
+const MAX_PLATFORM_LENGTH = 20;
+const createTextSchema = (maxLength) => v.pipe(v.string(), v.nonEmpty(), v.maxLength(maxLength));
+const deviceSchema = v.object({
+  name: createTextSchema(MAX_DEVICE_NAME_LENGTH),
+  platform: createTextSchema(MAX_PLATFORM_LENGTH),
+});
 
 /**
  * Returns what a device shows before it signs in as `userId`. A device whose token expired cannot
  * tell revocation from deletion, so `deletedUserIds` tells it which of `ownerIds` are gone.
  */
 async function describeAccount({ firestore, auth }, userId, ownerIds) {
-  const [{ email }, timetableAccount, deletedUserIds] = await Promise.all([
+  const [user, timetableAccount, deletedUserIds] = await Promise.all([
     auth.getUser(userId),
     readTimetableAccount(firestore, userId),
     findDeletedUserIds(firestore, [userId, ...ownerIds]),
@@ -29,7 +38,16 @@ async function describeAccount({ firestore, auth }, userId, ownerIds) {
     await deleteAccountData({ firestore, auth }, userId);
     throw createDeletedError();
   }
-  return { userId, email, timetableLabel: timetableAccount?.label ?? null, deletedUserIds };
+  // Auth reports a password change to no function, so the devices that it signed out are unlisted here.
+  const devices = getDevicesReference(firestore, userId);
+  await deleteDevices(auth, devices.where('redeemedAtS', '<', getRevocationTimeS(user)));
+  return {
+    userId,
+    email: user.email,
+    timetableAccountId: timetableAccount?.id ?? null,
+    timetableLabel: timetableAccount?.label ?? null,
+    deletedUserIds,
+  };
 }
 
 export const getAccount = createEndpoint({
@@ -50,17 +68,30 @@ export const createLinkCode = createEndpoint({
 
 export const redeemLinkCode = createEndpoint({
   access: 'ANY',
-  schema: v.object({
-    code: linkCodeSchema,
-    isPreview: v.optional(v.boolean(), false),
-    ownerIds: ownerIdsSchema,
-  }),
+  schema: v.variant('isPreview', [
+    v.object({ code: linkCodeSchema, isPreview: v.literal(true), ownerIds: ownerIdsSchema }),
+    v.object({ code: linkCodeSchema, isPreview: v.literal(false), device: deviceSchema }),
+  ]),
   requestsPerMinute: 20,
-  async handle({ body: { code, isPreview, ownerIds }, caller, ...clients }) {
-    const redeemedAtS = getTimeS();
-    const userId = await consumeLinkCode(clients, { code, isPreview, callerId: caller.userId });
+  async handle({ body: { code, isPreview, ownerIds, device }, caller, ...clients }) {
+    const request = { code, device, callerId: caller.authUserId };
+    const { userId, linkUserId, redeemedAtS } = await consumeLinkCode(clients, request);
     if (isPreview) return describeAccount(clients, userId, ownerIds);
-    return { customToken: await clients.auth.createCustomToken(userId, { redeemedAtS }) };
+    const claims = { accountId: userId, redeemedAtS };
+    return { linkUserId, customToken: await clients.auth.createCustomToken(linkUserId, claims) };
+  },
+});
+
+export const removeDevice = createEndpoint({
+  access: 'ACCOUNT',
+  schema: v.object({ deviceId: idSchema }),
+  requestsPerMinute: 60,
+  async handle({ body: { deviceId }, caller, firestore, auth }) {
+    if (caller.signInMethod !== 'PASSWORD' && deviceId !== caller.authUserId) {
+      throw new HttpError(403, 'PASSWORD_REQUIRED', "deviceId must be the link user's own");
+    }
+    const snapshot = await getDevicesReference(firestore, caller.userId).doc(deviceId).get();
+    await deleteDevice(auth, snapshot);
   },
 });
 
@@ -69,14 +100,13 @@ export const signOutOtherDevices = createEndpoint({
   schema: emptySchema,
   requestsPerMinute: 10,
   async handle({ caller: { userId }, firestore, auth }) {
-    const user = getUserReference(firestore, userId);
+    await auth.revokeRefreshTokens(userId);
     // Firestore does not check revocation itself; the rules compare tokens with revokedAtS.
-    await user.set({ revokedAtS: getTimeS() }, { merge: true });
-    await Promise.all([
-      auth.revokeRefreshTokens(userId),
-      deleteLinkCodes(firestore, userId),
-      firestore.recursiveDelete(user.collection('devices')),
-    ]);
+    const revokedAtS = getRevocationTimeS(await auth.getUser(userId));
+    await getUserReference(firestore, userId).set({ revokedAtS }, { merge: true });
+    await deleteLinkCodes(firestore, userId);
+    // Last, because each device checks its sign-in when its document disappears.
+    await deleteDevices(auth, getDevicesReference(firestore, userId));
   },
 });
 

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 
+import { addLinkedDevice } from './devices.js';
 import {
   encodeLinkCode,
   formatLinkCode,
@@ -8,7 +9,7 @@ import {
 } from '../../../core/accounts/linkCode.js';
 import { MINUTE_MS } from '../../../core/units.js';
 import { HttpError } from '../http/HttpError.js';
-import { isRevokedSince } from '../http/authenticateCaller.js';
+import { isGrantValid } from '../http/authenticateCaller.js';
 
 const MAX_FAILURE_COUNT = 5;
 const FAILURE_WINDOW_MS = 10 * MINUTE_MS;
@@ -34,34 +35,33 @@ export async function deleteLinkCodes(firestore, userId) {
   await Promise.all(docs.map((snapshot) => snapshot.ref.delete()));
 }
 
-/** Returns whether the code's owner is enabled and has not revoked tokens or changed password. */
-async function isStillAuthorized(auth, { userId, createdAt }) {
-  const [owner] = (await auth.getUsers([{ uid: userId }])).users;
-  return Boolean(owner) && !owner.disabled && !isRevokedSince(owner, createdAt / 1000);
-}
-
 /**
- * Returns the id of the user who created `code`, and deletes the code unless `isPreview` is set.
+ * Returns { userId } of the account that created `code`. With a `device`, it also exchanges the
+ * code for a device document, and adds { linkUserId, redeemedAtS }.
  * Throws HttpError 403 for an unusable code, and 429 once `callerId` has failed too often.
  */
-export async function consumeLinkCode({ firestore, auth }, { code, isPreview, callerId }) {
+export async function consumeLinkCode({ firestore, auth }, { code, device, callerId }) {
   const codeReference = getCodeReference(firestore, code);
   const attemptsReference = firestore.collection('linkCodeAttempts').doc(callerId);
-  const ownerId = await firestore.runTransaction(async (transaction) => {
+  const redeemedAtS = Math.floor(Date.now() / 1000);
+  const result = await firestore.runTransaction(async (transaction) => {
     const snapshots = await transaction.getAll(codeReference, attemptsReference);
     const [linkCode, attempts] = snapshots.map(getUnexpiredData);
     const failureCount = attempts?.failureCount ?? 0;
     if (failureCount >= MAX_FAILURE_COUNT) {
       throw new HttpError(429, 'RATE_LIMITED', `Limit is ${MAX_FAILURE_COUNT} failed attempts`);
     }
-    if (linkCode && (await isStillAuthorized(auth, linkCode))) {
-      if (!isPreview) transaction.delete(codeReference);
-      return linkCode.userId;
+    if (linkCode && (await isGrantValid(auth, linkCode.userId, linkCode.createdAt / 1000))) {
+      const { userId } = linkCode;
+      if (!device) return { userId };
+      transaction.delete(codeReference);
+      const linkUserId = addLinkedDevice(firestore, transaction, { userId, device, redeemedAtS });
+      return { userId, linkUserId, redeemedAtS };
     }
     const expiresAt = attempts?.expiresAt ?? new Date(Date.now() + FAILURE_WINDOW_MS);
     transaction.set(attemptsReference, { failureCount: failureCount + 1, expiresAt });
     return null;
   });
-  if (!ownerId) throw new HttpError(403, 'INVALID_LINK_CODE', 'code is unknown, expired or used');
-  return ownerId;
+  if (!result) throw new HttpError(403, 'INVALID_LINK_CODE', 'code is unknown, expired or used');
+  return result;
 }

@@ -3,3 +3,6 @@ export const getUserReference = (firestore, userId) => firestore.collection('use
 /** The document exists once the deletion of the account has started. */
 export const getDeletionMarkerReference = (firestore, userId) =>
   firestore.collection('deletedUsers').doc(userId);
+
+export const getDevicesReference = (firestore, userId) =>
+  getUserReference(firestore, userId).collection('devices');

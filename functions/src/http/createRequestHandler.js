@@ -48,10 +48,13 @@ export function createRequestHandler({ access, schema, requestsPerMinute, handle
       throw new HttpError(405, 'METHOD_NOT_ALLOWED', `method must be POST, got ${method}`);
     }
     const { auth, firestore } = getClients();
-    const authenticatedCaller = await authenticateCaller(auth, headers.authorization);
+    const authenticatedCaller = await authenticateCaller(
+      { auth, firestore },
+      headers.authorization
+    );
     const caller = await authorizeCaller(authenticatedCaller, firestore);
     checkSize(rawBody);
-    countRequest(caller.userId);
+    countRequest(caller.authUserId);
     return handle({ body: parseBody(schema, body), caller, firestore, auth });
   }
 

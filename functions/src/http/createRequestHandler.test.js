@@ -74,20 +74,21 @@ test.each([
 ])('maps the verification error %s to %i %s', async (errorCode, status, code) => {
   const { sendRequest, verifyIdToken } = createTestEndpoint();
   verifyIdToken.mockRejectedValue(Object.assign(new Error('Refused'), { code: errorCode }));
-  expect(await sendRequest()).toMatchObject({ status, code });
+  const headers = { authorization: `Bearer header.${btoa('{}')}.signature` };
+  expect(await sendRequest({ headers })).toMatchObject({ status, code });
 });
 
 test.each([
   [200, { access: 'ANY', provider: 'anonymous' }],
   [403, { access: 'ACCOUNT', provider: 'anonymous' }],
-  [200, { access: 'ACCOUNT', provider: 'custom' }],
+  [200, { access: 'ACCOUNT' }],
+  [401, { access: 'ACCOUNT', provider: 'custom' }],
   [403, { access: 'OPERATOR' }],
   [403, { access: 'OPERATOR', profile: { ...OPERATOR_PROFILE, role: null } }],
   [403, { access: 'OPERATOR', profile: OPERATOR_PROFILE, provider: 'anonymous' }],
   [200, { access: 'OPERATOR', profile: OPERATOR_PROFILE }],
   [200, { access: 'RECENT_PASSWORD', ageS: 299 }],
   [403, { access: 'RECENT_PASSWORD', ageS: 301 }],
-  [403, { access: 'RECENT_PASSWORD', provider: 'custom' }],
   [200, { access: 'ANONYMOUS_OR_RECENT_PASSWORD', provider: 'anonymous', ageS: 301 }],
   [403, { access: 'ANONYMOUS_OR_RECENT_PASSWORD', ageS: 301 }],
 ])('answers %i under %j', async (status, options) => {

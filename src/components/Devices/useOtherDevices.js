@@ -8,18 +8,18 @@ const INITIAL_STATE = { devices: null, error: null };
 
 /** Returns { devices, error, retry }. `devices` is null while loading or offline. */
 export function useOtherDevices() {
-  const { sync } = useServices();
+  const { devices } = useServices().account;
   const account = useAtomValue(accountAtom);
   const isOnline = useAtomValue(isOnlineAtom);
   const [attemptCount, retry] = useReducer((count) => count + 1, 0);
   const [state, setState] = useState(INITIAL_STATE);
   useEffect(() => {
     if (!account || !isOnline) return undefined;
-    const unsubscribe = sync.devices.watchOtherDevices(account.userId, setState);
+    const unsubscribe = devices.watchOtherDevices(account.userId, setState);
     return () => {
       unsubscribe();
       setState(INITIAL_STATE);
     };
-  }, [sync, account, isOnline, attemptCount]);
+  }, [devices, account, isOnline, attemptCount]);
   return { ...state, retry };
 }

@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { atom } from 'jotai/vanilla';
 
 import { createCredentialVerifier } from './createCredentialVerifier.js';
+import { createDeviceRegistry } from './createDeviceRegistry.js';
 import { LINK_CODE_TTL_MS } from '../../../core/accounts/linkCode.js';
 import { expiredAccountAtom, hasGuestUserAtom } from '../../state/accountAtoms.js';
 import { accountAtom } from '../../state/atoms.js';
@@ -24,6 +25,7 @@ const publishStateAtom = atom(null, (_get, set, { account, expiredAccount }) => 
 export function createAccountService(services) {
   const { store, keyValueStore, clock, auth, callFunction, settings, snackbar, sync } = services;
   const mutex = new Mutex();
+  const devices = createDeviceRegistry(services, checkSession);
   let authUserId = null;
   let unsubscribe = noop;
 
@@ -38,7 +40,7 @@ export function createAccountService(services) {
 
   async function reconcileAccount() {
     const account = store.get(accountAtom);
-    if (authUserId === (account?.userId ?? null)) return;
+    if (authUserId === (account?.linkUserId ?? account?.userId ?? null)) return;
     if (account) {
       await clearAccount(account);
       snackbar.showMessage('You have been signed out. Your routes are still on this device.');
@@ -59,6 +61,19 @@ export function createAccountService(services) {
     await settings.updateSettings({ cloudSync: false });
   }
 
+  /** Rejects unless the server accepts this device's sign-in. A refusal also ends that sign-in. */
+  async function checkSession() {
+    const account = store.get(accountAtom);
+    try {
+      await callFunction('getAccount');
+    } catch (error) {
+      if (error.code === 'ACCOUNT_DELETED' && store.get(accountAtom) === account) {
+        await sync.releaseDeletedAccount(account.userId);
+      }
+      throw error;
+    }
+  }
+
   const isAccountDeleted = () =>
     callFunction('getAccount').then(
       () => false,
@@ -72,27 +87,35 @@ export function createAccountService(services) {
       if (isFirstLaunch) auth.signOut().catch(noop);
     },
 
-    start() {
+    async start() {
       unsubscribe = auth.subscribe(handleAuthUser);
+      await devices.start();
     },
 
-    stop: () => unsubscribe(),
+    stop() {
+      unsubscribe();
+      devices.stop();
+    },
+
+    devices,
 
     verifyCredentials: createCredentialVerifier(services),
 
     /** Makes a candidate of verifyCredentials the signed-in account. */
-    async completeSignIn({ account, openSession }) {
-      const session = await openSession();
+    async completeSignIn({ account: candidateAccount, openSession }) {
+      const { userId, signInMethod } = candidateAccount;
+      // A link code grants no more than the session that it would replace.
+      if (signInMethod === 'LINK_CODE' && store.get(accountAtom)?.userId === userId) return;
+      const { activate, linkUserId = null } = await openSession();
+      const account = { ...candidateAccount, linkUserId };
       await mutex.runExclusive(async () => {
         const previousAccount = store.get(accountAtom);
-        if (previousAccount?.userId === account.userId) {
-          // A link code grants less than the session that it would replace.
-          if (account.signInMethod === 'LINK_CODE') return;
-        } else if (previousAccount) {
+        if (previousAccount) {
           await sync.detachAccount({ removeRoutes: false });
+          await devices.unregisterDevice();
         }
-        await session.activate();
-        authUserId = account.userId;
+        await activate();
+        authUserId = linkUserId ?? userId;
         await writeState({ account, expiredAccount: null });
         publishState({ account, expiredAccount: null });
       });
@@ -102,6 +125,7 @@ export function createAccountService(services) {
     signOut: ({ removeRoutes }) =>
       mutex.runExclusive(async () => {
         await sync.detachAccount({ removeRoutes });
+        if (store.get(accountAtom)) await devices.unregisterDevice();
         await endSession();
       }),
 

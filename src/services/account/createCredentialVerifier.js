@@ -1,3 +1,4 @@
+import { describeOwnDevice } from './watchOwnDevice.js';
 import { countUploads } from '../../../core/accounts/uploadStatus.js';
 import { recordsAtom } from '../../state/atoms.js';
 import { ownerIdsAtom } from '../../state/selectors.js';
@@ -7,15 +8,16 @@ import { ownerIdsAtom } from '../../state/selectors.js';
  * in, and resolves with a candidate for completeSignIn:
  * { account, timetableLabel, joiningCount, hiddenCount, uploadCount, openSession }.
  */
-export function createCredentialVerifier({ store, auth, callFunction, sync }) {
+export function createCredentialVerifier({ store, device, auth, callFunction, sync }) {
   async function createCandidate(description, signInMethod, openSession) {
-    const { userId, email, timetableLabel, deletedUserIds } = description;
+    const { userId, email, timetableAccountId, timetableLabel, deletedUserIds } = description;
     for (const deletedUserId of deletedUserIds) await sync.releaseDeletedAccount(deletedUserId);
     return {
       account: { userId, email, signInMethod },
+      timetableAccountId,
       timetableLabel,
       ...sync.previewSignIn(userId),
-      uploadCount: countUploads(store.get(recordsAtom), userId),
+      uploadCount: countUploads(store.get(recordsAtom), userId, timetableAccountId),
       openSession,
     };
   }
@@ -37,13 +39,17 @@ export function createCredentialVerifier({ store, auth, callFunction, sync }) {
     }
   }
 
+  async function redeemLinkCode(code) {
+    const request = { code, isPreview: false, device: describeOwnDevice(device) };
+    const { customToken, linkUserId } = await callFunction('redeemLinkCode', request);
+    return { ...(await auth.verifyCustomToken(customToken)), linkUserId };
+  }
+
   // The code is consumed only once the user has agreed.
   async function previewLinkCode(code) {
     const request = { code, isPreview: true, ownerIds: store.get(ownerIdsAtom) };
-    return createCandidate(await callFunction('redeemLinkCode', request), 'LINK_CODE', async () => {
-      const { customToken } = await callFunction('redeemLinkCode', { code });
-      return auth.verifyCustomToken(customToken);
-    });
+    const description = await callFunction('redeemLinkCode', request);
+    return createCandidate(description, 'LINK_CODE', () => redeemLinkCode(code));
   }
 
   return async function verifyCredentials(mode, { email, password, code }) {

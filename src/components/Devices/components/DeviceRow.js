@@ -1,4 +1,5 @@
 import { formatTimeAgo } from '../../../../core/text/formatTime.js';
+import { joinFacts } from '../../../../core/text/typography.js';
 import ListRow from '../../common/ListRow.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 
@@ -9,12 +10,13 @@ const PLATFORMS = {
 };
 const OTHER_PLATFORM = { icon: 'monitor', label: 'Computer' };
 
-const DeviceRow = ({ device: { name, platform, lastSyncedAt }, right }) => {
+const DeviceRow = ({ device: { name, platform, lastSyncedAt, isLinked }, right }) => {
   const now = useCurrentTime(REFRESH_INTERVAL_MS);
   const { icon, label } = PLATFORMS[platform] ?? OTHER_PLATFORM;
   const syncText =
     lastSyncedAt === null ? 'Not synced yet' : `Synced ${formatTimeAgo(lastSyncedAt, now)}`;
-  return <ListRow icon={icon} title={name} description={`${label} · ${syncText}`} right={right} />;
+  const description = joinFacts(label, isLinked && 'By link code', syncText);
+  return <ListRow icon={icon} title={name} description={description} right={right} />;
 };
 
 export default DeviceRow;

@@ -1,28 +1,18 @@
 import { useAtomValue } from 'jotai';
-import { useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
 import DeviceRow from './DeviceRow.js';
+import RemoveDeviceAction from './RemoveDeviceAction.js';
 import { accountAtom, isOnlineAtom } from '../../../state/atoms.js';
 import Card from '../../common/Card.js';
-import ConfirmDialog from '../../common/ConfirmDialog.js';
-import IconAction from '../../common/IconAction.js';
 import Notice from '../../common/Notice.js';
 import SecondaryText from '../../common/SecondaryText.js';
-import { useServices } from '../../hooks/useServices.js';
 import { useOtherDevices } from '../useOtherDevices.js';
 
 const OtherDevices = () => {
-  const { cloudStore, snackbar } = useServices();
-  const userId = useAtomValue(accountAtom)?.userId;
+  const hasPassword = useAtomValue(accountAtom)?.signInMethod === 'PASSWORD';
   const isOnline = useAtomValue(isOnlineAtom);
   const { devices, error, retry } = useOtherDevices();
-  const [deviceToRemove, setDeviceToRemove] = useState(null);
-
-  function handleRemove() {
-    setDeviceToRemove(null);
-    snackbar.runWithRetry(() => cloudStore.removeDevice(userId, deviceToRemove.id));
-  }
 
   if (!isOnline) {
     return <Notice tone="neutral" icon="wifi-off" message="Go online to see your other devices." />;
@@ -48,24 +38,9 @@ const OtherDevices = () => {
         <DeviceRow
           key={device.id}
           device={device}
-          right={
-            <IconAction
-              icon="close"
-              label={`Remove ${device.name} from the list`}
-              onPress={() => setDeviceToRemove(device)}
-            />
-          }
+          right={hasPassword ? <RemoveDeviceAction device={device} /> : null}
         />
       ))}
-      {deviceToRemove && (
-        <ConfirmDialog
-          title={`Remove ${deviceToRemove.name} from the list?`}
-          message="This does not sign it out. If it is still in use, it comes back when it next syncs a change."
-          confirmLabel="Remove"
-          onConfirm={handleRemove}
-          onCancel={() => setDeviceToRemove(null)}
-        />
-      )}
     </Card>
   );
 };
