@@ -50,6 +50,10 @@ export default {
     ],
     // The app is in English. A mirrored layout would displace the grid's markers and the slider.
     ['expo-localization', { supportsRTL: false }],
+    // Without the scene life cycle, an app built with Xcode 27 crashes at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withoutPushEntitlement.cjs',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -88,6 +88,14 @@ test('iOS backs routes up, and can write them while locked', () => {
   expect(config.ios.entitlements['com.apple.developer.default-data-protection']).toBeUndefined();
 });
 
+test('iOS uses the scene life cycle', () => {
+  expect(config.ios.infoPlist.UIApplicationSceneManifest).toHaveProperty('UISceneConfigurations');
+});
+
+test('iOS has no push entitlement, since every notification is local', () => {
+  expect(config.ios.entitlements).not.toHaveProperty('aps-environment');
+});
+
 test('every image that the config names exists', () => {
   const imagePaths = JSON.stringify(appConfig).match(/\.\/assets\/[^"]+/g);
   expect(imagePaths.filter((imagePath) => !existsSync(imagePath))).toEqual([]);

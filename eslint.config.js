@@ -46,7 +46,21 @@ export default defineConfig([
       ],
     },
   },
-  restrictImports(['index.js', 'src/{adapters,api}/**'], [DEV]),
+  {
+    files: ['src/components/**'],
+    ignores: ['src/components/common/Touchable.js'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportSpecifier[imported.name="TouchableRipple"]',
+          message: 'Use common/Touchable.js, which ignores the second tap of a double tap.',
+        },
+      ],
+    },
+  },
+  restrictImports(['index.js'], [DEV]),
+  restrictImports(['src/{adapters,api}/**'], [DEV, '/App\\.js$']),
   restrictImports(
     ['App.js', 'src/*.js', 'src/{components,styles}/**'],
     [DEV, INJECTED, '/storage/']

@@ -27,21 +27,15 @@ let testing;
 let drivenS;
 
 /** Loads the production entry in a new runtime, and returns the component that it registers. */
-async function loadEntry() {
+async function loadEntry(appState = 'active') {
   await testing?.cleanupAsync();
   const now = Date.now();
   phone.startRuntime();
   testing = require('@testing-library/react-native/pure');
   // After the import above, which resets these options. AsyncStorage reads in setImmediate.
   jest.useFakeTimers({ now, doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
-  const { AppRegistry, PermissionsAndroid, Platform } = require('react-native');
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  if (IS_ANDROID) {
-    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
-    jest
-      .spyOn(PermissionsAndroid, 'request')
-      .mockImplementation(async (name) => phone.prompts.push(name));
-  }
+  const registerComponent = jest.spyOn(require('react-native').AppRegistry, 'registerComponent');
+  phone.setAppState(appState);
   require('./index.js');
   return registerComponent.mock.calls.findLast(([name]) => name === 'main')[1]();
 }
@@ -60,9 +54,7 @@ async function pressControl(name, role = 'button') {
   });
 }
 
-async function startRecording() {
-  await pressControl('I understand');
-  await pressControl('New route');
+async function submitSetup() {
   await testing.fireEventAsync.changeText(
     await testing.screen.findByLabelText('Route name'),
     '46A Dún Laoghaire'
@@ -71,6 +63,12 @@ async function startRecording() {
   await pressControl('Start');
   if (IS_ANDROID) await pressControl('Continue');
   await testing.screen.findByRole('button', { name: 'Add Stop' });
+}
+
+async function startRecording() {
+  await pressControl('I understand');
+  await pressControl('New route');
+  await submitSetup();
 }
 
 function createNextLocation() {
@@ -91,8 +89,16 @@ async function driveFor(durationS) {
   }
 }
 
+/** Waits until the texts of the shown notifications, as "title: body", match `patterns`. */
+const expectNotifications = (patterns) =>
+  testing.waitFor(() =>
+    expect(phone.notifications.listShown().map(({ title, body }) => `${title}: ${body}`)).toEqual(
+      patterns.map((pattern) => expect.stringMatching(pattern))
+    )
+  );
+
 beforeEach(() => {
-  jest.spyOn(console, 'error');
+  jest.spyOn(console, 'error').mockClear();
   phone = createFakePhone();
   drivenS = 0;
 });
@@ -113,14 +119,14 @@ test('the splash screen stays until the first screen is rendered', async () => {
 test('records through the location task and shares a GPX file', async () => {
   await launchApp();
   await startRecording();
-  const notificationPrompts = IS_ANDROID ? ['android.permission.POST_NOTIFICATIONS'] : [];
-  expect(phone.prompts).toEqual(['foreground', 'background', ...notificationPrompts]);
+  expect(phone.prompts).toEqual(['foreground', 'background', 'notifications']);
   expect(phone.task.options).toMatchObject({
     accuracy: require('expo-location').Accuracy.BestForNavigation,
     distanceInterval: 0,
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
-    foregroundService: { notificationTitle: 'Recording a route', killServiceOnDestroy: true },
+    deferredUpdatesInterval: IS_ANDROID ? 30000 : 5000,
+    foregroundService: { killServiceOnDestroy: false },
   });
 
   await driveFor(30);
@@ -161,10 +167,13 @@ test('a task event in a new runtime pauses the killed recording and stops update
   await pressControl('Add Stop');
   await testing.screen.findByText('1 · Stop 1');
 
-  const Root = await loadEntry();
+  const Root = await loadEntry('background');
   await driveFor(BATCH_SIZE);
   expect(phone.task).toBeNull();
+  await expectNotifications([/^Recording stopped at \d\d:\d\d: .* Your stop is saved\.$/]);
 
+  phone.setAppState('active');
+  await expectNotifications([]);
   await testing.renderAsync(<Root />);
   await pressControl('Open recording');
   await testing.screen.findByText('1 · Stop 1');
@@ -173,13 +182,87 @@ test('a task event in a new runtime pauses the killed recording and stops update
   await testing.waitFor(() => expect(phone.task).not.toBeNull());
 });
 
-test('mounting again in a surviving runtime pauses the recording', async () => {
+test('unmounting and mounting again in a surviving runtime leaves the recording running', async () => {
   const Root = await launchApp();
   await startRecording();
   await driveFor(10);
 
   await testing.screen.unmountAsync();
+  await driveFor(10);
   await testing.renderAsync(<Root />);
-  await testing.screen.findByText('Paused');
-  expect(phone.task).toBeNull();
+  await pressControl('Open recording');
+  await driveFor(10);
+  expect(testing.screen.getByText('290 m')).toBeTruthy();
+  expect(testing.screen.getByRole('button', { name: 'Add Stop' })).toBeTruthy();
+});
+
+test('the notification adds a stop without unlocking, ahead of its batch of fixes', async () => {
+  await launchApp();
+  await startRecording();
+  await driveFor(15);
+  await expectNotifications([/^Recording 46A Dún Laoghaire · 0\sstops: /]);
+  const [{ actions, channel }] = phone.notifications.listShown();
+  expect(actions).toMatchObject([
+    {
+      buttonTitle: 'Add stop',
+      options: { opensAppToForeground: false, isAuthenticationRequired: false },
+    },
+  ]);
+  const { PUBLIC } = require('expo-notifications').AndroidNotificationVisibility;
+  expect(channel?.lockscreenVisibility).toBe(IS_ANDROID ? PUBLIC : undefined);
+
+  const locations = [];
+  const deferFixes = (count) =>
+    testing.act(async () => locations.push(...range(count).map(createNextLocation)));
+  await deferFixes(20);
+  await testing.act(async () => phone.notifications.pressAction('Add stop'));
+  await expectNotifications([/ · 1\sstop: Last: Stop 1, \d\d:\d\d:\d\d$/]);
+  await deferFixes(10);
+  await testing.act(() => phone.runTask({ data: { locations } }));
+  const { lat, lon } = translatePoint(ORIGIN, 340, 0);
+  await testing.screen.findByText(new RegExp(`${lat.toFixed(5)}, ${lon.toFixed(5).slice(0, -1)}`));
+});
+
+test('the watchdog warns two minutes after the last fix, until fixes return or Pause', async () => {
+  await launchApp();
+  await startRecording();
+  await driveFor(150);
+  await testing.act(async () => jest.advanceTimersByTime(100000));
+  await expectNotifications([/^Recording 46A/]);
+  await testing.act(async () => jest.advanceTimersByTime(20000));
+  await expectNotifications([/^Recording 46A/, /^Recording may have stopped: No GPS since /]);
+
+  await driveFor(BATCH_SIZE);
+  await expectNotifications([/^Recording 46A/]);
+  await pressControl('Pause');
+  await expectNotifications([]);
+  await testing.act(async () => jest.advanceTimersByTime(130000));
+  await expectNotifications([]);
+});
+
+test('a route takes its UTC offset from the named zone, whatever Date reports', async () => {
+  phone.timeZone = 'Asia/Kathmandu';
+  await launchApp();
+  jest.setSystemTime(Date.UTC(2027, 0, 7, 2, 0));
+  await startRecording();
+  await pressControl('Add Stop');
+  await testing.screen.findByText(/^07:45:\d\d/);
+});
+
+test('Android offers the battery setting before the first ride only', async () => {
+  await launchApp();
+  await pressControl('I understand');
+  await pressControl('New route');
+  const { sendIntent } = require('react-native').Linking;
+  if (IS_ANDROID) await pressControl('Battery settings');
+  expect(sendIntent.mock.calls.map(([action]) => action)).toEqual(
+    IS_ANDROID ? ['android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS'] : []
+  );
+
+  await submitSetup();
+  await pressControl('Finish');
+  await pressControl('Discard');
+  await pressControl('New route');
+  await testing.screen.findByLabelText('Route name');
+  expect(testing.screen.queryByText('Battery settings')).toBeNull();
 });

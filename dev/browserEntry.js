@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import App from '../App.js';
 import DevLayout from './panel/DevLayout.js';
+import LockScreen from './panel/LockScreen.js';
 import { createBrowserDevice } from './standIns/createBrowserDevice.js';
 import { createTestHooks } from './standIns/createTestHooks.js';
 import { createSampleTown } from './town/createSampleTown.js';
@@ -23,7 +24,11 @@ async function startDevice() {
 }
 
 startDevice().then((browserDevice) => {
-  const app = <App services={browserDevice.services} />;
+  const app = (
+    <LockScreen browserDevice={browserDevice}>
+      <App services={browserDevice.services} />
+    </LockScreen>
+  );
   registerRootComponent(() =>
     query.get('panel') === 'off' ? app : <DevLayout browserDevice={browserDevice}>{app}</DevLayout>
   );

@@ -21,6 +21,12 @@ export function pauseRoute(route, time) {
   return { ...route, state: 'PAUSED', segments };
 }
 
+/** Pauses a `route` whose recording was ended at `time` by a kill, and not by the user. */
+export function interruptRoute(route, time) {
+  const lastSegment = { ...route.segments.at(-1), isInterrupted: true };
+  return pauseRoute({ ...route, segments: [...route.segments.slice(0, -1), lastSegment] }, time);
+}
+
 export function resumeRoute(route, time) {
   const segments = [...route.segments, { startedAt: time, endedAt: null }];
   return { ...route, state: 'RECORDING', segments };

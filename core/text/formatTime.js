@@ -15,6 +15,16 @@ export function formatLocalTime(time, utcOffsetMinutes, pattern) {
   return format(new UTCDateMini(time + utcOffsetMinutes * MINUTE_MS), pattern);
 }
 
+/** Returns functions of (time, utcOffsetMinutes) that give the time of day, with and without seconds. */
+export function createTimeFormatters(uses24HourClock) {
+  return {
+    formatTime: (time, utcOffsetMinutes) =>
+      formatLocalTime(time, utcOffsetMinutes, uses24HourClock ? 'HH:mm:ss' : 'h:mm:ss aaa'),
+    formatShortTime: (time, utcOffsetMinutes) =>
+      formatLocalTime(time, utcOffsetMinutes, uses24HourClock ? 'HH:mm' : 'h:mm aaa'),
+  };
+}
+
 /** Returns the local date of `time` as the epoch milliseconds of that date's UTC midnight. */
 export const getLocalDate = (time, utcOffsetMinutes) =>
   Math.floor((time + utcOffsetMinutes * MINUTE_MS) / DAY_MS) * DAY_MS;

@@ -20,6 +20,7 @@ const SWITCH_LABELS = {
   isGpsCut: 'Cut GPS',
   isOffline: 'Go offline',
   isStorageFull: 'Fill the storage',
+  isLocked: 'Lock the phone',
 };
 
 const DevPanel = ({ browserDevice }) => {

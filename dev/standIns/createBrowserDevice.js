@@ -7,6 +7,7 @@ import { createScaledClock } from './createScaledClock.js';
 import { createSignal } from './createSignal.js';
 import { createSimulatedBus } from './createSimulatedBus.js';
 import { createSimulatedLocation } from './createSimulatedLocation.js';
+import { createSimulatedNotifications } from './createSimulatedNotifications.js';
 import { createServices } from '../../src/services/createServices.js';
 import { unfinishedRouteAtom } from '../../src/state/selectors.js';
 import { createBrowserMaps } from '../map/createBrowserMaps.js';
@@ -23,6 +24,7 @@ const DEFAULT_CONTROLS = {
   isGpsCut: false,
   isOffline: false,
   isStorageFull: false,
+  isLocked: false,
 };
 const RIDE_CONTROL_NAMES = ['lineIndex', 'isReversed', 'gpxRide'];
 
@@ -60,12 +62,14 @@ export function createBrowserDevice({ deviceName, town, initialControls }) {
   });
   const clock = createScaledClock(savedState.skewMs);
   const bus = createSimulatedBus({ clock, controls, initialProgressMs: savedState.progressMs });
+  const notifications = createSimulatedNotifications(clock, savedState.notifications);
   window.addEventListener('pagehide', () => {
     const skewMs = clock.now() - Date.now();
     const state = {
       controls: controls.getValue(),
       skewMs,
       progressMs: bus.getProgress().progressMs,
+      notifications: notifications.state.getValue(),
     };
     localStorage.setItem(stateKey, JSON.stringify(state));
   });
@@ -101,7 +105,10 @@ export function createBrowserDevice({ deviceName, town, initialControls }) {
     network: {
       subscribe: (listener) => controls.subscribe(({ isOffline }) => listener(!isOffline)),
     },
-    appState: createSignal(true),
+    appState: {
+      subscribe: (listener) => controls.subscribe(({ isLocked }) => listener(!isLocked)),
+    },
+    notifications,
     haptics: { confirmAction: () => navigator.userActivation.isActive && navigator.vibrate?.(40) },
     // A desktop screen needs no wake lock.
     keepAwake: { acquireLock: () => () => {} },

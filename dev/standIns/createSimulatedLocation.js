@@ -1,14 +1,19 @@
 const POLL_INTERVAL_MS = 200;
+// As on Android.
+const LOCKED_BATCH_SIZE = 30;
 
 /** A location adapter fed by the simulated `bus`. `controls.permission` is the user's answer. */
 export function createSimulatedLocation({ bus, controls, onFixes, onOpenSettings }) {
   const watchers = new Set();
+  const deferredFixes = [];
   let isUpdating = false;
 
   async function deliverFixes(fixes = bus.collectFixes()) {
-    if (fixes.length === 0) return;
-    watchers.forEach((watcher) => watcher(fixes.at(-1)));
-    if (isUpdating) await onFixes(fixes);
+    if (fixes.length > 0) watchers.forEach((watcher) => watcher(fixes.at(-1)));
+    if (!isUpdating) return;
+    deferredFixes.push(...fixes);
+    const batchSize = controls.getValue().isLocked ? LOCKED_BATCH_SIZE : 1;
+    if (deferredFixes.length >= batchSize) await onFixes(deferredFixes.splice(0));
   }
   setInterval(deliverFixes, POLL_INTERVAL_MS);
   // On a fast clock the last polled fix is seconds old, which would make a tapped stop estimated.
@@ -29,7 +34,6 @@ export function createSimulatedLocation({ bus, controls, onFixes, onOpenSettings
     getAccess,
     requestForegroundPermission: getAccess,
     requestBackgroundPermission: getAccess,
-    requestNotificationPermission: getAccess,
     openSettings: async () => onOpenSettings(),
     async watchFixes(watcher) {
       watchers.add(watcher);

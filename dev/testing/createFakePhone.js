@@ -1,9 +1,16 @@
 // Stands in for a phone's native modules under jest-expo. The libraries' JavaScript is the real one.
 import { randomUUID } from 'node:crypto';
 
+import { createFakeNotifications } from './createFakeNotifications.js';
 import appConfig from '../../app.config.js';
 
 const MAX_KEYCHAIN_VALUE_BYTES = 2048;
+// jest-expo mocks iOS modules only, and poses as Expo Go.
+const UNMOCKED_MODULES = {
+  ExpoGo: null,
+  ExpoNotificationChannelManager: {},
+  ExpoNotificationChannelGroupManager: {},
+};
 const TASK_EVENT_NAME = 'TaskManager.executeTask';
 
 function createLocationModule(phone) {
@@ -69,8 +76,13 @@ export function createFakePhone() {
     foregroundStatus: 'undetermined',
     isPrecise: true,
     isSplashHeld: false,
+    timeZone: 'Europe/Dublin',
     prompts: [],
     task: null,
+    notifications: createFakeNotifications(
+      (...parameters) => phone.emitEvent(...parameters),
+      () => phone.prompts.push('notifications')
+    ),
     storage: new Map(),
     keychain: new Map(),
     wakeLockTags: new Set(),
@@ -87,12 +99,19 @@ export function createFakePhone() {
       for (const method of ['requireNativeModule', 'requireOptionalNativeModule']) {
         const requireDefaultMock = core[method];
         core[method] = (name) => {
-          nativeModules[name] = name === 'ExpoGo' ? null : requireDefaultMock(name);
+          if (name in UNMOCKED_MODULES) return overrides[name] ?? UNMOCKED_MODULES[name];
+          nativeModules[name] = requireDefaultMock(name);
           // The default mock shadows the event emitter's method with a no-op.
           delete nativeModules[name]?.addListener;
           return nativeModules[name] && Object.assign(nativeModules[name], overrides[name]);
         };
       }
+    },
+
+    setAppState(state) {
+      const { AppState } = require('react-native');
+      AppState.currentState = state;
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
     },
 
     emitEvent: (moduleName, ...parameters) => nativeModules[moduleName].emit(...parameters),
@@ -106,6 +125,7 @@ export function createFakePhone() {
       }),
   };
   const overrides = {
+    ...phone.notifications.nativeModules,
     ExponentConstants: { manifest: appConfig },
     ExpoCrypto: { randomUUID },
     ExpoDocumentPicker: { getDocumentAsync: phone.pickDocument },
@@ -116,7 +136,7 @@ export function createFakePhone() {
     },
     ExpoLocalization: {
       getLocales: () => [{ measurementSystem: 'metric' }],
-      getCalendars: () => [{ uses24hourClock: true, timeZone: 'Europe/Dublin' }],
+      getCalendars: () => [{ uses24hourClock: true, timeZone: phone.timeZone }],
     },
     ExpoLocation: createLocationModule(phone),
     ExpoNetwork: { getNetworkStateAsync: phone.getNetworkState },

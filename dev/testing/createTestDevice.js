@@ -9,12 +9,14 @@ import { AppError } from '../../core/AppError.js';
 import { createServices } from '../../src/services/createServices.js';
 import { launchAtom } from '../../src/state/atoms.js';
 import { createSignal } from '../standIns/createSignal.js';
+import { createSimulatedNotifications } from '../standIns/createSimulatedNotifications.js';
 
 /** Starts the real services in Node on in-memory adapters, offline. `overrides` replace adapters. */
-export async function createTestDevice(overrides = {}) {
+export async function createTestDevice({ clock = createFakeClock(), ...overrides } = {}) {
   const services = createServices({
     keyValueStore: createMemoryStore(),
-    clock: createFakeClock(),
+    clock,
+    notifications: createSimulatedNotifications(clock),
     createId: randomUUID,
     device: {
       name: 'Test phone',

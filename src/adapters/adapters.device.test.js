@@ -8,12 +8,6 @@ beforeEach(() => {
   phone.startRuntime();
 });
 
-function setAppState(state) {
-  const { AppState } = require('react-native');
-  AppState.currentState = state;
-  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
-}
-
 describe('location', () => {
   test('approximate access is granted but not precise', async () => {
     Object.assign(phone, { foregroundStatus: 'granted', isPrecise: false });
@@ -26,11 +20,11 @@ describe('location', () => {
   });
 
   test('updates start only once the app is in the foreground', async () => {
-    setAppState('background');
+    phone.setAppState('background');
     const start = require('./location.js').location.startUpdates();
     await flushPromises();
     expect(phone.task).toBeNull();
-    setAppState('active');
+    phone.setAppState('active');
     await start;
     expect(phone.task).not.toBeNull();
   });
@@ -107,7 +101,7 @@ test('the network state is read at once, on events and on return to the foregrou
   require('./network.js').network.subscribe(listener);
   await flushPromises();
   phone.emitEvent('ExpoNetwork', 'onNetworkStateChanged', { isConnected: true });
-  setAppState('active');
+  phone.setAppState('active');
   await flushPromises();
   expect(listener.mock.calls).toEqual([[false], [true], [false]]);
 });

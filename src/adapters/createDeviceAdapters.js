@@ -5,6 +5,7 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { appState } from './appState.js';
+import { createNotificationsAdapter } from './createNotificationsAdapter.js';
 import { describeDevice } from './describeDevice.js';
 import { files } from './files.js';
 import { location } from './location.js';
@@ -53,6 +54,7 @@ export function createDeviceAdapters() {
     createId: randomUUID,
     device: describeDevice(),
     maps: createMapsAdapter(),
+    notifications: createNotificationsAdapter(),
     appState,
     clock,
     files,

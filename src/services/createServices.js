@@ -17,6 +17,7 @@ import { createTimetableLink } from './timetable/createTimetableLink.js';
 import { createUploadJobKind } from './timetable/createUploadJobKind.js';
 import { isForegroundAtom, isOnlineAtom, launchAtom } from '../state/atoms.js';
 import { openStorage } from '../storage/formatVersion.js';
+import { createRecordingNotifier } from './recording/createRecordingNotifier.js';
 
 /** Wires one device's services to its `adapters`, which docs/architecture.md lists. */
 export function createServices(adapters) {
@@ -40,7 +41,7 @@ export function createServices(adapters) {
   services.jobs = createJobQueue({ ...services, jobKinds });
 
   const { settings, database, recorder, sync, account, timetable, jobs } = services;
-  const backgroundServices = [account, timetable, sync, jobs];
+  const backgroundServices = [createRecordingNotifier(services), account, timetable, sync, jobs];
   const unsubscribers = [
     adapters.network.subscribe((isOnline) => store.set(isOnlineAtom, isOnline)),
     adapters.appState.subscribe((isForeground) => store.set(isForegroundAtom, isForeground)),

@@ -14,6 +14,7 @@ import LocationAccessDialog from '../LocationAccess/LocationAccessDialog.js';
 import Page from '../common/Page.js';
 import RouteFieldsForm from '../common/RouteFieldsForm.js';
 import UnsavedChangesGuard from '../common/UnsavedChangesGuard.js';
+import BatterySettingNotice from './components/BatterySettingNotice.js';
 
 const EMPTY_FIELDS = { name: '', serviceType: 'REGULAR', direction: null, session: null };
 
@@ -49,6 +50,7 @@ const RecordingSetupScreen = ({ navigation, route: { params } }) => {
           onStart={() => start.run({ ...values, resolution: fields.resolution })}
         />
       }>
+      <BatterySettingNotice />
       <RouteFieldsForm fields={fields} errors={{ name: nameError }} onChange={setFields}>
         <RecentNames onSelect={(name) => setFields({ ...fields, name })} />
       </RouteFieldsForm>

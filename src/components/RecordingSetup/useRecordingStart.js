@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import {
   getAccessProblem,
+  requestBackgroundAccess,
   requestForegroundAccess,
-  requestOptionalAccess,
 } from '../../services/location/locationAccess.js';
 import { settingsAtom } from '../../state/atoms.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
@@ -15,8 +15,8 @@ import { useServices } from '../hooks/useServices.js';
  * consent to the background request, `answerDisclosure(isAccepted)` is set.
  */
 export function useRecordingStart() {
-  const { device, location, recorder, settings } = useServices();
-  const { optionalAccessRequested } = useAtomValue(settingsAtom);
+  const { device, location, notifications, recorder, settings } = useServices();
+  const { optionalAccessRequested, lockScreenAccessRequested } = useAtomValue(settingsAtom);
   const [accessProblem, setAccessProblem] = useState(null);
   const [disclosure, setDisclosure] = useState(null);
   const [hasStarted, setHasStarted] = useState(false);
@@ -34,8 +34,12 @@ export function useRecordingStart() {
     const problem = getAccessProblem(access);
     if (problem) return setAccessProblem(problem);
     if (!optionalAccessRequested) {
-      await requestOptionalAccess(location, access, confirmBackgroundRequest);
+      await requestBackgroundAccess(location, access, confirmBackgroundRequest);
       await settings.updateSettings({ optionalAccessRequested: true });
+    }
+    if (!lockScreenAccessRequested) {
+      await notifications.requestPermission();
+      await settings.updateSettings({ lockScreenAccessRequested: true });
     }
     await recorder.start(fields);
     setHasStarted(true);

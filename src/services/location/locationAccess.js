@@ -19,12 +19,11 @@ export async function requestForegroundAccess(location) {
 }
 
 /**
- * Requests "always" access and the recording notification. A refusal of either does not block
- * recording. `confirmBackgroundRequest` resolves to whether the user agrees to the first request.
+ * Requests "always" access, whose refusal does not block recording. `confirmRequest` resolves to
+ * whether the user agrees to be asked.
  */
-export async function requestOptionalAccess(location, access, confirmBackgroundRequest) {
-  if (!access.isBackgroundGranted && (await confirmBackgroundRequest())) {
+export async function requestBackgroundAccess(location, access, confirmRequest) {
+  if (!access.isBackgroundGranted && (await confirmRequest())) {
     await location.requestBackgroundPermission();
   }
-  await location.requestNotificationPermission();
 }

@@ -1,7 +1,7 @@
 import {
   getAccessProblem,
   requestForegroundAccess,
-  requestOptionalAccess,
+  requestBackgroundAccess,
 } from './locationAccess.js';
 
 const GRANTED = {
@@ -19,7 +19,6 @@ function createLocation(initial, answer) {
     getAccess: async () => ({ ...GRANTED, ...(prompts.length > 0 ? answer : initial) }),
     requestForegroundPermission: async () => prompts.push('foreground'),
     requestBackgroundPermission: async () => prompts.push('background'),
-    requestNotificationPermission: async () => prompts.push('notification'),
   };
 }
 
@@ -38,11 +37,11 @@ test.each([
 });
 
 test.each([
-  ['is requested after consent', false, true, ['background', 'notification']],
-  ['is not requested without consent', false, false, ['notification']],
-  ['is not requested once granted', true, true, ['notification']],
+  ['is requested after consent', false, true, ['background']],
+  ['is not requested without consent', false, false, []],
+  ['is not requested once granted', true, true, []],
 ])('background access %s', async (title, isBackgroundGranted, isAccepted, expectedPrompts) => {
   const location = createLocation();
-  await requestOptionalAccess(location, { isBackgroundGranted }, async () => isAccepted);
+  await requestBackgroundAccess(location, { isBackgroundGranted }, async () => isAccepted);
   expect(location.prompts).toEqual(expectedPrompts);
 });

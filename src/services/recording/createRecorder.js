@@ -6,6 +6,7 @@ import { AppError } from '../../../core/AppError.js';
 import {
   finishRoute,
   getLastRecordedTime,
+  interruptRoute,
   pauseRoute,
   resumeRoute,
 } from '../../../core/recording/recordingEdits.js';
@@ -24,7 +25,6 @@ export function createRecorder(services) {
   const { store, keyValueStore, database, routes, location, clock, createId, device } = services;
   const mutex = new Mutex();
   let session = null;
-  let hasRecovered = false;
 
   // A failure is ignored, because receiveFixes stops updates again if they continue.
   const stopUpdates = () => location.stopUpdates().catch(noop);
@@ -41,9 +41,6 @@ export function createRecorder(services) {
     );
     await stopUpdates();
   }
-
-  const pauseAtLastRecordedTime = () =>
-    pauseAt(getLastRecordedTime(routes.getRoute(session.routeId), session.liveTrack.getTrack()));
 
   /** Ends the session if its route has been finished or deleted. */
   async function releaseSession() {
@@ -63,7 +60,7 @@ export function createRecorder(services) {
     session = createRecordingSession(services, route, track);
     if (route.state !== 'RECORDING') return;
     const endTime = getLastRecordedTime(route, track);
-    session.queueRouteUpdate((latest) => pauseRoute(latest, endTime));
+    session.queueRouteUpdate((latest) => interruptRoute(latest, endTime));
     // A full store must not block the launch: deleting routes is how the user frees space.
     await session.flush().catch(noop);
   }
@@ -138,8 +135,6 @@ export function createRecorder(services) {
 
   async function recover() {
     // At launch, a session that is recording was started by the user while routes were loading.
-    if (hasRecovered && session?.isRecording()) await pauseAtLastRecordedTime().catch(noop);
-    hasRecovered = true;
     if (!session?.isRecording()) await stopUpdates();
     // An unreadable record may be that of the unfinished route.
     if (store.get(unreadableRouteCountAtom) > 0) return;
@@ -161,6 +156,7 @@ export function createRecorder(services) {
     undoStop: (stopId) => requireSession(({ undoStop }) => undoStop(stopId))(),
     addStop: async () => session?.addStop() ?? null,
     isTooShort,
+    getTime: () => session?.readTime() ?? clock.now(),
     getLiveTrack: (sinceTime) =>
       session?.liveTrack.getTrack(sinceTime) ?? { waypoints: [], dwells: [] },
 

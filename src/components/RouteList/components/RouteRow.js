@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
-import { TouchableRipple } from 'react-native-paper';
 
 import DeleteUnderlay from './DeleteUnderlay.js';
 import SelectionMark from './SelectionMark.js';
 import { radii, spacing } from '../../../styles/theme.js';
 import RouteSummary from '../../common/RouteSummary.js';
 import Section from '../../common/Section.js';
+import Touchable from '../../common/Touchable.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import SnapBadge from '../../status/SnapBadge.js';
 import SyncBadge from '../../status/SyncBadge.js';
@@ -46,7 +46,7 @@ const RouteRow = ({ route, heading, isSelected, onToggle, onDelete }) => {
           setIsSwiping(false);
           swipeable.close();
         }}>
-        <TouchableRipple
+        <Touchable
           role={isSelecting ? 'checkbox' : 'button'}
           aria-checked={isSelected}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -61,7 +61,7 @@ const RouteRow = ({ route, heading, isSelected, onToggle, onDelete }) => {
             <UploadBadge route={route} />
             <SnapBadge route={route} />
           </RouteSummary>
-        </TouchableRipple>
+        </Touchable>
       </Swipeable>
     </View>
   );

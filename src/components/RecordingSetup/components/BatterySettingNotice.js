@@ -1,0 +1,24 @@
+import Notice from '../../common/Notice.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useSetting } from '../../hooks/useSetting.js';
+
+/** Offers, until the first Start, the Android setting that lifts the quota on background fixes. */
+const BatterySettingNotice = () => {
+  const { device, location, snackbar } = useServices();
+  const hasBeenOffered = useSetting('lockScreenAccessRequested').value;
+  if (device.platform !== 'android' || hasBeenOffered) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="battery-alert-variant-outline"
+      title="Recording with the screen locked?"
+      message="Turn off battery optimisation for Stoptrace, or Android may leave gaps in a long ride."
+      action={{
+        label: 'Battery settings',
+        onPress: () => snackbar.runWithRetry(location.openBatterySettings),
+      }}
+    />
+  );
+};
+
+export default BatterySettingNotice;
