@@ -1,11 +1,9 @@
 import VersionsForm from './components/VersionsForm.js';
 import EmptyState from '../common/EmptyState.js';
 import Page from '../common/Page.js';
-import { useEditorLock } from '../hooks/useEditorLock.js';
 import { useConflictVersions } from '../status/useConflictVersions.js';
 
 const CompareVersionsScreen = ({ route: { params } }) => {
-  useEditorLock();
   const { original, copy } = useConflictVersions(params.routeId);
   if (original) return <VersionsForm key={copy.id} original={original} copy={copy} />;
   return (

@@ -1,12 +1,12 @@
 import RouteDetailsForm from './components/RouteDetailsForm.js';
 import DeletedPage from '../common/DeletedPage.js';
-import { useEditorLock } from '../hooks/useEditorLock.js';
+import { useLastValue } from '../hooks/useLastValue.js';
 import { useRouteRecord } from '../hooks/useRouteRecord.js';
 
 const RouteDetailsScreen = ({ route: { params } }) => {
-  useEditorLock();
-  const route = useRouteRecord(params.routeId);
-  return route ? <RouteDetailsForm route={route} /> : <DeletedPage />;
+  const storedRoute = useRouteRecord(params.routeId);
+  const route = useLastValue(storedRoute);
+  return route ? <RouteDetailsForm route={route} isDeleted={!storedRoute} /> : <DeletedPage />;
 };
 
 export default RouteDetailsScreen;

@@ -1,11 +1,9 @@
 import StopEditorContent from './components/StopEditorContent.js';
 import DeletedPage from '../common/DeletedPage.js';
 import { useCloseScreen } from '../hooks/useCloseScreen.js';
-import { useEditorLock } from '../hooks/useEditorLock.js';
 import { useRouteRecord } from '../hooks/useRouteRecord.js';
 
 const StopEditorScreen = ({ navigation, route: { params } }) => {
-  useEditorLock();
   const { isClosing, closeScreen } = useCloseScreen();
   const route = useRouteRecord(params.routeId);
   const stop = route?.stops.find(({ id }) => id === params.stopId);

@@ -6,22 +6,17 @@ import { parseStopDraft } from '../../../core/input/parseStopDraft.js';
 import { MAX_PASSENGER_COUNT } from '../../../core/limits.js';
 import { getPassingTimeRange } from '../../../core/route/stopEdits.js';
 import { formatCoordinates } from '../../../core/text/formatQuantity.js';
+import { useFormDraft } from '../hooks/useFormDraft.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { useServices } from '../hooks/useServices.js';
 
-/**
- * The state of the stop form. Only touched fields are held, so the others follow the stored stop
- * (a geocoded name may arrive meanwhile) and are never written back.
- */
+/** The state of the stop form: a draft of texts, and the stop changes that they stand for. */
 export function useStopForm(route, stop, dwell) {
   const { clock } = useServices();
   const formatters = useFormatters();
-  const [draft, setDraft] = useState({});
   // Errors appear on submit, and each disappears when its field is edited.
   const [submittedErrors, setSubmittedErrors] = useState({});
   const formatTime = (time) => formatters.formatTime(time, route.utcOffsetMinutes);
-  const { changes, errors } = parseStopDraft(draft, { route, stop, dwell, now: clock.now() });
-  const editedStop = { ...stop, ...changes };
   const storedTexts = {
     name: stop.name,
     passingTime: formatTime(stop.passingTime),
@@ -30,18 +25,23 @@ export function useStopForm(route, stop, dwell) {
     boardingCount: String(stop.boardingCount ?? ''),
     alightingCount: String(stop.alightingCount ?? ''),
   };
+  // An automatic name that arrives meanwhile is no reason to ask.
+  const draft = useFormDraft(storedTexts, { ...storedTexts, name: stop.manualName });
+  const context = { route, stop, dwell, now: clock.now() };
+  const { changes, errors } = parseStopDraft(draft.changes, context);
+  const editedStop = { ...stop, ...changes };
 
   function setText(field, text) {
-    const isStored = text === storedTexts[field];
-    setDraft((texts) => (isStored ? omit(texts, [field]) : { ...texts, [field]: text }));
+    draft.setValue(field, text);
     setSubmittedErrors((fieldErrors) => omit(fieldErrors, [field]));
   }
 
   return {
     changes,
     editedStop,
-    hasChanges: Object.keys(draft).length > 0,
-    texts: { ...storedTexts, ...draft },
+    draft,
+    hasChanges: draft.hasChanges,
+    texts: draft.values,
     errorMessages: mapValues(submittedErrors, (error) => describeInputError(error, formatTime)),
     setText,
     setPosition: (point) => setText('position', formatCoordinates(point)),
@@ -62,7 +62,7 @@ export function useStopForm(route, stop, dwell) {
     },
 
     resetFields() {
-      setDraft({});
+      draft.resetValues();
       setSubmittedErrors({});
     },
   };

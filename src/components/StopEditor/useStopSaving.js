@@ -27,12 +27,16 @@ export function useStopSaving({ route, tracks, form, onInvalidField }) {
     onSaved();
   });
 
-  function submitForm(onSaved) {
-    const [invalidField] = form.validateFields();
-    if (invalidField) return onInvalidField(invalidField);
+  function checkPosition(onSaved) {
     const warning =
       'lat' in changes && checkStopPosition(editedStop, route.stops, getUntrimmedPath(tracks));
     return warning ? setConfirmation({ warning, onSaved }) : storeChanges(onSaved);
+  }
+
+  function submitForm(onSaved) {
+    const [invalidField] = form.validateFields();
+    if (invalidField) onInvalidField(invalidField);
+    else form.draft.confirmSave(() => checkPosition(onSaved));
   }
 
   return {

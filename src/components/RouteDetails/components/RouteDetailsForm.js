@@ -1,42 +1,62 @@
-import { pickBy } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { useState } from 'react';
 
 import { describeEditError } from '../../../../core/route/describeEditError.js';
 import { validateRouteFields } from '../../../../core/route/routeFields.js';
+import { SERVICE_FIELDS } from '../../../../core/route/routeRecord.js';
+import { formatService } from '../../../../core/text/routeLabels.js';
 import ActionButton from '../../common/ActionButton.js';
+import DeletedPage from '../../common/DeletedPage.js';
 import Notice from '../../common/Notice.js';
 import Page from '../../common/Page.js';
 import RouteFieldsForm from '../../common/RouteFieldsForm.js';
+import StaleFieldsDialog from '../../common/StaleFieldsDialog.js';
 import UnsavedChangesGuard from '../../common/UnsavedChangesGuard.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useEditFeedback } from '../../hooks/useEditFeedback.js';
+import { useFormDraft } from '../../hooks/useFormDraft.js';
 import { useServices } from '../../hooks/useServices.js';
 
-const RouteDetailsForm = ({ route }) => {
+const FIELD_LABELS = { name: 'Route name', service: 'Service' };
+
+const formatValue = (value, field) => (field === 'service' ? formatService(value) : value);
+
+const RouteDetailsForm = ({ route, isDeleted }) => {
   const { editor } = useServices();
   const { announceEdit } = useEditFeedback();
   const { isClosing, closeScreen } = useCloseScreen();
-  const { name, serviceType, direction, session } = route;
-  const [fields, setFields] = useState({ name, serviceType, direction, session });
+  const draft = useFormDraft({ name: route.name, service: pick(route, SERVICE_FIELDS) });
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const fields = { name: draft.values.name, ...draft.values.service };
   const { values, errors } = validateRouteFields(fields);
-  const changes = pickBy(fields, (value, field) => value !== route[field]);
 
   const saving = useAsyncAction(async () => {
-    setIsSubmitted(true);
-    if (!values) return;
-    announceEdit(await editor.updateRouteFields(route.id, changes));
+    const { service, ...changes } = draft.changes;
+    announceEdit(await editor.updateRouteFields(route.id, { ...changes, ...service }));
     closeScreen();
   });
 
+  function setFields({ name, ...service }) {
+    draft.setValue('name', name);
+    draft.setValue('service', service);
+  }
+
+  function submitForm() {
+    setIsSubmitted(true);
+    if (values) draft.confirmSave(saving.run);
+  }
+
+  // What the user typed stays on the screen; Save then says that the route is deleted.
+  if (isDeleted && !draft.hasChanges) return <DeletedPage />;
   return (
     <Page
       title="Edit details"
-      footer={<ActionButton fill label="Save" loading={saving.isRunning} onPress={saving.run} />}>
+      footer={<ActionButton fill label="Save" loading={saving.isRunning} onPress={submitForm} />}>
       {saving.error && <Notice message={describeEditError(saving.error)} />}
       <RouteFieldsForm fields={fields} errors={isSubmitted ? errors : {}} onChange={setFields} />
-      <UnsavedChangesGuard hasChanges={!isClosing && Object.keys(changes).length > 0} />
+      <StaleFieldsDialog draft={draft} labels={FIELD_LABELS} formatValue={formatValue} />
+      <UnsavedChangesGuard hasChanges={!isClosing && draft.hasChanges} />
     </Page>
   );
 };

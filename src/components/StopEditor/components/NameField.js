@@ -11,7 +11,6 @@ const NameField = ({ stop, ...inputProps }) => {
   return (
     <View>
       <TextField
-        label="Name"
         placeholder={stop.geocodedName ?? `Stop ${stop.seq}`}
         autoCapitalize="words"
         autoCorrect={false}

@@ -26,7 +26,6 @@ const PassingTimeField = ({ route, stop, onStep, ...inputProps }) => {
   return (
     <View>
       <TextField
-        label="Passing time"
         keyboardType="numbers-and-punctuation"
         autoCapitalize="none"
         autoCorrect={false}

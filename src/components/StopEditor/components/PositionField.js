@@ -14,7 +14,6 @@ const PositionField = ({ stop, changes, ...inputProps }) => {
   const hasAccuracy = source === 'FIX' && stop.accuracyM !== null;
   return (
     <TextField
-      label="Latitude, longitude"
       detail={SOURCE_LABELS[source] + (hasAccuracy ? ` ±${formatDistance(stop.accuracyM)}` : '')}
       placeholder={stop.lat === null ? 'Waiting for GPS' : 'Type it, or tap the map'}
       keyboardType="numbers-and-punctuation"

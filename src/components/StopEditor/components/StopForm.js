@@ -6,13 +6,24 @@ import PassingTimeField from './PassingTimeField.js';
 import PositionField from './PositionField.js';
 import { MAX_NOTES_LENGTH } from '../../../../core/limits.js';
 import { spacing } from '../../../styles/theme.js';
+import StaleFieldsDialog from '../../common/StaleFieldsDialog.js';
 import TextField from '../../common/TextField.js';
+
+const FIELD_LABELS = {
+  name: 'Name',
+  passingTime: 'Passing time',
+  position: 'Latitude, longitude',
+  notes: 'Notes',
+  boardingCount: 'Got on',
+  alightingCount: 'Got off',
+};
 
 /** The scrolling fields of `form` (useStopForm), below `children`. `focus` is from useFieldFocus. */
 const StopForm = ({ route, stop, form, focus, readOnly, children }) => {
   const { scrollViewRef, contentRef, registerInput, revealFocusedInput } = focus;
   const getInputProps = (field) => ({
     ref: registerInput(field),
+    label: FIELD_LABELS[field],
     value: form.texts[field],
     error: form.errorMessages[field],
     readOnly,
@@ -35,24 +46,22 @@ const StopForm = ({ route, stop, form, focus, readOnly, children }) => {
         <PositionField stop={stop} changes={form.changes} {...getInputProps('position')} />
         <TextField
           multiline
-          label="Notes"
           detail={`${form.texts.notes.length}/${MAX_NOTES_LENGTH}`}
           placeholder="Shelter, pole, landmark"
           {...getInputProps('notes')}
         />
         <View style={styles.counts}>
           <CountField
-            label="Got on"
             onStep={(delta) => form.stepCount('boardingCount', delta)}
             {...getInputProps('boardingCount')}
           />
           <CountField
-            label="Got off"
             onStep={(delta) => form.stepCount('alightingCount', delta)}
             {...getInputProps('alightingCount')}
           />
         </View>
       </View>
+      <StaleFieldsDialog draft={form.draft} labels={FIELD_LABELS} />
     </ScrollView>
   );
 };
