@@ -46,7 +46,8 @@ export default {
       testMatch: ['**/*.device.test.js'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: createIgnorePatterns([...NATIVE_PACKAGES, ...ESM_PACKAGES]),
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup', './dev/testing/mockFlashList.js'],
     })),
   ],
 };

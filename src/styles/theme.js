@@ -5,6 +5,7 @@ export const radii = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 };
 export const sizes = {
   touchTarget: 48,
   topBar: 50,
+  chipRow: 56,
   button: 52,
   addStopButton: 88,
   icon: 24,

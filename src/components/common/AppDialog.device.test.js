@@ -4,6 +4,7 @@ import { PaperProvider } from 'react-native-paper';
 
 import AppDialog from './AppDialog.js';
 import { lightTheme, sizes } from '../../styles/theme.js';
+import { ServicesContext } from '../hooks/useServices.js';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -14,9 +15,11 @@ const OUTERMOST_TEST_ID = Platform.OS === 'ios' ? 'modal-surface-outer-layer' : 
 
 const renderDialog = () =>
   render(
-    <PaperProvider theme={lightTheme}>
-      <AppDialog title="Discard changes?" />
-    </PaperProvider>
+    <ServicesContext value={{ snackbar: {} }}>
+      <PaperProvider theme={lightTheme}>
+        <AppDialog title="Discard changes?" />
+      </PaperProvider>
+    </ServicesContext>
   );
 
 test.each([

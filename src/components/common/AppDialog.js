@@ -10,6 +10,7 @@ import {
 import { Dialog, Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import MessageArea from './MessageArea.js';
 import SecondaryText from './SecondaryText.js';
 import { MAX_HEADLINE_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
 import { useTapGuard } from '../hooks/useTapGuard.js';
@@ -59,6 +60,7 @@ const AppDialog = ({ title, message, actions, onDismiss, children }) => {
             <View style={styles.actions}>{actions}</View>
           </View>
         </Dialog>
+        <MessageArea scope="DIALOG" top={top + spacing.sm} />
       </KeyboardAvoidingView>
     </Portal>
   );

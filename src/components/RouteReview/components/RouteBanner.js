@@ -1,22 +1,17 @@
-import { View } from 'react-native';
-import { Text } from 'react-native-paper';
-
 import { getSnapStatus } from '../../../../core/route/getSnapStatus.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { formatLocalTime, formatRoundedDuration } from '../../../../core/text/formatTime.js';
 import { formatService } from '../../../../core/text/routeLabels.js';
 import { joinFacts } from '../../../../core/text/typography.js';
-import { MAX_PINNED_FONT_SCALE, spacing } from '../../../styles/theme.js';
-import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useJob } from '../../hooks/useJob.js';
 import { useServices } from '../../hooks/useServices.js';
+import SheetBanner from '../../layout/SheetBanner.js';
 
 const SNAP_STATUS_LABELS = { DONE: 'Snapped to roads', PENDING: 'Not snapped yet' };
 
-/** The route's totals and service. `children` stand at its right edge. */
-const RouteBanner = ({ route, children }) => {
-  const styles = useStyles();
+/** The route's totals and service. */
+const RouteBanner = ({ route }) => {
   const { formatDistance } = useFormatters();
   const snapJob = useJob('SNAP', route.id);
   const { clock } = useServices();
@@ -36,39 +31,7 @@ const RouteBanner = ({ route, children }) => {
     ),
     SNAP_STATUS_LABELS[getSnapStatus(route, snapJob)]
   );
-  return (
-    <View style={styles.banner}>
-      <View style={styles.text}>
-        <Text
-          variant="titleMedium"
-          testID="route-summary"
-          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-          style={styles.totals}>
-          {totals}
-        </Text>
-        <Text
-          variant="bodyMedium"
-          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-          style={styles.facts}>
-          {facts}
-        </Text>
-      </View>
-      {children}
-    </View>
-  );
+  return <SheetBanner testID="route-summary" title={totals} subtitle={facts} />;
 };
-
-const useStyles = createStylesHook(({ colors }) => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-    backgroundColor: colors.banner,
-  },
-  text: { flex: 1, paddingVertical: spacing.sm + spacing.xxs },
-  totals: { color: colors.onBanner },
-  facts: { color: colors.onBannerVariant },
-}));
 
 export default RouteBanner;

@@ -8,15 +8,12 @@ import RouteBanner from './RouteBanner.js';
 import RouteStatus from './RouteStatus.js';
 import StopTable from './StopTable.js';
 import StopTools from './StopTools.js';
-import TableSheetLayout from './TableSheetLayout.js';
-import SideBySideLayout from '../../common/SideBySideLayout.js';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useRouteTracks } from '../../hooks/useRouteTracks.js';
+import MapSheetLayout from '../../layout/MapSheetLayout.js';
 import { useStopRows } from '../useStopRows.js';
 
 const RouteReviewContent = ({ route }) => {
   const navigation = useNavigation();
-  const isWide = useIsWideLayout();
   const { tracks, error, retry } = useRouteTracks(route);
   const stopRows = useStopRows(route, tracks);
   const [mapMode, setMapMode] = useState({ isSatellite: false, isRaw: false, isFlyingOver: false });
@@ -36,48 +33,36 @@ const RouteReviewContent = ({ route }) => {
     if ('isFlyingOver' in changes) setSheetPosition(changes.isFlyingOver ? 'COLLAPSED' : 'HALF');
   }
 
-  const layoutProps = {
-    topBar: <ReviewTopBar route={route} isEditable={tracks !== null} />,
-    chips: <MapChips mode={mapMode} tracks={tracks} onChange={updateMapMode} />,
-    renderMap: (insets) => (
-      <ReviewMap
-        {...mapMode}
-        route={route}
-        tracks={tracks}
-        stopRows={stopRows}
-        insets={insets}
-        onOpenStop={openStop}
-        onFlyOverClose={() => updateMapMode({ isFlyingOver: false })}
-      />
-    ),
-  };
-  const table = (
-    <StopTable route={route} stopRows={stopRows} onOpenStop={openStop}>
-      <RouteStatus route={route} trackError={error} onRetryTracks={retry} />
-      {tracks && (
-        <StopTools
+  return (
+    <MapSheetLayout
+      topBar={<ReviewTopBar route={route} isEditable={tracks !== null} />}
+      chips={<MapChips mode={mapMode} tracks={tracks} onChange={updateMapMode} />}
+      map={
+        <ReviewMap
+          {...mapMode}
           route={route}
           tracks={tracks}
           stopRows={stopRows}
-          onRevealMap={() => setSheetPosition('HALF')}
+          onOpenStop={openStop}
+          onFlyOverClose={() => updateMapMode({ isFlyingOver: false })}
         />
-      )}
-    </StopTable>
-  );
-
-  return isWide ? (
-    <SideBySideLayout {...layoutProps}>
-      <RouteBanner route={route} />
-      {table}
-    </SideBySideLayout>
-  ) : (
-    <TableSheetLayout
-      {...layoutProps}
-      route={route}
+      }
+      banner={<RouteBanner route={route} />}
+      expandLabel="Expand the stop table"
       position={sheetPosition}
       onPositionChange={setSheetPosition}>
-      {table}
-    </TableSheetLayout>
+      <StopTable route={route} stopRows={stopRows} onOpenStop={openStop}>
+        <RouteStatus route={route} trackError={error} onRetryTracks={retry} />
+        {tracks && (
+          <StopTools
+            route={route}
+            tracks={tracks}
+            stopRows={stopRows}
+            onRevealMap={() => setSheetPosition('HALF')}
+          />
+        )}
+      </StopTable>
+    </MapSheetLayout>
   );
 };
 

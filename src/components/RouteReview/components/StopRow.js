@@ -2,17 +2,17 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import StopDetail from './StopDetail.js';
-import TimelineRow from './TimelineRow.js';
 import { formatDuration } from '../../../../core/text/formatTime.js';
 import { spacing } from '../../../styles/theme.js';
+import DetailLine from '../../common/DetailLine.js';
 import SecondaryText from '../../common/SecondaryText.js';
+import TimelineRow from '../../common/TimelineRow.js';
 import Touchable from '../../common/Touchable.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { listStopDetails } from '../tableLayout.js';
+import { listStopDetails } from '../listStopDetails.js';
 
-const StopRow = ({ stop, columns, nameLineCount, utcOffsetMinutes, onOpen, ...rowProps }) => {
+const StopRow = ({ stop, columns, utcOffsetMinutes, onOpen, ...rowProps }) => {
   const styles = useStyles();
   const { formatDistance, formatTime } = useFormatters();
   const { isStacked, timeWidth, distanceWidth, durationWidth } = columns;
@@ -34,10 +34,7 @@ const StopRow = ({ stop, columns, nameLineCount, utcOffsetMinutes, onOpen, ...ro
         style={[styles.button, isStacked && styles.dividedButton]}>
         <View>
           <View style={[styles.cells, isStacked && styles.stackedCells]}>
-            <Text
-              variant="bodyMedium"
-              numberOfLines={nameLineCount}
-              style={isStacked ? styles.stackedName : styles.name}>
+            <Text variant="bodyMedium" style={isStacked ? styles.stackedName : styles.name}>
               {stop.name}
             </Text>
             <Text
@@ -55,7 +52,7 @@ const StopRow = ({ stop, columns, nameLineCount, utcOffsetMinutes, onOpen, ...ro
             </View>
           </View>
           {details.map((detail) => (
-            <StopDetail key={detail.icon} {...detail} />
+            <DetailLine key={detail.icon} {...detail} />
           ))}
         </View>
       </Touchable>
@@ -64,7 +61,12 @@ const StopRow = ({ stop, columns, nameLineCount, utcOffsetMinutes, onOpen, ...ro
 };
 
 const useStyles = createStylesHook(({ colors }) => ({
-  button: { flex: 1, justifyContent: 'center', paddingRight: spacing.lg },
+  button: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingRight: spacing.lg,
+    paddingVertical: spacing.md / 2,
+  },
   dividedButton: {
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.outlineVariant,

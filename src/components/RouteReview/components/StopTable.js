@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import StopRow from './StopRow.js';
 import SuggestionRow from './SuggestionRow.js';
@@ -7,11 +7,12 @@ import TableHeadings from './TableHeadings.js';
 import TableTotals from './TableTotals.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import Notice from '../../common/Notice.js';
+import VirtualList from '../../common/VirtualList.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useRouteColor } from '../../hooks/useRouteColor.js';
 import { useServices } from '../../hooks/useServices.js';
-import { computeColumns, layOutRows } from '../tableLayout.js';
+import { computeColumns } from '../computeColumns.js';
 
 const MIN_HEIGHT_FOR_PINNED_TOTALS = 640;
 
@@ -23,7 +24,6 @@ const StopTable = ({
   children,
 }) => {
   const listRef = useRef(null);
-  const [headerHeight, handleHeaderLayout] = useLayoutSize('height', 0);
   const color = useRouteColor(route.name);
   const { uses24HourClock } = useServices().device;
   const { width, height, fontScale } = useWindowDimensions();
@@ -33,30 +33,28 @@ const StopTable = ({
     () => computeColumns({ tableWidth, fontScale, uses24HourClock }),
     [tableWidth, fontScale, uses24HourClock]
   );
-  const items = useMemo(() => layOutRows(rows, columns), [rows, columns]);
 
   const scrollToRow = useEffectEvent((rowKey) => {
-    const index = items.findIndex(({ key }) => key === rowKey);
+    const index = rows.findIndex(({ key }) => key === rowKey);
     if (index >= 0) listRef.current.scrollToIndex({ index, viewPosition: 0.5 });
   });
   useEffect(() => {
     if (selection?.shouldScroll) scrollToRow(selection.key);
   }, [selection]);
 
-  function renderItem({ item: { key, stop, suggestion, length, nameLineCount }, index }) {
+  function renderItem({ item: { key, stop, suggestion }, index }) {
     const rowProps = {
       rowKey: key,
-      height: length,
       color,
       columns,
       utcOffsetMinutes: route.utcOffsetMinutes,
       isFirst: index === 0,
-      isLast: index === items.length - 1,
+      isLast: index === rows.length - 1,
       isSelected: key === selection?.key,
       onSelect: setSelection,
     };
     return stop ? (
-      <StopRow {...rowProps} stop={stop} nameLineCount={nameLineCount} onOpen={onOpenStop} />
+      <StopRow {...rowProps} stop={stop} onOpen={onOpenStop} />
     ) : (
       <SuggestionRow {...rowProps} routeId={route.id} suggestion={suggestion} />
     );
@@ -65,23 +63,17 @@ const StopTable = ({
   const isShort = height / fontScale < MIN_HEIGHT_FOR_PINNED_TOTALS;
   const totals = <TableTotals route={route} />;
   return (
-    <>
-      <FlatList
+    <View style={styles.table} onLayout={handleTableLayout}>
+      <VirtualList
         ref={listRef}
         testID="stop-table"
-        data={items}
+        data={rows}
         renderItem={renderItem}
-        getItemLayout={(_, index) => ({
-          index,
-          length: items[index].length,
-          offset: headerHeight + items[index].offset,
-        })}
-        windowSize={7}
-        onLayout={handleTableLayout}
+        getItemType={({ stop }) => (stop ? 'STOP' : 'SUGGESTION')}
         ListHeaderComponent={
-          <View onLayout={handleHeaderLayout}>
+          <View>
             {children}
-            {items.length > 0 && <TableHeadings columns={columns} />}
+            {rows.length > 0 && <TableHeadings columns={columns} />}
           </View>
         }
         ListEmptyComponent={
@@ -99,11 +91,12 @@ const StopTable = ({
         ListFooterComponent={isShort ? totals : null}
       />
       {!isShort && totals}
-    </>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  table: { flex: 1 },
   emptyNotice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });
 

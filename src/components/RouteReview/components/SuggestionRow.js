@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import TimelineRow from './TimelineRow.js';
 import { formatRoundedDuration } from '../../../../core/text/formatTime.js';
 import { spacing } from '../../../styles/theme.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import TextButton from '../../common/TextButton.js';
+import TimelineRow from '../../common/TimelineRow.js';
 import { useEditFeedback } from '../../hooks/useEditFeedback.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 
@@ -19,9 +19,7 @@ const SuggestionRow = ({ routeId, suggestion, columns, utcOffsetMinutes, ...rowP
     <TimelineRow {...rowProps}>
       <View style={[styles.content, !columns.hasStackedActions && styles.inlineContent]}>
         <View style={styles.text}>
-          <Text variant="bodyMedium" numberOfLines={1} adjustsFontSizeToFit>
-            Bus waited {formatRoundedDuration(waitS)} here
-          </Text>
+          <Text variant="bodyMedium">Bus waited {formatRoundedDuration(waitS)} here</Text>
           <SecondaryText variant="bodySmall">
             {formatTime(suggestion.passingTime, utcOffsetMinutes)}
           </SecondaryText>
@@ -45,7 +43,7 @@ const SuggestionRow = ({ routeId, suggestion, columns, utcOffsetMinutes, ...rowP
 const styles = StyleSheet.create({
   content: { flex: 1, justifyContent: 'flex-end', paddingRight: spacing.xs },
   inlineContent: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, paddingVertical: spacing.md / 2 },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
 });
 

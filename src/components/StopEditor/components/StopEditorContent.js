@@ -1,28 +1,25 @@
-import FormSheetLayout from './FormSheetLayout.js';
 import MoveChip from './MoveChip.js';
 import PositionWarningDialog from './PositionWarningDialog.js';
 import StopEditorFooter from './StopEditorFooter.js';
 import StopEditorMap from './StopEditorMap.js';
 import StopEditorTopBar from './StopEditorTopBar.js';
 import StopForm from './StopForm.js';
-import SideBySideLayout from '../../common/SideBySideLayout.js';
 import TrackNotice from '../../common/TrackNotice.js';
 import UnsavedChangesGuard from '../../common/UnsavedChangesGuard.js';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
+import FormSheetLayout from '../../layout/FormSheetLayout.js';
 import { useFieldFocus } from '../useFieldFocus.js';
 import { useStopForm } from '../useStopForm.js';
 import { useStopSaving } from '../useStopSaving.js';
 import { useStopTracks } from '../useStopTracks.js';
 
 const StopEditorContent = ({ route, stop, isClosing, onClose, onOpenStop }) => {
-  const Layout = useIsWideLayout() ? SideBySideLayout : FormSheetLayout;
   const { tracks, dwell, error, retry } = useStopTracks(route, stop);
   const form = useStopForm(route, stop, dwell);
   const focus = useFieldFocus();
   const saving = useStopSaving({ route, tracks, form, onInvalidField: focus.focusField });
 
   return (
-    <Layout
+    <FormSheetLayout
       topBar={
         <StopEditorTopBar
           route={route}
@@ -33,16 +30,7 @@ const StopEditorContent = ({ route, stop, isClosing, onClose, onOpenStop }) => {
         />
       }
       chips={tracks && <MoveChip dwell={dwell} form={form} />}
-      renderMap={(insets) => (
-        <StopEditorMap
-          route={route}
-          stop={stop}
-          tracks={tracks}
-          dwell={dwell}
-          form={form}
-          insets={insets}
-        />
-      )}>
+      map={<StopEditorMap route={route} stop={stop} tracks={tracks} dwell={dwell} form={form} />}>
       <StopForm route={route} stop={stop} form={form} focus={focus} readOnly={error !== null}>
         <TrackNotice error={error} onRetry={retry} />
       </StopForm>
@@ -61,7 +49,7 @@ const StopEditorContent = ({ route, stop, isClosing, onClose, onOpenStop }) => {
         />
       )}
       <UnsavedChangesGuard hasChanges={form.hasChanges && !isClosing} />
-    </Layout>
+    </FormSheetLayout>
   );
 };
 

@@ -4,7 +4,7 @@ import RouteMap from '../../Map/RouteMap.js';
 import { useMapPath } from '../../hooks/useMapPath.js';
 
 /** Shows the stop at its edited position, which a tap or a drag changes, and rings its dwell. */
-const StopEditorMap = ({ route, stop, tracks, dwell, form, insets }) => {
+const StopEditorMap = ({ route, stop, tracks, dwell, form }) => {
   const pathProps = useMapPath(route, tracks);
   const { lat, lon } = form.editedStop;
   const stops = useMemo(
@@ -20,7 +20,6 @@ const StopEditorMap = ({ route, stop, tracks, dwell, form, insets }) => {
       suggestions={suggestions}
       selectedStopId={stop.id}
       focusPoint={{ lat, lon }}
-      insets={insets}
       onPressMap={onMove}
       onDragStop={onMove}
       onPressSuggestion={onMove}

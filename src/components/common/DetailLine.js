@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
-import { sizes, spacing } from '../../../styles/theme.js';
+import { sizes, spacing } from '../../styles/theme.js';
 
-const StopDetail = ({ icon, text, isWarning }) => {
+/** A small icon and its words, under a row's name. */
+const DetailLine = ({ icon, text, isWarning, numberOfLines }) => {
   const { colors } = useTheme();
   const color = isWarning ? colors.onWarningContainer : colors.onSurfaceVariant;
   return (
     <View style={styles.detail}>
       <Icon source={icon} size={sizes.smallIcon} color={color} />
-      <Text variant="bodySmall" numberOfLines={1} style={[styles.text, { color }]}>
+      <Text variant="bodySmall" numberOfLines={numberOfLines} style={[styles.text, { color }]}>
         {text}
       </Text>
     </View>
@@ -21,4 +22,4 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
 });
 
-export default StopDetail;
+export default DetailLine;

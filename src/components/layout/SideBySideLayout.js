@@ -1,28 +1,33 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import MapFrame from './MapFrame.js';
 import { radii, sizes, spacing } from '../../styles/theme.js';
+import MessageArea from '../common/MessageArea.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
 
-const CHIP_ROW_HEIGHT = sizes.touchTarget + spacing.md;
-
-/** The wide form of a map screen: `topBar` and `children` beside `renderMap(insets)` and `chips`. */
-const SideBySideLayout = ({ topBar, chips, renderMap, children }) => {
+/**
+ * The wide form of a map screen: `topBar` and `children` beside `map` and its `chips`. The children
+ * stand on a card, unless they are cards themselves and `isBare` is set.
+ */
+const SideBySideLayout = ({ topBar, chips, map, isBare, children }) => {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const chipsBottom = top + (chips ? sizes.chipRow + spacing.xs : spacing.sm);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <SafeAreaView edges={['top', 'bottom', 'left']} style={styles.panel}>
         {topBar}
-        <View style={styles.card}>{children}</View>
+        <View style={[styles.content, !isBare && styles.card]}>{children}</View>
       </SafeAreaView>
       <View style={styles.mapArea}>
-        <View style={StyleSheet.absoluteFill}>
-          {renderMap({ top: top + CHIP_ROW_HEIGHT, bottom })}
-        </View>
+        <MapFrame top={chipsBottom} bottom={bottom}>
+          {map}
+        </MapFrame>
         <SafeAreaView edges={['top']} style={styles.chips}>
           {chips}
         </SafeAreaView>
+        <MessageArea top={chipsBottom} />
       </View>
     </KeyboardAvoidingView>
   );
@@ -31,8 +36,8 @@ const SideBySideLayout = ({ topBar, chips, renderMap, children }) => {
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   panel: { width: sizes.sidePanel + 2 * spacing.lg },
+  content: { flex: 1 },
   card: {
-    flex: 1,
     margin: spacing.lg,
     marginTop: spacing.md,
     borderRadius: radii.lg,

@@ -1,30 +1,41 @@
 import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radii, sizes, spacing } from '../../../styles/theme.js';
-import { createStylesHook } from '../../hooks/createStylesHook.js';
-import { useLayoutSize } from '../../hooks/useLayoutSize.js';
+import MapFrame from './MapFrame.js';
+import SideBySideLayout from './SideBySideLayout.js';
+import { radii, sizes, spacing } from '../../styles/theme.js';
+import MessageArea from '../common/MessageArea.js';
+import { createStylesHook } from '../hooks/createStylesHook.js';
+import { useIsWideLayout } from '../hooks/useIsWideLayout.js';
+import { useLayoutSize } from '../hooks/useLayoutSize.js';
 
 const MAP_HEIGHT_FRACTION = 0.36;
 const MIN_MAP_HEIGHT = 232;
-const MIN_SHEET_HEIGHT = 320;
+// With the map and the status bar, this fills a phone that is 568 high.
+const MIN_SHEET_HEIGHT = 312;
 
-/** A map above a sheet. When the keyboard opens, the sheet covers the map before it shrinks. */
-const FormSheetLayout = ({ topBar, chips, renderMap, children }) => {
+/** A `map` above a form. When the keyboard opens, the form covers the map before it shrinks. */
+const FormSheetLayout = (props) => {
+  const { topBar, chips, map, children } = props;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const topBarBottom = top + spacing.sm + sizes.topBar;
   const [controlsHeight, handleControlsLayout] = useLayoutSize(
     'height',
-    topBarBottom + sizes.touchTarget + spacing.sm
+    topBarBottom + sizes.chipRow
   );
+  if (useIsWideLayout()) return <SideBySideLayout {...props} />;
+
   const mapHeight = Math.max(top + MIN_MAP_HEIGHT, Math.round(windowHeight * MAP_HEIGHT_FRACTION));
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.layer, styles.map, { height: mapHeight + radii.lg }]}>
-        {renderMap({ top: controlsHeight, bottom: radii.lg })}
-      </View>
+      <MapFrame
+        top={controlsHeight}
+        bottom={radii.lg}
+        style={[styles.layer, styles.map, { height: mapHeight + radii.lg }]}>
+        {map}
+      </MapFrame>
       <SafeAreaView
         edges={['top', 'left', 'right']}
         onLayout={handleControlsLayout}
@@ -38,6 +49,7 @@ const FormSheetLayout = ({ topBar, chips, renderMap, children }) => {
       <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.sheet}>
         {children}
       </SafeAreaView>
+      <MessageArea top={controlsHeight + spacing.xs} />
     </KeyboardAvoidingView>
   );
 };
