@@ -1,5 +1,6 @@
 import { findPartitionIndex } from '../findPartitionIndex.js';
 import { locateStop } from './locateStop.js';
+import { findPathGaps, listPauses } from './pathGaps.js';
 import { getOutages } from '../track/waypoints.js';
 
 /**
@@ -30,16 +31,16 @@ function hasOverlap(intervals, startTime, endTime) {
 }
 
 /** Returns { offsetM, distFromPrevM, timeFromPrevS, legGap } for each of the route's stops. */
-export function computeLegs({ stops, segments }, waypoints, rawWaypoints) {
+export function computeLegs(route, waypoints, rawWaypoints) {
+  const { stops } = route;
   const offsetsM = computeStopOffsetsM(stops, waypoints);
-  const outages = getOutages(rawWaypoints);
-  const pauses = segments
-    .slice(1)
-    .map(({ startedAt }, index) => ({ startTime: segments[index].endedAt, endTime: startedAt }));
+  const pauses = listPauses(route);
+  const outageLists = [getOutages(rawWaypoints), findPathGaps(route, rawWaypoints)];
 
   function findLegGap(startTime, endTime) {
-    if (hasOverlap(pauses, startTime, endTime)) return 'PAUSE';
-    return hasOverlap(outages, startTime, endTime) ? 'OUTAGE' : null;
+    const isOverlapping = (intervals) => hasOverlap(intervals, startTime, endTime);
+    if (isOverlapping(pauses)) return 'PAUSE';
+    return outageLists.some(isOverlapping) ? 'OUTAGE' : null;
   }
 
   return stops.map((stop, index) => {

@@ -54,25 +54,25 @@ function createPass({ projection, startTime, endTime }) {
 /**
  * Returns, in time order, the passes of `point` that are at most `toleranceM` farther than the
  * nearest one. `startIndex` and `endIndex` restrict the search to a range of `waypoints`.
+ * The result may be empty only if no pass is within `radiusM`.
  */
 export function findPasses(
   waypoints,
   point,
-  { toleranceM = 0, startIndex = 0, endIndex = waypoints.length - 1 } = {}
+  { toleranceM = 0, radiusM = Infinity, startIndex = 0, endIndex = waypoints.length - 1 } = {}
 ) {
   if (waypoints.length === 0) return [];
   const offsetsM = getOffsetsM(waypoints);
   const candidates = [];
   // The sample bounds the search from the start. It is never skipped, so there is always a result.
   const sampleIndex = findNearestSampleIndex(waypoints, point, startIndex, endIndex);
-  let minDistanceM = computeDistanceM(point, waypoints[sampleIndex]);
+  let minDistanceM = Math.min(radiusM, computeDistanceM(point, waypoints[sampleIndex]));
   let candidate = null;
   let peakDistanceM = 0;
   let peakTime = 0;
 
   for (let index = startIndex; index <= endIndex; index++) {
-    const projection = projectOntoPath(waypoints, offsetsM, index, point);
-    const { from, to, distanceM } = projection;
+    const from = waypoints[index];
     const vertexDistanceM = computeDistanceM(point, from);
     if (vertexDistanceM > peakDistanceM) {
       peakDistanceM = vertexDistanceM;
@@ -80,7 +80,10 @@ export function findPasses(
     }
 
     const maxDistanceM = minDistanceM + toleranceM;
-    if (Math.min(distanceM, vertexDistanceM) > maxDistanceM) {
+    const isEdgeOutOfRange =
+      vertexDistanceM - (offsetsM[index + 1] - offsetsM[index]) > maxDistanceM;
+    const projection = isEdgeOutOfRange ? null : projectOntoPath(waypoints, offsetsM, index, point);
+    if (!projection || Math.min(projection.distanceM, vertexDistanceM) > maxDistanceM) {
       // By the triangle inequality, this segment stays out of range up to resumeOffsetM.
       const resumeOffsetM = offsetsM[index] + vertexDistanceM - maxDistanceM;
       const isOutOfRange = (otherIndex) =>
@@ -91,6 +94,7 @@ export function findPasses(
       continue;
     }
 
+    const { to, distanceM } = projection;
     minDistanceM = Math.min(minDistanceM, distanceM);
     const fartherDistanceM = Math.max(distanceM, candidate?.projection.distanceM ?? 0);
     if (!candidate || peakDistanceM > fartherDistanceM * SEPARATION_RATIO + SEPARATION_MARGIN_M) {
@@ -117,7 +121,7 @@ export function findPasses(
 
 /** Returns every pass of the path point nearest to `point`, or [] if it is beyond `maxDistanceM`. */
 export function findPassesNear(waypoints, point, maxDistanceM) {
-  const [nearestPass] = findPasses(waypoints, point);
+  const [nearestPass] = findPasses(waypoints, point, { radiusM: maxDistanceM });
   if (!nearestPass || nearestPass.distanceM > maxDistanceM) return [];
   return findPasses(waypoints, nearestPass, { toleranceM: STREET_WIDTH_M });
 }
