@@ -1,30 +1,43 @@
 // The device's side of a merge. Each function returns the record to store, with its `local` fields.
+// `origin` is { ownerId, historyId }: the account and the server history that a response came from.
 import { difference, isEqual, isSubset } from 'es-toolkit';
 
-import { isSyncable } from './localFlags.js';
-import { isUnchangedByMerge, mergeDerivedFields } from './mergeDerivedFields.js';
-import { includesHead } from './mergeRouteRecords.js';
-import { getTrackIds } from '../route/routeRecord.js';
+import { isConfirmed, isSyncable } from './localFlags.js';
+import { isUnchangedByMerge, mergeRecords } from './mergeRecords.js';
+import { getRecordTrackIds } from './recordTypes.js';
+import { includesRevisions } from './revisions.js';
 
-/** Returns `localRecord` itself if it is current, or has an edit that the server has not seen. */
-export function applyServerRecord(localRecord, serverRecord, ownerId) {
-  const syncedTrackIds = getTrackIds(serverRecord);
-  if (!localRecord) return { ...serverRecord, local: { ownerId, isDirty: false, syncedTrackIds } };
-  if (!isSyncable(localRecord) || !includesHead(serverRecord, localRecord)) return localRecord;
+/** Returns `record` with `changes` to its `local` fields, or `record` itself if it has them. */
+export function assignLocalFields(record, changes) {
+  const local = { ...record.local, ...changes };
+  return isEqual(local, record.local) ? record : { ...record, local };
+}
 
-  const record = mergeDerivedFields(serverRecord, serverRecord, localRecord);
+/** Returns `localRecord` itself if nothing about it changes. */
+export function applyServerRecord(localRecord, serverRecord, origin) {
+  const syncFields = { ...origin, isDirty: false, syncedTrackIds: getRecordTrackIds(serverRecord) };
+  if (!localRecord) return { ...serverRecord, local: syncFields };
+  if (!isSyncable(localRecord)) return localRecord;
+  if (!includesRevisions(serverRecord, localRecord)) {
+    // The server's record has changed, so the cause of a rejection may be gone.
+    const rejection = localRecord.local.rejectedRevisionId && { rejectedRevisionId: null };
+    return assignLocalFields(localRecord, { isDirty: true, ...rejection });
+  }
+
+  // An unconfirmed record may have derived values that the server lacks.
+  const { record } = isConfirmed(localRecord, origin.historyId)
+    ? { record: serverRecord }
+    : mergeRecords(serverRecord, localRecord);
   const isDirty = !isUnchangedByMerge(serverRecord, record);
-  const local = { ...localRecord.local, isDirty, syncedTrackIds };
-  const isCurrent = isUnchangedByMerge(localRecord, record) && isEqual(local, localRecord.local);
-  return isCurrent ? localRecord : { ...record, local };
+  const isCurrent = isUnchangedByMerge(localRecord, record);
+  const result = isCurrent ? localRecord : { ...record, local: localRecord.local };
+  return assignLocalFields(result, { ...syncFields, isDirty });
 }
 
 /** Applies the server's `result` for `pushedRecord` to `localRecord`, which may have changed since. */
-export function applyPushResult(localRecord, pushedRecord, result) {
-  const { local } = localRecord;
-  if (result.status === 'MERGED') {
-    return applyServerRecord(localRecord, result.record, local.ownerId);
-  }
+export function applyPushResult(localRecord, pushedRecord, result, origin) {
+  if (result.status === 'MERGED') return applyServerRecord(localRecord, result.record, origin);
+  if (result.status === 'ACCOUNT_FULL') return localRecord;
 
   const { syncedTrackIds = [] } = pushedRecord.local;
   // A required track outside syncedTrackIds would have been sent, had it been readable.
@@ -32,5 +45,5 @@ export function applyPushResult(localRecord, pushedRecord, result) {
     result.status === 'TRACK_REQUIRED' && isSubset(syncedTrackIds, result.trackIds)
       ? { syncedTrackIds: difference(syncedTrackIds, result.trackIds) }
       : { rejectedRevisionId: pushedRecord.revisionIds[0], rejectedField: result.field ?? 'track' };
-  return { ...localRecord, local: { ...local, ...changes } };
+  return assignLocalFields(localRecord, changes);
 }

@@ -1,10 +1,17 @@
 // Predicates over a stored record and its device-local fields, `record.local`.
+import { getRecordType } from './recordTypes.js';
+import { isTombstone } from './revisions.js';
 
 /** Unfinished routes never sync. */
-export const isSyncable = (record) => record.deletedAt !== null || record.state === 'FINISHED';
+export const isSyncable = (record) =>
+  isTombstone(record) || getRecordType(record).isComplete(record);
 
 /** Returns whether `userId` owns `record`, or would own it after signing in. */
 export const isOwnableBy = (record, userId) => (record.local.ownerId ?? userId) === userId;
+
+/** Returns whether the server's history `historyId` holds every change of `record`. */
+export const isConfirmed = ({ local }, historyId) =>
+  !local.isDirty && (local.historyId ?? null) === historyId;
 
 export const isRejected = (record) =>
   record.local.isDirty && record.local.rejectedRevisionId === record.revisionIds[0];

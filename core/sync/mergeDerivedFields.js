@@ -1,54 +1,60 @@
-import { isEqual, pick } from 'es-toolkit';
+// Derived route fields have no revisions, so each has a rule of its own.
+import { compact, pick } from 'es-toolkit';
 
-import { computeContentHash } from './computeContentHash.js';
-import { DERIVED_STOP_FIELDS } from '../route/routeRecord.js';
+import { DERIVED_STOP_FIELDS, ROUTE_FIELDS, STOP_FIELDS } from '../route/routeRecord.js';
+import { hasEqualPosition } from '../route/stopEdits.js';
+import { mergeUploadResults } from '../timetable/uploadResult.js';
 
-const DERIVED_ROUTE_FIELDS = ['snappedTrackId', 'remoteId', 'uploadedContentHash'];
-
-const findValue = (sources, field) =>
-  sources.find((source) => source[field] !== null)?.[field] ?? null;
-
-function mergeStopNames(stops, sources) {
-  const stopMaps = sources.map((source) => new Map(source.stops.map((stop) => [stop.id, stop])));
-  return stops.map((stop) => {
-    const sourceStops = stopMaps
-      .map((stopsById) => stopsById.get(stop.id))
-      .filter((sourceStop) => sourceStop?.lat === stop.lat && sourceStop.lon === stop.lon);
-    const names = DERIVED_STOP_FIELDS.map((field) => [field, findValue(sourceStops, field)]);
-    return { ...stop, ...Object.fromEntries(names) };
-  });
+/** The default rule: each field takes the first value of `sources` that is not its default. */
+function fillDerivedFields({ derivedFields, defaults }, sources) {
+  const findValue = (name) =>
+    (sources.find((source) => source[name] !== defaults[name]) ?? defaults)[name];
+  return Object.fromEntries(derivedFields.map((name) => [name, findValue(name)]));
 }
 
-/**
- * Returns `record` with each derived field taken from `serverRecord`, or from `deviceRecord` where
- * the server has none. An uploadedContentHash that equals the result's content hash always wins.
- */
-export function mergeDerivedFields(record, serverRecord, deviceRecord) {
-  if (record.deletedAt !== null) return record;
-  const sources = [serverRecord, deviceRecord].filter((source) => source.deletedAt === null);
-  const sameTrackSources = sources.filter((source) => source.rawTrackId === record.rawTrackId);
-  const result = {
-    ...record,
-    stops: mergeStopNames(record.stops, sources),
-    snappedTrackId: findValue(sameTrackSources, 'snappedTrackId'),
-    remoteId: findValue(sources, 'remoteId'),
-    uploadedContentHash: findValue(sources, 'uploadedContentHash'),
+/** Prefers names that were looked up at `position` to those that a moved stop still shows. */
+function selectNames(position, sourceStops) {
+  const namedStops = sourceStops.filter((stop) => stop.geocodedName !== null);
+  const sourceStop =
+    namedStops.find((stop) => hasEqualPosition(stop.geocodedPosition ?? stop, position)) ??
+    [...namedStops, ...sourceStops].find((stop) => hasEqualPosition(stop, position));
+  return pick(sourceStop, DERIVED_STOP_FIELDS);
+}
+
+function mergeStop(stop, serverStop, deviceStop, hasDevicePath) {
+  const sourceStops = compact([serverStop, deviceStop]);
+  // The server reads no track, so only a device can locate an estimated stop.
+  const isLocatedByDevice =
+    hasDevicePath &&
+    stop.positionSource === 'ESTIMATED' &&
+    deviceStop?.positionSource === 'ESTIMATED' &&
+    deviceStop.passingTime === stop.passingTime;
+  const { lat, lon } = isLocatedByDevice ? deviceStop : stop;
+  return {
+    ...stop,
+    lat,
+    lon,
+    ...fillDerivedFields(STOP_FIELDS, sourceStops),
+    ...selectNames({ lat, lon }, sourceStops),
+    updatedAt: Math.max(...sourceStops.map(({ updatedAt }) => updatedAt)),
   };
-  const deviceHash = deviceRecord.uploadedContentHash ?? result.uploadedContentHash;
-  if (deviceHash !== result.uploadedContentHash && deviceHash === computeContentHash(result)) {
-    result.uploadedContentHash = deviceHash;
-  }
-  return result;
 }
 
-const getSyncedContent = (record) => ({
-  head: record.revisionIds[0],
-  revisionCount: record.revisionIds.length,
-  ...pick(record, DERIVED_ROUTE_FIELDS),
-  stops: record.stops?.map((stop) => pick(stop, DERIVED_STOP_FIELDS)),
-});
-
-/** Returns whether a merge left `record` as it was, given that merges only add revision ids. */
-export function isUnchangedByMerge(record, mergedRecord) {
-  return isEqual(getSyncedContent(record), getSyncedContent(mergedRecord));
+/** Returns `route` with its derived fields from `serverRoute`, or else from `deviceRoute`. */
+export function mergeDerivedFields(route, serverRoute, deviceRoute) {
+  const sources = [serverRoute, deviceRoute];
+  const sameTrackSources = sources.filter((source) => source.rawTrackId === route.rawTrackId);
+  const fields = fillDerivedFields(ROUTE_FIELDS, sameTrackSources);
+  const hasDevicePath = deviceRoute.snappedTrackId === fields.snappedTrackId;
+  const [serverStops, deviceStops] = sources.map(
+    ({ stops }) => new Map(stops.map((stop) => [stop.id, stop]))
+  );
+  return {
+    ...route,
+    ...fields,
+    ...mergeUploadResults(serverRoute, deviceRoute),
+    stops: route.stops.map((stop) =>
+      mergeStop(stop, serverStops.get(stop.id), deviceStops.get(stop.id), hasDevicePath)
+    ),
+  };
 }

@@ -1,121 +1,109 @@
-// The transferred form of a route record. The objects are strict, so a field that is missing here
-// causes a rejection instead of being dropped on its way to other devices.
-import { omit } from 'es-toolkit';
+// The transferred form of a record. The objects are strict, so a field that is not declared causes
+// a rejection instead of being dropped on its way to other devices.
+import { mapValues, omit } from 'es-toolkit';
 import * as v from 'valibot';
 
-import {
-  createRangeSchema,
-  idSchema,
-  latSchema,
-  lonSchema,
-  passengerCountSchema,
-  utcOffsetSchema,
-} from '../schemas.js';
 import { MAX_DEVICE_NAME_LENGTH } from './protocol.js';
+import { RECORD_TYPES } from './recordTypes.js';
+import { MAX_HISTORY_LENGTH, REVISION_ID_LENGTH } from './revisions.js';
+import { MAX_MAP_KEY_LENGTH } from '../records/declareFields.js';
+import { parsePath } from '../records/fieldPaths.js';
 import {
-  MAX_NOTES_LENGTH,
-  MAX_ROUTE_NAME_LENGTH,
-  MAX_STOP_COUNT,
-  MAX_STOP_NAME_LENGTH,
-  MAX_TIME,
-} from '../limits.js';
-import { RESOLUTIONS, routeFieldsSchema } from '../route/routeFields.js';
+  createListSchema,
+  createMapSchema,
+  createTextSchema,
+  idSchema,
+  timeSchema,
+} from '../schemas.js';
 
-const createTextSchema = (maxLength) => v.pipe(v.string(), v.maxLength(maxLength));
+const MAX_REVISION_COUNT = 50000;
+const MAX_HISTORY_COUNT = 30000;
+const MAX_ALTERNATIVE_COUNT = 2000;
 
-export const uniqueIdsCheck = v.check(
-  (items) => new Set(items.map(({ id }) => id)).size === items.length,
-  'Each id must be unique'
-);
+const createNonEmptyListSchema = (itemSchema, maxLength) =>
+  v.pipe(createListSchema(itemSchema, maxLength), v.nonEmpty());
 
-const timeSchema = createRangeSchema(-MAX_TIME, MAX_TIME);
-const measureSchema = v.pipe(v.number(), v.finite());
-const stopNameSchema = v.pipe(createTextSchema(MAX_STOP_NAME_LENGTH), v.nonEmpty());
-
-const stopSchema = v.strictObject({
-  id: idSchema,
-  lat: latSchema,
-  lon: lonSchema,
-  accuracyM: v.nullable(measureSchema),
-  positionSource: v.picklist(['FIX', 'ESTIMATED', 'DWELL', 'MANUAL']),
-  passingTime: timeSchema,
-  arrivalTime: v.nullable(timeSchema),
-  departureTime: v.nullable(timeSchema),
-  manualName: v.nullable(stopNameSchema),
-  notes: createTextSchema(MAX_NOTES_LENGTH),
-  boardingCount: v.nullable(passengerCountSchema),
-  alightingCount: v.nullable(passengerCountSchema),
+// A revision id or a value hash.
+const tokenSchema = v.pipe(createTextSchema(REVISION_ID_LENGTH), v.regex(/^[\w-]+$/));
+const pathSchema = createTextSchema(2 * MAX_MAP_KEY_LENGTH);
+const authorEntries = {
+  deviceName: createTextSchema(MAX_DEVICE_NAME_LENGTH),
   updatedAt: timeSchema,
-  geocodedName: v.nullable(stopNameSchema),
-  mappedStopName: v.nullable(stopNameSchema),
-  seq: measureSchema,
-  name: createTextSchema(MAX_STOP_NAME_LENGTH),
-  nameSource: v.picklist(['GEOCODED', 'MANUAL', 'FALLBACK']),
-  offsetM: measureSchema,
-  distFromPrevM: measureSchema,
-  timeFromPrevS: measureSchema,
-  legGap: v.nullable(createTextSchema(20)),
-  headingDeg: v.nullish(measureSchema),
-  dwellPosition: v.nullish(v.strictObject({ lat: latSchema, lon: lonSchema })),
-});
-
-const stopsSchema = v.pipe(
-  v.array(stopSchema),
-  v.maxLength(MAX_STOP_COUNT),
-  uniqueIdsCheck,
-  v.checkItems(
-    (stop, index, stops) => index === 0 || stops[index - 1].passingTime <= stop.passingTime,
-    'passingTime must not decrease'
-  )
+};
+const historySchema = createNonEmptyListSchema(
+  v.pipe(createListSchema(tokenSchema, 3), v.minLength(2)),
+  MAX_HISTORY_LENGTH
 );
 
-const revisionEntries = {
+const commonEntries = {
   id: idSchema,
-  revisionIds: v.pipe(v.array(v.pipe(v.string(), v.regex(/^[\w-]{1,12}$/))), v.nonEmpty()),
+  revisionIds: createNonEmptyListSchema(tokenSchema, MAX_REVISION_COUNT),
   updatedAt: timeSchema,
 };
 
-/** A finished, undeleted route without its device-local fields. */
-export const liveRecordSchema = v.pipe(
-  v.strictObject({
-    ...revisionEntries,
-    ...routeFieldsSchema.entries,
-    name: v.pipe(createTextSchema(MAX_ROUTE_NAME_LENGTH), v.regex(/\S/)),
-    updatedByDeviceName: createTextSchema(MAX_DEVICE_NAME_LENGTH),
-    resolution: v.picklist(RESOLUTIONS),
-    state: v.literal('FINISHED'),
-    startedAt: timeSchema,
-    finishedAt: timeSchema,
-    timeZone: v.nullable(createTextSchema(100)),
-    utcOffsetMinutes: utcOffsetSchema,
-    segments: v.array(v.strictObject({ startedAt: timeSchema, endedAt: timeSchema })),
-    rawTrackId: idSchema,
-    trimStartTime: v.nullable(timeSchema),
-    trimEndTime: v.nullable(timeSchema),
-    dismissedDwellTimes: v.array(timeSchema),
-    conflictOfRouteId: v.nullable(idSchema),
-    deletedAt: v.null(),
-    stops: stopsSchema,
-    snappedTrackId: v.nullable(idSchema),
-    remoteId: v.nullable(createTextSchema(256)),
-    uploadedContentHash: v.nullable(createTextSchema(64)),
-    distanceM: measureSchema,
-    durationS: measureSchema,
-    thumbnail: v.pipe(v.string(), v.regex(/^[ML\d ]*$/)),
-  }),
-  v.forward(
+function getValueSchema({ fields, schemas, authoredGroups }, path) {
+  const { field, key } = parsePath(path);
+  if (key !== null) {
+    return fields[field]?.kind === 'MAP' ? v.nullable(fields[field].schema) : v.never();
+  }
+  if (!Object.hasOwn(authoredGroups, field)) return v.never();
+  const names = authoredGroups[field];
+  return names.length === 1 ? schemas[names[0]] : v.pick(v.strictObject(schemas), names);
+}
+
+const createAlternativeSchema = (declaration) =>
+  v.pipe(
+    v.strictObject({ path: pathSchema, value: v.any(), revisionId: tokenSchema, ...authorEntries }),
     v.check(
-      (record) => v.is(routeFieldsSchema, record),
-      'direction and session must match serviceType'
-    ),
-    ['serviceType']
-  )
+      ({ path, value }) => v.is(getValueSchema(declaration, path), value),
+      'value must be valid for path'
+    )
+  );
+
+/** Maps a type to the schema of its complete, undeleted records. */
+export const LIVE_RECORD_SCHEMAS = mapValues(
+  RECORD_TYPES,
+  ({ declaration, checks, createConflictCopy }, type) =>
+    v.pipe(
+      v.strictObject({
+        type: v.literal(type),
+        ...commonEntries,
+        deletedAt: v.null(),
+        ...declaration.schemas,
+        updatedByDeviceName: authorEntries.deviceName,
+        baseRevisionIds: createNonEmptyListSchema(tokenSchema, MAX_HISTORY_LENGTH),
+        fieldHistories: createMapSchema(pathSchema, historySchema, MAX_HISTORY_COUNT),
+        revisionAuthors: createMapSchema(
+          tokenSchema,
+          v.strictObject(authorEntries),
+          MAX_REVISION_COUNT
+        ),
+        ...(!createConflictCopy && {
+          alternatives: createListSchema(
+            createAlternativeSchema(declaration),
+            MAX_ALTERNATIVE_COUNT
+          ),
+        }),
+      }),
+      ...checks
+    )
 );
 
-const tombstoneSchema = v.strictObject({ ...revisionEntries, deletedAt: timeSchema });
+/** A finished, undeleted route without its device-local fields. */
+export const liveRecordSchema = LIVE_RECORD_SCHEMAS.ROUTE;
+
+const deletableTypes = Object.keys(RECORD_TYPES).filter(
+  (type) => RECORD_TYPES[type].createConflictCopy
+);
+const tombstoneSchema = v.strictObject({
+  type: v.picklist(deletableTypes),
+  ...commonEntries,
+  deletedAt: timeSchema,
+});
+const anyLiveRecordSchema = v.variant('type', Object.values(LIVE_RECORD_SCHEMAS));
 
 export const recordSchema = v.lazy((record) =>
-  typeof record?.deletedAt === 'number' ? tombstoneSchema : liveRecordSchema
+  typeof record?.deletedAt === 'number' ? tombstoneSchema : anyLiveRecordSchema
 );
 
 /** Returns a stored record as it is transferred. */

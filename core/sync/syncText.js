@@ -1,3 +1,4 @@
+import { MAX_ACCOUNT_BYTES } from './protocol.js';
 import { MAX_STOP_COUNT } from '../limits.js';
 import { describeError } from '../text/describeError.js';
 import { formatCount } from '../text/formatQuantity.js';
@@ -5,6 +6,7 @@ import { formatTimeAgo } from '../text/formatTime.js';
 
 const ERROR_MESSAGES = {
   APP_TOO_OLD: 'Update Stoptrace to keep syncing. Your routes are safe on this device.',
+  ACCOUNT_FULL: `Your account has reached its limit of ${MAX_ACCOUNT_BYTES / 1e9} GB. New work is safe on this device. Export and delete old routes to sync it.`,
   SERVER_TOO_OLD: 'The server needs updating before this app can sync. Ask your administrator.',
 };
 

@@ -1,7 +1,11 @@
 import { Mutex } from 'async-mutex';
-import { sortBy } from 'es-toolkit';
+import { mapValues, sortBy, sumBy } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 
+import { createRecordDecoder } from '../../functions/src/sync/recordCodec.js';
 import { createSignal } from '../standIns/createSignal.js';
+
+const EMPTY_STATE = { changeSequence: 0, historyId: null, storedBytes: null };
 
 /**
  * The interface of createFirestoreSyncStore, in memory. The properties after `userId` are for
@@ -9,17 +13,27 @@ import { createSignal } from '../standIns/createSignal.js';
  */
 export function createMemorySyncStore(userId) {
   const mutex = new Mutex();
-  const changes = new Map();
-  const trackEntries = new Map();
-  const trackData = new Map();
+  const collections = { changes: new Map(), trackEntries: new Map(), trackData: new Map() };
+  const { changes, trackEntries, trackData } = collections;
   const changeSequence = createSignal(0);
+  let state = EMPTY_STATE;
 
   const readValues = (values, ids) => ids.map((id) => values.get(id) ?? null);
-  const readState = async () => ({
-    changeSequence: changeSequence.getValue(),
-    isDeleted: store.isDeleted,
-  });
+  const readState = async () => ({ ...state, isDeleted: store.isDeleted });
   const readTrackEntries = async (trackIds) => readValues(trackEntries, trackIds);
+
+  function writeState(newState) {
+    state = newState;
+    changeSequence.setValue(state.changeSequence);
+  }
+
+  function replaceContent(content) {
+    for (const [name, values] of Object.entries(collections)) {
+      values.clear();
+      for (const [id, value] of content[name] ?? []) values.set(id, value);
+    }
+    writeState({ ...EMPTY_STATE, ...content.state });
+  }
 
   async function runTransaction(operation) {
     const writes = [];
@@ -30,9 +44,9 @@ export function createMemorySyncStore(userId) {
     const result = await operation({
       readState,
       readTrackEntries,
-      readRouteChanges: async (routeIds) => readValues(changes, routeIds),
-      writeChangeSequence: deferWrite(changeSequence.setValue),
-      writeChange: deferWrite((change) => changes.set(change.record.id, change)),
+      readRecordChanges: async (ids) => readValues(changes, ids),
+      writeState: deferWrite(writeState),
+      writeChange: deferWrite((id, change) => changes.set(id, change)),
       writeTrackEntry: deferWrite((trackId, entry) => trackEntries.set(trackId, entry)),
       writeTrackData: deferWrite((trackId, data) => trackData.set(trackId, data)),
       removeTrack: deferWrite((trackId) => {
@@ -64,6 +78,9 @@ export function createMemorySyncStore(userId) {
     readTrackEntries: (trackIds) => finishCall('readTrackEntries', readTrackEntries(trackIds)),
     countChanges: async (cursor) => queryChanges(cursor).length,
     readTracks: async (tracks) => tracks.map(({ id }) => trackData.get(id) ?? null),
+    measureStoredBytes: async () =>
+      sumBy([...changes.values()], ({ data }) => data.length) +
+      sumBy([...trackEntries.values()], ({ length }) => length),
     runTransaction(operation) {
       const pendingResult = mutex.runExclusive(() => runTransaction(operation));
       return finishCall('runTransaction', pendingResult);
@@ -74,13 +91,23 @@ export function createMemorySyncStore(userId) {
     isDeleted: false,
     changeSequence,
     trackData,
-    listRecords: () => [...changes.values()].map(({ record }) => record),
+    listRecords: () => [...changes.values()].map(({ data }) => createRecordDecoder(data)().record),
+    updateState: (fields) => writeState({ ...state, ...fields }),
+
+    /** Returns { state, changes, trackEntries, trackData }, each collection as [id, value] pairs. */
+    createBackup: () => ({ state, ...mapValues(collections, (values) => [...values]) }),
+
+    /** `isHistoryReset` stands for the command that an administrator runs after a restore. */
+    restoreBackup: (backup, { isHistoryReset = true } = {}) =>
+      mutex.runExclusive(() => {
+        const historyId = isHistoryReset ? randomUUID() : (backup.state.historyId ?? null);
+        replaceContent({ ...backup, state: { ...backup.state, historyId } });
+      }),
 
     deleteAccount: () =>
       mutex.runExclusive(() => {
         store.isDeleted = true;
-        [changes, trackEntries, trackData].forEach((values) => values.clear());
-        changeSequence.setValue(0);
+        replaceContent({});
       }),
   };
   return store;

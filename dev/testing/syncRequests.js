@@ -3,25 +3,32 @@ import { randomUUID } from 'node:crypto';
 
 import { createFinishedRoute } from './createFinishedRoute.js';
 import { PROTOCOL_VERSION } from '../../core/sync/protocol.js';
+import { getRecordType } from '../../core/sync/recordTypes.js';
+import * as revisions from '../../core/sync/revisions.js';
 import { encodeTrack } from '../../core/track/trackCodec.js';
 
-/** Returns `record` with `changes` as a new revision. */
-export const reviseRecord = (record, changes) => ({
-  ...record,
-  revisionIds: [randomUUID().slice(-12), ...record.revisionIds],
-  updatedAt: record.updatedAt + 1000,
-  ...changes,
+const createRevision = (updatedAt, fields) => ({
+  id: randomUUID().slice(-12),
+  deviceName: 'Phone',
+  updatedAt,
+  ...fields,
 });
 
-export const createTombstone = ({ id, revisionIds, updatedAt }) =>
-  reviseRecord({ id, revisionIds, updatedAt, deletedAt: updatedAt });
+/** Returns `record` with `changes` as a new revision, whose other fields `revisionFields` sets. */
+export function reviseRecord(record, changes = {}, revisionFields = {}) {
+  const revision = createRevision(changes.updatedAt ?? record.updatedAt + 1000, revisionFields);
+  const { declaration } = getRecordType(record);
+  return revisions.addRevision(declaration, record, { ...record, ...changes }, revision);
+}
+
+export const createTombstone = (record) =>
+  revisions.createTombstone(record, createRevision(record.updatedAt + 1000));
 
 /** Returns { record, tracks } of a new route. `options` are those of createFinishedRoute. */
 export function createPush(options) {
   const { route, tracksById } = createFinishedRoute({ waypointCount: 10, ...options });
-  const revision = { revisionIds: [], updatedAt: route.finishedAt, updatedByDeviceName: 'Phone' };
   return {
-    record: reviseRecord({ ...route, ...revision }),
+    record: revisions.startHistory(route, createRevision(route.finishedAt + 1000)),
     tracks: Object.entries(tracksById).map(([id, track]) => ({ id, data: encodeTrack(track) })),
   };
 }
@@ -30,6 +37,7 @@ export const createSyncRequest = (userId, fields) => ({
   protocolVersion: PROTOCOL_VERSION,
   userId,
   cursor: 0,
+  historyId: null,
   records: [],
   tracks: [],
   requestedTrackIds: [],

@@ -1,4 +1,4 @@
-import { range, sortBy } from 'es-toolkit';
+import { pick, range, sortBy } from 'es-toolkit';
 
 import { createPush, createSyncRequest, createTombstone, reviseRecord } from './syncRequests.js';
 import {
@@ -9,6 +9,7 @@ import {
 } from '../../core/limits.js';
 import { nameStops } from '../../core/route/stopNames.js';
 import { handleSyncRequest } from '../../functions/src/sync/handleSyncRequest.js';
+import { encodeRecord } from '../../functions/src/sync/recordCodec.js';
 import { createRandom } from '../simulation/createRandom.js';
 
 /** Returns a push at both limits, with two tracks and incompressible 3-byte text in every field. */
@@ -50,7 +51,12 @@ export function testSyncStoreContract(createStore) {
   });
 
   test('a new user has no state, change or track', async () => {
-    expect(await store.readState()).toEqual({ changeSequence: 0, isDeleted: false });
+    expect(await store.readState()).toEqual({
+      changeSequence: 0,
+      historyId: null,
+      storedBytes: null,
+      isDeleted: false,
+    });
     expect(await store.readChanges(0, 10)).toEqual([]);
     expect(await store.readTrackEntries(['absent'])).toEqual([null]);
     expect(await store.readTracks([{ id: 'absent', length: 10 }])).toEqual([null]);
@@ -58,8 +64,8 @@ export function testSyncStoreContract(createStore) {
 
   test('a transaction that throws writes nothing', async () => {
     const pendingResult = store.runTransaction(async (transaction) => {
-      transaction.writeChange({ record, changeSequence: 1 });
-      transaction.writeChangeSequence(1);
+      transaction.writeChange(record.id, { data: encodeRecord(record), changeSequence: 1 });
+      transaction.writeState({ changeSequence: 1 });
       throw new Error('Aborted by the test');
     });
     await expect(pendingResult).rejects.toThrow('Aborted by the test');
@@ -79,6 +85,7 @@ export function testSyncStoreContract(createStore) {
       records: [record],
       tracks,
       cursor: 1,
+      historyId: response.historyId,
       hasMore: false,
       remainingCount: 0,
     });
@@ -121,7 +128,7 @@ export function testSyncStoreContract(createStore) {
     await sendRequest({ records: records.slice(40) });
     await pushRecord(reviseRecord(records[0], { name: 'Edited' }));
     const firstPage = await sendRequest();
-    const lastPage = await sendRequest({ cursor: firstPage.cursor });
+    const lastPage = await sendRequest(pick(firstPage, ['cursor', 'historyId']));
     expect(firstPage).toMatchObject({ hasMore: true, remainingCount: 20 });
     expect(lastPage).toMatchObject({ hasMore: false, cursor: 71 });
     const ids = [...firstPage.records, ...lastPage.records].map(({ id }) => id);

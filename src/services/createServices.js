@@ -10,8 +10,11 @@ import { createJobQueue } from './jobs/createJobQueue.js';
 import { createRecorder } from './recording/createRecorder.js';
 import { createGeocodeJobKind } from './roads/createGeocodeJobKind.js';
 import { createSnapJobKind } from './roads/createSnapJobKind.js';
+import { createRecordService } from './routes/createRecordService.js';
 import { createRouteDatabase } from './routes/createRouteDatabase.js';
+import { createRouteRefresher } from './routes/createRouteRefresher.js';
 import { createRouteService } from './routes/createRouteService.js';
+import { migrateFeedDetails } from './routes/migrateFeedDetails.js';
 import { createSyncEngine } from './sync/createSyncEngine.js';
 import { createTimetableLink } from './timetable/createTimetableLink.js';
 import { createUploadJobKind } from './timetable/createUploadJobKind.js';
@@ -27,6 +30,7 @@ export function createServices(adapters) {
   services.snackbar = createSnackbar(services);
   services.settings = createSettingsService(services);
   services.database = createRouteDatabase(services);
+  services.records = createRecordService(services);
   services.routes = createRouteService(services);
   services.recorder = createRecorder(services);
   services.editor = createRouteEditor(services);
@@ -41,7 +45,14 @@ export function createServices(adapters) {
   services.jobs = createJobQueue({ ...services, jobKinds });
 
   const { settings, database, recorder, sync, account, timetable, jobs } = services;
-  const backgroundServices = [createRecordingNotifier(services), account, timetable, sync, jobs];
+  const backgroundServices = [
+    createRecordingNotifier(services),
+    account,
+    timetable,
+    sync,
+    jobs,
+    createRouteRefresher(services),
+  ];
   const unsubscribers = [
     adapters.network.subscribe((isOnline) => store.set(isOnlineAtom, isOnline)),
     adapters.appState.subscribe((isForeground) => store.set(isForegroundAtom, isForeground)),
@@ -54,6 +65,7 @@ export function createServices(adapters) {
       await Promise.all([settings.load(), account.load({ isFirstLaunch }), timetable.load()]);
       await database.load(() => store.set(launchAtom, { status: 'READY', error: null }));
       await recorder.recover();
+      await migrateFeedDetails(services);
       for (const service of backgroundServices) await service.start();
     } catch (error) {
       store.set(launchAtom, { status: 'FAILED', error });

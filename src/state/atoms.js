@@ -1,26 +1,39 @@
+import { mapValues } from 'es-toolkit';
 import { atom } from 'jotai/vanilla';
+
+import { RECORD_TYPES } from '../../core/sync/recordTypes.js';
 
 /** { status: 'LOADING' | 'READY' | 'FAILED', error }. */
 export const launchAtom = atom({ status: 'LOADING', error: null });
 
-/**
- * { defaultResolution, snapEnabled, cloudSync, units, safetyAccepted }, and once they are set,
- * { feedDetails, usesDecimalComma, optionalAccessRequested }.
- */
+/** The settings that src/storage/settingsStorage.js declares, or null until they are loaded. */
 export const settingsAtom = atom(null);
 
 /** The signed-in, non-anonymous user, { userId, email, signInMethod }, or null. */
 export const accountAtom = atom(null);
 
-/** Every stored route record, including tombstones and other accounts' routes. */
-export const recordsAtom = atom([]);
-export const unreadableRouteCountAtom = atom(0);
+/** Per record type, its stored records, including tombstones and those of other accounts. */
+export const storedRecordsAtoms = mapValues(RECORD_TYPES, () => atom([]));
+
+/** The stored records of every type. */
+export const recordsAtom = atom((get) =>
+  Object.values(storedRecordsAtoms).flatMap((storedRecordsAtom) => get(storedRecordsAtom))
+);
+
+/** The stored records that can sync and have a change that the server has not confirmed. */
+export const dirtyRecordsAtom = atom([]);
+
+/** Maps the storage key of each record that waits to be written to what the key holds, if anything. */
+export const unsavedRecordsAtom = atom(new Map());
+
+export const storedTrackIdsAtom = atom(new Set());
+
+/** The storage keys of the records that could not be read at launch. */
+export const unreadableKeysAtom = atom([]);
+export const unreadableRouteCountAtom = atom((get) => get(unreadableKeysAtom).length);
 
 export const isOnlineAtom = atom(false);
 export const isForegroundAtom = atom(true);
-
-/** Sync applies no remote change while this is above zero. */
-export const openEditorCountAtom = atom(0);
 
 /** The snackbar's content, { message, action: { label, onPress } | undefined }, or null. */
 export const snackbarAtom = atom(null);

@@ -1,19 +1,34 @@
-import { compact, uniq } from 'es-toolkit';
+import { compact, mapValues, uniq } from 'es-toolkit';
 import { atom } from 'jotai/vanilla';
 
-import { accountAtom, recordsAtom } from './atoms.js';
+import { viewerAtom } from './accessAtoms.js';
+import { recordsAtom, storedRecordsAtoms, storedTrackIdsAtom } from './atoms.js';
+import { getRecordAccess } from '../../core/accounts/recordAccess.js';
+import { AGENCY_ID } from '../../core/network/networkRecords.js';
+import { getTrackIds } from '../../core/route/routeRecord.js';
 
-/** Maps a route id to its record, for live routes that the signed-in account may see. */
-export const routesByIdAtom = atom((get) => {
-  const userId = get(accountAtom)?.userId;
-  const isVisible = ({ deletedAt, state, local: { ownerId } }) =>
-    deletedAt === null && (!userId || !ownerId || ownerId === userId || state !== 'FINISHED');
-  return new Map(
-    get(recordsAtom)
-      .filter(isVisible)
-      .map((route) => [route.id, route])
-  );
-});
+function mapVisibleRecords(records, viewer) {
+  const recordsById = new Map();
+  for (const record of records) {
+    if (record.deletedAt !== null || getRecordAccess(record, viewer) === 'NONE') continue;
+    const isShadowed = record.local.ownerId === null && recordsById.has(record.id);
+    if (!isShadowed) recordsById.set(record.id, record);
+  }
+  return recordsById;
+}
+
+/**
+ * Per record type, a Map from id to each live record that the user may see. An account's record
+ * takes precedence over an unowned one with its id.
+ */
+export const visibleRecordsAtoms = mapValues(storedRecordsAtoms, (storedRecordsAtom) =>
+  atom((get) => mapVisibleRecords(get(storedRecordsAtom), get(viewerAtom)))
+);
+
+export const routesByIdAtom = visibleRecordsAtoms.ROUTE;
+export const sharedStopRecordsAtom = visibleRecordsAtoms.SHARED_STOP;
+export const lineRecordsAtom = visibleRecordsAtoms.LINE;
+export const agencyAtom = atom((get) => get(visibleRecordsAtoms.AGENCY).get(AGENCY_ID) ?? null);
 
 /** Visible routes, newest first. */
 export const routesAtom = atom((get) =>
@@ -24,6 +39,12 @@ export const routesAtom = atom((get) =>
 export const unfinishedRouteAtom = atom(
   (get) => get(routesAtom).find((route) => route.state !== 'FINISHED') ?? null
 );
+
+/** A function that returns whether a route is finished and all of its tracks are stored. */
+export const hasTracksAtom = atom((get) => {
+  const trackIds = get(storedTrackIdsAtom);
+  return (route) => route.rawTrackId !== null && getTrackIds(route).every((id) => trackIds.has(id));
+});
 
 /** The ids of the accounts that own a stored record. */
 export const ownerIdsAtom = atom((get) =>

@@ -1,6 +1,6 @@
 import { atom } from 'jotai/vanilla';
 
-import { accountAtom, recordsAtom, settingsAtom } from './atoms.js';
+import { accountAtom, dirtyRecordsAtom, settingsAtom } from './atoms.js';
 import { routesAtom } from './selectors.js';
 import { isAwaitingPush, isOwnableBy, isRejected } from '../../core/sync/localFlags.js';
 
@@ -28,11 +28,17 @@ export const syncAccountAtom = atom((get) =>
 /** The number of records, tombstones included, that the next run will push. */
 export const waitingChangeCountAtom = atom((get) => {
   const userId = get(accountAtom)?.userId;
-  return get(recordsAtom).filter((record) => isOwnableBy(record, userId) && isAwaitingPush(record))
-    .length;
+  return get(dirtyRecordsAtom).filter(
+    (record) => isOwnableBy(record, userId) && isAwaitingPush(record)
+  ).length;
 });
 
-export const rejectedRouteCountAtom = atom((get) => get(routesAtom).filter(isRejected).length);
+export const rejectedRouteCountAtom = atom((get) => {
+  const userId = get(accountAtom)?.userId;
+  return get(dirtyRecordsAtom).filter(
+    (record) => record.local.ownerId === userId && isRejected(record)
+  ).length;
+});
 
 /** Maps the id of each unresolved conflict copy, and of its original, to the id of the copy. */
 export const conflictCopyIdsAtom = atom((get) => {

@@ -3,16 +3,16 @@ import { groupBy, range } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { writeEntries } from './entries.js';
+import { KEY_PREFIXES } from './storageKeys.js';
 import { AppError } from '../../core/AppError.js';
 import { MAX_WAYPOINT_COUNT } from '../../core/limits.js';
 import { decodeTrack } from '../../core/track/trackCodec.js';
 
-const KEY_PREFIX = 'track:';
 // Android cannot read a value over about 2 MB.
 const MAX_PART_LENGTH = 1000000;
 
 const createKeys = (trackId, partCount) =>
-  range(partCount).map((partIndex) => `${KEY_PREFIX}${trackId}:${partIndex}:${partCount}`);
+  range(partCount).map((partIndex) => `${KEY_PREFIXES.track}${trackId}:${partIndex}:${partCount}`);
 
 export function createTrackStorage(keyValueStore) {
   /** Maps a trackId to { keys, isComplete }. An interrupted write leaves an incomplete track. */
@@ -37,7 +37,7 @@ export function createTrackStorage(keyValueStore) {
 
     /** Builds the index from `allKeys` of the store, without reading any value. */
     indexKeys(allKeys) {
-      const trackKeys = allKeys.filter((key) => key.startsWith(KEY_PREFIX));
+      const trackKeys = allKeys.filter((key) => key.startsWith(KEY_PREFIXES.track));
       const keysByTrackId = groupBy(trackKeys, (key) => key.split(':')[1]);
       for (const [trackId, storedKeys] of Object.entries(keysByTrackId)) {
         const keys = createKeys(trackId, Number(storedKeys[0].split(':')[3]));

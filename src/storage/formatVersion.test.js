@@ -37,7 +37,7 @@ test('a version 1 store opens with its settings, route, tombstone and interrupte
 });
 
 test('a store of a later version is refused and left unchanged', async () => {
-  const entries = readFixture(1).set('formatVersion', '2');
+  const entries = readFixture(1).set('formatVersion', '3');
   const keyValueStore = createMemoryStore(new Map(entries));
   await expect(createTestDevice({ keyValueStore })).rejects.toMatchObject({
     code: 'STORAGE_TOO_NEW',

@@ -1,22 +1,24 @@
 // Sync state: this installation's device id, and a checkpoint per user id.
-import { readJsonValue, writeJsonValue } from './entries.js';
+import * as v from 'valibot';
 
-const DEVICE_ID_KEY = 'sync:deviceId';
-const INITIAL_CHECKPOINT = {
-  cursor: 0,
-  lastSyncedAt: null,
-  // When this device's document was last written.
-  reportedAt: null,
-  // The number of unreadable records when the cursor last started from 0.
-  unreadableCount: 0,
-  isAccountDeleted: false,
-};
+import { listKeys, readJsonValue, writeJsonValue } from './entries.js';
+import { KEY_PREFIXES, STORAGE_KEYS } from './storageKeys.js';
 
-const getCheckpointKey = (userId) => `sync:user:${userId}`;
+const checkpointSchema = v.object({
+  cursor: v.fallback(v.pipe(v.number(), v.safeInteger(), v.minValue(0)), 0),
+  // The server history in which `cursor` is a position.
+  historyId: v.fallback(v.nullable(v.string()), null),
+  lastSyncedAt: v.fallback(v.nullable(v.number()), null),
+  // The records that were unreadable when the cursor last started from 0.
+  unreadableKeys: v.fallback(v.array(v.string()), []),
+  isAccountDeleted: v.fallback(v.boolean(), false),
+});
+
+const getCheckpointKey = (userId) => KEY_PREFIXES.checkpoint + userId;
 
 export async function readCheckpoint(keyValueStore, userId) {
   const checkpoint = await readJsonValue(keyValueStore, getCheckpointKey(userId));
-  return { ...INITIAL_CHECKPOINT, ...checkpoint };
+  return v.parse(checkpointSchema, { ...checkpoint });
 }
 
 /** Reads, changes and writes the checkpoint, so callers must hold the database mutex. */
@@ -29,11 +31,16 @@ export function removeCheckpoint(keyValueStore, userId) {
   return keyValueStore.multiRemove([getCheckpointKey(userId)]);
 }
 
+export async function listCheckpointUserIds(keyValueStore) {
+  const keys = await listKeys(keyValueStore, KEY_PREFIXES.checkpoint);
+  return keys.map((key) => key.slice(KEY_PREFIXES.checkpoint.length));
+}
+
 /** Returns the stored device id, storing `createId()` on first use. */
 export async function loadDeviceId(keyValueStore, createId) {
-  const storedId = await readJsonValue(keyValueStore, DEVICE_ID_KEY);
+  const storedId = await readJsonValue(keyValueStore, STORAGE_KEYS.deviceId);
   if (storedId) return storedId;
   const deviceId = createId();
-  await writeJsonValue(keyValueStore, DEVICE_ID_KEY, deviceId);
+  await writeJsonValue(keyValueStore, STORAGE_KEYS.deviceId, deviceId);
   return deviceId;
 }

@@ -1,6 +1,9 @@
-import { difference, uniq, without } from 'es-toolkit';
+import { difference, sumBy, uniq, without } from 'es-toolkit';
 
-import { getTrackIds } from '../../../core/route/routeRecord.js';
+import { createRecordDecoder } from './recordCodec.js';
+import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
+
+const ABSENT_RECORD = { record: null, jsonBytes: 0 };
 
 /** Reads the `ids` that are not yet in the Map `cache` with one call of `readValues`. */
 async function fillCache(cache, ids, readValues) {
@@ -9,70 +12,110 @@ async function fillCache(cache, ids, readValues) {
   missingIds.forEach((id, index) => cache.set(id, values[index]));
 }
 
+const measureTrack = (entry) => (entry?.routeIds.length > 0 ? entry.length : 0);
+
 /**
  * Buffers record writes, and the track references that follow from them, until `flush`, because a
  * `transaction` cannot read after it has written. `pushedTracks` maps a trackId to its data.
+ * A write is { record, data }, and each record is written at most once.
  */
-export function createChangeSet(transaction, initialSequence, pushedTracks) {
-  const changes = new Map();
-  const trackEntries = new Map();
-  const updatedTrackEntries = new Map();
-  let changeSequence = initialSequence;
+export function createChangeSet(transaction, initialState, pushedTracks) {
+  const storedChanges = new Map();
+  const storedTrackEntries = new Map();
+  const newChanges = new Map();
+  const newTrackEntries = new Map();
+  let { changeSequence, storedBytes } = initialState;
 
-  function updateReferences(trackId, updateRouteIds) {
-    const entry = updatedTrackEntries.get(trackId) ?? trackEntries.get(trackId);
-    updatedTrackEntries.set(trackId, {
-      routeIds: updateRouteIds(entry?.routeIds ?? []),
-      length: entry?.length ?? pushedTracks.get(trackId)?.length ?? 0,
-    });
+  const decodeStoredRecord = (id) => storedChanges.get(id)?.decodeRecord() ?? ABSENT_RECORD;
+  const getTrackEntry = (trackId) =>
+    newTrackEntries.get(trackId) ?? storedTrackEntries.get(trackId);
+
+  async function readChanges(ids) {
+    const changes = await transaction.readRecordChanges(ids);
+    return changes.map(
+      (change) => change && { ...change, decodeRecord: createRecordDecoder(change.data) }
+    );
   }
 
   /** Returns the track ids that storing `record` would start and stop referencing. */
   function diffTrackIds(record) {
-    const storedIds = getTrackIds(changes.get(record.id)?.record ?? {});
-    const trackIds = getTrackIds(record);
+    const storedRecord = decodeStoredRecord(record.id).record;
+    const storedIds = storedRecord ? getRecordTrackIds(storedRecord) : [];
+    const trackIds = getRecordTrackIds(record);
     return {
       addedIds: difference(trackIds, storedIds),
       removedIds: difference(storedIds, trackIds),
     };
   }
 
+  /** Returns the track entries that `writes` would change. */
+  function planTrackEntries(writes) {
+    const entries = new Map();
+    function updateReferences(trackId, updateRouteIds) {
+      const entry = entries.get(trackId) ?? getTrackEntry(trackId);
+      entries.set(trackId, {
+        routeIds: updateRouteIds(entry?.routeIds ?? []),
+        length: entry?.length ?? pushedTracks.get(trackId)?.length ?? 0,
+      });
+    }
+    for (const { record } of writes) {
+      const { addedIds, removedIds } = diffTrackIds(record);
+      for (const id of addedIds) updateReferences(id, (routeIds) => [...routeIds, record.id]);
+      for (const id of removedIds) updateReferences(id, (routeIds) => without(routeIds, record.id));
+    }
+    return entries;
+  }
+
+  /** Returns the number of bytes that `writes` would add to the account. */
+  function measureGrowth(writes) {
+    const measureRecordGrowth = ({ record, data }) =>
+      data.length - (storedChanges.get(record.id)?.data.length ?? 0);
+    const measureTrackGrowth = ([trackId, entry]) =>
+      measureTrack(entry) - measureTrack(getTrackEntry(trackId));
+    return (
+      sumBy(writes, measureRecordGrowth) + sumBy([...planTrackEntries(writes)], measureTrackGrowth)
+    );
+  }
+
   return {
-    getChange: (routeId) => changes.get(routeId),
-    loadChanges: (routeIds) => fillCache(changes, routeIds, transaction.readRouteChanges),
+    decodeStoredRecord,
+    measureGrowth,
+    getStoredBytes: () => storedBytes,
+    getChangeSequence: (id) => (newChanges.get(id) ?? storedChanges.get(id)).changeSequence,
+    loadChanges: (ids) => fillCache(storedChanges, ids, readChanges),
 
     /** Loads the entries of the tracks whose references `records` would change. */
     loadTrackEntries(records) {
       const trackIds = records.flatMap((record) => Object.values(diffTrackIds(record)).flat());
-      return fillCache(trackEntries, trackIds, transaction.readTrackEntries);
+      return fillCache(storedTrackEntries, trackIds, transaction.readTrackEntries);
     },
 
     listAbsentTrackIds: (record) =>
-      diffTrackIds(record).addedIds.filter((id) => !trackEntries.get(id) && !pushedTracks.has(id)),
+      diffTrackIds(record).addedIds.filter(
+        (id) => !storedTrackEntries.get(id) && !pushedTracks.has(id)
+      ),
 
-    putRecord(record) {
-      const { addedIds, removedIds } = diffTrackIds(record);
-      for (const id of addedIds) updateReferences(id, (routeIds) => [...routeIds, record.id]);
-      for (const id of removedIds) updateReferences(id, (routeIds) => without(routeIds, record.id));
-      changes.set(record.id, { record, changeSequence: ++changeSequence });
+    addWrites(writes) {
+      storedBytes += measureGrowth(writes);
+      planTrackEntries(writes).forEach((entry, trackId) => newTrackEntries.set(trackId, entry));
+      for (const { record, data } of writes) {
+        newChanges.set(record.id, { data, changeSequence: ++changeSequence });
+      }
     },
 
-    /** Writes everything to the transaction and returns the user's last changeSequence. */
+    /** Writes the records and tracks to the transaction. Returns { changeSequence, storedBytes }. */
     flush() {
-      for (const change of changes.values()) {
-        if (change?.changeSequence > initialSequence) transaction.writeChange(change);
-      }
-      for (const [trackId, entry] of updatedTrackEntries) {
+      newChanges.forEach((change, id) => transaction.writeChange(id, change));
+      for (const [trackId, entry] of newTrackEntries) {
         if (entry.routeIds.length === 0) {
           transaction.removeTrack(trackId, entry);
           continue;
         }
         transaction.writeTrackEntry(trackId, entry);
-        const isNew = !trackEntries.get(trackId);
+        const isNew = !storedTrackEntries.get(trackId);
         if (isNew) transaction.writeTrackData(trackId, pushedTracks.get(trackId));
       }
-      if (changeSequence > initialSequence) transaction.writeChangeSequence(changeSequence);
-      return changeSequence;
+      return { changeSequence, storedBytes };
     },
   };
 }

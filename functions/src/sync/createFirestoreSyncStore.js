@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 
-import { decodeRecord, encodeRecord, MAX_FIELD_BYTES } from './recordCodec.js';
+import { MAX_FIELD_BYTES } from './recordCodec.js';
 import { getDeletionMarkerReference, getUserReference } from '../accounts/userDocuments.js';
 
 /** Firestore's getAll throws without references. */
@@ -8,12 +9,28 @@ const readDocuments = async (reader, references) =>
   references.length === 0 ? [] : reader.getAll(...references);
 
 const parseChange = (snapshot) => ({
-  record: decodeRecord(snapshot.get('record')),
+  data: snapshot.get('record'),
   changeSequence: snapshot.get('changeSequence'),
 });
 
+async function sumDocuments(query, getValue) {
+  let total = 0;
+  for await (const snapshot of query.stream()) total += getValue(snapshot);
+  return total;
+}
+
+/** Gives every account a new historyId, so that its devices sync everything. Returns their number. */
+export async function resetHistoryIds(firestore) {
+  const { docs } = await firestore.collectionGroup('sync').select().get();
+  const writer = firestore.bulkWriter();
+  const writes = docs.map(({ ref }) => writer.update(ref, { historyId: randomUUID() }));
+  await Promise.all([...writes, writer.close()]);
+  return docs.length;
+}
+
 /**
- * Returns the sync store of one user. A change is { record, changeSequence }. A track entry is
+ * Returns the sync store of one user. The state is { changeSequence, historyId, storedBytes }.
+ * A change is { data, changeSequence }, where `data` is an encoded record. A track entry is
  * { routeIds, length }: the live routes that reference the track, and its encoded length.
  * A read by ids returns a list in the same order, with null for what is absent.
  */
@@ -21,11 +38,13 @@ export function createFirestoreSyncStore(firestore, userId) {
   const userReference = getUserReference(firestore, userId);
   const markerReference = getDeletionMarkerReference(firestore, userId);
   const stateReference = userReference.collection('sync').doc('state');
-  const routes = userReference.collection('routes');
+  // The collection holds the records of every type.
+  const records = userReference.collection('routes');
+  const tracks = userReference.collection('tracks');
   const queryChanges = (cursor) =>
-    routes.where('changeSequence', '>', cursor).orderBy('changeSequence');
-  const getRouteReference = (routeId) => routes.doc(routeId);
-  const getTrackReference = (trackId) => userReference.collection('tracks').doc(trackId);
+    records.where('changeSequence', '>', cursor).orderBy('changeSequence');
+  const getRecordReference = (id) => records.doc(id);
+  const getTrackReference = (trackId) => tracks.doc(trackId);
   const getPartReferences = (trackId, length) =>
     range(Math.ceil(length / MAX_FIELD_BYTES)).map((partIndex) =>
       getTrackReference(trackId).collection('trackParts').doc(String(partIndex))
@@ -34,7 +53,8 @@ export function createFirestoreSyncStore(firestore, userId) {
   const createReadMethods = (reader) => ({
     async readState() {
       const [state, marker] = await reader.getAll(stateReference, markerReference);
-      return { changeSequence: state.get('changeSequence') ?? 0, isDeleted: marker.exists };
+      const { changeSequence = 0, historyId = null, storedBytes = null } = state.data() ?? {};
+      return { changeSequence, historyId, storedBytes, isDeleted: marker.exists };
     },
 
     async readTrackEntries(trackIds) {
@@ -46,17 +66,15 @@ export function createFirestoreSyncStore(firestore, userId) {
   const wrapTransaction = (transaction) => ({
     ...createReadMethods(transaction),
 
-    async readRouteChanges(routeIds) {
-      const snapshots = await readDocuments(transaction, routeIds.map(getRouteReference));
+    async readRecordChanges(ids) {
+      const snapshots = await readDocuments(transaction, ids.map(getRecordReference));
       return snapshots.map((snapshot) => (snapshot.exists ? parseChange(snapshot) : null));
     },
 
-    writeChangeSequence: (changeSequence) => transaction.set(stateReference, { changeSequence }),
+    writeState: (state) => transaction.set(stateReference, state),
 
-    writeChange({ record, changeSequence }) {
-      const fields = { changeSequence, record: encodeRecord(record) };
-      transaction.set(getRouteReference(record.id), fields);
-    },
+    writeChange: (id, { data, changeSequence }) =>
+      transaction.set(getRecordReference(id), { changeSequence, record: data }),
 
     writeTrackEntry: (trackId, entry) => transaction.set(getTrackReference(trackId), entry),
 
@@ -89,9 +107,14 @@ export function createFirestoreSyncStore(firestore, userId) {
       return (await queryChanges(cursor).count().get()).data().count;
     },
 
-    /** Returns the encoded track for each { id, length } of `tracks`. */
-    async readTracks(tracks) {
-      const referenceLists = tracks.map(({ id, length }) => getPartReferences(id, length));
+    /** Reads every record and track entry. */
+    measureStoredBytes: async () =>
+      (await sumDocuments(records, (snapshot) => snapshot.get('record').length)) +
+      (await sumDocuments(tracks, (snapshot) => snapshot.get('length'))),
+
+    /** Returns the encoded track for each { id, length } of `entries`. */
+    async readTracks(entries) {
+      const referenceLists = entries.map(({ id, length }) => getPartReferences(id, length));
       const snapshots = await readDocuments(firestore, referenceLists.flat());
       return referenceLists.map((references) => {
         const parts = snapshots.splice(0, references.length).map((part) => part.get('data'));

@@ -1,6 +1,6 @@
 import { mergePushedRecords } from './mergePushedRecords.js';
-import { readChangeSequence } from './readChangeSequence.js';
 import { readPage } from './readPage.js';
+import { isCursorAhead, readLiveState } from './syncState.js';
 import { PROTOCOL_VERSION } from '../../../core/sync/protocol.js';
 import { HttpError } from '../http/HttpError.js';
 
@@ -15,15 +15,25 @@ function checkRequest({ protocolVersion, userId }, store) {
   }
 }
 
+/** Like mergePushedRecords, but without a transaction if there is nothing to write. */
+async function applyRequest(store, request) {
+  if (request.records.length === 0) {
+    const state = await readLiveState(store);
+    if (!isCursorAhead(state, request)) return { results: [], state, returnedSequences: [] };
+  }
+  return mergePushedRecords(store, request);
+}
+
 /**
  * Answers one syncRoutes `request`. `store` holds the data of the authenticated user;
  * createFirestoreSyncStore documents its interface.
  */
 export async function handleSyncRequest(store, request) {
   checkRequest(request, store);
-  const { results, changeSequence, returnedSequences } =
-    request.records.length > 0
-      ? await mergePushedRecords(store, request)
-      : { results: [], changeSequence: await readChangeSequence(store, request.cursor) };
-  return { results, ...(await readPage(store, request, { changeSequence, returnedSequences })) };
+  const { results, state, returnedSequences } = await applyRequest(store, request);
+  const { changeSequence, historyId } = state;
+  // A cursor is a position in one history only.
+  const cursor = request.historyId === historyId ? request.cursor : 0;
+  const page = await readPage(store, { ...request, cursor }, { changeSequence, returnedSequences });
+  return { results, historyId, ...page };
 }

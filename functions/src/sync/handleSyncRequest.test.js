@@ -1,6 +1,5 @@
 import { range } from 'es-toolkit';
 import * as fc from 'fast-check';
-import { randomUUID } from 'node:crypto';
 
 import { createSyncServer } from '../../../dev/testing/createSyncServer.js';
 import { createPush, createSyncRequest } from '../../../dev/testing/syncRequests.js';
@@ -44,7 +43,10 @@ test.each([
   ['stops.1', changeStop({ passingTime: 0 })],
   ['stops.1.lat', changeStop({ lat: 90.1 })],
   ['stops.1.notes', changeStop({ notes: 'x'.repeat(501) })],
-  ['size', { revisionIds: range(200000).map(() => randomUUID().slice(-12)) }],
+  ['type', { type: 'PHOTO' }],
+  ['revisionIds', { revisionIds: range(50001).map(String) }],
+  ['dismissedDwellTimes', { dismissedDwellTimes: range(10001) }],
+  ['size', { dismissedDwellTimes: Array(4000000).fill(0) }],
 ])('an invalid %s is rejected by name, and blocks no other record', async (field, changes) => {
   expect(await pushBeforeValidRoute(changes)).toEqual({ id: record.id, status: 'REJECTED', field });
 });

@@ -1,12 +1,15 @@
-import { attempt, compact, partition, uniq } from 'es-toolkit';
+import { attempt, compact, isEqual, partition, uniq } from 'es-toolkit';
 import * as v from 'valibot';
 
 import { createChangeSet } from './createChangeSet.js';
-import { readChangeSequence } from './readChangeSequence.js';
-import { fitsDocument } from './recordCodec.js';
-import { isUnchangedByMerge } from '../../../core/sync/mergeDerivedFields.js';
-import { mergeRouteRecords } from '../../../core/sync/mergeRouteRecords.js';
+import { encodeRecord, MAX_FIELD_BYTES, measureJsonBytes } from './recordCodec.js';
+import { readLiveState, selectHistoryId } from './syncState.js';
+import { MAX_REQUEST_BYTES } from '../../../core/limits.js';
+import { isUnchangedByMerge, mergeRecords } from '../../../core/sync/mergeRecords.js';
+import { MAX_ACCOUNT_BYTES, MAX_RECORD_BYTES } from '../../../core/sync/protocol.js';
 import { recordSchema } from '../../../core/sync/recordSchema.js';
+import { isTombstone } from '../../../core/sync/revisions.js';
+import { takeWithinLength } from '../../../core/sync/takeWithinLength.js';
 import { decodeTrack } from '../../../core/track/trackCodec.js';
 
 const NON_BASE64_CHARACTER = /[^a-z\d+/=]/i;
@@ -19,67 +22,103 @@ function isValidTrack({ data }) {
   return track?.waypoints.length > 0;
 }
 
-/** Returns the REJECTED result for an invalid `record`, or null. */
-function validateRecord(record) {
-  const { issues } = v.safeParse(recordSchema, record, { abortEarly: true });
-  return issues ? createRejection(record.id, v.getDotPath(issues[0])) : null;
+/** Returns { record } for a valid `input`, otherwise { invalidField }. */
+function parseRecord(input) {
+  if (measureJsonBytes(input) > MAX_RECORD_BYTES) return { invalidField: 'size' };
+  const { output, issues } = v.safeParse(recordSchema, input, { abortEarly: true });
+  return issues ? { invalidField: v.getDotPath(issues[0]) } : { record: output };
 }
 
-/** Returns, per incoming record, the records to store. A conflict copy precedes its original. */
-async function planMerges(changeSet, incomingRecords) {
-  const getStoredRecord = ({ id }) => changeSet.getChange(id)?.record ?? null;
-  await changeSet.loadChanges(incomingRecords.map(({ id }) => id));
-  const merges = incomingRecords.map((record) =>
-    mergeRouteRecords(getStoredRecord(record), record)
+/**
+ * Returns { id, record, changedRecords, invalidField } for the leading `pushedRecords` whose stored
+ * versions fit in memory together. A conflict copy precedes its original in changedRecords.
+ */
+async function planMerges(changeSet, pushedRecords) {
+  const getStoredRecord = ({ id }) => changeSet.decodeStoredRecord(id).record;
+  const measureStoredRecord = ({ id }) => changeSet.decodeStoredRecord(id).jsonBytes;
+  await changeSet.loadChanges(pushedRecords.map(({ id }) => id));
+  const merges = takeWithinLength(pushedRecords, measureStoredRecord, MAX_REQUEST_BYTES).map(
+    (pushedRecord) => {
+      const storedRecord = getStoredRecord(pushedRecord);
+      const isOtherType = storedRecord && storedRecord.type !== pushedRecord.type;
+      return { id: pushedRecord.id, ...(!isOtherType && mergeRecords(storedRecord, pushedRecord)) };
+    }
   );
   await changeSet.loadChanges(compact(merges.map(({ conflictCopy }) => conflictCopy?.id)));
-  const isKnown = (copy) =>
-    getStoredRecord(copy) || incomingRecords.some(({ id }) => id === copy.id);
-  return merges.map(({ record, conflictCopy }) => {
+  const isKnown = (copy) => getStoredRecord(copy) || merges.some(({ id }) => id === copy.id);
+
+  return merges.map(({ id, record, conflictCopy }) => {
+    if (!record) return { id, changedRecords: [], invalidField: 'type' };
     const storedRecord = getStoredRecord(record);
-    const isChanged = !storedRecord || !isUnchangedByMerge(storedRecord, record);
-    const records = [];
-    if (conflictCopy && !isKnown(conflictCopy)) records.push(conflictCopy);
-    if (isChanged) records.push(record);
-    return { id: record.id, records };
+    if (!storedRecord) return { id, record, changedRecords: [record] };
+    if (isUnchangedByMerge(storedRecord, record)) {
+      return { id, record: storedRecord, changedRecords: [] };
+    }
+    const changedRecords =
+      conflictCopy && !isKnown(conflictCopy) ? [conflictCopy, record] : [record];
+    // Two valid records can together exceed a maximum.
+    const isValid = changedRecords.every((changedRecord) => parseRecord(changedRecord).record);
+    return { id, record, changedRecords, invalidField: isValid ? null : 'size' };
   });
 }
 
-function applyMerge(changeSet, { id, records }, invalidTracks) {
-  if (!records.every(fitsDocument)) return createRejection(id, 'size');
-  const trackIds = uniq(records.flatMap(changeSet.listAbsentTrackIds));
+function applyMerge(changeSet, { id, record, changedRecords, invalidField }, invalidTracks) {
+  if (invalidField) return createRejection(id, invalidField);
+  const writes = changedRecords.map((changed) => ({
+    record: changed,
+    data: encodeRecord(changed),
+  }));
+  if (writes.some(({ data }) => data.length > MAX_FIELD_BYTES)) return createRejection(id, 'size');
+
+  const trackIds = uniq(changedRecords.flatMap(changeSet.listAbsentTrackIds));
   if (invalidTracks.some((track) => trackIds.includes(track.id))) {
     return createRejection(id, 'track');
   }
   if (trackIds.length > 0) return { id, status: 'TRACK_REQUIRED', trackIds };
-  records.forEach(changeSet.putRecord);
-  return { id, status: 'MERGED', record: changeSet.getChange(id).record };
+
+  const growthBytes = changeSet.measureGrowth(writes);
+  const storedRecord = changeSet.decodeStoredRecord(id).record;
+  const isDeletion = isTombstone(record) && storedRecord && !isTombstone(storedRecord);
+  if (
+    !isDeletion &&
+    growthBytes > 0 &&
+    changeSet.getStoredBytes() + growthBytes > MAX_ACCOUNT_BYTES
+  ) {
+    return { id, status: 'ACCOUNT_FULL' };
+  }
+  changeSet.addWrites(writes);
+  return { id, status: 'MERGED', record };
 }
 
 /**
  * Merges the pushed records, and stores and deletes their tracks, in one transaction.
- * Returns { results, changeSequence, returnedSequences }: a result per record, in order; the
- * user's last changeSequence; and that of each record which `results` carry.
+ * Returns { results, state, returnedSequences }: a result per record, in order, except for those
+ * left to a later call; the user's new state; and the changeSequence of each record in `results`.
  */
-export function mergePushedRecords(store, { records, tracks, cursor }) {
-  const rejections = records.map(validateRecord);
-  const validRecords = records.filter((_, index) => !rejections[index]);
-  const [validTracks, invalidTracks] = partition(tracks, isValidTrack);
+export function mergePushedRecords(store, request) {
+  const parsedRecords = request.records.map((input) => ({ id: input.id, ...parseRecord(input) }));
+  const validRecords = compact(parsedRecords.map(({ record }) => record));
+  const [validTracks, invalidTracks] = partition(request.tracks, isValidTrack);
   const pushedTracks = new Map(validTracks.map(({ id, data }) => [id, data]));
 
   return store.runTransaction(async (transaction) => {
-    const initialSequence = await readChangeSequence(transaction, cursor);
-    const changeSet = createChangeSet(transaction, initialSequence, pushedTracks);
+    const storedState = await readLiveState(transaction);
+    // Format version 1 kept no total.
+    const storedBytes =
+      storedState.storedBytes ?? (storedState.changeSequence && (await store.measureStoredBytes()));
+    const changeSet = createChangeSet(transaction, { ...storedState, storedBytes }, pushedTracks);
     const plans = await planMerges(changeSet, validRecords);
-    await changeSet.loadTrackEntries(plans.flatMap((plan) => plan.records));
+    await changeSet.loadTrackEntries(plans.flatMap((plan) => plan.changedRecords));
     const mergeResults = plans.map((plan) => applyMerge(changeSet, plan, invalidTracks));
+
+    const state = { ...changeSet.flush(), historyId: selectHistoryId(storedState, request) };
+    if (!isEqual(state, storedState)) transaction.writeState(state);
+    const results = parsedRecords.map(({ id, record, invalidField }) =>
+      record ? mergeResults.find((result) => result.id === id) : createRejection(id, invalidField)
+    );
     const returnedSequences = mergeResults
       .filter(({ status }) => status === 'MERGED')
-      .map(({ id }) => changeSet.getChange(id).changeSequence);
-    return {
-      results: rejections.map((rejection) => rejection ?? mergeResults.shift()),
-      changeSequence: changeSet.flush(),
-      returnedSequences,
-    };
+      .map(({ id }) => changeSet.getChangeSequence(id));
+    return { results: compact(results), state, returnedSequences };
   });
 }

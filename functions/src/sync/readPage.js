@@ -1,9 +1,10 @@
 import { uniq } from 'es-toolkit';
 
+import { createRecordDecoder } from './recordCodec.js';
 import { takeWithinLength } from '../../../core/sync/takeWithinLength.js';
 
 const MAX_PAGE_RECORD_COUNT = 50;
-// In characters. A page must fit the app's 30 s timeout on a slow mobile connection.
+// In bytes. A page must fit the app's 30 s timeout on a slow mobile connection.
 const MAX_PAGE_LENGTH = 1000000;
 
 async function readRequestedTracks(store, trackIds) {
@@ -14,19 +15,23 @@ async function readRequestedTracks(store, trackIds) {
   return selected.map(({ id }, index) => ({ id, data: encodedTracks[index] }));
 }
 
-async function readRecords(store, requestCursor, { changeSequence, returnedSequences = [] }) {
+async function readRecords(store, requestCursor, { changeSequence, returnedSequences }) {
   let cursor = requestCursor;
   while (returnedSequences.includes(cursor + 1)) cursor++;
   if (cursor === changeSequence) return { records: [], cursor, remainingCount: 0 };
 
-  const changes = await store.readChanges(cursor, MAX_PAGE_RECORD_COUNT);
-  const measureChange = ({ record }) => JSON.stringify(record).length;
+  // Only the changes that fit the page, and one more, are inflated.
+  const changes = (await store.readChanges(cursor, MAX_PAGE_RECORD_COUNT)).map((change) => ({
+    ...change,
+    decodeRecord: createRecordDecoder(change.data),
+  }));
+  const measureChange = ({ decodeRecord }) => decodeRecord().jsonBytes;
   const page = takeWithinLength(changes, measureChange, MAX_PAGE_LENGTH);
   cursor = page.at(-1)?.changeSequence ?? cursor;
   return {
     records: page
       .filter((change) => !returnedSequences.includes(change.changeSequence))
-      .map(({ record }) => record),
+      .flatMap(({ decodeRecord }) => decodeRecord().record ?? []),
     cursor,
     remainingCount: cursor < changeSequence ? await store.countChanges(cursor) : 0,
   };

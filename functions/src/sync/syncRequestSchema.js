@@ -1,21 +1,24 @@
 import * as v from 'valibot';
 
-import { idSchema } from '../../../core/schemas.js';
+import {
+  createListSchema,
+  createTextSchema,
+  idSchema,
+  uniqueIdsCheck,
+} from '../../../core/schemas.js';
 import {
   MAX_PUSH_RECORD_COUNT,
   MAX_REQUEST_TRACK_COUNT,
   PROTOCOL_VERSION,
 } from '../../../core/sync/protocol.js';
-import { uniqueIdsCheck } from '../../../core/sync/recordSchema.js';
 
 const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-const createListSchema = (itemSchema, maxLength) =>
-  v.pipe(v.array(itemSchema), v.maxLength(maxLength));
 
 const currentRequestSchema = v.object({
   protocolVersion: countSchema,
   userId: v.string(),
   cursor: countSchema,
+  historyId: v.nullable(createTextSchema(64)),
   // The handler validates each record separately, so that an invalid one blocks no other.
   records: v.pipe(
     createListSchema(v.looseObject({ id: idSchema }), MAX_PUSH_RECORD_COUNT),

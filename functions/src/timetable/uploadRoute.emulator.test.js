@@ -10,6 +10,7 @@ import {
   MAX_WAYPOINT_COUNT,
 } from '../../../core/limits.js';
 import { computeRouteFields } from '../../../core/route/computeRouteFields.js';
+import { startHistory } from '../../../core/sync/revisions.js';
 import { encodeTrack } from '../../../core/track/trackCodec.js';
 import { PROJECT_ID } from '../../../dev/ports.js';
 import { startScheduler } from '../../../dev/scheduler/startScheduler.js';
@@ -31,8 +32,11 @@ afterAll(() => firestore.terminate());
 function createUpload(options) {
   const { route, tracksById } = createFinishedRoute(options);
   const rawTrack = tracksById[route.rawTrackId];
-  const revision = { revisionIds: ['first'], updatedAt: 1, updatedByDeviceName: 'Phone' };
-  const record = { ...computeRouteFields(route, { rawTrack, snappedTrack: null }), ...revision };
+  const revision = { id: 'first', updatedAt: 1, deviceName: 'Phone' };
+  const record = startHistory(
+    computeRouteFields(route, { rawTrack, snappedTrack: null }),
+    revision
+  );
   return { record, encodedTrack: encodeTrack(rawTrack) };
 }
 

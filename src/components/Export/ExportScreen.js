@@ -8,8 +8,7 @@ import FormatChoice from './components/FormatChoice.js';
 import SelectionSummary from './components/SelectionSummary.js';
 import { describeFileError } from '../../../core/formats/describeFileError.js';
 import { MAX_IMPORT_BYTES } from '../../../core/limits.js';
-import { settingsAtom } from '../../state/atoms.js';
-import { routesByIdAtom } from '../../state/selectors.js';
+import { agencyAtom, routesByIdAtom } from '../../state/selectors.js';
 import ActionButton from '../common/ActionButton.js';
 import ChoiceField from '../common/ChoiceField.js';
 import DeletedPage from '../common/DeletedPage.js';
@@ -26,7 +25,7 @@ const OVERSIZED_MESSAGE =
 const ExportScreen = ({ navigation, route: { params } }) => {
   const { exporter } = useServices();
   const routesById = useAtomValue(routesByIdAtom);
-  const { feedDetails } = useAtomValue(settingsAtom);
+  const feedDetails = useAtomValue(agencyAtom);
   const routeIds = params.routeIds.filter((routeId) => routesById.has(routeId));
   const routes = routeIds.map((routeId) => routesById.get(routeId));
   const [format, setFormat] = useState('GPX');

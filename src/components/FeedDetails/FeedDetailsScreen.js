@@ -1,13 +1,14 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, pick, pickBy } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
 import { useCloseScreen } from '../hooks/useCloseScreen.js';
 import ServiceDayChoice from './components/ServiceDayChoice.js';
 import { createFeedFields, validateFeedFields } from '../../../core/formats/gtfs/feedDetails.js';
+import { AGENCY_ID } from '../../../core/network/networkRecords.js';
 import { describeError } from '../../../core/text/describeError.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
-import { settingsAtom } from '../../state/atoms.js';
+import { agencyAtom } from '../../state/selectors.js';
 import Page from '../common/Page.js';
 import ProgressButton from '../common/ProgressButton.js';
 import SecondaryText from '../common/SecondaryText.js';
@@ -18,9 +19,10 @@ import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useServices } from '../hooks/useServices.js';
 
 const FeedDetailsScreen = () => {
-  const { exporter, settings } = useServices();
-  const { feedDetails } = useAtomValue(settingsAtom);
-  const [initialFields] = useState(() => createFeedFields(feedDetails, exporter.getToday()));
+  const { exporter, records } = useServices();
+  const agency = useAtomValue(agencyAtom);
+  const [initialAgency] = useState(agency);
+  const [initialFields] = useState(() => createFeedFields(agency, exporter.getToday()));
   const [fields, setFields] = useState(initialFields);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { isClosing, closeScreen } = useCloseScreen();
@@ -29,7 +31,14 @@ const FeedDetailsScreen = () => {
   const save = useAsyncAction(async () => {
     setIsSubmitted(true);
     if (!values) return;
-    await settings.updateSettings({ feedDetails: values });
+    // Another device may have changed the other fields since the form opened.
+    const changes = pickBy(values, (value, name) => !isEqual(value, initialAgency?.[name]));
+    const period = (changes.startDate ?? changes.endDate) && pick(values, ['startDate', 'endDate']);
+    await records.updateRecord('AGENCY', AGENCY_ID, (record) => ({
+      ...record,
+      ...changes,
+      ...period,
+    }));
     closeScreen();
   });
   // On a small screen, the invalid field can be out of view.

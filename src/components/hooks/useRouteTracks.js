@@ -3,7 +3,7 @@ import { useEffect, useMemo, useReducer, useState } from 'react';
 
 import { useServices } from './useServices.js';
 import { AppError } from '../../../core/AppError.js';
-import { recordsAtom } from '../../state/atoms.js';
+import { hasTracksAtom } from '../../state/selectors.js';
 
 const MISSING_ERROR = new AppError(
   'TRACK_MISSING',
@@ -17,12 +17,8 @@ const MISSING_ERROR = new AppError(
 export function useRouteTracks({ rawTrackId, snappedTrackId }) {
   const { database } = useServices();
   const trackIds = useMemo(() => ({ rawTrackId, snappedTrackId }), [rawTrackId, snappedTrackId]);
-  // The database republishes recordsAtom whenever it stores a track.
   const isStored = useAtomValue(
-    useMemo(
-      () => atom((get) => get(recordsAtom) && database.hasTracks(trackIds)),
-      [database, trackIds]
-    )
+    useMemo(() => atom((get) => get(hasTracksAtom)(trackIds)), [trackIds])
   );
   const [attemptIndex, retry] = useReducer((index) => index + 1, 0);
   const [result, setResult] = useState({});

@@ -9,7 +9,7 @@ import { createGtfsWriter } from '../../../core/formats/gtfs/createGtfsWriter.js
 import { forEachItem } from '../../../core/formats/progress.js';
 import { getLocalDate } from '../../../core/text/formatTime.js';
 import { settingsAtom } from '../../state/atoms.js';
-import { routesAtom } from '../../state/selectors.js';
+import { agencyAtom, routesAtom } from '../../state/selectors.js';
 
 // A writer receives one route at a time, so that only that route's tracks need to be in memory.
 const FORMATS = {
@@ -27,12 +27,13 @@ export function createExporter({ store, database, routes: routeService, files, c
 
   /**
    * Returns { fileName, mimeType, content } for the finished routes `routeIds`, oldest first.
-   * Format GTFS requires `feedDetails` in the settings.
+   * Format GTFS requires the AGENCY record.
    */
   async function createFile(routeIds, { format, isRaw = false, onProgress = noop }) {
     const { mimeType, createWriter } = FORMATS[format];
     const routes = sortBy(routeIds.map(routeService.getRoute), ['startedAt']);
-    const { feedDetails, usesDecimalComma } = store.get(settingsAtom);
+    const { usesDecimalComma } = store.get(settingsAtom);
+    const feedDetails = store.get(agencyAtom);
     const writer = createWriter({ routes, feedDetails, usesDecimalComma, createdAt: clock.now() });
     const addRoute = async (route, onRouteProgress) =>
       writer.addEntry(await loadEntry(route, isRaw), onRouteProgress);

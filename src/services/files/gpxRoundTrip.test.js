@@ -12,7 +12,16 @@ import { createTestDevice } from '../../../dev/testing/createTestDevice.js';
 import { importGpxText } from '../../../dev/testing/gpxFiles.js';
 import { readGpx } from '../../../dev/testing/readExports.js';
 
-const IDENTITY_FIELDS = ['id', 'rawTrackId', 'snappedTrackId', 'revisionIds', 'updatedAt', 'local'];
+const IDENTITY_FIELDS = [
+  'id',
+  'rawTrackId',
+  'snappedTrackId',
+  'revisionIds',
+  'baseRevisionIds',
+  'revisionAuthors',
+  'updatedAt',
+  'local',
+];
 
 const text = fc.string({
   unit: fc.constantFrom(

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { describeFileError } from '../../../core/formats/describeFileError.js';
 import { translatePoint } from '../../../core/geo/sphere.js';
+import { AGENCY_ID } from '../../../core/network/networkRecords.js';
 import { createStop } from '../../../core/route/routeRecord.js';
 import { DEFAULT_START_TIME } from '../../../dev/testing/createFakeClock.js';
 import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js';
@@ -51,7 +52,10 @@ const getStopIds = (feed) => getColumn(feed['stop_times.txt'], 'stop_id').join('
 async function exportFeed(...entries) {
   const services = await createTestDevice();
   services.stop();
-  await services.settings.updateSettings({ feedDetails: FEED_DETAILS });
+  await services.records.updateRecord('AGENCY', AGENCY_ID, (agency) => ({
+    ...agency,
+    ...FEED_DETAILS,
+  }));
   const routeIds = getColumn(await services.routes.addRoutes(entries), 'id');
   return readGtfs((await services.exporter.createFile(routeIds, { format: 'GTFS' })).content);
 }

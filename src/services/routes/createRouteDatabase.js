@@ -1,142 +1,146 @@
 import { Mutex } from 'async-mutex';
-import { chunk, noop } from 'es-toolkit';
+import { chunk, noop, without } from 'es-toolkit';
 
+import { createRecordIndex } from './createRecordIndex.js';
+import { createTrackManager } from './createTrackManager.js';
+import { mergeIntoRecord } from './moveRecord.js';
 import { AppError } from '../../../core/AppError.js';
-import { computeRouteFields } from '../../../core/route/computeRouteFields.js';
-import { getTrackIds } from '../../../core/route/routeRecord.js';
 import { computeContentHash } from '../../../core/sync/computeContentHash.js';
-import { recordsAtom, unreadableRouteCountAtom } from '../../state/atoms.js';
-import { invalidatedTrackCountAtom } from '../../state/syncAtoms.js';
+import { getRecordTrackIds, getRecordType } from '../../../core/sync/recordTypes.js';
+import { isTombstone } from '../../../core/sync/revisions.js';
+import { unreadableKeysAtom } from '../../state/atoms.js';
 import { createTrackStorage } from '../../storage/createTrackStorage.js';
-import {
-  createRouteKey,
-  readRouteRecords,
-  selectRouteKeys,
-  writeRouteRecord,
-} from '../../storage/routeStorage.js';
+import { FORMAT_VERSION } from '../../storage/formatVersion.js';
+import * as recordStorage from '../../storage/recordStorage.js';
+import { removeCheckpoint } from '../../storage/syncStorage.js';
 
 const FIRST_PAGE_SIZE = 10;
 const PAGE_SIZE = 100;
 
+const hasSameContent = (record, otherRecord) =>
+  Object.keys(record).every((field) => field === 'local' || record[field] === otherRecord[field]);
+
 /**
- * Stores route records and tracks, and mirrors the records in recordsAtom. A record's
- * device-local fields are in `local`, which docs/sync.md describes.
+ * Stores the records of every type with their tracks, and mirrors them in atoms. A record's
+ * device-local fields are in `local`, which docs/storage.md describes.
  */
 export function createRouteDatabase({ store, keyValueStore, createId }) {
   const mutex = new Mutex();
-  const tracks = createTrackStorage(keyValueStore);
-  const recordsByKey = new Map();
-  const referenceCounts = new Map();
-  // The tracks that the current operation may leave without a reference.
-  const orphanCandidateIds = new Set();
-  const invalidatedTrackIds = new Set();
-  let hasUnpublishedChanges = false;
+  const trackStorage = createTrackStorage(keyValueStore);
+  const index = createRecordIndex(store, trackStorage);
+  const tracks = createTrackManager(store, trackStorage, index);
 
-  const listRecords = () => [...recordsByKey.values()];
-  const hasTracks = (route) =>
-    route.rawTrackId !== null && getTrackIds(route).every(tracks.hasTrack);
-
-  function countReferences(record, delta) {
-    for (const trackId of getTrackIds(record ?? {})) {
-      referenceCounts.set(trackId, (referenceCounts.get(trackId) ?? 0) + delta);
-      orphanCandidateIds.add(trackId);
+  function setRecord(key, record, options) {
+    const previousRecord = index.getRecordByKey(key);
+    if (previousRecord) tracks.markOrphanCandidates(getRecordTrackIds(previousRecord));
+    if (previousRecord || record) index.setRecord(key, record, options);
+    if (store.get(unreadableKeysAtom).includes(key)) {
+      store.set(unreadableKeysAtom, (keys) => without(keys, key));
     }
   }
 
-  /** Mirrors the stored value of `storageKey`; `record` is null after a removal. */
-  function indexRecord(storageKey, record) {
-    countReferences(recordsByKey.get(storageKey), -1);
-    countReferences(record, 1);
-    if (record) recordsByKey.set(storageKey, record);
-    else recordsByKey.delete(storageKey);
-    hasUnpublishedChanges = true;
+  /** Returns `record` with its computed fields, and the `local` fields that describe them. */
+  async function computeRecord(record) {
+    if (isTombstone(record)) return record;
+    // With a corrupt track, the record keeps the computed fields that it has.
+    const recordTracks = await tracks.loadTracks(record).catch(() => null);
+    const computedRecord = getRecordType(record).computeFields(record, recordTracks);
+    const local = {
+      ...record.local,
+      contentHash: record.uploadedContentHash ? computeContentHash(computedRecord) : null,
+      isAwaitingTracks: !getRecordTrackIds(record).every(trackStorage.hasTrack),
+      computedVersion: recordTracks && FORMAT_VERSION,
+    };
+    return { ...computedRecord, local };
   }
 
-  /** Acts once per launch, so that a track which stays unreadable is not downloaded without end. */
-  function invalidateSyncedTrack(trackId) {
-    const isSynced = listRecords().some(({ local }) => local.syncedTrackIds?.includes(trackId));
-    if (!isSynced || invalidatedTrackIds.has(trackId)) return;
-    tracks.invalidateTrack(trackId);
-    hasUnpublishedChanges = true;
-    store.set(invalidatedTrackCountAtom, invalidatedTrackIds.add(trackId).size);
+  function prepareRecord(record) {
+    const { ownerId, storageKey = recordStorage.createRecordKey(record, createId()) } =
+      record.local;
+    const currentRecord = index.getRecord(ownerId, record.id) ?? index.getRecordByKey(storageKey);
+    if (currentRecord && currentRecord.local.storageKey !== storageKey) {
+      throw new AppError('RECORD_EXISTS', `Owner ${ownerId} has a record with id ${record.id}`);
+    }
+    const keyedRecord = { ...record, local: { ...record.local, storageKey } };
+    const isComputed =
+      record.local.computedVersion === FORMAT_VERSION &&
+      hasSameContent(record, currentRecord ?? {});
+    return isComputed ? keyedRecord : computeRecord(keyedRecord);
+  }
+
+  async function storeRecords(records) {
+    const storedRecords = await recordStorage.writeRecords(
+      keyValueStore,
+      records,
+      index.getStoredRecord
+    );
+    for (const record of storedRecords) setRecord(record.local.storageKey, record);
+    return storedRecords;
+  }
+
+  /** Publishes `record`, whose write was refused, until flushRecords can store it. */
+  async function holdUnsavedRecord(record) {
+    const { storageKey, ownerId } = record.local;
+    if (isTombstone(record)) {
+      // A kill would lose the deletion, so the route must not remain behind the cursor.
+      if (ownerId !== null) await removeCheckpoint(keyValueStore, ownerId);
+      await keyValueStore.multiRemove([storageKey]);
+    }
+    setRecord(storageKey, record, { isUnsaved: true });
   }
 
   /**
-   * Returns { rawTrack, snappedTrack }, or null unless every referenced track is stored.
-   * Throws AppError TRACK_CORRUPT; if the server has that track, sync replaces it.
+   * Recomputes `records`, stores them with one write and returns the results. A record without
+   * `local.storageKey` is new. With `isForced`, they take effect even if the write is refused.
    */
-  async function loadTracks(route) {
-    if (!hasTracks(route)) return null;
+  async function writeRecords(records, { isForced = false } = {}) {
+    const preparedRecords = [];
+    for (const record of records) preparedRecords.push(await prepareRecord(record));
     try {
-      const rawTrack = await tracks.readTrack(route.rawTrackId);
-      return { rawTrack, snappedTrack: await tracks.readTrack(route.snappedTrackId) };
+      return await storeRecords(preparedRecords);
     } catch (error) {
-      invalidateSyncedTrack(error.details.trackId);
-      throw error;
+      if (!isForced) throw error;
+      for (const record of preparedRecords) {
+        await holdUnsavedRecord(record).catch(() => Promise.reject(error));
+      }
+      return preparedRecords;
     }
   }
 
-  /** Like loadTracks, but throws AppError TRACK_MISSING instead of returning null. */
-  async function requireTracks(route) {
-    const routeTracks = await loadTracks(route);
-    if (routeTracks) return routeTracks;
-    throw new AppError('TRACK_MISSING', `Route ${route.id} references an absent track`);
-  }
-
-  /** Recomputes and stores `record`; without `local.storageKey` it is new. Returns the result. */
-  async function writeRecord(record) {
-    const storageKey = record.local.storageKey ?? createRouteKey(record, createId());
-    const isLive = record.deletedAt === null;
-    // With a corrupt track, the record keeps the computed fields that it has.
-    const recordTracks = isLive ? await loadTracks(record).catch(() => null) : null;
-    const contentHash = record.uploadedContentHash ? computeContentHash(record) : null;
-    const newRecord = {
-      ...(isLive ? computeRouteFields(record, recordTracks) : record),
-      local: { ...record.local, storageKey, contentHash, isAwaitingTracks: !hasTracks(record) },
-    };
-    const previousRecord = recordsByKey.get(storageKey);
-    const storedRecord = await writeRouteRecord(keyValueStore, newRecord, previousRecord);
-    indexRecord(storageKey, storedRecord);
-    return storedRecord;
-  }
+  const writeRecord = async (record, options) => (await writeRecords([record], options))[0];
+  const storeUnsavedRecords = () => storeRecords(index.listUnsavedRecords());
 
   const transaction = {
-    listRecords,
+    getRecord: index.getRecord,
+    listRecords: index.listRecords,
+    listDirtyRecords: index.listDirtyRecords,
     writeRecord,
-    readEncodedTrack: tracks.readEncodedTrack,
-
-    /** The track is removed again unless a record references it when the operation ends. */
-    writeEncodedTrack(trackId, encodedTrack) {
-      orphanCandidateIds.add(trackId);
-      hasUnpublishedChanges = true;
-      return tracks.writeEncodedTrack(trackId, encodedTrack);
-    },
+    writeRecords,
+    readEncodedTrack: trackStorage.readEncodedTrack,
+    writeEncodedTrack: tracks.writeEncodedTrack,
 
     /** Removes `record` from this device, leaving no tombstone. */
     async removeRecord({ local: { storageKey } }) {
       await keyValueStore.multiRemove([storageKey]);
-      indexRecord(storageKey, null);
+      setRecord(storageKey, null);
     },
 
-    /** Recomputes the records whose tracks have arrived since they were written. */
-    async refreshRecords() {
-      for (const record of listRecords()) {
-        if (record.local.isAwaitingTracks && hasTracks(record)) await writeRecord(record);
-      }
+    /** Recomputes the records that `trackId`, which has just been stored, completes. */
+    async refreshTrackRecords(trackId) {
+      const isCompleted = (record) => record.local.isAwaitingTracks && tracks.hasTracks(record);
+      await writeRecords(index.listTrackRecords(trackId).filter(isCompleted));
     },
+
+    /** Takes results of computeRecord. If they cannot be stored, the next launch computes them. */
+    cacheComputedRecords: (records) =>
+      storeRecords(records).catch(() => {
+        for (const record of records) setRecord(record.local.storageKey, record);
+      }),
+
+    /** Returns the key of a corrupt value that `record` restores, if there is one. */
+    findCorruptKey: (record) =>
+      recordStorage.findCorruptKey(keyValueStore, store.get(unreadableKeysAtom), record),
   };
-
-  async function removeOrphanTracks() {
-    const trackIds = [...orphanCandidateIds].filter((trackId) => !referenceCounts.get(trackId));
-    orphanCandidateIds.clear();
-    // An unreadable record may reference any track.
-    if (store.get(unreadableRouteCountAtom) > 0) return;
-    for (const trackId of trackIds) {
-      referenceCounts.delete(trackId);
-      // A failed removal is repeated at the next launch.
-      await tracks.removeTrack(trackId).catch(noop);
-    }
-  }
 
   /** Runs `operation(transaction)` alone, then publishes its writes. There is no rollback. */
   const runExclusive = (operation) =>
@@ -144,33 +148,68 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
       try {
         return await operation(transaction);
       } finally {
-        if (hasUnpublishedChanges) store.set(recordsAtom, listRecords());
-        hasUnpublishedChanges = false;
-        await removeOrphanTracks();
+        await tracks.removeOrphanTracks();
+        await storeUnsavedRecords().catch(noop);
+        index.publishChanges();
       }
     });
 
+  const reportUnreadableKeys = (newKeys) =>
+    newKeys.length > 0 && store.set(unreadableKeysAtom, (keys) => [...keys, ...newKeys]);
+
   async function loadPage(keys) {
-    const { records, unreadableCount } = await readRouteRecords(keyValueStore, keys);
-    for (const record of records) indexRecord(record.local.storageKey, record);
-    store.set(unreadableRouteCountAtom, (count) => count + unreadableCount);
+    const { records, unreadableKeys } = await recordStorage.readRecords(keyValueStore, keys);
+    reportUnreadableKeys(unreadableKeys);
+    for (const record of records) {
+      const { storageKey, ownerId } = record.local;
+      // A record that was unreadable at an earlier launch may have been pulled under a second key.
+      const loadedRecord = index.getRecord(ownerId, record.id);
+      if (!loadedRecord) {
+        index.setRecord(storageKey, record);
+        continue;
+      }
+      await mergeIntoRecord(transaction, loadedRecord, record)
+        .then(() => transaction.removeRecord(record))
+        .catch(() => reportUnreadableKeys([storageKey]));
+    }
   }
 
-  /** Reads every record, newest first, and calls `onFirstPage` once FIRST_PAGE_SIZE are published. */
+  /** Reads every record, and calls `onFirstPage` once the newest FIRST_PAGE_SIZE are published. */
   const load = (onFirstPage) =>
     runExclusive(async () => {
       const allKeys = await keyValueStore.getAllKeys();
-      const routeKeys = selectRouteKeys(allKeys);
+      const recordKeys = recordStorage
+        .selectRecordKeys(allKeys)
+        .filter((key) => !index.getRecordByKey(key));
       tracks.indexKeys(allKeys);
-      store.set(unreadableRouteCountAtom, 0);
-      await loadPage(routeKeys.slice(0, FIRST_PAGE_SIZE));
-      store.set(recordsAtom, listRecords());
+      store.set(unreadableKeysAtom, []);
+      await loadPage(recordKeys.slice(0, FIRST_PAGE_SIZE));
+      index.publishChanges();
       onFirstPage();
-      for (const keys of chunk(routeKeys.slice(FIRST_PAGE_SIZE), PAGE_SIZE)) await loadPage(keys);
-      for (const trackId of tracks.listTrackIds()) orphanCandidateIds.add(trackId);
-      // A full store must not prevent the launch.
-      await transaction.refreshRecords().catch(noop);
+      for (const keys of chunk(recordKeys.slice(FIRST_PAGE_SIZE), PAGE_SIZE)) await loadPage(keys);
+      tracks.markOrphanCandidates(trackStorage.listTrackIds());
     });
 
-  return { load, runExclusive, loadTracks, requireTracks, hasTracks, hasTrack: tracks.hasTrack };
+  return {
+    load,
+    runExclusive,
+    computeRecord,
+    listRecordsWithoutTracks: index.listRecordsWithoutTracks,
+    loadTracks: tracks.loadTracks,
+    requireTracks: tracks.requireTracks,
+    hasTracks: tracks.hasTracks,
+    hasTrack: trackStorage.hasTrack,
+
+    /** Stores the records of unsavedRecordsAtom. Throws AppError STORAGE_WRITE_FAILED. */
+    async flushRecords() {
+      if (index.listUnsavedRecords().length > 0) await runExclusive(storeUnsavedRecords);
+    },
+
+    /** Removes the unreadable records, and with them the tracks that no other record references. */
+    removeUnreadableRecords: () =>
+      runExclusive(async () => {
+        await keyValueStore.multiRemove(store.get(unreadableKeysAtom));
+        store.set(unreadableKeysAtom, []);
+      }),
+  };
 }

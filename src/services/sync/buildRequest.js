@@ -1,6 +1,6 @@
-import { difference, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
-import { getTrackIds } from '../../../core/route/routeRecord.js';
+import { listUnsyncedTrackIds } from './transfers.js';
 import { PROTOCOL_VERSION } from '../../../core/sync/protocol.js';
 import { omitLocalFields } from '../../../core/sync/recordSchema.js';
 
@@ -10,7 +10,7 @@ const MAX_PUSH_LENGTH = 500000;
 /** Returns the readable tracks of `record` that the server is not known to hold. */
 async function readUnsyncedTracks(transaction, record) {
   const tracks = [];
-  for (const id of difference(getTrackIds(record), record.local.syncedTrackIds ?? [])) {
+  for (const id of listUnsyncedTrackIds(record)) {
     const data = await transaction.readEncodedTrack(id).catch(() => null);
     if (data !== null) tracks.push({ id, data });
   }
@@ -18,11 +18,12 @@ async function readUnsyncedTracks(transaction, record) {
 }
 
 /** Returns { request, transfers }: a request for the leading `candidates` that fit one call. */
-export async function buildRequest(transaction, { userId, cursor }, candidates) {
+export async function buildRequest(transaction, { userId, cursor, historyId }, candidates) {
   const request = {
     protocolVersion: PROTOCOL_VERSION,
     userId,
     cursor,
+    historyId,
     records: [],
     tracks: [],
     requestedTrackIds: [],

@@ -1,7 +1,6 @@
 import { noop } from 'es-toolkit';
 
 import { createConflictResolver } from './createConflictResolver.js';
-import { createDeviceRegistry } from './createDeviceRegistry.js';
 import {
   previewSignIn,
   releaseRoutes,
@@ -16,7 +15,6 @@ import { removeCheckpoint } from '../../storage/syncStorage.js';
 /** Keeps one sync session while a user is signed in and cloud sync is on. See docs/sync.md. */
 export function createSyncEngine(services) {
   const { store, auth, database, keyValueStore, routes } = services;
-  const devices = createDeviceRegistry(services);
   let session = null;
   let unsubscribe = noop;
 
@@ -32,7 +30,7 @@ export function createSyncEngine(services) {
     const userId = store.get(syncAccountAtom)?.userId;
     if (!userId) return;
     const onAccountDeleted = () => releaseDeletedAccount(userId);
-    session = startSyncSession(services, { userId, devices, onAccountDeleted });
+    session = startSyncSession(services, { userId, onAccountDeleted });
   }
 
   /** Makes the routes of the deleted account `userId` unowned, and signs that user out. */
@@ -54,17 +52,13 @@ export function createSyncEngine(services) {
 
   return {
     ...createConflictResolver(services),
-    devices,
     syncNow,
     releaseDeletedAccount,
     previewSignIn: (userId) => previewSignIn(services, userId),
 
     async start() {
       await resumeReleases(services).catch(noop);
-      unsubscribe = store.sub(syncAccountAtom, () => {
-        devices.requireReport();
-        restartSession();
-      });
+      unsubscribe = store.sub(syncAccountAtom, restartSession);
       restartSession();
     },
 
@@ -77,9 +71,7 @@ export function createSyncEngine(services) {
     async detachAccount({ removeRoutes }) {
       closeSession();
       const userId = getUserId();
-      if (!userId) return;
-      if (removeRoutes) await removeSyncedRoutes(services, userId);
-      await devices.unregisterDevice(userId);
+      if (userId && removeRoutes) await removeSyncedRoutes(services, userId);
     },
 
     /** Pushes a rejected route once more. */

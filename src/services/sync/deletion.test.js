@@ -27,7 +27,7 @@ test('a tombstone holds no route data', async () => {
   await deviceA.deleteRoute(routeId);
   expect(await expectConvergence()).toEqual(NO_ROUTES);
   const fields = Object.keys(store.listRecords()[0]).sort();
-  expect(fields).toEqual(['deletedAt', 'id', 'revisionIds', 'updatedAt']);
+  expect(fields).toEqual(['deletedAt', 'id', 'revisionIds', 'type', 'updatedAt']);
 });
 
 test('a deletion wins with a clock a day behind, and the concurrent edit is a copy', async () => {

@@ -2,52 +2,30 @@
 
 import { deriveId } from '../../../core/sync/hashText.js';
 import { isOwnableBy, isSyncable } from '../../../core/sync/localFlags.js';
-import { mergeRouteRecords } from '../../../core/sync/mergeRouteRecords.js';
-import { recordsAtom } from '../../state/atoms.js';
+import { remapRecordIds } from '../../../core/sync/recordTypes.js';
+import { EMPTY_UPLOAD_RESULT } from '../../../core/timetable/uploadResult.js';
+import { storedRecordsAtoms } from '../../state/atoms.js';
 import { ownerIdsAtom } from '../../state/selectors.js';
 import { readCheckpoint, updateCheckpoint } from '../../storage/syncStorage.js';
+import { moveRecord } from '../routes/moveRecord.js';
 
 export const selectOwnedRecords = (records, userId) =>
   records.filter((record) => record.local.ownerId === userId);
 
-export const mapOwnedRecords = (records, userId) =>
-  new Map(selectOwnedRecords(records, userId).map((record) => [record.id, record]));
-
 /** Returns how many routes signing in as `userId` would add to that account, and would hide. */
 export function previewSignIn({ store }, userId) {
-  const routes = store.get(recordsAtom).filter((record) => record.deletedAt === null);
+  const routes = store.get(storedRecordsAtoms.ROUTE).filter((record) => record.deletedAt === null);
   return {
     joiningCount: selectOwnedRecords(routes, null).length,
     hiddenCount: routes.filter((route) => !isOwnableBy(route, userId)).length,
   };
 }
 
-/** Merges `record` into the owned record with its id, which another device released and pushed. */
-async function mergeIntoOwnedRecord(transaction, ownedRecordsById, record) {
-  const { local, ...ownedRecord } = ownedRecordsById.get(record.id);
-  const { record: mergedRecord, conflictCopy } = mergeRouteRecords(ownedRecord, record);
-  if (conflictCopy && !ownedRecordsById.has(conflictCopy.id)) {
-    await transaction.writeRecord({
-      ...conflictCopy,
-      local: { ownerId: local.ownerId, isDirty: true },
-    });
-  }
-  await transaction.writeRecord({ ...mergedRecord, local: { ...local, isDirty: true } });
-  await transaction.removeRecord(record);
-}
-
 /** Makes `userId` the owner of every unowned record that can sync. */
 export async function claimRoutes(transaction, userId) {
-  const records = transaction.listRecords();
-  const unownedRecords = selectOwnedRecords(records, null).filter(isSyncable);
-  if (unownedRecords.length === 0) return;
-  const ownedRecordsById = mapOwnedRecords(records, userId);
-  for (const record of unownedRecords) {
-    if (ownedRecordsById.has(record.id)) {
-      await mergeIntoOwnedRecord(transaction, ownedRecordsById, record);
-    } else {
-      await transaction.writeRecord({ ...record, local: { ...record.local, ownerId: userId } });
-    }
+  for (const record of selectOwnedRecords(transaction.listDirtyRecords(), null)) {
+    const local = { ...record.local, ownerId: userId };
+    await moveRecord(transaction, record, { ...record, local });
   }
 }
 
@@ -64,16 +42,14 @@ export function removeSyncedRoutes({ database, keyValueStore }, userId) {
 
 /** Every device derives the same new ids, so their copies merge again in a later account. */
 function createReleasedRecord(record, userId, hasTrack) {
-  const local = { storageKey: record.local.storageKey, ownerId: null, isDirty: true };
+  const local = { ownerId: null, isDirty: true };
   if (!isSyncable(record)) return { ...record, local };
-  const releasedRecord = { ...record, id: deriveId(userId, record.id), local };
-  if (record.deletedAt !== null) return releasedRecord;
+  const releasedRecord = { ...remapRecordIds(record, (id) => deriveId(userId, id)), local };
+  if (record.type !== 'ROUTE' || record.deletedAt !== null) return releasedRecord;
   return {
     ...releasedRecord,
-    conflictOfRouteId: record.conflictOfRouteId && deriveId(userId, record.conflictOfRouteId),
+    ...EMPTY_UPLOAD_RESULT,
     snappedTrackId: hasTrack(record.snappedTrackId) ? record.snappedTrackId : null,
-    remoteId: null,
-    uploadedContentHash: null,
   };
 }
 
@@ -86,7 +62,8 @@ export function releaseRoutes({ database, keyValueStore }, userId) {
       if (record.rawTrackId && !database.hasTrack(record.rawTrackId)) {
         await transaction.removeRecord(record);
       } else {
-        await transaction.writeRecord(createReleasedRecord(record, userId, database.hasTrack));
+        const releasedRecord = createReleasedRecord(record, userId, database.hasTrack);
+        await moveRecord(transaction, record, releasedRecord);
       }
     }
   });

@@ -1,70 +1,92 @@
-import { applyRecords } from './applyRecords.js';
+import { difference } from 'es-toolkit';
+
 import { buildRequest } from './buildRequest.js';
-import { listTransfers, selectTransfers } from './listTransfers.js';
-import { rewindForServerReset, rewindForUnreadableRecords } from './rewindCursor.js';
+import { markUnconfirmedRecords, rewindForUnreadableRecords } from './recovery.js';
 import { claimRoutes } from './routeOwnership.js';
 import { sendRequest } from './sendRequest.js';
-import { storeTracks } from './storeTracks.js';
-import { getTrackIds } from '../../../core/route/routeRecord.js';
-import { recordsAtom } from '../../state/atoms.js';
+import { storeResponse } from './storeResponse.js';
+import { listTransfers } from './transfers.js';
+import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
 import { updateCheckpoint } from '../../storage/syncStorage.js';
 
-function updateAnsweredTrackIds(answeredTrackIds, { tracks, records, results }) {
-  for (const { id } of tracks) answeredTrackIds.add(id);
+const INITIAL_RUN = {
+  hasPulledAll: false,
+  // The number of records that are left to pull.
+  remainingCount: 0,
+  // The tracks that the server lacks, and the records that do not fit the account.
+  absentTrackIds: new Set(),
+  refusedIds: new Set(),
+};
+
+/** Returns the state of `run` after `response`. */
+function advanceRun(run, { tracks, records, results, hasMore, remainingCount }) {
+  const listIds = (items) => items.map(({ id }) => id);
+  const absentTracks = tracks.filter(({ data }) => data === null);
+  const refusals = results.filter(({ status }) => status === 'ACCOUNT_FULL');
   // A conflict copy can bring back a track that was deleted with its original.
-  const returnedRecords = [...records, ...results.map(({ record }) => record ?? {})];
-  for (const trackId of returnedRecords.flatMap(getTrackIds)) answeredTrackIds.delete(trackId);
+  const returnedRecords = [...records, ...results.flatMap(({ record }) => record ?? [])];
+  const absentTrackIds = difference(
+    [...run.absentTrackIds, ...listIds(absentTracks)],
+    returnedRecords.flatMap(getRecordTrackIds)
+  );
+  return {
+    hasPulledAll: !hasMore,
+    remainingCount,
+    absentTrackIds: new Set(absentTrackIds),
+    refusedIds: new Set([...run.refusedIds, ...listIds(refusals)]),
+  };
 }
 
-/** Makes one syncRoutes call and applies its response. Returns the count of records left to pull. */
-async function exchangePage(services, context, run) {
-  const { request, transfers } = await context.runExclusive(async (transaction, checkpoint) => {
-    await claimRoutes(transaction, context.userId);
-    context.cursor = await rewindForUnreadableRecords(services, context.userId, checkpoint);
-    const candidates = listTransfers(services, transaction.listRecords(), context.userId, run);
-    return buildRequest(transaction, context, selectTransfers(candidates, context, run));
+/** Makes one syncRoutes call, stores its response and returns the next state of `run`. */
+async function exchangePage(services, session, run) {
+  const { userId, timeouts } = session;
+  await session.runExclusive((transaction) => claimRoutes(transaction, userId));
+  const { request, transfers } = await session.runExclusive((transaction, checkpoint) => {
+    const candidates = timeouts.selectTransfers(
+      listTransfers(services, userId, run),
+      run.hasPulledAll
+    );
+    return buildRequest(transaction, { ...checkpoint, userId }, candidates);
   });
-  const response = await sendRequest(services, context, { request, transfers });
-  updateAnsweredTrackIds(run.answeredTrackIds, response);
-  await storeTracks(context, response.tracks);
-  await applyRecords(services, context, { response, transfers });
-  run.hasChanges ||= response.cursor !== request.cursor;
-  run.hasPulledAll = !response.hasMore;
-  return response.remainingCount;
+  const response = await sendRequest(services, timeouts, { request, transfers });
+  await storeResponse(services, session, { response, transfers });
+  return advanceRun(run, response);
 }
 
-/** Calls syncRoutes until nothing is left to push, pull or download. Returns the end time. */
-export async function runSync(services, context, devices) {
-  const { store, clock, keyValueStore } = services;
-  const run = { answeredTrackIds: new Set(), hasPulledAll: false, hasChanges: false };
-  const transferredRouteIds = new Set();
+/**
+ * Calls syncRoutes until nothing is left to push, pull or download.
+ * Returns { cursor, lastSyncedAt, isAccountFull }.
+ */
+export async function runSync(services, session, { isFirstRun }) {
+  const { clock, keyValueStore } = services;
+  const transferIds = new Set();
 
-  function countTransfers() {
-    const transfers = listTransfers(services, store.get(recordsAtom), context.userId, run);
-    for (const { record } of transfers) transferredRouteIds.add(record.id);
+  function countTransfers(run) {
+    const transfers = listTransfers(services, session.userId, run);
+    for (const { record } of transfers) transferIds.add(record.id);
     return transfers.length;
   }
 
-  countTransfers();
-  for (;;) {
-    context.isPullRequested = false;
-    context.notifiedSequence = 0;
-    const remainingCount = await exchangePage(services, context, run).catch(async (error) => {
-      if (error.code !== 'CURSOR_AHEAD') throw error;
-      await rewindForServerReset(services, context);
-      return 1;
+  if (isFirstRun) {
+    await session.runExclusive(async (transaction, { historyId }) => {
+      await rewindForUnreadableRecords(services);
+      await markUnconfirmedRecords(transaction, session.userId, historyId);
     });
-    const transferCount = countTransfers();
-    if (transferCount + remainingCount === 0 && !context.isPullRequested) break;
-    const doneCount = transferredRouteIds.size - transferCount;
-    const totalCount = transferredRouteIds.size + remainingCount;
-    context.updateActivity({ progress: { doneCount, totalCount }, error: null });
   }
 
-  return context.runExclusive(async (_, checkpoint) => {
+  let run = INITIAL_RUN;
+  countTransfers(run);
+  for (;;) {
+    run = await exchangePage(services, session, run);
+    const transferCount = countTransfers(run);
+    if (transferCount + run.remainingCount === 0) break;
+    const totalCount = transferIds.size + run.remainingCount;
+    session.reportProgress({ doneCount: transferIds.size - transferCount, totalCount });
+  }
+
+  return session.runExclusive(async (_transaction, { cursor }) => {
     const lastSyncedAt = clock.now();
-    const reportedAt = devices.reportDevice(context.userId, checkpoint.reportedAt, run.hasChanges);
-    await updateCheckpoint(keyValueStore, context.userId, { lastSyncedAt, reportedAt });
-    return lastSyncedAt;
+    await updateCheckpoint(keyValueStore, session.userId, { lastSyncedAt });
+    return { cursor, lastSyncedAt, isAccountFull: run.refusedIds.size > 0 };
   });
 }

@@ -1,49 +1,61 @@
 import { noop } from 'es-toolkit';
 
 import { runSync } from './runSync.js';
+import { getTimerTime, INITIAL_SESSION_STATE, reduceSessionState } from './sessionState.js';
+import { createTimeoutTracker } from './transfers.js';
 import { watchTriggers } from './watchTriggers.js';
 import { AppError } from '../../../core/AppError.js';
+import { HOUR_MS } from '../../../core/units.js';
 import { isOnlineAtom } from '../../state/atoms.js';
 import { IDLE_SYNC_ACTIVITY, syncActivityAtom } from '../../state/syncAtoms.js';
 import { readCheckpoint } from '../../storage/syncStorage.js';
 
 const MIN_BACKOFF_MS = 2000;
 const MAX_BACKOFF_MS = 300000;
+const FULL_ACCOUNT_RETRY_DELAY_MS = HOUR_MS;
 
 /** `jitter` is in [0, 1). */
-function computeBackoffMs(failureCount, jitter) {
+function computeBackoffMs(error, failureCount, jitter) {
+  if (error.code === 'APP_TOO_OLD') return Infinity;
   const ceilingMs = Math.min(MAX_BACKOFF_MS, MIN_BACKOFF_MS * 2 ** failureCount);
   return (ceilingMs * (1 + jitter)) / 2;
 }
 
 /** Schedules the sync runs of `userId`, one at a time, until `close` is called. */
-export function startSyncSession(services, { userId, devices, onAccountDeleted }) {
+export function startSyncSession(services, { userId, onAccountDeleted }) {
   const { store, clock, database, keyValueStore, sampleJitter = Math.random } = services;
-  let isClosed = false;
-  let currentRun = null;
-  let failureCount = 0;
-  let timer = null;
+  let state = INITIAL_SESSION_STATE;
+  let pendingRuns = null;
+  let cancelTimer = noop;
 
-  function updateActivity(changes) {
-    if (!isClosed) store.set(syncActivityAtom, (activity) => ({ ...activity, ...changes }));
+  function dispatchEvent(type, fields) {
+    const previousTimerTime = getTimerTime(state);
+    state = reduceSessionState(state, { type, now: clock.now(), ...fields });
+    const timerTime = getTimerTime(state);
+    if (timerTime === previousTimerTime) return;
+    cancelTimer();
+    if (timerTime === Infinity) return;
+    const handleTimer = () => (store.get(isOnlineAtom) ? runNow() : dispatchEvent('RUN_SKIPPED'));
+    cancelTimer = clock.schedule(handleTimer, Math.max(0, timerTime - clock.now()));
   }
 
-  /** The state that the phases of a run share. */
-  const context = {
+  const isClosed = () => state.status === 'CLOSED';
+
+  function updateActivity(changes) {
+    if (!isClosed()) store.set(syncActivityAtom, (activity) => ({ ...activity, ...changes }));
+  }
+
+  /** What a run may use of its session. */
+  const session = {
     userId,
-    updateActivity,
-    // The last stored cursor, and the last changeSequence that the listener reported.
-    cursor: 0,
-    notifiedSequence: 0,
-    isPullRequested: false,
-    // Maps a route id to the number of timed-out calls that carried it.
-    timeoutCounts: new Map(),
+    timeouts: createTimeoutTracker(),
+    reportProgress: (progress) => updateActivity({ progress, error: null }),
 
     /** database.runExclusive for `operation(transaction, checkpoint)`, if the session is open. */
     runExclusive: (operation) =>
       database.runExclusive(async (transaction) => {
         const checkpoint = await readCheckpoint(keyValueStore, userId);
-        if (isClosed) throw new AppError('SYNC_CANCELLED', `The session of ${userId} is closed`);
+        if (isClosed()) throw new AppError('SYNC_CANCELLED', `The session of ${userId} is closed`);
         if (checkpoint.isAccountDeleted) {
           throw new AppError('ACCOUNT_DELETED', `The account ${userId} has been deleted`);
         }
@@ -51,57 +63,42 @@ export function startSyncSession(services, { userId, devices, onAccountDeleted }
       }),
   };
 
-  function cancelTimer() {
-    timer?.cancel();
-    timer = null;
-  }
-
-  /** Starts a run after `delayMs` if the device is online, unless one is due sooner. */
-  function scheduleRun(delayMs) {
-    const dueTime = clock.now() + delayMs;
-    if (isClosed || timer?.dueTime <= dueTime) return;
-    cancelTimer();
-    const handleTimer = () => (store.get(isOnlineAtom) ? runNow() : cancelTimer());
-    timer = { dueTime, cancel: clock.schedule(handleTimer, delayMs) };
+  function handleSuccess({ cursor, lastSyncedAt, isAccountFull }) {
+    if (isClosed()) return;
+    dispatchEvent('RUN_SUCCEEDED', { cursor });
+    const error = isAccountFull ? new AppError('ACCOUNT_FULL', `Account ${userId} is full`) : null;
+    updateActivity({ lastSyncedAt, error });
+    triggers.checkTriggers(isAccountFull ? FULL_ACCOUNT_RETRY_DELAY_MS : undefined);
   }
 
   async function handleFailure(error) {
-    if (isClosed) return;
+    if (isClosed()) return;
     if (!(error instanceof AppError)) console.error(error);
     if (error.code === 'ACCOUNT_DELETED') await onAccountDeleted().catch(noop);
+    const backoffMs = computeBackoffMs(error, state.failureCount, sampleJitter());
+    dispatchEvent('RUN_FAILED', { retryTime: clock.now() + backoffMs });
     updateActivity({ error });
-    if (error.code !== 'APP_TOO_OLD') {
-      scheduleRun(computeBackoffMs(failureCount, sampleJitter()));
-    }
-    failureCount++;
   }
 
-  async function executeRun() {
+  async function executeRuns() {
     updateActivity({ isSyncing: true });
-    try {
-      const lastSyncedAt = await runSync(services, context, devices);
-      failureCount = 0;
-      updateActivity({ lastSyncedAt, error: null });
-    } catch (error) {
-      await handleFailure(error);
-    }
-    currentRun = null;
+    do {
+      dispatchEvent('RUN_STARTED');
+      const options = { isFirstRun: state.cursor === 0 };
+      await runSync(services, session, options).then(handleSuccess, handleFailure);
+    } while (state.dueTime === -Infinity);
+    pendingRuns = null;
     updateActivity({ isSyncing: false, progress: null });
-    if (failureCount === 0 && !isClosed) triggers.checkTriggers();
   }
 
+  /** Resolves after a run that starts at or after this call, or after a run that fails. */
   function runNow() {
-    cancelTimer();
-    context.isPullRequested = true;
-    currentRun ??= executeRun();
-    return currentRun;
+    if (pendingRuns) dispatchEvent('RUN_REQUESTED', { dueTime: -Infinity });
+    pendingRuns ??= executeRuns();
+    return pendingRuns;
   }
 
-  const triggers = watchTriggers(services, context, {
-    scheduleRun,
-    isRunning: () => currentRun !== null,
-    isBackingOff: () => failureCount > 0,
-  });
+  const triggers = watchTriggers(services, userId, dispatchEvent);
   readCheckpoint(keyValueStore, userId).then(({ lastSyncedAt }) =>
     updateActivity({ lastSyncedAt })
   );
@@ -110,8 +107,7 @@ export function startSyncSession(services, { userId, devices, onAccountDeleted }
     runNow,
     close() {
       updateActivity(IDLE_SYNC_ACTIVITY);
-      isClosed = true;
-      cancelTimer();
+      dispatchEvent('CLOSED');
       triggers.stop();
     },
   };

@@ -1,26 +1,30 @@
-import { isForegroundAtom, isOnlineAtom } from '../../state/atoms.js';
+import { dirtyRecordsAtom, isForegroundAtom, isOnlineAtom } from '../../state/atoms.js';
 import { invalidatedTrackCountAtom, waitingChangeCountAtom } from '../../state/syncAtoms.js';
 
 const DEBOUNCE_MS = 300;
 const LISTENER_RETRY_DELAY_MS = 30000;
 
-/** Schedules a run now, on foreground, on reconnect, and after each local or remote change. */
-export function watchTriggers({ store, cloudStore }, context, scheduler) {
-  const { scheduleRun, isRunning, isBackingOff } = scheduler;
+/**
+ * Requests a run now, on foreground, on reconnect, and after each local or remote change.
+ * `dispatchEvent(type, fields)` takes the events of sessionState.js.
+ */
+export function watchTriggers({ store, clock, cloudStore }, userId, dispatchEvent) {
   let stopListener = null;
+  let lastSequence = 0;
 
-  function checkChanges() {
-    // A run in progress handles new changes itself.
-    if (isRunning()) return;
-    if (context.isPullRequested || context.notifiedSequence > context.cursor) scheduleRun(0);
-    else if (store.get(waitingChangeCountAtom) > 0) scheduleRun(DEBOUNCE_MS);
+  const requestRun = (delayMs = 0) =>
+    dispatchEvent('RUN_REQUESTED', { dueTime: clock.now() + delayMs });
+
+  function checkRecords(delayMs = DEBOUNCE_MS) {
+    if (store.get(waitingChangeCountAtom) === 0) return;
+    dispatchEvent('RECORDS_CHANGED', { dueTime: clock.now() + delayMs });
   }
 
   function handleChangeSequence(changeSequence) {
-    // The sequence returns to 0 when the account's data is deleted.
-    if (changeSequence === 0 && context.cursor > 0) context.isPullRequested = true;
-    context.notifiedSequence = changeSequence;
-    checkChanges();
+    // The sequence falls when the account is deleted, or the database is restored.
+    if (changeSequence < lastSequence) requestRun();
+    lastSequence = changeSequence;
+    dispatchEvent('SEQUENCE_NOTIFIED', { changeSequence });
   }
 
   function detachListener() {
@@ -31,12 +35,11 @@ export function watchTriggers({ store, cloudStore }, context, scheduler) {
   // Firestore ends a listener after an error. The end of the next run restarts it.
   function handleListenerError() {
     detachListener();
-    scheduleRun(LISTENER_RETRY_DELAY_MS);
+    requestRun(LISTENER_RETRY_DELAY_MS);
   }
 
   function updateListener() {
     if (!store.get(isForegroundAtom) || !store.get(isOnlineAtom)) return detachListener();
-    const { userId } = context;
     stopListener ??= cloudStore.watchChangeSequence(
       userId,
       handleChangeSequence,
@@ -46,12 +49,12 @@ export function watchTriggers({ store, cloudStore }, context, scheduler) {
 
   function handleAvailability(isAvailable) {
     updateListener();
-    if (isAvailable) scheduleRun(0);
+    if (isAvailable) requestRun();
   }
 
   const unsubscribers = [
-    store.sub(waitingChangeCountAtom, () => isBackingOff() || checkChanges()),
-    store.sub(invalidatedTrackCountAtom, () => scheduleRun(0)),
+    store.sub(dirtyRecordsAtom, checkRecords),
+    store.sub(invalidatedTrackCountAtom, requestRun),
     ...[isForegroundAtom, isOnlineAtom].map((conditionAtom) =>
       store.sub(conditionAtom, () => handleAvailability(store.get(conditionAtom)))
     ),
@@ -59,10 +62,10 @@ export function watchTriggers({ store, cloudStore }, context, scheduler) {
   handleAvailability(true);
 
   return {
-    /** Restarts a failed listener, and schedules what changed during the end of a run. */
-    checkTriggers() {
+    /** Restarts a failed listener, and requests a run in `delayMs` if a change still waits. */
+    checkTriggers(delayMs) {
       updateListener();
-      checkChanges();
+      checkRecords(delayMs);
     },
 
     stop() {

@@ -5,7 +5,7 @@ import { computeContentHash } from '../../../core/sync/computeContentHash.js';
 import { omitLocalFields } from '../../../core/sync/recordSchema.js';
 import { MINUTE_MS } from '../../../core/units.js';
 import { timetableLinkAtom, unconfirmedRouteIdsAtom } from '../../state/accountAtoms.js';
-import { routesAtom } from '../../state/selectors.js';
+import { hasTracksAtom, routesAtom } from '../../state/selectors.js';
 import { claimRoutes } from '../sync/routeOwnership.js';
 
 const BACKOFF_MINUTES = [1, 5, 30, 120];
@@ -26,9 +26,8 @@ function getRetryDelayMs(error, attempts) {
 
 /** The job kind that sends each finished route to the linked timetable account. */
 export function createUploadJobKind({ store, database, routes, sync, timetable, callFunction }) {
-  // A record does not change when its tracks arrive, but this count does.
   const incompleteRouteCountAtom = atom(
-    (get) => get(routesAtom).filter((route) => !database.hasTracks(route)).length
+    (get) => get(routesAtom).filter((route) => !get(hasTracksAtom)(route)).length
   );
 
   function getInputKey(route) {
@@ -63,7 +62,12 @@ export function createUploadJobKind({ store, database, routes, sync, timetable, 
     const uploadedContentHash = computeContentHash(route);
     await routes.updateRoute(route.id, (latestRoute) =>
       latestRoute.local.ownerId === userId
-        ? { ...latestRoute, remoteId, uploadedContentHash }
+        ? {
+            ...latestRoute,
+            remoteId,
+            uploadedContentHash,
+            uploadedVersion: latestRoute.uploadedVersion + 1,
+          }
         : latestRoute
     );
     await timetable.setUploadUnconfirmed(route.id, false);

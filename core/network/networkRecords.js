@@ -1,0 +1,73 @@
+// What users decide about the network. Ids are deterministic, so two devices can create one record.
+import * as v from 'valibot';
+
+import { MAX_NOTES_LENGTH, MAX_STOP_NAME_LENGTH } from '../limits.js';
+import { declareFields, declareNullable } from '../records/declareFields.js';
+import {
+  createListSchema,
+  createTextSchema,
+  headingSchema,
+  idSchema,
+  latSchema,
+  lonSchema,
+  positionSchema,
+  timeSchema,
+} from '../schemas.js';
+
+export const AGENCY_ID = 'agency';
+export const MAX_AGENCY_NAME_LENGTH = 100;
+// After percent-encoding.
+const MAX_AGENCY_URL_LENGTH = 10000;
+const MAX_STOP_CODE_LENGTH = 50;
+const MAX_LINE_KEY_LENGTH = 300;
+const MAX_MAP_LENGTH = 2000;
+
+const nameSchema = v.pipe(createTextSchema(MAX_STOP_NAME_LENGTH), v.nonEmpty());
+const serviceDaysSchema = createListSchema(
+  v.picklist(['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday']),
+  7
+);
+
+const declareMap = (schema, options) => ({
+  kind: 'MAP',
+  schema,
+  maxLength: MAX_MAP_LENGTH,
+  ...options,
+});
+
+export const SHARED_STOP_FIELDS = declareFields({
+  authored: {
+    lat: { ...declareNullable(latSchema, 'anchor'), isAutomatic: true },
+    lon: declareNullable(lonSchema, 'anchor'),
+    headingDeg: declareNullable(headingSchema, 'anchor'),
+    manualName: declareNullable(nameSchema),
+    manualPosition: declareNullable(positionSchema),
+    code: { schema: createTextSchema(MAX_STOP_CODE_LENGTH), default: '' },
+    notes: { schema: createTextSchema(MAX_NOTES_LENGTH), default: '' },
+    visitOverrides: declareMap(v.picklist(['IN', 'OUT'])),
+    mergedIntoId: declareNullable(idSchema),
+  },
+});
+
+export const LINE_FIELDS = declareFields({
+  authored: {
+    lineKey: declareNullable(createTextSchema(MAX_LINE_KEY_LENGTH)),
+    color: declareNullable(createTextSchema(20)),
+    headsigns: declareMap(nameSchema),
+    services: declareMap(v.strictObject({ serviceDays: serviceDaysSchema })),
+    runOverrides: declareMap(v.picklist(['BRANCH', 'EXCLUDED']), {
+      remapKey: (routeId, mapRouteId) => mapRouteId(routeId),
+    }),
+    removedStops: declareMap(v.literal(true)),
+  },
+});
+
+export const AGENCY_FIELDS = declareFields({
+  authored: {
+    agencyName: { schema: createTextSchema(MAX_AGENCY_NAME_LENGTH), default: '' },
+    agencyUrl: { schema: createTextSchema(MAX_AGENCY_URL_LENGTH), default: '' },
+    serviceDays: { schema: serviceDaysSchema, default: [] },
+    startDate: declareNullable(timeSchema, 'period'),
+    endDate: declareNullable(timeSchema, 'period'),
+  },
+});

@@ -1,0 +1,129 @@
+import * as v from 'valibot';
+
+import { AppError } from '../../../core/AppError.js';
+import { getDeviceName } from '../../../core/sync/protocol.js';
+import { LIVE_RECORD_SCHEMAS, omitLocalFields } from '../../../core/sync/recordSchema.js';
+import { getRecordTrackIds, RECORD_TYPES } from '../../../core/sync/recordTypes.js';
+import { reviseRecord } from '../../../core/sync/reviseRecord.js';
+import {
+  createRootRecord,
+  createTombstone,
+  REVISION_ID_LENGTH,
+  startHistory,
+} from '../../../core/sync/revisions.js';
+import { encodeTrack } from '../../../core/track/trackCodec.js';
+import { canEditAtom } from '../../state/accessAtoms.js';
+import { accountAtom } from '../../state/atoms.js';
+import { visibleRecordsAtoms } from '../../state/selectors.js';
+
+const hasDeterministicIds = (type) => !RECORD_TYPES[type].createConflictCopy;
+
+export async function writeTracks(transaction, tracksById = {}) {
+  for (const [trackId, track] of Object.entries(tracksById)) {
+    await transaction.writeEncodedTrack(trackId, encodeTrack(track));
+  }
+}
+
+function validateRecord(record) {
+  const { issues } = v.safeParse(LIVE_RECORD_SCHEMAS[record.type], omitLocalFields(record));
+  if (!issues) return;
+  const field = v.getDotPath(issues[0]);
+  const message = `${field} of ${record.type} ${record.id} is invalid: ${issues[0].message}`;
+  throw new AppError('RECORD_INVALID', message, { field });
+}
+
+/** Applies local changes to records of any type, maintaining their revisions and dirty flags. */
+export function createRecordService({ store, database, clock, createId, device }) {
+  const getUserId = () => store.get(accountAtom)?.userId ?? null;
+  const createLocalFields = () => ({ ownerId: getUserId(), isDirty: true });
+
+  // The last 12 characters of a version 4 UUID are all random.
+  const createRevision = (isUndo = false) => ({
+    id: createId().slice(-REVISION_ID_LENGTH),
+    deviceName: getDeviceName(device),
+    updatedAt: clock.now(),
+    isUndo,
+  });
+
+  /** Returns `content`, such as a result of createRoute, as a record that is ready to store. */
+  const createRecord = (content) => ({
+    ...startHistory(content, createRevision()),
+    local: createLocalFields(),
+  });
+
+  /** A record with a deterministic id has its defaults until it is first edited. */
+  function getRecord(type, id) {
+    const record = store.get(visibleRecordsAtoms[type]).get(id);
+    if (record) return record;
+    if (!hasDeterministicIds(type)) {
+      throw new AppError(`${type}_NOT_FOUND`, `No visible ${type} record has id ${id}`);
+    }
+    const rootRecord = createRootRecord(RECORD_TYPES[type].declaration, type, id);
+    return { ...rootRecord, local: createLocalFields() };
+  }
+
+  function checkEditable(record) {
+    if (hasDeterministicIds(record.type) && !store.get(canEditAtom)(record)) {
+      throw new AppError('SIGN_IN_REQUIRED', `The owner of record ${record.id} is signed out`);
+    }
+    if (!getRecordTrackIds(record).every(database.hasTrack)) {
+      throw new AppError('TRACK_MISSING', `Record ${record.id} references an absent track`);
+    }
+  }
+
+  /** Returns the record to store for `update(previous)`, or `previous` if there is none. */
+  function applyUpdate(previous, update, isUndo) {
+    const content = update(previous);
+    if (content === previous) return previous;
+    const local = { ...previous.local, isDirty: true };
+    if (content === null) return { ...createTombstone(previous, createRevision()), local };
+
+    const revision = createRevision(isUndo);
+    const record = { ...reviseRecord(previous, content, revision), local };
+    const isEdited = record.revisionIds[0] === revision.id;
+    if (isEdited) checkEditable(previous);
+    if (!hasDeterministicIds(record.type)) return record;
+    if (!isEdited) return previous;
+    validateRecord(record);
+    // An edit of an unowned record starts the account's own version, which syncs.
+    return local.ownerId === getUserId() ? record : { ...record, local: createLocalFields() };
+  }
+
+  /**
+   * Applies `edits` with one write and one publication, and returns the resulting record of each.
+   * If one throws, none is stored. An edit is one of:
+   * - { type, id, update, tracksById }: stores `update(latestRecord)`, after the new tracks. It
+   *   stores nothing if `update` returns its argument, and deletes a route if it returns null.
+   * - { content, tracksById }: adds a route.
+   * `isUndo` makes the changes yield to concurrent edits. `isForced` is that of writeRecords.
+   */
+  const updateRecords = (edits, { isUndo = false, isForced = false } = {}) =>
+    database.runExclusive(async (transaction) => {
+      const changedRecords = new Map();
+      const newTracks = {};
+      const results = edits.map(({ type, id, update, content, tracksById }) => {
+        const previous = content ? null : (changedRecords.get(id) ?? getRecord(type, id));
+        const record = content ? createRecord(content) : applyUpdate(previous, update, isUndo);
+        if (record !== previous) {
+          changedRecords.set(record.id, record);
+          Object.assign(newTracks, tracksById);
+        }
+        return record;
+      });
+      await writeTracks(transaction, newTracks);
+      const records = await transaction.writeRecords([...changedRecords.values()], { isForced });
+      const recordsById = new Map(records.map((record) => [record.id, record]));
+      return results.map((record) => recordsById.get(record.id) ?? record);
+    });
+
+  return {
+    createRecord,
+    getRecord,
+    updateRecords,
+
+    async updateRecord(type, id, update, { tracksById, ...options } = {}) {
+      const [record] = await updateRecords([{ type, id, update, tracksById }], options);
+      return record;
+    },
+  };
+}

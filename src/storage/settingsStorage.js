@@ -1,0 +1,28 @@
+import { isPlainObject } from 'es-toolkit';
+import * as v from 'valibot';
+
+import { readJsonValue, writeJsonValue } from './entries.js';
+import { STORAGE_KEYS } from './storageKeys.js';
+import { RESOLUTIONS } from '../../core/route/routeFields.js';
+
+const createFlagSchema = (defaultValue) => v.fallback(v.boolean(), defaultValue);
+
+const createSettingsSchema = ({ usesMiles }) =>
+  v.looseObject({
+    defaultResolution: v.fallback(v.picklist(RESOLUTIONS), 'MEDIUM'),
+    units: v.fallback(v.picklist(['KM', 'MI']), usesMiles ? 'MI' : 'KM'),
+    snapEnabled: createFlagSchema(true),
+    cloudSync: createFlagSchema(false),
+    safetyAccepted: createFlagSchema(false),
+    usesDecimalComma: createFlagSchema(false),
+    optionalAccessRequested: createFlagSchema(false),
+  });
+
+/** Returns the settings. Each one that is absent or invalid has its default for `device`. */
+export async function readSettings(keyValueStore, device) {
+  const storedValue = await readJsonValue(keyValueStore, STORAGE_KEYS.settings);
+  return v.parse(createSettingsSchema(device), isPlainObject(storedValue) ? storedValue : {});
+}
+
+export const writeSettings = (keyValueStore, settings) =>
+  writeJsonValue(keyValueStore, STORAGE_KEYS.settings, settings);
