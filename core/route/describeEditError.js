@@ -3,7 +3,11 @@ import { describeError } from '../text/describeError.js';
 const MESSAGES = {
   STOP_NOT_FOUND: 'This stop has been deleted.',
   TRIM_RANGE_EMPTY: 'That would leave no path. Add the missing stops first.',
-  UNDO_CONFLICT: 'That can no longer be undone, because the route has changed since.',
+  UNDO_CONFLICT: 'That can no longer be undone without losing a later change.',
+  RECORD_EXISTS: 'That has already been undone on another device.',
+  CONFLICT_RESOLVED: 'This conflict has already been resolved.',
+  EDIT_CONFLICT: 'Another device has just changed this. Check it, then try again.',
 };
 
-export const describeEditError = (error) => describeError(error, MESSAGES);
+export const describeEditError = (error, messages) =>
+  describeError(error, { ...MESSAGES, ...messages });

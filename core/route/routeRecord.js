@@ -11,7 +11,7 @@ import {
   MAX_WAYPOINT_COUNT,
 } from '../limits.js';
 import { declareFields, declareNullable, MAX_MAP_KEY_LENGTH } from '../records/declareFields.js';
-import { diffFields, getAuthoredValues } from '../records/fieldPaths.js';
+import { getAuthoredValues } from '../records/fieldPaths.js';
 import {
   createListSchema,
   createTextSchema,
@@ -100,7 +100,7 @@ export const ROUTE_FIELDS = declareFields({
     utcOffsetMinutes: { schema: utcOffsetSchema, group: 'zone' },
     trimStartTime: declareNullable(timeSchema),
     trimEndTime: declareNullable(timeSchema),
-    conflictOfRouteId: declareNullable(idSchema, 'conflict'),
+    conflictOfRouteId: { ...declareNullable(idSchema, 'conflict'), isAutomatic: true },
     conflictPaths: declareNullable(pathsSchema, 'conflict'),
     conflictName: declareNullable(routeNameSchema, 'conflict'),
     replacedRouteId: declareNullable(idSchema, 'conflict'),
@@ -127,13 +127,9 @@ export const ROUTE_FIELDS = declareFields({
 });
 
 export const SERVICE_FIELDS = ROUTE_FIELDS.authoredGroups.service;
-export const POSITION_FIELDS = STOP_FIELDS.authoredGroups.position;
 
 /** The stop fields that one lookup of its position writes. */
 export const DERIVED_STOP_FIELDS = ['geocodedName', 'mappedStopName', 'geocodedPosition'];
-
-export const AUTHORED_ROUTE_FIELDS = Object.values(ROUTE_FIELDS.authoredGroups).flat();
-export const AUTHORED_STOP_FIELDS = Object.values(STOP_FIELDS.authoredGroups).flat();
 
 /** `fields` holds at least id, name, serviceType, resolution, startedAt and utcOffsetMinutes. */
 export function createRoute(fields) {
@@ -151,9 +147,6 @@ export const hasRecordedPosition = ({ positionSource }) =>
   positionSource === 'FIX' || positionSource === 'ESTIMATED';
 
 export const getAuthoredFields = (route) => getAuthoredValues(ROUTE_FIELDS, route);
-
-export const hasEqualAuthoredFields = (firstRoute, secondRoute) =>
-  diffFields(ROUTE_FIELDS, firstRoute, secondRoute).length === 0;
 
 /** Returns [startTime, endTime] of the trim range. An untrimmed boundary is infinite. */
 export function getTrimRange({ trimStartTime, trimEndTime }) {

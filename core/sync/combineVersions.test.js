@@ -1,4 +1,3 @@
-import { without } from 'es-toolkit';
 import * as fc from 'fast-check';
 import * as v from 'valibot';
 
@@ -7,26 +6,27 @@ import { compareVersions } from './compareVersions.js';
 import { createConflictCopy } from './conflictCopy.js';
 import { recordSchema } from './recordSchema.js';
 import { createPush } from '../../dev/testing/syncRequests.js';
-import { AUTHORED_STOP_FIELDS, getAuthoredFields } from '../route/routeRecord.js';
+import { getAuthoredFields, STOP_FIELDS } from '../route/routeRecord.js';
 import { decodeTrack } from '../track/trackCodec.js';
 
 const { record: base, tracks } = createPush({ waypointCount: 100, stopCount: 4 });
-const context = { tracks: { rawTrack: decodeTrack(tracks[0].data), snappedTrack: null }, now: 1 };
+const routeTracks = { rawTrack: decodeTrack(tracks[0].data), snappedTrack: null };
 const [first, second, third, fourth] = base.stops;
 
+/** Returns versions as format version 1 left them: without conflictPaths or field histories. */
 const createVersions = (originalChanges, copyChanges) => ({
   original: { ...base, ...originalChanges },
   copy: createConflictCopy({ ...base, ...copyChanges }, 'copy', null),
 });
 const chooseAll = (versions, choice) =>
-  Object.fromEntries(compareVersions(versions).map(({ key }) => [key, choice]));
+  Object.fromEntries(compareVersions(versions).map(({ path }) => [path, choice]));
 
 test('the suffix and truncation of a copy name are not differences', () => {
   const changes = { name: 'x'.repeat(80) };
   expect(compareVersions(createVersions(changes, changes))).toEqual([]);
 });
 
-test.each(without(AUTHORED_STOP_FIELDS, 'captureSource'))(
+test.each(Object.values(STOP_FIELDS.authoredGroups).flat())(
   'a difference in the stop field %s is listed',
   (field) => {
     const versions = createVersions({ stops: [first] }, { stops: [{ ...first, [field]: 1 }] });
@@ -34,29 +34,21 @@ test.each(without(AUTHORED_STOP_FIELDS, 'captureSource'))(
   }
 );
 
-test('the defaults keep every stop, prefer a value to a blank, and then the later edit', () => {
+test('the defaults keep every stop, and prefer a value to a blank', () => {
   const versions = createVersions(
-    { stops: [{ ...first, updatedAt: 9 }, { ...second, manualName: 'Old', updatedAt: 1 }, third] },
-    {
-      stops: [
-        { ...first, notes: 'Shelter', updatedAt: 1 },
-        { ...second, manualName: 'New', updatedAt: 2 },
-        fourth,
-      ],
-    }
+    { stops: [first, { ...second, manualName: 'Library' }, third] },
+    { stops: [{ ...first, notes: 'Shelter' }, second, fourth], dismissedDwellTimes: [5] }
   );
-  expect(compareVersions(versions).map(({ kind }) => kind)).toEqual([
-    'NOTES',
-    'STOP_NAME',
-    'PRESENCE',
-    'PRESENCE',
+  expect(compareVersions(versions).map(({ group }) => group)).toEqual([
+    'notes',
+    'manualName',
+    'presence',
+    'presence',
   ]);
-  expect(combineVersions(versions, {}, context).stops).toMatchObject([
-    { notes: 'Shelter' },
-    { manualName: 'New' },
-    third,
-    fourth,
-  ]);
+  expect(combineVersions(versions, {}, routeTracks)).toMatchObject({
+    stops: [{ notes: 'Shelter' }, { manualName: 'Library' }, third, fourth],
+    dismissedDwellTimes: [5],
+  });
 });
 
 test('choosing the copy everywhere gives its content, and a position brings its name', () => {
@@ -68,21 +60,21 @@ test('choosing the copy everywhere gives its content, and a position brings its 
     stops: [{ ...first, lat: 52.31, geocodedName: 'Mill Road' }, fourth],
   };
   const versions = createVersions({}, changes);
-  const route = combineVersions(versions, chooseAll(versions, 'copy'), context);
+  const route = combineVersions(versions, chooseAll(versions, 'copy'), routeTracks);
   expect(getAuthoredFields(route)).toEqual(getAuthoredFields({ ...base, ...changes }));
   expect(route.stops[0].geocodedName).toBe('Mill Road');
 });
 
 test('a trim moves to the last stop of the combined route', () => {
   const versions = createVersions({ stops: [first, second], trimEndTime: second.passingTime }, {});
-  expect(combineVersions(versions, {}, context).trimEndTime).toBe(fourth.passingTime);
+  expect(combineVersions(versions, {}, routeTracks).trimEndTime).toBe(fourth.passingTime);
 });
 
 test('a combination of more than 400 stops is refused', () => {
   const createStops = () => ({ stops: createPush({ stopCount: 201 }).record.stops });
-  expect(() => combineVersions(createVersions(createStops(), createStops()), {}, context)).toThrow(
-    '402 exceeds 400'
-  );
+  expect(() =>
+    combineVersions(createVersions(createStops(), createStops()), {}, routeTracks)
+  ).toThrow('402 exceeds 400');
 });
 
 test('any choice between any passing times gives a valid route in time order', () => {
@@ -98,8 +90,8 @@ test('any choice between any passing times gives a valid route in time order', (
   const choices = fc.infiniteStream(fc.constantFrom('original', 'copy'));
   const property = fc.property(stops, stops, choices, (originalStops, copyStops, choiceStream) => {
     const versions = createVersions({ stops: originalStops }, { stops: copyStops });
-    const entries = compareVersions(versions).map(({ key }) => [key, choiceStream.next().value]);
-    return v.is(recordSchema, combineVersions(versions, Object.fromEntries(entries), context));
+    const entries = compareVersions(versions).map(({ path }) => [path, choiceStream.next().value]);
+    return v.is(recordSchema, combineVersions(versions, Object.fromEntries(entries), routeTracks));
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
 });

@@ -1,72 +1,88 @@
 // `versions` is { original, copy }: a route and its conflict copy. A choice is one of those keys.
-import { isEqual, pick, sortBy, unionBy } from 'es-toolkit';
+import { mapValues, maxBy, sortBy } from 'es-toolkit';
 
-import { createCopyName, removeCopySuffix } from './conflictCopy.js';
-import { POSITION_FIELDS, SERVICE_FIELDS } from '../route/routeRecord.js';
+import { getFullName } from './conflictCopy.js';
+import { planFieldMerge } from './mergeFields.js';
+import { getFieldAuthor } from './revisions.js';
+import { ROUTE_FIELDS, STOP_FIELDS } from '../route/routeRecord.js';
 
-/** Maps each kind of difference to the authored fields that are chosen together. */
-const ROUTE_FIELD_GROUPS = {
-  ROUTE_NAME: ['name'],
-  SERVICE: SERVICE_FIELDS,
-  TRIM_START: ['trimStartTime'],
-  TRIM_END: ['trimEndTime'],
-};
-const STOP_FIELD_GROUPS = {
-  STOP_NAME: ['manualName'],
-  POSITION: POSITION_FIELDS,
-  TIMES: ['passingTime', 'arrivalTime', 'departureTime'],
-  NOTES: ['notes'],
-  BOARDING: ['boardingCount'],
-  ALIGHTING: ['alightingCount'],
-};
+const TRIM_GROUPS = ['trimStartTime', 'trimEndTime'];
 
-/** Prefers a value to a blank, then the later edit. */
-function selectDefaultChoice({ original, copy }, fields) {
-  const isBlank = (value) => fields.every((field) => value[field] === null || value[field] === '');
-  if (isBlank(original)) return 'copy';
-  return !isBlank(copy) && copy.updatedAt > original.updatedAt ? 'copy' : 'original';
-}
+const overlapsPath = (path, otherPath) =>
+  `${path}/`.startsWith(`${otherPath}/`) || otherPath.startsWith(`${path}/`);
 
-function compareFields(values, fieldGroups, stopId) {
-  return Object.entries(fieldGroups)
-    .filter(([, fields]) => !isEqual(pick(values.original, fields), pick(values.copy, fields)))
-    .map(([kind, fields]) => {
-      const defaultChoice = selectDefaultChoice(values, fields);
-      return { key: `${stopId}:${kind}`, kind, stopId, fields, values, defaultChoice };
-    });
-}
-
-function compareStops(stopId, values) {
-  if (values.original && values.copy) return compareFields(values, STOP_FIELD_GROUPS, stopId);
-  const defaultChoice = values.original ? 'original' : 'copy';
-  return [{ key: `${stopId}:PRESENCE`, kind: 'PRESENCE', stopId, values, defaultChoice }];
-}
-
-/** Removes what differs without a user's choice: the name suffix, and trims that followed a stop. */
-function normalizeCopy(original, copy) {
+/** Returns the copy without what differs by no user's choice: the name suffix, and trim times. */
+export function normalizeCopy({ original, copy }) {
+  const name = getFullName(copy, original.name);
   const normalizeTrim = (field) => (copy[field] === null ? null : (original[field] ?? copy[field]));
   return {
     ...copy,
-    name: copy.name === createCopyName(original.name) ? original.name : removeCopySuffix(copy.name),
-    trimStartTime: normalizeTrim('trimStartTime'),
-    trimEndTime: normalizeTrim('trimEndTime'),
+    ...Object.fromEntries(TRIM_GROUPS.map((field) => [field, normalizeTrim(field)])),
+    name: name === getFullName(original) ? original.name : name,
   };
 }
 
 /**
- * Returns the differences, route fields first and then stops in time order. Each is
- * { key, kind, stopId, fields, values, defaultChoice }. `values` holds each version's route, or its
- * stop if `stopId` is set; for the kind PRESENCE, one of the stops is null.
+ * Returns the paths at which the copy holds work that the original lacks: those that were in
+ * conflict and still differ, and those edited in the copy since. A copy from format version 1 has
+ * no conflictPaths, so each of its differences counts.
  */
-export function compareVersions({ original, copy }) {
-  const stops = unionBy(original.stops, copy.stops, ({ id }) => id);
-  const [originalStops, copyStops] = [original, copy].map(
-    (route) => new Map(route.stops.map((stop) => [stop.id, stop]))
+export function listOpenPaths(versions) {
+  const { original, copy } = versions;
+  const wasInConflict = (path) =>
+    copy.conflictPaths?.some((conflictPath) => overlapsPath(path, conflictPath)) ?? true;
+  // The revision that made the copy is no user's edit, although it wrote the name.
+  const creationIds = (copy.fieldHistories.conflict ?? []).map(([revisionId]) => revisionId);
+  const baseline = { ...original, revisionIds: [...original.revisionIds, ...creationIds] };
+  const { sources } = planFieldMerge(ROUTE_FIELDS, baseline, normalizeCopy(versions));
+  return [...sources.keys()].filter(
+    (path) => sources.get(path) !== baseline || wasInConflict(path)
   );
-  return [
-    ...compareFields({ original, copy: normalizeCopy(original, copy) }, ROUTE_FIELD_GROUPS, null),
-    ...sortBy(stops, ['passingTime']).flatMap(({ id }) =>
-      compareStops(id, { original: originalStops.get(id) ?? null, copy: copyStops.get(id) ?? null })
-    ),
-  ];
+}
+
+/** Returns the author of the last change at `path` or, for a stop, in any of its fields. */
+function findAuthor(route, path) {
+  const paths = Object.keys(route.fieldHistories).filter((other) => other.startsWith(`${path}/`));
+  const authors = [path, ...paths].map((fieldPath) => getFieldAuthor(route, fieldPath));
+  return maxBy(authors, ({ updatedAt }) => updatedAt);
+}
+
+/** Prefers a stop to its absence and a value to a blank, and otherwise the later edit. */
+function selectDefaultChoice(values, authors, fields) {
+  const isBlank = (value) => !value || fields?.every((field) => (value[field] ?? '') === '');
+  if (isBlank(values.original)) return 'copy';
+  const isCopyLater = authors.copy.updatedAt > authors.original.updatedAt;
+  return isCopyLater && !isBlank(values.copy) ? 'copy' : 'original';
+}
+
+function createDifference(versions, path) {
+  const [field, stopId = null, stopGroup = 'presence'] = path.split('/');
+  const group = stopId === null ? field : stopGroup;
+  const values = mapValues(versions, (route) =>
+    stopId === null ? route : (route.stops.find(({ id }) => id === stopId) ?? null)
+  );
+  const authors = mapValues(versions, (route, version) =>
+    values[version] ? findAuthor(route, path) : getFieldAuthor(route, path)
+  );
+  const fields = (stopId === null ? ROUTE_FIELDS : STOP_FIELDS).authoredGroups[group];
+  const defaultChoice = selectDefaultChoice(values, authors, fields);
+  return { path, group, stopId, values, authors, defaultChoice };
+}
+
+const isChoice = (path) =>
+  path.startsWith('stops/') || (path in ROUTE_FIELDS.authoredGroups && path !== 'conflict');
+
+/**
+ * Returns what the user must choose, route fields first and then stops in time order. Each is
+ * { path, group, stopId, values, authors, defaultChoice }. Per version, `values` holds the route, or
+ * its stop if `stopId` is set, and `authors` holds { deviceName, updatedAt }. For the group
+ * "presence", one of the stops is null.
+ */
+export function compareVersions(versions) {
+  const normalizedVersions = { original: versions.original, copy: normalizeCopy(versions) };
+  const differences = listOpenPaths(versions)
+    .filter(isChoice)
+    .map((path) => createDifference(normalizedVersions, path));
+  const getTime = ({ values }) => (values.original ?? values.copy).passingTime ?? -Infinity;
+  return sortBy(differences, [getTime]);
 }

@@ -15,6 +15,11 @@ const RESTORED = 1;
 const UNDONE = 2;
 const CHANGED = 3;
 
+function isAutomatic({ fields, authoredGroups }, path) {
+  const { field } = parsePath(path);
+  return (authoredGroups[field] ?? [field]).some((name) => fields[name]?.isAutomatic);
+}
+
 function createSide(declaration, record, otherRecord) {
   const values = flattenFields(declaration, record);
   const seenIds = new Set(otherRecord.revisionIds);
@@ -39,7 +44,7 @@ function createSide(declaration, record, otherRecord) {
 /** Returns whether `record` has an edit that is not undone and that `otherRecord` has not seen. */
 export function hasUnseenEdit(declaration, record, otherRecord) {
   const { paths, getChangeLevel } = createSide(declaration, record, otherRecord);
-  return paths.some((path) => getChangeLevel(path) === CHANGED);
+  return paths.some((path) => getChangeLevel(path) === CHANGED && !isAutomatic(declaration, path));
 }
 
 /** Returns the record that supplies the differing `paths` of `unitPath`, or null for a conflict. */
@@ -49,6 +54,7 @@ function selectSource(declaration, sides, unitPath, paths) {
   );
   if (pushedLevel > storedLevel) return sides[1].record;
   if (storedLevel > pushedLevel || storedLevel === UNTOUCHED) return sides[0].record;
+  if (isAutomatic(declaration, unitPath)) return sides[0].record;
   const isSetElement = declaration.fields[parsePath(unitPath).field]?.kind === 'SET';
   return isSetElement ? sides.find(({ values }) => values.has(unitPath)).record : null;
 }

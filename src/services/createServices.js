@@ -3,6 +3,7 @@ import { createStore } from 'jotai/vanilla';
 import { createAccountService } from './account/createAccountService.js';
 import { createSettingsService } from './createSettingsService.js';
 import { createSnackbar } from './createSnackbar.js';
+import { createEditHistory } from './editing/createEditHistory.js';
 import { createRouteEditor } from './editing/createRouteEditor.js';
 import { createExporter } from './files/createExporter.js';
 import { createImporter } from './files/createImporter.js';
@@ -32,6 +33,7 @@ export function createServices(adapters) {
   services.database = createRouteDatabase(services);
   services.records = createRecordService(services);
   services.routes = createRouteService(services);
+  services.history = createEditHistory(services);
   services.recorder = createRecorder(services);
   services.editor = createRouteEditor(services);
   services.exporter = createExporter(services);

@@ -1,4 +1,7 @@
 import { atom } from 'jotai/vanilla';
 
-/** The edits made since launch that can be undone, oldest first: { routeId, type, ... }. */
+/**
+ * The edits that can be undone, oldest first: { type, changes, ... }. An edit of one route also has
+ * its `routeId`.
+ */
 export const editHistoryAtom = atom([]);

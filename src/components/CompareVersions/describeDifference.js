@@ -1,5 +1,6 @@
-import { mapValues } from 'es-toolkit';
+import { compact, mapValues } from 'es-toolkit';
 
+import { formatUtcOffset } from '../../../core/formats/timeZones.js';
 import { computeDistanceM } from '../../../core/geo/sphere.js';
 import { getStopTimes } from '../../../core/route/stopTimes.js';
 import { formatCoordinates, formatCount } from '../../../core/text/formatQuantity.js';
@@ -12,17 +13,21 @@ const POSITION_SOURCE_LABELS = {
   ESTIMATED: 'estimated',
   DWELL: 'where the bus stopped',
   MANUAL: 'set by hand',
+  NETWORK: 'from other runs',
 };
+const CAPTURE_SOURCE_LABELS = { TAP: 'By hand', AUTOMATIC: 'Automatically' };
 
 const formatTrim = (time, label) => (time === null ? 'As recorded' : label);
 const formatPassengers = (count) =>
   count === null ? 'Not counted' : formatCount(count, 'passenger');
 const formatPosition = (stop) =>
   `${formatCoordinates(stop)} · ${POSITION_SOURCE_LABELS[stop.positionSource]}`;
-const formatPresence = (stop, formatTime) =>
-  stop
-    ? `Keep ${isolateDirection(stop.name)}, passed at ${formatTime(stop.passingTime)}`
-    : 'No stop here';
+
+function formatPresence(stop, formatTime) {
+  if (!stop) return 'No stop here';
+  const summary = `Keep ${isolateDirection(stop.name)}, passed at ${formatTime(stop.passingTime)}`;
+  return compact([summary, stop.notes]).join('\n');
+}
 
 function formatTimes(stop, formatTime) {
   const { passingTime, dwell } = getStopTimes(stop);
@@ -30,35 +35,40 @@ function formatTimes(stop, formatTime) {
   return `${formatTime(passingTime)} · waited ${formatRoundedDuration(dwell.durationS)}`;
 }
 
-/** Maps each kind of difference to [label, formatValue(value, formatTime)]. */
-const KINDS = {
-  ROUTE_NAME: ['Route name', (route) => route.name],
-  SERVICE: ['Service', formatService],
-  TRIM_START: [
+const formatZone = ({ timeZone, utcOffsetMinutes }) =>
+  compact([timeZone?.replaceAll('_', ' '), formatUtcOffset(utcOffsetMinutes)]).join(' · ');
+
+/** Maps the group of each difference to [label, formatValue(value, formatTime)]. */
+const GROUPS = {
+  name: ['Route name', (route) => route.name],
+  service: ['Service', formatService],
+  zone: ['Time zone', formatZone],
+  trimStartTime: [
     'Start of the route',
     (route) => formatTrim(route.trimStartTime, 'Start at first stop'),
   ],
-  TRIM_END: ['End of the route', (route) => formatTrim(route.trimEndTime, 'End at last stop')],
-  PRESENCE: ['in one version only', formatPresence],
-  STOP_NAME: ['name', (stop) => stop.name],
-  POSITION: ['position', formatPosition],
-  TIMES: ['passing time', formatTimes],
-  NOTES: ['notes', (stop) => stop.notes || 'No notes'],
-  BOARDING: ['got on', (stop) => formatPassengers(stop.boardingCount)],
-  ALIGHTING: ['got off', (stop) => formatPassengers(stop.alightingCount)],
+  trimEndTime: ['End of the route', (route) => formatTrim(route.trimEndTime, 'End at last stop')],
+  presence: ['in one version only', formatPresence],
+  manualName: ['name', (stop) => stop.manualName ?? 'Automatic name'],
+  position: ['position', formatPosition],
+  times: ['passing time', formatTimes],
+  notes: ['notes', (stop) => stop.notes || 'No notes'],
+  boardingCount: ['got on', (stop) => formatPassengers(stop.boardingCount)],
+  alightingCount: ['got off', (stop) => formatPassengers(stop.alightingCount)],
+  captureSource: ['how it was added', (stop) => CAPTURE_SOURCE_LABELS[stop.captureSource]],
 };
 
 /** Returns { title, texts: { original, copy } } for a difference of compareVersions. */
-export function describeDifference({ kind, stopId, values }, { formatTime, formatDistance }) {
-  const [label, formatValue] = KINDS[kind];
+export function describeDifference({ group, stopId, values }, { formatTime, formatDistance }) {
+  const [label, formatValue] = GROUPS[group];
   const titleParts = [
     stopId !== null && `Stop ${(values.original ?? values.copy).seq}`,
     label,
-    kind === 'POSITION' &&
+    group === 'position' &&
       `${formatDistance(computeDistanceM(values.original, values.copy))} apart`,
   ];
   return {
-    title: titleParts.filter(Boolean).join(' · '),
+    title: compact(titleParts).join(' · '),
     texts: mapValues(values, (value) => formatValue(value, formatTime)),
   };
 }

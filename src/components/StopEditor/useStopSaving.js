@@ -22,7 +22,7 @@ export function useStopSaving({ route, tracks, form, onInvalidField }) {
     error,
   } = useAsyncAction(async (onSaved, point) => {
     setConfirmation(null);
-    announceEdit(await editor.updateStop(route.id, editedStop.id, { ...changes, ...point }));
+    announceEdit(await editor.updateStop(route.id, editedStop.id, { ...changes, ...point }, route));
     form.resetFields();
     onSaved();
   });

@@ -16,6 +16,7 @@ const EDIT_MESSAGES = {
   TRIM_END: 'Route ends at its last stop',
   RESTORE_START: 'Route starts where recording started',
   RESTORE_END: 'Route ends where recording finished',
+  COMBINE_VERSIONS: 'Versions combined',
 };
 
 function createEditFeedback({ editor, snackbar }) {
@@ -30,7 +31,7 @@ function createEditFeedback({ editor, snackbar }) {
 
   const undoEdit = (edit) =>
     runOperation(async () => {
-      await editor.undoEdit(edit);
+      if (!(await editor.undoEdit(edit))) return;
       snackbar.showMessage(`Undone: ${EDIT_MESSAGES[edit.type].toLowerCase()}`);
     });
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useConflictVersions } from './useConflictVersions.js';
+import { describeEditError } from '../../../core/route/describeEditError.js';
 import Notice from '../common/Notice.js';
 import { useServices } from '../hooks/useServices.js';
 
@@ -22,7 +23,8 @@ const ConflictNotice = ({ routeId }) => {
         message: 'This copy has changes that it did not have. Keep it, or delete it too.',
         action: {
           label: 'Keep route',
-          onPress: () => snackbar.runWithRetry(() => sync.keepConflictCopy(copy.id)),
+          onPress: () =>
+            snackbar.runWithRetry(() => sync.keepConflictCopy(copy.id), describeEditError),
         },
       };
   return <Notice tone="warning" icon="call-split" {...content} />;

@@ -1,16 +1,9 @@
-import { Mutex } from 'async-mutex';
-import { without } from 'es-toolkit';
-
 import { AppError } from '../../../core/AppError.js';
+import { deriveStopId } from '../../../core/route/deriveStopId.js';
 import * as dwellEdits from '../../../core/route/dwellEdits.js';
 import { validateRouteFields } from '../../../core/route/routeFields.js';
-import { hasEqualAuthoredFields } from '../../../core/route/routeRecord.js';
 import { removeStop } from '../../../core/route/stopEdits.js';
 import { setTrim, updateTrimRange } from '../../../core/route/trimEdits.js';
-import { applyUndoPatch, createUndoPatch } from '../../../core/route/undoPatch.js';
-import { editHistoryAtom } from '../../state/editingAtoms.js';
-
-const MAX_HISTORY_LENGTH = 200;
 
 function updateRouteFields(route, changes) {
   const { values, errors } = validateRouteFields({ ...route, ...changes });
@@ -20,78 +13,61 @@ function updateRouteFields(route, changes) {
   return { ...route, ...values };
 }
 
-/**
- * Stores user edits. Each editing method resolves to an edit, { routeId, type, ... }, which
- * undoEdit accepts, or to null if it changed nothing.
- */
-export function createRouteEditor({ store, routes, database, recorder, clock, createId }) {
-  const mutex = new Mutex();
+function acceptSuggestion(route, suggestion, now) {
+  const stopId = deriveStopId(route, suggestion.arrivalTime);
+  return dwellEdits.acceptSuggestion(route, suggestion, stopId, now);
+}
 
-  /** Stores `transform(latestRoute, { tracks, now })`. Returns what undoes it, or null. */
-  async function storeTransform(routeId, transform) {
-    const tracks = await database.loadTracks(routes.getRoute(routeId));
-    let undoState = null;
-    await routes.updateRoute(routeId, (route) => {
-      if (route.state === 'FINISHED' && !tracks) {
-        throw new AppError('TRACK_MISSING', `The tracks of route ${routeId} are not stored`);
-      }
-      const transformedRoute = transform(route, { tracks, now: clock.now() });
-      if (hasEqualAuthoredFields(route, transformedRoute)) return route;
-      const editedRoute = updateTrimRange(route, transformedRoute, tracks);
-      undoState = { patch: createUndoPatch(route, editedRoute), finishedAt: route.finishedAt };
-      return editedRoute;
-    });
-    return undoState;
+/**
+ * Stores a user's edits of one route. Each editing method resolves as history.applyEdit does.
+ * `seenRoute` is the route that a form showed; a value that has changed since is not replaced.
+ */
+export function createRouteEditor({ history, routes, database, recorder, clock }) {
+  function loadTracks(routeId) {
+    const route = routes.getRoute(routeId);
+    return route.state === 'FINISHED' ? database.requireTracks(route) : null;
   }
 
-  const applyEdit = (type, routeId, transform) =>
-    mutex.runExclusive(async () => {
-      const undoState = await storeTransform(routeId, transform);
-      if (!undoState) return null;
-      const edit = { routeId, type, ...undoState };
-      store.set(editHistoryAtom, (edits) => [...edits, edit].slice(-MAX_HISTORY_LENGTH));
-      return edit;
-    });
-
-  const removeFromHistory = (edit) => store.set(editHistoryAtom, (edits) => without(edits, edit));
-
-  function revertEdit(edit, route, now) {
-    try {
-      // Finishing resolves estimated positions and dwells, which an earlier patch would erase.
-      if (edit.finishedAt === route.finishedAt) return applyUndoPatch(route, edit.patch, now);
-    } catch (error) {
-      if (!(error instanceof AppError)) throw error;
+  /** Stores `transform(latestRoute, { tracks, now })`, with the trim range following its stops. */
+  async function applyEdit(type, routeId, transform, seenRecord) {
+    const tracks = await loadTracks(routeId);
+    function update(route) {
+      if (route.state === 'FINISHED' && !tracks) {
+        throw new AppError('ROUTE_FINISHED', `Route ${routeId} was finished during the edit`);
+      }
+      return updateTrimRange(route, transform(route, { tracks, now: clock.now() }), tracks);
     }
-    removeFromHistory(edit);
-    throw new AppError(
-      'UNDO_CONFLICT',
-      `A later change to ${route.id} conflicts with ${edit.type}`
-    );
+    return history.applyEdit({ type, routeId }, [
+      { type: 'ROUTE', id: routeId, update, seenRecord },
+    ]);
   }
 
   return {
     /** `changes` holds any of name, serviceType, direction and session. */
-    updateRouteFields: (routeId, changes) =>
-      applyEdit('UPDATE_ROUTE', routeId, (route) => updateRouteFields(route, changes)),
+    updateRouteFields: (routeId, changes, seenRoute) =>
+      applyEdit('UPDATE_ROUTE', routeId, (route) => updateRouteFields(route, changes), seenRoute),
 
     /** `changes` holds any of the fields in core/route/stopFields.js. */
-    updateStop: (routeId, stopId, changes) =>
-      applyEdit('UPDATE_STOP', routeId, (route, { tracks, now }) =>
-        dwellEdits.editStop(
-          route,
-          stopId,
-          changes,
-          tracks?.rawTrack ?? recorder.getLiveTrack(),
-          now
-        )
-      ),
+    updateStop(routeId, stopId, changes, seenRoute) {
+      function editStop(route, { tracks, now }) {
+        const rawTrack = tracks?.rawTrack ?? recorder.getLiveTrack();
+        return dwellEdits.editStop(route, stopId, changes, rawTrack, now);
+      }
+      return applyEdit('UPDATE_STOP', routeId, editStop, seenRoute);
+    },
 
     deleteStop: (routeId, stopId) =>
       applyEdit('DELETE_STOP', routeId, (route) => removeStop(route, stopId)),
 
     insertStop: (routeId, pass) =>
       applyEdit('ADD_STOP', routeId, (route, { tracks, now }) =>
-        dwellEdits.insertStopOnPass(route, pass, tracks.rawTrack, createId(), now)
+        dwellEdits.insertStopOnPass(
+          route,
+          pass,
+          tracks.rawTrack,
+          deriveStopId(route, pass.time),
+          now
+        )
       ),
 
     alignStops: (routeId) =>
@@ -100,15 +76,12 @@ export function createRouteEditor({ store, routes, database, recorder, clock, cr
       ),
 
     acceptSuggestion: (routeId, suggestion) =>
-      applyEdit('ADD_STOP', routeId, (route, { now }) =>
-        dwellEdits.acceptSuggestion(route, suggestion, createId(), now)
-      ),
+      applyEdit('ADD_STOP', routeId, (route, { now }) => acceptSuggestion(route, suggestion, now)),
 
     acceptSuggestions: (routeId, suggestions) =>
       applyEdit('ADD_STOPS', routeId, (route, { now }) =>
         suggestions.reduce(
-          (editedRoute, suggestion) =>
-            dwellEdits.acceptSuggestion(editedRoute, suggestion, createId(), now),
+          (editedRoute, suggestion) => acceptSuggestion(editedRoute, suggestion, now),
           route
         )
       ),
@@ -127,12 +100,15 @@ export function createRouteEditor({ store, routes, database, recorder, clock, cr
         setTrim(route, tracks, boundary, isEnabled)
       ),
 
-    /** Restores only the fields that `edit` changed, as a new revision. Does so at most once. */
-    undoEdit: (edit) =>
-      mutex.runExclusive(async () => {
-        if (!store.get(editHistoryAtom).includes(edit)) return;
-        await storeTransform(edit.routeId, (route, { now }) => revertEdit(edit, route, now));
-        removeFromHistory(edit);
-      }),
+    /** Like history.undoEdit, for any edit. The trim range of an edited route follows its stops. */
+    async undoEdit(edit) {
+      if (!edit.routeId) return history.undoEdit(edit);
+      const tracks = await loadTracks(edit.routeId);
+      return history.undoEdit(edit, (record, revertedRecord) =>
+        record.id === edit.routeId
+          ? updateTrimRange(record, revertedRecord, tracks)
+          : revertedRecord
+      );
+    },
   };
 }

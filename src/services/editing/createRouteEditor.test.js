@@ -104,16 +104,12 @@ describe('undo', () => {
     expect(getRoute().revisionIds).toHaveLength(5);
   });
 
-  test('restores the service fields together', async () => {
+  test('is refused once another field of the group has changed', async () => {
     const { editor, id, getRoute } = await openRide(PLANAR_RIDES.straight);
     const edit = await editor.updateRouteFields(id, { direction: 'LOOP' });
     await editor.updateRouteFields(id, { serviceType: 'SCHOOL', direction: null, session: 'AM' });
-    await editor.undoEdit(edit);
-    expect(getRoute()).toMatchObject({
-      serviceType: 'REGULAR',
-      direction: 'INBOUND',
-      session: null,
-    });
+    await expect(editor.undoEdit(edit)).rejects.toMatchObject({ code: 'UNDO_CONFLICT' });
+    expect(getRoute()).toMatchObject({ serviceType: 'SCHOOL', direction: null, session: 'AM' });
   });
 
   test('is refused if the old time no longer fits the order', async () => {

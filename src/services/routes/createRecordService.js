@@ -51,6 +51,9 @@ export function createRecordService({ store, database, clock, createId, device }
     local: createLocalFields(),
   });
 
+  const applyAddition = ({ content, record }) =>
+    content ? createRecord(content) : { ...record, local: createLocalFields() };
+
   /** A record with a deterministic id has its defaults until it is first edited. */
   function getRecord(type, id) {
     const record = store.get(visibleRecordsAtoms[type]).get(id);
@@ -95,15 +98,16 @@ export function createRecordService({ store, database, clock, createId, device }
    * - { type, id, update, tracksById }: stores `update(latestRecord)`, after the new tracks. It
    *   stores nothing if `update` returns its argument, and deletes a route if it returns null.
    * - { content, tracksById }: adds a route.
+   * - { record }: adds a route that has its revisions already.
    * `isUndo` makes the changes yield to concurrent edits. `isForced` is that of writeRecords.
    */
   const updateRecords = (edits, { isUndo = false, isForced = false } = {}) =>
     database.runExclusive(async (transaction) => {
       const changedRecords = new Map();
       const newTracks = {};
-      const results = edits.map(({ type, id, update, content, tracksById }) => {
-        const previous = content ? null : (changedRecords.get(id) ?? getRecord(type, id));
-        const record = content ? createRecord(content) : applyUpdate(previous, update, isUndo);
+      const results = edits.map(({ type, id, update, tracksById, ...addition }) => {
+        const previous = update && (changedRecords.get(id) ?? getRecord(type, id));
+        const record = update ? applyUpdate(previous, update, isUndo) : applyAddition(addition);
         if (record !== previous) {
           changedRecords.set(record.id, record);
           Object.assign(newTracks, tracksById);

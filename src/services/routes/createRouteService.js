@@ -8,7 +8,6 @@ export function createRouteService({ database, records }) {
 
   return {
     getRoute,
-    acquireEditorLock: () => undefined,
 
     /**
      * Stores every { route, tracksById } of `entries`, or none, and returns the stored records.
@@ -36,9 +35,6 @@ export function createRouteService({ database, records }) {
      * written if `update` returns its argument.
      */
     updateRoute: (routeId, update, tracksById) => storeUpdate(routeId, update, { tracksById }),
-
-    /** Like updateRoute, for an Undo: the change yields to any concurrent edit. */
-    revertRoute: (routeId, update) => storeUpdate(routeId, update, { isUndo: true }),
 
     /** Like updateRoute, but with full storage the change takes effect and is stored later. */
     forceRouteUpdate: (routeId, update) => storeUpdate(routeId, update, { isForced: true }),

@@ -3,7 +3,6 @@ import { range } from 'es-toolkit';
 import { computeContentHash } from '../../../core/sync/computeContentHash.js';
 import { HOUR_MS } from '../../../core/units.js';
 import { createSyncScenario, loseResponse, USER_ID } from '../../../dev/testing/syncScenario.js';
-import { conflictCopyIdsAtom } from '../../state/syncAtoms.js';
 
 let server, store, deviceA, deviceB, routeId, expectConvergence;
 
@@ -175,37 +174,5 @@ describe('derived fields', () => {
     await deviceA.snapRoute(routeId);
     await deviceB.updateRoute(routeId, { name: 'B' });
     expect((await expectConvergence()).routes).toMatchObject([{ name: 'B', distanceM: 80 }]);
-  });
-});
-
-describe('resolving a conflict', () => {
-  let copyId;
-
-  beforeEach(async () => {
-    await editConcurrently();
-    copyId = (await expectConvergence()).copies[0].id;
-    expect(deviceB.services.store.get(conflictCopyIdsAtom).get(routeId)).toBe(copyId);
-  });
-
-  test('combining on both devices removes the copy', async () => {
-    for (const { services } of [deviceA, deviceB]) {
-      await services.sync.combineConflictCopy(copyId, {});
-    }
-    expect(await expectConvergence()).toMatchObject({
-      routes: [{ name: '15 Belmont', stops: [{ notes: 'Shelter' }, { name: 'Library' }, {}] }],
-      copies: [],
-    });
-  });
-
-  test('keeping both leaves two ordinary routes', async () => {
-    await deviceA.services.sync.keepConflictCopy(copyId);
-    expect((await expectConvergence()).routes).toHaveLength(2);
-    expect(deviceB.services.store.get(conflictCopyIdsAtom).size).toBe(0);
-  });
-
-  test('a copy that is kept after its original is deleted takes the name back', async () => {
-    await deviceA.deleteRoute(routeId);
-    await deviceA.services.sync.keepConflictCopy(copyId);
-    expect((await expectConvergence()).routes).toMatchObject([{ id: copyId, name: '15 Belmont' }]);
   });
 });

@@ -1,28 +1,74 @@
+import { AppError } from '../../../core/AppError.js';
 import { combineVersions } from '../../../core/sync/combineVersions.js';
-import { removeCopySuffix } from '../../../core/sync/conflictCopy.js';
+import { keepCopy, restoreCopy } from '../../../core/sync/conflictCopy.js';
+import { isTombstone } from '../../../core/sync/revisions.js';
+import { isolateDirection } from '../../../core/text/typography.js';
+import { storedRecordsAtoms } from '../../state/atoms.js';
 import { routesByIdAtom } from '../../state/selectors.js';
 
-export function createConflictResolver({ store, database, routes, clock }) {
-  return {
-    /** Makes a conflict copy an ordinary route. It takes its original's name if that is deleted. */
-    keepConflictCopy: (copyId) =>
-      routes.updateRoute(copyId, (copy) => {
-        const hasOriginal = store.get(routesByIdAtom).has(copy.conflictOfRouteId);
-        const name = hasOriginal ? copy.name : removeCopySuffix(copy.name);
-        return { ...copy, name, conflictOfRouteId: null };
-      }),
+const createResolvedError = (copyId) =>
+  new AppError('CONFLICT_RESOLVED', `Route ${copyId} is not an open conflict copy`);
 
-    /** Applies `choices`, as combineVersions takes them, to the original; then deletes the copy. */
-    async combineConflictCopy(copyId, choices) {
-      const originalId = routes.getRoute(copyId).conflictOfRouteId;
-      const tracks = await database.requireTracks(routes.getRoute(originalId));
-      await routes.updateRoute(originalId, (original) =>
-        combineVersions({ original, copy: routes.getRoute(copyId) }, choices, {
-          tracks,
-          now: clock.now(),
-        })
+/** Resolves conflict copies. Both methods throw AppError CONFLICT_RESOLVED if that is done already. */
+export function createConflictResolver({ store, database, routes, history, snackbar }) {
+  const findStoredRoute = (ownerId, routeId) =>
+    store
+      .get(storedRecordsAtoms.ROUTE)
+      .find(({ id, local }) => id === routeId && local.ownerId === ownerId);
+
+  function getCopy(copyId) {
+    const copy = store.get(routesByIdAtom).get(copyId);
+    if (!copy?.conflictOfRouteId) throw createResolvedError(copyId);
+    return copy;
+  }
+
+  /** Tells the user if the push of a kept copy finds that another device had removed it. */
+  function watchKeptCopy({ id, name, local }) {
+    const unsubscribe = store.sub(storedRecordsAtoms.ROUTE, () => {
+      const record = findStoredRoute(local.ownerId, id);
+      if (record?.local.isDirty && !isTombstone(record)) return;
+      unsubscribe();
+      if (!record || record.local.isDirty || !isTombstone(record)) return;
+      snackbar.showMessage(
+        `${isolateDirection(name)} was not kept. Another device had already resolved this conflict.`
       );
-      await routes.deleteRoute(copyId);
+    });
+  }
+
+  return {
+    /** Makes a conflict copy an ordinary route, which replaces its original if that is deleted. */
+    async keepConflictCopy(copyId) {
+      const { conflictOfRouteId, local } = getCopy(copyId);
+      const route = await routes.updateRoute(copyId, () => {
+        const original = findStoredRoute(local.ownerId, conflictOfRouteId);
+        return keepCopy(getCopy(copyId), original);
+      });
+      watchKeptCopy(route);
+    },
+
+    /**
+     * Applies `choices`, as combineVersions takes them, to the original and deletes the copy, as one
+     * edit of history.applyEdit. `seenVersions` are the versions that the user chose from.
+     */
+    async combineConflictCopy(copyId, choices, seenVersions) {
+      const routeId = getCopy(copyId).conflictOfRouteId;
+      const tracks = await database.requireTracks(routes.getRoute(routeId));
+      return history.applyEdit({ type: 'COMBINE_VERSIONS', routeId }, [
+        {
+          type: 'ROUTE',
+          id: routeId,
+          seenRecord: seenVersions?.original,
+          update: (original) =>
+            combineVersions({ original, copy: getCopy(copyId) }, choices, tracks),
+        },
+        {
+          type: 'ROUTE',
+          id: copyId,
+          seenRecord: seenVersions?.copy,
+          update: () => null,
+          restore: (copy) => restoreCopy(copy, routes.getRoute(routeId)),
+        },
+      ]);
     },
   };
 }

@@ -7,7 +7,7 @@ const TITLES = {
   copy: 'Pick all from the conflict copy',
 };
 
-const PickAllCard = ({ differenceCount, labels, onPick }) => (
+const PickAllCard = ({ differenceCount, onPick }) => (
   <Section title={`${differenceCount} differences`}>
     <Card>
       {Object.entries(TITLES).map(([version, title]) => (
@@ -15,7 +15,6 @@ const PickAllCard = ({ differenceCount, labels, onPick }) => (
           key={version}
           icon="check-all"
           title={title}
-          description={labels[version]}
           right={null}
           onPress={() => onPick(version)}
         />

@@ -3,16 +3,16 @@ import { useMemo, useState } from 'react';
 
 import DifferenceCard from './DifferenceCard.js';
 import PickAllCard from './PickAllCard.js';
+import { describeEditError } from '../../../../core/route/describeEditError.js';
 import { compareVersions } from '../../../../core/sync/compareVersions.js';
-import { describeError } from '../../../../core/text/describeError.js';
 import { isolateDirection } from '../../../../core/text/typography.js';
 import ActionButton from '../../common/ActionButton.js';
 import Page from '../../common/Page.js';
 import PagedList from '../../common/PagedList.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useEditFeedback } from '../../hooks/useEditFeedback.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useVersionLabels } from '../useVersionLabels.js';
 
 const MIN_PICK_ALL_COUNT = 6;
 const ERROR_MESSAGES = {
@@ -23,10 +23,13 @@ const VersionsForm = ({ original, copy }) => {
   const navigation = useNavigation();
   const { snackbar, sync } = useServices();
   const differences = useMemo(() => compareVersions({ original, copy }), [original, copy]);
-  const labels = useVersionLabels(original, copy);
+  const { announceEdit } = useEditFeedback();
   const [choices, setChoices] = useState({});
   const resolution = useAsyncAction((resolveConflict) =>
-    snackbar.runWithRetry(resolveConflict, (error) => describeError(error, ERROR_MESSAGES))
+    resolveConflict().catch((error) => {
+      snackbar.showMessage(describeEditError(error, ERROR_MESSAGES));
+      throw error;
+    })
   );
 
   async function keepBoth() {
@@ -36,16 +39,16 @@ const VersionsForm = ({ original, copy }) => {
   }
 
   async function combineVersions() {
-    await sync.combineConflictCopy(copy.id, choices);
+    const edit = await sync.combineConflictCopy(copy.id, choices, { original, copy });
     navigation.popTo('RouteReview', { routeId: original.id });
-    snackbar.showMessage('Versions combined');
+    announceEdit(edit);
   }
 
   const pickAll = (choice) =>
-    setChoices(Object.fromEntries(differences.map(({ key }) => [key, choice])));
+    setChoices(Object.fromEntries(differences.map(({ path }) => [path, choice])));
   const instruction =
     differences.length > 0
-      ? 'Both versions are safe. Pick what to keep.'
+      ? 'Pick what to keep. Every other change is already in the route.'
       : 'The versions now match. Combine them to remove the copy.';
   return (
     <Page
@@ -63,18 +66,17 @@ const VersionsForm = ({ original, copy }) => {
       }>
       <SecondaryText variant="bodyLarge">{`${isolateDirection(original.name)} was changed on two devices. ${instruction}`}</SecondaryText>
       {differences.length >= MIN_PICK_ALL_COUNT && (
-        <PickAllCard differenceCount={differences.length} labels={labels} onPick={pickAll} />
+        <PickAllCard differenceCount={differences.length} onPick={pickAll} />
       )}
       <PagedList
         items={differences}
         renderItem={(difference) => (
           <DifferenceCard
-            key={difference.key}
+            key={difference.path}
             difference={difference}
-            labels={labels}
             utcOffsetMinutes={original.utcOffsetMinutes}
-            choice={choices[difference.key] ?? difference.defaultChoice}
-            onChoose={(choice) => setChoices({ ...choices, [difference.key]: choice })}
+            choice={choices[difference.path] ?? difference.defaultChoice}
+            onChoose={(choice) => setChoices({ ...choices, [difference.path]: choice })}
           />
         )}
       />

@@ -1,7 +1,7 @@
-import { xor } from 'es-toolkit';
+import { intersection, xor } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 
-import { WEEKDAY_LABELS } from '../../../../core/formats/gtfs/feedDetails.js';
+import { WEEKDAY_LABELS, WEEKDAYS } from '../../../../core/formats/gtfs/feedDetails.js';
 import { spacing } from '../../../styles/theme.js';
 import Notice from '../../common/Notice.js';
 import PillChip from '../../common/PillChip.js';
@@ -16,7 +16,7 @@ const ServiceDayChoice = ({ value, error, onChange }) => (
           label={label}
           icon={value.includes(day) ? 'check-circle' : 'circle-outline'}
           selected={value.includes(day)}
-          onPress={() => onChange(xor(value, [day]))}
+          onPress={() => onChange(intersection(WEEKDAYS, xor(value, [day])))}
         />
       ))}
     </View>

@@ -33,7 +33,7 @@ const RouteDetailsForm = ({ route, isDeleted }) => {
 
   const saving = useAsyncAction(async () => {
     const { service, ...changes } = draft.changes;
-    announceEdit(await editor.updateRouteFields(route.id, { ...changes, ...service }));
+    announceEdit(await editor.updateRouteFields(route.id, { ...changes, ...service }, route));
     closeScreen();
   });
 

@@ -11,7 +11,7 @@ const ReviewTopBar = ({ route, isEditable }) => {
   const navigation = useNavigation();
   const { undoEdit } = useEditFeedback();
   const lastEdit = useAtomValue(editHistoryAtom).findLast(
-    ({ routeId, finishedAt }) => routeId === route.id && finishedAt === route.finishedAt
+    ({ routeId, changes }) => routeId === route.id && changes[0].previousRecord.finishedAt !== null
   );
   return (
     <TopBar

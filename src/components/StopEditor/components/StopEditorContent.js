@@ -4,6 +4,8 @@ import StopEditorFooter from './StopEditorFooter.js';
 import StopEditorMap from './StopEditorMap.js';
 import StopEditorTopBar from './StopEditorTopBar.js';
 import StopForm from './StopForm.js';
+import DeletedPage from '../../common/DeletedPage.js';
+import Notice from '../../common/Notice.js';
 import TrackNotice from '../../common/TrackNotice.js';
 import UnsavedChangesGuard from '../../common/UnsavedChangesGuard.js';
 import FormSheetLayout from '../../layout/FormSheetLayout.js';
@@ -12,12 +14,15 @@ import { useStopForm } from '../useStopForm.js';
 import { useStopSaving } from '../useStopSaving.js';
 import { useStopTracks } from '../useStopTracks.js';
 
-const StopEditorContent = ({ route, stop, isClosing, onClose, onOpenStop }) => {
+/** `deletedItem` is "stop" or "route" once that is deleted; what the user typed stays readable. */
+const StopEditorContent = ({ route, stop, deletedItem, isClosing, onClose, onOpenStop }) => {
   const { tracks, dwell, error, retry } = useStopTracks(route, stop);
   const form = useStopForm(route, stop, dwell);
   const focus = useFieldFocus();
   const saving = useStopSaving({ route, tracks, form, onInvalidField: focus.focusField });
 
+  if (deletedItem && isClosing) return null;
+  if (deletedItem && !form.hasChanges) return <DeletedPage isStop={deletedItem === 'stop'} />;
   return (
     <FormSheetLayout
       topBar={
@@ -31,14 +36,25 @@ const StopEditorContent = ({ route, stop, isClosing, onClose, onOpenStop }) => {
       }
       chips={tracks && <MoveChip dwell={dwell} form={form} />}
       map={<StopEditorMap route={route} stop={stop} tracks={tracks} dwell={dwell} form={form} />}>
-      <StopForm route={route} stop={stop} form={form} focus={focus} readOnly={error !== null}>
-        <TrackNotice error={error} onRetry={retry} />
+      <StopForm
+        route={route}
+        stop={stop}
+        form={form}
+        focus={focus}
+        readOnly={Boolean(error ?? deletedItem)}>
+        {deletedItem ? (
+          <Notice
+            message={`This ${deletedItem} has been deleted, so your changes cannot be saved.`}
+          />
+        ) : (
+          <TrackNotice error={error} onRetry={retry} />
+        )}
       </StopForm>
       <StopEditorFooter
         route={route}
         stop={stop}
         saving={saving}
-        disabled={!tracks}
+        disabled={!tracks || Boolean(deletedItem)}
         onClose={onClose}
       />
       {saving.warning && (
