@@ -31,7 +31,7 @@ test('routes are listed newest first by day, and can be searched and filtered', 
     'Monday 3 March 2025',
   ]);
   await expect(getRouteRow(device, 'École Moderne')).toContainText(
-    /School\s· AM\s· 06:55.*3\.0\skm\s· 3\sstops/
+    /School\s· AM\s· 06:55.*3\.0\skm\s· 5\smin\s· 3\sstops/
   );
   await expectAccessible(page);
 

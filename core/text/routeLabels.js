@@ -5,10 +5,13 @@ export const RESOLUTION_LABELS = { LOW: 'Low', MEDIUM: 'Medium', HIGH: 'High' };
 
 const ROUTE_NUMBER_PATTERN = /(?:^|[\s#])([a-z]{0,2}\d{1,3}[a-z]?)(?=$|[\s/:,.–-])/i;
 
+/** Returns "Inbound" or "AM" for a route, or for a run or pattern, whose direction may be a session. */
+export const formatDirection = ({ direction, session }) =>
+  DIRECTION_LABELS[direction] ?? SESSION_LABELS[direction ?? session];
+
 /** Returns "Regular · Inbound" or "School · AM". */
-export function formatService({ serviceType, direction, session }) {
-  return `${SERVICE_TYPE_LABELS[serviceType]} · ${DIRECTION_LABELS[direction] ?? SESSION_LABELS[session]}`;
-}
+export const formatService = (route) =>
+  `${SERVICE_TYPE_LABELS[route.serviceType]} · ${formatDirection(route)}`;
 
 /** Returns the line number in a route `name`, such as "15" or "X4", or null. */
 export function getRouteNumber(name) {

@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 import BusStatus from './BusStatus.js';
 import GpxRidePicker from './GpxRidePicker.js';
 import PanelSelect from './PanelSelect.js';
+import SampleSurveyButton from './SampleSurveyButton.js';
 import { TEST_LOGINS } from '../accounts/testLogins.js';
 import { getPortsByWebPort } from '../ports.js';
 
@@ -65,6 +66,7 @@ const DevPanel = ({ browserDevice }) => {
           </label>
         ))}
       </div>
+      <SampleSurveyButton services={services} town={town} />
       <button onClick={() => window.location.reload()}>Kill and relaunch the app</button>
       <button onClick={openOtherDevice}>Open a second device</button>
       <a

@@ -1,11 +1,12 @@
 import { computeDistanceM } from '../../core/geo/sphere.js';
 import { routesAtom } from '../../src/state/selectors.js';
+import { loadSampleSurvey } from '../survey/loadSampleSurvey.js';
 
 const BATCH_SIZE = 5;
 const MAX_STATIONARY_S = 600;
 
 /** Returns the functions through which browser tests and benchmarks drive a simulated device. */
-export function createTestHooks({ services, bus, setControls }) {
+export function createTestHooks({ services, bus, setControls, town }) {
   const { clock, location, store, routes, database, settings } = services;
 
   /** Drives second by second until `isDone()`, delivering fixes in batches as a locked phone does. */
@@ -24,6 +25,7 @@ export function createTestHooks({ services, bus, setControls }) {
     setControls,
     updateSettings: settings.updateSettings,
     addRoutes: routes.addRoutes,
+    loadSampleSurvey: () => loadSampleSurvey(services, town),
     getRoutes: () => store.get(routesAtom),
     getTracks: (routeId) => database.loadTracks(routes.getRoute(routeId)),
     getBusState: () => ({ ...bus.getPosition(), time: clock.now() }),

@@ -1,5 +1,4 @@
 import { asyncNoop, noop } from 'es-toolkit';
-import { randomUUID } from 'node:crypto';
 
 import { createFakeAuth } from './createFakeAuth.js';
 import { createFakeClock } from './createFakeClock.js';
@@ -11,13 +10,13 @@ import { launchAtom } from '../../src/state/atoms.js';
 import { createSignal } from '../standIns/createSignal.js';
 import { createSimulatedNotifications } from '../standIns/createSimulatedNotifications.js';
 
-/** Starts the real services in Node on in-memory adapters, offline. `overrides` replace adapters. */
+/** Starts the real services on in-memory adapters, offline. `overrides` replace adapters. */
 export async function createTestDevice({ clock = createFakeClock(), ...overrides } = {}) {
   const services = createServices({
     keyValueStore: createMemoryStore(),
     clock,
     notifications: createSimulatedNotifications(clock),
-    createId: randomUUID,
+    createId: () => crypto.randomUUID(),
     device: {
       name: 'Test phone',
       platform: 'android',

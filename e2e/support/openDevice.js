@@ -9,6 +9,7 @@ const HOOK_NAMES = [
   'getBusState',
   'getRoutes',
   'getTracks',
+  'loadSampleSurvey',
   'setControls',
   'updateSettings',
 ];

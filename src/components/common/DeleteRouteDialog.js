@@ -1,13 +1,20 @@
 import { useAtomValue, useStore } from 'jotai';
+import { Text } from 'react-native-paper';
 
 import AsyncConfirmDialog from './AsyncConfirmDialog.js';
+import SecondaryText from './SecondaryText.js';
 import { describeError } from '../../../core/text/describeError.js';
+import { formatCount } from '../../../core/text/formatQuantity.js';
+import { formatDirection } from '../../../core/text/routeLabels.js';
+import { joinFacts } from '../../../core/text/typography.js';
 import { settingsAtom } from '../../state/atoms.js';
 import { routesByIdAtom } from '../../state/selectors.js';
 import { useServices } from '../hooks/useServices.js';
+import { useStartFormatter } from '../hooks/useStartFormatter.js';
 
 /** Confirms and deletes finished `routes`. Calls `onDeleted` on success and `onClose` on cancel. */
 const DeleteRouteDialog = ({ routes, onClose, onDeleted }) => {
+  const formatStart = useStartFormatter();
   const store = useStore();
   const { deleteRoute } = useServices().routes;
   const { cloudSync } = useAtomValue(settingsAtom);
@@ -29,12 +36,23 @@ const DeleteRouteDialog = ({ routes, onClose, onDeleted }) => {
     <AsyncConfirmDialog
       destructive
       title={isSingle ? `Delete ${routes[0].name}?` : `Delete ${routes.length} routes?`}
-      message={`${subject} will be deleted from ${scope}. Any copy in your timetable account is not deleted.`}
       confirmLabel="Delete"
       describeError={describeError}
       onConfirm={deleteRoutes}
-      onCancel={onClose}
-    />
+      onCancel={onClose}>
+      {isSingle && (
+        <Text variant="titleMedium">
+          {joinFacts(
+            formatDirection(routes[0]),
+            formatStart(routes[0]),
+            formatCount(routes[0].stops.length, 'stop')
+          )}
+        </Text>
+      )}
+      <SecondaryText variant="bodyLarge">
+        {subject} will be deleted from {scope}. Any copy in your timetable account is not deleted.
+      </SecondaryText>
+    </AsyncConfirmDialog>
   );
 };
 

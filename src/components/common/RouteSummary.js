@@ -5,6 +5,7 @@ import RouteDisc from './RouteDisc.js';
 import RouteThumbnail from './RouteThumbnail.js';
 import SecondaryText from './SecondaryText.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
+import { formatRoundedDuration } from '../../../core/text/formatTime.js';
 import { formatService } from '../../../core/text/routeLabels.js';
 import { joinFacts } from '../../../core/text/typography.js';
 import { spacing } from '../../styles/theme.js';
@@ -31,7 +32,11 @@ const RouteSummary = ({ route, leading, children }) => {
               )}
             </SecondaryText>
             <SecondaryText>
-              {joinFacts(formatDistance(route.distanceM), formatCount(route.stops.length, 'stop'))}
+              {joinFacts(
+                formatDistance(route.distanceM),
+                formatRoundedDuration(route.durationS),
+                formatCount(route.stops.length, 'stop')
+              )}
             </SecondaryText>
           </View>
           <RouteThumbnail route={route} />

@@ -3,16 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import IconAction from './IconAction.js';
+import RouteDisc from './RouteDisc.js';
 import { MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '../../styles/theme.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
 
-/** The floating pill bar. `left` defaults to a Back button; `children` replace the title. */
-const TopBar = ({ title, left, right, children }) => {
+/**
+ * The floating pill bar. `left` defaults to a Back button, and `children` replace the title. The disc
+ * of `line` precedes the title.
+ */
+const TopBar = ({ title, line, left, right, children }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
     <View style={styles.bar}>
       {left ?? <IconAction icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />}
+      {line && <RouteDisc name={line.name} serviceType={line.serviceType} style={styles.disc} />}
       {children ?? (
         <Text
           variant="bodyLarge"
@@ -42,6 +47,7 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
     backgroundColor: colors.surface,
     boxShadow: floatingShadow,
   },
+  disc: { marginRight: spacing.sm },
   title: { flex: 1, marginHorizontal: spacing.xs },
 }));
 

@@ -5,12 +5,13 @@ import EmptyList from './EmptyList.js';
 import ListHeader from './ListHeader.js';
 import RouteRow from './RouteRow.js';
 import { describeSyncError } from '../../../../core/sync/syncText.js';
+import { getLocalDate } from '../../../../core/text/formatTime.js';
 import { settingsAtom } from '../../../state/atoms.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useServices } from '../../hooks/useServices.js';
-import { formatDayHeading, getDayNumber } from '../formatDayHeading.js';
+import { formatDayHeading } from '../formatDayHeading.js';
 
 const DAY_CHECK_INTERVAL_MS = 60000;
 
@@ -19,7 +20,7 @@ const RouteRows = ({ routes, selectedIds, onToggle, onDelete, onClearFilter }) =
   const { cloudSync } = useAtomValue(settingsAtom);
   const refresh = useAsyncAction(() => snackbar.runWithRetry(sync.syncNow, describeSyncError));
   const now = useCurrentTime(DAY_CHECK_INTERVAL_MS);
-  const currentDayNumber = getDayNumber(now, device.getTimeZone().utcOffsetMinutes);
+  const currentDate = getLocalDate(now, device.getTimeZone().utcOffsetMinutes);
   return (
     <FlatList
       testID="route-list"
@@ -27,7 +28,7 @@ const RouteRows = ({ routes, selectedIds, onToggle, onDelete, onClearFilter }) =
       renderItem={({ item: route, index }) => (
         <RouteRow
           route={route}
-          heading={formatDayHeading(route, routes[index - 1], currentDayNumber)}
+          heading={formatDayHeading(route, routes[index - 1], currentDate)}
           isSelected={selectedIds?.has(route.id)}
           onToggle={onToggle}
           onDelete={onDelete}
