@@ -53,6 +53,17 @@ function mergeWithCopy(recordType, plan, storedRecord, pushedRecord) {
   return { record, conflictCopy };
 }
 
+function mergeLiveRecords(recordType, storedRecord, pushedRecord) {
+  if (includesRevisions(storedRecord, pushedRecord)) {
+    const record = recordType.mergeDerivedFields(storedRecord, storedRecord, pushedRecord);
+    return { record, conflictCopy: null };
+  }
+  const plan = planFieldMerge(recordType.declaration, storedRecord, pushedRecord);
+  return recordType.createConflictCopy
+    ? mergeWithCopy(recordType, plan, storedRecord, pushedRecord)
+    : { record: mergeWithAlternatives(plan, storedRecord, pushedRecord), conflictCopy: null };
+}
+
 /**
  * Merges two versions of a record of any type, without their `local` fields. `storedRecord` is null
  * for a new one. Returns { record, conflictCopy }; conflictCopy is a new record or null.
@@ -63,14 +74,7 @@ export function mergeRecords(storedRecord, pushedRecord) {
   if (isTombstone(storedRecord) || isTombstone(pushedRecord)) {
     return mergeDeletion(recordType, storedRecord, pushedRecord);
   }
-  if (includesRevisions(storedRecord, pushedRecord)) {
-    const record = recordType.mergeDerivedFields(storedRecord, storedRecord, pushedRecord);
-    return { record, conflictCopy: null };
-  }
-  const plan = planFieldMerge(recordType.declaration, storedRecord, pushedRecord);
-  return recordType.createConflictCopy
-    ? mergeWithCopy(recordType, plan, storedRecord, pushedRecord)
-    : { record: mergeWithAlternatives(plan, storedRecord, pushedRecord), conflictCopy: null };
+  return mergeLiveRecords(recordType, ...recordType.alignVersions(storedRecord, pushedRecord));
 }
 
 function getDerivedValues({ derivedFields, collections }, object) {

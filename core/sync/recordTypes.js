@@ -13,6 +13,8 @@ const DEFAULT_ENTRY = {
   getTrackIds: () => [],
   // (record, tracks) => the record with its computed fields.
   computeFields: identity,
+  // (storedRecord, pushedRecord) => the two live records to merge in their place.
+  alignVersions: (...records) => records,
   // (record, serverRecord, deviceRecord) => the record with its derived fields.
   mergeDerivedFields: identity,
   // (loser, id, conflictPaths) => a new record. A type without it has deterministic ids, keeps a

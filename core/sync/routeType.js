@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 
 import { createConflictCopy } from './conflictCopy.js';
+import { rebaseImportedCopy } from './importedCopy.js';
 import { mergeDerivedFields } from './mergeDerivedFields.js';
 import { MAX_STOP_COUNT } from '../limits.js';
 import { computeRouteFields } from '../route/computeRouteFields.js';
@@ -44,6 +45,7 @@ export const ROUTE_TYPE = {
   isComplete: (route) => route.state === 'FINISHED',
   getTrackIds,
   computeFields: computeRouteFields,
+  alignVersions: rebaseImportedCopy,
   mergeDerivedFields,
   createConflictCopy,
 
