@@ -173,10 +173,17 @@ test('the account screens and dialogs are accessible', async ({ openDevice }) =>
   await auditScreen(page, 'Reset your password');
   await auditDialog(page, 'Send link', 'Check your email', 'Done');
   await submitCredentials(device, operator, 'Link');
+  await auditScreen(page, 'Leave it out');
+  await page.getByRole('radio', { name: 'Leave it out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Link' }).click();
   await auditScreen(page, 'No uploads pending');
   await auditDialog(page, 'Unlink', 'This device stops uploading');
 
-  await pressButtons(page, 'Back', 'Your devices');
+  await pressButtons(page, 'Back');
+  await page.getByRole('switch', { name: 'Cloud sync' }).click();
+  await auditScreen(page, 'to your account?');
+  await page.getByRole('dialog').getByRole('button', { name: 'Add' }).click();
+  await pressButtons(page, 'Your devices');
   await auditScreen(page, 'Tablet');
   await auditDialog(page, 'Remove Tablet', 'Remove Tablet from the list?');
   await auditDialog(page, 'Sign out other devices', 'They stop syncing');
@@ -189,9 +196,11 @@ test('the account screens and dialogs are accessible', async ({ openDevice }) =>
 
   await pressButtons(page, 'Done', 'Back', 'Your account');
   await auditScreen(page, 'Signed in');
-  await auditDialog(page, 'Delete account', 'Delete your account?');
+  await auditDialog(page, 'Delete account', 'This device has everything');
   await auditDialog(page, 'Sign out$', 'Sign out?', 'Sign out');
-  await pressButtons(page, 'Sign in');
+  await auditScreen(page, 'Sign in to make changes');
+  await auditDialog(page, 'Remove from this device', 'Nothing is deleted from the cloud');
+  await pressButtons(page, 'Sign in$');
   await submitLinkCode(device, code);
   await auditScreen(page, 'Sign in to this account?');
   await pressButtons(page, 'Cancel');

@@ -10,6 +10,7 @@ import {
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { confirmDialog, getButton, getRouteRow } from './support/recording.js';
 import { getLocalUrl, PROJECT_ID } from '../dev/ports.js';
+import { createEmulatorSyncDevice } from '../dev/testing/createEmulatorSyncDevice.js';
 import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
 import {
   callAuth,
@@ -44,7 +45,6 @@ test('creates an account from the Cloud sync switch, and stays signed in offline
   await device.addRoutes([createFinishedRoute(), createFinishedRoute()]);
   await getButton(page, 'Settings').click();
   await page.getByRole('switch', { name: 'Cloud sync' }).click();
-  await expect(page.getByText('2 routes on this device will join the account')).toBeVisible();
   await getButton(page, 'Create an account').click();
   await submitCredentials(device, { email: 'depot', password: 'short' }, 'Create account');
   await expect(page.getByRole('alert')).toContainText(['Enter an email', 'at least 8']);
@@ -54,6 +54,9 @@ test('creates an account from the Cloud sync switch, and stays signed in offline
     { email: ` ${email.toUpperCase()} `, password: randomUUID() },
     'Create account'
   );
+  await expect(page.getByRole('dialog')).toContainText('This device has 2 routes in no account');
+  await expect(page.getByRole('radio', { name: 'Add them' })).toBeChecked();
+  await confirmDialog(device, 'Sign in');
   await expect(page.getByRole('switch', { name: 'Cloud sync' })).toBeChecked();
 
   await device.setControls({ isOffline: true });
@@ -97,25 +100,62 @@ test('removes synced routes on sign-out if asked, and restores them on sign-in',
   await confirmDialog(device, 'Sign out');
   await expect(getButton(device.page, 'Sign in')).toBeVisible();
   expect(await device.getRoutes()).toEqual([]);
+  await getButton(device.page, 'Sign in').click();
+  await submitCredentials(device, user);
+  await expect(device.page.getByText('Cloud sync is on.')).toBeVisible();
   await returnToRouteList(device);
-  await signIn(device, user);
   await expect(getRouteRow(device, ROUTE_NAME)).toContainText('Synced');
 });
 
-test("asks before hiding another account's routes", async ({ openDevice }) => {
-  const device = await openSyncedDevice(openDevice, await createEmulatorUser());
+test('keeps the routes of two accounts and a guest apart on one device', async ({ openDevice }) => {
+  const user = await createEmulatorUser();
+  const device = await openSyncedDevice(openDevice, user);
   const { page } = device;
+  const listNames = async () => (await device.getRoutes()).map(({ name }) => name);
   await getButton(page, 'Sign out').click();
   await confirmDialog(device, 'Sign out');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await returnToRouteList(device);
+  await expect(page.getByText(`1 route of ${user.email}`)).toBeVisible();
+  await getRouteRow(device, ROUTE_NAME).click();
+  await expect(getButton(page, 'Export')).toBeEnabled();
+  await expect(page.getByRole('button', { name: /^(Tidy up|Edit stop)/ })).toHaveCount(0);
+  await expectAccessible(page);
+  await getButton(page, 'Back').click();
+
+  await device.addRoutes([createFinishedRoute({ name: '77 Broadway' })]);
+  await openSettingsRow(device, 'Your account');
   await getButton(page, 'Sign in').click();
   await submitCredentials(device, await createEmulatorUser());
   await expect(page.getByRole('dialog')).toContainText(
     '1 route from another account will be hidden'
   );
   await confirmDialog(device, 'Cancel');
-  expect(await device.getRoutes()).toHaveLength(1);
+  expect(await listNames()).toHaveLength(2);
   await getButton(page, 'Sign in').click();
+  await expect(page.getByRole('radio', { name: 'Leave it out' })).toBeChecked();
   await confirmDialog(device, 'Sign in');
+  await getButton(page, 'Sign out').click();
+  await confirmDialog(device, 'Sign out');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  expect(await device.getRoutes()).toMatchObject([
+    { name: '77 Broadway', local: { ownerId: null } },
+  ]);
+});
+
+test('removes kept routes after sign-out, once the server confirms them', async ({
+  openDevice,
+}) => {
+  const device = await openSyncedDevice(openDevice, await createEmulatorUser());
+  const { page } = device;
+  await getButton(page, 'Sign out').click();
+  await confirmDialog(device, 'Sign out');
+  await getButton(page, 'Remove from this device').click();
+  await device.setControls({ isOffline: true });
+  await confirmDialog(device, 'Remove');
+  await expect(page.getByRole('alert')).toContainText('Go online to remove routes');
+  await device.setControls({ isOffline: false });
+  await confirmDialog(device, 'Remove');
   await expect.poll(device.getRoutes).toEqual([]);
 });
 
@@ -204,9 +244,35 @@ test('deletes the account and its cloud data only with its password', async ({ o
   await expect(page.getByText('That password is not right')).toBeVisible();
   expect((await cloudRoutes.get()).size).toBe(1);
   await confirmWithPassword(device, user.password, 'Delete account');
-  await expect(page.getByText('Account deleted.')).toBeVisible();
+  await expect(page.getByText('Account deleted')).toBeVisible();
   expect((await cloudRoutes.get()).size).toBe(0);
   expect(await device.getRoutes()).toMatchObject([{ name: ROUTE_NAME, local: { ownerId: null } }]);
+});
+
+test('offers to download the routes that a device lacks before it deletes the account', async ({
+  openDevice,
+}) => {
+  const user = await createEmulatorUser();
+  const otherDevice = await createEmulatorSyncDevice(user);
+  const pushRoute = () => otherDevice.addRoute().then(otherDevice.sync);
+  const device = await openDevice(ONLINE);
+  const { page } = device;
+  device.allowHttpStatus(401);
+  await pushRoute();
+  await openSettingsRow(device, 'Your account');
+  await getButton(page, 'Sign in').click();
+  await submitCredentials(device, user);
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await expect(page.getByText('The cloud has 1 route that this device lacks')).toBeVisible();
+  await expectAccessible(page);
+  await confirmDialog(device, 'Delete anyway');
+  await pushRoute();
+  await confirmWithPassword(device, user.password, 'Delete account');
+  await expect(page.getByText('The cloud has 2 routes that this device lacks')).toBeVisible();
+  await confirmDialog(device, 'Download first');
+  await confirmWithPassword(device, user.password, 'Delete account');
+  await expect(page.getByText('Account deleted')).toBeVisible();
+  expect(await device.getRoutes()).toHaveLength(2);
 });
 
 test('deletes the guest user that naming stops created', async ({ openDevice }) => {

@@ -9,6 +9,8 @@ const MESSAGES = {
   ACCOUNT_DELETED: 'This account has been deleted.',
   ACCOUNT_REQUIRED: 'You have been signed out. Sign in again.',
   PASSWORD_REQUIRED: 'Sign in with your password to do this.',
+  CLOUD_COPY_INCOMPLETE:
+    'The cloud may no longer have all of these routes, so none was removed. Sync them first.',
   INVALID_LINK_CODE:
     'This code is wrong, has expired or has been used. Check it, or get a new one.',
   OPERATOR_REQUIRED:
@@ -26,7 +28,16 @@ const UPLOAD_MESSAGES = {
   INVALID_REQUEST: 'The server could not read this route. Update Stoptrace, then retry.',
 };
 
-export const describeAccountError = (error) => describeError(error, MESSAGES);
+export function describeAccountError(error) {
+  if (error.code !== 'ROUTE_UNFINISHED') return describeError(error, MESSAGES);
+  return `Finish or discard ${error.details.name} first. It belongs to the account that started it.`;
+}
+
+/** For a failed removal of synced routes, which needs the server. */
+export const describeRemovalError = (error) =>
+  error.code === 'NETWORK_UNAVAILABLE'
+    ? 'Go online to remove routes: Stoptrace first checks that the cloud still has them.'
+    : describeAccountError(error);
 
 export function describeUploadError(error) {
   if (error.code !== 'UPLOAD_REFUSED') return describeError(error, UPLOAD_MESSAGES);

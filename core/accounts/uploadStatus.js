@@ -1,6 +1,5 @@
 import { compact } from 'es-toolkit';
 
-import { isOwnableBy } from '../sync/localFlags.js';
 import { formatCount } from '../text/formatQuantity.js';
 
 export const isUploadCurrent = (route) =>
@@ -13,7 +12,7 @@ export const isUploadable = (record) =>
 /** Returns how many of `records` would be sent if the account `userId` were linked. */
 export function countUploads(records, userId) {
   return records.filter(
-    (record) => isOwnableBy(record, userId) && isUploadable(record) && !isUploadCurrent(record)
+    (record) => record.local.ownerId === userId && isUploadable(record) && !isUploadCurrent(record)
   ).length;
 }
 

@@ -6,9 +6,6 @@ import { isTombstone } from './revisions.js';
 export const isSyncable = (record) =>
   isTombstone(record) || getRecordType(record).isComplete(record);
 
-/** Returns whether `userId` owns `record`, or would own it after signing in. */
-export const isOwnableBy = (record, userId) => (record.local.ownerId ?? userId) === userId;
-
 /** Returns whether the server's history `historyId` holds every change of `record`. */
 export const isConfirmed = ({ local }, historyId) =>
   !local.isDirty && (local.historyId ?? null) === historyId;

@@ -10,7 +10,13 @@ const STEP_COUNT = 100;
 const MAX_BACKOFF_MS = 300000;
 const MAX_SETTLE_ROUND_COUNT = 10;
 // The refusals that a user would see; the action then counts as not made.
-const EXPECTED_ERROR_CODES = ['STORAGE_WRITE_FAILED', 'TRACK_MISSING', 'ROUTE_NOT_FOUND'];
+const EXPECTED_ERROR_CODES = [
+  'STORAGE_WRITE_FAILED',
+  'TRACK_MISSING',
+  'ROUTE_NOT_FOUND',
+  'SIGN_IN_REQUIRED',
+  'CLOUD_COPY_INCOMPLETE',
+];
 
 async function runStep(simulation, device, { run, needsRoute, needsScreen }) {
   const route = needsRoute ? simulation.random.sampleItem(device.listValidRoutes()) : null;
@@ -54,6 +60,7 @@ async function settleAndCheck(simulation) {
   for (const userId of userIds) {
     for (const device of devices) {
       if (device.getSyncUserId() !== userId) await device.signIn(userId);
+      else await device.services.account.addUnownedRoutes();
     }
     await waitUntilIdle(simulation);
     checkConvergence(simulation, userId);

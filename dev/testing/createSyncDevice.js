@@ -7,6 +7,7 @@ import { createFinishedRoute } from './createFinishedRoute.js';
 import { createTestDevice, relaunchTestDevice } from './createTestDevice.js';
 import { signInTestDevice } from './signInTestDevice.js';
 import { AppError } from '../../core/AppError.js';
+import { checkCloudState } from '../../functions/src/accounts/cloudCopy.js';
 import { routesAtom } from '../../src/state/selectors.js';
 import { syncActivityAtom } from '../../src/state/syncAtoms.js';
 
@@ -25,6 +26,7 @@ export async function createSyncDevice(server, { createId = randomUUID, sampleJi
   };
 
   async function callFunction(name, request) {
+    if (name === 'checkCloudCopy') return checkCloudState(server.getStore(request.userId), request);
     if (name !== 'syncRoutes') throw createNetworkError();
     device.requests.push(request);
     const deliver = (tokenUserId = auth.getUserId()) => server.handleRequest(tokenUserId, request);
@@ -51,7 +53,7 @@ export async function createSyncDevice(server, { createId = randomUUID, sampleJi
 
     /** Resolves after a failure too, which getActivity reports. */
     sync: () => device.services.sync.syncNow().catch(noop),
-    signIn: (userId) => signInTestDevice(device.services, userId),
+    signIn: (userId, choices) => signInTestDevice(device.services, userId, choices),
     signOut: (removeRoutes) => device.services.account.signOut({ removeRoutes }),
     getActivity: () => device.services.store.get(syncActivityAtom),
     getRoute: (routeId) => device.services.routes.getRoute(routeId),

@@ -1,7 +1,7 @@
 // Page helpers for the account screens. Each takes a device.
 import { expect } from '@playwright/test';
 
-import { getButton } from './recording.js';
+import { confirmDialog, getButton } from './recording.js';
 
 /** Opens a row of Settings from Route List. */
 export async function openSettingsRow({ page }, name) {
@@ -28,11 +28,19 @@ export async function submitLinkCode({ page }, code, submitLabel = 'Sign in') {
   await getButton(page, submitLabel).click();
 }
 
+/** Submits the sign-in form, and accepts the question about the device's routes if there is one. */
+async function completeSignIn(device, user, submitLabel) {
+  const isAsked = (await device.getRoutes()).some(({ local }) => local.ownerId !== user.userId);
+  await submitCredentials(device, user, submitLabel);
+  if (isAsked) await confirmDialog(device, submitLabel);
+}
+
 /** Turns Cloud sync on by signing in as `user`. It starts and ends on Route List. */
-export async function signIn({ page }, user) {
+export async function signIn(device, user) {
+  const { page } = device;
   await getButton(page, 'Settings').click();
   await page.getByRole('switch', { name: 'Cloud sync' }).click();
-  await submitCredentials({ page }, user);
+  await completeSignIn(device, user, 'Sign in');
   await expect(page.getByRole('switch', { name: 'Cloud sync' })).toBeChecked();
   await getButton(page, 'Back').click();
 }
@@ -40,7 +48,7 @@ export async function signIn({ page }, user) {
 /** Links the timetable account of `operator`. It starts and ends on Route List. */
 export async function linkAccount(device, operator) {
   await openSettingsRow(device, 'Timetable account');
-  await submitCredentials(device, operator, 'Link');
+  await completeSignIn(device, operator, 'Link');
   await expect(getButton(device.page, 'Unlink')).toBeVisible();
   await returnToRouteList(device);
 }

@@ -3,7 +3,12 @@ import { signInAnonymously, signOut } from 'firebase/auth';
 import { TOKEN_ERROR_CODES } from './postToFunction.js';
 import { AppError } from '../../core/AppError.js';
 
-const ANONYMOUS_FUNCTION_NAMES = ['snapRoute', 'reverseGeocode', 'redeemLinkCode'];
+const ANONYMOUS_FUNCTION_NAMES = [
+  'snapRoute',
+  'reverseGeocode',
+  'redeemLinkCode',
+  'checkCloudCopy',
+];
 
 /** Returns callFunction(name, body), which signs in anonymously if the function needs no account. */
 export function createFunctionCaller({ runOnPrimary }, postRequest) {

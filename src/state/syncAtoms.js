@@ -2,7 +2,7 @@ import { atom } from 'jotai/vanilla';
 
 import { accountAtom, dirtyRecordsAtom, settingsAtom } from './atoms.js';
 import { routesAtom } from './selectors.js';
-import { isAwaitingPush, isOwnableBy, isRejected } from '../../core/sync/localFlags.js';
+import { isAwaitingPush, isRejected } from '../../core/sync/localFlags.js';
 
 export const IDLE_SYNC_ACTIVITY = {
   isSyncing: false,
@@ -29,7 +29,7 @@ export const syncAccountAtom = atom((get) =>
 export const waitingChangeCountAtom = atom((get) => {
   const userId = get(accountAtom)?.userId;
   return get(dirtyRecordsAtom).filter(
-    (record) => isOwnableBy(record, userId) && isAwaitingPush(record)
+    (record) => record.local.ownerId === userId && isAwaitingPush(record)
   ).length;
 });
 

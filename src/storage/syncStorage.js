@@ -11,6 +11,8 @@ const checkpointSchema = v.object({
   lastSyncedAt: v.fallback(v.nullable(v.number()), null),
   // The records that were unreadable when the cursor last started from 0.
   unreadableKeys: v.fallback(v.array(v.string()), []),
+  // Synced records were removed from this device, and return at the next sign-in.
+  hasRemovedRecords: v.fallback(v.boolean(), false),
   isAccountDeleted: v.fallback(v.boolean(), false),
 });
 

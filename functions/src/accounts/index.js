@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { createDeletedError, deleteAccountData, findDeletedUserIds } from './accountDeletion.js';
+import { checkCloudState, listCloudTracks } from './cloudCopy.js';
 import { deleteDevice, deleteDevices } from './devices.js';
 import { consumeLinkCode, deleteLinkCodes, issueLinkCode } from './linkCodes.js';
 import { readTimetableAccount } from './timetableAccount.js';
@@ -11,6 +12,7 @@ import { MAX_DEVICE_NAME_LENGTH } from '../../../core/sync/protocol.js';
 import { HttpError } from '../http/HttpError.js';
 import { getRevocationTimeS } from '../http/authenticateCaller.js';
 import { createEndpoint } from '../http/createEndpoint.js';
+import { createFirestoreSyncStore } from '../sync/createFirestoreSyncStore.js';
 
 const emptySchema = v.object({});
 /** The accounts that own routes on the calling device. */
@@ -55,6 +57,28 @@ export const getAccount = createEndpoint({
   schema: v.object({ ownerIds: ownerIdsSchema }),
   requestsPerMinute: 60,
   handle: ({ body, caller, ...clients }) => describeAccount(clients, caller.userId, body.ownerIds),
+});
+
+// A guest may ask, because routes can be removed after their account has signed out.
+export const checkCloudCopy = createEndpoint({
+  access: 'ANY',
+  schema: v.object({ userId: idSchema, historyId: v.nullable(idSchema), cursor: v.number() }),
+  requestsPerMinute: 20,
+  handle: ({ body, firestore }) =>
+    checkCloudState(createFirestoreSyncStore(firestore, body.userId), body),
+});
+
+export const listCloudContents = createEndpoint({
+  access: 'ACCOUNT',
+  schema: emptySchema,
+  requestsPerMinute: 20,
+  async handle({ caller: { userId }, firestore }) {
+    const [{ changeSequence, historyId }, tracks] = await Promise.all([
+      createFirestoreSyncStore(firestore, userId).readState(),
+      listCloudTracks(firestore, userId),
+    ]);
+    return { changeSequence, historyId, tracks };
+  },
 });
 
 export const createLinkCode = createEndpoint({

@@ -23,8 +23,10 @@ import StaleFieldsDialog from '../common/StaleFieldsDialog.js';
 import TextField from '../common/TextField.js';
 import UnsavedChangesGuard from '../common/UnsavedChangesGuard.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
+import { useCanEdit } from '../hooks/useCanEdit.js';
 import { useFormDraft } from '../hooks/useFormDraft.js';
 import { useServices } from '../hooks/useServices.js';
+import ViewOnlyNotice from '../status/ViewOnlyNotice.js';
 
 const FIELD_LABELS = {
   agencyName: 'Agency name',
@@ -47,6 +49,7 @@ const FeedDetailsScreen = () => {
   const { isClosing, closeScreen } = useCloseScreen();
   const { values, errors } = validateFeedFields(draft.values);
   const seenRecord = agency ?? records.getRecord('AGENCY', AGENCY_ID);
+  const isEditable = useCanEdit()(seenRecord);
 
   const save = useAsyncAction(async () => {
     // The first save also stores the proposed days and dates.
@@ -84,10 +87,12 @@ const FeedDetailsScreen = () => {
       footer={
         <ProgressButton
           label="Save"
+          disabled={!isEditable}
           action={{ ...save, run: submitForm }}
           errorMessage={save.error ? describeEditError(save.error) : errorSummary}
         />
       }>
+      {!isEditable && <ViewOnlyNotice />}
       <SecondaryText variant="bodyLarge">
         A GTFS feed says who runs the buses and on which days. Stoptrace remembers this for your
         next feed.

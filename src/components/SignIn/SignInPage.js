@@ -14,15 +14,7 @@ import SegmentedChoice from '../common/SegmentedChoice.js';
 const METHOD_LABELS = { PASSWORD: 'Email', LINK_CODE: 'Link code' };
 
 /** The form of the Sign in and Account Link screens. `children` stand above it. */
-const SignInPage = ({
-  title,
-  submitLabel,
-  canCreateAccount,
-  willSync,
-  willLink,
-  onSignIn,
-  children,
-}) => {
+const SignInPage = ({ title, submitLabel, canCreateAccount, willLink, onSignIn, children }) => {
   const form = useSignInForm({ willLink, onSignIn });
   const isOnline = useAtomValue(isOnlineAtom);
   const isNewAccount = form.mode === 'NEW_ACCOUNT';
@@ -56,7 +48,6 @@ const SignInPage = ({
       {form.pendingCandidate && (
         <ConfirmSignInDialog
           candidate={form.pendingCandidate}
-          willSync={willSync}
           willLink={willLink}
           confirmLabel={submitLabel}
           onConfirm={form.confirmCandidate}

@@ -2,22 +2,13 @@ import { compact } from 'es-toolkit';
 
 import { formatCount } from '../../../core/text/formatQuantity.js';
 
-export function describeJoiningRoutes(routeCount) {
-  if (routeCount === 0) return '';
-  return `${formatCount(routeCount, 'route')} on this device will join the account.`;
-}
-
 /** Returns a sentence for each effect that signing in as `candidate` has on the device's routes. */
-export function describeSignInEffects(candidate, { willSync, willLink }) {
-  const { joiningCount, hiddenCount, uploadCount } = candidate;
-  const transfers = compact([
-    willSync && describeJoiningRoutes(joiningCount),
-    willLink &&
-      uploadCount > 0 &&
-      `${formatCount(uploadCount, 'route')} will be sent to its timetable.`,
-  ]);
+export function describeSignInEffects(candidate, { willLink, addsRoutes }) {
+  const { hiddenCount, joiningUploadCount } = candidate;
+  const uploadCount = candidate.uploadCount + (addsRoutes ? joiningUploadCount : 0);
   return compact([
-    ...(transfers.length > 0 ? transfers : ['No routes will be sent to it now.']),
+    willLink &&
+      `${uploadCount > 0 ? formatCount(uploadCount, 'route') : 'No routes'} will be sent to its timetable now.`,
     hiddenCount > 0 &&
       `${formatCount(hiddenCount, 'route')} from another account will be hidden until that account signs in again. Nothing is deleted.`,
   ]);

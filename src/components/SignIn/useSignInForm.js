@@ -27,7 +27,8 @@ export function useSignInForm({ willLink, onSignIn }) {
     const candidate = await account.verifyCredentials(mode, values);
     if (willLink) timetable.assertOperator(candidate);
     const isSwitching = currentAccount && currentAccount.userId !== candidate.account.userId;
-    if (mode === 'LINK_CODE' || isSwitching || candidate.hiddenCount > 0) {
+    const affectsRoutes = candidate.joiningCount + candidate.hiddenCount > 0;
+    if (mode === 'LINK_CODE' || isSwitching || affectsRoutes) {
       setPendingCandidate(candidate);
     } else {
       await onSignIn(candidate);
@@ -49,9 +50,9 @@ export function useSignInForm({ willLink, onSignIn }) {
       setSubmission({ mode, fields });
       if (values) run(verifyCredentials);
     },
-    confirmCandidate() {
+    confirmCandidate(choices) {
       setPendingCandidate(null);
-      run(() => onSignIn(pendingCandidate));
+      run(() => onSignIn({ ...pendingCandidate, ...choices }));
     },
     cancelCandidate: () => setPendingCandidate(null),
   };

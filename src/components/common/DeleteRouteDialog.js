@@ -1,23 +1,29 @@
-import { useAtomValue, useStore } from 'jotai';
+import { partition } from 'es-toolkit';
+import { useStore } from 'jotai';
 import { Text } from 'react-native-paper';
 
 import AsyncConfirmDialog from './AsyncConfirmDialog.js';
+import Notice from './Notice.js';
 import SecondaryText from './SecondaryText.js';
 import { describeError } from '../../../core/text/describeError.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { formatDirection } from '../../../core/text/routeLabels.js';
 import { joinFacts } from '../../../core/text/typography.js';
-import { settingsAtom } from '../../state/atoms.js';
 import { routesByIdAtom } from '../../state/selectors.js';
+import RemoveKeptRoutesDialog from '../Account/RemoveKeptRoutesDialog.js';
+import { useCanEdit } from '../hooks/useCanEdit.js';
 import { useServices } from '../hooks/useServices.js';
 import { useStartFormatter } from '../hooks/useStartFormatter.js';
 
 /** Confirms and deletes finished `routes`. Calls `onDeleted` on success and `onClose` on cancel. */
-const DeleteRouteDialog = ({ routes, onClose, onDeleted }) => {
+const DeleteRouteDialog = ({ routes: selectedRoutes, onClose, onDeleted }) => {
   const formatStart = useStartFormatter();
   const store = useStore();
   const { deleteRoute } = useServices().routes;
-  const { cloudSync } = useAtomValue(settingsAtom);
+  const [routes, keptRoutes] = partition(selectedRoutes, useCanEdit());
+  if (routes.length === 0) {
+    return <RemoveKeptRoutesDialog routes={keptRoutes} onClose={onClose} onRemoved={onDeleted} />;
+  }
 
   async function deleteRoutes() {
     for (const { id } of routes) {
@@ -30,7 +36,7 @@ const DeleteRouteDialog = ({ routes, onClose, onDeleted }) => {
   const isSingle = routes.length === 1;
   const subject = isSingle ? 'Its path and stops' : 'Their paths and stops';
   // With sync off, the deletion of an account's route is sent when sync is next turned on.
-  const isSynced = cloudSync || routes.some((route) => route.local.ownerId);
+  const isSynced = routes.some((route) => route.local.ownerId);
   const scope = isSynced ? 'all your synced devices' : 'this device';
   return (
     <AsyncConfirmDialog
@@ -52,6 +58,13 @@ const DeleteRouteDialog = ({ routes, onClose, onDeleted }) => {
       <SecondaryText variant="bodyLarge">
         {subject} will be deleted from {scope}. Any copy in your timetable account is not deleted.
       </SecondaryText>
+      {keptRoutes.length > 0 && (
+        <Notice
+          tone="neutral"
+          icon="lock-outline"
+          message={`${formatCount(keptRoutes.length, 'selected route')} of a signed-out account will stay.`}
+        />
+      )}
     </AsyncConfirmDialog>
   );
 };

@@ -9,7 +9,7 @@ function getSyncStatus(route, hasConflict, isSyncEnabled) {
   if (hasConflict) return 'CONFLICT';
   if (route.state !== 'FINISHED') return 'LOCAL';
   if (route.local.isAwaitingTracks) return 'INCOMPLETE';
-  if (!isSyncEnabled) return 'LOCAL';
+  if (!isSyncEnabled || route.local.ownerId === null) return 'LOCAL';
   return route.local.isDirty ? 'PENDING' : 'SYNCED';
 }
 

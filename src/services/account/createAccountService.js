@@ -1,64 +1,43 @@
-import { Mutex } from 'async-mutex';
-import { noop } from 'es-toolkit';
-import { atom } from 'jotai/vanilla';
+import { noop, uniq } from 'es-toolkit';
 
+import { checkCloudCopy, findMissingContents } from './cloudCopy.js';
+import { createAccountSession } from './createAccountSession.js';
 import { createCredentialVerifier } from './createCredentialVerifier.js';
 import { createDeviceRegistry } from './createDeviceRegistry.js';
+import { shouldResumeSync } from './previewSignIn.js';
+import { AppError } from '../../../core/AppError.js';
 import { LINK_CODE_TTL_MS } from '../../../core/accounts/linkCode.js';
-import { expiredAccountAtom, hasGuestUserAtom } from '../../state/accountAtoms.js';
-import { accountAtom } from '../../state/atoms.js';
-import { readJsonValue, writeJsonValue } from '../../storage/entries.js';
+import { accountAtom, settingsAtom } from '../../state/atoms.js';
+import { keptRecordsAtom } from '../../state/ownershipAtoms.js';
+import { unfinishedRouteAtom } from '../../state/selectors.js';
+import { claimRecords, removeSyncedRecords } from '../sync/routeOwnership.js';
 
-const ACCOUNT_KEY = 'account';
-const SIGNED_OUT_STATE = { account: null, expiredAccount: null };
+/** Returns a predicate for the records with one of `ids`, or for all if `ids` is undefined. */
+function createSelector(ids) {
+  const selectedIds = new Set(ids);
+  return (record) => !ids || selectedIds.has(record.id);
+}
 
-// A write atom notifies subscribers once both values are set.
-const publishStateAtom = atom(null, (_get, set, { account, expiredAccount }) => {
-  set(accountAtom, account);
-  set(expiredAccountAtom, expiredAccount);
-});
-
-/**
- * Keeps accountAtom. The account is stored locally, without credentials, so that launch does not
- * wait for Auth; the two are reconciled whenever Auth reports its user.
- */
+/** Signs in and out, and moves records into and out of accounts. docs/accounts.md has the rules. */
 export function createAccountService(services) {
-  const { store, keyValueStore, clock, auth, callFunction, settings, snackbar, sync } = services;
-  const mutex = new Mutex();
+  const { store, clock, auth, callFunction, settings, snackbar, sync } = services;
+  const session = createAccountSession(services, handleExpiry);
   const devices = createDeviceRegistry(services, checkSession);
-  let authUserId = null;
-  let unsubscribe = noop;
 
-  const publishState = (state) => store.set(publishStateAtom, state);
-  const writeState = (state) => writeJsonValue(keyValueStore, ACCOUNT_KEY, state);
+  const getUserId = () => store.get(accountAtom)?.userId ?? null;
 
-  // If the write fails, the next launch reconciles the stored account again.
-  async function clearAccount(expiredAccount = null) {
-    publishState({ account: null, expiredAccount });
-    await writeState({ account: null, expiredAccount }).catch(noop);
+  function requireUserId() {
+    if (getUserId() === null) throw new AppError('UNAUTHENTICATED', 'No account is signed in');
+    return getUserId();
   }
 
-  async function reconcileAccount() {
-    const account = store.get(accountAtom);
-    if (authUserId === (account?.linkUserId ?? account?.userId ?? null)) return;
-    if (account) {
-      await clearAccount(account);
-      snackbar.showMessage('You have been signed out. Your routes are still on this device.');
-    }
-    if (authUserId) await auth.signOut();
-  }
-
-  function handleAuthUser(user) {
-    authUserId = user && !user.isAnonymous ? user.userId : null;
-    store.set(hasGuestUserAtom, Boolean(user?.isAnonymous));
-    mutex.runExclusive(reconcileAccount).catch(noop);
-  }
-
-  async function endSession() {
-    await auth.signOut();
-    authUserId = null;
-    await clearAccount();
-    await settings.updateSettings({ cloudSync: false });
+  /** Throws AppError ROUTE_UNFINISHED if an account other than `userId` is recording a route. */
+  function checkUnfinishedRoute(userId) {
+    const { id, name, local } = store.get(unfinishedRouteAtom) ?? {};
+    if ((local?.ownerId ?? userId) === userId) return;
+    throw new AppError('ROUTE_UNFINISHED', `Route ${id} of ${local.ownerId} is unfinished`, {
+      name,
+    });
   }
 
   /** Rejects unless the server accepts this device's sign-in. A refusal also ends that sign-in. */
@@ -74,73 +53,139 @@ export function createAccountService(services) {
     }
   }
 
+  function handleExpiry({ userId }) {
+    const isRecording = store.get(unfinishedRouteAtom)?.state === 'RECORDING';
+    snackbar.showMessage(`You have been signed out.${isRecording ? ' Recording goes on.' : ''}`);
+    // Auth does not say why a token expired, and nobody can sign in to edit a deleted account's routes.
+    checkCloudCopy(services, userId)
+      .then(({ isDeleted }) => isDeleted && sync.releaseDeletedAccount(userId))
+      .catch(noop);
+  }
+
+  /** Removes the selected records that the cloud holds. Those of a deleted account are released. */
+  async function removeRecords(userId, isSelected) {
+    const { isDeleted, isIntact } = await checkCloudCopy(services, userId);
+    if (isDeleted) {
+      await sync.releaseDeletedAccount(userId);
+      snackbar.showMessage('That account has been deleted, so its routes were kept here.');
+    } else if (isIntact) {
+      await removeSyncedRecords(services, userId, isSelected);
+    } else {
+      throw new AppError('CLOUD_COPY_INCOMPLETE', `The server has lost changes of ${userId}`);
+    }
+  }
+
+  async function leaveAccount() {
+    if (getUserId() !== null) await devices.unregisterDevice();
+    await session.closeAccount();
+  }
+
   const isAccountDeleted = () =>
     callFunction('getAccount').then(
       () => false,
       (error) => error.code === 'ACCOUNT_DELETED'
     );
 
+  const runTransition = (operation) => session.runExclusive(() => sync.runSuspended(operation));
+
   return {
-    async load({ isFirstLaunch }) {
-      publishState((await readJsonValue(keyValueStore, ACCOUNT_KEY)) ?? SIGNED_OUT_STATE);
-      // The iOS keychain survives an uninstall.
-      if (isFirstLaunch) auth.signOut().catch(noop);
-    },
+    devices,
+    load: session.load,
+    verifyCredentials: createCredentialVerifier(services),
 
     async start() {
-      unsubscribe = auth.subscribe(handleAuthUser);
+      session.start();
       await devices.start();
     },
 
     stop() {
-      unsubscribe();
+      session.stop();
       devices.stop();
     },
 
-    devices,
-
-    verifyCredentials: createCredentialVerifier(services),
-
-    /** Makes a candidate of verifyCredentials the signed-in account. */
-    async completeSignIn({ account: candidateAccount, openSession }) {
-      const { userId, signInMethod } = candidateAccount;
+    /**
+     * Makes a candidate of verifyCredentials the signed-in account. The user's choices are added to
+     * the candidate: `addsRoutes` gives the account the unowned routes, and `enablesSync` turns
+     * cloud sync on.
+     */
+    async completeSignIn(candidate) {
+      const { account, releasedUserIds = [], addsRoutes = false, enablesSync = false } = candidate;
+      const { userId, signInMethod } = account;
+      checkUnfinishedRoute(userId);
       // A link code grants no more than the session that it would replace.
-      if (signInMethod === 'LINK_CODE' && store.get(accountAtom)?.userId === userId) return;
-      const { activate, linkUserId = null } = await openSession();
-      const account = { ...candidateAccount, linkUserId };
-      await mutex.runExclusive(async () => {
-        const previousAccount = store.get(accountAtom);
-        if (previousAccount) {
-          await sync.detachAccount({ removeRoutes: false });
-          await devices.unregisterDevice();
+      const isRedundant = signInMethod === 'LINK_CODE' && getUserId() === userId;
+      const { activate, linkUserId = null } = isRedundant ? {} : await candidate.openSession();
+      await runTransition(async () => {
+        const cloudSync = enablesSync || (await shouldResumeSync(services, userId));
+        if (isRedundant) {
+          await settings.updateSettings({ cloudSync });
+        } else {
+          if (getUserId() === userId) await devices.unregisterDevice();
+          else if (getUserId() !== null) await leaveAccount();
+          await session.openAccount({ ...account, linkUserId }, { activate, cloudSync });
         }
-        await activate();
-        authUserId = linkUserId ?? userId;
-        await writeState({ account, expiredAccount: null });
-        publishState({ account, expiredAccount: null });
+        for (const releasedUserId of releasedUserIds) {
+          await sync.releaseDeletedAccount(releasedUserId);
+        }
+        await claimRecords(services, userId, () => addsRoutes);
       });
     },
 
-    /** `removeRoutes` removes the account's synced routes from this device. */
+    /** Gives the signed-in account the unowned routes `routeIds`, or all of them. */
+    addUnownedRoutes: (routeIds) =>
+      session.runExclusive(() => claimRecords(services, requireUserId(), createSelector(routeIds))),
+
+    /**
+     * `removeRoutes` removes the account's synced records from this device. That needs the server
+     * to confirm that it has them; if it does not, the call rejects and the account stays signed in.
+     */
     signOut: ({ removeRoutes }) =>
-      mutex.runExclusive(async () => {
-        await sync.detachAccount({ removeRoutes });
-        if (store.get(accountAtom)) await devices.unregisterDevice();
-        await endSession();
+      runTransition(async () => {
+        if (getUserId() !== null) checkUnfinishedRoute(null);
+        if (getUserId() !== null && removeRoutes)
+          {await removeRecords(getUserId(), createSelector());}
+        await leaveAccount();
       }),
 
-    /** Deletes the account and its cloud data. Routes on this device are kept, unowned. */
-    deleteAccount: (password) =>
-      mutex.runExclusive(async () => {
-        const { userId } = store.get(accountAtom);
+    /** Does what `removeRoutes` does, after a sign-out: for the routes `routeIds`, or all records. */
+    removeKeptRecords: (routeIds) =>
+      session.runExclusive(async () => {
+        const isSelected = createSelector(routeIds);
+        const records = store.get(keptRecordsAtom).filter(isSelected);
+        for (const ownerId of uniq(records.map(({ local }) => local.ownerId))) {
+          await removeRecords(ownerId, isSelected);
+        }
+      }),
+
+    findMissingContents: async () => findMissingContents(services, requireUserId()),
+
+    /** Syncs once, even if cloud sync is off. */
+    async downloadContents() {
+      const { cloudSync } = store.get(settingsAtom);
+      await settings.updateSettings({ cloudSync: true });
+      await sync.syncNow().finally(() => settings.updateSettings({ cloudSync }));
+    },
+
+    /**
+     * Deletes the account and its cloud data. Routes on this device are kept, unowned. Throws
+     * AppError CONTENTS_NOT_DOWNLOADED if more would be lost than `acceptedLoss`, the result of
+     * findMissingContents that the user saw.
+     */
+    deleteAccount: (password, acceptedLoss) =>
+      runTransition(async () => {
+        const userId = requireUserId();
         try {
+          const { routeCount, hasChanges } = await findMissingContents(services, userId);
+          if (routeCount > acceptedLoss.routeCount || (hasChanges && !acceptedLoss.hasChanges)) {
+            throw new AppError('CONTENTS_NOT_DOWNLOADED', 'The cloud holds more than acceptedLoss');
+          }
           await auth.callWithPassword('deleteAccount', password);
         } catch (error) {
           // The response of this or an earlier attempt may have been lost.
           if (!(await isAccountDeleted())) throw error;
         }
         await sync.releaseDeletedAccount(userId);
-        await endSession();
+        await session.closeAccount();
       }),
 
     async createLinkCode(password) {

@@ -56,7 +56,7 @@ test('keeps the routes when the session expires, and restores the link on sign-i
 test('signing out unlinks and turns cloud sync off', async () => {
   const device = await createLinkedDevice();
   await device.settings.updateSettings({ cloudSync: true });
-  await device.account.signOut({ removeRoutes: true });
+  await device.account.signOut({ removeRoutes: false });
   await flushPromises();
   expect(device.store.get(settingsAtom).cloudSync).toBe(false);
   expect(device.store.get(expiredAccountAtom)).toBeNull();
@@ -80,7 +80,7 @@ test('completes a deletion whose response was lost', async () => {
     callFunction: () => Promise.reject(new AppError('ACCOUNT_DELETED', 'deleted')),
   });
   device.auth.callWithPassword = () => Promise.reject(new AppError('TIMEOUT', 'no response'));
-  await device.account.deleteAccount('password');
+  await device.account.deleteAccount('password', { routeCount: 0, hasChanges: false });
   expect(device.store.get(accountAtom)).toBeNull();
   expect(device.store.get(routesAtom)).toMatchObject([{ local: { ownerId: null } }]);
 });

@@ -1,23 +1,23 @@
+import { previewSignIn, shouldResumeSync } from './previewSignIn.js';
 import { describeOwnDevice } from './watchOwnDevice.js';
-import { countUploads } from '../../../core/accounts/uploadStatus.js';
-import { recordsAtom } from '../../state/atoms.js';
 import { ownerIdsAtom } from '../../state/selectors.js';
 
 /**
- * Returns verifyCredentials(mode, values), for the output of validateCredentials. It signs nobody
- * in, and resolves with a candidate for completeSignIn:
- * { account, timetableLabel, joiningCount, hiddenCount, uploadCount, openSession }.
+ * Returns verifyCredentials(mode, values), for the output of validateCredentials. It changes nothing
+ * on the device, and resolves with a candidate for completeSignIn: the result of previewSignIn, and
+ * { account, timetableAccountId, timetableLabel, resumesSync, openSession }.
  */
-export function createCredentialVerifier({ store, device, auth, callFunction, sync }) {
+export function createCredentialVerifier(services) {
+  const { store, device, auth, callFunction } = services;
+
   async function createCandidate(description, signInMethod, openSession) {
-    const { userId, email, timetableAccountId, timetableLabel, deletedUserIds } = description;
-    for (const deletedUserId of deletedUserIds) await sync.releaseDeletedAccount(deletedUserId);
+    const { userId, email, timetableAccountId, timetableLabel } = description;
     return {
+      ...previewSignIn(services, description),
       account: { userId, email, signInMethod },
       timetableAccountId,
       timetableLabel,
-      ...sync.previewSignIn(userId),
-      uploadCount: countUploads(store.get(recordsAtom), userId, timetableAccountId),
+      resumesSync: await shouldResumeSync(services, userId),
       openSession,
     };
   }

@@ -65,10 +65,13 @@ export function createRecordService({ store, database, clock, createId, device }
     return { ...rootRecord, local: createLocalFields() };
   }
 
+  function checkAccess(record) {
+    if (store.get(canEditAtom)(record)) return;
+    throw new AppError('SIGN_IN_REQUIRED', `The owner of record ${record.id} is signed out`);
+  }
+
   function checkEditable(record) {
-    if (hasDeterministicIds(record.type) && !store.get(canEditAtom)(record)) {
-      throw new AppError('SIGN_IN_REQUIRED', `The owner of record ${record.id} is signed out`);
-    }
+    checkAccess(record);
     if (!getRecordTrackIds(record).every(database.hasTrack)) {
       throw new AppError('TRACK_MISSING', `Record ${record.id} references an absent track`);
     }
@@ -79,7 +82,10 @@ export function createRecordService({ store, database, clock, createId, device }
     const content = update(previous);
     if (content === previous) return previous;
     const local = { ...previous.local, isDirty: true };
-    if (content === null) return { ...createTombstone(previous, createRevision()), local };
+    if (content === null) {
+      checkAccess(previous);
+      return { ...createTombstone(previous, createRevision()), local };
+    }
 
     const revision = createRevision(isUndo);
     const record = { ...reviseRecord(previous, content, revision), local };

@@ -62,8 +62,6 @@ describe('signing out', () => {
 describe('switching accounts', () => {
   test('hides an unsynced route, and pushes it only to its owner', async () => {
     await deviceA.addRoute();
-    const preview = deviceA.services.sync.previewSignIn(OTHER_USER_ID);
-    expect(preview).toEqual({ joiningCount: 0, hiddenCount: 2 });
     await deviceA.signIn(OTHER_USER_ID);
     await deviceA.sync();
     expect(deviceA.listRoutes()).toEqual([]);
@@ -94,10 +92,6 @@ describe('switching accounts', () => {
       [second, 'second'],
     ]) {
       await device.services.routes.addRoutes([entry]);
-      expect(device.services.sync.previewSignIn(userId)).toEqual({
-        joiningCount: 1,
-        hiddenCount: 0,
-      });
       await device.signIn(userId);
       await device.updateRoute(id, { name: userId });
       await device.sync();
@@ -187,7 +181,7 @@ describe('after the account is deleted', () => {
       await device.signIn(OTHER_USER_ID);
       await device.sync();
     }
-    await deviceB.services.sync.releaseDeletedAccount(USER_ID);
+    await deviceB.signIn(OTHER_USER_ID, { releasedUserIds: [USER_ID] });
     expect(await expectConvergence(OTHER_USER_ID)).toMatchObject({
       routes: [{ name: 'A' }],
       copies: [{ name: 'B (conflict copy)' }],
@@ -197,6 +191,7 @@ describe('after the account is deleted', () => {
   test('releasing an account that is not signed in leaves the current one signed in', async () => {
     await deviceA.signIn(OTHER_USER_ID);
     await deviceA.services.sync.releaseDeletedAccount(USER_ID);
+    await deviceA.services.account.addUnownedRoutes();
     await deviceA.sync();
     expect(server.getStore(OTHER_USER_ID).listRecords()).toMatchObject([{ name: '15 Belmont' }]);
   });

@@ -1,12 +1,7 @@
 import { noop } from 'es-toolkit';
 
 import { createConflictResolver } from './createConflictResolver.js';
-import {
-  previewSignIn,
-  releaseRoutes,
-  removeSyncedRoutes,
-  resumeReleases,
-} from './routeOwnership.js';
+import { releaseRoutes, resumeReleases } from './routeOwnership.js';
 import { startSyncSession } from './startSyncSession.js';
 import { accountAtom } from '../../state/atoms.js';
 import { syncAccountAtom, syncActivityAtom } from '../../state/syncAtoms.js';
@@ -16,7 +11,7 @@ import { removeCheckpoint } from '../../storage/syncStorage.js';
 export function createSyncEngine(services) {
   const { store, auth, database, keyValueStore, routes } = services;
   let session = null;
-  let unsubscribe = noop;
+  let unsubscribe = null;
 
   const getUserId = () => store.get(accountAtom)?.userId ?? null;
 
@@ -54,7 +49,6 @@ export function createSyncEngine(services) {
     ...createConflictResolver(services),
     syncNow,
     releaseDeletedAccount,
-    previewSignIn: (userId) => previewSignIn(services, userId),
 
     async start() {
       await resumeReleases(services).catch(noop);
@@ -63,15 +57,19 @@ export function createSyncEngine(services) {
     },
 
     stop() {
-      unsubscribe();
+      unsubscribe?.();
+      unsubscribe = null;
       closeSession();
     },
 
-    /** Ends the session before a sign-out, discarding the response of a call in flight. */
-    async detachAccount({ removeRoutes }) {
+    /** Runs `operation` without a session, discarding the response of a call in flight. */
+    async runSuspended(operation) {
       closeSession();
-      const userId = getUserId();
-      if (userId && removeRoutes) await removeSyncedRoutes(services, userId);
+      try {
+        return await operation();
+      } finally {
+        if (unsubscribe && !session) restartSession();
+      }
     },
 
     /** Pushes a rejected route once more. */

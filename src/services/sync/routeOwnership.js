@@ -1,48 +1,55 @@
-// What happens to the stored routes when an account is joined, left or deleted.
+// What happens to the stored records when an account is joined, left or deleted.
 
+import { isLiveRoute, selectOwnedRecords } from '../../../core/accounts/ownedRecords.js';
 import { deriveId } from '../../../core/sync/hashText.js';
-import { isOwnableBy, isSyncable } from '../../../core/sync/localFlags.js';
+import { isConfirmed, isSyncable } from '../../../core/sync/localFlags.js';
 import { remapRecordIds } from '../../../core/sync/recordTypes.js';
+import { isTombstone } from '../../../core/sync/revisions.js';
 import { EMPTY_UPLOAD_RESULT } from '../../../core/timetable/uploadResult.js';
-import { storedRecordsAtoms } from '../../state/atoms.js';
 import { ownerIdsAtom } from '../../state/selectors.js';
 import { readCheckpoint, updateCheckpoint } from '../../storage/syncStorage.js';
 import { moveRecord } from '../routes/moveRecord.js';
 
-export const selectOwnedRecords = (records, userId) =>
-  records.filter((record) => record.local.ownerId === userId);
-
-/** Returns how many routes signing in as `userId` would add to that account, and would hide. */
-export function previewSignIn({ store }, userId) {
-  const routes = store.get(storedRecordsAtoms.ROUTE).filter((record) => record.deletedAt === null);
-  return {
-    joiningCount: selectOwnedRecords(routes, null).length,
-    hiddenCount: routes.filter((route) => !isOwnableBy(route, userId)).length,
-  };
-}
-
-/** Makes `userId` the owner of every unowned record that can sync. */
-export async function claimRoutes(transaction, userId) {
-  for (const record of selectOwnedRecords(transaction.listDirtyRecords(), null)) {
-    const local = { ...record.local, ownerId: userId };
-    await moveRecord(transaction, record, { ...record, local });
-  }
-}
-
-/** Removes the records of `userId` that the server holds unchanged. */
-export function removeSyncedRoutes({ database, keyValueStore }, userId) {
+/**
+ * Makes `userId` the owner of the unowned routes for which `isSelected` holds. The other unowned
+ * records follow once no unowned route is left.
+ */
+export function claimRecords({ database }, userId, isSelected) {
   return database.runExclusive(async (transaction) => {
+    const records = selectOwnedRecords(transaction.listRecords(), null);
+    const isComplete = records.filter(isLiveRoute).every(isSelected);
+    // Deleting an imported copy while signed out must not delete the account's own route.
+    const isTransferable = (record) => !isTombstone(record) || record.local.isReleased;
+    const isClaimed = (record) =>
+      isLiveRoute(record) ? isSelected(record) : isComplete && isTransferable(record);
+    for (const record of records.filter(isClaimed)) {
+      const local = { ...record.local, ownerId: userId };
+      await moveRecord(transaction, record, { ...record, local });
+    }
+  });
+}
+
+/** Removes the records of `userId` that the server holds unchanged, and for which `isSelected` holds. */
+export function removeSyncedRecords({ database, keyValueStore }, userId, isSelected) {
+  return database.runExclusive(async (transaction) => {
+    const { historyId } = await readCheckpoint(keyValueStore, userId);
     // First, so that an interrupted removal leaves no route behind the cursor.
-    await updateCheckpoint(keyValueStore, userId, { cursor: 0, lastSyncedAt: null });
+    await updateCheckpoint(keyValueStore, userId, {
+      cursor: 0,
+      lastSyncedAt: null,
+      hasRemovedRecords: true,
+    });
     for (const record of selectOwnedRecords(transaction.listRecords(), userId)) {
-      if (!record.local.isDirty) await transaction.removeRecord(record);
+      if (isConfirmed(record, historyId) && isSelected(record)) {
+        await transaction.removeRecord(record);
+      }
     }
   });
 }
 
 /** Every device derives the same new ids, so their copies merge again in a later account. */
 function createReleasedRecord(record, userId, hasTrack) {
-  const local = { ownerId: null, isDirty: true };
+  const local = { ownerId: null, isDirty: true, isReleased: true };
   if (!isSyncable(record)) return { ...record, local };
   const releasedRecord = { ...remapRecordIds(record, (id) => deriveId(userId, id)), local };
   if (record.type !== 'ROUTE' || record.deletedAt !== null) return releasedRecord;

@@ -2,7 +2,6 @@ import { difference } from 'es-toolkit';
 
 import { buildRequest } from './buildRequest.js';
 import { markUnconfirmedRecords, rewindForUnreadableRecords } from './recovery.js';
-import { claimRoutes } from './routeOwnership.js';
 import { sendRequest } from './sendRequest.js';
 import { storeResponse } from './storeResponse.js';
 import { listTransfers } from './transfers.js';
@@ -40,7 +39,6 @@ function advanceRun(run, { tracks, records, results, hasMore, remainingCount }) 
 /** Makes one syncRoutes call, stores its response and returns the next state of `run`. */
 async function exchangePage(services, session, run) {
   const { userId, timeouts } = session;
-  await session.runExclusive((transaction) => claimRoutes(transaction, userId));
   const { request, transfers } = await session.runExclusive((transaction, checkpoint) => {
     const candidates = timeouts.selectTransfers(
       listTransfers(services, userId, run),
@@ -86,7 +84,10 @@ export async function runSync(services, session, { isFirstRun }) {
 
   return session.runExclusive(async (_transaction, { cursor }) => {
     const lastSyncedAt = clock.now();
-    await updateCheckpoint(keyValueStore, session.userId, { lastSyncedAt });
+    await updateCheckpoint(keyValueStore, session.userId, {
+      lastSyncedAt,
+      hasRemovedRecords: false,
+    });
     return { cursor, lastSyncedAt, isAccountFull: run.refusedIds.size > 0 };
   });
 }

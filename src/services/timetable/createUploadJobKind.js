@@ -6,7 +6,6 @@ import { omitLocalFields } from '../../../core/sync/recordSchema.js';
 import { MINUTE_MS } from '../../../core/units.js';
 import { timetableLinkAtom, unconfirmedRouteIdsAtom } from '../../state/accountAtoms.js';
 import { hasTracksAtom, routesAtom } from '../../state/selectors.js';
-import { claimRoutes } from '../sync/routeOwnership.js';
 
 const BACKOFF_MINUTES = [1, 5, 30, 120];
 const MAX_ATTEMPT_COUNT = 10;
@@ -31,7 +30,8 @@ export function createUploadJobKind({ store, database, routes, sync, timetable, 
   );
 
   function getInputKey(route) {
-    if (!store.get(timetableLinkAtom) || !isUploadable(route) || !database.hasTracks(route)) {
+    const isLinked = route.local.ownerId === store.get(timetableLinkAtom)?.userId;
+    if (!isLinked || !isUploadable(route) || !database.hasTracks(route)) {
       return null;
     }
     const isUnconfirmed = store.get(unconfirmedRouteIdsAtom).includes(route.id);
@@ -41,11 +41,9 @@ export function createUploadJobKind({ store, database, routes, sync, timetable, 
   }
 
   async function sendRoute(route, userId) {
-    const encodedTrack = await database.runExclusive(async (transaction) => {
-      // remoteId is valid in one account only, so the route belongs to it from now on.
-      if (route.local.ownerId === null) await claimRoutes(transaction, userId);
-      return transaction.readEncodedTrack(route.snappedTrackId ?? route.rawTrackId);
-    });
+    const encodedTrack = await database.runExclusive((transaction) =>
+      transaction.readEncodedTrack(route.snappedTrackId ?? route.rawTrackId)
+    );
     try {
       const record = omitLocalFields(route);
       return await callFunction('uploadRoute', { userId, record, encodedTrack });

@@ -1,25 +1,22 @@
+import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
+import DeleteAccountDialog from './DeleteAccountDialog.js';
+import FinishFirstDialog from './FinishFirstDialog.js';
 import SignOutDialog from './SignOutDialog.js';
+import { unfinishedRouteAtom } from '../../../state/selectors.js';
 import DeviceAccessActions from '../../Devices/DeviceAccessActions.js';
 import BannerCard from '../../common/BannerCard.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
-import PasswordDialog from '../../common/PasswordDialog.js';
-import { useServices } from '../../hooks/useServices.js';
 
 const SignedInSections = ({ account: { userId, email, signInMethod } }) => {
-  const { account, snackbar } = useServices();
+  const unfinishedRoute = useAtomValue(unfinishedRouteAtom);
   const { colors } = useTheme();
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
   const hasPassword = signInMethod === 'PASSWORD';
-
-  async function handleDelete(password) {
-    await account.deleteAccount(password);
-    snackbar.showMessage('Account deleted. Your routes are still on this device.');
-  }
 
   return (
     <>
@@ -47,17 +44,13 @@ const SignedInSections = ({ account: { userId, email, signInMethod } }) => {
           />
         </Card>
       )}
-      {dialogName === 'SIGN_OUT' && <SignOutDialog userId={userId} onClose={closeDialog} />}
-      {dialogName === 'DELETE' && (
-        <PasswordDialog
-          destructive
-          title="Delete your account?"
-          message="The account and its routes in the cloud are deleted for good. Routes on your devices and in the timetable stay."
-          confirmLabel="Delete account"
-          onSubmit={handleDelete}
-          onCancel={closeDialog}
-        />
-      )}
+      {dialogName === 'SIGN_OUT' &&
+        (unfinishedRoute?.local.ownerId === userId ? (
+          <FinishFirstDialog route={unfinishedRoute} onClose={closeDialog} />
+        ) : (
+          <SignOutDialog onClose={closeDialog} />
+        ))}
+      {dialogName === 'DELETE' && <DeleteAccountDialog onClose={closeDialog} />}
     </>
   );
 };

@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
+import KeptRoutesCard from './KeptRoutesCard.js';
 import { expiredAccountAtom, hasGuestUserAtom } from '../../../state/accountAtoms.js';
 import BannerCard from '../../common/BannerCard.js';
 import Card from '../../common/Card.js';
@@ -34,7 +35,7 @@ const SignedOutSections = () => {
         <Notice
           tone="warning"
           title={`${expiredAccount.email} was signed out`}
-          message="This happens when the password changes, another device signs this one out, or the account is deleted. Your routes are still here."
+          message="This happens when the password changes, another device signs this one out, or the account is deleted."
           action={{ label: 'Stay signed out', onPress: dismissExpiredAccount }}
         />
       )}
@@ -43,6 +44,7 @@ const SignedOutSections = () => {
         title="Not signed in"
         message="Recording, review and export need no account. Sign in for Cloud sync and timetable uploads."
       />
+      <KeptRoutesCard />
       {hasGuestUser && (
         <Card>
           <ListRow

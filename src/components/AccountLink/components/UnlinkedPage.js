@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { describeAccountError } from '../../../../core/accounts/describeAccountError.js';
 import { countUploads } from '../../../../core/accounts/uploadStatus.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
-import { accountAtom, recordsAtom, settingsAtom } from '../../../state/atoms.js';
+import { accountAtom, recordsAtom } from '../../../state/atoms.js';
 import SignInPage from '../../SignIn/SignInPage.js';
 import ActionButton from '../../common/ActionButton.js';
 import BannerCard from '../../common/BannerCard.js';
@@ -19,7 +19,6 @@ import { useServices } from '../../hooks/useServices.js';
 const UnlinkedPage = ({ title }) => {
   const { timetable } = useServices();
   const account = useAtomValue(accountAtom);
-  const { cloudSync } = useAtomValue(settingsAtom);
   const uploadCount = countUploads(useAtomValue(recordsAtom), account?.userId);
   const [isSigningIn, setIsSigningIn] = useState(!account);
   const { isRunning, error, run } = useAsyncAction(timetable.linkAccount);
@@ -34,12 +33,7 @@ const UnlinkedPage = ({ title }) => {
 
   if (isSigningIn || !account) {
     return (
-      <SignInPage
-        title={title}
-        submitLabel="Link"
-        willLink
-        willSync={cloudSync}
-        onSignIn={timetable.linkCandidate}>
+      <SignInPage title={title} submitLabel="Link" willLink onSignIn={timetable.linkCandidate}>
         {intro}
       </SignInPage>
     );

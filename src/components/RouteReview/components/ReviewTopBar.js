@@ -5,11 +5,13 @@ import RouteMenu from './RouteMenu.js';
 import { editHistoryAtom } from '../../../state/editingAtoms.js';
 import IconAction from '../../common/IconAction.js';
 import TopBar from '../../common/TopBar.js';
+import { useCanEdit } from '../../hooks/useCanEdit.js';
 import { useEditFeedback } from '../../hooks/useEditFeedback.js';
 
 const ReviewTopBar = ({ route, isEditable }) => {
   const navigation = useNavigation();
   const { undoEdit } = useEditFeedback();
+  const canEdit = useCanEdit();
   const lastEdit = useAtomValue(editHistoryAtom).findLast(
     ({ routeId, changes }) => routeId === route.id && changes[0].previousRecord.finishedAt !== null
   );
@@ -18,7 +20,7 @@ const ReviewTopBar = ({ route, isEditable }) => {
       title={route.name}
       right={
         <>
-          {lastEdit && (
+          {lastEdit && canEdit(route) && (
             <IconAction icon="undo" label="Undo last change" onPress={() => undoEdit(lastEdit)} />
           )}
           <IconAction

@@ -7,12 +7,14 @@ import { getReturnTripFields } from '../../../../core/route/returnTrip.js';
 import { unfinishedRouteAtom } from '../../../state/selectors.js';
 import ActionMenu from '../../common/ActionMenu.js';
 import DeleteRouteDialog from '../../common/DeleteRouteDialog.js';
+import { useCanEdit } from '../../hooks/useCanEdit.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const RouteMenu = ({ route, isEditable }) => {
   const navigation = useNavigation();
   const { snackbar } = useServices();
   const isRecording = useAtomValue(unfinishedRouteAtom) !== null;
+  const canEdit = useCanEdit();
   const [isDeleting, setIsDeleting] = useState(false);
 
   const editDetails = () => navigation.navigate('RouteDetails', { routeId: route.id });
@@ -26,11 +28,16 @@ const RouteMenu = ({ route, isEditable }) => {
       <ActionMenu
         label="Route actions"
         items={[
-          isEditable && { icon: 'pencil-outline', title: 'Edit details', onPress: editDetails },
+          isEditable &&
+            canEdit(route) && {
+              icon: 'pencil-outline',
+              title: 'Edit details',
+              onPress: editDetails,
+            },
           { icon: 'swap-horizontal', title: 'Record the return trip', onPress: recordReturnTrip },
           {
             icon: 'delete-outline',
-            title: 'Delete route',
+            title: canEdit(route) ? 'Delete route' : 'Remove from this device',
             isDestructive: true,
             onPress: () => setIsDeleting(true),
           },

@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
+import { useState } from 'react';
 
 import DevicesRow from './DevicesRow.js';
 import SyncNowRow from './SyncNowRow.js';
 import { summarizeSync } from '../../../../core/sync/syncText.js';
+import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { accountAtom, isOnlineAtom } from '../../../state/atoms.js';
+import { unownedRoutesAtom } from '../../../state/ownershipAtoms.js';
 import {
   rejectedRouteCountAtom,
   syncAccountAtom,
   syncActivityAtom,
   waitingChangeCountAtom,
 } from '../../../state/syncAtoms.js';
+import AddRoutesDialog from '../../Account/AddRoutesDialog.js';
+import ListRow from '../../common/ListRow.js';
 import SwitchRow from '../../common/SwitchRow.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useSetting } from '../../hooks/useSetting.js';
@@ -23,6 +28,8 @@ const CloudSyncRows = () => {
   const setting = useSetting('cloudSync');
   const isSignedIn = useAtomValue(accountAtom) !== null;
   const isEnabled = useAtomValue(syncAccountAtom) !== null;
+  const unownedRoutes = useAtomValue(unownedRoutesAtom);
+  const [routesToAdd, setRoutesToAdd] = useState([]);
   const now = useCurrentTime(REFRESH_INTERVAL_MS);
   const summary = summarizeSync({
     activity: useAtomValue(syncActivityAtom),
@@ -33,8 +40,9 @@ const CloudSyncRows = () => {
   });
 
   function handleChange(cloudSync) {
-    if (!isSignedIn) navigation.navigate('SignIn', { purpose: 'SYNC' });
-    else setting.onChange(cloudSync);
+    if (!isSignedIn) return navigation.navigate('SignIn', { purpose: 'SYNC' });
+    setting.onChange(cloudSync);
+    if (cloudSync) setRoutesToAdd(unownedRoutes);
   }
 
   return (
@@ -48,7 +56,18 @@ const CloudSyncRows = () => {
       />
       <SyncProgressBar />
       {isEnabled && <SyncNowRow now={now} />}
+      {isSignedIn && unownedRoutes.length > 0 && (
+        <ListRow
+          icon="account-plus-outline"
+          title={`Add ${formatCount(unownedRoutes.length, 'route')} to your account`}
+          description="Routes in no account are not synced or uploaded"
+          onPress={() => setRoutesToAdd(unownedRoutes)}
+        />
+      )}
       {isSignedIn && <DevicesRow />}
+      {routesToAdd.length > 0 && (
+        <AddRoutesDialog routes={routesToAdd} onClose={() => setRoutesToAdd([])} />
+      )}
     </>
   );
 };

@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+
+import { keptOwnerLabelAtom } from '../../state/ownershipAtoms.js';
+import Notice from '../common/Notice.js';
+
+/** Says why a route, line, shared stop or agency cannot be edited. */
+const ViewOnlyNotice = () => {
+  const navigation = useNavigation();
+  return (
+    <Notice
+      tone="neutral"
+      icon="lock-outline"
+      title="View and export only"
+      message={`This belongs to ${useAtomValue(keptOwnerLabelAtom)}.`}
+      action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
+    />
+  );
+};
+
+export default ViewOnlyNotice;
