@@ -4,11 +4,16 @@ import { joinTracks } from './segmentTracks.js';
 import { MAX_WAYPOINT_COUNT } from '../limits.js';
 import { getOffsetsM, locateTime } from '../track/waypoints.js';
 
+// How long after Resume a delivery can still hold fixes from before Pause.
+const LATE_DELIVERY_TIMEOUT_MS = 60000;
+
 /** The track of an unfinished route: `storedTrack`, then the segments that are opened on it. */
 export function createLiveTrack(resolution, storedTrack) {
   const displayPath = createDisplayPath();
   let closedTrack = storedTrack;
   let segment = null;
+  /** The segment before the open one: { segment, endTime, lastTime, precedingTrack }. */
+  let paused = null;
   displayPath.replaceTail(0, closedTrack.waypoints);
 
   /** Returns { waypoints, dwells }. With `sinceTime`, what ends before that time may be omitted. */
@@ -23,24 +28,43 @@ export function createLiveTrack(resolution, storedTrack) {
   const getWaypointCount = () => closedTrack.waypoints.length + (segment?.getWaypointCount() ?? 0);
   const isFull = () => getWaypointCount() >= MAX_WAYPOINT_COUNT;
 
+  function addPausedFixes(fixes, receivedAt) {
+    const unchangedCount = paused.segment.addFixes(fixes, receivedAt, paused.endTime);
+    const lastTime = paused.segment.getLastFix()?.recordedAt;
+    const isUnchanged = unchangedCount === paused.segment.getWaypointCount();
+    if (isUnchanged && lastTime === paused.lastTime) return [];
+    paused.lastTime = lastTime;
+    closedTrack = joinTracks([paused.precedingTrack, paused.segment.getTrack()]);
+    displayPath.replaceTail(0, [...closedTrack.waypoints, ...segment.getTrack().waypoints]);
+    return [{ segment: paused.segment, unchangedCount }];
+  }
+
   return {
     getTrack,
     getWaypointCount,
     isFull,
     getSegment: () => segment,
 
-    openSegment(segmentIndex, startedAt) {
+    /** Opens a segment after the one that was paused at `endTime`, if any. */
+    openSegment(segmentIndex, startedAt, endTime) {
+      const lastTime = segment?.getLastFix()?.recordedAt;
+      paused = segment && { segment, endTime, lastTime, precedingTrack: closedTrack };
       closedTrack = getTrack();
       const maxWaypointCount = MAX_WAYPOINT_COUNT - closedTrack.waypoints.length;
       segment = createLiveSegment({ segmentIndex, startedAt, resolution, maxWaypointCount });
     },
 
-    /** Adds `fixes` to the open segment. Returns how many of its waypoints are unchanged. */
+    /**
+     * Adds each of `fixes` to the segment in which it was taken. Returns { segment, unchangedCount }
+     * for the segments whose waypoints may have changed.
+     */
     addFixes(fixes, receivedAt, endTime) {
+      if (receivedAt - segment.startedAt > LATE_DELIVERY_TIMEOUT_MS) paused = null;
+      const changes = paused ? addPausedFixes(fixes, receivedAt) : [];
       const unchangedCount = segment.addFixes(fixes, receivedAt, endTime);
       const { waypoints } = segment.getTrack(unchangedCount);
       displayPath.replaceTail(closedTrack.waypoints.length + unchangedCount, waypoints);
-      return unchangedCount;
+      return [...changes, { segment, unchangedCount }];
     },
 
     /** Returns the { lat, lon } at `time`, or null until a later fix is known. */

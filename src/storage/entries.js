@@ -20,27 +20,30 @@ export async function listKeys(keyValueStore, prefix) {
 }
 
 /**
- * Reads `keys` and returns { entries, unreadableKeys }, where entries are [key, parsedValue].
+ * Reads `keys` and returns { entries, unreadableKeys }, where entries are [key, parseValue(text)].
  * A failed batch is read again key by key, so that one bad value hides no other.
  */
-export async function readJsonEntries(keyValueStore, keys) {
+export async function readEntries(keyValueStore, keys, parseValue) {
   try {
     const entries = (await keyValueStore.multiGet(keys))
       .filter(([, text]) => text !== null)
-      .map(([key, text]) => [key, JSON.parse(text)]);
+      .map(([key, text]) => [key, parseValue(text)]);
     return { entries, unreadableKeys: [] };
   } catch {
     if (keys.length === 1) return { entries: [], unreadableKeys: keys };
     const result = { entries: [], unreadableKeys: [] };
     // Sequential, because AsyncStorage merges concurrent multiGet calls into one native call.
     for (const key of keys) {
-      const { entries, unreadableKeys } = await readJsonEntries(keyValueStore, [key]);
+      const { entries, unreadableKeys } = await readEntries(keyValueStore, [key], parseValue);
       result.entries.push(...entries);
       result.unreadableKeys.push(...unreadableKeys);
     }
     return result;
   }
 }
+
+export const readJsonEntries = (keyValueStore, keys) =>
+  readEntries(keyValueStore, keys, JSON.parse);
 
 /** Returns the parsed value of `key`, or null if it is absent or unreadable. */
 export async function readJsonValue(keyValueStore, key) {

@@ -1,8 +1,9 @@
 // The unfinished route's track, under `recording:<routeId>:track:<segmentIndex>:<chunkIndex>`.
 // A value is `<clockOffsetMs>:<encoded track>`, with the offset that its times were computed from.
 import { groupBy, range, sortBy } from 'es-toolkit';
+import * as v from 'valibot';
 
-import { listKeys, writeEntries } from './entries.js';
+import { listKeys, readEntries, writeEntries } from './entries.js';
 import { joinTracks, shiftTrack } from '../../core/recording/segmentTracks.js';
 import { decodeTrack, encodeTrack } from '../../core/track/trackCodec.js';
 
@@ -49,22 +50,25 @@ export function createChunkWriter(keyValueStore, routeId, segment) {
   return { markDirty, writeChunks };
 }
 
-/** Returns [chunk], or [] for a damaged value, whose waypoints then show as a gap in the track. */
-function parseChunk([key, value]) {
-  const [segmentIndex, chunkIndex] = key.split(':').slice(3).map(Number);
-  const [offsetText, encodedTrack] = value.split(':');
-  try {
-    const track = decodeTrack(encodedTrack);
-    return [{ segmentIndex, chunkIndex, clockOffsetMs: Number(offsetText), track }];
-  } catch {
-    return [];
-  }
+function parseChunk(text) {
+  const [offsetText, encodedTrack] = text.split(':');
+  const clockOffsetMs = v.parse(v.number(), Number(offsetText));
+  return { clockOffsetMs, track: decodeTrack(encodedTrack) };
 }
 
+/** Returns the stored track of an unfinished route. An unreadable chunk leaves a gap in it. */
 export async function readRecordedTrack(keyValueStore, { id: routeId, segments }) {
   const keys = await listKeys(keyValueStore, getTrackPrefix(routeId));
-  const entries = keys.length > 0 ? await keyValueStore.multiGet(keys) : [];
-  const chunks = sortBy(entries.flatMap(parseChunk), ['segmentIndex', 'chunkIndex']);
+  const entries =
+    keys.length > 0 ? (await readEntries(keyValueStore, keys, parseChunk)).entries : [];
+  const indexedChunks = entries.map(([key, chunk]) => {
+    const [segmentIndex, chunkIndex] = key.split(':').slice(3).map(Number);
+    return { ...chunk, segmentIndex, chunkIndex };
+  });
+  const chunks = sortBy(
+    indexedChunks.filter(({ segmentIndex }) => segmentIndex < segments.length),
+    ['segmentIndex', 'chunkIndex']
+  );
   return joinTracks(
     Object.values(groupBy(chunks, (chunk) => chunk.segmentIndex)).flatMap((segmentChunks) => {
       // The offset only falls, so the lowest is the latest estimate.

@@ -16,6 +16,7 @@ const createSettingsSchema = ({ usesMiles }) =>
     safetyAccepted: createFlagSchema(false),
     usesDecimalComma: createFlagSchema(false),
     optionalAccessRequested: createFlagSchema(false),
+    lockScreenAccessRequested: createFlagSchema(false),
   });
 
 /** Returns the settings. Each one that is absent or invalid has its default for `device`. */

@@ -1,4 +1,7 @@
+import { useAtomValue } from 'jotai';
+
 import { formatCoordinates } from '../../../core/text/formatQuantity.js';
+import { unsavedStopsAtom } from '../../state/recordingAtoms.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 
 const COORDINATE_DIGIT_COUNT = 5;
@@ -12,8 +15,11 @@ function describePosition(stop) {
 /** Returns a function that gives the { title, description } of a stop of `route`. */
 export function useStopSummary({ utcOffsetMinutes }) {
   const { formatTime } = useFormatters();
+  const unsavedStops = useAtomValue(unsavedStopsAtom);
+  const describeState = (stop) =>
+    unsavedStops.some(({ id }) => id === stop.id) ? 'waiting to be saved' : describePosition(stop);
   return (stop) => ({
     title: `${stop.seq} · ${stop.name}`,
-    description: `${formatTime(stop.passingTime, utcOffsetMinutes)} · ${describePosition(stop)}`,
+    description: `${formatTime(stop.passingTime, utcOffsetMinutes)} · ${describeState(stop)}`,
   });
 }

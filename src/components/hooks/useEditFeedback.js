@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useServices } from './useServices.js';
 import { describeEditError } from '../../../core/route/describeEditError.js';
+import { unfinishedRouteAtom } from '../../state/selectors.js';
 
 const EDIT_MESSAGES = {
   UPDATE_ROUTE: 'Details changed',
@@ -19,7 +20,9 @@ const EDIT_MESSAGES = {
   COMBINE_VERSIONS: 'Versions combined',
 };
 
-function createEditFeedback({ editor, snackbar }) {
+export const describeUndo = ({ type }) => `Undone: ${EDIT_MESSAGES[type].toLowerCase()}`;
+
+function createEditFeedback({ store, editor, snackbar }) {
   /** Shows the failure of `operation`. Only a failed write can succeed when it is retried. */
   const runOperation = (operation) =>
     snackbar.runWithRetry(() =>
@@ -32,20 +35,20 @@ function createEditFeedback({ editor, snackbar }) {
   const undoEdit = (edit) =>
     runOperation(async () => {
       if (!(await editor.undoEdit(edit))) return;
-      snackbar.showMessage(`Undone: ${EDIT_MESSAGES[edit.type].toLowerCase()}`);
+      snackbar.showMessage(describeUndo(edit));
     });
 
   function announceEdit(edit) {
     if (!edit) return;
-    snackbar.showMessage(EDIT_MESSAGES[edit.type], {
-      label: 'Undo',
-      onPress: () => undoEdit(edit),
-    });
+    // Live Recording has its own Undo, which covers edits too.
+    const isLive = store.get(unfinishedRouteAtom)?.id === edit.changes[0].id;
+    const action = isLive ? undefined : { label: 'Undo', onPress: () => undoEdit(edit) };
+    snackbar.showMessage(EDIT_MESSAGES[edit.type], action);
   }
 
   const runEdit = (applyEdit) => runOperation(async () => announceEdit(await applyEdit(editor)));
 
-  return { runEdit, announceEdit, undoEdit };
+  return { runOperation, runEdit, announceEdit, undoEdit };
 }
 
 /**

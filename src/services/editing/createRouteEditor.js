@@ -1,7 +1,10 @@
+import { pick } from 'es-toolkit';
+
 import { AppError } from '../../../core/AppError.js';
 import { deriveStopId } from '../../../core/route/deriveStopId.js';
 import * as dwellEdits from '../../../core/route/dwellEdits.js';
 import { validateRouteFields } from '../../../core/route/routeFields.js';
+import { ROUTE_FIELDS } from '../../../core/route/routeRecord.js';
 import { removeStop } from '../../../core/route/stopEdits.js';
 import { setTrim, updateTrimRange } from '../../../core/route/trimEdits.js';
 
@@ -10,7 +13,7 @@ function updateRouteFields(route, changes) {
   if (!values) {
     throw new AppError('ROUTE_FIELDS_INVALID', `Invalid fields: ${Object.keys(errors)}`, errors);
   }
-  return { ...route, ...values };
+  return { ...route, ...values, ...pick(changes, ROUTE_FIELDS.authoredGroups.zone) };
 }
 
 function acceptSuggestion(route, suggestion, now) {
@@ -43,7 +46,7 @@ export function createRouteEditor({ history, routes, database, recorder, clock }
   }
 
   return {
-    /** `changes` holds any of name, serviceType, direction and session. */
+    /** `changes` holds any of name, serviceType, direction, session and the zone's fields. */
     updateRouteFields: (routeId, changes, seenRoute) =>
       applyEdit('UPDATE_ROUTE', routeId, (route) => updateRouteFields(route, changes), seenRoute),
 

@@ -15,8 +15,6 @@ import { launchAtom, unreadableRouteCountAtom } from '../../state/atoms.js';
 import { routesByIdAtom, unfinishedRouteAtom } from '../../state/selectors.js';
 import { readRecordedTrack, removeRecordings } from '../../storage/recordingStorage.js';
 
-const MIN_WAYPOINT_COUNT = 2;
-
 /**
  * Records one route at a time; docs/recording.md lists the methods. A command that rejects leaves
  * the route in its previous state. Fixes and taps never wait for a command.
@@ -28,14 +26,13 @@ export function createRecorder(services) {
 
   // A failure is ignored, because receiveFixes stops updates again if they continue.
   const stopUpdates = () => location.stopUpdates().catch(noop);
-  const isTooShort = () => (session?.liveTrack.getWaypointCount() ?? 0) < MIN_WAYPOINT_COUNT;
   const isSessionObsolete = () =>
     session !== null &&
     (store.get(routesByIdAtom).get(session.routeId)?.state ?? 'FINISHED') === 'FINISHED';
 
   async function pauseAt(time) {
     await session.closeSegment(time, () =>
-      routes.updateRoute(session.routeId, (route) =>
+      session.updateRoute((route) =>
         route.state === 'RECORDING' ? pauseRoute(route, time) : route
       )
     );
@@ -60,9 +57,7 @@ export function createRecorder(services) {
     session = createRecordingSession(services, route, track);
     if (route.state !== 'RECORDING') return;
     const endTime = getLastRecordedTime(route, track);
-    session.queueRouteUpdate((latest) => interruptRoute(latest, endTime));
-    // A full store must not block the launch: deleting routes is how the user frees space.
-    await session.flush().catch(noop);
+    await session.updateRoute((latest) => interruptRoute(latest, endTime));
   }
 
   const runCommand = (command) =>
@@ -106,10 +101,10 @@ export function createRecorder(services) {
     if (liveTrack.isFull()) {
       throw new AppError('WAYPOINT_LIMIT_REACHED', `Route ${routeId} has MAX_WAYPOINT_COUNT`);
     }
-    await session.flush();
     const time = session.readTime();
-    const { segments } = await routes.updateRoute(routeId, (route) => resumeRoute(route, time));
-    session.openSegment(segments.length - 1, time);
+    // Opened first, so that Add Stop works from the moment at which the screen shows it.
+    session.openSegment(routes.getRoute(routeId).segments.length, time);
+    await session.updateRoute((route) => resumeRoute(route, time));
     try {
       await location.startUpdates();
     } catch (error) {
@@ -121,8 +116,8 @@ export function createRecorder(services) {
   async function finish({ routeId, liveTrack }) {
     const time = session.readTime();
     await session.closeSegment(time, () => {
-      if (isTooShort()) {
-        const message = `Route ${routeId} has fewer than ${MIN_WAYPOINT_COUNT} waypoints`;
+      if (session.isTooShort()) {
+        const message = `Route ${routeId} has waypointCount ${liveTrack.getWaypointCount()}`;
         throw new AppError('ROUTE_TOO_SHORT', message);
       }
       const trackId = createId();
@@ -152,10 +147,10 @@ export function createRecorder(services) {
     resume: requireSession(resume),
     finish: requireSession(finish),
     discard: requireSession(({ routeId }) => routes.deleteRoute(routeId)),
-    retryWrite: requireSession(({ flush }) => flush()),
-    undoStop: (stopId) => requireSession(({ undoStop }) => undoStop(stopId))(),
-    addStop: async () => session?.addStop() ?? null,
-    isTooShort,
+    retryWrite: requireSession(({ flushChanges }) => flushChanges()),
+    undoChange: requireSession(({ stopCapture }) => stopCapture.undoChange()),
+    redoChange: requireSession(({ stopCapture }) => stopCapture.redoChange()),
+    addStop: async () => session?.stopCapture.addStop() ?? null,
     getTime: () => session?.readTime() ?? clock.now(),
     getLiveTrack: (sinceTime) =>
       session?.liveTrack.getTrack(sinceTime) ?? { waypoints: [], dwells: [] },

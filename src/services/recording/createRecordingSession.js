@@ -1,41 +1,27 @@
-import { noop } from 'es-toolkit';
-
-import { createWriteBuffer } from './createWriteBuffer.js';
+import { createFlushScheduler } from './createFlushScheduler.js';
+import { createStopCapture } from './createStopCapture.js';
 import { createLiveTrack } from '../../../core/recording/createLiveTrack.js';
-import { createTapLocator } from '../../../core/recording/createTapLocator.js';
-import { getLastRecordedTime, reviseStopPosition } from '../../../core/recording/recordingEdits.js';
-import { createStop } from '../../../core/route/routeRecord.js';
-import { checkStopCount, insertStop, removeStop } from '../../../core/route/stopEdits.js';
+import { getLastRecordedTime } from '../../../core/recording/recordingEdits.js';
 import { liveRecordingAtom } from '../../state/recordingAtoms.js';
 import { createChunkWriter } from '../../storage/recordingStorage.js';
 
-const DOUBLE_TAP_INTERVAL_MS = 1000;
+const MIN_WAYPOINT_COUNT = 2;
 
 /** The in-memory state of the unfinished `route`, published in liveRecordingAtom. */
 export function createRecordingSession(services, route, storedTrack) {
-  const { store, keyValueStore, routes, clock, createId, haptics } = services;
+  const { store, keyValueStore, database, routes, clock } = services;
   const routeId = route.id;
   const liveTrack = createLiveTrack(route.resolution, storedTrack);
-  const tapLocator = createTapLocator(liveTrack);
-  const buffer = createWriteBuffer(services, {
-    routeId,
-    writeTrack: () => chunkWriter?.writeChunks(),
-    onErrorChange: publishProgress,
-  });
-  let chunkWriter = null;
+  const chunkWritersBySegment = new Map();
+  const scheduler = createFlushScheduler(clock, { writeChanges, onErrorChange: publishProgress });
   let lastTime = getLastRecordedTime(route, storedTrack);
   /** The end of the last segment; Infinity while recording. */
   let endTime = lastTime;
   let clockCorrectionMs = 0;
-  let lastTapTime = -Infinity;
   let isClosed = false;
 
-  for (const stop of route.stops) {
-    if (stop.lat === null) tapLocator.addTap(stop.id, stop.passingTime);
-  }
-  publishProgress();
-
   const isRecording = () => endTime === Infinity;
+  const isTooShort = () => liveTrack.getWaypointCount() < MIN_WAYPOINT_COUNT;
 
   /** Returns the phone's time, continued from its last value if the clock is set back. */
   function readTime() {
@@ -45,34 +31,52 @@ export function createRecordingSession(services, route, storedTrack) {
     return lastTime;
   }
 
-  function publishProgress() {
-    if (isClosed) return;
-    const writeError = buffer.getWriteError();
-    store.set(liveRecordingAtom, { routeId, ...liveTrack.getProgress(), writeError });
+  // The record goes first, because a chunk is meaningless without its segment.
+  async function writeChanges() {
+    await database.flushRecords();
+    for (const chunkWriter of chunkWritersBySegment.values()) await chunkWriter.writeChunks();
   }
 
+  /** Applies `update` and returns the route. What the store refuses stays in memory and is retried. */
+  async function updateRoute(update) {
+    const updatedRoute = await routes.forceRouteUpdate(routeId, update);
+    await scheduler.attemptFlush();
+    return updatedRoute;
+  }
+
+  function publishProgress() {
+    if (isClosed) return;
+    store.set(liveRecordingAtom, {
+      routeId,
+      ...liveTrack.getProgress(),
+      isTooShort: isTooShort(),
+      writeError: scheduler.getWriteError(),
+    });
+  }
+
+  const session = { routeId, liveTrack, isRecording, isTooShort, readTime, updateRoute };
+  const stopCapture = createStopCapture(services, session);
+  publishProgress();
+
   return {
-    routeId,
-    liveTrack,
-    isRecording,
-    readTime,
-    flush: buffer.flush,
-    queueRouteUpdate: buffer.queueRouteUpdate,
+    ...session,
+    stopCapture,
+    flushChanges: scheduler.flushChanges,
 
     openSegment(segmentIndex, startedAt) {
-      liveTrack.openSegment(segmentIndex, startedAt);
-      chunkWriter = createChunkWriter(keyValueStore, routeId, liveTrack.getSegment());
+      liveTrack.openSegment(segmentIndex, startedAt, endTime);
+      const segment = liveTrack.getSegment();
+      chunkWritersBySegment.set(segment, createChunkWriter(keyValueStore, routeId, segment));
       endTime = Infinity;
       publishProgress();
     },
 
-    /** Ends the segment at `time`, flushes and awaits `commit()`. A failure undoes the ending. */
-    async closeSegment(time, commit) {
+    /** Ends the segment at `time` and awaits `commitRoute()`, whose failure undoes the ending. */
+    async closeSegment(time, commitRoute) {
       const previousEndTime = endTime;
       endTime = Math.min(endTime, time);
       try {
-        await buffer.flush();
-        await commit();
+        await commitRoute();
       } catch (error) {
         endTime = previousEndTime;
         throw error;
@@ -81,41 +85,21 @@ export function createRecordingSession(services, route, storedTrack) {
 
     /** A paused segment still accepts the late fixes that were taken before its end. */
     async addFixes(fixes) {
-      if (!chunkWriter) return;
+      if (!liveTrack.getSegment()) return;
       const receivedAt = readTime();
-      chunkWriter.markDirty(liveTrack.addFixes(fixes, receivedAt, endTime));
-      for (const { stopId, position } of tapLocator.reviseTaps(receivedAt)) {
-        buffer.queueRouteUpdate((latest) => reviseStopPosition(latest, stopId, position));
+      for (const { segment, unchangedCount } of liveTrack.addFixes(fixes, receivedAt, endTime)) {
+        chunkWritersBySegment.get(segment).markDirty(unchangedCount);
       }
       publishProgress();
-      await buffer.flushIfDue(fixes.length);
-    },
-
-    async addStop() {
-      const passingTime = readTime();
-      if (!isRecording() || passingTime - lastTapTime < DOUBLE_TAP_INTERVAL_MS) return null;
-      checkStopCount(buffer.getPendingRoute().stops.length + 1);
-      lastTapTime = passingTime;
-      const id = createId();
-      const stop = createStop({ id, passingTime, ...tapLocator.addTap(id, passingTime) });
-      buffer.queueRouteUpdate((latest) => insertStop(latest, stop));
-      await buffer.flushRouteUpdates();
-      haptics.confirmAction();
-      const storedStop = routes.getRoute(routeId).stops.findLast((other) => other.id === id);
-      await buffer.flush().catch(noop);
-      return storedStop;
-    },
-
-    async undoStop(stopId) {
-      lastTapTime = -Infinity;
-      buffer.queueRouteUpdate((latest) => removeStop(latest, stopId));
-      await buffer.flush();
+      await stopCapture.reviseStops(receivedAt);
+      await scheduler.flushIfDue(fixes.length);
     },
 
     close() {
       isClosed = true;
       store.set(liveRecordingAtom, null);
-      return buffer.close();
+      stopCapture.close();
+      return scheduler.close();
     },
   };
 }

@@ -1,4 +1,4 @@
-import { noop, range, sumBy } from 'es-toolkit';
+import { clamp, noop, range, sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 
 import { AppError } from '../../../core/AppError.js';
@@ -12,6 +12,7 @@ import {
   finishRide,
   playRide,
 } from '../../../dev/testing/rideEvents.js';
+import { unsavedStopsAtom } from '../../state/recordingAtoms.js';
 
 const createActionArbitrary = (type, fields) => fc.record({ type: fc.constant(type), ...fields });
 const driveArbitrary = createActionArbitrary('drive', {
@@ -72,7 +73,8 @@ const ACTIONS = {
 
   async tap({ device, expectedStops }) {
     const stop = await device.recorder.addStop().catch(noop);
-    if (stop) expectedStops.set(stop.id, { passingTime: device.clock.now() });
+    const isSaved = device.store.get(unsavedStopsAtom).length === 0;
+    if (stop && isSaved) expectedStops.set(stop.id, { passingTime: device.clock.now() });
   },
 
   async edit({ device: { routes, editor }, routeId, expectedStops }, { stopIndex, field, amount }) {
@@ -154,6 +156,11 @@ async function checkSequence(resolution, actions, laterEdits) {
   expectInvariants(ride);
 
   await ride.device.editor.alignStops(routeId);
+  for (const stop of ride.device.routes.getRoute(routeId).stops) {
+    const fields = ride.expectedStops.get(stop.id);
+    if (stop.positionSource !== 'DWELL' || !fields?.passingTime) continue;
+    fields.passingTime = clamp(fields.passingTime, stop.arrivalTime, stop.departureTime);
+  }
   for (const suggestion of suggestStops(route, { waypoints, dwells })) {
     await ride.device.editor.acceptSuggestion(routeId, suggestion);
   }

@@ -122,7 +122,7 @@ describe('a tap without a current fix', () => {
 
 test('leaves one stop after a double tap and an undone tap', async () => {
   const { device } = await startRide([...createFixEvents(0, 40), ...[10, 10.3, 40].map(createTap)]);
-  await device.recorder.undoStop(getStops(device).at(-1).id);
+  await device.recorder.undoChange();
   expect((await finishRide(device)).route.stops).toMatchObject([
     { passingTime: getPlanarTime(10) },
   ]);

@@ -12,9 +12,6 @@ const EarlierStops = ({ route, onPressStop }) => {
   if (stops.length === 0) {
     return <EmptyState icon="bus-stop" message="Earlier stops will be listed here." />;
   }
-  if (stops.length === 0) {
-    return <EmptyState icon="bus-stop" message="Earlier stops will be listed here." />;
-  }
   return (
     <FlatList
       inverted

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
+import FinishWarnings from './FinishWarnings.js';
 import { describeRecordingError } from '../../../../core/recording/describeRecordingError.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import AsyncConfirmDialog from '../../common/AsyncConfirmDialog.js';
 import { useServices } from '../../hooks/useServices.js';
+import { useLiveProgress } from '../useLiveProgress.js';
 
 function describeOutcome(stopCount, isTooShort) {
   const stops = formatCount(stopCount, 'stop');
@@ -12,16 +13,15 @@ function describeOutcome(stopCount, isTooShort) {
     const loss = stopCount > 0 ? ` and its ${stops}` : '';
     return `No path has been recorded yet. Keep recording, or discard this route${loss}.`;
   }
-  const summary = stopCount > 0 ? `You have added ${stops}.` : 'You can add the stops afterwards.';
+  const summary = stopCount > 0 ? `It has ${stops}.` : 'You can add the stops afterwards.';
   return `${summary} A finished route cannot be resumed.`;
 }
 
-/** Confirms Finish, or offers Discard if the route has no path. Recording goes on meanwhile. */
+/** Confirms Finish, or offers Discard while the route has no path. Recording goes on meanwhile. */
 const FinishDialog = ({ route, onClose }) => {
   const navigation = useNavigation();
   const { recorder } = useServices();
-  // Read once, so that the dialog's action does not change under the user's finger.
-  const [isTooShort] = useState(recorder.isTooShort);
+  const { isTooShort, now } = useLiveProgress(route);
 
   async function endRecording() {
     if (isTooShort) {
@@ -34,6 +34,8 @@ const FinishDialog = ({ route, onClose }) => {
 
   return (
     <AsyncConfirmDialog
+      // A new key cancels a press that began on the other action.
+      key={isTooShort}
       title={isTooShort ? 'Route too short' : 'Finish this route?'}
       message={describeOutcome(route.stops.length, isTooShort)}
       cancelLabel="Keep recording"
@@ -41,8 +43,9 @@ const FinishDialog = ({ route, onClose }) => {
       destructive={isTooShort}
       describeError={describeRecordingError}
       onConfirm={endRecording}
-      onCancel={onClose}
-    />
+      onCancel={onClose}>
+      {!isTooShort && <FinishWarnings route={route} now={now} />}
+    </AsyncConfirmDialog>
   );
 };
 

@@ -8,6 +8,7 @@ import LiveTopBar from './LiveTopBar.js';
 import { liveRecordingAtom } from '../../../state/recordingAtoms.js';
 import { radii } from '../../../styles/theme.js';
 import RouteMap from '../../Map/RouteMap.js';
+import MessageArea from '../../common/MessageArea.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useRouteColor } from '../../hooks/useRouteColor.js';
@@ -44,6 +45,7 @@ const LiveMap = ({ route, onPressStop }) => {
         <LiveTopBar route={route} />
         <LiveStatus route={route} />
       </SafeAreaView>
+      <MessageArea top={overlayHeight} />
     </View>
   );
 };

@@ -11,6 +11,7 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useLiveProgress } from '../useLiveProgress.js';
+import PausedNotice from './PausedNotice.js';
 
 /** The most urgent problem of the recording, or else its GPS and background indicators. */
 const LiveStatus = ({ route }) => {
@@ -38,18 +39,7 @@ const LiveStatus = ({ route }) => {
       <Notice pinned message={RECORDING_MESSAGES.WAYPOINT_LIMIT_REACHED} style={styles.notice} />
     );
   }
-  if (route.state === 'PAUSED') {
-    return (
-      <Notice
-        pinned
-        tone="warning"
-        icon="pause-circle-outline"
-        title="Nothing is being recorded"
-        message="Tap Resume before the bus moves."
-        style={styles.notice}
-      />
-    );
-  }
+  if (route.state === 'PAUSED') return <PausedNotice route={route} style={styles.notice} />;
   if (isWaitingForGps) return <WaitingForGpsNotice style={styles.notice} />;
   return (
     <ChipRow>

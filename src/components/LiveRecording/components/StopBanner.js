@@ -1,12 +1,10 @@
-import { useState } from 'react';
 import { View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
+import UndoButtons from './UndoButtons.js';
 import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../../styles/theme.js';
-import TextButton from '../../common/TextButton.js';
 import Touchable from '../../common/Touchable.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
-import { useServices } from '../../hooks/useServices.js';
 import { useMaxFigureScale } from '../useMaxFigureScale.js';
 import { useStopSummary } from '../useStopSummary.js';
 
@@ -18,19 +16,10 @@ const EMPTY_SUMMARY = {
 /** Confirms the latest stop, opens it in Stop Editor, and offers to undo it. */
 const StopBanner = ({ route, onPressStop }) => {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const { recorder, snackbar } = useServices();
   const maxFigureScale = useMaxFigureScale();
   const summarizeStop = useStopSummary(route);
-  // Undo is disabled for the stop that an undo reveals, so that a double tap removes only one.
-  const [revealedStopId, setRevealedStopId] = useState(null);
   const stop = route.stops.at(-1);
   const { title, description } = stop ? summarizeStop(stop) : EMPTY_SUMMARY;
-
-  function undoStop() {
-    setRevealedStopId(route.stops.at(-2)?.id);
-    snackbar.runWithRetry(() => recorder.undoStop(stop.id));
-  }
 
   const summary = (
     <View aria-live="polite" testID="stop-banner" style={styles.summary}>
@@ -59,14 +48,7 @@ const StopBanner = ({ route, onPressStop }) => {
       ) : (
         summary
       )}
-      {stop && (
-        <TextButton
-          label="Undo"
-          color={colors.accent}
-          disabled={stop.id === revealedStopId}
-          onPress={undoStop}
-        />
-      )}
+      <UndoButtons route={route} />
     </View>
   );
 };

@@ -1,9 +1,10 @@
 import { pick } from 'es-toolkit';
 import { useState } from 'react';
 
+import { formatUtcOffset } from '../../../../core/formats/timeZones.js';
 import { describeEditError } from '../../../../core/route/describeEditError.js';
 import { validateRouteFields } from '../../../../core/route/routeFields.js';
-import { SERVICE_FIELDS } from '../../../../core/route/routeRecord.js';
+import { ROUTE_FIELDS, SERVICE_FIELDS } from '../../../../core/route/routeRecord.js';
 import { formatService } from '../../../../core/text/routeLabels.js';
 import ActionButton from '../../common/ActionButton.js';
 import DeletedPage from '../../common/DeletedPage.js';
@@ -11,6 +12,7 @@ import Notice from '../../common/Notice.js';
 import Page from '../../common/Page.js';
 import RouteFieldsForm from '../../common/RouteFieldsForm.js';
 import StaleFieldsDialog from '../../common/StaleFieldsDialog.js';
+import TimeZoneChoice from '../../common/TimeZoneChoice.js';
 import UnsavedChangesGuard from '../../common/UnsavedChangesGuard.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useCloseScreen } from '../../hooks/useCloseScreen.js';
@@ -18,28 +20,45 @@ import { useEditFeedback } from '../../hooks/useEditFeedback.js';
 import { useFormDraft } from '../../hooks/useFormDraft.js';
 import { useServices } from '../../hooks/useServices.js';
 
-const FIELD_LABELS = { name: 'Route name', service: 'Service' };
+const FIELD_LABELS = { name: 'Route name', service: 'Service', zone: 'Time zone' };
+const FIELD_FORMATTERS = {
+  name: String,
+  service: formatService,
+  zone: ({ utcOffsetMinutes }) => formatUtcOffset(utcOffsetMinutes),
+};
 
-const formatValue = (value, field) => (field === 'service' ? formatService(value) : value);
+const formatValue = (value, field) => FIELD_FORMATTERS[field](value);
 
 const RouteDetailsForm = ({ route, isDeleted }) => {
   const { editor } = useServices();
   const { announceEdit } = useEditFeedback();
   const { isClosing, closeScreen } = useCloseScreen();
-  const draft = useFormDraft({ name: route.name, service: pick(route, SERVICE_FIELDS) });
+  const draft = useFormDraft({
+    name: route.name,
+    service: pick(route, SERVICE_FIELDS),
+    zone: pick(route, ROUTE_FIELDS.authoredGroups.zone),
+  });
   const [isSubmitted, setIsSubmitted] = useState(false);
   const fields = { name: draft.values.name, ...draft.values.service };
   const { values, errors } = validateRouteFields(fields);
 
   const saving = useAsyncAction(async () => {
-    const { service, ...changes } = draft.changes;
-    announceEdit(await editor.updateRouteFields(route.id, { ...changes, ...service }, route));
+    const { service, zone, ...changes } = draft.changes;
+    announceEdit(
+      await editor.updateRouteFields(route.id, { ...changes, ...service, ...zone }, route)
+    );
     closeScreen();
   });
 
   function setFields({ name, ...service }) {
     draft.setValue('name', name);
     draft.setValue('service', service);
+  }
+
+  // Stepping back to the stored offset keeps the stored zone's name.
+  function setZone(zone) {
+    const isUnchanged = zone.utcOffsetMinutes === route.utcOffsetMinutes;
+    draft.setValue('zone', isUnchanged ? draft.storedValues.zone : zone);
   }
 
   function submitForm() {
@@ -55,6 +74,7 @@ const RouteDetailsForm = ({ route, isDeleted }) => {
       footer={<ActionButton fill label="Save" loading={saving.isRunning} onPress={submitForm} />}>
       {saving.error && <Notice message={describeEditError(saving.error)} />}
       <RouteFieldsForm fields={fields} errors={isSubmitted ? errors : {}} onChange={setFields} />
+      <TimeZoneChoice route={{ ...route, ...draft.values.zone }} onChange={setZone} />
       <StaleFieldsDialog draft={draft} labels={FIELD_LABELS} formatValue={formatValue} />
       <UnsavedChangesGuard hasChanges={!isClosing && draft.hasChanges} />
     </Page>
