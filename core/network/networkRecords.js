@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 
 import { MAX_NOTES_LENGTH, MAX_STOP_NAME_LENGTH } from '../limits.js';
-import { declareFields, declareNullable } from '../records/declareFields.js';
+import { declareFields, declareNullable, MAX_MAP_KEY_LENGTH } from '../records/declareFields.js';
 import {
   createListSchema,
   createTextSchema,
@@ -18,8 +18,8 @@ export const AGENCY_ID = 'agency';
 export const MAX_AGENCY_NAME_LENGTH = 100;
 // After percent-encoding.
 const MAX_AGENCY_URL_LENGTH = 10000;
-const MAX_STOP_CODE_LENGTH = 50;
-const MAX_LINE_KEY_LENGTH = 300;
+export const MAX_STOP_CODE_LENGTH = 50;
+const MAX_LINE_KEY_LENGTH = 2000;
 const MAX_MAP_LENGTH = 2000;
 
 const nameSchema = v.pipe(createTextSchema(MAX_STOP_NAME_LENGTH), v.nonEmpty());
@@ -37,21 +37,29 @@ const declareMap = (schema, options) => ({
 
 export const SHARED_STOP_FIELDS = declareFields({
   authored: {
+    createdAt: { ...declareNullable(timeSchema, 'origin'), isAutomatic: true },
+    // The visit from which the id is derived.
+    originVisitKey: declareNullable(createTextSchema(MAX_MAP_KEY_LENGTH), 'origin'),
     lat: { ...declareNullable(latSchema, 'anchor'), isAutomatic: true },
     lon: declareNullable(lonSchema, 'anchor'),
     headingDeg: declareNullable(headingSchema, 'anchor'),
+    clearanceM: declareNullable(v.pipe(v.number(), v.finite()), 'anchor'),
     manualName: declareNullable(nameSchema),
     manualPosition: declareNullable(positionSchema),
     code: { schema: createTextSchema(MAX_STOP_CODE_LENGTH), default: '' },
     notes: { schema: createTextSchema(MAX_NOTES_LENGTH), default: '' },
-    visitOverrides: declareMap(v.picklist(['IN', 'OUT'])),
+    forcedVisits: declareMap(v.literal(true), {
+      remapKey: (visitKey, mapRouteId) =>
+        visitKey.replace(/^[^:]+/, (routeId) => mapRouteId(routeId)),
+    }),
     mergedIntoId: declareNullable(idSchema),
   },
 });
 
 export const LINE_FIELDS = declareFields({
   authored: {
-    lineKey: declareNullable(createTextSchema(MAX_LINE_KEY_LENGTH)),
+    createdAt: { ...declareNullable(timeSchema), isAutomatic: true },
+    lineKey: { ...declareNullable(createTextSchema(MAX_LINE_KEY_LENGTH)), isAutomatic: true },
     color: declareNullable(createTextSchema(20)),
     headsigns: declareMap(nameSchema),
     services: declareMap(v.strictObject({ serviceDays: serviceDaysSchema })),

@@ -1,6 +1,7 @@
 // The route fields that a user enters, with one schema for forms and functions.
 import * as v from 'valibot';
 
+import { AppError } from '../AppError.js';
 import { MAX_ROUTE_NAME_LENGTH } from '../limits.js';
 import { validateFields } from '../validateFields.js';
 
@@ -39,3 +40,12 @@ export const routeFieldsSchema = v.pipe(
 
 /** Returns { values, errors }: the normalized fields (null if invalid) and a message per field. */
 export const validateRouteFields = (fields) => validateFields(routeFieldsSchema, fields);
+
+/** Returns `route` with `changes`. Throws AppError ROUTE_FIELDS_INVALID with a message per field. */
+export function updateRouteFields(route, changes) {
+  const { values, errors } = validateRouteFields({ ...route, ...changes });
+  if (!values) {
+    throw new AppError('ROUTE_FIELDS_INVALID', `Invalid fields: ${Object.keys(errors)}`, errors);
+  }
+  return { ...route, ...values };
+}

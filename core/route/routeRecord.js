@@ -29,6 +29,8 @@ import { EMPTY_UPLOAD_RESULT, uploadResultEntries } from '../timetable/uploadRes
 const MAX_DISMISSED_DWELL_COUNT = 10000;
 const MAX_CONFLICT_PATH_COUNT = 10 * MAX_STOP_COUNT;
 const MAX_THUMBNAIL_LENGTH = 4000;
+const MAX_OUTLINE_LENGTH = 20000;
+const OUTLINE_PATTERN = /^(-?\d{1,8} -?\d{1,8} \d{1,13}( [PO])?(,(?!$)|$))*$/;
 
 const measureSchema = v.pipe(v.number(), v.finite());
 const stopNameSchema = v.pipe(createTextSchema(MAX_STOP_NAME_LENGTH), v.nonEmpty());
@@ -40,6 +42,7 @@ const segmentSchema = v.strictObject({
   isInterrupted: v.optional(v.boolean()),
 });
 const pathsSchema = createListSchema(createTextSchema(MAX_MAP_KEY_LENGTH), MAX_CONFLICT_PATH_COUNT);
+const outlineSchema = v.pipe(createTextSchema(MAX_OUTLINE_LENGTH), v.regex(OUTLINE_PATTERN));
 const thumbnailSchema = v.pipe(createTextSchema(MAX_THUMBNAIL_LENGTH), v.regex(/^[ML\d ]*$/));
 
 // An estimated stop is located on the path by its time, so snapping moves it without an edit.
@@ -123,6 +126,7 @@ export const ROUTE_FIELDS = declareFields({
     distanceM: { schema: measureSchema, default: 0 },
     durationS: { schema: measureSchema, default: 0 },
     thumbnail: { schema: thumbnailSchema, default: '' },
+    outline: { schema: outlineSchema, default: '' },
   },
 });
 

@@ -6,7 +6,7 @@ import { MAX_NOTES_LENGTH, MAX_PASSENGER_COUNT, MAX_STOP_NAME_LENGTH } from '../
 import { latSchema, lonSchema, passengerCountSchema } from '../schemas.js';
 import { collapseWhitespace } from '../text/plainText.js';
 
-const createTextSchema = (maxLength) =>
+export const createTypedTextSchema = (maxLength) =>
   v.pipe(v.string(), v.trim(), v.maxLength(maxLength, `Use ${maxLength} characters or fewer.`));
 
 const countSchema = v.message(
@@ -14,16 +14,16 @@ const countSchema = v.message(
   `Enter a whole number from 0 to ${MAX_PASSENGER_COUNT}.`
 );
 
-const stopChangesSchema = v.partial(
+export const stopChangesSchema = v.partial(
   v.strictObject({
     // An empty name restores the automatic one.
     manualName: v.nullable(
       v.pipe(
-        createTextSchema(MAX_STOP_NAME_LENGTH),
+        createTypedTextSchema(MAX_STOP_NAME_LENGTH),
         v.transform((name) => collapseWhitespace(name) || null)
       )
     ),
-    notes: createTextSchema(MAX_NOTES_LENGTH),
+    notes: createTypedTextSchema(MAX_NOTES_LENGTH),
     passingTime: v.pipe(v.number(), v.safeInteger()),
     lat: latSchema,
     lon: lonSchema,
@@ -34,8 +34,8 @@ const stopChangesSchema = v.partial(
 );
 
 /** Returns `changes` normalized. Throws AppError STOP_FIELD_INVALID with the user's `reason`. */
-export function parseStopChanges(changes) {
-  const { success, output, issues } = v.safeParse(stopChangesSchema, changes);
+export function parseStopChanges(changes, schema = stopChangesSchema) {
+  const { success, output, issues } = v.safeParse(schema, changes);
   if (success) return output;
   const [issue] = issues;
   const message = `changes.${v.getDotPath(issue)} is invalid: received ${issue.received}`;

@@ -1,9 +1,11 @@
-import { omit } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 
 import { describeFileError } from '../../core/formats/describeFileError.js';
 import { MAX_WAYPOINT_COUNT } from '../../core/limits.js';
 import { suggestStops } from '../../core/recording/suggestStops.js';
 import { createTestDevice } from '../testing/createTestDevice.js';
+
+const VISIT_FIELDS = ['stopId', 'tapTime', 'arrivalTime', 'departureTime'];
 
 /** Returns the message that the app would show for `error`, or what is wrong with the ride file. */
 export function describeReplayError(error) {
@@ -27,7 +29,7 @@ export function createReport({ results, snapDurationMs, stopErrors }) {
   }
   if (results.length > 1) warnings.push(`This is the first of ${results.length} tracks.`);
   return {
-    route: { ...omit(route, ['stops', 'thumbnail', 'local']), snapStatus },
+    route: { ...omit(route, ['stops', 'thumbnail', 'outline', 'local']), snapStatus },
     waypoints: rawTrack.waypoints,
     snappedWaypoints: snappedTrack?.waypoints ?? null,
     stops: route.stops,
@@ -37,9 +39,20 @@ export function createReport({ results, snapDurationMs, stopErrors }) {
   };
 }
 
-/** Returns the content of one export of all `results`; `format` is GPX or CSV. */
+async function formatNetwork(transitNetwork, routeIds) {
+  const { stopsById } = await transitNetwork.getNetwork();
+  const stops = [...stopsById.values()].map((stop) => pick(stop, ['id', 'name', 'lat', 'lon']));
+  const runs = [];
+  for (const routeId of routeIds) {
+    const visits = await transitNetwork.loadRunVisits(routeId);
+    runs.push({ visits: visits.map((visit) => pick(visit, VISIT_FIELDS)) });
+  }
+  return `${JSON.stringify({ stops, runs })}\n`;
+}
+
+/** Returns the content of one export of all `results`; `format` is GPX, CSV or NETWORK. */
 export async function exportResults(results, format) {
-  const { routes, exporter } = await createTestDevice();
+  const { routes, exporter, transitNetwork } = await createTestDevice();
   const records = await routes.addRoutes(
     results.map(({ route, rawTrack, snappedTrack }) => ({
       route,
@@ -50,5 +63,6 @@ export async function exportResults(results, format) {
     }))
   );
   const routeIds = records.map(({ id }) => id);
+  if (format === 'NETWORK') return formatNetwork(transitNetwork, routeIds);
   return (await exporter.createFile(routeIds, { format })).content;
 }

@@ -5,7 +5,7 @@ import { replayFile } from './replayFile.js';
 import { AppError } from '../../core/AppError.js';
 
 const USAGE =
-  'Usage: npm run --silent replay -- FILE... [--roads FILE.osm.pbf] [--align-stops] [--format json|gpx|csv]';
+  'Usage: npm run --silent replay -- FILE... [--roads FILE.osm.pbf] [--align-stops] [--format json|gpx|csv|network]';
 
 // Imported on demand, because most runs need none of the backend's modules.
 async function loadRoadFunctions(pbfPath) {
@@ -29,7 +29,8 @@ async function runReplay() {
   });
   if (values.help) return console.log(USAGE);
   const format = values.format.toUpperCase();
-  if (filePaths.length === 0 || !['JSON', 'GPX', 'CSV'].includes(format)) throw new Error(USAGE);
+  if (filePaths.length === 0 || !['JSON', 'GPX', 'CSV', 'NETWORK'].includes(format))
+    {throw new Error(USAGE);}
 
   const options = {
     callRoadFunction: values.roads ? await loadRoadFunctions(values.roads) : null,

@@ -8,6 +8,7 @@ import { createRouteEditor } from './editing/createRouteEditor.js';
 import { createExporter } from './files/createExporter.js';
 import { createImporter } from './files/createImporter.js';
 import { createJobQueue } from './jobs/createJobQueue.js';
+import { createNetworkService } from './network/createNetworkService.js';
 import { createRecorder } from './recording/createRecorder.js';
 import { createGeocodeJobKind } from './roads/createGeocodeJobKind.js';
 import { createSnapJobKind } from './roads/createSnapJobKind.js';
@@ -34,6 +35,7 @@ export function createServices(adapters) {
   services.records = createRecordService(services);
   services.routes = createRouteService(services);
   services.history = createEditHistory(services);
+  services.transitNetwork = createNetworkService(services);
   services.recorder = createRecorder(services);
   services.editor = createRouteEditor(services);
   services.exporter = createExporter(services);
@@ -49,6 +51,7 @@ export function createServices(adapters) {
   const { settings, database, recorder, sync, account, timetable, jobs } = services;
   const backgroundServices = [
     createRecordingNotifier(services),
+    services.transitNetwork,
     account,
     timetable,
     sync,

@@ -2,7 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 
 import TextButton from './TextButton.js';
-import { listFieldConflicts, resolveFieldConflict } from '../../../core/sync/fieldConflicts.js';
+import {
+  listCombinedConflicts,
+  resolveCombinedConflict,
+} from '../../../core/network/recordGroups.js';
 import { getFieldAuthor } from '../../../core/sync/revisions.js';
 import { radii, sizes, spacing } from '../../styles/theme.js';
 import { useAuthorLabel } from '../hooks/useAuthorLabel.js';
@@ -10,15 +13,13 @@ import { useCanEdit } from '../hooks/useCanEdit.js';
 import { useServices } from '../hooks/useServices.js';
 import { useToneColors } from '../hooks/useToneColors.js';
 
-const ConflictOffer = ({ record, conflict, text }) => {
-  const { records, snackbar } = useServices();
+const ConflictOffer = ({ records, conflict, text }) => {
+  const { records: recordService, snackbar } = useServices();
   const { backgroundColor, color } = useToneColors('warning');
   const formatAuthor = useAuthorLabel();
   const resolveConflict = (isAccepted) =>
     snackbar.runWithRetry(() =>
-      records.updateRecord(record.type, record.id, (latestRecord) =>
-        resolveFieldConflict(latestRecord, conflict, isAccepted)
-      )
+      recordService.updateRecords(resolveCombinedConflict(records, conflict, isAccepted))
     );
 
   return (
@@ -33,7 +34,7 @@ const ConflictOffer = ({ record, conflict, text }) => {
             {text}
           </Text>
           <Text variant="bodyMedium" style={{ color }}>
-            {`Also entered · ${formatAuthor(conflict, getFieldAuthor(record, conflict.path))}`}
+            {`Also entered · ${formatAuthor(conflict, getFieldAuthor(conflict.record, conflict.path))}`}
           </Text>
         </View>
       </View>
@@ -52,18 +53,15 @@ const ConflictOffer = ({ record, conflict, text }) => {
  */
 const FieldConflictNotice = ({ records, path, formatValue = String }) => {
   const canEdit = useCanEdit();
-  return records.filter(canEdit).flatMap((record) =>
-    listFieldConflicts(record)
-      .filter((conflict) => conflict.path === path || conflict.field === path)
-      .map((conflict, index) => (
-        <ConflictOffer
-          key={`${record.id}:${index}`}
-          record={record}
-          conflict={conflict}
-          text={(conflict.value !== null && formatValue(conflict.value, conflict)) || 'Empty'}
-        />
-      ))
-  );
+  const editableRecords = records.filter(canEdit);
+  return listCombinedConflicts(editableRecords, path).map((conflict, index) => (
+    <ConflictOffer
+      key={`${conflict.record.id}:${index}`}
+      records={editableRecords}
+      conflict={conflict}
+      text={(conflict.value !== null && formatValue(conflict.value, conflict)) || 'Empty'}
+    />
+  ));
 };
 
 const styles = StyleSheet.create({

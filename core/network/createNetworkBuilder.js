@@ -1,0 +1,104 @@
+// Derives the network, { linesById, stopsById, runsByRouteId }, from routes and records. The result
+// depends only on its input; the builder keeps earlier work so that a change costs only its part.
+// Generators here yield no values: each yield is a point at which the caller may pause.
+import { createStopGrouper } from './grouping/createStopGrouper.js';
+import { assembleLine } from './lines/assembleLine.js';
+import { draftLine } from './lines/draftLine.js';
+import { compareRuns, isRun, summarizeRun } from './lines/summarizeRun.js';
+import { compareRecords, deriveFreeId } from './recordGroups.js';
+
+/** Returns the values that are in only one of two Maps, compared by identity. */
+function diffMaps(previousMap, map) {
+  const [removed, added] = [[], []];
+  if (previousMap === map) return { removed, added };
+  previousMap.forEach((value, key) => map.get(key) !== value && removed.push(value));
+  map.forEach((value, key) => previousMap.get(key) !== value && added.push(value));
+  return { removed, added };
+}
+
+const listSlots = (draft) => new Set(draft?.courses.flatMap(({ slots }) => slots));
+const hasAnchor = (record) => record.lat !== null;
+
+export function createNetworkBuilder() {
+  const grouper = createStopGrouper();
+  const runsByLineKey = new Map();
+  const draftsByLineKey = new Map();
+  const linesByKey = new Map();
+  let input = { routesById: new Map(), lineRecordsById: new Map(), stopRecordsById: new Map() };
+  let network = { linesById: new Map(), stopsById: new Map(), runsByRouteId: new Map() };
+
+  /** Updates runsByLineKey, and adds the keys of the lines that changed to `lineKeys`. */
+  function* indexRuns({ removed, added }, lineKeys) {
+    for (const run of removed.filter(isRun).map((route) => summarizeRun(route))) {
+      runsByLineKey.get(run.lineKey).delete(run);
+      lineKeys.add(run.lineKey);
+    }
+    for (const route of added.filter(isRun)) {
+      const run = summarizeRun(route);
+      runsByLineKey.set(run.lineKey, (runsByLineKey.get(run.lineKey) ?? new Set()).add(run));
+      lineKeys.add(run.lineKey);
+      yield;
+    }
+  }
+
+  function* updateDraft(lineKey, lineRecords) {
+    const runs = [...(runsByLineKey.get(lineKey) ?? [])].sort(compareRuns);
+    const records = lineRecords.filter((record) => record.lineKey === lineKey).sort(compareRecords);
+    const previousDraft = draftsByLineKey.get(lineKey);
+    const draft = runs.length > 0 ? yield* draftLine(runs, records, previousDraft) : null;
+    const [previousSlots, slots] = [listSlots(previousDraft), listSlots(draft)];
+    for (const slot of previousSlots) if (!slots.has(slot)) grouper.removeNode(slot);
+    for (const slot of slots) if (!previousSlots.has(slot)) grouper.addNode(slot);
+    if (draft) draftsByLineKey.set(lineKey, draft);
+    else draftsByLineKey.delete(lineKey);
+    yield;
+  }
+
+  function* assembleNetwork(lineKeys) {
+    const linesById = new Map(network.linesById);
+    const runsByRouteId = new Map(network.runsByRouteId);
+    for (const line of [...lineKeys].map((lineKey) => linesByKey.get(lineKey)).filter(Boolean)) {
+      linesByKey.delete(line.key);
+      linesById.delete(line.id);
+      for (const { route } of line.runs) runsByRouteId.delete(route.id);
+    }
+    // A renamed line keeps the id that its first name gave.
+    const isTaken = (id) => Boolean(input.lineRecordsById.get(id)?.lineKey);
+    for (const lineKey of lineKeys) {
+      const draft = draftsByLineKey.get(lineKey);
+      if (!draft) continue;
+      const lineId = draft.records[0]?.id ?? deriveFreeId('L', lineKey, isTaken);
+      const line = assembleLine(lineId, draft, grouper);
+      linesByKey.set(lineKey, line);
+      linesById.set(lineId, line);
+      for (const run of line.runs) runsByRouteId.set(run.route.id, run);
+      yield;
+    }
+    return { linesById, stopsById: new Map(grouper.stopsById), runsByRouteId };
+  }
+
+  /** `nextInput` is { routesById, lineRecordsById, stopRecordsById }. One call runs at a time. */
+  function* buildNetwork(nextInput) {
+    const [routes, lineRecords, stopRecords] = Object.keys(input).map((name) =>
+      diffMaps(input[name], nextInput[name])
+    );
+    input = { ...input, ...nextInput };
+
+    const lineKeys = new Set();
+    yield* indexRuns(routes, lineKeys);
+    for (const { id, lineKey } of [...lineRecords.removed, ...lineRecords.added]) {
+      lineKeys.add(lineKey).add(network.linesById.get(id)?.key ?? lineKey);
+    }
+    if (lineKeys.size + stopRecords.removed.length + stopRecords.added.length === 0) return network;
+
+    const allLineRecords = [...input.lineRecordsById.values()];
+    for (const lineKey of lineKeys) yield* updateDraft(lineKey, allLineRecords);
+    for (const record of stopRecords.removed.filter(hasAnchor)) yield grouper.removeNode(record);
+    for (const record of stopRecords.added.filter(hasAnchor)) yield grouper.addNode(record);
+    for (const lineKey of yield* grouper.regroupNodes()) lineKeys.add(lineKey);
+    network = yield* assembleNetwork(lineKeys);
+    return network;
+  }
+
+  return { buildNetwork };
+}

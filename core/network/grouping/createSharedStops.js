@@ -1,0 +1,83 @@
+import { partition } from 'es-toolkit';
+
+import { mergeClusters } from './mergeClusters.js';
+import { seedClusters } from './seedClusters.js';
+import { roundCoordinate } from '../../geo/roundCoordinate.js';
+import { estimatePosition } from '../estimatePosition.js';
+import { findCommonest } from '../findCommonest.js';
+import { getNameKey } from '../lineKey.js';
+import { compareVisits } from '../lines/summarizeRun.js';
+import { SHARED_STOP_FIELDS } from '../networkRecords.js';
+import { combineRecords, compareRecords, deriveFreeId } from '../recordGroups.js';
+
+export const deriveSharedStopId = (visit, isTaken) => deriveFreeId('S', visit.key, isTaken);
+
+function selectNames(visits, manualName) {
+  const listValues = (field) => visits.map(({ stop }) => stop[field]);
+  const typedName = findCommonest(listValues('manualName'), getNameKey);
+  const streetName = findCommonest(listValues('geocodedName'));
+  const [nameSource, name] = Object.entries({
+    RECORD: manualName,
+    MANUAL: typedName,
+    GEOCODED: streetName,
+    FALLBACK: 'Unnamed stop',
+  }).find((entry) => entry[1] !== null);
+  const mappedStopName = findCommonest(listValues('mappedStopName'));
+  return { name, nameSource, manualName, automaticName: typedName ?? streetName, mappedStopName };
+}
+
+function createSharedStop(id, { visits, records, parts, headingDeg, isTerminus }) {
+  const { manualName, manualPosition, code, notes } = combineRecords(SHARED_STOP_FIELDS, records);
+  const position = manualPosition
+    ? { ...manualPosition, spreadM: 0, positionCount: 0 }
+    : estimatePosition(visits);
+  const roundMean = (degrees) => (position.positionCount > 1 ? roundCoordinate(degrees) : degrees);
+  return {
+    ...selectNames(visits, manualName),
+    id,
+    manualPosition,
+    code,
+    notes,
+    lat: roundMean(position.lat),
+    lon: roundMean(position.lon),
+    spreadM: Math.round(position.spreadM),
+    positionCount: position.positionCount,
+    headingDeg,
+    isTerminus,
+    visits,
+    records,
+    parts,
+  };
+}
+
+/** Returns the shared stops of `slots` and `records`, which have no link to any other of either. */
+export function* createSharedStops(slots, records) {
+  slots.sort((first, second) => compareVisits(first.visits[0], second.visits[0]));
+  records.sort(compareRecords);
+  const { clusters: seeds, areDifferentStops, rootRecords } = seedClusters(slots, records);
+  const clusters = yield* mergeClusters(seeds, areDifferentStops);
+
+  const isAttached = (cluster, record) =>
+    cluster.records.some((other) => rootRecords.get(other) === rootRecords.get(record));
+  // A record whose stop has moved beyond its anchor follows the visit that it was created for.
+  const unattachedRecords = records.filter((record) =>
+    clusters.every((cluster) => !isAttached(cluster, record))
+  );
+  const listMovedRecords = ({ visits }) =>
+    unattachedRecords.filter((record) => visits.some(({ key }) => key === record.originVisitKey));
+  const isTaken = (id) => records.some((record) => record.id === id);
+
+  const stops = [];
+  for (const cluster of clusters) {
+    const ownRecords = records.filter((record) => isAttached(cluster, record));
+    cluster.visits.sort(compareVisits);
+    cluster.records = partition(
+      ownRecords.length > 0 ? ownRecords : listMovedRecords(cluster),
+      (record) => rootRecords.get(record) === record
+    ).flat();
+    const id = cluster.records[0]?.id ?? deriveSharedStopId(cluster.visits[0], isTaken);
+    stops.push(createSharedStop(id, cluster));
+    yield;
+  }
+  return stops;
+}

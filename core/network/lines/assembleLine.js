@@ -1,0 +1,116 @@
+import { sortBy } from 'es-toolkit';
+
+import { compareRuns, MIN_REVISIT_DISTANCE_M } from './summarizeRun.js';
+import { collapseWhitespace } from '../../text/plainText.js';
+import { estimatePosition } from '../estimatePosition.js';
+import { findCommonest } from '../findCommonest.js';
+import { locateOnOutline } from '../outlinePasses.js';
+import { deriveFreeId } from '../recordGroups.js';
+
+const DIRECTION_ORDER = ['INBOUND', 'OUTBOUND', 'LOOP', 'AM', 'PM'];
+const STATUSES = { MAIN: 'COUNTED', BRANCH: 'COUNTED', EXCLUDED: 'EXCLUDED' };
+
+/** Returns the keys of a LINE record's removedStops that stand for `stop`; the first is current. */
+export const listRemovalKeys = (direction, stop) =>
+  [stop, ...stop.records].map(({ id }) => `${direction}:${id}`);
+
+/** A false stop that was removed and then merged into a true one does not take that with it. */
+function isStopRemoved(removedStops, direction, stop) {
+  const records = stop.records.filter(({ mergedIntoId }) => mergedIntoId === null);
+  return listRemovalKeys(direction, { id: stop.id, records }).some((key) => removedStops[key]);
+}
+
+/** Returns { stopId, offsetM, headingDeg, visits } for each call of `course` at a shared stop. */
+function listCalls({ slots, outline }, assignmentsBySlot) {
+  const calls = [];
+  for (const slot of slots) {
+    const slotCalls = assignmentsBySlot.get(slot).map(({ stopId, visits }) => {
+      const offsetM =
+        visits === slot.visits
+          ? slot.offsetM
+          : locateOnOutline(outline, estimatePosition(visits), slot.offsetM);
+      return { stopId, offsetM, headingDeg: slot.headingDeg, visits };
+    });
+    for (const call of slotCalls.sort((first, second) => first.offsetM - second.offsetM)) {
+      const previousCall = calls.findLast(({ stopId }) => stopId === call.stopId);
+      if (call.offsetM - previousCall?.offsetM < MIN_REVISIT_DISTANCE_M) {
+        previousCall.visits = [...previousCall.visits, ...call.visits];
+      } else {
+        calls.push(call);
+      }
+    }
+  }
+  return calls;
+}
+
+/** Returns the path and stops of `course`, with offsets that start at 0. */
+function createItinerary(course, { removedStops }, { stopsById, assignmentsBySlot }) {
+  const { direction } = course.runs[0];
+  const startOffsetM = course.outline[0]?.offsetM ?? 0;
+  const shiftItems = (items) =>
+    startOffsetM === 0
+      ? items
+      : items.map((item) => ({ ...item, offsetM: item.offsetM - startOffsetM }));
+  const calls = shiftItems(listCalls(course, assignmentsBySlot));
+  const removedStopIds = [...new Set(calls.map(({ stopId }) => stopId))].filter((stopId) =>
+    isStopRemoved(removedStops, direction, stopsById.get(stopId))
+  );
+  const outline = shiftItems(course.outline);
+  return {
+    direction,
+    outline,
+    pathParts: course.pathParts,
+    distanceM: Math.round(outline.at(-1)?.offsetM ?? course.runs[0].route.distanceM),
+    stops: calls.filter(({ stopId }) => !removedStopIds.includes(stopId)),
+    removedStopIds,
+    calls,
+  };
+}
+
+function getPatternId(lineId, { role, runs }, { runOverrides }) {
+  const mainId = `${lineId}-${runs[0].direction}`;
+  if (role !== 'BRANCH') return role === 'MAIN' ? mainId : null;
+  const { route } = runs.find((run) => runOverrides[run.route.id] === 'BRANCH');
+  return deriveFreeId(`${mainId}-`, route.id, () => false);
+}
+
+/** Returns the line of `draft`, now that `grouping`, a stop grouper, has assigned its slots. */
+export function assembleLine(lineId, draft, grouping) {
+  const { fields, records } = draft;
+  const patterns = [];
+  const runs = [];
+  for (const course of draft.courses) {
+    const { calls, ...itinerary } = createItinerary(course, fields, grouping);
+    const patternId = getPatternId(lineId, course, fields);
+    const stopIdsByVisitKey = new Map();
+    for (const { stopId, visits } of calls) {
+      for (const { key } of visits) stopIdsByVisitKey.set(key, stopId);
+    }
+    const courseRuns = course.runs.map(({ route, direction }) => ({
+      route,
+      lineId,
+      direction,
+      patternId,
+      status: STATUSES[course.role] ?? 'FLAGGED',
+      flag: course.role in STATUSES ? null : course.role,
+      override: fields.runOverrides[route.id] ?? null,
+      itinerary,
+      stopIdsByVisitKey,
+    }));
+    runs.push(...courseRuns);
+    const isBranch = course.role === 'BRANCH';
+    if (patternId)
+      {patterns.push({ ...itinerary, id: patternId, lineId, isBranch, runs: courseRuns });}
+  }
+  const [{ lineKey, route }] = draft.runs;
+  return {
+    id: lineId,
+    key: lineKey,
+    name: collapseWhitespace(findCommonest(draft.runs.map((run) => run.route.name))),
+    serviceType: route.serviceType,
+    patterns: sortBy(patterns, [({ direction }) => DIRECTION_ORDER.indexOf(direction), 'isBranch']),
+    runs: runs.sort(compareRuns),
+    fields,
+    records,
+  };
+}

@@ -1,0 +1,50 @@
+import { maxBy, minBy } from 'es-toolkit';
+
+// How far before and after its stop a bus halts.
+const MAX_HALT_DISTANCE_M = 60;
+const MAX_TERMINUS_DISTANCE_M = 100;
+// Further halts belong to the stop if they are within its length, or reached by creeping.
+const STOP_RADIUS_M = 25;
+const QUEUE_SPEED_MPS = 2;
+
+function continuesQueue(earlier, later) {
+  const durationS = (later.dwell.arrivalTime - earlier.dwell.departureTime) / 1000;
+  return later.offsetM - earlier.offsetM <= QUEUE_SPEED_MPS * durationS;
+}
+
+/**
+ * Returns { arrivalTime, departureTime, dwell } of the halts that the bus made at a stop, or null.
+ * `pass` holds the stop's index and its offsetM along the track, as does each of `halts` its dwell.
+ */
+export function selectStopQueue(stops, { index, offsetM }, halts) {
+  const isTerminus = index === 0 || index === stops.length - 1;
+  const [maxBeforeM, maxAfterM] = [stops[index - 1], stops[index + 1]].map((neighbor) =>
+    Math.min(
+      isTerminus ? MAX_TERMINUS_DISTANCE_M : MAX_HALT_DISTANCE_M,
+      neighbor ? Math.abs(neighbor.offsetM - stops[index].offsetM) / 2 : Infinity
+    )
+  );
+  const candidates = halts.filter(
+    (halt) => halt.offsetM >= offsetM - maxBeforeM && halt.offsetM <= offsetM + maxAfterM
+  );
+  if (candidates.length === 0) return null;
+
+  const measureDistanceM = (halt) => Math.abs(halt.offsetM - offsetM);
+  const isAtStop = (halt) => isTerminus || measureDistanceM(halt) <= STOP_RADIUS_M;
+  let startIndex = candidates.indexOf(minBy(candidates, measureDistanceM));
+  let endIndex = startIndex;
+  for (; startIndex > 0; startIndex--) {
+    const halt = candidates[startIndex - 1];
+    if (!isAtStop(halt) && !continuesQueue(halt, candidates[startIndex])) break;
+  }
+  for (; endIndex < candidates.length - 1; endIndex++) {
+    const halt = candidates[endIndex + 1];
+    if (!isAtStop(halt) && !continuesQueue(candidates[endIndex], halt)) break;
+  }
+  const dwells = candidates.slice(startIndex, endIndex + 1).map(({ dwell }) => dwell);
+  return {
+    arrivalTime: dwells[0].arrivalTime,
+    departureTime: dwells.at(-1).departureTime,
+    dwell: maxBy(dwells, ({ arrivalTime, departureTime }) => departureTime - arrivalTime),
+  };
+}

@@ -1,0 +1,157 @@
+import { Mutex } from 'async-mutex';
+import { chunk, compact, partition } from 'es-toolkit';
+
+import { AppError } from '../../../core/AppError.js';
+import * as lineEdits from '../../../core/network/lineEdits.js';
+import {
+  getLine,
+  getPattern,
+  getSharedStop,
+  listSourceRecords,
+} from '../../../core/network/queries.js';
+import * as stopEdits from '../../../core/network/stopEdits.js';
+import { canEditAtom } from '../../state/accessAtoms.js';
+import { sharedStopRecordsAtom } from '../../state/selectors.js';
+
+const PIN_BATCH_SIZE = 25;
+
+const isLine = (item) => 'patterns' in item;
+
+function requireItem(item, code, id) {
+  if (item) return item;
+  throw new AppError(code, `The network holds nothing with id ${id}`);
+}
+
+const requireStop = (network, id) =>
+  requireItem(getSharedStop(network, id), 'SHARED_STOP_NOT_FOUND', id);
+const requireLine = (network, id) => requireItem(getLine(network, id), 'LINE_NOT_FOUND', id);
+const requirePattern = (network, id) => requireItem(getPattern(network, id), 'LINE_NOT_FOUND', id);
+const requireRun = (network, id) =>
+  requireItem(network.runsByRouteId.get(id), 'ROUTE_NOT_FOUND', id);
+
+function checkObstacle(reason) {
+  if (reason) throw new AppError('NETWORK_EDIT_REFUSED', `Edit refused: ${reason}`, { reason });
+}
+
+/** Stores a user's corrections of the network. Each edit resolves as history.applyEdit does. */
+export function createNetworkEditor({ store, records, history, clock, getNetwork, runSteps }) {
+  const mutex = new Mutex();
+
+  const canEditItem = (network, item) =>
+    listSourceRecords(network, item).every(store.get(canEditAtom));
+
+  function* listPinEdits(network, items) {
+    const edits = [];
+    for (const item of items) {
+      const now = clock.now();
+      edits.push(
+        ...(isLine(item) ? lineEdits.pinLine(item, now) : stopEdits.pinStop(network, item, now))
+      );
+      yield;
+    }
+    return edits;
+  }
+
+  /** Pinning is no part of an edit, so that an undo leaves the ids as they are. */
+  async function pinItems(network, items) {
+    for (const batch of chunk(items, PIN_BATCH_SIZE)) {
+      const edits = await runSteps(listPinEdits(network, batch));
+      if (edits.length > 0) await records.updateRecords(edits);
+    }
+  }
+
+  /** Pins the lines and stops of `selectItems(network)`, then stores `createEdits(...items, network)`. */
+  const applyEdit = (type, selectItems, createEdits) =>
+    mutex.runExclusive(async () => {
+      const unpinnedNetwork = await getNetwork();
+      const items = selectItems(unpinnedNetwork);
+      if (!items.every((item) => canEditItem(unpinnedNetwork, item))) {
+        throw new AppError('SIGN_IN_REQUIRED', `${type} changes records of a signed-out account`);
+      }
+      await pinItems(unpinnedNetwork, items);
+      const network = await getNetwork();
+      const pinnedItems = selectItems(network);
+      const [[line], [stop]] = partition(pinnedItems, isLine);
+      const details = { type, lineId: line?.id, stopId: stop?.id };
+      const edit = await history.applyEdit(details, createEdits(...pinnedItems, network));
+      await getNetwork();
+      return edit;
+    });
+
+  return {
+    /** Stores the records that keep these ids stable. Those of a signed-out account are skipped. */
+    pinIds: ({ stopIds = [], lineIds = [] }) =>
+      mutex.runExclusive(async () => {
+        const network = await getNetwork();
+        const items = compact([
+          ...new Set(stopIds.map((id) => getSharedStop(network, id))),
+          ...new Set(lineIds.map((id) => getLine(network, id))),
+        ]);
+        await pinItems(
+          network,
+          items.filter((item) => canEditItem(network, item))
+        );
+      }),
+
+    updateStop: (stopId, changes) =>
+      applyEdit(
+        'UPDATE_SHARED_STOP',
+        (network) => [requireStop(network, stopId)],
+        (stop) => stopEdits.updateSharedStop(stop, changes)
+      ),
+
+    mergeStops: (keptStopId, mergedStopId) =>
+      applyEdit(
+        'MERGE_STOPS',
+        (network) => [keptStopId, mergedStopId].map((id) => requireStop(network, id)),
+        (keptStop, mergedStop) => {
+          checkObstacle(stopEdits.findMergeObstacle(keptStop, mergedStop));
+          return stopEdits.mergeStops(keptStop, mergedStop);
+        }
+      ),
+
+    splitStop: (stopId, visitKeys) =>
+      applyEdit(
+        'SPLIT_STOP',
+        (network) => [requireStop(network, stopId)],
+        (stop, network) => {
+          checkObstacle(stopEdits.findSplitObstacle(stop, visitKeys));
+          const isIdTaken = (id) => store.get(sharedStopRecordsAtom).has(id);
+          return stopEdits.splitStop(network, stop, visitKeys, { now: clock.now(), isIdTaken });
+        }
+      ),
+
+    renameLine: (lineId, name) =>
+      applyEdit(
+        'RENAME_LINE',
+        (network) => [requireLine(network, lineId)],
+        (line) => lineEdits.renameLine(line, name)
+      ),
+
+    /** `override` is EXCLUDED, BRANCH or null. */
+    setRunOverride: (routeId, override) =>
+      applyEdit(
+        { EXCLUDED: 'EXCLUDE_RUN', BRANCH: 'BRANCH_RUN' }[override] ?? 'INCLUDE_RUN',
+        (network) => [requireLine(network, requireRun(network, routeId).lineId)],
+        (line) => lineEdits.setRunOverride(line, routeId, override)
+      ),
+
+    reverseRun: (routeId) =>
+      applyEdit(
+        'REVERSE_RUN',
+        (network) => [requireLine(network, requireRun(network, routeId).lineId)],
+        (_line, network) => lineEdits.reverseRun(requireRun(network, routeId))
+      ),
+
+    setStopRemoved: (patternId, stopId, isRemoved) =>
+      applyEdit(
+        isRemoved ? 'REMOVE_LINE_STOP' : 'RESTORE_LINE_STOP',
+        (network) => [
+          requireLine(network, requirePattern(network, patternId).lineId),
+          requireStop(network, stopId),
+        ],
+        (line, stop, network) =>
+          lineEdits.setStopRemoved(line, getPattern(network, patternId).direction, stop, isRemoved)
+      ),
+  };
+}

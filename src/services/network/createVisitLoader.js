@@ -1,0 +1,129 @@
+import { Mutex } from 'async-mutex';
+import { compact, sortBy, uniq } from 'es-toolkit';
+
+import { joinPathParts } from '../../../core/network/joinPathParts.js';
+import {
+  getPattern,
+  getSharedStop,
+  listPatternStops,
+  listStopPatterns,
+} from '../../../core/network/queries.js';
+import { listRecordedVisits, timeVisits } from '../../../core/network/runVisits.js';
+
+/** Times visits from the runs' tracks, which the network itself does not read. */
+export function createVisitLoader({ database, getNetwork, runSteps }) {
+  // One pattern at a time bounds both the decoded tracks in memory and the work per frame.
+  const mutex = new Mutex();
+  // Maps a route to { key, visits }, for the pattern that it was last timed on.
+  const cache = new WeakMap();
+
+  // A run whose track is unreadable still has the visits that it recorded.
+  const tracklessRoutes = new WeakSet();
+  async function loadTracks(route) {
+    const tracks = await database.loadTracks(route).catch(() => null);
+    if (tracks) tracklessRoutes.delete(route);
+    else tracklessRoutes.add(route);
+    return tracks;
+  }
+
+  function createCacheKey(route, pattern, stops) {
+    const describeCall = ({ visits }, index) => {
+      const { id, lat, lon, offsetM, headingDeg } = stops[index];
+      const ownVisits = visits.filter(({ routeId }) => routeId === route.id);
+      return [id, lat, lon, offsetM, headingDeg, ownVisits.map(({ stop }) => stop.seq)];
+    };
+    return `${database.hasTracks(route)} ${pattern.stops.map(describeCall).join(' ')}`;
+  }
+
+  async function loadVisits(network, route, pattern) {
+    const stops = listPatternStops(network, pattern);
+    const key = createCacheKey(route, pattern, stops);
+    if (cache.get(route)?.key === key) return cache.get(route).visits;
+    let visits = await runSteps(timeVisits(route, null, pattern, stops));
+    if (visits.includes(null)) {
+      visits = await runSteps(timeVisits(route, await loadTracks(route), pattern, stops));
+    }
+    cache.set(route, { key, visits });
+    return visits;
+  }
+
+  const loadRuns = (network, pattern) =>
+    mutex.runExclusive(async () => {
+      const runs = [];
+      for (const { route } of pattern.runs) {
+        runs.push({ route, visits: await loadVisits(network, route, pattern) });
+      }
+      return runs;
+    });
+
+  /** Resolves to the pattern's waypoints, or to its outline while a track is unavailable. */
+  async function loadPath({ pathParts, outline }) {
+    const trackPairs = await Promise.all(pathParts.map(({ route }) => loadTracks(route)));
+    return trackPairs.includes(null) ? outline : joinPathParts(pathParts, trackPairs);
+  }
+
+  /** Resolves to { stops, runs, path, missingTrackCount }. A run's `visits` parallel `stops`. */
+  const loadDetails = async (network, pattern) => ({
+    stops: listPatternStops(network, pattern),
+    runs: await loadRuns(network, pattern),
+    path: await loadPath(pattern),
+    missingTrackCount: pattern.runs.filter(({ route }) => tracklessRoutes.has(route)).length,
+  });
+
+  return {
+    loadDetails,
+
+    /** Like loadDetails, in the current network. Resolves to null if the pattern is gone. */
+    async loadPatternDetails(patternId) {
+      const network = await getNetwork();
+      const pattern = getPattern(network, patternId);
+      return pattern && loadDetails(network, pattern);
+    },
+
+    /** Resolves to the timed visits to a stop, each with its route and line, the newest first. */
+    async loadStopVisits(stopId) {
+      const network = await getNetwork();
+      const stop = getSharedStop(network, stopId);
+      if (!stop) return [];
+      const runs = uniq(stop.visits.map(({ routeId }) => network.runsByRouteId.get(routeId))).map(
+        (run) => ({ route: run.route, visits: listRecordedVisits(run) })
+      );
+      for (const { pattern } of listStopPatterns(network, stop)) {
+        for (const { route, visits } of await loadRuns(network, pattern)) {
+          runs.push({ route, visits: visits.filter((visit) => visit?.routeStopId === null) });
+        }
+      }
+      const visits = runs.flatMap(({ route, visits: runVisits }) => {
+        const line = network.linesById.get(network.runsByRouteId.get(route.id).lineId);
+        const stopVisits = runVisits.filter((visit) => visit.stopId === stop.id);
+        return stopVisits.map((visit) => ({ ...visit, route, line }));
+      });
+      return sortBy(visits, [({ passingTime }) => -passingTime]);
+    },
+
+    /** Resolves to a run's visits in time order: its own stops, and its line's that it passed. */
+    async loadRunVisits(routeId) {
+      const network = await getNetwork();
+      const run = network.runsByRouteId.get(routeId);
+      if (!run) return [];
+      const lineRuns = network.linesById.get(run.lineId).runs;
+      const visits = listRecordedVisits(run);
+      const sourceRuns = [run, ...lineRuns.filter(({ status }) => status !== 'EXCLUDED')];
+      for (const itinerary of uniq(sourceRuns.map((other) => other.itinerary))) {
+        const isOwn = itinerary === run.itinerary;
+        if (!isOwn && itinerary.direction !== run.direction) continue;
+        const knownVisits = [...visits];
+        const isNew = ({ stopId, arrivalTime, departureTime }) =>
+          knownVisits.every(
+            (other) =>
+              other.stopId !== stopId &&
+              (other.arrivalTime > departureTime || other.departureTime < arrivalTime)
+          );
+        for (const visit of compact(await loadVisits(network, run.route, itinerary))) {
+          if (visit.routeStopId === null && (isOwn || isNew(visit))) visits.push(visit);
+        }
+      }
+      return sortBy(visits, ['passingTime']);
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import { atom } from 'jotai/vanilla';
+
+import { lineRecordsAtom, routesByIdAtom, sharedStopRecordsAtom } from './selectors.js';
+
+const { compare: compareText } = new Intl.Collator(undefined, { numeric: true });
+const compareNames = (first, second) =>
+  compareText(first.name, second.name) || (first.id < second.id ? -1 : 1);
+
+/** What the network is derived from. */
+export const networkInputAtom = atom((get) => ({
+  routesById: get(routesByIdAtom),
+  lineRecordsById: get(lineRecordsAtom),
+  stopRecordsById: get(sharedStopRecordsAtom),
+}));
+
+/** The latest network that was built, or null until there is one for the current viewer. */
+export const networkAtom = atom(null);
+
+/** Why the latest build failed, or null. */
+export const networkErrorAtom = atom(null);
+
+export const linesAtom = atom((get) =>
+  [...(get(networkAtom)?.linesById.values() ?? [])].sort(compareNames)
+);
+
+/** The shared stops at which a pattern calls, by name. */
+export const listedStopsAtom = atom((get) => {
+  const network = get(networkAtom);
+  const stops = get(linesAtom)
+    .flatMap(({ patterns }) => patterns)
+    .flatMap((pattern) => pattern.stops.map(({ stopId }) => network.stopsById.get(stopId)));
+  return [...new Set(stops)].sort(compareNames);
+});
