@@ -159,7 +159,11 @@ async function checkSequence(resolution, actions, laterEdits) {
   for (const stop of ride.device.routes.getRoute(routeId).stops) {
     const fields = ride.expectedStops.get(stop.id);
     if (stop.positionSource !== 'DWELL' || !fields?.passingTime) continue;
-    fields.passingTime = clamp(fields.passingTime, stop.arrivalTime, stop.departureTime);
+    // Aligning moves the time towards the dwell, as far as the stop order allows.
+    const dwellTime = clamp(fields.passingTime, stop.arrivalTime, stop.departureTime);
+    const getErrorMs = ({ passingTime }) => Math.abs(passingTime - dwellTime);
+    expect(getErrorMs(stop)).toBeLessThanOrEqual(getErrorMs(fields));
+    fields.passingTime = stop.passingTime;
   }
   for (const suggestion of suggestStops(route, { waypoints, dwells })) {
     await ride.device.editor.acceptSuggestion(routeId, suggestion);
