@@ -11,7 +11,7 @@ import {
 } from './support/review.js';
 import { encodeTrack } from '../core/track/trackCodec.js';
 import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
-import { createPlanarRoute } from '../dev/testing/createPlanarRoute.js';
+import { createPlanarRoute, getPlanarTime } from '../dev/testing/createPlanarRoute.js';
 import { PLANAR_RIDES } from '../dev/testing/planarRides.js';
 
 const getCheckbox = ({ page }, name) => page.getByRole('checkbox', { name, exact: true });
@@ -51,9 +51,26 @@ test('legs across a pause or an outage, and estimated positions, are marked', as
   device,
 }) => {
   await openReview(device, createPlanarRoute(PLANAR_RIDES.gaps));
-  await expect(getStopButton(device, 3)).toContainText('Paused since the previous stop');
+  await expect(getStopButton(device, 3)).toContainText('Paused 0:50 since the previous stop');
+  await expect(device.page.getByTestId('stop-totals')).toHaveText(/9:10\s*\+ 0:50 paused/);
   await expect(getStopButton(device, 4)).toContainText('GPS lost since the previous stop');
   await expect(getStopButton(device, 5)).toContainText('Estimated position');
+});
+
+test('a ride that ends without GPS says so, and marks the stops tapped then', async ({
+  device,
+}) => {
+  const stops = [...PLANAR_RIDES.straight.stops, [3000, 0, 360, { positionSource: 'ESTIMATED' }]];
+  const entry = createPlanarRoute({
+    ...PLANAR_RIDES.straight,
+    stops,
+    finishedAt: getPlanarTime(420),
+  });
+  entry.route.segments[0].endedAt = entry.route.finishedAt;
+  await openReview(device, entry);
+  await expect(device.page.getByText('No GPS for the last 2 min')).toBeVisible();
+  await expect(getStopButton(device, 4)).toContainText(/GPS lost.*Position unknown/);
+  await expectAccessible(device.page);
 });
 
 test('with 300 stops, the table and the map select together', async ({ openDevice }) => {
@@ -119,6 +136,16 @@ test('tapping the path of a spur asks which pass the new stop is on', async ({ d
   await confirmDialog(device, 'Insert');
   await expect(getStopRows(device)).toHaveText([/07:43:20/, /07:44:3[01]/, /07:45:01/]);
   await expect(getCheckbox(device, 'Show stop 2 on the map')).toBeChecked();
+});
+
+test('after Insert stop, a tap beside a pin inserts instead of selecting', async ({ device }) => {
+  await openReview(device, createPlanarRoute(PLANAR_RIDES.straight));
+  await getCheckbox(device, 'Insert stop').click();
+  const { x, y } = await getPinCenter(device, 2);
+  await device.page.mouse.click(x + 16, y);
+  await confirmDialog(device, 'Insert');
+  await expect(getStopRows(device)).toHaveCount(4);
+  await expect(getCheckbox(device, 'Insert stop')).not.toBeChecked();
 });
 
 test('ending at the last stop shortens the route everywhere, and can be undone', async ({

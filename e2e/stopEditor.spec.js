@@ -106,8 +106,27 @@ test('a late tap can be moved to where the bus stopped', async ({ device }) => {
     device.page.getByText('Arrived 07:42:50 · left 07:43:10 · waited 20 s')
   ).toBeVisible();
   await getButton(device.page, 'Move to where the bus stopped (100 m)').click();
+  await expect(getField(device, 'Passing time')).toHaveValue('07:43:10');
   await saveStop(device);
   expect(await getStoredStop(device, 1)).toMatchObject({ positionSource: 'DWELL', offsetM: 500 });
+});
+
+test('a typed name that equals the automatic one becomes the stop’s own', async ({ device }) => {
+  await openStop(device, { stopFields: { geocodedName: 'Mill Road' } });
+  await getField(device, 'Name').clear();
+  await saveStop(device, { Name: 'Mill Road' });
+  expect(await getStoredStop(device, 2)).toMatchObject({ manualName: 'Mill Road' });
+});
+
+test('deleting the stop at which the route starts says what the path loses', async ({ device }) => {
+  const ride = { ...PLANAR_RIDES.straight, trimStartTime: getPlanarTime(50) };
+  await openStop(device, { ride, seq: 1 });
+  await getButton(device.page, 'Delete stop').click();
+  await expect(device.page.getByRole('dialog')).toContainText(
+    /The route will then start at .Stop 2., which makes it 500 m shorter/
+  );
+  await confirmDialog(device, 'Delete');
+  await expect(device.page.getByTestId('route-summary')).toContainText('2.0 km');
 });
 
 test('leaving a changed stop asks first', async ({ device }) => {

@@ -1,8 +1,7 @@
+import { createLatencyMonitor, MIN_DELIVERY_COUNT } from './createLatencyMonitor.js';
+
 const MAX_LATENCY_MS = 60000;
-const MIN_DELIVERY_COUNT = 3;
 const WARM_UP_MS = 10000;
-const STEP_CONFIRMATION_MS = 4000;
-const STEP_TOLERANCE_MS = 1500;
 
 /**
  * Relates the receiver's clock to the phone's during one segment that began at `startedAt`.
@@ -15,7 +14,7 @@ export function createClockEstimator(startedAt, fitsTrack) {
   let minOffsetMs = -Infinity;
   let stepMs = 0;
   let warmUp = null;
-  let stepCandidate = null;
+  const latencyMonitor = createLatencyMonitor();
 
   function updateWarmUp(newestTime, receivedAt) {
     warmUp ??= { startTime: receivedAt, newestTime: -Infinity, deliveryCount: 0 };
@@ -25,17 +24,6 @@ export function createClockEstimator(startedAt, fitsTrack) {
     if (warmUp.deliveryCount >= MIN_DELIVERY_COUNT && receivedAt - warmUp.startTime >= WARM_UP_MS) {
       minOffsetMs = startedAt - newestTime;
     }
-  }
-
-  /** Returns whether consecutive deliveries have had the same implausible `latencyMs`. */
-  function confirmStep(latencyMs, receivedAt) {
-    if (!stepCandidate || Math.abs(latencyMs - stepCandidate.latencyMs) > STEP_TOLERANCE_MS) {
-      stepCandidate = { latencyMs, startTime: receivedAt, deliveryCount: 0 };
-    }
-    return (
-      ++stepCandidate.deliveryCount >= MIN_DELIVERY_COUNT &&
-      receivedAt - stepCandidate.startTime >= STEP_CONFIRMATION_MS
-    );
   }
 
   /**
@@ -56,12 +44,12 @@ export function createClockEstimator(startedAt, fitsTrack) {
       fitsTrack(fixes[times.indexOf(newestTime)], newestTime) ??
       newestPossibleTime + offsetMs >= Math.max(startedAt, receivedAt - MAX_LATENCY_MS);
     if (isPlausible) {
-      stepCandidate = null;
+      latencyMonitor.resetLatency();
       if (minOffsetMs === -Infinity) updateWarmUp(newestTime, receivedAt);
       return times;
     }
     const latencyMs = receivedAt - newestTime - offsetMs;
-    if (!confirmStep(latencyMs, receivedAt)) return times;
+    if (!latencyMonitor.confirmLatency(latencyMs, receivedAt)) return times;
     stepMs += latencyMs;
     return times.map((time) => time + latencyMs);
   }

@@ -1,12 +1,24 @@
 import { classifyFix, INITIAL_RUNS } from './classifyFix.js';
 import { findIndexAtTime } from '../track/waypoints.js';
 
-/** The most fixes retained for inserting a late fix. At least half as many are always retained. */
-export const REORDER_WINDOW_SIZE = 600;
+// At least half this many fixes are retained for inserting a late fix.
+const REORDER_WINDOW_SIZE = 600;
 export const MAX_ACCURACY_M = 50;
 const DEFAULT_ACCURACY_M = 10;
 const MIN_CONSENSUS_COUNT = 3;
 const MAX_CONSENSUS_COUNT = 120;
+// A fallback to a cell tower repeats its position too, so such a run must last longer to count.
+const MIN_STATIC_CONSENSUS_COUNT = 30;
+// The repeats of one position are retained up to this count, as they may prove to be a freeze.
+const MAX_FREEZE_COUNT = 3600;
+
+/** Returns whether `rejectedRun` shows that the repeated position before it was a freeze. */
+function confirmsFreeze({ suspectedFault, fixCount, startTime, positionTime }) {
+  return (
+    suspectedFault === 'FREEZE' &&
+    (positionTime > startTime || fixCount >= MIN_STATIC_CONSENSUS_COUNT)
+  );
+}
 
 export const applyDefaultAccuracy = (fix) =>
   fix.accuracyM == null ? { ...fix, accuracyM: DEFAULT_ACCURACY_M } : fix;
@@ -64,16 +76,19 @@ export function createFixFilter() {
 
   /**
    * When the rejected run outnumbers the accepted one, the accepted run was the error: it is removed
-   * and what it displaced is restored. A long one stays, and the jump is taken as real.
+   * and what it displaced is restored. A long one stays, and the jump is taken as real. Of a run
+   * that ended in a freeze, only the repeats are removed.
    * Returns the first affected index.
    */
   function resolveConflict({ acceptedRun, rejectedRun }) {
     if (rejectedRun.fixCount < MIN_CONSENSUS_COUNT) return Infinity;
     const rejectedIndex = findIndexAtTime(entries, rejectedRun.startTime);
     const rejectedEntry = entries[rejectedIndex];
-    const isRemovable = acceptedRun.startTime > lastEvictedEntry.recordedAt;
-    if (isRemovable && rejectedRun.fixCount > acceptedRun.fixCount) {
-      const acceptedIndex = findIndexAtTime(entries, acceptedRun.startTime);
+    const isOutnumbered = rejectedRun.fixCount > acceptedRun.fixCount;
+    const isFreeze = confirmsFreeze(rejectedRun);
+    const errorTime = isFreeze ? acceptedRun.positionTime + 1 : acceptedRun.startTime;
+    if ((isFreeze || isOutnumbered) && errorTime > lastEvictedEntry.recordedAt) {
+      const acceptedIndex = findIndexAtTime(entries, errorTime);
       const removedEntries = entries.splice(acceptedIndex, rejectedIndex - acceptedIndex);
       rejectedEntry.displacedFixes = removedEntries.map((entry) => entry.fix);
       return Math.min(acceptedIndex, ...(removedEntries[0].displacedFixes ?? []).map(insertFix));
@@ -108,13 +123,26 @@ export function createFixFilter() {
     return lowestIndex;
   }
 
+  function evictEntries() {
+    const { positionTime } = entries.at(-1).runs.acceptedRun;
+    const repeatCount = entries.length - findIndexAtTime(entries, positionTime);
+    const retainedCount =
+      REORDER_WINDOW_SIZE / 2 + (repeatCount > MAX_FREEZE_COUNT ? 0 : repeatCount);
+    if (entries.length - retainedCount < REORDER_WINDOW_SIZE / 2) return;
+    lastEvictedEntry = entries.splice(0, entries.length - retainedCount).pop();
+  }
+
   /**
-   * Adds `fixes` and drops every fix, earlier ones included, that is dated before `minTime`.
+   * Adds `fixes` and drops every fix, earlier ones included, dated outside [minTime, maxTime].
    * Returns null if nothing changed. Otherwise returns { unchangedTime, acceptedFixes }, where
    * acceptedFixes replace all that was accepted after unchangedTime.
    */
-  function filterFixes(fixes, minTime) {
+  function filterFixes(fixes, minTime, maxTime) {
     let startIndex = Infinity;
+    while (entries.at(-1)?.recordedAt > maxTime) {
+      entries.pop();
+      startIndex = entries.length;
+    }
     if (entries[0]?.recordedAt < minTime) {
       entries.splice(0, findIndexAtTime(entries, minTime));
       startIndex = 0;
@@ -128,13 +156,15 @@ export function createFixFilter() {
     const unchangedTime = (entries[changedIndex - 1] ?? lastEvictedEntry).recordedAt;
     const acceptedFixes = entries
       .slice(changedIndex)
-      .filter((entry) => entry.runs.rejectedRun === null && !entry.isExcursion)
+      .filter((entry) => entry.runs.isAccepted && !entry.isExcursion)
       .map((entry) => entry.fix);
-    if (entries.length > REORDER_WINDOW_SIZE) {
-      lastEvictedEntry = entries.splice(0, entries.length - REORDER_WINDOW_SIZE / 2).pop();
-    }
+    if (entries.length > REORDER_WINDOW_SIZE) evictEntries();
     return { unchangedTime, acceptedFixes };
   }
 
-  return { filterFixes };
+  return {
+    filterFixes,
+    /** Returns the time up to which the accepted fixes can no longer change. */
+    getSettledTime: () => lastEvictedEntry.recordedAt,
+  };
 }

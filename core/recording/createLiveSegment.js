@@ -61,7 +61,7 @@ export function createLiveSegment({ segmentIndex, startedAt, resolution, maxWayp
           usableFixes.push(normalizeFix(fix, times[index]));
         }
       });
-      return builder.addFixes(usableFixes, startedAt - getOffsetMs());
+      return builder.addFixes(usableFixes, startedAt - getOffsetMs(), receivedAt - getOffsetMs());
     },
 
     /** Returns the waypoints in [startIndex, endIndex), and the dwells that end among them. */
@@ -78,8 +78,10 @@ export function createLiveSegment({ segmentIndex, startedAt, resolution, maxWayp
       return { lat, lon, recordedAt, accuracyM, speedMps, headingDeg };
     },
 
-    /** Returns the newest accepted fix, as an argument for getFixAgeMs and isFixRejected. */
-    getNewestFix: () => recentFixes.at(-1),
+    /** Returns the last accepted fix up to `time`, as an argument for getFixAgeMs and isFixRejected. */
+    findFixAt: (time) => recentFixes[findIndexAtTime(recentFixes, time - getOffsetMs() + 1) - 1],
+    /** Returns whether the fixes up to `time` can no longer change. */
+    isSettled: (time) => time - getOffsetMs() <= builder.getSettledTime(),
     getFixAgeMs: (fix, time) => time - getOffsetMs() - fix.recordedAt,
     isFixRejected: builder.isFixRejected,
 

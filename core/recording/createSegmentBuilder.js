@@ -1,11 +1,11 @@
 import { MAX_SPEED_MPS } from './classifyFix.js';
-import { createFixFilter, REORDER_WINDOW_SIZE } from './createFixFilter.js';
+import { createFixFilter } from './createFixFilter.js';
 import { estimateMotion, NEIGHBOR_COUNT } from './estimateMotion.js';
 import { getFinalNode, INITIAL_SELECTION, selectWaypoints } from './selectWaypoints.js';
 import { findIndexAtTime } from '../track/waypoints.js';
 
-// Covers every fix that the filter can revise, and the neighbours that depend on it.
-const HISTORY_SIZE = REORDER_WINDOW_SIZE + 2 * NEIGHBOR_COUNT;
+// The settled fixes whose samples depend on a fix that the filter can revise, and their neighbours.
+const SETTLED_FIX_COUNT = 2 * NEIGHBOR_COUNT + 1;
 const MAX_ALTITUDE_M = 20000;
 
 /** Returns an adapter's `fix` dated `recordedAt`, with each impossible measurement set to null. */
@@ -27,7 +27,7 @@ export function normalizeFix({ lat, lon, accuracyM, speedMps, headingDeg, altitu
  * `nodes` and `recentFixes` (the latest accepted fixes) are updated in place.
  */
 export function createSegmentBuilder(resolution) {
-  const { filterFixes } = createFixFilter();
+  const { filterFixes, getSettledTime } = createFixFilter();
   const nodes = [];
   const recentFixes = [];
   /** selections[index] is the state after recentFixes[index]. */
@@ -45,9 +45,9 @@ export function createSegmentBuilder(resolution) {
     return unchangedCount;
   }
 
-  /** Adds normalized `fixes`, drops all before `minTime`, and returns the unchanged node count. */
-  function addFixes(fixes, minTime = -Infinity) {
-    const change = filterFixes(fixes, minTime);
+  /** Adds normalized `fixes`, drops all outside the time range, and returns the unchanged node count. */
+  function addFixes(fixes, minTime = -Infinity, maxTime = Infinity) {
+    const change = filterFixes(fixes, minTime, maxTime);
     if (!change) return nodes.length;
     while (recentFixes.at(-1)?.recordedAt > change.unchangedTime) recentFixes.pop();
     const startIndex = Math.max(0, recentFixes.length - NEIGHBOR_COUNT);
@@ -59,9 +59,10 @@ export function createSegmentBuilder(resolution) {
       const sample = estimateMotion(recentFixes, index, selection.lastSample);
       selections.push(selectWaypoints(selection, sample, resolution));
     }
-    if (recentFixes.length > 2 * HISTORY_SIZE) {
-      evictedCount += recentFixes.length - HISTORY_SIZE;
-      for (const list of [recentFixes, selections]) list.splice(0, list.length - HISTORY_SIZE);
+    if (recentFixes[SETTLED_FIX_COUNT]?.recordedAt < getSettledTime()) {
+      const count = findIndexAtTime(recentFixes, getSettledTime()) - SETTLED_FIX_COUNT;
+      evictedCount += count;
+      for (const list of [recentFixes, selections]) list.splice(0, count);
     }
     return updateNodes();
   }
@@ -74,6 +75,7 @@ export function createSegmentBuilder(resolution) {
 
   return {
     isFixRejected,
+    getSettledTime,
     nodes,
     recentFixes,
     addFixes,

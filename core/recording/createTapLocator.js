@@ -1,6 +1,6 @@
 import { computeDistanceM } from '../geo/sphere.js';
 
-// How long after the first later fix a tap's position can still be revised.
+// How long after Resume a tap of an earlier segment can still be revised.
 const REVISION_PERIOD_MS = 120000;
 const MIN_REVISION_DISTANCE_M = 1;
 const MAX_FIX_AGE_MS = 3000;
@@ -21,17 +21,20 @@ function isEqualPosition(first, second) {
   return computeDistanceM(first, second) < MIN_REVISION_DISTANCE_M;
 }
 
-function locateTap({ time, segment, fix }, estimate) {
-  const isCurrent =
-    fix && !segment.isFixRejected(fix) && segment.getFixAgeMs(fix, time) <= MAX_FIX_AGE_MS;
-  return isCurrent
-    ? { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM, positionSource: 'FIX' }
-    : createEstimatedPosition(estimate);
-}
+const hasCurrentFix = ({ time, segment, fix }) =>
+  fix && !segment.isFixRejected(fix) && segment.getFixAgeMs(fix, time) <= MAX_FIX_AGE_MS;
+
+const createFixPosition = ({ lat, lon, accuracyM }) => ({
+  lat,
+  lon,
+  accuracyM,
+  positionSource: 'FIX',
+});
 
 /**
- * Works out where on `liveTrack` each tap was made. A tap takes the current fix. If there is none,
- * or it turns out to be cached, late or a jump, the position is estimated once a later fix arrives.
+ * Works out where on `liveTrack` each tap was made. A tap takes the fix of that moment, even if it
+ * is delivered later. If there is none, or it turns out to be cached, frozen or a jump, the position
+ * is estimated once a later fix arrives.
  */
 export function createTapLocator(liveTrack) {
   let taps = [];
@@ -39,26 +42,40 @@ export function createTapLocator(liveTrack) {
   /** Registers a tap at `time` and returns its position fields. */
   function addTap(stopId, time) {
     const segment = liveTrack.getSegment();
-    const tap = { stopId, time, segment, fix: segment?.getNewestFix(), expiresAt: null };
-    tap.position = locateTap(tap, null);
+    const tap = { stopId, time, segment, fix: segment?.findFixAt(time) };
+    tap.position = hasCurrentFix(tap) ? createFixPosition(tap.fix) : createEstimatedPosition(null);
     taps.push(tap);
     return tap.position;
+  }
+
+  function isRevisable({ time, segment, position }, now) {
+    const openSegment = liveTrack.getSegment();
+    if (position.lat === null) return true;
+    return segment === openSegment
+      ? !segment.isSettled(time)
+      : now - openSegment.startedAt < REVISION_PERIOD_MS;
   }
 
   /** Returns { stopId, position } for each tap whose position fields have changed by `now`. */
   function reviseTaps(now) {
     const revisions = [];
     for (const tap of taps) {
-      const estimate = liveTrack.estimatePosition(tap.time);
-      tap.expiresAt = estimate && (tap.expiresAt ?? now + REVISION_PERIOD_MS);
-      const position = locateTap(tap, estimate);
+      if (!hasCurrentFix(tap)) tap.fix = tap.segment?.findFixAt(tap.time);
+      const position = hasCurrentFix(tap)
+        ? createFixPosition(tap.fix)
+        : createEstimatedPosition(liveTrack.estimatePosition(tap.time));
       if (isEqualPosition(tap.position, position)) continue;
       tap.position = position;
       revisions.push({ stopId: tap.stopId, position });
     }
-    taps = taps.filter(({ expiresAt }) => now < (expiresAt ?? Infinity));
+    taps = taps.filter((tap) => isRevisable(tap, now));
     return revisions;
   }
 
-  return { addTap, reviseTaps };
+  /** Dates the taps from `startTime` on `stepMs` earlier. */
+  function removeClockStep(startTime, stepMs) {
+    for (const tap of taps) if (tap.time >= startTime) tap.time -= stepMs;
+  }
+
+  return { addTap, reviseTaps, removeClockStep };
 }

@@ -2,7 +2,8 @@ import { isEqual, memoize, sumBy } from 'es-toolkit';
 
 import { computeLegs } from './computeLegs.js';
 import { computeStopVisits } from './computeStopVisits.js';
-import { getRoutePath } from './routePath.js';
+import { estimatePosition } from './estimatePosition.js';
+import { getRoutePath, getUntrimmedPath } from './routePath.js';
 import { getTrimRange } from './routeRecord.js';
 import { nameStops } from './stopNames.js';
 import { createThumbnail } from './thumbnail.js';
@@ -30,8 +31,10 @@ function assignChangedFields(stop, fields) {
  * If `tracks` is null (unfinished route, or tracks not downloaded), only stops are renamed.
  */
 export function computeRouteFields(route, tracks) {
-  const stops = nameStops(route.stops);
-  if (!tracks) return { ...route, stops };
+  if (!tracks) return { ...route, stops: nameStops(route.stops) };
+  const stops = nameStops(
+    route.stops.map((stop) => estimatePosition(stop, getUntrimmedPath(tracks)))
+  );
   const waypoints = getRoutePath(route, tracks);
   const legs = computeLegs({ ...route, stops }, waypoints, tracks.rawTrack.waypoints);
   const visits = computeStopVisits(stops, waypoints, tracks.rawTrack);

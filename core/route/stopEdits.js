@@ -3,17 +3,12 @@ import { isUndefined, omitBy } from 'es-toolkit';
 
 import { HOUR_MS } from '../units.js';
 import { parseStopChanges } from './stopFields.js';
+import { getMoveFields } from './stopNames.js';
 import { AppError } from '../AppError.js';
 import { MAX_STOP_COUNT } from '../limits.js';
 
 // Lets the first and last stop take a scheduled time slightly outside the recording.
 const RECORDING_MARGIN_MS = HOUR_MS;
-const MOVED_STOP_FIELDS = {
-  positionSource: 'MANUAL',
-  accuracyM: null,
-  geocodedName: null,
-  mappedStopName: null,
-};
 
 export const hasEqualPosition = (first, second) =>
   first.lat === second.lat && first.lon === second.lon;
@@ -59,12 +54,15 @@ export function assignStopFields(route, stopId, fields, now) {
   return { ...route, stops: route.stops.map(assignFields) };
 }
 
-/** Applies a user's `changes` to the stop. Moving it resets what was derived from its position. */
+/** Applies a user's `changes` to the stop. */
 export function updateStop(route, stopId, changes, now) {
   const stop = route.stops[getStopIndex(route, stopId)];
   const fields = parseStopChanges(omitBy(changes, isUndefined));
-  const isMoved = !hasEqualPosition(stop, { ...stop, ...fields });
-  return assignStopFields(route, stopId, { ...(isMoved && MOVED_STOP_FIELDS), ...fields }, now);
+  const point = { ...stop, ...fields };
+  const moveFields = hasEqualPosition(stop, point)
+    ? {}
+    : { ...getMoveFields(stop, point), positionSource: 'MANUAL', accuracyM: null };
+  return assignStopFields(route, stopId, { ...moveFields, ...fields }, now);
 }
 
 export function checkStopCount(stopCount) {

@@ -1,5 +1,9 @@
+import { computeDistanceM } from '../geo/sphere.js';
 import { MAX_STOP_NAME_LENGTH } from '../limits.js';
 import { truncateText } from '../text/plainText.js';
+
+// Covers the repair of any tap. Beyond it, the old name would mislead more than a number.
+const MAX_NAME_DISTANCE_M = 500;
 
 /** Returns whether the stop's automatic names were looked up at its present position. */
 export function hasCurrentNames({ lat, lon, geocodedName, geocodedPosition }) {
@@ -8,7 +12,20 @@ export function hasCurrentNames({ lat, lon, geocodedName, geocodedPosition }) {
   return geocodedName !== null && !isMoved;
 }
 
-const getAutomaticName = (stop) => (stop?.manualName === null ? stop.geocodedName : null);
+/** Returns the fields that move `stop` to a point. Its names stay until new ones are looked up. */
+export function getMoveFields(stop, { lat, lon }) {
+  const geocodedPosition = hasCurrentNames(stop)
+    ? { lat: stop.lat, lon: stop.lon }
+    : stop.geocodedPosition;
+  return { lat, lon, geocodedPosition };
+}
+
+function getAutomaticName(stop) {
+  if (stop?.manualName !== null) return null;
+  const isElsewhere =
+    stop.geocodedPosition && computeDistanceM(stop, stop.geocodedPosition) > MAX_NAME_DISTANCE_M;
+  return isElsewhere ? null : stop.geocodedName;
+}
 
 /**
  * Returns `stops` with seq, name and nameSource computed; an unchanged stop keeps its identity.

@@ -77,3 +77,20 @@ export function updateTrimRange(previousRoute, route, tracks) {
     staleBoundaries.reduce(removeTrim, route)
   );
 }
+
+/**
+ * Returns { boundary, stop, distanceM } for each boundary that the edit from `previousRoute` to
+ * `route` moves: its new stop, or null if the trim ends, and the length that the path gains.
+ */
+export function previewTrimChanges(previousRoute, route, tracks) {
+  const trimmedRoute = updateTrimRange(previousRoute, route, tracks);
+  return Object.entries(BOUNDARIES)
+    .filter(([, { field }]) => trimmedRoute[field] !== route[field])
+    .map(([boundary, { field, stopIndex }]) => {
+      const measureM = (time) =>
+        measureTrimRangeM({ ...route, [field]: time }, getUntrimmedPath(tracks));
+      const stop = trimmedRoute[field] === null ? null : route.stops.at(stopIndex);
+      return { boundary, stop, distanceM: measureM(trimmedRoute[field]) - measureM(route[field]) };
+    })
+    .filter(({ distanceM }) => Math.abs(distanceM) >= 1);
+}

@@ -1,15 +1,13 @@
-const LEG_GAP_DETAILS = {
-  PAUSE: { icon: 'pause-circle-outline', text: 'Paused since the previous stop', isWarning: true },
-  OUTAGE: { icon: 'crosshairs-off', text: 'GPS lost since the previous stop', isWarning: true },
-};
-const ESTIMATED_DETAIL = {
-  icon: 'map-marker-question-outline',
-  text: 'Estimated position',
-  isWarning: true,
-};
+import { formatDuration } from '../../../core/text/formatTime.js';
 
-/** Returns the lines shown under a stop's name, as the props of DetailLine. */
-export function listStopDetails({ legGap, positionSource, boardingCount, alightingCount, notes }) {
+const createWarning = (icon, text) => ({ icon, text, isWarning: true });
+
+/**
+ * Returns the lines shown under a stop's name, as the props of DetailLine. `pausedS` is the paused
+ * time in its leg, and `isInPathGap` is set if no fixes surround its tap.
+ */
+export function listStopDetails(stop, { pausedS, isInPathGap }) {
+  const { legGap, positionSource, boardingCount, alightingCount, notes } = stop;
   const countText = [
     boardingCount !== null && `${boardingCount} on`,
     alightingCount !== null && `${alightingCount} off`,
@@ -17,8 +15,17 @@ export function listStopDetails({ legGap, positionSource, boardingCount, alighti
     .filter(Boolean)
     .join(' · ');
   return [
-    LEG_GAP_DETAILS[legGap],
-    positionSource === 'ESTIMATED' && ESTIMATED_DETAIL,
+    legGap === 'PAUSE' &&
+      createWarning(
+        'pause-circle-outline',
+        `Paused ${formatDuration(pausedS)} since the previous stop`
+      ),
+    legGap === 'OUTAGE' && createWarning('crosshairs-off', 'GPS lost since the previous stop'),
+    positionSource === 'ESTIMATED' &&
+      createWarning(
+        'map-marker-question-outline',
+        isInPathGap ? 'Position unknown: place it by hand' : 'Estimated position'
+      ),
     countText && { icon: 'account-multiple-outline', text: countText },
     notes && { icon: 'note-text-outline', text: notes, numberOfLines: 1 },
   ].filter(Boolean);

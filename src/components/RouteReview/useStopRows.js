@@ -2,10 +2,23 @@ import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
 import { suggestStops } from '../../../core/recording/suggestStops.js';
+import { computePausedS, findPathGaps, isStopInGap } from '../../../core/route/pathGaps.js';
 
 const EMPTY_LIST = [];
 
 export const getSuggestionKey = ({ arrivalTime }) => `suggestion:${arrivalTime}`;
+
+const createStopRows = (route, pathGaps) =>
+  route.stops.map((stop, index) => ({
+    key: stop.id,
+    point: stop,
+    stop,
+    pausedS:
+      stop.legGap === 'PAUSE'
+        ? computePausedS(route, route.stops[index - 1]?.passingTime, stop.passingTime)
+        : 0,
+    isInPathGap: pathGaps.some((gap) => isStopInGap(stop, gap)),
+  }));
 
 /**
  * The state that the table and the map share. A row is { key, stop } or { key, suggestion }, and
@@ -18,18 +31,22 @@ export function useStopRows(route, tracks) {
     () => (tracks ? suggestStops(route, tracks.rawTrack) : EMPTY_LIST),
     [route, tracks]
   );
+  const pathGaps = useMemo(
+    () => (tracks ? findPathGaps(route, tracks.rawTrack.waypoints) : EMPTY_LIST),
+    [route, tracks]
+  );
   const visibleSuggestions = showsSuggestions ? suggestions : EMPTY_LIST;
   const rows = useMemo(
     () =>
       [
-        ...route.stops.map((stop) => ({ key: stop.id, point: stop, stop })),
+        ...createStopRows(route, pathGaps),
         ...visibleSuggestions.map((suggestion) => ({
           key: getSuggestionKey(suggestion),
           point: suggestion,
           suggestion,
         })),
       ].sort((first, second) => first.point.passingTime - second.point.passingTime),
-    [route.stops, visibleSuggestions]
+    [route, pathGaps, visibleSuggestions]
   );
 
   // Stop Editor can step to other stops; the one that it closes on becomes the selection.
@@ -45,6 +62,7 @@ export function useStopRows(route, tracks) {
 
   return {
     rows,
+    pathGaps,
     suggestions,
     visibleSuggestions,
     showsSuggestions,

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { describeInputError } from '../../../core/input/describeInputError.js';
 import { parseStopDraft } from '../../../core/input/parseStopDraft.js';
 import { MAX_PASSENGER_COUNT } from '../../../core/limits.js';
+import { resolveStopTimes } from '../../../core/route/dwellEdits.js';
 import { getPassingTimeRange } from '../../../core/route/stopEdits.js';
 import { formatCoordinates } from '../../../core/text/formatQuantity.js';
 import { useFormDraft } from '../hooks/useFormDraft.js';
@@ -18,18 +19,18 @@ export function useStopForm(route, stop, dwell) {
   const [submittedErrors, setSubmittedErrors] = useState({});
   const formatTime = (time) => formatters.formatTime(time, route.utcOffsetMinutes);
   const storedTexts = {
-    name: stop.name,
+    // Null for an automatic name, so that typing the same text makes it the user's own.
+    name: stop.manualName,
     passingTime: formatTime(stop.passingTime),
     position: stop.lat === null ? '' : formatCoordinates(stop),
     notes: stop.notes,
     boardingCount: String(stop.boardingCount ?? ''),
     alightingCount: String(stop.alightingCount ?? ''),
   };
-  // An automatic name that arrives meanwhile is no reason to ask.
-  const draft = useFormDraft(storedTexts, { ...storedTexts, name: stop.manualName });
+  const draft = useFormDraft(storedTexts);
   const context = { route, stop, dwell, now: clock.now() };
   const { changes, errors } = parseStopDraft(draft.changes, context);
-  const editedStop = { ...stop, ...changes };
+  const editedStop = { ...stop, ...changes, ...resolveStopTimes(changes, context) };
 
   function setText(field, text) {
     draft.setValue(field, text);
@@ -41,7 +42,12 @@ export function useStopForm(route, stop, dwell) {
     editedStop,
     draft,
     hasChanges: draft.hasChanges,
-    texts: draft.values,
+    texts: {
+      ...storedTexts,
+      name: stop.name,
+      passingTime: formatTime(editedStop.passingTime),
+      ...draft.changes,
+    },
     errorMessages: mapValues(submittedErrors, (error) => describeInputError(error, formatTime)),
     setText,
     setPosition: (point) => setText('position', formatCoordinates(point)),

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { findStopDwells } from '../../../core/route/assignDwells.js';
+import { findPossibleDwells } from '../../../core/route/assignDwells.js';
 import { useRouteTracks } from '../hooks/useRouteTracks.js';
 import { useServices } from '../hooks/useServices.js';
 
@@ -15,7 +15,7 @@ export function useStopTracks(route, stop) {
   );
   const tracks = liveTracks ?? storedResult.tracks;
   const dwell = useMemo(
-    () => tracks && findStopDwells(route.stops, tracks.rawTrack)[route.stops.indexOf(stop)],
+    () => tracks && findPossibleDwells(route.stops, tracks.rawTrack)[route.stops.indexOf(stop)],
     [route.stops, stop, tracks]
   );
   return { ...storedResult, tracks, dwell };

@@ -70,17 +70,21 @@ describe('editing a stop', () => {
     expect(getRoute()).toBe(original);
   });
 
-  test('moving it recomputes both legs and resets its automatic names; undo restores them', async () => {
+  test('moving it recomputes both legs and keeps its automatic names; undo restores it', async () => {
     const names = { geocodedName: 'Mill Road', mappedStopName: 'The Mill' };
     const stops = PLANAR_RIDES.straight.stops.with(1, [1000, 0, 100, names]);
     const { editor, id, original, getRoute } = await openRide({ ...PLANAR_RIDES.straight, stops });
     const edit = await editor.updateStop(id, 'stop2', getPlanarPoint(1200, 8));
     expect(getRoute().stops.slice(1)).toMatchObject([
-      { name: 'Stop 2', mappedStopName: null, positionSource: 'MANUAL', distFromPrevM: 700 },
+      { ...names, positionSource: 'MANUAL', distFromPrevM: 700 },
       { distFromPrevM: 800, timeFromPrevS: 100 },
     ]);
     await editor.undoEdit(edit);
-    expect(getRoute().stops[1]).toEqual({ ...original.stops[1], updatedAt: expect.any(Number) });
+    expect(getRoute().stops[1]).toEqual({
+      ...original.stops[1],
+      geocodedPosition: pick(original.stops[1], ['lat', 'lon']),
+      updatedAt: expect.any(Number),
+    });
   });
 
   test('saving unchanged values creates no revision', async () => {

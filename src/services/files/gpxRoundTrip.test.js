@@ -20,6 +20,7 @@ const IDENTITY_FIELDS = [
   'baseRevisionIds',
   'revisionAuthors',
   'updatedAt',
+  'geocodedPosition',
   'local',
 ];
 

@@ -1,13 +1,14 @@
 import { computeBackoffMs } from './computeBackoffMs.js';
 import { AppError } from '../../../core/AppError.js';
 import { locateStop, MAX_PATH_DISTANCE_M } from '../../../core/route/locateStop.js';
+import { hasCurrentNames } from '../../../core/route/stopNames.js';
 import { findHeadingDeg } from '../../../core/track/findHeadingDeg.js';
 import { DAY_MS, MINUTE_MS } from '../../../core/units.js';
 
 const HEADING_LOOKBACK_MS = 10 * MINUTE_MS;
 const NO_ROAD_DATA_DELAY_MS = DAY_MS;
 
-const needsName = (stop) => stop.nameSource === 'FALLBACK' && stop.lat !== null;
+const needsName = (stop) => stop.manualName === null && stop.lat !== null && !hasCurrentNames(stop);
 const getPositionKey = ({ lat, lon }) => `${lat},${lon}`;
 
 /** Returns the direction of travel at the stop's own position, or null if that is off the path. */
@@ -17,7 +18,7 @@ function findStreetHeadingDeg(waypoints, stop) {
   return distanceM <= MAX_PATH_DISTANCE_M ? findHeadingDeg(waypoints, time) : null;
 }
 
-/** Names all of a route's unnamed stops in one call. */
+/** Names all of a route's unnamed or moved stops in one call. */
 export function createGeocodeJobKind({ database, recorder, callFunction, clock }) {
   /** Maps the key of a position with no road data to the time when it may be requested again. */
   const retryTimes = new Map();
@@ -36,9 +37,12 @@ export function createGeocodeJobKind({ database, recorder, callFunction, clock }
 
     const namesByPosition = new Map();
     results.forEach(({ name: geocodedName, mappedStopName }, index) => {
-      const positionKey = getPositionKey(stops[index]);
+      const stop = stops[index];
+      const positionKey = getPositionKey(stop);
       if (geocodedName === null) retryTimes.set(positionKey, clock.now() + NO_ROAD_DATA_DELAY_MS);
-      else namesByPosition.set(positionKey, { geocodedName, mappedStopName });
+      if (geocodedName === null && stop.geocodedName === null) return;
+      const geocodedPosition = geocodedName && { lat: stop.lat, lon: stop.lon };
+      namesByPosition.set(positionKey, { geocodedName, mappedStopName, geocodedPosition });
     });
     return namesByPosition;
   }
@@ -58,7 +62,7 @@ export function createGeocodeJobKind({ database, recorder, callFunction, clock }
       // Matched by position, so a stop that was moved during the call gets no stale name.
       const applyName = (stop) => {
         const names = namesByPosition.get(getPositionKey(stop));
-        return names && stop.geocodedName === null ? { ...stop, ...names } : stop;
+        return names && !hasCurrentNames(stop) ? { ...stop, ...names } : stop;
       };
       await saveResult((latestRoute) => ({
         ...latestRoute,

@@ -1,8 +1,9 @@
 import { range } from 'es-toolkit';
 
 import { AppError } from '../../../core/AppError.js';
-import { translatePoint } from '../../../core/geo/sphere.js';
+import { computeDistanceM, translatePoint } from '../../../core/geo/sphere.js';
 import { getSnapStatus } from '../../../core/route/getSnapStatus.js';
+import { createStop } from '../../../core/route/routeRecord.js';
 import { HOUR_MS, MINUTE_MS } from '../../../core/units.js';
 import { createMemoryTileSource } from '../../../dev/roads/createMemoryTileSource.js';
 import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js';
@@ -84,6 +85,18 @@ describe('naming', () => {
     expect(getNames(device)[0]).toBe('High Street');
   });
 
+  test('a stop moved offline keeps its name until the new one arrives, or none does', async () => {
+    const device = await createDevice();
+    await connectDevice(device);
+    device.network.setValue(false);
+    const [first, second] = getRoute(device).stops;
+    await device.editor.updateStop(ROUTE_ID, first.id, getPoint(0, 300));
+    await device.editor.updateStop(ROUTE_ID, second.id, getPoint(300, -300));
+    expect(getNames(device).slice(0, 2)).toEqual(['Mill Road (1)', 'Mill Road (2)']);
+    await connectDevice(device);
+    expect(getNames(device).slice(0, 2)).toEqual(['High Street', 'Stop 2']);
+  });
+
   test('stops beyond the road data are requested again only after a day', async () => {
     const device = await createDevice({ lengthM: 5000 });
     await connectDevice(device);
@@ -108,6 +121,31 @@ describe('snapping', () => {
     expect(rawTrack.waypoints.at(-1).lat).toBeCloseTo(getPoint(0, 6).lat, 5);
     expect(snappedTrack.waypoints.at(-1).lat).toBeCloseTo(getPoint(0, 0).lat, 5);
     expect(getPositions()).toEqual(positions);
+  });
+
+  test('a stop tapped in an outage moves to the snapped path and is named there, with no revision', async () => {
+    const device = await createDevice();
+    // West along Mill Road, then north along High Street, with no fix from 30 to 130 s.
+    const waypoints = [...range(0, 31, 2), ...range(130, 141, 2)].map((timeS) => ({
+      ...(timeS < 90 ? getPoint(900 - 10 * timeS, 0) : getPoint(0, 10 * timeS - 900)),
+      recordedAt: device.clock.now() + 1000 * timeS,
+      segmentIndex: 0,
+      accuracyM: 8,
+      speedMps: 10,
+    }));
+    const stops = [
+      createStop({ id: 'stop1', ...getPoint(150, 300), passingTime: device.clock.now() + 105000 }),
+    ];
+    const [{ id, revisionIds }] = await device.routes.addRoutes([
+      createFinishedRoute({ waypoints, stops }),
+    ]);
+    await connectDevice(device);
+    const route = device.routes.getRoute(id);
+    expect(computeDistanceM(route.stops[0], getPoint(0, 150))).toBeLessThan(5);
+    expect(route).toMatchObject({
+      revisionIds,
+      stops: [{ name: 'High Street', positionSource: 'ESTIMATED' }],
+    });
   });
 
   test('no path is sent while snapping is switched off', async () => {

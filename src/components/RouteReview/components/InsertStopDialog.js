@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { deriveStopId } from '../../../../core/route/deriveStopId.js';
 import { spacing } from '../../../styles/theme.js';
 import ConfirmDialog from '../../common/ConfirmDialog.js';
 import RadioRow from '../../common/RadioRow.js';
@@ -40,7 +41,7 @@ const InsertStopDialog = ({ route, passes, onInserted, onClose }) => {
     onClose();
     runEdit(async (editor) => {
       const edit = await editor.insertStop(route.id, selectedPass);
-      onInserted(edit.patch.addedStopIds[0]);
+      onInserted(deriveStopId(route, selectedPass.time));
       return edit;
     });
   }

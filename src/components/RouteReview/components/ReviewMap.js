@@ -7,12 +7,33 @@ import RouteMap from '../../Map/RouteMap.js';
 import { useMapPath } from '../../hooks/useMapPath.js';
 import { getSuggestionKey } from '../useStopRows.js';
 
-/** A tap selects a pin, opens the selected one, or offers to insert a stop on the path. */
-const ReviewMap = ({ route, tracks, stopRows, isRaw, onOpenStop, ...mapProps }) => {
+/**
+ * A tap selects a pin, opens the selected one, or offers to insert a stop on the path. While
+ * `isInserting`, pins ignore taps, since their touch targets cover a zoomed-out path.
+ */
+const ReviewMap = ({
+  route,
+  tracks,
+  stopRows,
+  isRaw,
+  isInserting,
+  onInserted,
+  onOpenStop,
+  ...mapProps
+}) => {
   const { visibleSuggestions, selectedRow, setSelection } = stopRows;
   const pathProps = useMapPath(route, tracks, { isRaw });
   const [passes, setPasses] = useState([]);
   const revealRow = (key) => setSelection({ key, shouldScroll: true });
+  const pinHandlers = {
+    onPressStop: (stopId) => (stopId === selectedRow?.key ? onOpenStop : revealRow)(stopId),
+    onPressSuggestion: (suggestion) => revealRow(getSuggestionKey(suggestion)),
+  };
+
+  function handleInsertion(stopId) {
+    revealRow(stopId);
+    onInserted();
+  }
 
   function handlePressMap(point, { metersPerPoint }) {
     const maxDistanceM = (metersPerPoint * sizes.touchTarget) / 2;
@@ -26,12 +47,11 @@ const ReviewMap = ({ route, tracks, stopRows, isRaw, onOpenStop, ...mapProps }) 
       <RouteMap
         {...pathProps}
         {...mapProps}
+        {...(!isInserting && pinHandlers)}
         stops={route.stops}
         suggestions={visibleSuggestions}
         selectedStopId={selectedRow?.key}
         focusPoint={selectedRow?.point}
-        onPressStop={(stopId) => (stopId === selectedRow?.key ? onOpenStop : revealRow)(stopId)}
-        onPressSuggestion={(suggestion) => revealRow(getSuggestionKey(suggestion))}
         onPressMap={handlePressMap}
         onClearFocus={() => setSelection(null)}
       />
@@ -39,7 +59,7 @@ const ReviewMap = ({ route, tracks, stopRows, isRaw, onOpenStop, ...mapProps }) 
         <InsertStopDialog
           route={route}
           passes={passes}
-          onInserted={revealRow}
+          onInserted={handleInsertion}
           onClose={() => setPasses([])}
         />
       )}

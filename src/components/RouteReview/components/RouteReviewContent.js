@@ -9,14 +9,17 @@ import RouteStatus from './RouteStatus.js';
 import StopTable from './StopTable.js';
 import StopTools from './StopTools.js';
 import { useRouteTracks } from '../../hooks/useRouteTracks.js';
+import { useServices } from '../../hooks/useServices.js';
 import MapSheetLayout from '../../layout/MapSheetLayout.js';
 import { useStopRows } from '../useStopRows.js';
 
 const RouteReviewContent = ({ route }) => {
   const navigation = useNavigation();
+  const { snackbar } = useServices();
   const { tracks, error, retry } = useRouteTracks(route);
   const stopRows = useStopRows(route, tracks);
   const [mapMode, setMapMode] = useState({ isSatellite: false, isRaw: false, isFlyingOver: false });
+  const [isInserting, setIsInserting] = useState(false);
   const [sheetPosition, setSheetPosition] = useState('HALF');
 
   const { setSelection } = stopRows;
@@ -33,6 +36,13 @@ const RouteReviewContent = ({ route }) => {
     if ('isFlyingOver' in changes) setSheetPosition(changes.isFlyingOver ? 'COLLAPSED' : 'HALF');
   }
 
+  function toggleInsertion() {
+    setIsInserting(!isInserting);
+    if (isInserting) return;
+    updateMapMode({ isFlyingOver: false });
+    snackbar.showMessage('Tap the path where the stop is.');
+  }
+
   return (
     <MapSheetLayout
       topBar={<ReviewTopBar route={route} isEditable={tracks !== null} />}
@@ -43,6 +53,8 @@ const RouteReviewContent = ({ route }) => {
           route={route}
           tracks={tracks}
           stopRows={stopRows}
+          isInserting={isInserting}
+          onInserted={() => setIsInserting(false)}
           onOpenStop={openStop}
           onFlyOverClose={() => updateMapMode({ isFlyingOver: false })}
         />
@@ -52,13 +64,19 @@ const RouteReviewContent = ({ route }) => {
       position={sheetPosition}
       onPositionChange={setSheetPosition}>
       <StopTable route={route} stopRows={stopRows} onOpenStop={openStop}>
-        <RouteStatus route={route} trackError={error} onRetryTracks={retry} />
+        <RouteStatus
+          route={route}
+          pathGaps={stopRows.pathGaps}
+          trackError={error}
+          onRetryTracks={retry}
+        />
         {tracks && (
           <StopTools
             route={route}
             tracks={tracks}
             stopRows={stopRows}
-            onRevealMap={() => setSheetPosition('HALF')}
+            isInserting={isInserting}
+            onToggleInsertion={toggleInsertion}
           />
         )}
       </StopTable>

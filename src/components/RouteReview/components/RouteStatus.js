@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { describePathGap } from '../../../../core/route/describePathGap.js';
+import { getTrimRange } from '../../../../core/route/routeRecord.js';
 import { spacing } from '../../../styles/theme.js';
+import Notice from '../../common/Notice.js';
 import StatusBadge from '../../common/StatusBadge.js';
 import TrackNotice from '../../common/TrackNotice.js';
 import SnapNotice from '../../status/SnapNotice.js';
@@ -9,7 +12,12 @@ import SyncNotice from '../../status/SyncNotice.js';
 import UploadBadge from '../../status/UploadBadge.js';
 import UploadNotice from '../../status/UploadNotice.js';
 
-const RouteStatus = ({ route, trackError, onRetryTracks }) => (
+function isInTrimRange(route, gap) {
+  const [startTime, endTime] = getTrimRange(route);
+  return gap.startTime < endTime && gap.endTime > startTime;
+}
+
+const RouteStatus = ({ route, pathGaps, trackError, onRetryTracks }) => (
   <View style={styles.status}>
     <View style={styles.badges}>
       <SyncBadge route={route} />
@@ -19,6 +27,16 @@ const RouteStatus = ({ route, trackError, onRetryTracks }) => (
       )}
     </View>
     <TrackNotice error={trackError} onRetry={onRetryTracks} />
+    {pathGaps
+      .filter((gap) => isInTrimRange(route, gap))
+      .map((gap) => (
+        <Notice
+          key={gap.startTime}
+          tone="warning"
+          icon="crosshairs-off"
+          message={describePathGap(gap)}
+        />
+      ))}
     <SyncNotice route={route} />
     <UploadNotice route={route} />
     <SnapNotice route={route} />

@@ -12,7 +12,15 @@ import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { listStopDetails } from '../listStopDetails.js';
 
-const StopRow = ({ stop, columns, utcOffsetMinutes, onOpen, ...rowProps }) => {
+const StopRow = ({
+  stop,
+  pausedS,
+  isInPathGap,
+  columns,
+  utcOffsetMinutes,
+  onOpen,
+  ...rowProps
+}) => {
   const styles = useStyles();
   const { formatDistance, formatTime } = useFormatters();
   const { isStacked, timeWidth, distanceWidth, durationWidth } = columns;
@@ -20,7 +28,7 @@ const StopRow = ({ stop, columns, utcOffsetMinutes, onOpen, ...rowProps }) => {
   const time = formatTime(stop.passingTime, utcOffsetMinutes);
   const distance = hasLeg ? formatDistance(stop.distFromPrevM) : '–';
   const duration = hasLeg ? formatDuration(stop.timeFromPrevS) : '–';
-  const details = listStopDetails(stop);
+  const details = listStopDetails(stop, { pausedS, isInPathGap });
   const labelParts = [`Edit stop ${stop.seq}`, stop.name, time];
   if (hasLeg) labelParts.push(distance, duration);
 

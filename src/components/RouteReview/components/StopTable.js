@@ -42,7 +42,7 @@ const StopTable = ({
     if (selection?.shouldScroll) scrollToRow(selection.key);
   }, [selection]);
 
-  function renderItem({ item: { key, stop, suggestion }, index }) {
+  function renderItem({ item: { key, stop, pausedS, isInPathGap, suggestion }, index }) {
     const rowProps = {
       rowKey: key,
       color,
@@ -54,7 +54,13 @@ const StopTable = ({
       onSelect: setSelection,
     };
     return stop ? (
-      <StopRow {...rowProps} stop={stop} onOpen={onOpenStop} />
+      <StopRow
+        {...rowProps}
+        stop={stop}
+        pausedS={pausedS}
+        isInPathGap={isInPathGap}
+        onOpen={onOpenStop}
+      />
     ) : (
       <SuggestionRow {...rowProps} routeId={route.id} suggestion={suggestion} />
     );

@@ -3,17 +3,10 @@ import { useState } from 'react';
 import RepairDialog from './RepairDialog.js';
 import ChipRow from '../../common/ChipRow.js';
 import PillChip from '../../common/PillChip.js';
-import { useServices } from '../../hooks/useServices.js';
 
-const StopTools = ({ route, tracks, stopRows, onRevealMap }) => {
-  const { snackbar } = useServices();
+const StopTools = ({ route, tracks, stopRows, isInserting, onToggleInsertion }) => {
   const [isRepairing, setIsRepairing] = useState(false);
   const { suggestions, showsSuggestions, toggleSuggestions } = stopRows;
-
-  function explainInsertion() {
-    onRevealMap();
-    snackbar.showMessage('Tap the path where the stop is.');
-  }
 
   return (
     <ChipRow>
@@ -25,7 +18,12 @@ const StopTools = ({ route, tracks, stopRows, onRevealMap }) => {
           onPress={toggleSuggestions}
         />
       )}
-      <PillChip icon="plus" label="Insert stop" onPress={explainInsertion} />
+      <PillChip
+        icon="plus"
+        label="Insert stop"
+        selected={isInserting}
+        onPress={onToggleInsertion}
+      />
       <PillChip icon="auto-fix" label="Tidy up" onPress={() => setIsRepairing(true)} />
       {isRepairing && (
         <RepairDialog

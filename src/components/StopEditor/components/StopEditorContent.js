@@ -53,6 +53,7 @@ const StopEditorContent = ({ route, stop, deletedItem, isClosing, onClose, onOpe
       <StopEditorFooter
         route={route}
         stop={stop}
+        tracks={tracks}
         saving={saving}
         disabled={!tracks || Boolean(deletedItem)}
         onClose={onClose}

@@ -8,7 +8,7 @@ import ActionButton from '../../common/ActionButton.js';
 import Notice from '../../common/Notice.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 
-const StopEditorFooter = ({ route, stop, saving, disabled, onClose }) => {
+const StopEditorFooter = ({ route, stop, tracks, saving, disabled, onClose }) => {
   const styles = useStyles();
   const [isDeleting, setIsDeleting] = useState(false);
   return (
@@ -34,6 +34,7 @@ const StopEditorFooter = ({ route, stop, saving, disabled, onClose }) => {
         <DeleteStopDialog
           route={route}
           stop={stop}
+          tracks={tracks}
           onCancel={() => setIsDeleting(false)}
           onDeleted={onClose}
         />

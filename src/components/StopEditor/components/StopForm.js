@@ -39,7 +39,7 @@ const StopForm = ({ route, stop, form, focus, readOnly, children }) => {
         <NameField stop={stop} {...getInputProps('name')} />
         <PassingTimeField
           route={route}
-          stop={stop}
+          stop={form.editedStop}
           onStep={form.stepPassingTime}
           {...getInputProps('passingTime')}
         />
@@ -61,7 +61,11 @@ const StopForm = ({ route, stop, form, focus, readOnly, children }) => {
           />
         </View>
       </View>
-      <StaleFieldsDialog draft={form.draft} labels={FIELD_LABELS} />
+      <StaleFieldsDialog
+        draft={form.draft}
+        labels={FIELD_LABELS}
+        formatValue={(text) => text ?? stop.name}
+      />
     </ScrollView>
   );
 };
