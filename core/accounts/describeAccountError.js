@@ -25,6 +25,9 @@ const UPLOAD_MESSAGES = {
   TIMEOUT: 'The server took too long to answer.',
   SERVER_ERROR: 'The server is not available.',
   RATE_LIMITED: 'The server is busy.',
+  UPLOAD_SUPERSEDED:
+    'The timetable has a newer version of this route from another device. Sync to get it.',
+  UPLOAD_VERSION_STALE: 'Another device is uploading this route.',
   INVALID_REQUEST: 'The server could not read this route. Update Stoptrace, then retry.',
 };
 

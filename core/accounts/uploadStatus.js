@@ -2,17 +2,26 @@ import { compact } from 'es-toolkit';
 
 import { formatCount } from '../text/formatQuantity.js';
 
-export const isUploadCurrent = (route) =>
-  route.uploadedContentHash !== null && route.uploadedContentHash === route.local.contentHash;
+/** Returns whether the timetable account `timetableAccountId` holds `route` as it is now. */
+export const isUploadCurrent = (route, timetableAccountId) =>
+  route.uploadedContentHash !== null &&
+  route.uploadedContentHash === route.local.contentHash &&
+  route.uploadedAccountId === timetableAccountId;
 
 /** Unfinished routes, tombstones and unresolved conflict copies are never sent. */
 export const isUploadable = (record) =>
   record.state === 'FINISHED' && record.conflictOfRouteId === null;
 
-/** Returns how many of `records` would be sent if the account `userId` were linked. */
-export function countUploads(records, userId) {
+/**
+ * Returns how many of `records` would be sent if the account `userId` were linked. Without
+ * `timetableAccountId`, each is assumed to go where it went before.
+ */
+export function countUploads(records, userId, timetableAccountId) {
   return records.filter(
-    (record) => record.local.ownerId === userId && isUploadable(record) && !isUploadCurrent(record)
+    (record) =>
+      record.local.ownerId === userId &&
+      isUploadable(record) &&
+      !isUploadCurrent(record, timetableAccountId ?? record.uploadedAccountId)
   ).length;
 }
 
@@ -29,11 +38,13 @@ export function summarizeUploadJobs(jobs) {
 
 /**
  * Returns NOT_LINKED, PENDING, UPLOADED or FAILED, or BLOCKED for an unresolved conflict copy.
- * `job` is the route's outstanding upload job, or null.
+ * `job` is the route's outstanding upload job and `link` the timetable link; each may be null.
  */
-export function getUploadStatus(route, job, isLinked) {
+export function getUploadStatus(route, job, link) {
   if (job) return job.nextAttemptAt === null ? 'FAILED' : 'PENDING';
-  if (isUploadCurrent(route)) return 'UPLOADED';
+  const isLinked = route.local.ownerId === link?.userId;
+  const timetableAccountId = isLinked ? link.timetableAccountId : route.uploadedAccountId;
+  if (isUploadCurrent(route, timetableAccountId)) return 'UPLOADED';
   if (!isLinked) return 'NOT_LINKED';
   return route.conflictOfRouteId === null ? 'PENDING' : 'BLOCKED';
 }

@@ -5,8 +5,8 @@ import { json, text } from 'node:stream/consumers';
 import * as v from 'valibot';
 
 import { LOOPBACK_HOST } from '../ports.js';
+import { createTimetable } from './createTimetable.js';
 import { renderPage } from './renderPage.js';
-import { routeSchema } from './routeSchema.js';
 import { issueOperatorLinkCode } from '../accounts/seedAccounts.js';
 
 const ROUTE_PATH_PATTERN = /^\/api\/accounts\/([^/]+)\/routes\/([^/]+)$/;
@@ -23,43 +23,33 @@ const createJsonReply = (status, body) => ({
  * accountId.
  */
 export async function startScheduler({ port, secret }) {
-  const routesByPath = new Map();
-  /** The accounts that are answered with 503; the empty string stands for all. */
-  const unavailableAccountIds = new Set();
+  const timetable = createTimetable();
+  /** Maps an account to the status that it is answered with; the empty string stands for all. */
+  const statusByAccountId = new Map();
+  const getStatus = (accountId) => statusByAccountId.get(accountId) ?? 200;
 
-  async function putRoute(request, [path, encodedAccountId, routeId]) {
+  async function putRoute(request, [, encodedAccountId, routeId]) {
     const accountId = decodeURIComponent(encodedAccountId);
     const body = await json(request);
     if (request.headers.authorization !== `Bearer ${secret}`) {
       return createJsonReply(401, { message: 'The shared secret is wrong.' });
     }
-    if (unavailableAccountIds.has('') || unavailableAccountIds.has(accountId)) {
-      return createJsonReply(503, { message: 'Down for maintenance.' });
-    }
-    const route = v.parse(routeSchema, body);
-    const storedRoute = routesByPath.get(path);
-    const remoteId = storedRoute?.remoteId ?? `TT-${1001 + routesByPath.size}`;
-    if (!storedRoute || route.version > storedRoute.version) {
-      routesByPath.set(path, { ...route, accountId, routeId, remoteId });
-    }
-    return createJsonReply(storedRoute ? 200 : 201, { remoteId });
+    const status = Math.max(getStatus(''), getStatus(accountId));
+    if (status >= 500) return createJsonReply(status, { message: 'Down for maintenance.' });
+    if (status >= 400) return createJsonReply(status, { message: 'The timetable is locked.' });
+    return createJsonReply(200, { remoteId: timetable.putRoute(accountId, routeId, body) });
   }
 
   async function setAvailability(request) {
     const form = new URLSearchParams(await text(request));
-    const accountId = form.get('accountId') ?? '';
-    if (form.get('status') === '503') unavailableAccountIds.add(accountId);
-    else unavailableAccountIds.delete(accountId);
+    statusByAccountId.set(form.get('accountId') ?? '', Number(form.get('status')));
     return { status: 303, headers: { Location: '/' } };
   }
 
-  const listRoutes = (accountId) =>
-    [...routesByPath.values()].filter((route) => !accountId || route.accountId === accountId);
-
   async function getPage(accountId) {
     const body = renderPage({
-      routes: listRoutes(accountId).reverse(),
-      isAvailable: !unavailableAccountIds.has(''),
+      routes: timetable.listRoutes(accountId).reverse(),
+      isAvailable: getStatus('') === 200,
       linkCode: await issueOperatorLinkCode(),
     });
     return { status: 200, headers: { 'Content-Type': 'text/html; charset=utf-8' }, body };
@@ -73,7 +63,7 @@ export async function startScheduler({ port, secret }) {
       case 'GET /':
         return getPage(searchParams.get('accountId'));
       case 'GET /routes':
-        return createJsonReply(200, listRoutes(searchParams.get('accountId')));
+        return createJsonReply(200, timetable.listRoutes(searchParams.get('accountId')));
       case 'POST /availability':
         return setAvailability(request);
       default:

@@ -5,7 +5,7 @@ import { createFakeAuth } from './createFakeAuth.js';
 import { createFakeCloudStore } from './createFakeCloudStore.js';
 import { createFinishedRoute } from './createFinishedRoute.js';
 import { createTestDevice, relaunchTestDevice } from './createTestDevice.js';
-import { signInTestDevice } from './signInTestDevice.js';
+import { createTestCandidate, signInTestDevice } from './signInTestDevice.js';
 import { AppError } from '../../core/AppError.js';
 import { checkCloudState } from '../../functions/src/accounts/cloudCopy.js';
 import { routesAtom } from '../../src/state/selectors.js';
@@ -15,9 +15,13 @@ export const createNetworkError = () => new AppError('NETWORK_UNAVAILABLE', 'The
 
 /**
  * Starts a test device whose syncRoutes calls reach `server`. It reports no network, so it syncs
- * only when `sync` is called. Assign `intercept(deliver, request)` to delay, drop or repeat calls.
+ * only when `sync` is called. Assign `intercept(deliver, request, name)` to delay, drop or repeat
+ * calls. `handlers` maps the names of further functions to `(tokenUserId, request) => response`.
  */
-export async function createSyncDevice(server, { createId = randomUUID, sampleJitter } = {}) {
+export async function createSyncDevice(
+  server,
+  { createId = randomUUID, sampleJitter, handlers = {} } = {}
+) {
   const auth = createFakeAuth();
   const sharedAdapters = {
     createId,
@@ -27,10 +31,11 @@ export async function createSyncDevice(server, { createId = randomUUID, sampleJi
 
   async function callFunction(name, request) {
     if (name === 'checkCloudCopy') return checkCloudState(server.getStore(request.userId), request);
-    if (name !== 'syncRoutes') throw createNetworkError();
+    const handleRequest = name === 'syncRoutes' ? server.handleRequest : handlers[name];
+    if (!handleRequest) throw createNetworkError();
     device.requests.push(request);
-    const deliver = (tokenUserId = auth.getUserId()) => server.handleRequest(tokenUserId, request);
-    return device.intercept ? device.intercept(deliver, request) : deliver();
+    const deliver = (tokenUserId = auth.getUserId()) => handleRequest(tokenUserId, request);
+    return device.intercept ? device.intercept(deliver, request, name) : deliver();
   }
 
   const device = {
@@ -54,6 +59,11 @@ export async function createSyncDevice(server, { createId = randomUUID, sampleJi
     /** Resolves after a failure too, which getActivity reports. */
     sync: () => device.services.sync.syncNow().catch(noop),
     signIn: (userId, choices) => signInTestDevice(device.services, userId, choices),
+    linkAccount: (userId, choices) =>
+      device.services.timetable.linkCandidate({
+        ...createTestCandidate(device.services, userId),
+        ...choices,
+      }),
     signOut: (removeRoutes) => device.services.account.signOut({ removeRoutes }),
     getActivity: () => device.services.store.get(syncActivityAtom),
     getRoute: (routeId) => device.services.routes.getRoute(routeId),

@@ -14,7 +14,7 @@ export async function listTimetableRoutes({ userId }, baseUrl = getLocalUrl('sch
   return (await fetch(`${baseUrl}/routes?accountId=${userId}`)).json();
 }
 
-/** Makes the stand-in answer the operator's uploads with `status`, 503 or 200. */
+/** Makes the stand-in answer the operator's uploads with `status`; 200 accepts them again. */
 export function setSchedulerStatus({ userId }, status) {
   return fetch(`${getLocalUrl('scheduler')}/availability`, {
     method: 'POST',

@@ -9,7 +9,10 @@ export const expiredAccountAtom = atom(null);
 /** Whether the device holds an anonymous user, created for naming stops and snapping paths. */
 export const hasGuestUserAtom = atom(false);
 
-/** The stored timetable link, { userId, accountLabel, linkedAt }, or null. */
+/**
+ * The stored timetable link, { userId, timetableAccountId, accountLabel, linkedAt }, or null. A link
+ * of format version 1 has no timetableAccountId until its next upload.
+ */
 export const storedLinkAtom = atom(null);
 
 /** The stored link while its account is signed in, otherwise null. */
@@ -21,9 +24,3 @@ export const timetableLinkAtom = atom((get) => {
 export const uploadJobsAtom = atom((get) =>
   [...get(jobsAtom).values()].filter((job) => job.kind === 'UPLOAD')
 );
-
-/**
- * The ids of routes for which a correction was sent but not acknowledged. The timetable may hold
- * that correction, so they are sent again even if the user has undone it.
- */
-export const unconfirmedRouteIdsAtom = atom([]);

@@ -23,7 +23,7 @@ function requireRecentPassword(caller) {
 async function requireOperator(caller, firestore) {
   const timetableAccount = await readTimetableAccount(firestore, requireAccount(caller).userId);
   if (!timetableAccount) throw new HttpError(403, 'OPERATOR_REQUIRED', 'role must be operator');
-  return { ...caller, timetableAccountId: timetableAccount.id };
+  return { ...caller, timetableAccount };
 }
 
 /** Each policy takes (caller, firestore) and returns the caller, or throws HttpError 403. */

@@ -1,10 +1,8 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
-import * as v from 'valibot';
 
+import { createFirestoreUploadStore } from './createFirestoreUploadStore.js';
 import { createSchedulerClient } from './createSchedulerClient.js';
-import { deliverRoute } from './deliverRoute.js';
-import { liveRecordSchema } from '../../../core/sync/recordSchema.js';
-import { HttpError } from '../http/HttpError.js';
+import { handleUploadRequest, uploadRequestSchema } from './handleUploadRequest.js';
 import { createEndpoint } from '../http/createEndpoint.js';
 
 const schedulerUrl = defineString('SCHEDULER_URL', {
@@ -15,18 +13,15 @@ const schedulerSecret = defineSecret('SCHEDULER_SECRET');
 
 export const uploadRoute = createEndpoint({
   access: 'OPERATOR',
-  schema: v.object({ userId: v.string(), record: liveRecordSchema, encodedTrack: v.string() }),
+  schema: uploadRequestSchema,
   requestsPerMinute: 1200,
   options: { secrets: [schedulerSecret], memory: '1GiB', concurrency: 16 },
-  async handle({ body, caller, firestore }) {
-    // The device may have switched accounts after it built the request.
-    if (body.userId !== caller.userId) {
-      throw new HttpError(403, 'USER_MISMATCH', 'userId must equal the uid of the ID token');
-    }
+  handle({ body, caller, firestore }) {
+    const uploadStore = createFirestoreUploadStore(firestore, caller.userId);
     const scheduler = createSchedulerClient({
       url: schedulerUrl.value(),
       secret: schedulerSecret.value(),
     });
-    return { remoteId: await deliverRoute({ firestore, scheduler }, caller, body) };
+    return handleUploadRequest({ uploadStore, scheduler, getTime: Date.now }, caller, body);
   },
 });

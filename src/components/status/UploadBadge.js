@@ -15,8 +15,8 @@ const BADGES = {
 
 const UploadBadge = ({ route }) => {
   const job = useJob('UPLOAD', route.id);
-  const isLinked = useAtomValue(timetableLinkAtom) !== null;
-  return <StatusBadge {...BADGES[getUploadStatus(route, job, isLinked)]} />;
+  const link = useAtomValue(timetableLinkAtom);
+  return <StatusBadge {...BADGES[getUploadStatus(route, job, link)]} />;
 };
 
 export default UploadBadge;

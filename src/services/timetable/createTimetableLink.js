@@ -1,17 +1,13 @@
-import { noop, xor } from 'es-toolkit';
+import { Mutex } from 'async-mutex';
+import { isEqual, noop } from 'es-toolkit';
 import { atom } from 'jotai/vanilla';
 
 import { AppError } from '../../../core/AppError.js';
-import {
-  expiredAccountAtom,
-  storedLinkAtom,
-  unconfirmedRouteIdsAtom,
-} from '../../state/accountAtoms.js';
+import { expiredAccountAtom, storedLinkAtom } from '../../state/accountAtoms.js';
 import { accountAtom } from '../../state/atoms.js';
 import { readJsonValue, writeJsonValue } from '../../storage/entries.js';
 
 const LINK_KEY = 'timetableLink';
-const UNCONFIRMED_UPLOADS_KEY = 'unconfirmedUploads';
 
 // A link survives an expired session, so that signing in again resumes uploads.
 const lastUserIdAtom = atom((get) => (get(accountAtom) ?? get(expiredAccountAtom))?.userId);
@@ -22,15 +18,25 @@ function assertOperator({ timetableLabel }) {
 
 /** Keeps this device's link to the signed-in account's timetable account. */
 export function createTimetableLink({ store, keyValueStore, clock, callFunction, account }) {
+  const mutex = new Mutex();
   let unsubscribe = noop;
 
-  async function saveLink(link) {
-    await writeJsonValue(keyValueStore, LINK_KEY, link);
-    store.set(storedLinkAtom, link);
-  }
+  /** Stores `update(latestLink)`, so that a late upload response cannot undo an Unlink. */
+  const updateLink = (update) =>
+    mutex.runExclusive(async () => {
+      const link = update(store.get(storedLinkAtom));
+      if (isEqual(link, store.get(storedLinkAtom))) return;
+      await writeJsonValue(keyValueStore, LINK_KEY, link);
+      store.set(storedLinkAtom, link);
+    });
 
-  const linkUser = (userId, accountLabel) =>
-    saveLink({ userId, accountLabel, linkedAt: clock.now() });
+  const linkUser = (userId, { timetableAccountId, timetableLabel }) =>
+    updateLink(() => ({
+      userId,
+      timetableAccountId,
+      accountLabel: timetableLabel,
+      linkedAt: clock.now(),
+    }));
 
   function removeStaleLink() {
     const link = store.get(storedLinkAtom);
@@ -43,8 +49,6 @@ export function createTimetableLink({ store, keyValueStore, clock, callFunction,
   return {
     async load() {
       store.set(storedLinkAtom, await readJsonValue(keyValueStore, LINK_KEY));
-      const routeIds = await readJsonValue(keyValueStore, UNCONFIRMED_UPLOADS_KEY);
-      store.set(unconfirmedRouteIdsAtom, routeIds ?? []);
     },
 
     start() {
@@ -60,23 +64,21 @@ export function createTimetableLink({ store, keyValueStore, clock, callFunction,
     async linkAccount() {
       const description = await callFunction('getAccount');
       assertOperator(description);
-      await linkUser(description.userId, description.timetableLabel);
+      await linkUser(description.userId, description);
     },
 
     /** Signs in as a candidate of verifyCredentials that passed assertOperator, and links it. */
     async linkCandidate(candidate) {
       await account.completeSignIn(candidate);
-      await linkUser(candidate.account.userId, candidate.timetableLabel);
+      await linkUser(candidate.account.userId, candidate);
     },
 
-    unlinkAccount: () => saveLink(null),
+    unlinkAccount: () => updateLink(() => null),
 
-    /** Adds `routeId` to unconfirmedRouteIdsAtom, or removes it. */
-    async setUploadUnconfirmed(routeId, isUnconfirmed) {
-      if (store.get(unconfirmedRouteIdsAtom).includes(routeId) === isUnconfirmed) return;
-      const routeIds = xor(store.get(unconfirmedRouteIdsAtom), [routeId]);
-      await writeJsonValue(keyValueStore, UNCONFIRMED_UPLOADS_KEY, routeIds);
-      store.set(unconfirmedRouteIdsAtom, routeIds);
-    },
+    /** Follows an administrator's move of `userId` to the timetable account { id, label }. */
+    updateTimetableAccount: (userId, { id, label }) =>
+      updateLink((link) =>
+        link?.userId === userId ? { ...link, timetableAccountId: id, accountLabel: label } : link
+      ),
   };
 }

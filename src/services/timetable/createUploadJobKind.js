@@ -3,12 +3,14 @@ import { atom } from 'jotai/vanilla';
 import { isUploadable, isUploadCurrent } from '../../../core/accounts/uploadStatus.js';
 import { computeContentHash } from '../../../core/sync/computeContentHash.js';
 import { omitLocalFields } from '../../../core/sync/recordSchema.js';
+import { mergeUploadResults } from '../../../core/timetable/uploadResult.js';
 import { MINUTE_MS } from '../../../core/units.js';
-import { timetableLinkAtom, unconfirmedRouteIdsAtom } from '../../state/accountAtoms.js';
+import { timetableLinkAtom } from '../../state/accountAtoms.js';
 import { hasTracksAtom, routesAtom } from '../../state/selectors.js';
 
 const BACKOFF_MINUTES = [1, 5, 30, 120];
 const MAX_ATTEMPT_COUNT = 10;
+const MAX_STALE_RESPONSE_COUNT = 2;
 const PERMANENT_ERROR_CODES = [
   'BACKEND_NOT_CONFIGURED',
   'INVALID_REQUEST',
@@ -18,9 +20,19 @@ const PERMANENT_ERROR_CODES = [
   'UPLOAD_REFUSED',
 ];
 
-function getRetryDelayMs(error, attempts) {
-  if (attempts >= MAX_ATTEMPT_COUNT || PERMANENT_ERROR_CODES.includes(error.code)) return null;
-  return BACKOFF_MINUTES[Math.min(attempts, BACKOFF_MINUTES.length) - 1] * MINUTE_MS;
+const isTemporary = ({ code }) => !PERMANENT_ERROR_CODES.includes(code);
+
+function getRetryDelayMs(error, attemptCount) {
+  if (attemptCount >= MAX_ATTEMPT_COUNT || !isTemporary(error)) return null;
+  return BACKOFF_MINUTES[Math.min(attemptCount, BACKOFF_MINUTES.length) - 1] * MINUTE_MS;
+}
+
+/** Returns `route` with an upload result that vouches for no content at `version` or before. */
+function withdrawResult(route, version) {
+  const uploadedVersion = Math.max(version, route.uploadedVersion);
+  const isWithdrawn =
+    route.uploadedContentHash === null && uploadedVersion === route.uploadedVersion;
+  return isWithdrawn ? route : { ...route, uploadedVersion, uploadedContentHash: null };
 }
 
 /** The job kind that sends each finished route to the linked timetable account. */
@@ -30,52 +42,74 @@ export function createUploadJobKind({ store, database, routes, sync, timetable, 
   );
 
   function getInputKey(route) {
-    const isLinked = route.local.ownerId === store.get(timetableLinkAtom)?.userId;
-    if (!isLinked || !isUploadable(route) || !database.hasTracks(route)) {
-      return null;
-    }
-    const isUnconfirmed = store.get(unconfirmedRouteIdsAtom).includes(route.id);
-    if (isUploadCurrent(route) && !isUnconfirmed) return null;
+    const link = store.get(timetableLinkAtom);
+    const isDue =
+      route.local.ownerId === link?.userId &&
+      isUploadable(route) &&
+      database.hasTracks(route) &&
+      !isUploadCurrent(route, link.timetableAccountId);
     // An edit resets the attempts. Late names and snapping do not, and go with the next attempt.
-    return route.revisionIds[0];
+    return isDue ? `${link.timetableAccountId}:${route.revisionIds[0]}` : null;
   }
 
-  async function sendRoute(route, userId) {
+  /** Returns the upload result for `route`. */
+  async function sendRoute(route) {
+    const userId = route.local.ownerId;
     const encodedTrack = await database.runExclusive((transaction) =>
       transaction.readEncodedTrack(route.snappedTrackId ?? route.rawTrackId)
     );
+    const contentHash = computeContentHash(route);
+    const request = { userId, record: omitLocalFields(route), contentHash, encodedTrack };
     try {
-      const record = omitLocalFields(route);
-      return await callFunction('uploadRoute', { userId, record, encodedTrack });
+      const { remoteId, version, timetableAccount } = await callFunction('uploadRoute', request);
+      await timetable.updateTimetableAccount(userId, timetableAccount);
+      return {
+        remoteId,
+        uploadedAccountId: timetableAccount.id,
+        uploadedVersion: version,
+        uploadedContentHash: contentHash,
+      };
     } catch (error) {
       if (error.code === 'ACCOUNT_DELETED') await sync.releaseDeletedAccount(userId);
       throw error;
     }
   }
 
-  async function run(route) {
-    const { userId } = store.get(timetableLinkAtom);
-    if (route.remoteId !== null) await timetable.setUploadUnconfirmed(route.id, true);
-    const { remoteId } = await sendRoute(route, userId);
-    const uploadedContentHash = computeContentHash(route);
-    await routes.updateRoute(route.id, (latestRoute) =>
-      latestRoute.local.ownerId === userId
-        ? {
-            ...latestRoute,
-            remoteId,
-            uploadedContentHash,
-            uploadedVersion: latestRoute.uploadedVersion + 1,
-          }
-        : latestRoute
+  /**
+   * Returns the upload result, or null if none is due any more. The last result is withdrawn first,
+   * because the request may replace its content and then lose the reply.
+   */
+  async function uploadLatestRoute(routeId, seenVersion = 0, staleCount = 0) {
+    const route = await routes.updateRoute(routeId, (latestRoute) =>
+      getInputKey(latestRoute) === null ? latestRoute : withdrawResult(latestRoute, seenVersion)
     );
-    await timetable.setUploadUnconfirmed(route.id, false);
+    if (getInputKey(route) === null || route.uploadedContentHash !== null) return null;
+    try {
+      return await sendRoute(route);
+    } catch (error) {
+      if (error.code !== 'UPLOAD_VERSION_STALE' || staleCount === MAX_STALE_RESPONSE_COUNT) {
+        throw error;
+      }
+      return uploadLatestRoute(routeId, error.details.version, staleCount + 1);
+    }
+  }
+
+  async function run({ id, local }, saveResult) {
+    const result = await uploadLatestRoute(id);
+    if (!result) return;
+    await saveResult((route) =>
+      route.local.ownerId === local.ownerId
+        ? { ...route, ...mergeUploadResults(route, result) }
+        : route
+    );
   }
 
   return {
     kind: 'UPLOAD',
-    dependencyAtoms: [timetableLinkAtom, unconfirmedRouteIdsAtom, incompleteRouteCountAtom],
+    dependencyAtoms: [timetableLinkAtom, incompleteRouteCountAtom],
     getInputKey,
     run,
     getRetryDelayMs,
+    isRevivable: isTemporary,
   };
 }

@@ -1,33 +1,32 @@
 import { AppError } from '../../../core/AppError.js';
 import { describeUploadError } from '../../../core/accounts/describeAccountError.js';
-import { getUploadStatus } from '../../../core/accounts/uploadStatus.js';
+import { countUploads } from '../../../core/accounts/uploadStatus.js';
 import { encodeTrack } from '../../../core/track/trackCodec.js';
-import { DAY_MS, MINUTE_MS } from '../../../core/units.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../core/units.js';
 import { createSignal } from '../../../dev/standIns/createSignal.js';
 import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js';
 import { createTestDevice, relaunchTestDevice } from '../../../dev/testing/createTestDevice.js';
+import { createUploadServer } from '../../../dev/testing/createUploadServer.js';
+import { getDeviceUploadStatus } from '../../../dev/testing/getDeviceUploadStatus.js';
 import { createTestCandidate } from '../../../dev/testing/signInTestDevice.js';
 import { timetableLinkAtom, uploadJobsAtom } from '../../state/accountAtoms.js';
-import { accountAtom } from '../../state/atoms.js';
+import { accountAtom, recordsAtom } from '../../state/atoms.js';
 
 const ROUTE_ID = 'route-1';
 const UNAVAILABLE_ERROR = new AppError('SCHEDULER_UNAVAILABLE', 'status 503');
 
 let device;
+let server;
 let uploadRoute;
 
 const linkDevice = (userId = 'operator') =>
   device.timetable.linkCandidate(createTestCandidate(device, userId));
 const updateRoute = (changes, tracksById) =>
   device.routes.updateRoute(ROUTE_ID, (route) => ({ ...route, ...changes }), tracksById);
+const acceptUpload = (request) => server.handleRequest(request.userId, request);
 const getJobs = () => device.store.get(uploadJobsAtom);
 const listSentNames = () => uploadRoute.mock.calls.map(([{ record }]) => record.name);
-
-function getStatus(routeId = ROUTE_ID) {
-  const job = getJobs().find((candidate) => candidate.routeId === routeId);
-  const isLinked = device.store.get(timetableLinkAtom) !== null;
-  return getUploadStatus(device.routes.getRoute(routeId), job, isLinked);
-}
+const getStatus = (routeId = ROUTE_ID) => getDeviceUploadStatus(device, routeId);
 
 async function linkAndUpload() {
   await linkDevice();
@@ -35,7 +34,8 @@ async function linkAndUpload() {
 }
 
 beforeEach(async () => {
-  uploadRoute = jest.fn(async () => ({ remoteId: 'TT-1' }));
+  server = createUploadServer();
+  uploadRoute = jest.fn(acceptUpload);
   device = await createTestDevice({
     network: createSignal(true),
     // Naming and snapping never answer.
@@ -53,7 +53,7 @@ test('sends nothing until the device is linked, then sends earlier routes once',
   await device.clock.advance(DAY_MS);
   expect(getStatus()).toBe('UPLOADED');
   expect(listSentNames()).toEqual(['First']);
-  expect(device.routes.getRoute(ROUTE_ID).remoteId).toBe('TT-1');
+  expect(device.routes.getRoute(ROUTE_ID).remoteId).toBe('TT-1001');
 });
 
 test('backs off 1, 5, 30, then 120 minutes, fails after 10 attempts, and can be retried', async () => {
@@ -70,10 +70,69 @@ test('backs off 1, 5, 30, then 120 minutes, fails after 10 attempts, and can be 
   expect(delays).toEqual([1, 5, 30, 120, 120, 120, 120, 120, 120]);
   expect(getStatus()).toBe('FAILED');
 
-  uploadRoute.mockResolvedValue({ remoteId: 'TT-1' });
+  uploadRoute.mockImplementation(acceptUpload);
   device.jobs.retryJob('UPLOAD', ROUTE_ID);
   await device.clock.advance();
   expect(getStatus()).toBe('UPLOADED');
+});
+
+test('sends a route that failed during 13 hours of outage again once another upload succeeds', async () => {
+  uploadRoute.mockRejectedValue(UNAVAILABLE_ERROR);
+  await linkDevice();
+  await device.clock.advance(13 * HOUR_MS);
+  expect(getStatus()).toBe('FAILED');
+  uploadRoute.mockImplementation(acceptUpload);
+  await device.routes.addRoutes([createFinishedRoute()]);
+  await device.clock.advance(MINUTE_MS);
+  expect(getStatus()).toBe('UPLOADED');
+});
+
+test('keeps the usual backoff after a failure while the clock was a year ahead', async () => {
+  const correctTime = device.clock.now();
+  device.clock.setTime(correctTime + 365 * DAY_MS);
+  uploadRoute.mockRejectedValueOnce(UNAVAILABLE_ERROR);
+  await linkAndUpload();
+  device.clock.setTime(correctTime);
+  device = await relaunchTestDevice(device);
+  await device.clock.advance(MINUTE_MS);
+  expect(getStatus()).toBe('UPLOADED');
+});
+
+describe('after an administrator moves the user to another timetable account', () => {
+  const SOUTH_ACCOUNT = { id: 'south', label: 'South Buses' };
+
+  beforeEach(async () => {
+    await device.routes.addRoutes([createFinishedRoute()]);
+    await linkAndUpload();
+    server.timetableAccounts.set('operator', SOUTH_ACCOUNT);
+  });
+
+  test('linking again sends every route there', async () => {
+    await device.timetable.unlinkAccount();
+    expect(countUploads(device.store.get(recordsAtom), 'operator', 'south')).toBe(2);
+    const candidate = { ...createTestCandidate(device, 'operator'), timetableAccountId: 'south' };
+    await device.timetable.linkCandidate(candidate);
+    expect(getStatus()).toBe('PENDING');
+    await device.clock.advance(MINUTE_MS);
+    expect(server.timetable.listRoutes('south')).toHaveLength(2);
+  });
+
+  test('the next upload moves the link, and every route follows', async () => {
+    await updateRoute({ name: 'Second' });
+    await device.clock.advance(MINUTE_MS);
+    expect(device.store.get(timetableLinkAtom).accountLabel).toBe(SOUTH_ACCOUNT.label);
+    expect(server.timetable.listRoutes('south')).toHaveLength(2);
+  });
+});
+
+test('a link of format version 1 learns its timetable account from one upload', async () => {
+  await linkDevice();
+  const link = { userId: 'operator', accountLabel: 'Sample Transit', linkedAt: 1 };
+  device.keyValueStore.entries.set('timetableLink', JSON.stringify(link));
+  device = await relaunchTestDevice(device);
+  await device.clock.advance(DAY_MS);
+  expect(getStatus()).toBe('UPLOADED');
+  expect(uploadRoute).toHaveBeenCalledTimes(1);
 });
 
 test('uses no attempt while offline or unreachable', async () => {
@@ -146,9 +205,9 @@ test('sends a correction, late names and a snapped path again', async () => {
 });
 
 test('sends an edit that was saved while an upload was in flight', async () => {
-  uploadRoute.mockImplementationOnce(async () => {
+  uploadRoute.mockImplementationOnce(async (request) => {
     await updateRoute({ name: 'Second' });
-    return { remoteId: 'TT-1' };
+    return acceptUpload(request);
   });
   await linkAndUpload();
   expect(listSentNames()).toEqual(['First', 'Second']);

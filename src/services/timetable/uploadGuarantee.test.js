@@ -1,0 +1,134 @@
+// When devices fall silent and show Uploaded, the scheduling service holds what they show.
+import { noop } from 'es-toolkit';
+
+import { MINUTE_MS } from '../../../core/units.js';
+import { createNetworkError, createSyncDevice } from '../../../dev/testing/createSyncDevice.js';
+import { createSyncServer } from '../../../dev/testing/createSyncServer.js';
+import { createUploadServer } from '../../../dev/testing/createUploadServer.js';
+import { getDeviceUploadStatus } from '../../../dev/testing/getDeviceUploadStatus.js';
+import { loseResponse, USER_ID } from '../../../dev/testing/syncScenario.js';
+import { conflictCopyIdsAtom } from '../../state/syncAtoms.js';
+
+let uploadServer, devices, deviceA, deviceB, routeId;
+
+async function advanceClocks() {
+  for (const { services } of [...devices, ...devices, ...devices]) {
+    await services.clock.advance(MINUTE_MS);
+  }
+}
+
+function interceptUploads(device, intercept) {
+  device.intercept = (deliver, _request, name) =>
+    name === 'uploadRoute' ? intercept(deliver) : deliver();
+}
+
+const rename = (device, name) => device.services.editor.updateRouteFields(routeId, { name });
+const getCopyId = () => deviceA.services.store.get(conflictCopyIdsAtom).get(routeId);
+const getStatus = (device) => getDeviceUploadStatus(device.services, routeId);
+
+async function expectUploaded(name) {
+  await advanceClocks();
+  expect(uploadServer.timetable.listRoutes()).toMatchObject([{ name }]);
+  for (const device of devices) {
+    expect(device.listRoutes()).toMatchObject([{ name, remoteId: 'TT-1001' }]);
+    expect(getDeviceUploadStatus(device.services, device.listRoutes()[0].id)).toBe('UPLOADED');
+  }
+}
+
+/** Offline, A enters the right name. B then uploads a wrong one, which wins the conflict. */
+async function createNameConflict() {
+  deviceA.services.network.setValue(false);
+  await rename(deviceA, 'Right');
+  await advanceClocks();
+  await rename(deviceB, 'Wrong');
+  await advanceClocks();
+  deviceA.services.network.setValue(true);
+  await advanceClocks();
+  expect(uploadServer.timetable.listRoutes()).toMatchObject([{ name: 'Wrong' }]);
+}
+
+beforeEach(async () => {
+  const server = createSyncServer();
+  uploadServer = createUploadServer();
+  const options = { handlers: { uploadRoute: uploadServer.handleRequest } };
+  devices = [await createSyncDevice(server, options), await createSyncDevice(server, options)];
+  [deviceA, deviceB] = devices;
+  for (const device of devices) {
+    await device.signIn(USER_ID);
+    await device.linkAccount(USER_ID);
+    device.services.network.setValue(true);
+  }
+  routeId = (await deviceA.addRoute({ name: 'First' })).id;
+  await expectUploaded('First');
+});
+
+test('a conflict that is resolved to the earlier name corrects the service', async () => {
+  await createNameConflict();
+  await deviceA.services.sync.combineConflictCopy(getCopyId(), { name: 'copy' });
+  await expectUploaded('Right');
+});
+
+test('a kept copy replaces its deleted original at the service', async () => {
+  await createNameConflict();
+  const copyId = getCopyId();
+  await deviceA.deleteRoute(routeId);
+  await deviceA.services.sync.keepConflictCopy(copyId);
+  await expectUploaded('Right');
+});
+
+test('another device repairs a correction whose reply was lost and that was then undone', async () => {
+  deviceB.services.network.setValue(false);
+  interceptUploads(deviceA, loseResponse);
+  const edit = await rename(deviceA, 'Second');
+  await advanceClocks();
+  await deviceA.services.timetable.unlinkAccount();
+  await deviceA.services.editor.undoEdit(edit);
+  await advanceClocks();
+  expect(getStatus(deviceA)).toBe('NOT_LINKED');
+  deviceB.services.network.setValue(true);
+  await expectUploaded('First');
+});
+
+test('a request that arrives after the one that replaced it changes nothing', async () => {
+  const delayedRequests = [];
+  interceptUploads(deviceA, (deliver) => {
+    delayedRequests.push(deliver);
+    throw createNetworkError();
+  });
+  await rename(deviceA, 'Second');
+  await deviceA.services.clock.advance();
+  deviceA.intercept = null;
+  await rename(deviceA, 'Third');
+  await advanceClocks();
+  expect(delayedRequests).toHaveLength(1);
+  await delayedRequests[0]().catch(noop);
+  await expectUploaded('Third');
+});
+
+test('a device that does not sync never replaces a later revision with its own', async () => {
+  await deviceB.services.settings.updateSettings({ cloudSync: false });
+  await rename(deviceA, 'Second');
+  await advanceClocks();
+  await deviceB.snapRoute(routeId);
+  await advanceClocks();
+  expect(uploadServer.timetable.listRoutes()).toMatchObject([{ name: 'Second' }]);
+  expect(getStatus(deviceB)).toBe('PENDING');
+  await deviceB.services.settings.updateSettings({ cloudSync: true });
+  await expectUploaded('Second');
+});
+
+test('an upload document of format version 1 is continued with a greater version', async () => {
+  const { revisionIds, updatedAt } = deviceA.getRoute(routeId);
+  const version = Date.UTC(2027, 0, 7);
+  uploadServer.documents.set(`${USER_ID}/${routeId}`, {
+    revisionIds,
+    updatedAt,
+    derivedFieldCount: 0,
+    version,
+    timetableAccountId: 'sample-transit',
+    remoteId: 'TT-1001',
+  });
+  await rename(deviceA, 'Second');
+  await expectUploaded('Second');
+  expect(uploadServer.timetable.listRoutes()[0].version).toBeGreaterThan(version);
+});
