@@ -74,7 +74,9 @@ export function createTapLocator(liveTrack) {
 
   /** Dates the taps from `startTime` on `stepMs` earlier. */
   function removeClockStep(startTime, stepMs) {
-    for (const tap of taps) if (tap.time >= startTime) tap.time -= stepMs;
+    taps = taps.map((tap) =>
+      tap.time < startTime ? tap : { ...tap, time: tap.time - stepMs, fix: null }
+    );
   }
 
   return { addTap, reviseTaps, removeClockStep };

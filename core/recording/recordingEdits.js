@@ -13,6 +13,19 @@ export function reviseStopPosition(route, stopId, position) {
   return { ...route, stops };
 }
 
+/** Adds `shiftMs` to each passing time from `startTime` on, keeping the stops in order. */
+export function shiftStopTimes(route, startTime, shiftMs) {
+  const startIndex = route.stops.findIndex(({ passingTime }) => passingTime >= startTime);
+  if (startIndex < 0) return route;
+  const minTime = route.stops[startIndex - 1]?.passingTime ?? -Infinity;
+  const stops = route.stops.map((stop, index) =>
+    index < startIndex
+      ? stop
+      : { ...stop, passingTime: Math.max(minTime, stop.passingTime + shiftMs) }
+  );
+  return { ...route, stops };
+}
+
 export function pauseRoute(route, time) {
   const segments = route.segments.map((segment) => ({
     ...segment,

@@ -3,6 +3,7 @@ import { isEqual, memoize, sumBy } from 'es-toolkit';
 import { computeLegs } from './computeLegs.js';
 import { computeStopVisits } from './computeStopVisits.js';
 import { estimatePosition } from './estimatePosition.js';
+import { createOutline, encodeOutline } from './outline.js';
 import { getRoutePath, getUntrimmedPath } from './routePath.js';
 import { getTrimRange } from './routeRecord.js';
 import { nameStops } from './stopNames.js';
@@ -10,6 +11,9 @@ import { createThumbnail } from './thumbnail.js';
 import { getOffsetsM } from '../track/waypoints.js';
 
 const getThumbnail = memoize(createThumbnail, { cache: new WeakMap() });
+const getEncodedOutline = memoize((waypoints) => encodeOutline(createOutline(waypoints)), {
+  cache: new WeakMap(),
+});
 
 /** Returns the recorded time inside the trim range. An open segment is measured up to `now`. */
 export function computeDurationS(route, now) {
@@ -46,5 +50,6 @@ export function computeRouteFields(route, tracks) {
     distanceM: Math.round(getOffsetsM(waypoints)[waypoints.length - 1] ?? 0),
     durationS: computeDurationS(route, route.finishedAt),
     thumbnail: getThumbnail(waypoints),
+    outline: getEncodedOutline(waypoints),
   };
 }

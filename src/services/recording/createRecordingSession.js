@@ -1,6 +1,7 @@
 import { createFlushScheduler } from './createFlushScheduler.js';
 import { createStopCapture } from './createStopCapture.js';
 import { createLiveTrack } from '../../../core/recording/createLiveTrack.js';
+import { createRideClock } from '../../../core/recording/createRideClock.js';
 import { getLastRecordedTime } from '../../../core/recording/recordingEdits.js';
 import { liveRecordingAtom } from '../../state/recordingAtoms.js';
 import { createChunkWriter } from '../../storage/recordingStorage.js';
@@ -14,22 +15,17 @@ export function createRecordingSession(services, route, storedTrack) {
   const liveTrack = createLiveTrack(route.resolution, storedTrack);
   const chunkWritersBySegment = new Map();
   const scheduler = createFlushScheduler(clock, { writeChanges, onErrorChange: publishProgress });
-  let lastTime = getLastRecordedTime(route, storedTrack);
+  const lastTime = getLastRecordedTime(route, storedTrack);
+  const rideClock = createRideClock(clock.now, lastTime, (time, stepMs) =>
+    stopCapture.removeClockStep(time, stepMs)
+  );
+  const { readTime } = rideClock;
   /** The end of the last segment; Infinity while recording. */
   let endTime = lastTime;
-  let clockCorrectionMs = 0;
   let isClosed = false;
 
   const isRecording = () => endTime === Infinity;
   const isTooShort = () => liveTrack.getWaypointCount() < MIN_WAYPOINT_COUNT;
-
-  /** Returns the phone's time, continued from its last value if the clock is set back. */
-  function readTime() {
-    const now = Math.round(clock.now());
-    clockCorrectionMs = Math.max(clockCorrectionMs, lastTime - now);
-    lastTime = now + clockCorrectionMs;
-    return lastTime;
-  }
 
   // The record goes first, because a chunk is meaningless without its segment.
   async function writeChanges() {
@@ -64,6 +60,7 @@ export function createRecordingSession(services, route, storedTrack) {
     flushChanges: scheduler.flushChanges,
 
     openSegment(segmentIndex, startedAt) {
+      rideClock.commitReadings();
       liveTrack.openSegment(segmentIndex, startedAt, endTime);
       const segment = liveTrack.getSegment();
       chunkWritersBySegment.set(segment, createChunkWriter(keyValueStore, routeId, segment));
@@ -73,6 +70,7 @@ export function createRecordingSession(services, route, storedTrack) {
 
     /** Ends the segment at `time` and awaits `commitRoute()`, whose failure undoes the ending. */
     async closeSegment(time, commitRoute) {
+      rideClock.commitReadings();
       const previousEndTime = endTime;
       endTime = Math.min(endTime, time);
       try {
@@ -86,7 +84,7 @@ export function createRecordingSession(services, route, storedTrack) {
     /** A paused segment still accepts the late fixes that were taken before its end. */
     async addFixes(fixes) {
       if (!liveTrack.getSegment()) return;
-      const receivedAt = readTime();
+      const receivedAt = rideClock.readDeliveryTime(fixes);
       for (const { segment, unchangedCount } of liveTrack.addFixes(fixes, receivedAt, endTime)) {
         chunkWritersBySegment.get(segment).markDirty(unchangedCount);
       }

@@ -1,6 +1,8 @@
+import { noop } from 'es-toolkit';
+
 import { createLiveUndo } from './createLiveUndo.js';
 import { createTapLocator } from '../../../core/recording/createTapLocator.js';
-import { reviseStopPosition } from '../../../core/recording/recordingEdits.js';
+import { reviseStopPosition, shiftStopTimes } from '../../../core/recording/recordingEdits.js';
 import { createStop } from '../../../core/route/routeRecord.js';
 import { insertStop } from '../../../core/route/stopEdits.js';
 
@@ -37,6 +39,14 @@ export function createStopCapture(services, session) {
     undoChange() {
       lastTapTime = -Infinity;
       return liveUndo.undoChange();
+    },
+
+    /** Dates the taps from `startTime` on `stepMs` earlier. */
+    removeClockStep(startTime, stepMs) {
+      if (lastTapTime >= startTime) lastTapTime -= stepMs;
+      tapLocator.removeClockStep(startTime, stepMs);
+      // This rejects only if the route has been discarded meanwhile.
+      updateRoute((route) => shiftStopTimes(route, startTime, -stepMs)).catch(noop);
     },
 
     async reviseStops(now) {

@@ -96,6 +96,20 @@ describe('a tap without a current fix', () => {
     expect(getEastM(stop)).toBeCloseTo(expectedEastM, 0);
   });
 
+  test('takes the fix of its moment from a later batch', async () => {
+    const batch = createFixEvents(11, 40, () => ({ receivedAt: getPlanarTime(40) }));
+    const { route } = await recordRide([...createFixEvents(0, 10), createTap(25.5), ...batch]);
+    expect(route.stops).toMatchObject([{ positionSource: 'FIX', offsetM: 250 }]);
+  });
+
+  test('is estimated if its fix proves frozen, 15 minutes later', async () => {
+    const fixes = createFixEvents(0, 1100, (timeS) =>
+      timeS > 50 && timeS < 1000 ? { eastM: 500, speedMps: 0 } : {}
+    );
+    const { route } = await recordRide([...fixes, createTap(100)]);
+    expect(route.stops).toMatchObject([{ positionSource: 'ESTIMATED', offsetM: 1000 }]);
+  });
+
   test('is located after a kill', async () => {
     const { device: killedDevice } = await startRide([...createFixEvents(0, 30), createTap(40)]);
     const device = await relaunchTestDevice(killedDevice);
