@@ -5,7 +5,7 @@ import { difference, isEqual, isSubset } from 'es-toolkit';
 import { isConfirmed, isSyncable } from './localFlags.js';
 import { isUnchangedByMerge, mergeRecords } from './mergeRecords.js';
 import { getRecordTrackIds } from './recordTypes.js';
-import { includesRevisions } from './revisions.js';
+import { hasEqualHistory, includesRevisions } from './revisions.js';
 
 /** Returns `record` with `changes` to its `local` fields, or `record` itself if it has them. */
 export function assignLocalFields(record, changes) {
@@ -29,7 +29,7 @@ export function applyServerRecord(localRecord, serverRecord, origin) {
     ? { record: serverRecord }
     : mergeRecords(serverRecord, localRecord);
   const isDirty = !isUnchangedByMerge(serverRecord, record);
-  const isCurrent = isUnchangedByMerge(localRecord, record);
+  const isCurrent = isUnchangedByMerge(localRecord, record) && hasEqualHistory(localRecord, record);
   const result = isCurrent ? localRecord : { ...record, local: localRecord.local };
   return assignLocalFields(result, { ...syncFields, isDirty });
 }

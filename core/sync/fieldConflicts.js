@@ -3,7 +3,7 @@
 import { isEqual, omit, uniqWith } from 'es-toolkit';
 
 import { getRecordType } from './recordTypes.js';
-import { getFieldAuthor, getFieldHistory } from './revisions.js';
+import { getFieldAuthor, getFieldRevisionId } from './revisions.js';
 import { flattenFields, parsePath } from '../records/fieldPaths.js';
 
 /** Returns a function from a path to its value in `record`, which is null for an absent map key. */
@@ -16,11 +16,6 @@ const isSameOffer = (first, second) =>
   first.path === second.path && isEqual(first.value, second.value);
 const isSameAlternative = (first, second) =>
   first.path === second.path && first.revisionId === second.revisionId;
-
-function isAutomatic({ fields, authoredGroups }, path) {
-  const { field } = parsePath(path);
-  return (authoredGroups[field] ?? [field]).some((name) => fields[name]?.isAutomatic);
-}
 
 /** Returns whether a user of `record` has seen `alternative` and chosen another value. */
 function hasDiscarded(record, alternative) {
@@ -49,9 +44,8 @@ export function mergeWithAlternatives(plan, storedRecord, pushedRecord) {
     const [storedTime, pushedTime] = records.map((side) => getFieldAuthor(side, path).updatedAt);
     const [winner, loser] = pushedTime > storedTime ? [pushedRecord, storedRecord] : records;
     winners.set(path, winner);
-    if (isAutomatic(getRecordType(loser).declaration, path)) continue;
     const value = createValueReader(loser)(path);
-    const [[revisionId]] = getFieldHistory(loser, path, value);
+    const revisionId = getFieldRevisionId(loser, path);
     alternatives.push({ path, value, revisionId, ...getFieldAuthor(loser, path) });
   }
 

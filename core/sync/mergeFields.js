@@ -3,6 +3,7 @@ import { groupBy, isEqual, takeWhile, union } from 'es-toolkit';
 
 import {
   getFieldHistory,
+  getFieldRevisionId,
   includesRevisions,
   MAX_HISTORY_LENGTH,
   pruneAuthors,
@@ -23,17 +24,21 @@ function isAutomatic({ fields, authoredGroups }, path) {
 function createSide(declaration, record, otherRecord) {
   const values = flattenFields(declaration, record);
   const seenIds = new Set(otherRecord.revisionIds);
-  const baseHistory = record.baseRevisionIds.map((id) => [id]);
+  const ownIds = new Set(record.revisionIds);
 
   function getChangeLevel(path) {
-    const history = record.fieldHistories[path] ?? baseHistory;
-    const [revisionId, valueHash, restoredId] = history[0];
-    if (seenIds.has(revisionId)) return UNTOUCHED;
+    if (seenIds.has(getFieldRevisionId(record, path))) return UNTOUCHED;
     const isFieldOfRemovedItem =
       !values.has(path) && (getItemPath(declaration, path) ?? path) !== path;
     if (isFieldOfRemovedItem) return UNTOUCHED;
-    const commonEntry = history.find(([id]) => seenIds.has(id));
-    if (commonEntry && commonEntry[1] === valueHash) return RESTORED;
+
+    const history = getFieldHistory(record, path, values.get(path));
+    const [, valueHash, restoredId] = history[0];
+    // The history of a migrated or much edited field may not reach back to a common revision.
+    const commonEntry =
+      history.find(([id]) => seenIds.has(id)) ??
+      otherRecord.fieldHistories?.[path]?.find(([id]) => ownIds.has(id));
+    if (commonEntry?.[1] === valueHash) return RESTORED;
     return seenIds.has(restoredId) ? UNDONE : CHANGED;
   }
 

@@ -1,6 +1,6 @@
 // The revisions of a record, and the history of each field path. docs/sync.md explains both.
 // A history is a list of [revisionId, valueHash, restoredRevisionId?], newest first.
-import { isSubset, pick } from 'es-toolkit';
+import { isEqual, isSubset, pick } from 'es-toolkit';
 
 import { hashText } from './hashText.js';
 import { diffFields, getItemPath } from '../records/fieldPaths.js';
@@ -19,6 +19,15 @@ export const isTombstone = (record) => record.deletedAt !== null;
 export const includesRevisions = (record, otherRecord) =>
   isSubset(record.revisionIds, otherRecord.revisionIds);
 
+export const hasEqualHistory = (record, otherRecord) =>
+  ['revisionIds', 'baseRevisionIds', 'fieldHistories'].every((field) =>
+    isEqual(record[field], otherRecord[field])
+  );
+
+/** Returns the id of the revision that last wrote `path`. */
+export const getFieldRevisionId = (record, path) =>
+  record.fieldHistories[path]?.[0][0] ?? record.baseRevisionIds[0];
+
 /** Returns the history of `path`, whose value in `record` is `value`. */
 export function getFieldHistory(record, path, value) {
   return record.fieldHistories[path] ?? record.baseRevisionIds.map((id) => [id, hashValue(value)]);
@@ -26,9 +35,8 @@ export function getFieldHistory(record, path, value) {
 
 /** Returns { deviceName, updatedAt } of the revision that gave `path` its value. */
 export function getFieldAuthor(record, path) {
-  const [revisionId, , restoredId] = record.fieldHistories[path]?.[0] ?? [
-    record.baseRevisionIds[0],
-  ];
+  const revisionId = getFieldRevisionId(record, path);
+  const restoredId = record.fieldHistories[path]?.[0][2];
   const { revisionAuthors, updatedByDeviceName: deviceName, updatedAt } = record;
   return revisionAuthors[restoredId] ?? revisionAuthors[revisionId] ?? { deviceName, updatedAt };
 }

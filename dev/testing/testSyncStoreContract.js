@@ -1,4 +1,4 @@
-import { pick, range, sortBy } from 'es-toolkit';
+import { omit, pick, range, sortBy } from 'es-toolkit';
 
 import { createPush, createSyncRequest, createTombstone, reviseRecord } from './syncRequests.js';
 import {
@@ -8,6 +8,7 @@ import {
   MAX_WAYPOINT_COUNT,
 } from '../../core/limits.js';
 import { nameStops } from '../../core/route/stopNames.js';
+import { MAX_ACCOUNT_BYTES } from '../../core/sync/protocol.js';
 import { handleSyncRequest } from '../../functions/src/sync/handleSyncRequest.js';
 import { encodeRecord } from '../../functions/src/sync/recordCodec.js';
 import { createRandom } from '../simulation/createRandom.js';
@@ -155,6 +156,61 @@ export function testSyncStoreContract(createStore) {
     );
     const names = sortBy((await sendRequest()).records, ['name']).map(({ name }) => name);
     expect(names).toEqual(['A (conflict copy)', 'B (conflict copy)', 'C']);
+  });
+
+  describe('the size of an account', () => {
+    const updateState = (fields) =>
+      store.runTransaction(async (transaction) => {
+        const state = omit(await transaction.readState(), ['isDeleted']);
+        transaction.writeState({ ...state, ...fields });
+      });
+
+    test('follows every push, and is measured where format version 1 kept none', async () => {
+      const pushes = [record, reviseRecord(record, { name: 'Edited' }), createTombstone(record)];
+      for (const [index, pushedRecord] of pushes.entries()) {
+        if (index === 1) await updateState({ storedBytes: null });
+        await pushRecord(pushedRecord, tracks);
+        const { storedBytes } = await store.readState();
+        expect(storedBytes).toBeGreaterThan(tracks[0].data.length);
+        expect(storedBytes).toBe(await store.measureStoredBytes());
+      }
+    });
+
+    test('at the limit refuses what grows it, but not a deletion', async () => {
+      await pushRecord(record, tracks);
+      await updateState({ storedBytes: MAX_ACCOUNT_BYTES });
+      const push = createPush({ stopCount: 1 });
+      expect((await pushRecord(push.record, push.tracks)).status).toBe('ACCOUNT_FULL');
+      expect(await store.readTrackEntries([push.record.rawTrackId])).toEqual([null]);
+      expect((await pushRecord(createTombstone(record))).status).toBe('MERGED');
+      expect((await pushRecord(push.record, push.tracks)).status).toBe('MERGED');
+    });
+  });
+
+  test('a stored record past the size limit is not inflated, and can be replaced', async () => {
+    const data = encodeRecord({ ...record, dismissedDwellTimes: Array(4000000).fill(0) });
+    await store.runTransaction(async (transaction) => {
+      transaction.writeChange(record.id, { data, changeSequence: 1 });
+      transaction.writeState({ changeSequence: 1, historyId: null, storedBytes: data.length });
+    });
+    expect(await sendRequest()).toMatchObject({ records: [], cursor: 1, hasMore: false });
+    expect(await pushRecord(record, tracks)).toMatchObject({ record });
+  });
+
+  test('a push merges only as many large stored records as fit in memory', async () => {
+    const segments = Array(60000).fill(record.segments[0]);
+    const records = range(3).map((index) => ({ ...record, id: `route-${index}`, segments }));
+    for (const largeRecord of records) await pushRecord(largeRecord, tracks);
+    const { results } = await sendRequest({ records: records.map(createTombstone) });
+    expect(results.map(({ id }) => id)).toEqual(['route-0', 'route-1']);
+  });
+
+  test('a cursor that was never issued starts a new history, once', async () => {
+    const { historyId } = await sendRequest({ records: [record], tracks });
+    const response = await sendRequest({ historyId, cursor: 5 });
+    expect(response).toMatchObject({ records: [record], cursor: 1 });
+    expect(response.historyId).not.toBe(historyId);
+    expect(await sendRequest({ historyId, cursor: 1 })).toEqual(response);
   });
 
   test('a deleted account can neither push nor pull', async () => {

@@ -71,16 +71,18 @@ async function isCorrupt(keyValueStore, key) {
   return entries.some(([, text]) => !v.is(storedRecordSchema, attempt(() => JSON.parse(text))[1]));
 }
 
+/** A key of format version 1, `route:<startedAt>:<random id>`, does not hold the record's id. */
+function isKeyOfRecord(key, record) {
+  const isVersion1Key = key.startsWith(KEY_PREFIXES.route) && key.split(':').length === 3;
+  if (!isVersion1Key) return key.includes(`:${record.id}:`);
+  return record.type === 'ROUTE' && key.startsWith(getRouteKeyPrefix(record));
+}
+
 /** Returns the one of `unreadableKeys` whose value is a corrupt version of `record`, if any. */
 export async function findCorruptKey(keyValueStore, unreadableKeys, record) {
-  const keys = [
-    ...unreadableKeys.filter((key) => key.includes(`:${record.id}:`)),
-    // A key of format version 1 holds no record id.
-    ...unreadableKeys.filter(
-      (key) => record.startedAt && key.startsWith(getRouteKeyPrefix(record))
-    ),
-  ];
-  for (const key of keys) if (await isCorrupt(keyValueStore, key)) return key;
+  for (const key of unreadableKeys) {
+    if (isKeyOfRecord(key, record) && (await isCorrupt(keyValueStore, key))) return key;
+  }
 }
 
 function serializeRecord(record) {

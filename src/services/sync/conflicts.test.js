@@ -78,6 +78,29 @@ describe('no false conflict', () => {
     expect(deviceA.getRoute(routeId).stops[0].name).toBe('Library');
   });
 
+  test('offline edits of different fields and stops give one route with all of them', async () => {
+    const [, secondStop, thirdStop] = deviceA.getRoute(routeId).stops;
+    await deviceA.services.editor.updateRouteFields(routeId, { name: 'Renamed' });
+    await deviceA.services.editor.deleteStop(routeId, thirdStop.id);
+    await deviceB.services.editor.updateStop(routeId, secondStop.id, { notes: 'Shelter' });
+    expect(await expectConvergence()).toMatchObject({
+      routes: [{ name: 'Renamed', stops: [{ notes: '' }, { notes: 'Shelter' }] }],
+      copies: [],
+    });
+  });
+
+  test.each([
+    ['an earlier rename', (device) => device.updateRoute(routeId, { name: 'B' }), [{ name: 'B' }]],
+    ['a deletion', (device) => device.deleteRoute(routeId), []],
+  ])('an edit that is undone offline yields to %s', async (_, changeRoute, routes) => {
+    const { editor } = deviceA.services;
+    await changeRoute(deviceB);
+    shiftClock(deviceA, 60000);
+    await editor.undoEdit(await editor.updateRouteFields(routeId, { name: 'Mistake' }));
+    await deviceB.sync();
+    expect(await expectConvergence()).toMatchObject({ routes, copies: [] });
+  });
+
   test('equal edits on two devices give one route', async () => {
     for (const device of [deviceA, deviceB]) await device.updateRoute(routeId, { name: 'Same' });
     expect(await expectConvergence()).toMatchObject({ routes: [{ name: 'Same' }], copies: [] });

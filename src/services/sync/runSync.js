@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { difference, intersection } from 'es-toolkit';
 
 import { buildRequest } from './buildRequest.js';
 import { markUnconfirmedRecords, rewindForUnreadableRecords } from './recovery.js';
@@ -6,6 +6,7 @@ import { sendRequest } from './sendRequest.js';
 import { storeResponse } from './storeResponse.js';
 import { listTransfers } from './transfers.js';
 import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
+import { unreadableKeysAtom } from '../../state/atoms.js';
 import { updateCheckpoint } from '../../storage/syncStorage.js';
 
 const INITIAL_RUN = {
@@ -56,7 +57,7 @@ async function exchangePage(services, session, run) {
  * Returns { cursor, lastSyncedAt, isAccountFull }.
  */
 export async function runSync(services, session, { isFirstRun }) {
-  const { clock, keyValueStore } = services;
+  const { store, clock, keyValueStore } = services;
   const transferIds = new Set();
 
   function countTransfers(run) {
@@ -82,12 +83,13 @@ export async function runSync(services, session, { isFirstRun }) {
     session.reportProgress({ doneCount: transferIds.size - transferCount, totalCount });
   }
 
-  return session.runExclusive(async (_transaction, { cursor }) => {
+  return session.runExclusive(async (_transaction, checkpoint) => {
     const lastSyncedAt = clock.now();
     await updateCheckpoint(keyValueStore, session.userId, {
       lastSyncedAt,
       hasRemovedRecords: false,
+      unreadableKeys: intersection(checkpoint.unreadableKeys, store.get(unreadableKeysAtom)),
     });
-    return { cursor, lastSyncedAt, isAccountFull: run.refusedIds.size > 0 };
+    return { cursor: checkpoint.cursor, lastSyncedAt, isAccountFull: run.refusedIds.size > 0 };
   });
 }
