@@ -11,8 +11,9 @@ export function joinPathParts(pathParts, trackPairs) {
     return routePaths[partIndex]
       .filter((_, index) => offsetsM[index] >= startOffsetM && offsetsM[index] <= endOffsetM)
       .map((waypoint, index, waypoints) => {
-        if (index > 0 && waypoint.segmentIndex !== waypoints[index - 1].segmentIndex)
-          {segmentIndex++;}
+        if (index > 0 && waypoint.segmentIndex !== waypoints[index - 1].segmentIndex) {
+          segmentIndex++;
+        }
         return { ...waypoint, segmentIndex };
       });
   });

@@ -4,7 +4,7 @@ import { maxBy, minBy } from 'es-toolkit';
 const MAX_HALT_DISTANCE_M = 60;
 const MAX_TERMINUS_DISTANCE_M = 100;
 // Further halts belong to the stop if they are within its length, or reached by creeping.
-const STOP_RADIUS_M = 25;
+const STOP_RADIUS_M = 35;
 const QUEUE_SPEED_MPS = 2;
 
 function continuesQueue(earlier, later) {

@@ -15,12 +15,14 @@ import { getLineLimitM } from '../lines/alignVisits.js';
 export const MAX_JOIN_DISTANCE_M = 200;
 // Another line may call at the next bay. The more often each line has been ridden, the better its
 // own stop is located, and the nearer two stops can be told apart.
-const OTHER_LINE_FACTOR = 0.2;
-const OTHER_LINE_ERROR_FACTOR = 0.9;
+const OTHER_LINE_FACTOR = 0.05;
+const OTHER_LINE_ERROR_FACTOR = 1.3;
+// A stop at which several lines call is longer.
+const LENGTH_ALLOWANCE = 0.2;
 const EQUAL_NAME_FACTOR = 1.5;
 const OTHER_NAME_FACTOR = 0.7;
 // A stop is long along its road and narrow across it.
-const CROSS_TRACK_WEIGHT = 1.5;
+const MAX_CROSS_TRACK_M = 45;
 const MAX_ANGLE_DEG = 70;
 const MAX_LINE_ANGLE_DEG = 110;
 const ANGLE_COST = 1;
@@ -77,8 +79,12 @@ export function joinClusters(target, source) {
 function getLimitM(first, second, isSameLine) {
   const inverseRunCount =
     (first.parts.length / first.visits.length + second.parts.length / second.visits.length) / 2;
-  const lineFactor = isSameLine ? 1 : OTHER_LINE_FACTOR + OTHER_LINE_ERROR_FACTOR * inverseRunCount;
-  const limitM = lineFactor * getLineLimitM((first.spacingM + second.spacingM) / 2);
+  const lineFactor = isSameLine
+    ? 1
+    : Math.min(1, OTHER_LINE_FACTOR + OTHER_LINE_ERROR_FACTOR * inverseRunCount);
+  const lengthFactor =
+    1 + LENGTH_ALLOWANCE * (1 - 1 / Math.min(first.lineKeys.size, second.lineKeys.size));
+  const limitM = lineFactor * lengthFactor * getLineLimitM((first.spacingM + second.spacingM) / 2);
   if (first.nameKeys.size === 0 || second.nameKeys.size === 0) return limitM;
   const hasEqualName = hasCommonItem(first.nameKeys, second.nameKeys);
   return limitM * (hasEqualName ? EQUAL_NAME_FACTOR : OTHER_NAME_FACTOR);
@@ -96,14 +102,13 @@ export function measureMismatch(first, second, limitM, maxAngleDeg = MAX_ANGLE_D
   if (angleDeg > limitDeg && !(first.isTerminus && second.isTerminus)) return Infinity;
 
   const { x, y } = projectPoint(first, second);
-  let squaredDistance = x * x + y * y;
   if (hasHeadings && !hasTerminus) {
     const headingRad = combineHeadings(first, second, 0.5) * RADIANS_PER_DEGREE;
     const crossTrackM = x * Math.cos(headingRad) - y * Math.sin(headingRad);
-    squaredDistance += (CROSS_TRACK_WEIGHT ** 2 - 1) * crossTrackM ** 2;
+    if (Math.abs(crossTrackM) > MAX_CROSS_TRACK_M) return Infinity;
   }
   const angleCost = ANGLE_COST * (Math.min(angleDeg, limitDeg) / 180) ** 2;
-  return Math.sqrt(squaredDistance) / Math.min(limitM, MAX_JOIN_DISTANCE_M) + angleCost;
+  return Math.hypot(x, y) / Math.min(limitM, MAX_JOIN_DISTANCE_M) + angleCost;
 }
 
 /** Returns the cost of joining two clusters; from 1 on, they are different stops. */

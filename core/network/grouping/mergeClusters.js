@@ -1,40 +1,52 @@
 // Joins the slots of different lines, and of different passes of one line, into physical stops.
-import { clamp, sortBy, sumBy } from 'es-toolkit';
+import { intersection, sortBy, sumBy } from 'es-toolkit';
 
 import { createCluster, hasCommonItem, joinClusters, measureJoinCost } from './clusters.js';
 import { computeDistanceM, interpolatePoint } from '../../geo/sphere.js';
-import { getStopTimes } from '../../route/stopTimes.js';
-import { compareVisits, MIN_REVISIT_DISTANCE_M } from '../lines/summarizeRun.js';
+import { MIN_REVISIT_DISTANCE_M } from '../lines/summarizeRun.js';
 
-// Two taps are at one stop if the bus stood still, or only crept forward, between them.
+// Two taps are at one stop if the bus stood still between them.
 const MAX_REPEAT_TAP_DISTANCE_M = 15;
-const MAX_CREEP_SPEED_MPS = 2;
-const MAX_QUEUE_LENGTH_M = 60;
+// So they are at a long stop, where most runs tapped once and some of those halted between the two.
+const MAX_STOP_LENGTH_M = 70;
+const MIN_SINGLE_TAP_RATIO = 3;
+const MIDDLE_FRACTION = 0.35;
 const MAX_EXCLUDED_FRACTION = 0.5;
 // Joining at rising costs takes the surest pairs first, without comparing all pairs of a busy stop.
 const COST_THRESHOLDS = [0.2, 0.4, 0.6, 0.8, 1, 1];
 
-function isTappedApart(first, second) {
+/** `otherVisits` are those of the runs that tapped once here. */
+function isTappedApart(first, second, otherVisits) {
   if (Math.abs(first.stop.offsetM - second.stop.offsetM) >= MIN_REVISIT_DISTANCE_M) return false;
-  const hasTwoNames = first.nameKey && second.nameKey && first.nameKey !== second.nameKey;
-  const [earlier, later] = [first, second]
-    .sort(compareVisits)
-    .map(({ stop }) => getStopTimes(stop));
-  const creepM = (MAX_CREEP_SPEED_MPS * (later.arrivalTime - earlier.departureTime)) / 1000;
-  const maxDistanceM = clamp(creepM, MAX_REPEAT_TAP_DISTANCE_M, MAX_QUEUE_LENGTH_M);
-  return hasTwoNames || computeDistanceM(first, second) > maxDistanceM;
+  if (first.nameKey && second.nameKey && first.nameKey !== second.nameKey) return true;
+  const distanceM = computeDistanceM(first, second);
+  if (distanceM <= MAX_REPEAT_TAP_DISTANCE_M) return false;
+  if (distanceM > MAX_STOP_LENGTH_M) return true;
+  const middle = interpolatePoint(first, second, 0.5);
+  return !otherVisits.some(
+    (visit) => computeDistanceM(visit, middle) < distanceM * MIDDLE_FRACTION
+  );
 }
 
 /** Returns the pairs of parts, one of each cluster, that a run recorded as two stops. */
 function listSeparateParts(first, second) {
   if (!hasCommonItem(first.lineKeys, second.lineKeys)) return [];
+  const listRouteIds = ({ visits }) => visits.map(({ routeId }) => routeId);
+  const routeIds = new Set(intersection(listRouteIds(first), listRouteIds(second)));
+  const singleVisits = [...first.visits, ...second.visits].filter(
+    ({ routeId }) => !routeIds.has(routeId)
+  );
+  const otherVisits =
+    singleVisits.length >= MIN_SINGLE_TAP_RATIO * routeIds.size ? singleVisits : [];
   const isSeparate = (part, otherPart) =>
-    part.slot.lineKey === otherPart.slot.lineKey &&
-    part.visits.some((visit) =>
-      otherPart.visits.some(
-        (other) => other.routeId === visit.routeId && isTappedApart(other, visit)
-      )
+    part.visits.some(
+      (visit) =>
+        routeIds.has(visit.routeId) &&
+        otherPart.visits.some(
+          (other) => other.routeId === visit.routeId && isTappedApart(other, visit, otherVisits)
+        )
     );
+  if (routeIds.size === 0) return [];
   return first.parts.flatMap((part) =>
     second.parts.filter((other) => isSeparate(part, other)).map((other) => [part, other])
   );

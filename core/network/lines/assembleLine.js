@@ -99,8 +99,9 @@ export function assembleLine(lineId, draft, grouping) {
     }));
     runs.push(...courseRuns);
     const isBranch = course.role === 'BRANCH';
-    if (patternId)
-      {patterns.push({ ...itinerary, id: patternId, lineId, isBranch, runs: courseRuns });}
+    if (patternId) {
+      patterns.push({ ...itinerary, id: patternId, lineId, isBranch, runs: courseRuns });
+    }
   }
   const [{ lineKey, route }] = draft.runs;
   return {

@@ -1,6 +1,7 @@
 // The evidence that one route gives, read from its record alone.
 import { median, memoize } from 'es-toolkit';
 
+import { computeDistanceM } from '../../geo/sphere.js';
 import { getRouteOutline } from '../../route/outline.js';
 import { getTrimRange } from '../../route/routeRecord.js';
 import { getStopTimes } from '../../route/stopTimes.js';
@@ -8,6 +9,8 @@ import { getDirection, getLineKey, getNameKey } from '../lineKey.js';
 
 /** Within one run, only stops this far apart along the path are on different passes. */
 export const MIN_REVISIT_DISTANCE_M = 300;
+// On real rides, a tap farther than this from its dwell is more often at a stop of its own.
+const MAX_DWELL_DISTANCE_M = 130;
 // A loop names its terminus twice. A name that one run uses more often is a label, such as "Stop".
 const MAX_NAME_USE_COUNT = 2;
 
@@ -41,7 +44,10 @@ function createVisits(route) {
   const spacingM = median(stops.slice(1).map(({ distFromPrevM }) => distFromPrevM)) || 0;
   return stops.map((stop, index) => {
     // The dwell counts whether or not the user has moved the stop to it.
-    const usesDwell = stop.positionSource === 'FIX' && stop.dwellPosition !== null;
+    const usesDwell =
+      stop.positionSource === 'FIX' &&
+      stop.dwellPosition !== null &&
+      computeDistanceM(stop, stop.dwellPosition) <= MAX_DWELL_DISTANCE_M;
     const { lat, lon } = usesDwell ? stop.dwellPosition : stop;
     return {
       key: getVisitKey(route.id, stop.id),
