@@ -9,7 +9,8 @@ import { getSuggestionKey } from '../useStopRows.js';
 
 /**
  * A tap selects a pin, opens the selected one, or offers to insert a stop on the path. While
- * `isInserting`, pins ignore taps, since their touch targets cover a zoomed-out path.
+ * `isInserting`, pins ignore taps, since their touch targets cover a zoomed-out path. Without
+ * `onOpenStop`, the route is only viewed.
  */
 const ReviewMap = ({
   route,
@@ -26,7 +27,8 @@ const ReviewMap = ({
   const [passes, setPasses] = useState([]);
   const revealRow = (key) => setSelection({ key, shouldScroll: true });
   const pinHandlers = {
-    onPressStop: (stopId) => (stopId === selectedRow?.key ? onOpenStop : revealRow)(stopId),
+    onPressStop: (stopId) =>
+      (onOpenStop && stopId === selectedRow?.key ? onOpenStop : revealRow)(stopId),
     onPressSuggestion: (suggestion) => revealRow(getSuggestionKey(suggestion)),
   };
 
@@ -37,7 +39,7 @@ const ReviewMap = ({
 
   function handlePressMap(point, { metersPerPoint }) {
     const maxDistanceM = (metersPerPoint * sizes.touchTarget) / 2;
-    const tappedPasses = findPassesNear(pathProps.waypoints, point, maxDistanceM);
+    const tappedPasses = onOpenStop ? findPassesNear(pathProps.waypoints, point, maxDistanceM) : [];
     setPasses(tappedPasses);
     if (tappedPasses.length === 0) setSelection(null);
   }

@@ -8,6 +8,7 @@ import RouteBanner from './RouteBanner.js';
 import RouteStatus from './RouteStatus.js';
 import StopTable from './StopTable.js';
 import StopTools from './StopTools.js';
+import { useCanEdit } from '../../hooks/useCanEdit.js';
 import { useRouteTracks } from '../../hooks/useRouteTracks.js';
 import { useServices } from '../../hooks/useServices.js';
 import MapSheetLayout from '../../layout/MapSheetLayout.js';
@@ -17,6 +18,7 @@ const RouteReviewContent = ({ route }) => {
   const navigation = useNavigation();
   const { snackbar } = useServices();
   const { tracks, error, retry } = useRouteTracks(route);
+  const canEdit = useCanEdit();
   const stopRows = useStopRows(route, tracks);
   const [mapMode, setMapMode] = useState({ isSatellite: false, isRaw: false, isFlyingOver: false });
   const [isInserting, setIsInserting] = useState(false);
@@ -30,6 +32,7 @@ const RouteReviewContent = ({ route }) => {
     },
     [navigation, route.id, setSelection]
   );
+  const onOpenStop = canEdit(route) ? openStop : null;
 
   function updateMapMode(changes) {
     setMapMode({ ...mapMode, ...changes });
@@ -55,7 +58,7 @@ const RouteReviewContent = ({ route }) => {
           stopRows={stopRows}
           isInserting={isInserting}
           onInserted={() => setIsInserting(false)}
-          onOpenStop={openStop}
+          onOpenStop={onOpenStop}
           onFlyOverClose={() => updateMapMode({ isFlyingOver: false })}
         />
       }
@@ -63,14 +66,14 @@ const RouteReviewContent = ({ route }) => {
       expandLabel="Expand the stop table"
       position={sheetPosition}
       onPositionChange={setSheetPosition}>
-      <StopTable route={route} stopRows={stopRows} onOpenStop={openStop}>
+      <StopTable route={route} stopRows={stopRows} onOpenStop={onOpenStop}>
         <RouteStatus
           route={route}
           pathGaps={stopRows.pathGaps}
           trackError={error}
           onRetryTracks={retry}
         />
-        {tracks && (
+        {tracks && canEdit(route) && (
           <StopTools
             route={route}
             tracks={tracks}

@@ -6,6 +6,7 @@ import { spacing } from '../../../styles/theme.js';
 import Notice from '../../common/Notice.js';
 import StatusBadge from '../../common/StatusBadge.js';
 import TrackNotice from '../../common/TrackNotice.js';
+import OwnershipNotice from '../../status/OwnershipNotice.js';
 import SnapNotice from '../../status/SnapNotice.js';
 import SyncBadge from '../../status/SyncBadge.js';
 import SyncNotice from '../../status/SyncNotice.js';
@@ -26,6 +27,7 @@ const RouteStatus = ({ route, pathGaps, trackError, onRetryTracks }) => (
         <StatusBadge icon="content-cut" label="Trimmed" />
       )}
     </View>
+    <OwnershipNotice route={route} />
     <TrackNotice error={trackError} onRetry={onRetryTracks} />
     {pathGaps
       .filter((gap) => isInTrimRange(route, gap))

@@ -29,7 +29,7 @@ const StopRow = ({
   const distance = hasLeg ? formatDistance(stop.distFromPrevM) : '–';
   const duration = hasLeg ? formatDuration(stop.timeFromPrevS) : '–';
   const details = listStopDetails(stop, { pausedS, isInPathGap });
-  const labelParts = [`Edit stop ${stop.seq}`, stop.name, time];
+  const labelParts = [`${onOpen ? 'Edit stop' : 'Stop'} ${stop.seq}`, stop.name, time];
   if (hasLeg) labelParts.push(distance, duration);
 
   return (
@@ -38,7 +38,7 @@ const StopRow = ({
         role="button"
         aria-label={[...labelParts, ...details.map(({ text }) => text)].join(', ')}
         accessibilityHint="The figures are the passing time, and the distance and time from the previous stop."
-        onPress={() => onOpen(stop.id)}
+        onPress={() => (onOpen ? onOpen(stop.id) : rowProps.onSelect({ key: stop.id }))}
         style={[styles.button, isStacked && styles.dividedButton]}>
         <View>
           <View style={[styles.cells, isStacked && styles.stackedCells]}>

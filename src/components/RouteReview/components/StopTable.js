@@ -66,6 +66,10 @@ const StopTable = ({
     );
   }
 
+  const emptyHint =
+    suggestions.length > 0
+      ? 'Add the suggested ones, or tap the path.'
+      : 'Tap the path to add one.';
   const isShort = height / fontScale < MIN_HEIGHT_FOR_PINNED_TOTALS;
   const totals = <TableTotals route={route} />;
   return (
@@ -86,11 +90,7 @@ const StopTable = ({
           <Notice
             tone="info"
             icon="bus-stop"
-            message={
-              suggestions.length > 0
-                ? 'No stops yet. Add the suggested ones, or tap the path.'
-                : 'No stops yet. Tap the path to add one.'
-            }
+            message={onOpenStop ? `No stops yet. ${emptyHint}` : 'No stops.'}
             style={styles.emptyNotice}
           />
         }
