@@ -1,6 +1,7 @@
 // What happens to the stored records when an account is joined, left or deleted.
 
 import { isLiveRoute, selectOwnedRecords } from '../../../core/accounts/ownedRecords.js';
+import { isPendingRestore, reviveRoute } from '../../../core/backup/reviveRoute.js';
 import { deriveId } from '../../../core/sync/hashText.js';
 import { isConfirmed, isSyncable } from '../../../core/sync/localFlags.js';
 import { remapRecordIds } from '../../../core/sync/recordTypes.js';
@@ -22,9 +23,11 @@ export function claimRecords({ database }, userId, isSelected) {
     const isTransferable = (record) => !isTombstone(record) || record.local.isReleased;
     const isClaimed = (record) =>
       isLiveRoute(record) ? isSelected(record) : isComplete && isTransferable(record);
+    const getOwnedRecord = (id) => transaction.getRecord(userId, id);
     for (const record of records.filter(isClaimed)) {
+      const content = isPendingRestore(record) ? reviveRoute(record, getOwnedRecord) : record;
       const local = { ...record.local, ownerId: userId };
-      await moveRecord(transaction, record, { ...record, local });
+      await moveRecord(transaction, record, { ...content, local });
     }
   });
 }

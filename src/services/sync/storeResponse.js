@@ -1,6 +1,10 @@
 import { markUnconfirmedRecords } from './recovery.js';
+import { isPendingRestore, reviveRoute } from '../../../core/backup/reviveRoute.js';
 import { applyPushResult, applyServerRecord } from '../../../core/sync/applyResponse.js';
+import { isTombstone } from '../../../core/sync/revisions.js';
 import { updateCheckpoint } from '../../storage/syncStorage.js';
+import { copyRouteReferences } from '../routes/copyRouteReferences.js';
+import { moveRecord } from '../routes/moveRecord.js';
 
 async function storeTracks(transaction, tracks) {
   for (const { id, data } of tracks) {
@@ -8,6 +12,24 @@ async function storeTracks(transaction, tracks) {
     await transaction.writeEncodedTrack(id, data);
     await transaction.refreshTrackRecords(id);
   }
+}
+
+/** Moves each restored route that `response` reports as deleted. Returns a Map of old to new ids. */
+async function reviveRestoredRoutes(transaction, ownerId, { records, results }) {
+  const serverRecords = [...records, ...results.flatMap(({ record }) => record ?? [])];
+  const tombstones = new Map(
+    serverRecords.filter(isTombstone).map((record) => [record.id, record])
+  );
+  const getRecord = (id) => tombstones.get(id) ?? transaction.getRecord(ownerId, id);
+  const newRouteIds = new Map();
+  for (const id of tombstones.keys()) {
+    const route = transaction.getRecord(ownerId, id);
+    if (!route || !isPendingRestore(route)) continue;
+    const revivedRoute = reviveRoute(route, getRecord);
+    await moveRecord(transaction, route, revivedRoute);
+    newRouteIds.set(id, revivedRoute.id);
+  }
+  return newRouteIds;
 }
 
 async function storeRecords(transaction, ownerId, { response, transfers }) {
@@ -32,15 +54,18 @@ async function storeRecords(transaction, ownerId, { response, transfers }) {
 }
 
 /** Stores the tracks and records of a response, then its cursor, so that a kill repeats the page. */
-export function storeResponse({ keyValueStore }, { userId, runExclusive }, exchange) {
+export async function storeResponse(services, { userId, runExclusive }, exchange) {
   const { tracks, cursor, historyId } = exchange.response;
-  return runExclusive(async (transaction, checkpoint) => {
+  const newRouteIds = await runExclusive(async (transaction, checkpoint) => {
+    const revivedRouteIds = await reviveRestoredRoutes(transaction, userId, exchange.response);
     await storeTracks(transaction, tracks);
     await storeRecords(transaction, userId, exchange);
     const isNewHistory = historyId !== checkpoint.historyId;
     if (isNewHistory) await markUnconfirmedRecords(transaction, userId, historyId);
     if (isNewHistory || cursor !== checkpoint.cursor) {
-      await updateCheckpoint(keyValueStore, userId, { cursor, historyId });
+      await updateCheckpoint(services.keyValueStore, userId, { cursor, historyId });
     }
+    return revivedRouteIds;
   });
+  await copyRouteReferences(services, newRouteIds);
 }

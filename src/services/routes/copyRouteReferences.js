@@ -1,0 +1,29 @@
+import { isSubset } from 'es-toolkit';
+
+import { getRecordType, remapRecordIds } from '../../../core/sync/recordTypes.js';
+import { canEditAtom } from '../../state/accessAtoms.js';
+import { visibleRecordsAtoms } from '../../state/selectors.js';
+
+/**
+ * Makes what users decided about a route in other records, such as leaving it out of its line, hold
+ * for the same route under a new id. `newRouteIds` maps the old ids to the new ones.
+ */
+export async function copyRouteReferences({ store, records }, newRouteIds) {
+  if (newRouteIds.size === 0) return;
+
+  function update(record) {
+    const maps = getRecordType(record).declaration.collections.filter(({ remapKey }) => remapKey);
+    if (maps.length === 0) return record;
+    const remappedRecord = remapRecordIds(record, (id) => newRouteIds.get(id) ?? id);
+    const changes = maps
+      .filter(({ name }) => !isSubset(Object.keys(record[name]), Object.keys(remappedRecord[name])))
+      .map(({ name }) => [name, { ...remappedRecord[name], ...record[name] }]);
+    return changes.length > 0 ? { ...record, ...Object.fromEntries(changes) } : record;
+  }
+
+  const edits = Object.values(visibleRecordsAtoms)
+    .flatMap((visibleRecordsAtom) => [...store.get(visibleRecordsAtom).values()])
+    .filter((record) => store.get(canEditAtom)(record) && update(record) !== record)
+    .map(({ type, id }) => ({ type, id, update }));
+  await records.updateRecords(edits);
+}
