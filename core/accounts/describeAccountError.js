@@ -27,6 +27,8 @@ const UPLOAD_MESSAGES = {
   RATE_LIMITED: 'The server is busy.',
   UPLOAD_SUPERSEDED:
     'The timetable has a newer version of this route from another device. Sync to get it.',
+  UPLOAD_CONTESTED:
+    'Another device keeps uploading this route with other stop names, because it has other runs. Sync both, then retry.',
   UPLOAD_VERSION_STALE: 'Another device is uploading this route.',
   INVALID_REQUEST: 'The server could not read this route. Update Stoptrace, then retry.',
 };

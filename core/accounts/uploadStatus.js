@@ -2,11 +2,20 @@ import { compact } from 'es-toolkit';
 
 import { formatCount } from '../text/formatQuantity.js';
 
-/** Returns whether the timetable account `timetableAccountId` holds `route` as it is now. */
-export const isUploadCurrent = (route, timetableAccountId) =>
-  route.uploadedContentHash !== null &&
-  route.uploadedContentHash === route.local.contentHash &&
-  route.uploadedAccountId === timetableAccountId;
+/** Returns the uploadedContentHash for a computeContentHash and a computeSharedStopHash. */
+export const joinUploadHashes = (contentHash, sharedStopHash) => `${contentHash}-${sharedStopHash}`;
+
+/**
+ * Returns whether the timetable account `timetableAccountId` holds `route` as it is now.
+ * `sharedStopHash` is undefined until the network is built; the shared stops then count as unchanged.
+ */
+export function isUploadCurrent(route, timetableAccountId, sharedStopHash) {
+  const { uploadedContentHash: hash, uploadedAccountId, local } = route;
+  if (hash === null || uploadedAccountId !== timetableAccountId) return false;
+  return sharedStopHash === undefined
+    ? hash.startsWith(joinUploadHashes(local.contentHash, ''))
+    : hash === joinUploadHashes(local.contentHash, sharedStopHash);
+}
 
 /** Unfinished routes, tombstones and unresolved conflict copies are never sent. */
 export const isUploadable = (record) =>
@@ -40,11 +49,11 @@ export function summarizeUploadJobs(jobs) {
  * Returns NOT_LINKED, PENDING, UPLOADED or FAILED, or BLOCKED for an unresolved conflict copy.
  * `job` is the route's outstanding upload job and `link` the timetable link; each may be null.
  */
-export function getUploadStatus(route, job, link) {
+export function getUploadStatus(route, { job, link, sharedStopHash }) {
   if (job) return job.nextAttemptAt === null ? 'FAILED' : 'PENDING';
   const isLinked = route.local.ownerId === link?.userId;
   const timetableAccountId = isLinked ? link.timetableAccountId : route.uploadedAccountId;
-  if (isUploadCurrent(route, timetableAccountId)) return 'UPLOADED';
+  if (isUploadCurrent(route, timetableAccountId, sharedStopHash)) return 'UPLOADED';
   if (!isLinked) return 'NOT_LINKED';
   return route.conflictOfRouteId === null ? 'PENDING' : 'BLOCKED';
 }

@@ -1,5 +1,5 @@
 // An upload result is the group of derived route fields that says what the scheduling service
-// holds. docs/sync.md explains the protocol.
+// holds. docs/uploads.md explains the protocol.
 import { pick } from 'es-toolkit';
 import * as v from 'valibot';
 

@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit';
+import { compact, escape } from 'es-toolkit';
 
 import { PAGE_STYLES } from './pageStyles.js';
 import { formatCount, formatDistance } from '../../core/text/formatQuantity.js';
@@ -31,7 +31,9 @@ function renderRoute(route) {
     (stop, index) =>
       html`<tr>
         <td><span class="disc">${stop.seq}</span></td>
-        <th scope="row">${stop.name}<small>${stop.notes}</small></th>
+        <th scope="row">
+          ${stop.name}<small>${compact([stop.sharedStopId, stop.notes]).join(' · ')}</small>
+        </th>
         <td><b>${formatTime(stop.passingTime, 'HH:mm:ss')}</b></td>
         <td>
           ${index ? formatDistance(stop.distFromPrevM, 'KM') : '–'}<small

@@ -22,6 +22,8 @@ export const routeSchema = v.strictObject({
       id: v.string(),
       seq: v.number(),
       name: v.string(),
+      sharedStopId: v.nullable(v.string()),
+      sharedStopName: v.nullable(v.string()),
       lat: v.number(),
       lon: v.number(),
       notes: v.string(),

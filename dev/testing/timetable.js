@@ -1,5 +1,6 @@
 // Access to operators and the running scheduling stand-in, for tests and benchmarks.
 import { createEmulatorUser, getAdminServices } from './emulators.js';
+import { encodeTrack } from '../../core/track/trackCodec.js';
 import { setTimetableAccount } from '../../functions/src/accounts/timetableAccount.js';
 import { getLocalUrl } from '../ports.js';
 
@@ -9,6 +10,18 @@ export async function createOperator(label = 'Sample Transit') {
   await setTimetableAccount(getAdminServices().firestore, user.userId, { id: user.userId, label });
   return user;
 }
+
+/** Returns a body for uploadRoute, without userId. */
+export const createUploadRequest = (record, track) => ({
+  record,
+  sharedStopFields: record.stops.map(({ seq, name }) => ({
+    name,
+    sharedStopId: `S${seq}`,
+    sharedStopName: name,
+  })),
+  contentHash: record.revisionIds[0],
+  encodedTrack: encodeTrack(track),
+});
 
 export async function listTimetableRoutes({ userId }, baseUrl = getLocalUrl('scheduler')) {
   return (await fetch(`${baseUrl}/routes?accountId=${userId}`)).json();

@@ -20,7 +20,6 @@ const ROUTE_FIELDS = [
 const STOP_FIELDS = [
   'id',
   'seq',
-  'name',
   'lat',
   'lon',
   'notes',
@@ -57,14 +56,15 @@ function createPath(record, encodedTrack) {
 /**
  * Returns the route as docs/scheduling-contract.md defines it, without `version`.
  * `encodedTrack` is the snapped track if `record` has one, otherwise the raw track.
+ * `sharedStopFields` is the result of listSharedStopFields.
  */
-export function createUploadPayload(record, encodedTrack) {
+export function createUploadPayload({ record, encodedTrack, sharedStopFields }) {
   return {
     ...pick(record, ROUTE_FIELDS),
     startedAt: formatTime(record.trimStartTime ?? record.startedAt),
     finishedAt: formatTime(record.trimEndTime ?? record.finishedAt),
     snapped: record.snappedTrackId !== null,
     path: createPath(record, encodedTrack),
-    stops: record.stops.map(formatStop),
+    stops: record.stops.map((stop, index) => ({ ...formatStop(stop), ...sharedStopFields[index] })),
   };
 }

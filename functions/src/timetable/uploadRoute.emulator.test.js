@@ -8,7 +8,6 @@ import {
 } from '../../../core/limits.js';
 import { computeRouteFields } from '../../../core/route/computeRouteFields.js';
 import { startHistory } from '../../../core/sync/revisions.js';
-import { encodeTrack } from '../../../core/track/trackCodec.js';
 import { PROJECT_ID } from '../../../dev/ports.js';
 import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js';
 import {
@@ -18,6 +17,7 @@ import {
 } from '../../../dev/testing/emulators.js';
 import {
   createOperator,
+  createUploadRequest,
   listTimetableRoutes,
   setSchedulerStatus,
 } from '../../../dev/testing/timetable.js';
@@ -33,7 +33,7 @@ function createUpload(options) {
     computeRouteFields(route, { rawTrack, snappedTrack: null }),
     revision
   );
-  return { record, contentHash: 'first', encodedTrack: encodeTrack(rawTrack) };
+  return createUploadRequest(record, rawTrack);
 }
 
 const renameUpload = ({ record, ...upload }, name, uploadedVersion = 0) => ({
@@ -57,6 +57,7 @@ test('sends the trimmed path and the stops, and replaces them under one remoteId
   expect(routes[0].stops[1]).toMatchObject({
     seq: 2,
     name: 'Stop 2',
+    sharedStopId: 'S2',
     lat,
     lon,
     passingTime: '1970-01-01T00:02:30.000Z',
@@ -110,6 +111,7 @@ test('uploads a route at both limits whole', async () => {
 test.each([
   ['an id with slashes', 400, () => createUpload({ id: '../routes/other' })],
   ['an unfinished route', 400, () => createUpload({ state: 'PAUSED' })],
+  ['too few shared stops', 400, () => ({ ...createUpload(), sharedStopFields: [] })],
   ['a corrupt track', 400, () => ({ ...createUpload(), encodedTrack: 'not a track' })],
   ["another user's id", 403, () => ({ ...createUpload(), userId: 'other-user' })],
   ['an oversized body', 413, () => ({ encodedTrack: 'A'.repeat(MAX_REQUEST_BYTES) })],

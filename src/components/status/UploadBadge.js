@@ -2,6 +2,7 @@ import { useAtomValue } from 'jotai';
 
 import { getUploadStatus } from '../../../core/accounts/uploadStatus.js';
 import { timetableLinkAtom } from '../../state/accountAtoms.js';
+import { sharedStopHashesAtom } from '../../state/uploadAtoms.js';
 import StatusBadge from '../common/StatusBadge.js';
 import { useJob } from '../hooks/useJob.js';
 
@@ -16,7 +17,8 @@ const BADGES = {
 const UploadBadge = ({ route }) => {
   const job = useJob('UPLOAD', route.id);
   const link = useAtomValue(timetableLinkAtom);
-  return <StatusBadge {...BADGES[getUploadStatus(route, job, link)]} />;
+  const sharedStopHash = useAtomValue(sharedStopHashesAtom).get(route.id);
+  return <StatusBadge {...BADGES[getUploadStatus(route, { job, link, sharedStopHash })]} />;
 };
 
 export default UploadBadge;

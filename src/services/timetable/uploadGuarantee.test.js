@@ -1,12 +1,15 @@
 // When devices fall silent and show Uploaded, the scheduling service holds what they show.
 import { noop } from 'es-toolkit';
 
+import { findSharedStop } from '../../../core/network/queries.js';
 import { MINUTE_MS } from '../../../core/units.js';
+import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js';
 import { createNetworkError, createSyncDevice } from '../../../dev/testing/createSyncDevice.js';
 import { createSyncServer } from '../../../dev/testing/createSyncServer.js';
 import { createUploadServer } from '../../../dev/testing/createUploadServer.js';
 import { getDeviceUploadStatus } from '../../../dev/testing/getDeviceUploadStatus.js';
 import { loseResponse, USER_ID } from '../../../dev/testing/syncScenario.js';
+import { networkAtom } from '../../state/networkAtoms.js';
 import { conflictCopyIdsAtom } from '../../state/syncAtoms.js';
 
 let uploadServer, devices, deviceA, deviceB, routeId;
@@ -115,6 +118,58 @@ test('a device that does not sync never replaces a later revision with its own',
   expect(getStatus(deviceB)).toBe('PENDING');
   await deviceB.services.settings.updateSettings({ cloudSync: true });
   await expectUploaded('Second');
+});
+
+describe('shared stops', () => {
+  const getSharedStop = (device) =>
+    findSharedStop(
+      device.services.store.get(networkAtom),
+      routeId,
+      device.getRoute(routeId).stops[0].id
+    );
+  const listFirstStops = () => uploadServer.timetable.listRoutes().map(({ stops }) => stops[0]);
+
+  test('have one id in every run, which survives the deletion of the first', async () => {
+    const [{ sharedStopId }] = listFirstStops();
+    expect(sharedStopId).toBe(getSharedStop(deviceB).id);
+    await deviceB.addRoute({ name: 'First', startedAt: Date.UTC(2027, 0, 8) });
+    await deviceA.deleteRoute(routeId);
+    await advanceClocks();
+    expect(listFirstStops()).toMatchObject([{ sharedStopId }, { sharedStopId }]);
+  });
+
+  test('are sent again with every run when one is renamed, and when that is undone', async () => {
+    await deviceB.addRoute({ name: 'First', startedAt: Date.UTC(2027, 0, 8) });
+    await advanceClocks();
+    const { transitNetwork, editor } = deviceA.services;
+    const edit = await transitNetwork.updateStop(getSharedStop(deviceA).id, {
+      manualName: 'Library',
+    });
+    expect(getStatus(deviceA)).toBe('PENDING');
+    await advanceClocks();
+    expect(listFirstStops()).toMatchObject(
+      Array(2).fill({ name: 'Library', sharedStopName: 'Library' })
+    );
+    await editor.undoEdit(edit);
+    await advanceClocks();
+    expect(listFirstStops()).toMatchObject(Array(2).fill({ name: 'Stop 1', sharedStopName: null }));
+  });
+
+  test('that two devices name differently for good end in a failure, not in endless uploads', async () => {
+    // A run that is left out of the account names the stop on B only.
+    const entry = createFinishedRoute({ name: 'First', waypointCount: 10 });
+    entry.route.stops[0].manualName = 'Library';
+    await deviceB.signOut(false);
+    await deviceB.services.routes.addRoutes([entry]);
+    await deviceB.linkAccount(USER_ID, { addsRoutes: false });
+    for (let roundIndex = 0; roundIndex < 3; roundIndex++) await advanceClocks();
+    const requestCounts = devices.map(({ requests }) => requests.length);
+    await advanceClocks();
+    expect(devices.map(({ requests }) => requests.length)).toEqual(requestCounts);
+    expect(devices.map(getStatus)).toEqual(
+      listFirstStops()[0].name === 'Library' ? ['FAILED', 'UPLOADED'] : ['UPLOADED', 'FAILED']
+    );
+  });
 });
 
 test('an upload document of format version 1 is continued with a greater version', async () => {

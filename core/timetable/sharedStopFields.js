@@ -1,0 +1,62 @@
+// What an upload takes from the network. It can change while the route does not.
+import { memoize } from 'es-toolkit';
+import murmurhash from 'murmurhash';
+
+import { applySharedNames, findSharedStop } from '../network/queries.js';
+
+const hashSharedStop = memoize(
+  ({ id, name, nameSource }) => murmurhash.v3(`${id} ${nameSource} ${name}`),
+  { cache: new WeakMap() }
+);
+
+/** Returns { name, sharedStopId, sharedStopName } for each stop; `name` is the one that it shows. */
+export function listSharedStopFields(network, route) {
+  return applySharedNames(network, route).stops.map(({ id, name, sharedStopId }) => {
+    const sharedStop = findSharedStop(network, route.id, id);
+    const isNamed = sharedStop !== null && sharedStop.nameSource !== 'FALLBACK';
+    return { name, sharedStopId, sharedStopName: isNamed ? sharedStop.name : null };
+  });
+}
+
+/** Returns a hash of what listSharedStopFields reads from `network`. */
+export function computeSharedStopHash(network, route) {
+  let hash = 0;
+  for (const { id } of route.stops) {
+    const sharedStop = findSharedStop(network, route.id, id);
+    hash = (Math.imul(hash, 31) + (sharedStop ? hashSharedStop(sharedStop) : 0)) >>> 0;
+  }
+  return hash;
+}
+
+function listChangedRouteIds(previousNetwork, network) {
+  const routeIds = new Set();
+  network.runsByRouteId.forEach((run, routeId) => {
+    if (previousNetwork?.runsByRouteId.get(routeId) !== run) routeIds.add(routeId);
+  });
+  network.stopsById.forEach(({ name, nameSource, visits }, stopId) => {
+    const previousStop = previousNetwork?.stopsById.get(stopId);
+    if (previousStop?.name === name && previousStop.nameSource === nameSource) return;
+    for (const { routeId } of visits) routeIds.add(routeId);
+  });
+  return [...routeIds];
+}
+
+/**
+ * Returns { network, hashesByRouteId }, with computeSharedStopHash for each run. `previous` is the
+ * last result; its Map is returned again if no hash changed.
+ */
+export function indexSharedStopHashes(network, previous) {
+  if (!network) return { network, hashesByRouteId: new Map() };
+  const hashesByRouteId = previous?.hashesByRouteId ?? new Map();
+  const changedEntries = listChangedRouteIds(previous?.network, network)
+    .map((routeId) => network.runsByRouteId.get(routeId).route)
+    .map((route) => [route.id, computeSharedStopHash(network, route)])
+    .filter(([routeId, hash]) => hashesByRouteId.get(routeId) !== hash);
+  return {
+    network,
+    hashesByRouteId:
+      changedEntries.length > 0
+        ? new Map([...hashesByRouteId, ...changedEntries])
+        : hashesByRouteId,
+  };
+}
