@@ -40,12 +40,12 @@ function groupQueues({ waypoints, dwells }) {
 function createSuggestion({ dwells, startOffsetM }, queueIndex) {
   const dwell = maxBy(dwells, ({ arrivalTime, departureTime }) => departureTime - arrivalTime);
   const isOrigin = queueIndex === 0 && startOffsetM <= MAX_ORIGIN_OFFSET_M;
-  return { ...dwell, passingTime: isOrigin ? dwell.departureTime : dwell.arrivalTime };
+  return { ...dwell, isOrigin, passingTime: isOrigin ? dwell.departureTime : dwell.arrivalTime };
 }
 
 /**
- * Returns { lat, lon, arrivalTime, departureTime, passingTime } for the longest dwell of each
- * queue that has no stop, is not dismissed and is inside the trim range.
+ * Returns { lat, lon, arrivalTime, departureTime, passingTime, isOrigin } for the longest dwell of
+ * each queue that has no stop, is not dismissed and is inside the trim range.
  * passingTime is the arrival, except at the origin, where it is the departure.
  */
 export function suggestStops(route, track) {

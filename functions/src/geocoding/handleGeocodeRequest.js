@@ -1,20 +1,17 @@
-import { minBy } from 'es-toolkit';
-
 import { abbreviateStreetNames } from './abbreviateStreetNames.js';
+import { findMappedFeatures } from './findMappedFeatures.js';
 import {
   CROSS_STREET_RADIUS_M,
   findCrossStreet,
   findStreetEdge,
   getStreetName,
 } from './findStreet.js';
-import { computeDistanceM } from '../../../core/geo/sphere.js';
 import { MAX_STOP_NAME_LENGTH } from '../../../core/limits.js';
 import { RoadNetwork } from '../roads/RoadNetwork.js';
 import { addTileIds } from '../roads/tiles/tileGrid.js';
 
 const JUNCTION_RADIUS_M = 60;
 const NEARBY_STREET_RADIUS_M = 200;
-const BUS_STOP_RADIUS_M = 50;
 
 function describeLocation(network, point) {
   const streetEdge = findStreetEdge(network, point);
@@ -30,27 +27,23 @@ function describeLocation(network, point) {
   return abbreviateStreetNames([streetName, crossStreet.name]).join(` ${preposition} `);
 }
 
-function findBusStopName(network, point) {
-  const getDistanceM = (busStop) => computeDistanceM(point, busStop);
-  const busStops = network
-    .findTiles(point, BUS_STOP_RADIUS_M)
-    .flatMap((tile) => tile.busStops)
-    .filter((busStop) => busStop.name !== null && getDistanceM(busStop) <= BUS_STOP_RADIUS_M);
-  return minBy(busStops, getDistanceM)?.name;
-}
-
 const normalizeName = (name) => name?.slice(0, MAX_STOP_NAME_LENGTH).toWellFormed().trim() || null;
 
-/** Resolves to { results }: a { name, mappedStopName } per point, each null if nothing is near. */
+/**
+ * Resolves to { results }: a { name, mappedStopName, busStopDistanceM, trafficSignalsDistanceM } per
+ * point, each null if nothing is near.
+ */
 export async function handleGeocodeRequest({ points }, tileSource) {
   const tileIds = new Set();
   for (const point of points) addTileIds(tileIds, point, point, CROSS_STREET_RADIUS_M);
   const network = new RoadNetwork(await tileSource.loadTiles(tileIds));
   const results = points.map((point) => {
-    const mappedStopName = normalizeName(findBusStopName(network, point));
+    const { busStopName, ...distances } = findMappedFeatures(network, point);
+    const mappedStopName = normalizeName(busStopName);
     return {
       name: normalizeName(describeLocation(network, point)) ?? mappedStopName,
       mappedStopName,
+      ...distances,
     };
   });
   return { results };
