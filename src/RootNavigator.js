@@ -10,16 +10,21 @@ import CompareVersionsScreen from './components/CompareVersions/CompareVersionsS
 import DevicesScreen from './components/Devices/DevicesScreen.js';
 import ExportScreen from './components/Export/ExportScreen.js';
 import FeedDetailsScreen from './components/FeedDetails/FeedDetailsScreen.js';
+import HomeTabs from './components/Home/HomeTabs.js';
 import ImportScreen from './components/Import/ImportScreen.js';
+import LineScreen from './components/Line/LineScreen.js';
 import LiveRecordingScreen from './components/LiveRecording/LiveRecordingScreen.js';
+import MergeStopScreen from './components/MergeStop/MergeStopScreen.js';
 import PrivacyPolicyScreen from './components/PrivacyPolicy/PrivacyPolicyScreen.js';
 import RecordingSetupScreen from './components/RecordingSetup/RecordingSetupScreen.js';
 import RouteDetailsScreen from './components/RouteDetails/RouteDetailsScreen.js';
-import RouteListScreen from './components/RouteList/RouteListScreen.js';
 import RouteReviewScreen from './components/RouteReview/RouteReviewScreen.js';
+import RunningTimesScreen from './components/RunningTimes/RunningTimesScreen.js';
 import SafetyNoticeScreen from './components/SafetyNotice/SafetyNoticeScreen.js';
 import SettingsScreen from './components/Settings/SettingsScreen.js';
+import SharedStopScreen from './components/SharedStop/SharedStopScreen.js';
 import SignInScreen from './components/SignIn/SignInScreen.js';
+import SplitStopScreen from './components/SplitStop/SplitStopScreen.js';
 import StopEditorScreen from './components/StopEditor/StopEditorScreen.js';
 import { settingsAtom } from './state/atoms.js';
 
@@ -39,7 +44,7 @@ const RootNavigator = () => {
         }}>
         {safetyAccepted ? (
           <>
-            <Stack.Screen name="RouteList" component={RouteListScreen} />
+            <Stack.Screen name="Home" component={HomeTabs} />
             <Stack.Screen name="RecordingSetup" component={RecordingSetupScreen} />
             <Stack.Screen
               name="LiveRecording"
@@ -49,6 +54,11 @@ const RootNavigator = () => {
             <Stack.Screen name="RouteReview" component={RouteReviewScreen} />
             <Stack.Screen name="RouteDetails" component={RouteDetailsScreen} />
             <Stack.Screen name="StopEditor" component={StopEditorScreen} />
+            <Stack.Screen name="Line" component={LineScreen} />
+            <Stack.Screen name="RunningTimes" component={RunningTimesScreen} />
+            <Stack.Screen name="SharedStop" component={SharedStopScreen} />
+            <Stack.Screen name="MergeStop" component={MergeStopScreen} />
+            <Stack.Screen name="SplitStop" component={SplitStopScreen} />
             <Stack.Screen name="Export" component={ExportScreen} />
             <Stack.Screen name="FeedDetails" component={FeedDetailsScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />

@@ -1,7 +1,7 @@
 import { normalizeNumericText } from './normalizeNumericText.js';
 import { parseCoordinates } from './parseCoordinates.js';
+import { parseDraft } from './parseDraft.js';
 import { parsePassingTime } from './parsePassingTime.js';
-import { AppError } from '../AppError.js';
 import { getDwellPosition } from '../route/dwellEdits.js';
 import { getPassingTimeRange } from '../route/stopEdits.js';
 import { parseStopChanges } from '../route/stopFields.js';
@@ -30,20 +30,6 @@ const FIELD_PARSERS = {
   alightingCount: (text) => ({ alightingCount: parseCount(text) }),
 };
 
-/**
- * Converts `draft`, the text of each touched form field, to { changes, errors }: the stop changes
- * of the valid fields, and an AppError per invalid field. `context` is { route, stop, dwell, now }.
- */
-export function parseStopDraft(draft, context) {
-  const changes = {};
-  const errors = {};
-  for (const [field, text] of Object.entries(draft)) {
-    try {
-      Object.assign(changes, parseStopChanges(FIELD_PARSERS[field](text, context)));
-    } catch (error) {
-      if (!(error instanceof AppError)) throw error;
-      errors[field] = error;
-    }
-  }
-  return { changes, errors };
-}
+/** Returns parseDraft's result for a route's stop. `context` is { route, stop, dwell, now }. */
+export const parseStopDraft = (draft, context) =>
+  parseDraft(draft, (field, text) => parseStopChanges(FIELD_PARSERS[field](text, context)));

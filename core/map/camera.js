@@ -99,7 +99,7 @@ export function computeBounds(points) {
 }
 
 /** Returns the closest camera that shows `bounds` in the uncovered part of `viewport`. */
-export function fitCamera([southWest, northEast], viewport) {
+export function fitCamera([southWest, northEast], viewport, maxZoom = MAX_FIT_ZOOM) {
   const { width, height, top, right, bottom, left } = viewport;
   const [south, north] = [southWest.lat, northEast.lat].map(computeNorthing);
   const scale = Math.min(
@@ -110,6 +110,6 @@ export function fitCamera([southWest, northEast], viewport) {
     lat: computeLatitude((south + north) / 2),
     lon: (southWest.lon + northEast.lon) / 2,
   };
-  const zoom = clamp(Math.log2(scale / computePointsPerDegree(0)), MIN_ZOOM, MAX_FIT_ZOOM);
+  const zoom = clamp(Math.log2(scale / computePointsPerDegree(0)), MIN_ZOOM, maxZoom);
   return anchorCamera(center, zoom, getVisibleCenter(viewport));
 }

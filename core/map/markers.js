@@ -7,6 +7,7 @@ import { createCollisionGrid } from './createCollisionGrid.js';
 
 export const DISC_SIZE = 28;
 const DOT_SIZE = 11;
+const CHOSEN_DOT_SIZE = 19;
 const SHARED_STOP_SIZE = 26;
 export const HALO_SIZE = 60;
 const DISC_SPACING = DISC_SIZE + 6;
@@ -19,13 +20,14 @@ const MARKER_KINDS = {
   PATH_END: { size: DOT_SIZE, zIndex: 1 },
   STOP_DOT: { size: DOT_SIZE, zIndex: 2 },
   VISIT: { size: DOT_SIZE, zIndex: 3 },
+  CHOSEN_VISIT: { size: CHOSEN_DOT_SIZE, zIndex: 4 },
   SUGGESTION_DOT: { size: DOT_SIZE, zIndex: 3 },
   SUGGESTION: { size: DISC_SIZE, zIndex: 4 },
   STOP: { size: DISC_SIZE, zIndex: 5 },
   SHARED_STOP: { size: SHARED_STOP_SIZE, zIndex: 6 },
-  SELECTED_STOP: { size: HALO_SIZE, zIndex: 6 },
-  SELECTED_SUGGESTION: { size: HALO_SIZE, zIndex: 6 },
-  VEHICLE: { size: HALO_SIZE, zIndex: 7 },
+  SELECTED_STOP: { size: HALO_SIZE, zIndex: 7 },
+  SELECTED_SUGGESTION: { size: HALO_SIZE, zIndex: 7 },
+  VEHICLE: { size: HALO_SIZE, zIndex: 8 },
 };
 
 export const createMarker = (kind, id, { lat, lon }, fields) => ({

@@ -15,7 +15,7 @@ import { latSchema, lonSchema } from '../schemas.js';
 export const MAX_MERGE_DISTANCE_M = 500;
 const NEIGHBOR_RADIUS_M = 300;
 
-const sharedStopChangesSchema = v.partial(
+export const sharedStopChangesSchema = v.partial(
   v.strictObject({
     ...pick(stopChangesSchema.entries, ['manualName', 'notes']),
     manualPosition: v.nullable(v.object({ lat: latSchema, lon: lonSchema })),

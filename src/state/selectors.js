@@ -1,5 +1,6 @@
 import { compact, mapValues, uniq } from 'es-toolkit';
 import { atom } from 'jotai/vanilla';
+import { selectAtom } from 'jotai/vanilla/utils';
 
 import { viewerAtom } from './accessAtoms.js';
 import { recordsAtom, storedRecordsAtoms, storedTrackIdsAtom } from './atoms.js';
@@ -33,6 +34,14 @@ export const agencyAtom = atom((get) => get(visibleRecordsAtoms.AGENCY).get(AGEN
 /** Visible routes, newest first. */
 export const routesAtom = atom((get) =>
   [...get(routesByIdAtom).values()].sort((first, second) => second.startedAt - first.startedAt)
+);
+
+/** Keeps its value while only the unfinished route changes, so Add Stop renders no list row. */
+export const finishedRoutesAtom = selectAtom(
+  routesAtom,
+  (routes) => routes.filter((route) => route.state === 'FINISHED'),
+  (first, second) =>
+    first.length === second.length && first.every((route, index) => route === second[index])
 );
 
 /** The RECORDING or PAUSED route, or null. */

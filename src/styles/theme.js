@@ -15,6 +15,8 @@ export const sizes = {
   thumbnail: 60,
   routeLine: 5,
   overviewLine: 4,
+  thinLine: 3,
+  wideLine: 11,
   contentMaxWidth: 640,
   sidePanel: 420,
   wideLayoutMinWidth: 900,
@@ -62,6 +64,7 @@ const brandColors = {
   onBannerVariant: '#CDEBE6',
   accent: '#FFC53D',
   onAccent: '#231A00',
+  flaggedPath: '#F0AE14',
   stopDisc: '#FFFFFF',
   onStopDisc: '#17201F',
 };

@@ -20,6 +20,7 @@ import {
   computeBounds,
   getVisibleCenter,
   hasPosition,
+  MAX_ZOOM,
 } from '../../../core/map/camera.js';
 import { computeFlyOverCamera } from '../../../core/map/flyOver.js';
 import { isForegroundAtom, isOnlineAtom } from '../../state/atoms.js';
@@ -29,8 +30,9 @@ import { useServices } from '../hooks/useServices.js';
 
 /**
  * A map that fills its parent and draws the components of layers/ among its `children`.
- * - It follows `followPoint`, else centres `focusPoint`, else fits its layers. A new `focusId` takes
- *   the camera back from the user. `onClearFocus` lets the button `fitLabel` leave the focus.
+ * - It follows `followPoint`, else centres `focusPoint`, else shows `fitPoints` as close up as it can,
+ *   else fits its layers. A new `focusId` takes the camera back from the user. `onClearFocus` lets
+ *   the button `fitLabel` leave the focus.
  * - `insets` is { top, bottom }: the margins that the screen covers. It defaults to the layout's.
  * - `flyOver` is { color, waypoints, stops, onClose } while a fly-over is open.
  * - `onPressMap(point, { metersPerPoint })` receives the presses that no layer takes.
@@ -42,6 +44,7 @@ const MapCanvas = ({
   focusPoint,
   focusId,
   fitLabel = 'Show whole route',
+  fitPoints,
   flyOver,
   onClearFocus,
   onPressMap,
@@ -64,10 +67,14 @@ const MapCanvas = ({
   const { viewport, onLayout } = useViewport(insets, { isFlyingOver, hasGridButton });
   const cameraControl = useMapCamera({
     viewport,
-    bounds: useMemo(() => computeBounds(layers.flatMap(({ bounds = [] }) => bounds)), [layers]),
+    bounds: useMemo(
+      () => computeBounds(fitPoints ?? layers.flatMap(({ bounds = [] }) => bounds)),
+      [fitPoints, layers]
+    ),
     followPoint,
     focusPoint: hasPosition(focusPoint) ? focusPoint : null,
     focusId,
+    maxFitZoom: fitPoints && MAX_ZOOM,
     onClearFocus,
   });
   const computeFrameCamera = (frame) =>

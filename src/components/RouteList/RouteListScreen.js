@@ -1,66 +1,102 @@
 import { useAtomValue } from 'jotai';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
-import NewRouteButton from './components/NewRouteButton.js';
 import RouteRows from './components/RouteRows.js';
-import SearchBar from './components/SearchBar.js';
+import RoutesMap from './components/RoutesMap.js';
 import SelectionActions from './components/SelectionActions.js';
-import SelectionBar from './components/SelectionBar.js';
+import SelectionCount from './components/SelectionCount.js';
 import ServiceFilter from './components/ServiceFilter.js';
-import { filterRoutes } from './filterRoutes.js';
-import { finishedRoutesAtom } from './finishedRoutesAtom.js';
 import { useRouteSelection } from './useRouteSelection.js';
+import { searchRoutes } from '../../../core/network/search.js';
+import { networkAtom } from '../../state/networkAtoms.js';
+import { finishedRoutesAtom } from '../../state/selectors.js';
 import { sizes, spacing } from '../../styles/theme.js';
 import DeleteRouteDialog from '../common/DeleteRouteDialog.js';
+import IconAction from '../common/IconAction.js';
+import MessageArea from '../common/MessageArea.js';
+import NewRouteButton from '../common/NewRouteButton.js';
+import SearchBar from '../common/SearchBar.js';
+import { createStylesHook } from '../hooks/createStylesHook.js';
+import { useIsWideLayout } from '../hooks/useIsWideLayout.js';
+import { useSearch } from '../hooks/useSearch.js';
+import ColumnLayout from '../layout/ColumnLayout.js';
+import SideBySideLayout from '../layout/SideBySideLayout.js';
 
-const EMPTY_FILTER = { query: '', serviceType: null };
+const EMPTY_LIST = [];
 
-const RouteListScreen = () => {
+const RouteListScreen = ({ navigation }) => {
+  const styles = useStyles();
   const allRoutes = useAtomValue(finishedRoutesAtom);
-  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const network = useAtomValue(networkAtom);
+  const { search, listRef } = useSearch();
   const [routesToDelete, setRoutesToDelete] = useState(null);
   const { selectedIds, toggleRoute, selectRoutes, endSelection } = useRouteSelection();
-  const appliedFilter = useDeferredValue(filter);
-  const routes = useMemo(() => filterRoutes(allRoutes, appliedFilter), [allRoutes, appliedFilter]);
-  const selectedRoutes = selectedIds && routes.filter((route) => selectedIds.has(route.id));
+  const matches = useMemo(
+    () => searchRoutes(network, allRoutes, search.appliedFilter),
+    [network, allRoutes, search.appliedFilter]
+  );
+  const routes = useMemo(() => matches.map(({ item }) => item), [matches]);
+  // The list does not wait for the map.
+  const drawnRoutes = useDeferredValue(routes, EMPTY_LIST);
+  const selectedRoutes = selectedIds && allRoutes.filter((route) => selectedIds.has(route.id));
+  const hasMap = useIsWideLayout() && allRoutes.length > 0;
+  const Layout = hasMap ? SideBySideLayout : ColumnLayout;
 
   return (
-    <SafeAreaView style={styles.screen}>
-      <View style={styles.column}>
-        {selectedRoutes ? (
-          <SelectionBar
-            routes={routes}
-            selectedCount={selectedRoutes.length}
-            onSelect={selectRoutes}
-            onClose={endSelection}
+    <Layout
+      isBare
+      topBar={
+        <SearchBar
+          label="Search routes"
+          search={search}
+          left={
+            selectedIds && (
+              <IconAction icon="arrow-left" label="Cancel selection" onPress={endSelection} />
+            )
+          }>
+          <IconAction
+            icon="tray-arrow-down"
+            label="Import GPX"
+            onPress={() => navigation.navigate('Import')}
           />
-        ) : (
-          <SearchBar query={filter.query} onChange={(query) => setFilter({ ...filter, query })} />
-        )}
-        {allRoutes.length === 0 ? (
-          <View style={styles.spacer} />
-        ) : (
-          <ServiceFilter
-            serviceType={filter.serviceType}
-            onChange={(serviceType) => setFilter({ ...filter, serviceType })}
-            onStartSelection={!selectedRoutes && routes.length > 0 ? () => selectRoutes([]) : null}
-          />
-        )}
+        </SearchBar>
+      }
+      map={<RoutesMap routes={drawnRoutes} selectedIds={selectedIds} onToggle={toggleRoute} />}>
+      {allRoutes.length === 0 ? (
+        <View style={styles.spacer} />
+      ) : (
+        <ServiceFilter
+          search={search}
+          onStartSelection={!selectedIds && routes.length > 0 ? () => selectRoutes([]) : null}
+        />
+      )}
+      <View style={styles.list}>
         <RouteRows
-          routes={routes}
+          ref={listRef}
+          matches={matches}
           selectedIds={selectedIds}
           onToggle={toggleRoute}
           onDelete={setRoutesToDelete}
-          onClearFilter={() => setFilter(EMPTY_FILTER)}
+          onClearFilter={search.clearFilter}
         />
-        {selectedRoutes ? (
-          <SelectionActions routes={selectedRoutes} onDelete={setRoutesToDelete} />
-        ) : (
-          <NewRouteButton />
+        {!selectedIds && (
+          <View style={styles.floatingButton}>
+            <NewRouteButton />
+          </View>
         )}
+        {!hasMap && <MessageArea bottom={selectedIds ? spacing.sm : sizes.button + spacing.xl} />}
       </View>
+      {selectedIds && (
+        <>
+          <SelectionCount
+            listedRoutes={routes}
+            selectedRoutes={selectedRoutes}
+            onSelect={selectRoutes}
+          />
+          <SelectionActions routes={selectedRoutes} onDelete={setRoutesToDelete} />
+        </>
+      )}
       {routesToDelete && (
         <DeleteRouteDialog
           routes={routesToDelete}
@@ -71,14 +107,21 @@ const RouteListScreen = () => {
           }}
         />
       )}
-    </SafeAreaView>
+    </Layout>
   );
 };
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
+const useStyles = createStylesHook(({ floatingShadow }) => ({
   spacer: { height: spacing.md },
-  column: { flex: 1, width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
-});
+  list: { flex: 1 },
+  floatingButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.lg,
+    maxWidth: '90%',
+    borderRadius: sizes.button / 2,
+    boxShadow: floatingShadow,
+  },
+}));
 
 export default RouteListScreen;

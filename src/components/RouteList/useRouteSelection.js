@@ -1,11 +1,17 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useLayoutEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Tracks which routes are selected. `selectedIds` is null outside selection mode. */
 export function useRouteSelection() {
   const [selectedIds, setSelectedIds] = useState(null);
   const isSelecting = selectedIds !== null;
+
+  // The selection's actions take the place of a phone's tab bar.
+  const navigation = useNavigation();
+  useLayoutEffect(() => {
+    navigation.setOptions({ tabBarStyle: { display: isSelecting ? 'none' : 'flex' } });
+  }, [navigation, isSelecting]);
 
   const toggleRoute = useCallback((routeId) => {
     setSelectedIds((currentIds) => {

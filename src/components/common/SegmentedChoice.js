@@ -6,8 +6,10 @@ import { radii, sizes, spacing } from '../../styles/theme.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
 
 /** A radio group that wraps at large text sizes. `options` maps each value to its label. */
-const SegmentedChoice = ({ label, options, value, onChange }) => {
+const SegmentedChoice = ({ label, options, value, columnCount = 3, onChange }) => {
   const styles = useStyles();
+  // Less than an equal share, which leaves room for the gaps.
+  const minWidth = `${100 / columnCount - 3}%`;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {Object.entries(options).map(([optionValue, optionLabel]) => {
@@ -18,7 +20,7 @@ const SegmentedChoice = ({ label, options, value, onChange }) => {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(optionValue)}
-            style={[styles.option, isSelected && styles.selectedOption]}>
+            style={[styles.option, { minWidth }, isSelected && styles.selectedOption]}>
             <Text
               variant={isSelected ? 'titleSmall' : 'labelLarge'}
               style={isSelected && styles.selectedLabel}>
@@ -44,7 +46,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   option: {
     flexGrow: 1,
-    minWidth: '30%',
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

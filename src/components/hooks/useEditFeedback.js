@@ -18,6 +18,16 @@ const EDIT_MESSAGES = {
   RESTORE_START: 'Route starts where recording started',
   RESTORE_END: 'Route ends where recording finished',
   COMBINE_VERSIONS: 'Versions combined',
+  UPDATE_SHARED_STOP: 'Stop changed',
+  MERGE_STOPS: 'Stops merged',
+  SPLIT_STOP: 'Stop split',
+  RENAME_LINE: 'Line renamed',
+  EXCLUDE_RUN: 'Run left out',
+  INCLUDE_RUN: 'Run no longer left out',
+  BRANCH_RUN: 'Run kept as a branch',
+  REVERSE_RUN: 'Direction changed',
+  REMOVE_LINE_STOP: 'Stop removed from this direction',
+  RESTORE_LINE_STOP: 'Stop put back',
 };
 
 export const describeUndo = ({ type }) => `Undone: ${EDIT_MESSAGES[type].toLowerCase()}`;

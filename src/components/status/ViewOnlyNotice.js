@@ -5,7 +5,7 @@ import { keptOwnerLabelAtom } from '../../state/ownershipAtoms.js';
 import Notice from '../common/Notice.js';
 
 /** Says why a route, line, shared stop or agency cannot be edited. */
-const ViewOnlyNotice = () => {
+const ViewOnlyNotice = ({ style }) => {
   const navigation = useNavigation();
   return (
     <Notice
@@ -13,6 +13,7 @@ const ViewOnlyNotice = () => {
       icon="lock-outline"
       title="View and export only"
       message={`This belongs to ${useAtomValue(keptOwnerLabelAtom)}.`}
+      style={style}
       action={{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }}
     />
   );

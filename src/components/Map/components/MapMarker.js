@@ -35,6 +35,7 @@ const MapMarker = ({ color, ...marker }) => {
     PATH_END: [styles.dot, { backgroundColor: color, borderColor: color }],
     STOP_DOT: [styles.dot, { borderColor: color }],
     VISIT: [styles.visit, { backgroundColor: color }],
+    CHOSEN_VISIT: styles.suggestion,
     SHARED_STOP: [styles.sharedStop, { borderColor: color }],
     SUGGESTION_DOT: styles.suggestion,
     SUGGESTION: [styles.dashed, styles.suggestion],

@@ -38,7 +38,15 @@ function isPointVisible(camera, point, { width, height, top, right, bottom, left
  * user moves it; it is null while there is nothing to show. `transition` tells the view how to reach
  * it: EASE, JUMP, or NONE if the view is there already.
  */
-export function useMapCamera({ viewport, bounds, followPoint, focusPoint, focusId, onClearFocus }) {
+export function useMapCamera({
+  viewport,
+  bounds,
+  followPoint,
+  focusPoint,
+  focusId,
+  maxFitZoom,
+  onClearFocus,
+}) {
   const [manualMove, setManualMove] = useState(null);
   const [chosenZoom, setChosenZoom] = useState(focusPoint ? CLOSE_UP_ZOOM : null);
   const target = followPoint ?? focusPoint;
@@ -61,7 +69,7 @@ export function useMapCamera({ viewport, bounds, followPoint, focusPoint, focusI
   function computeAutomaticCamera() {
     if (viewport.width === 0 || viewport.height === 0) return null;
     if (target) return anchorCamera(target, targetZoom, getVisibleCenter(viewport));
-    return bounds.length > 0 ? fitCamera(bounds, addFitMargins(viewport)) : null;
+    return bounds.length > 0 ? fitCamera(bounds, addFitMargins(viewport), maxFitZoom) : null;
   }
   const camera = manualMove?.camera ?? computeAutomaticCamera();
 

@@ -12,14 +12,14 @@ function useDrawRegion(camera, size) {
   );
 }
 
-/** Returns the { lines, markers } that `layers` draw for `camera`, faint lines first. */
+/** Returns the { lines, markers } that `layers` draw for `camera`, with faint and wide lines below. */
 export function useMapFeatures(layers, camera, size) {
   const region = useDrawRegion(camera, size);
   return useMemo(() => {
     const features = sortBy(layers, ['id']).map((layer) => layer.selectFeatures(region));
     const lines = features.flatMap((layerFeatures) => layerFeatures.lines);
     return {
-      lines: sortBy(lines, [({ isFaint }) => !isFaint]),
+      lines: sortBy(lines, [({ isFaint }) => !isFaint, ({ width }) => -width]),
       markers: features.flatMap(({ markers }) => markers),
     };
   }, [layers, region]);

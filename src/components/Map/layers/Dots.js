@@ -7,11 +7,11 @@ import { fadeColor } from '../../../styles/theme.js';
 import { useMapLayer } from '../hooks/useMapLayer.js';
 
 // Visits may overlap, since their scatter is what they show.
-const SPACING_BY_KIND = { STOP_DOT: DOT_SPACING, VISIT: 3 };
+const SPACING_BY_KIND = { STOP_DOT: DOT_SPACING, VISIT: 3, CHOSEN_VISIT: 3 };
 
 /**
  * Any number of `points` ({ id, lat, lon, color }, memoised), thinned where they crowd, earlier ones
- * first. `kind` is STOP_DOT for rings or VISIT for filled dots. `color` is the default colour, and
+ * first. `kind` is STOP_DOT for rings, or VISIT or CHOSEN_VISIT. `color` is the default colour, and
  * `onPress` receives a point. The camera does not fit dots that are `isFaint`.
  */
 const Dots = ({ points, kind = 'STOP_DOT', color, isFaint, onPress }) => {

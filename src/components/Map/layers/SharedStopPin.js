@@ -10,7 +10,7 @@ const SharedStopPin = ({ position: { lat, lon }, onDrag }) => {
   const isDraggable = Boolean(onDrag);
   const source = useMemo(() => {
     const marker = createMarker('SHARED_STOP', 'pin', { lat, lon }, { color, isDraggable });
-    return { bounds: [{ lat, lon }], selectFeatures: () => ({ markers: [marker] }) };
+    return { selectFeatures: () => ({ markers: [marker] }) };
   }, [lat, lon, color, isDraggable]);
   useMapLayer(source, { onDragMarker: onDrag });
   return null;

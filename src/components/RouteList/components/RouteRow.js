@@ -8,6 +8,7 @@ import SelectionMark from './SelectionMark.js';
 import { radii, spacing } from '../../../styles/theme.js';
 import RouteSummary from '../../common/RouteSummary.js';
 import Section from '../../common/Section.js';
+import StatusBadge from '../../common/StatusBadge.js';
 import Touchable from '../../common/Touchable.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import SnapBadge from '../../status/SnapBadge.js';
@@ -16,8 +17,11 @@ import UploadBadge from '../../status/UploadBadge.js';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-/** One finished route. `isSelected` is undefined outside selection mode. */
-const RouteRow = ({ route, heading, isSelected, onToggle, onDelete }) => {
+/**
+ * One finished route. `stopName` is the stop that a search matched. `isSelected` is undefined outside
+ * selection mode.
+ */
+const RouteRow = ({ route, stopName, heading, isSelected, onToggle, onDelete }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   // A drag with a mouse also ends in a press.
@@ -57,6 +61,7 @@ const RouteRow = ({ route, heading, isSelected, onToggle, onDelete }) => {
           <RouteSummary
             route={route}
             leading={isSelecting ? <SelectionMark isSelected={isSelected} /> : null}>
+            {stopName && <StatusBadge tone="info" icon="bus-stop" label={`Calls at ${stopName}`} />}
             <SyncBadge route={route} />
             <UploadBadge route={route} />
             <SnapBadge route={route} />

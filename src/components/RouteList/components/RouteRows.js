@@ -15,7 +15,7 @@ import { formatDayHeading } from '../formatDayHeading.js';
 
 const DAY_CHECK_INTERVAL_MS = 60000;
 
-const RouteRows = ({ routes, selectedIds, onToggle, onDelete, onClearFilter }) => {
+const RouteRows = ({ ref, matches, selectedIds, onToggle, onDelete, onClearFilter }) => {
   const { device, snackbar, sync } = useServices();
   const { cloudSync } = useAtomValue(settingsAtom);
   const refresh = useAsyncAction(() => snackbar.runWithRetry(sync.syncNow, describeSyncError));
@@ -24,11 +24,14 @@ const RouteRows = ({ routes, selectedIds, onToggle, onDelete, onClearFilter }) =
   return (
     <FlatList
       testID="route-list"
-      data={routes}
-      renderItem={({ item: route, index }) => (
+      ref={ref}
+      data={matches}
+      keyExtractor={({ item }) => item.id}
+      renderItem={({ item: { item: route, stopName }, index }) => (
         <RouteRow
           route={route}
-          heading={formatDayHeading(route, routes[index - 1], currentDate)}
+          stopName={stopName}
+          heading={formatDayHeading(route, matches[index - 1]?.item, currentDate)}
           isSelected={selectedIds?.has(route.id)}
           onToggle={onToggle}
           onDelete={onDelete}

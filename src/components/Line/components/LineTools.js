@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount } from '../../../../core/text/formatQuantity.js';
+import { spacing } from '../../../styles/theme.js';
+import ChipRow from '../../common/ChipRow.js';
+import PillChip from '../../common/PillChip.js';
+import TimesNotice from '../../network/TimesNotice.js';
+import ViewOnlyNotice from '../../status/ViewOnlyNotice.js';
+
+/** The chips and notices above a line's list. Pressing the chip of the current `view` leaves it. */
+const LineTools = ({ pattern, runs, view, isEditable, timesStatus, onChangeView }) => {
+  const navigation = useNavigation();
+  const flaggedCount = runs.filter(({ status }) => status === 'FLAGGED').length;
+  const runsLabel = formatCount(runs.length, 'run');
+  const getViewProps = (chipView) => ({
+    selected: view === chipView,
+    onPress: () => onChangeView(view === chipView ? 'STOPS' : chipView),
+  });
+  return (
+    <View style={styles.tools}>
+      {pattern && (
+        <ChipRow>
+          <PillChip
+            icon="timer-outline"
+            label="Running times"
+            onPress={() => navigation.navigate('RunningTimes', { patternId: pattern.id })}
+          />
+          <PillChip
+            icon={flaggedCount > 0 ? 'alert-outline' : 'routes'}
+            label={flaggedCount > 0 ? `${runsLabel} · ${flaggedCount} to check` : runsLabel}
+            {...getViewProps('RUNS')}
+          />
+          {isEditable && pattern.stops.length + pattern.removedStopIds.length > 0 && (
+            <PillChip icon="playlist-edit" label="Edit stops" {...getViewProps('REMOVAL')} />
+          )}
+        </ChipRow>
+      )}
+      {!isEditable && <ViewOnlyNotice style={styles.notice} />}
+      <TimesNotice {...timesStatus} style={styles.notice} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  tools: { paddingTop: spacing.xxs },
+  notice: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+});
+
+export default LineTools;

@@ -1,0 +1,79 @@
+import { sortBy } from 'es-toolkit';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import TimesGrid from './TimesGrid.js';
+import {
+  computeRunningTimes,
+  filterRuns,
+  getRunStart,
+} from '../../../../core/network/runningTimes.js';
+import { spacing } from '../../../styles/theme.js';
+import Card from '../../common/Card.js';
+import EmptyState from '../../common/EmptyState.js';
+import MessageArea from '../../common/MessageArea.js';
+import TextButton from '../../common/TextButton.js';
+import { useLayoutSize } from '../../hooks/useLayoutSize.js';
+import { VIEWS } from '../createColumns.js';
+import { getFilterCriteria } from '../runFilters.js';
+
+/** The runs of `details` that pass `filter`, in order of their time of day, or why none is shown. */
+const TimesCard = ({ line, details, view, panes, filter, onClearFilter }) => {
+  const [width, handleLayout] = useLayoutSize('width', 0);
+  const times = useMemo(() => {
+    if (!details) return null;
+    const runs = filterRuns(details.runs, getFilterCriteria(filter));
+    return computeRunningTimes(sortBy(runs, [(run) => getRunStart(run).minute]), details.stops);
+  }, [details, filter]);
+
+  function renderContent() {
+    if (!times || width === 0) {
+      return <ActivityIndicator aria-label="Loading" size="large" style={styles.spinner} />;
+    }
+    if (times.stops.length === 0) {
+      return <EmptyState icon="bus-stop" message="No stops yet. Open a run and add its stops." />;
+    }
+    if (times.runs.length === 0) {
+      return (
+        <EmptyState icon="calendar-search" message="No run started at these times.">
+          <TextButton label="Show all runs" onPress={onClearFilter} />
+        </EmptyState>
+      );
+    }
+    const hasLoads = times.stops.some(({ typicalLoad }) => typicalLoad !== null);
+    if (view === VIEWS.LOADS && panes !== 'CHART' && !hasLoads) {
+      return (
+        <EmptyState
+          icon="account-multiple-outline"
+          message="No passengers were counted. Enter Got on and Got off at a run’s stops."
+        />
+      );
+    }
+    return (
+      <TimesGrid
+        line={line}
+        stops={details.stops}
+        times={times}
+        view={view}
+        panes={panes}
+        width={width}
+      />
+    );
+  }
+
+  return (
+    <Card onLayout={handleLayout} style={[styles.card, panes === 'BOTH' && styles.wideCard]}>
+      {renderContent()}
+      <MessageArea bottom={spacing.sm} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flex: 1, marginHorizontal: spacing.sm, marginBottom: spacing.sm },
+  wideCard: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
+  spinner: { flex: 1 },
+});
+
+export default TimesCard;

@@ -1,0 +1,88 @@
+import { useAtomValue } from 'jotai';
+import { useMemo, useState } from 'react';
+
+import StopListRow from './components/StopListRow.js';
+import StopsMap from './components/StopsMap.js';
+import { searchStops } from '../../../core/network/search.js';
+import { formatCount } from '../../../core/text/formatQuantity.js';
+import { joinFacts } from '../../../core/text/typography.js';
+import { linesAtom, listedStopsAtom, networkAtom } from '../../state/networkAtoms.js';
+import { useSearch } from '../hooks/useSearch.js';
+import SheetBanner from '../layout/SheetBanner.js';
+import NetworkTab from '../network/NetworkTab.js';
+
+const EMPTY_STATE = {
+  icon: 'bus-stop',
+  message: 'No stops yet. Each stop that you add on a ride is listed here once.',
+};
+
+function summarizeStops(stops, totalCount) {
+  const unnamedCount = stops.filter(({ nameSource }) => nameSource === 'FALLBACK').length;
+  const codedCount = stops.filter(({ code }) => code).length;
+  const total = formatCount(totalCount, 'stop');
+  if (stops.length < totalCount) {
+    return { title: `${stops.length} of ${total}`, subtitle: 'Matching your search' };
+  }
+  return {
+    title: total,
+    subtitle: joinFacts(
+      unnamedCount ? `${unnamedCount} without a name` : 'All named',
+      codedCount && `${codedCount} with a stop code`
+    ),
+  };
+}
+
+const StopsScreen = ({ navigation }) => {
+  const network = useAtomValue(networkAtom);
+  const lines = useAtomValue(linesAtom);
+  const allStops = useAtomValue(listedStopsAtom);
+  const { search, listRef } = useSearch();
+  const stops = useMemo(
+    () => searchStops(lines, allStops, search.appliedFilter).map(({ item }) => item),
+    [lines, allStops, search.appliedFilter]
+  );
+  // A new search ends the selection, so that the map shows what it found.
+  const [selection, setSelection] = useState(null);
+  const selectedStop =
+    selection?.filter === search.appliedFilter ? network.stopsById.get(selection.stopId) : null;
+
+  function handlePressDot(stop) {
+    if (stop === selectedStop) {
+      navigation.navigate('SharedStop', { sharedStopId: stop.id });
+      return;
+    }
+    setSelection({ stopId: stop.id, filter: search.appliedFilter });
+    listRef.current.scrollToIndex({ index: stops.indexOf(stop), viewPosition: 0.5 });
+  }
+
+  return (
+    <NetworkTab
+      ref={listRef}
+      noun="stops"
+      search={search}
+      emptyState={allStops.length === 0 ? EMPTY_STATE : null}
+      map={
+        <StopsMap
+          lines={lines}
+          stops={stops}
+          selectedStop={selectedStop}
+          onPressStop={handlePressDot}
+          onClearSelection={() => setSelection(null)}
+        />
+      }
+      banner={<SheetBanner testID="stops-summary" {...summarizeStops(stops, allStops.length)} />}
+      data={stops}
+      renderItem={({ item: stop, index }) => (
+        <StopListRow
+          network={network}
+          stop={stop}
+          isFirst={index === 0}
+          isLast={index === stops.length - 1}
+          isSelected={stop === selectedStop}
+        />
+      )}
+    />
+  );
+};
+
+export default StopsScreen;

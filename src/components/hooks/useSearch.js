@@ -1,0 +1,22 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
+
+import { EMPTY_FILTER } from '../../../core/network/search.js';
+
+/**
+ * Returns a tab's `search` and `listRef`. The controls show `search.filter`; the list shows
+ * `search.appliedFilter`, which may lag behind typing, and scrolls to its top when that changes.
+ */
+export function useSearch() {
+  const listRef = useRef(null);
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const appliedFilter = useDeferredValue(filter);
+  useScrollToTop(listRef);
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [appliedFilter]);
+
+  const updateFilter = (changes) => setFilter({ ...filter, ...changes });
+  const clearFilter = () => setFilter(EMPTY_FILTER);
+  return { search: { filter, appliedFilter, updateFilter, clearFilter }, listRef };
+}

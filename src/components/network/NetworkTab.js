@@ -1,0 +1,77 @@
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import NetworkPlaceholder from './NetworkPlaceholder.js';
+import { networkAtom } from '../../state/networkAtoms.js';
+import { spacing } from '../../styles/theme.js';
+import EmptyState from '../common/EmptyState.js';
+import NewRouteButton from '../common/NewRouteButton.js';
+import Notice from '../common/Notice.js';
+import SearchBar from '../common/SearchBar.js';
+import ServiceChips from '../common/ServiceChips.js';
+import VirtualList from '../common/VirtualList.js';
+import ColumnLayout from '../layout/ColumnLayout.js';
+import MapSheetLayout from '../layout/MapSheetLayout.js';
+
+/**
+ * A `map` over a searchable list of `noun`: lines or stops. While there are none, `emptyState`
+ * ({ icon, message }) replaces both. The other props go to the list.
+ */
+const NetworkTab = ({ noun, search, emptyState, map, banner, ...listProps }) => {
+  const network = useAtomValue(networkAtom);
+  const [sheetPosition, setSheetPosition] = useState('HALF');
+  const topBar = (
+    <SearchBar
+      label={`Search ${noun}`}
+      search={search}
+      // The keyboard would cover a sheet of half height.
+      onFocus={() => setSheetPosition('EXPANDED')}
+      onSubmitEditing={() => setSheetPosition('HALF')}
+    />
+  );
+  if (!network || emptyState) {
+    return (
+      <ColumnLayout topBar={topBar}>
+        {network ? (
+          <EmptyState {...emptyState}>
+            <NewRouteButton />
+          </EmptyState>
+        ) : (
+          <NetworkPlaceholder />
+        )}
+      </ColumnLayout>
+    );
+  }
+  return (
+    <MapSheetLayout
+      isBare
+      topBar={topBar}
+      chips={<ServiceChips search={search} />}
+      map={map}
+      banner={banner}
+      expandLabel={`Expand the list of ${noun}`}
+      position={sheetPosition}
+      onPositionChange={setSheetPosition}>
+      <VirtualList
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={
+          <Notice
+            tone="info"
+            icon="magnify"
+            message={`No ${noun} match.`}
+            action={{ label: `Show all ${noun}`, onPress: search.clearFilter }}
+          />
+        }
+        {...listProps}
+      />
+    </MapSheetLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});
+
+export default NetworkTab;

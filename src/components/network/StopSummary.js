@@ -1,0 +1,36 @@
+import { uniq } from 'es-toolkit';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import LineTags from './LineTags.js';
+import { listStopPatterns } from '../../../core/network/queries.js';
+import { listFieldConflicts } from '../../../core/sync/fieldConflicts.js';
+import { formatHeading } from '../../../core/text/formatHeading.js';
+import { joinFacts } from '../../../core/text/typography.js';
+import { spacing } from '../../styles/theme.js';
+import DetailLine from '../common/DetailLine.js';
+
+/** A shared stop's name, lines and heading, which tells it from the stop across the road. */
+const StopSummary = ({ network, stop, detail }) => (
+  <View style={styles.summary}>
+    <Text variant="bodyLarge">{stop.name}</Text>
+    <LineTags
+      lines={uniq(listStopPatterns(network, stop).map(({ line }) => line))}
+      text={joinFacts(
+        stop.isTerminus ? 'Terminus' : stop.headingDeg !== null && formatHeading(stop.headingDeg),
+        stop.code && `Code ${stop.code}`,
+        detail
+      )}
+    />
+    {stop.notes ? (
+      <DetailLine icon="note-text-outline" text={stop.notes} numberOfLines={1} />
+    ) : null}
+    {stop.records.some((record) => listFieldConflicts(record).length > 0) && (
+      <DetailLine isWarning icon="call-split" text="Changed on two devices" />
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({ summary: { flex: 1, gap: spacing.xxs } });
+
+export default StopSummary;

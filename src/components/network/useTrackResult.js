@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import { useEffect, useReducer, useState } from 'react';
+
+import { storedTrackIdsAtom } from '../../state/atoms.js';
+import { networkAtom } from '../../state/networkAtoms.js';
+
+/**
+ * Returns { value, error, retry } of `loadResult(id)`, a network query that reads tracks. While the
+ * screen has the focus, it loads again `delayMs` after the network or the stored tracks change, and
+ * keeps the previous value meanwhile. A null `id` loads nothing.
+ */
+export function useTrackResult(loadResult, id, delayMs = 0) {
+  const network = useAtomValue(networkAtom);
+  const trackIds = useAtomValue(storedTrackIdsAtom);
+  const isFocused = useIsFocused();
+  const [attemptIndex, retry] = useReducer((index) => index + 1, 0);
+  const [result, setResult] = useState({});
+
+  useEffect(() => {
+    if (!id || !isFocused) return;
+    let isCurrent = true;
+    const publishResult = (outcome) => isCurrent && setResult({ id, ...outcome });
+    const timer = setTimeout(() => {
+      loadResult(id).then(
+        (value) => publishResult({ value }),
+        (error) => publishResult({ error })
+      );
+    }, delayMs);
+    return () => {
+      isCurrent = false;
+      clearTimeout(timer);
+    };
+  }, [loadResult, id, delayMs, isFocused, network, trackIds, attemptIndex]);
+
+  const { value = null, error = null } = result.id === id ? result : {};
+  return { value, error, retry };
+}
