@@ -78,12 +78,33 @@ export function alignStops(route, rawTrack, now) {
   );
 }
 
+/** Returns whether a stop of `route` has the arrivalTime of a suggestion or an untapped visit. */
+export const hasVisit = (route, { arrivalTime }) =>
+  route.stops.some((stop) => (stop.arrivalTime ?? stop.passingTime) === arrivalTime);
+
 /** Adds the stop that `suggestion` proposes, unless a stop already has its dwell. */
 export function acceptSuggestion(route, suggestion, stopId, now) {
   const { passingTime, arrivalTime, departureTime } = suggestion;
-  if (route.stops.some((stop) => stop.arrivalTime === arrivalTime)) return route;
+  if (hasVisit(route, suggestion)) return route;
   const times = { passingTime, arrivalTime, departureTime, updatedAt: now };
   return insertStop(route, createStop({ id: stopId, ...getDwellPosition(suggestion), ...times }));
+}
+
+/** Adds a stop for an untapped `visit` to a stop of other runs, unless the route has it already. */
+export function addKnownStop(route, visit, stopId, now) {
+  if (hasVisit(route, visit)) return route;
+  const { passingTime, arrivalTime, departureTime } = visit;
+  const stop = createStop({
+    id: stopId,
+    lat: roundCoordinate(visit.lat),
+    lon: roundCoordinate(visit.lon),
+    positionSource: 'NETWORK',
+    captureSource: 'AUTOMATIC',
+    passingTime,
+    ...(visit.hasStopped && { arrivalTime, departureTime }),
+    updatedAt: now,
+  });
+  return insertStop(route, stop);
 }
 
 export function dismissSuggestions(route, suggestions) {

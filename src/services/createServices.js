@@ -12,6 +12,7 @@ import { createNetworkService } from './network/createNetworkService.js';
 import { createRecorder } from './recording/createRecorder.js';
 import { createGeocodeJobKind } from './roads/createGeocodeJobKind.js';
 import { createSnapJobKind } from './roads/createSnapJobKind.js';
+import { createSuggestionLookup } from './roads/createSuggestionLookup.js';
 import { createRecordService } from './routes/createRecordService.js';
 import { createRouteDatabase } from './routes/createRouteDatabase.js';
 import { createRouteRefresher } from './routes/createRouteRefresher.js';
@@ -38,6 +39,7 @@ export function createServices(adapters) {
   services.transitNetwork = createNetworkService(services);
   services.recorder = createRecorder(services);
   services.editor = createRouteEditor(services);
+  services.suggestionLookup = createSuggestionLookup(services);
   services.exporter = createExporter(services);
   services.importer = createImporter(services);
   services.sync = createSyncEngine(services);

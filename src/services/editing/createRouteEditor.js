@@ -89,6 +89,21 @@ export function createRouteEditor({ history, routes, database, recorder, clock }
         )
       ),
 
+    /** `visits` are untapped results of loadRunVisits, each with the lat and lon of its stop. */
+    addKnownStops: (routeId, visits) =>
+      applyEdit('ADD_STOPS', routeId, (route, { now }) =>
+        visits.reduce(
+          (editedRoute, visit) =>
+            dwellEdits.addKnownStop(
+              editedRoute,
+              visit,
+              deriveStopId(editedRoute, visit.arrivalTime),
+              now
+            ),
+          route
+        )
+      ),
+
     dismissSuggestions: (routeId, suggestions) =>
       applyEdit('DISMISS_SUGGESTIONS', routeId, (route) =>
         dwellEdits.dismissSuggestions(route, suggestions)
