@@ -2,6 +2,7 @@ import { sortBy, uniq } from 'es-toolkit';
 
 import { createNetworkError, createSyncDevice } from './createSyncDevice.js';
 import { createSyncServer } from './createSyncServer.js';
+import { isLiveRoute } from '../../core/accounts/ownedRecords.js';
 import { getTrackIds } from '../../core/route/routeRecord.js';
 import { omitLocalFields } from '../../core/sync/recordSchema.js';
 
@@ -29,7 +30,7 @@ export async function createSyncScenario(routeOptions) {
   async function expectConvergence(userId = USER_ID) {
     for (const device of [deviceA, deviceB, deviceA]) await device.sync();
     const serverStore = server.getStore(userId);
-    const liveRecords = serverStore.listRecords().filter(({ deletedAt }) => deletedAt === null);
+    const liveRecords = serverStore.listRecords().filter(isLiveRoute);
     const trackIds = uniq(liveRecords.flatMap(getTrackIds)).sort();
     const listHeads = (records) => records.map(({ id, revisionIds }) => [id, revisionIds[0]]);
     const records = deviceA.listRoutes().map(omitLocalFields);
