@@ -31,10 +31,13 @@ function sampleOutline(outline, spacingM) {
 
 /** Returns the matches of sample offsets (rows) and reference offsets (columns), per direction. */
 function matchSamples(samples, referenceOutline) {
+  const [startOffsetM, endOffsetM] = [referenceOutline[0]?.offsetM, getLengthM(referenceOutline)];
   const forwardMatches = [];
   const reverseMatches = [];
   for (const { point, offsetM: row, bearingDeg } of samples) {
     for (const pass of findOutlinePasses(referenceOutline, point)) {
+      // A sample beyond an end of the reference has no counterpart on it.
+      if (pass.offsetM <= startOffsetM || pass.offsetM >= endOffsetM) continue;
       const angleDeg = computeAngleDifferenceDeg(bearingDeg, pass.bearingDeg);
       const weight = 2 - pass.distanceM / ROAD_TOLERANCE_M;
       if (angleDeg <= MAX_PARALLEL_ANGLE_DEG) {

@@ -31,17 +31,19 @@ const listNeighborVisits = (network, stop) =>
     id === stop.id ? [] : visits
   );
 
-/** Gives `stop` a record, so that it keeps its id, or renews an anchor that has lost its visit. */
+/** Gives `stop` a record, so that it keeps its id, or moves an anchor that its stop has left. */
 export function pinStop(network, stop, now) {
   const isAnchored = (record) =>
-    stop.visits.some((visit) => measureAnchorDistanceM(record, visit) < 1);
+    stop.visits.some((visit) => measureAnchorDistanceM(record, visit) < Infinity);
   if (stop.records.some(isAnchored)) return [];
   const anchor = createAnchor(stop, listNeighborVisits(network, stop));
   const origin = stop.records.length === 0 && {
     createdAt: now,
     originVisitKey: stop.visits[0].key,
   };
-  return [createEdit(stop.id, (record) => ({ ...record, ...anchor, ...origin }))];
+  // An anchor cannot tell its stop from another that has a visit at the same position.
+  const claims = anchor.clearanceM === 0 && { forcedVisits: forceVisits(stop.visits) };
+  return [createEdit(stop.id, (record) => ({ ...record, ...anchor, ...origin, ...claims }))];
 }
 
 /** `changes` holds any of manualName, manualPosition, code and notes. `stop` must be pinned. */
