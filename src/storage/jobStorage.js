@@ -2,8 +2,7 @@
 import * as v from 'valibot';
 
 import { listKeys, readJsonEntries, writeJsonValue } from './entries.js';
-
-const KEY_PREFIX = 'job:';
+import { KEY_PREFIXES } from './storageKeys.js';
 
 const storedJobSchema = v.object({
   id: v.string(),
@@ -17,7 +16,7 @@ const storedJobSchema = v.object({
 
 /** Returns the readable jobs. The job of an unreadable value starts again without a history. */
 export async function readJobs(keyValueStore) {
-  const keys = await listKeys(keyValueStore, KEY_PREFIX);
+  const keys = await listKeys(keyValueStore, KEY_PREFIXES.job);
   const { entries } = await readJsonEntries(keyValueStore, keys);
   return entries
     .filter(([, job]) => v.is(storedJobSchema, job))
@@ -25,9 +24,12 @@ export async function readJobs(keyValueStore) {
 }
 
 export function writeJob(keyValueStore, { attemptCount, ...job }) {
-  return writeJsonValue(keyValueStore, KEY_PREFIX + job.id, { ...job, attempts: attemptCount });
+  return writeJsonValue(keyValueStore, KEY_PREFIXES.job + job.id, {
+    ...job,
+    attempts: attemptCount,
+  });
 }
 
 export function removeJob(keyValueStore, job) {
-  return keyValueStore.multiRemove([KEY_PREFIX + job.id]);
+  return keyValueStore.multiRemove([KEY_PREFIXES.job + job.id]);
 }

@@ -9,6 +9,10 @@ import { KEY_PREFIXES } from './storageKeys.js';
 import { migrateRecord } from '../../core/sync/migrateRecord.js';
 import { RECORD_TYPES } from '../../core/sync/recordTypes.js';
 
+// On iOS, AsyncStorage keeps all values up to this length in one file, which each write of such a
+// value rewrites. Thousands of shared stops in it would slow every write of a recording.
+const MAX_INLINE_LENGTH = 1024;
+
 const isObject = (value) => typeof value === 'object' && value !== null;
 const objectSchema = v.custom(isObject);
 
@@ -87,7 +91,8 @@ export async function findCorruptKey(keyValueStore, unreadableKeys, record) {
 
 function serializeRecord(record) {
   const { storageKey, ...local } = record.local;
-  return [storageKey, JSON.stringify({ ...record, ...(local.stopLog && { stops: [] }), local })];
+  const text = JSON.stringify({ ...record, ...(local.stopLog && { stops: [] }), local });
+  return [storageKey, record.type === 'ROUTE' ? text : text.padEnd(MAX_INLINE_LENGTH + 1)];
 }
 
 /**

@@ -4,13 +4,13 @@ import { groupBy, range, sortBy } from 'es-toolkit';
 import * as v from 'valibot';
 
 import { listKeys, readEntries, writeEntries } from './entries.js';
+import { KEY_PREFIXES } from './storageKeys.js';
 import { joinTracks, shiftTrack } from '../../core/recording/segmentTracks.js';
 import { decodeTrack, encodeTrack } from '../../core/track/trackCodec.js';
 
-const KEY_PREFIX = 'recording:';
 const WAYPOINTS_PER_CHUNK = 100;
 
-export const getRoutePrefix = (routeId) => `${KEY_PREFIX}${routeId}:`;
+export const getRoutePrefix = (routeId) => `${KEY_PREFIXES.recording}${routeId}:`;
 const getTrackPrefix = (routeId) => `${getRoutePrefix(routeId)}track:`;
 
 /** Stores one live `segment`, rewriting only the chunks that have changed. */
@@ -86,7 +86,7 @@ export async function readRecordedTrack(keyValueStore, { id: routeId, segments }
 
 /** Removes the chunks and stop log pages of every route for which `isObsolete(routeId)` is true. */
 export async function removeRecordings(keyValueStore, isObsolete) {
-  const recordingKeys = await listKeys(keyValueStore, KEY_PREFIX);
+  const recordingKeys = await listKeys(keyValueStore, KEY_PREFIXES.recording);
   const keys = recordingKeys.filter((key) => isObsolete(key.split(':')[1]));
   if (keys.length > 0) await keyValueStore.multiRemove(keys);
 }

@@ -1,4 +1,5 @@
 // Sync state: this installation's device id, and a checkpoint per user id.
+import { isSubset } from 'es-toolkit';
 import * as v from 'valibot';
 
 import { listKeys, readJsonValue, writeJsonValue } from './entries.js';
@@ -33,9 +34,18 @@ export function removeCheckpoint(keyValueStore, userId) {
   return keyValueStore.multiRemove([getCheckpointKey(userId)]);
 }
 
-export async function listCheckpointUserIds(keyValueStore) {
-  const keys = await listKeys(keyValueStore, KEY_PREFIXES.checkpoint);
-  return keys.map((key) => key.slice(KEY_PREFIXES.checkpoint.length));
+/**
+ * Makes every account pull from the start, once for each of `unreadableKeys`: the server may have
+ * that record, and its owner is unknown. Callers must hold the database mutex.
+ */
+export async function rewindCheckpoints(keyValueStore, unreadableKeys) {
+  if (unreadableKeys.length === 0) return;
+  for (const key of await listKeys(keyValueStore, KEY_PREFIXES.checkpoint)) {
+    const userId = key.slice(KEY_PREFIXES.checkpoint.length);
+    const checkpoint = await readCheckpoint(keyValueStore, userId);
+    if (isSubset(checkpoint.unreadableKeys, unreadableKeys)) continue;
+    await updateCheckpoint(keyValueStore, userId, { cursor: 0, unreadableKeys });
+  }
 }
 
 /** Returns the stored device id, storing `createId()` on first use. */

@@ -6,7 +6,12 @@ import { syncActivityAtom } from '../../state/syncAtoms.js';
 import Notice from '../common/Notice.js';
 
 // Retrying does not end these failures; the user has to act.
-const BLOCKING_ERROR_CODES = ['APP_TOO_OLD', 'SERVER_TOO_OLD', 'STORAGE_WRITE_FAILED'];
+const BLOCKING_ERROR_CODES = [
+  'ACCOUNT_FULL',
+  'APP_TOO_OLD',
+  'SERVER_TOO_OLD',
+  'STORAGE_WRITE_FAILED',
+];
 
 /** For Route List: the progress of a long sync, or why sync cannot go on. */
 const SyncProgress = ({ style }) => {
@@ -16,7 +21,7 @@ const SyncProgress = ({ style }) => {
     <Notice
       tone="warning"
       icon="cloud-alert"
-      title="Sync has stopped"
+      title={error.code === 'ACCOUNT_FULL' ? 'Your cloud storage is full' : 'Sync has stopped'}
       message={describeSyncError(error)}
       style={style}
     />

@@ -12,7 +12,7 @@ import { unreadableKeysAtom } from '../../state/atoms.js';
 import { createTrackStorage } from '../../storage/createTrackStorage.js';
 import { FORMAT_VERSION } from '../../storage/formatVersion.js';
 import * as recordStorage from '../../storage/recordStorage.js';
-import { removeCheckpoint } from '../../storage/syncStorage.js';
+import { removeCheckpoint, rewindCheckpoints } from '../../storage/syncStorage.js';
 
 const FIRST_PAGE_SIZE = 10;
 const PAGE_SIZE = 100;
@@ -208,7 +208,9 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
     /** Removes the unreadable records, and with them the tracks that no other record references. */
     removeUnreadableRecords: () =>
       runExclusive(async () => {
-        await keyValueStore.multiRemove(store.get(unreadableKeysAtom));
+        const keys = store.get(unreadableKeysAtom);
+        await rewindCheckpoints(keyValueStore, keys);
+        await keyValueStore.multiRemove(keys);
         store.set(unreadableKeysAtom, []);
       }),
   };

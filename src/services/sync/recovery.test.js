@@ -80,6 +80,12 @@ describe('a truncated record', () => {
     expect(getUnreadableCount(deviceB)).toBe(0);
   });
 
+  test('is restored even if the user removed it first', async () => {
+    await relaunchWithTruncatedRoute(deviceB, routeId);
+    await deviceB.services.database.removeUnreadableRecords();
+    expect((await expectConvergence()).routes).toMatchObject([{ id: routeId }]);
+  });
+
   test('that never synced keeps its track until the user removes it', async () => {
     const { id, rawTrackId, startedAt } = await deviceB.addRoute();
     await relaunchWithTruncatedRoute(deviceB, id);

@@ -6,8 +6,7 @@ import { AppError } from '../../../core/AppError.js';
 import { expiredAccountAtom, storedLinkAtom } from '../../state/accountAtoms.js';
 import { accountAtom } from '../../state/atoms.js';
 import { readJsonValue, writeJsonValue } from '../../storage/entries.js';
-
-const LINK_KEY = 'timetableLink';
+import { STORAGE_KEYS } from '../../storage/storageKeys.js';
 
 // A link survives an expired session, so that signing in again resumes uploads.
 const lastUserIdAtom = atom((get) => (get(accountAtom) ?? get(expiredAccountAtom))?.userId);
@@ -26,7 +25,7 @@ export function createTimetableLink({ store, keyValueStore, clock, callFunction,
     mutex.runExclusive(async () => {
       const link = update(store.get(storedLinkAtom));
       if (isEqual(link, store.get(storedLinkAtom))) return;
-      await writeJsonValue(keyValueStore, LINK_KEY, link);
+      await writeJsonValue(keyValueStore, STORAGE_KEYS.timetableLink, link);
       store.set(storedLinkAtom, link);
     });
 
@@ -43,12 +42,12 @@ export function createTimetableLink({ store, keyValueStore, clock, callFunction,
     if (!link || link.userId === store.get(lastUserIdAtom)) return;
     store.set(storedLinkAtom, null);
     // A failed removal is repeated at the next launch.
-    keyValueStore.multiRemove([LINK_KEY]).catch(noop);
+    keyValueStore.multiRemove([STORAGE_KEYS.timetableLink]).catch(noop);
   }
 
   return {
     async load() {
-      store.set(storedLinkAtom, await readJsonValue(keyValueStore, LINK_KEY));
+      store.set(storedLinkAtom, await readJsonValue(keyValueStore, STORAGE_KEYS.timetableLink));
     },
 
     start() {
