@@ -11,8 +11,6 @@ const DEFAULT_ENTRY = {
   // Whether the record has revisions and syncs.
   isComplete: () => true,
   getTrackIds: () => [],
-  // (record, tracks) => the record with its computed fields.
-  computeFields: identity,
   // (storedRecord, pushedRecord) => the two live records to merge in their place.
   alignVersions: (...records) => records,
   // (record, serverRecord, deviceRecord) => the record with its derived fields.

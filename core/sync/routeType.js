@@ -5,7 +5,6 @@ import { createConflictCopy } from './conflictCopy.js';
 import { rebaseImportedCopy } from './importedCopy.js';
 import { mergeDerivedFields } from './mergeDerivedFields.js';
 import { MAX_STOP_COUNT } from '../limits.js';
-import { computeRouteFields } from '../route/computeRouteFields.js';
 import { routeFieldsSchema } from '../route/routeFields.js';
 import { getTrackIds, getTrimRange, ROUTE_FIELDS } from '../route/routeRecord.js';
 
@@ -44,7 +43,6 @@ export const ROUTE_TYPE = {
   ],
   isComplete: (route) => route.state === 'FINISHED',
   getTrackIds,
-  computeFields: computeRouteFields,
   alignVersions: rebaseImportedCopy,
   mergeDerivedFields,
   createConflictCopy,

@@ -5,8 +5,9 @@ import { createRecordIndex } from './createRecordIndex.js';
 import { createTrackManager } from './createTrackManager.js';
 import { mergeIntoRecord } from './moveRecord.js';
 import { AppError } from '../../../core/AppError.js';
+import { computeRouteFields } from '../../../core/route/computeRouteFields.js';
 import { computeContentHash } from '../../../core/sync/computeContentHash.js';
-import { getRecordTrackIds, getRecordType } from '../../../core/sync/recordTypes.js';
+import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
 import { unreadableKeysAtom } from '../../state/atoms.js';
 import { createTrackStorage } from '../../storage/createTrackStorage.js';
@@ -41,10 +42,10 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
 
   /** Returns `record` with its computed fields, and the `local` fields that describe them. */
   async function computeRecord(record) {
-    if (isTombstone(record)) return record;
+    if (record.type !== 'ROUTE' || isTombstone(record)) return record;
     // With a corrupt track, the record keeps the computed fields that it has.
     const recordTracks = await tracks.loadTracks(record).catch(() => null);
-    const computedRecord = getRecordType(record).computeFields(record, recordTracks);
+    const computedRecord = computeRouteFields(record, recordTracks);
     const local = {
       ...record.local,
       contentHash: record.uploadedContentHash ? computeContentHash(computedRecord) : null,
