@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { submitCredentials, submitLinkCode } from './support/account.js';
-import { chooseFormat, pickFile } from './support/files.js';
+import { chooseFormat, pickFile, pickFiles } from './support/files.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { addStop, fillSetup, getButton, getRouteRow } from './support/recording.js';
 import { getField, getMarkerCenter, openReview, openStopEditor } from './support/review.js';
@@ -10,6 +10,7 @@ import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
 import { createPlanarRoute } from '../dev/testing/createPlanarRoute.js';
 import { getAdminServices } from '../dev/testing/emulators.js';
 import { createGpxText } from '../dev/testing/gpxFiles.js';
+import { createMarkers, createRide, createRideText } from '../dev/testing/gpxRides.js';
 import { PLANAR_RIDES } from '../dev/testing/planarRides.js';
 import { createOperator } from '../dev/testing/timetable.js';
 
@@ -139,8 +140,18 @@ test('the list, export and import screens are accessible', async ({ device }) =>
   await auditScreen(page, 'Could not import');
   const { waypoints } = tracksById[route.rawTrackId];
   const text = createGpxText({ tracks: [{ segments: [waypoints] }], markers: [waypoints[20]] });
-  await pickFile(device, text, { buttonLabel: 'Choose another file' });
+  await pickFile(device, text, { buttonLabel: 'Choose other files' });
   await auditScreen(page, '1 ride found');
+
+  await device.relaunch();
+  const labelledText = createRideText(
+    createMarkers(createRide(), { 10: 'Halt', 60: 'Halt', 120: 'Halt' })
+  );
+  await pickFiles(device, { 'a.gpx': text, 'b.gpx': labelledText.slice(0, -40), 'c.gpx': '' });
+  await auditScreen(page, '2 rides found');
+  await auditDialog(page, 'Halt: A stop', 'What is “Halt”?');
+  await auditDialog(page, 'Edit line Line 54', 'Edit line');
+  await auditDialog(page, /^Edit ride .*2019/, 'Edit ride');
 });
 
 test('a conflict and its comparison are accessible', async ({ device }) => {

@@ -155,20 +155,21 @@ test('another tool’s survey is previewed, completed and imported', async ({ op
   await expect(page.getByText('Started at 09:00')).toBeVisible();
   await getButton(page, 'Earlier time zone').click();
   await page.getByRole('checkbox', { name: 'Photo' }).click();
+  await page.getByRole('radio', { name: 'School' }).click();
   await getButton(page, 'Import').click();
-  await expect(page.getByText('Choose a direction.', { exact: true })).toBeVisible();
+  await expect(page.getByText('Choose AM or PM.', { exact: true })).toBeVisible();
   await expectAccessible(page);
   expect(await device.getRoutes()).toEqual([]);
 
   await getButton(page, 'Back').click();
   await confirmDialog(device, 'Keep editing');
-  await page.getByRole('radio', { name: 'Outbound' }).click();
+  await page.getByRole('radio', { name: 'AM' }).click();
   await getButton(page, 'Import').click();
   await expect(getButton(page, 'Export')).toBeVisible();
   expect(await device.getRoutes()).toMatchObject([
     {
       name: '54 Abobo',
-      direction: 'OUTBOUND',
+      session: 'AM',
       utcOffsetMinutes: 60,
       stops: [{ name: 'Marché', notes: 'full' }, { name: 'Gare Nord' }],
     },
@@ -205,6 +206,6 @@ test('a refused file names its cause, and another can be chosen', async ({ devic
   await pickFile(device, createSurveyText().replace(/<time>.*?<\/time>/g, ''));
   await expect(device.page.getByRole('alert')).toContainText('1 track with no times');
   await expectAccessible(device.page);
-  await pickFile(device, createSurveyText(), { buttonLabel: 'Choose another file' });
+  await pickFile(device, createSurveyText(), { buttonLabel: 'Choose other files' });
   await expect(device.page.getByText('3 of 3 selected')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { noop, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
 
 import { parseGpx } from '../../core/formats/gpx/parseGpx.js';
@@ -6,7 +6,7 @@ import { applyDefaultAccuracy } from '../../core/recording/createFixFilter.js';
 import { browserFiles } from '../standIns/browserFiles.js';
 
 async function readRide(file) {
-  const { tracks } = await parseGpx(await file.readText(), noop);
+  const { tracks } = await parseGpx(file);
   const fixes = tracks
     .flatMap(({ segments }) => segments.flatMap((segment) => segment.fixes))
     .filter((fix) => fix?.fixTimestamp)

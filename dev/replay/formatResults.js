@@ -19,9 +19,9 @@ export function describeReplayError(error) {
 }
 
 /** Returns the JSON output for what replayFile returned. */
-export function createReport({ results, snapDurationMs, stopErrors }) {
+export function createReport({ results, snapDurationMs, stopErrors }, fileWarnings = []) {
   const [{ route, snapStatus, rawTrack, snappedTrack }] = results;
-  const warnings = [...new Set(stopErrors.map(describeReplayError))];
+  const warnings = [...fileWarnings, ...new Set(stopErrors.map(describeReplayError))];
   if (rawTrack.waypoints.length >= MAX_WAYPOINT_COUNT) {
     warnings.push(
       `Recording paused at ${MAX_WAYPOINT_COUNT} points, the most that a route can hold.`

@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { createReport, describeReplayError, exportResults } from './formatResults.js';
+import { previewGpxBatch } from './previewGpxBatch.js';
 import { replayFile } from './replayFile.js';
 import { AppError } from '../../core/AppError.js';
 
@@ -29,19 +30,23 @@ async function runReplay() {
   });
   if (values.help) return console.log(USAGE);
   const format = values.format.toUpperCase();
-  if (filePaths.length === 0 || !['JSON', 'GPX', 'CSV', 'NETWORK'].includes(format))
-    {throw new Error(USAGE);}
+  if (filePaths.length === 0 || !['JSON', 'GPX', 'CSV', 'NETWORK'].includes(format)) {
+    throw new Error(USAGE);
+  }
 
   const options = {
     callRoadFunction: values.roads ? await loadRoadFunctions(values.roads) : null,
     alignsStops: values['align-stops'],
   };
   const results = [];
-  for (const filePath of filePaths) {
+  const gpxPreviews = await previewGpxBatch(filePaths);
+  for (const [index, filePath] of filePaths.entries()) {
+    const gpxPreview = gpxPreviews[index];
     try {
-      const replay = await replayFile(filePath, options);
-      if (format === 'JSON') console.log(JSON.stringify(createReport(replay)));
-      else results.push(...replay.results);
+      const replay = await replayFile(filePath, { ...options, gpxPreview });
+      if (format === 'JSON') {
+        console.log(JSON.stringify(createReport(replay, gpxPreview?.warnings)));
+      } else results.push(...replay.results);
     } catch (error) {
       process.exitCode = 1;
       if (!(error instanceof AppError)) console.error(error);

@@ -4,10 +4,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { createReport, exportResults } from './formatResults.js';
+import { previewGpxBatch } from './previewGpxBatch.js';
 import { replayFile } from './replayFile.js';
 import { createMemoryTileSource } from '../roads/createMemoryTileSource.js';
 import { simulateRide } from '../simulation/simulateRide.js';
 import { createRoadFunctions } from '../testing/createRoadFunctions.js';
+import { createMarkers, createRide, createRideText } from '../testing/gpxRides.js';
 import { createSampleTown } from '../town/createSampleTown.js';
 import { createTownElements } from '../town/createTownElements.js';
 
@@ -84,7 +86,29 @@ test('exports in the local time of the ride, and reads its own GPX back', async 
   const replay = await replayFile(ridePath);
   expect(await exportResults(replay.results, 'CSV')).toContain('2027-01-06 23:42:00');
   const gpxPath = writeInputFile('ride.GPX', await exportResults(replay.results, 'GPX'));
-  const report = createReport(await replayFile(gpxPath));
+  const [gpxPreview] = await previewGpxBatch([gpxPath]);
+  const report = createReport(await replayFile(gpxPath, { gpxPreview }));
   expect(report.waypoints).toEqual(createReport(replay).waypoints);
   expect(report.stops.map(({ name }) => name)).toEqual(['Depot', 'Stop 2']);
+});
+
+test('reads GPX files as one batch, and reports them in argument order', () => {
+  const writeRide = (fileName, positions, startS) => {
+    const points = createRide(positions, startS);
+    return writeInputFile(
+      fileName,
+      createRideText(createMarkers(points, { 60: 'Market' }), points, '')
+    );
+  };
+  const filePaths = [
+    writeRide('54_back.gpx', [1000, 500, 0], 600),
+    path.join(directory, 'absent.gpx'),
+    writeRide('54_out.gpx', [0, 500, 1000], 0),
+  ];
+  const { stdout } = spawnSync(process.execPath, ['dev/replay/index.js', ...filePaths]);
+  expect(JSON.parse(`[${String(stdout).trim().split('\n')}]`)).toMatchObject([
+    { route: { name: '54', direction: 'INBOUND' } },
+    { error: expect.stringContaining('Could not read') },
+    { route: { name: '54', direction: 'OUTBOUND' } },
+  ]);
 });

@@ -1,6 +1,5 @@
 import { attemptAsync } from 'es-toolkit';
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 
 import { parseRide } from './parseRide.js';
 import { playEvents } from './playEvents.js';
@@ -8,16 +7,18 @@ import { AppError } from '../../core/AppError.js';
 import { getSnapStatus } from '../../core/route/getSnapStatus.js';
 import { getJobId, jobsAtom } from '../../src/state/jobAtoms.js';
 import { createTestDevice } from '../testing/createTestDevice.js';
-import { importGpxText } from '../testing/gpxFiles.js';
 
-async function recordRide(device, text, onStopError) {
+async function recordRide(device, filePath, onStopError) {
+  const [readError, text] = await attemptAsync(() => readFile(filePath, 'utf8'));
+  if (readError) throw new AppError('RIDE_UNREADABLE', readError.message);
   const ride = parseRide(text);
   device.device.getTimeZone = () => ({ timeZone: null, utcOffsetMinutes: ride.utcOffsetMinutes });
   return playEvents(device, ride, onStopError);
 }
 
-async function importGpx(device, fileName, bytes) {
-  return (await importGpxText(device, bytes.toString(), { fileName })).map(({ id }) => id);
+async function importGpx({ importer }, gpxPreview) {
+  if (gpxPreview.error) throw gpxPreview.error;
+  return (await importer.importDrafts(gpxPreview)).map(({ id }) => id);
 }
 
 async function runRoadJobs({ network, clock, store }) {
@@ -34,14 +35,14 @@ async function loadResult({ routes, store, database }, routeId) {
 }
 
 /**
- * Passes one ride or GPX file through a new device's services.
+ * Passes one ride file, or the `gpxPreview` of a GPX file, through a new device's services.
  * Returns { results, snapDurationMs, stopErrors }, with a result of
  * { route, snapStatus, rawTrack, snappedTrack } per route. stopErrors are the refused taps.
  */
-export async function replayFile(filePath, { callRoadFunction = null, alignsStops = false } = {}) {
-  const [readError, bytes] = await attemptAsync(() => readFile(filePath));
-  if (readError) throw new AppError('RIDE_UNREADABLE', readError.message);
-
+export async function replayFile(
+  filePath,
+  { callRoadFunction = null, alignsStops = false, gpxPreview = null } = {}
+) {
   let snapDurationMs = null;
   const device = await createTestDevice({
     async callFunction(name, body) {
@@ -54,9 +55,9 @@ export async function replayFile(filePath, { callRoadFunction = null, alignsStop
   await device.settings.updateSettings({ snapEnabled: false });
 
   const stopErrors = [];
-  const routeIds = /\.gpx$/i.test(filePath)
-    ? await importGpx(device, path.basename(filePath), bytes)
-    : [await recordRide(device, bytes.toString(), (error) => stopErrors.push(error))];
+  const routeIds = gpxPreview
+    ? await importGpx(device, gpxPreview)
+    : [await recordRide(device, filePath, (error) => stopErrors.push(error))];
   if (alignsStops) for (const routeId of routeIds) await device.editor.alignStops(routeId);
   if (callRoadFunction) {
     // Naming finishes first, so that it does not count towards snapDurationMs.

@@ -4,7 +4,6 @@ const CHUNK_BYTES = 262144;
 const createPickedFile = (file) => ({
   name: file.name,
   sizeBytes: file.size,
-  readText: () => file.text(),
   async *readChunks() {
     for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
       yield new Uint8Array(await file.slice(offset, offset + CHUNK_BYTES).arrayBuffer());

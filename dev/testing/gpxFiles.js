@@ -3,10 +3,10 @@ import { escapeXml } from '../../core/formats/gpx/xmlText.js';
 
 const formatElement = (name, text) => (text ? `<${name}>${text}</${name}>` : '');
 
-/** `point` has lat and lon, and optionally recordedAt, altitudeM, speedMps, name and desc. */
+/** `point` has lat and lon, and optionally recordedAt, altitudeM, speedMps, name, desc and xml. */
 const formatPoint = (
   tagName,
-  { lat, lon, recordedAt, altitudeM, speedMps, name = '', desc = '' }
+  { lat, lon, recordedAt, altitudeM, speedMps, name = '', desc = '', xml = '' }
 ) =>
   [
     `<${tagName} lat="${lat}" lon="${lon}">`,
@@ -14,6 +14,7 @@ const formatPoint = (
     formatElement('time', recordedAt && new Date(recordedAt).toISOString()),
     formatElement('name', escapeXml(name)),
     formatElement('desc', escapeXml(desc)),
+    xml,
     formatElement('extensions', formatElement('speed', speedMps?.toString())),
     `</${tagName}>`,
   ].join('');
@@ -36,21 +37,22 @@ export const createGpxText = ({ tracks = [], markers = [] }) =>
     '</gpx>\n',
   ].join('\n');
 
-/** Returns `text` as the files adapter's pickFile would. */
-export const createPickedFile = (text, name = 'ride.gpx') => ({
-  name,
-  sizeBytes: Buffer.byteLength(text),
-  readText: async () => text,
-});
-
-/** Imports every track and marker of `text`, as outbound by default. Returns the route records. */
-export async function importGpxText({ importer }, text, { fileName, ...options } = {}) {
-  const { drafts } = await importer.previewFile(createPickedFile(text, fileName), options);
-  for (const { fields } of drafts) {
-    if (fields.serviceType === 'REGULAR') fields.direction ??= 'OUTBOUND';
-  }
-  return importer.importDrafts(drafts, options);
+/** Returns `content`, a text or bytes, as the files adapter's pickFiles would. */
+export function createPickedFile(content, name = 'ride.gpx') {
+  const bytes = new Uint8Array(Buffer.from(content));
+  return { name, sizeBytes: bytes.length, readChunks: () => [bytes] };
 }
+
+/** Returns the preview of one file's `content`, or throws the error for which it is refused. */
+export async function previewGpxText({ importer }, content, { fileName, ...options } = {}) {
+  const preview = await importer.previewFiles([createPickedFile(content, fileName)], options);
+  if (preview.failures.length > 0) throw preview.failures[0].error;
+  return preview;
+}
+
+/** Imports every ride of `content` as the preview proposes it. Returns the route records. */
+export const importGpxText = async (services, content, options) =>
+  services.importer.importDrafts(await previewGpxText(services, content, options), options);
 
 /** Functions that rewrite a GPX text as another tool would save the same document. */
 export const GPX_VARIANTS = {

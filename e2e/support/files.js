@@ -21,14 +21,19 @@ export async function shareFile({ page }) {
   return { fileName: download.suggestedFilename(), content };
 }
 
-/** Taps the button that opens the file picker, and picks a file that holds `text`. */
-export async function pickFile(
-  { page },
-  text,
-  { name = 'ride.gpx', buttonLabel = 'Import GPX' } = {}
-) {
+/** Taps the button that opens the file picker, and picks a file per entry of `contentsByName`. */
+export async function pickFiles({ page }, contentsByName, buttonLabel = 'Import GPX') {
   const chooserEvent = page.waitForEvent('filechooser');
   await getButton(page, buttonLabel).click();
   const chooser = await chooserEvent;
-  await chooser.setFiles({ name, mimeType: 'application/gpx+xml', buffer: Buffer.from(text) });
+  await chooser.setFiles(
+    Object.entries(contentsByName).map(([name, content]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    }))
+  );
 }
+
+export const pickFile = (device, content, { name = 'ride.gpx', buttonLabel } = {}) =>
+  pickFiles(device, { [name]: content }, buttonLabel);

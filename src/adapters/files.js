@@ -14,7 +14,7 @@ function createPickedFile({ uri, name }) {
       handle.close();
     }
   }
-  return { name, sizeBytes: file.size, readChunks, readText: () => file.text() };
+  return { name, sizeBytes: file.size, readChunks };
 }
 
 export const files = {

@@ -7,12 +7,20 @@ import { RESOLUTIONS } from '../../core/route/routeFields.js';
 
 const createFlagSchema = (defaultValue) => v.fallback(v.boolean(), defaultValue);
 
+const importLabelSchema = v.object({
+  key: v.string(),
+  meaning: v.picklist(['STOP', 'NAME', 'NOTE', 'NOT_STOP']),
+  isOnlyAtStops: v.optional(v.boolean()),
+  isChosen: v.optional(v.boolean()),
+});
+
 const createSettingsSchema = ({ usesMiles }) =>
   v.looseObject({
     defaultResolution: v.fallback(v.picklist(RESOLUTIONS), 'MEDIUM'),
     units: v.fallback(v.picklist(['KM', 'MI']), usesMiles ? 'MI' : 'KM'),
     snapEnabled: createFlagSchema(true),
     cloudSync: createFlagSchema(false),
+    importLabels: v.fallback(v.optional(v.array(importLabelSchema)), undefined),
     safetyAccepted: createFlagSchema(false),
     usesDecimalComma: createFlagSchema(false),
     optionalAccessRequested: createFlagSchema(false),

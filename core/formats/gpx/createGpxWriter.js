@@ -69,6 +69,7 @@ function formatStop(stop, route) {
       alightingCount: stop.alightingCount,
       accuracyM: stop.accuracyM,
       positionSource: stop.positionSource,
+      captureSource: stop.captureSource,
       nameSource: stop.nameSource,
       isNameNumbered: stop.nameSource === 'GEOCODED' && stop.name !== stop.geocodedName ? 1 : null,
     }
@@ -102,6 +103,9 @@ function formatTrackFields({ route, isSnapped }) {
       utcOffsetMinutes: route.utcOffsetMinutes,
       segments: route.segments
         .map(({ startedAt, endedAt }) => `${formatBoundary(startedAt)}/${formatBoundary(endedAt)}`)
+        .join(' '),
+      interruptedSegments: route.segments
+        .flatMap(({ isInterrupted }, index) => (isInterrupted ? [index] : []))
         .join(' '),
     }
   );

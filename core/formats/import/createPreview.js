@@ -1,121 +1,107 @@
-import { pick } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
-import { addMarkerStops } from './addMarkerStops.js';
-import { convertTrack } from './convertTrack.js';
-import { pickValidRouteFields } from './pickValidFields.js';
-import { restoreTrack } from './restoreTrack.js';
+import { createOmissionCounter } from './describeOmissions.js';
+import { proposeLines } from './lines/proposeLines.js';
+import { listGpxFiles } from './listGpxFiles.js';
+import { markDuplicates } from './markDuplicates.js';
+import { readDrafts } from './readDrafts.js';
+import { listStops } from './stops/listStops.js';
+import { proposeLabels } from './stops/proposeLabels.js';
 import { AppError } from '../../AppError.js';
-import { MAX_ROUTE_NAME_LENGTH } from '../../limits.js';
-import { computeRouteFields } from '../../route/computeRouteFields.js';
-import { createRoute, SERVICE_FIELDS } from '../../route/routeRecord.js';
-import { collapseWhitespace, truncateText } from '../../text/plainText.js';
-import { parseGpx } from '../gpx/parseGpx.js';
-import { parseDecimal } from '../gpx/parseValues.js';
+import { MAX_STOP_COUNT } from '../../limits.js';
 import { forEachItem, scaleProgress } from '../progress.js';
-import { selectTimeZone } from '../timeZones.js';
 
-const PARSED_FRACTION = 0.7;
-const CONVERTED_FRACTION = 0.95;
-const REPLACEMENT_CHARACTER = '\uFFFD';
-// OSMTracker gives every track one fixed name, and puts the user's name in the file name.
-const DEFAULT_TRACK_NAME_PATTERN = /OSMTracker|^untitled$/i;
-const TIMESTAMP_PATTERN = /\d{4}([ -]\d\d){2}(([ T-]\d\d){3})?/;
+export const MAX_RIDE_COUNT = 2500;
+const READ_FRACTION = 0.92;
+const COMPARED_FRACTION = 0.94;
+const PROPOSED_FRACTION = 0.99;
 
-/** Returns the words of `fileName` without its timestamp, so that runs of one route share a name. */
-function convertFileName(fileName) {
-  const stem = fileName.replace(/\.\w+$/, '').replace(/_/g, ' ');
-  return stem.replace(TIMESTAMP_PATTERN, ' ').trim() || stem;
-}
+/** Returns, per GPX file, its { fileName, pickedFileIndex } with readDrafts' result or an `error`. */
+async function readFiles(pickedFiles, { onProgress, ...options }) {
+  const results = [];
+  let pickedFileIndex = 0;
+  let rideCount = 0;
+  const addResult = (file, result) =>
+    results.push({ ...result, fileName: file.name, pickedFileIndex });
+  const recordFailure = (file, promise) =>
+    promise.catch((error) => {
+      if (!(error instanceof AppError) || error.code === 'CANCELLED') throw error;
+      addResult(file, { error });
+    });
 
-function selectName({ fields: { name = '' }, extensions }, fallbackName) {
-  if (extensions.routeId) return name;
-  const isDescriptive = name.trim() && !DEFAULT_TRACK_NAME_PATTERN.test(name);
-  return collapseWhitespace(isDescriptive ? name : fallbackName);
-}
-
-function createFields(gpxTrack, fallbackName) {
-  const {
-    serviceType = 'REGULAR',
-    direction = null,
-    session = null,
-  } = pickValidRouteFields(pick(gpxTrack.extensions, SERVICE_FIELDS));
-  return {
-    name: truncateText(selectName(gpxTrack, fallbackName), MAX_ROUTE_NAME_LENGTH),
-    serviceType,
-    direction: serviceType === 'REGULAR' ? direction : null,
-    session: serviceType === 'SCHOOL' ? session : null,
-  };
-}
-
-function createDraft(gpxTrack, { routeFields, tracks }, { fallbackName, resolution, getTimeZone }) {
-  const { routeId = null, timeZone, utcOffsetMinutes } = gpxTrack.extensions;
-  const { startedAt } = routeFields.segments[0];
-  const exportedZone = pickValidRouteFields({
-    timeZone,
-    utcOffsetMinutes: parseDecimal(utcOffsetMinutes),
-  });
-  const route = createRoute({
-    state: 'FINISHED',
-    resolution,
-    startedAt,
-    finishedAt: routeFields.segments.at(-1).endedAt,
-    ...selectTimeZone(
-      exportedZone.utcOffsetMinutes ?? gpxTrack.utcOffsetMinutes,
-      getTimeZone(startedAt)
-    ),
-    ...exportedZone,
-    ...routeFields,
-  });
-  return {
-    sourceRouteId: routeId,
-    fields: createFields(gpxTrack, fallbackName),
-    route: computeRouteFields(route, tracks),
-    tracks,
-  };
+  async function readGpxFile(file, onFileProgress) {
+    if (rideCount >= MAX_RIDE_COUNT) {
+      throw new AppError('TOO_MANY_RIDES', `rideCount has reached ${MAX_RIDE_COUNT}`);
+    }
+    const result = await readDrafts(file, { ...options, onProgress: onFileProgress });
+    rideCount += result.drafts.length;
+    addResult(file, result);
+  }
+  async function readPickedFile(pickedFile, onPickedProgress) {
+    await forEachItem(
+      (await recordFailure(pickedFile, listGpxFiles(pickedFile))) ?? [],
+      (file, onFileProgress) => recordFailure(file, readGpxFile(file, onFileProgress)),
+      onPickedProgress
+    );
+    pickedFileIndex++;
+  }
+  await forEachItem(pickedFiles, readPickedFile, onProgress);
+  return results;
 }
 
 /**
- * Reads the GPX `text` and returns { drafts, omissionCounts }: a draft per usable track, and the
- * number of dropped items by reason. Throws an AppError that names the cause if no track is usable.
- * Draft: { sourceRouteId, fields, route, tracks, stops, markerCount, selectedStopIds }.
+ * Reads `pickedFiles`, GPX or zip, and returns { drafts, labels, omissionCounts, fileNames,
+ * truncatedFileNames, failures }. A failure is the { fileName, error } of a file with no ride.
+ * `routes`, `knownLines` and `storedLabels` are what the device already has.
+ * Draft: { id, fileName, pickedFileIndex, sourceRouteId, fields, route, encodedTracks,
+ * exportedStops, tapGroups, markerCount, excludedStopIds, duplicateOf, isSelected }, oldest first.
  */
-export async function createPreview(text, { fileName, resolution, getTimeZone, onProgress }) {
-  const gpx = await parseGpx(text, scaleProgress(onProgress, 0, PARSED_FRACTION));
-  const fallbackName = gpx.name?.trim() || convertFileName(fileName);
-  const omissionCounts = {};
-  const countOmission = (reason, count) => {
-    if (count > 0) omissionCounts[reason] = (omissionCounts[reason] ?? 0) + count;
-  };
+export async function createPreview(pickedFiles, options) {
+  const { routes, knownLines, storedLabels, loadRawTrack, onProgress } = options;
+  const results = await readFiles(pickedFiles, {
+    ...options,
+    onProgress: scaleProgress(onProgress, 0, READ_FRACTION),
+  });
+  const files = results.filter(({ error }) => !error);
+  const { omissionCounts, countOmission } = createOmissionCounter();
+  for (const file of files) {
+    for (const entry of Object.entries(file.omissionCounts)) countOmission(...entry);
+  }
+
+  const markedDrafts = await markDuplicates(
+    sortBy(
+      files.flatMap(({ drafts, pickedFileIndex }) =>
+        drafts.map((draft) => ({ ...draft, pickedFileIndex }))
+      ),
+      [({ route }) => route.startedAt]
+    ),
+    routes,
+    { loadRawTrack, onProgress: scaleProgress(onProgress, READ_FRACTION, COMPARED_FRACTION) }
+  );
+  const labels = proposeLabels(
+    markedDrafts.filter(({ tapGroups }) => tapGroups.length > 0),
+    storedLabels
+  );
+  const namedDrafts = await proposeLines(markedDrafts, {
+    knownLines,
+    labels,
+    onProgress: scaleProgress(onProgress, COMPARED_FRACTION, PROPOSED_FRACTION),
+  });
 
   const drafts = [];
-  async function addDraft(gpxTrack, onTrackProgress) {
-    const result =
-      restoreTrack(gpxTrack, gpx.recordingsByRouteId.get(gpxTrack.extensions.routeId)) ??
-      (await convertTrack(gpxTrack, { resolution, countOmission, onProgress: onTrackProgress }));
-    if (result) {
-      drafts.push(createDraft(gpxTrack, result, { fallbackName, resolution, getTimeZone }));
-    }
+  function addDraft(draft) {
+    const stops = listStops(draft, labels, () => countOmission('NOTES_TRUNCATED', 1));
+    const excludedStopIds = stops.slice(MAX_STOP_COUNT).map(({ id }) => id);
+    countOmission('STOP_OVER_LIMIT', excludedStopIds.length);
+    drafts.push({ ...draft, id: drafts.length, excludedStopIds, isSelected: !draft.duplicateOf });
   }
-  await forEachItem(
-    gpx.tracks,
-    addDraft,
-    scaleProgress(onProgress, PARSED_FRACTION, CONVERTED_FRACTION)
-  );
-  if (drafts.length === 0) {
-    throw new AppError('NO_USABLE_TRACK', `None of the ${gpx.tracks.length} tracks is usable`, {
-      omissionCounts,
-      markerCount: gpx.markers.length,
-      plannedRouteCount: gpx.plannedRouteCount,
-    });
-  }
-
-  countOmission('CHARACTER_UNDECODABLE', text.split(REPLACEMENT_CHARACTER).length - 1);
-  countOmission('PLANNED_ROUTE', gpx.plannedRouteCount);
+  await forEachItem(namedDrafts, addDraft, scaleProgress(onProgress, PROPOSED_FRACTION, 1));
   return {
-    drafts: await addMarkerStops(drafts, gpx.markers, {
-      countOmission,
-      onProgress: scaleProgress(onProgress, CONVERTED_FRACTION, 1),
-    }),
+    drafts,
+    labels,
     omissionCounts,
+    fileNames: files.map(({ fileName }) => fileName),
+    truncatedFileNames: files.filter((file) => file.isTruncated).map(({ fileName }) => fileName),
+    failures: results.filter(({ error }) => error),
   };
 }

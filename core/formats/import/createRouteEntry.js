@@ -1,14 +1,15 @@
+import { partition, sortBy } from 'es-toolkit';
+
+import { decodeDraftTracks } from './createDraft.js';
+import { listIncludedStops } from './stops/listStops.js';
 import { AppError } from '../../AppError.js';
 import { MAX_STOP_COUNT } from '../../limits.js';
+import { assignDwells } from '../../route/assignDwells.js';
 import { validateRouteFields } from '../../route/routeFields.js';
-
-function getSelectedStops({ stops, selectedStopIds }) {
-  const stopIds = new Set(selectedStopIds);
-  return stops.filter(({ id }) => stopIds.has(id));
-}
+import { deriveImportedStopIds } from '../../sync/importedCopy.js';
 
 /** Returns the times of `route`, extended to the stops marked before or after its track. */
-export function extendTimeRange(route, stops) {
+function extendTimeRange(route, stops) {
   const startedAt = Math.min(route.startedAt, stops[0]?.passingTime ?? Infinity);
   const finishedAt = Math.max(route.finishedAt, stops.at(-1)?.passingTime ?? -Infinity);
   const segments = route.segments.map((segment) => ({ ...segment }));
@@ -17,8 +18,22 @@ export function extendTimeRange(route, stops) {
   return { startedAt, finishedAt, segments };
 }
 
-/** Returns `draft` as a { route, tracksById } entry. All ids are new, so no route is replaced. */
-export function createRouteEntry(draft, createId) {
+function createStops(draft, labels, rawTrack) {
+  const stops = listIncludedStops(draft, labels);
+  if (stops.length > MAX_STOP_COUNT) {
+    throw new AppError('TOO_MANY_STOPS', `Stop count ${stops.length} exceeds ${MAX_STOP_COUNT}`, {
+      routeName: draft.fields.name,
+    });
+  }
+  const [tappedStops, exportedStops] = partition(stops, ({ id }) => id in draft.tapGroups);
+  return sortBy([...exportedStops, ...assignDwells(tappedStops, rawTrack)], ['passingTime']);
+}
+
+/**
+ * Returns `draft` as an entry for addRoutes. An exported route keeps its id unless that is one of
+ * `usedRouteIds`, so that sync and uploads know it as the same route.
+ */
+export function createRouteEntry(draft, { labels, usedRouteIds, createId }) {
   const { values, errors } = validateRouteFields(draft.fields);
   if (!values) {
     throw new AppError('ROUTE_FIELDS_INVALID', `Invalid fields: ${Object.keys(errors)}`, {
@@ -26,21 +41,23 @@ export function createRouteEntry(draft, createId) {
       errors,
     });
   }
-  const stops = getSelectedStops(draft).map((stop) => ({ ...stop, id: createId() }));
-  if (stops.length > MAX_STOP_COUNT) {
-    throw new AppError('TOO_MANY_STOPS', `Stop count ${stops.length} exceeds ${MAX_STOP_COUNT}`);
-  }
-  const { rawTrack, snappedTrack } = draft.tracks;
+  const { rawTrack, snappedTrack } = decodeDraftTracks(draft);
+  const isImportedCopy = draft.sourceRouteId !== null && !usedRouteIds.has(draft.sourceRouteId);
+  const id = isImportedCopy ? draft.sourceRouteId : createId();
+  const stops = createStops(draft, labels, rawTrack);
+  const stopIds = isImportedCopy
+    ? deriveImportedStopIds({ id, stops })
+    : stops.map(() => createId());
   const route = {
     ...draft.route,
     ...values,
     ...(draft.sourceRouteId === null && extendTimeRange(draft.route, stops)),
-    id: createId(),
+    id,
     rawTrackId: createId(),
     snappedTrackId: snappedTrack && createId(),
-    stops,
+    stops: stops.map((stop, index) => ({ ...stop, id: stopIds[index] })),
   };
   const tracksById = { [route.rawTrackId]: rawTrack };
   if (snappedTrack) tracksById[route.snappedTrackId] = snappedTrack;
-  return { route, tracksById };
+  return { route, tracksById, isImportedCopy };
 }

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import FailureList from './components/FailureList.js';
 import ImportPreview from './components/ImportPreview.js';
 import { describeFileError } from '../../../core/formats/describeFileError.js';
 import EmptyState from '../common/EmptyState.js';
-import Notice from '../common/Notice.js';
 import Page from '../common/Page.js';
 import ProgressButton from '../common/ProgressButton.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
@@ -12,41 +12,42 @@ import { useServices } from '../hooks/useServices.js';
 
 const ImportScreen = () => {
   const { files, importer } = useServices();
-  const [fileName, setFileName] = useState(null);
+  const [progressLabel, setProgressLabel] = useState('');
   const [preview, setPreview] = useState(null);
-  const read = useProgressAction(async (onProgress, file) => {
-    setFileName(file.name);
-    setPreview({ ...(await importer.previewFile(file, { onProgress })), fileName: file.name });
+  const read = useProgressAction(async (onProgress, pickedFiles) => {
+    const { length } = pickedFiles;
+    setProgressLabel(`Reading ${length > 1 ? `${length} files` : pickedFiles[0].name}`);
+    setPreview(null);
+    setPreview(await importer.previewFiles(pickedFiles, { onProgress }));
   });
   const pick = useAsyncAction(async () => {
-    const [file] = await files.pickFiles();
-    if (file) await read.run(file);
+    const pickedFiles = await files.pickFiles({ isMultiple: true });
+    if (pickedFiles.length > 0) await read.run(pickedFiles);
   });
   const openPicker = useEffectEvent(pick.run);
   useEffect(() => {
     openPicker();
   }, []);
 
-  if (preview) return <ImportPreview preview={preview} />;
+  if (preview?.drafts.length > 0) return <ImportPreview preview={preview} />;
   return (
     <Page
       title="Import GPX"
       footer={
         <ProgressButton
-          label={read.error ? 'Choose another file' : 'Choose a file'}
+          cancellable
+          label={preview ? 'Choose other files' : 'Choose files'}
           icon="folder-open-outline"
           action={read}
-          progressLabel={`Reading ${fileName}`}
-          errorMessage={pick.error && describeFileError(pick.error)}
+          progressLabel={progressLabel}
+          errorMessage={(pick.error ?? read.error) && describeFileError(pick.error ?? read.error)}
           onPress={pick.run}
         />
       }>
-      {read.error && (
-        <Notice title={`Could not import ${fileName}`} message={describeFileError(read.error)} />
-      )}
+      {preview && <FailureList failures={preview.failures} />}
       <EmptyState
         icon="tray-arrow-down"
-        message="Choose a GPX file: a Stoptrace backup, a colleague’s run or a ride recorded with another app. You see what it holds before anything is saved."
+        message="Choose GPX files, or a zip of them: a colleague’s runs, or a whole survey recorded with another app. You see what they hold before anything is saved."
       />
     </Page>
   );

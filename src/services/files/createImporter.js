@@ -1,50 +1,65 @@
-import { attemptAsync, noop } from 'es-toolkit';
+import { noop, pick, uniqBy } from 'es-toolkit';
 
-import { AppError } from '../../../core/AppError.js';
 import { createPreview } from '../../../core/formats/import/createPreview.js';
 import { createRouteEntry } from '../../../core/formats/import/createRouteEntry.js';
-import { markDuplicates } from '../../../core/formats/import/markDuplicates.js';
-import { MAX_IMPORT_BYTES } from '../../../core/limits.js';
-import { settingsAtom } from '../../state/atoms.js';
+import { recordsAtom, settingsAtom } from '../../state/atoms.js';
 import { routesAtom } from '../../state/selectors.js';
 
-function checkSize(size) {
-  if (size > MAX_IMPORT_BYTES) {
-    throw new AppError('FILE_TOO_LARGE', `File size ${size} exceeds ${MAX_IMPORT_BYTES}`);
+const MAX_STORED_LABEL_COUNT = 300;
+const MAX_STORED_KEY_LENGTH = 100;
+
+export function createImporter({
+  store,
+  database,
+  routes,
+  transitNetwork,
+  settings,
+  device,
+  createId,
+}) {
+  const getStoredLabels = () => store.get(settingsAtom).importLabels ?? [];
+
+  /** A label that was merely taken for a name is not stored: that is the default. */
+  async function storeLabels(labels) {
+    const newLabels = labels
+      .filter(({ meaning, isChosen }) => isChosen || meaning !== 'NAME')
+      .filter(({ key }) => key.length <= MAX_STORED_KEY_LENGTH)
+      .map((label) => pick(label, ['key', 'meaning', 'isOnlyAtStops', 'isChosen']));
+    if (newLabels.length === 0) return;
+    const allLabels = uniqBy([...newLabels, ...getStoredLabels()], ({ key }) => key);
+    await settings.updateSettings({ importLabels: allLabels.slice(0, MAX_STORED_LABEL_COUNT) });
   }
-}
 
-async function readText(file) {
-  checkSize(file.sizeBytes);
-  const [error, text] = await attemptAsync(() => file.readText());
-  if (error) throw new AppError('FILE_UNREADABLE', `Reading ${file.name} failed: ${error.message}`);
-  // Some document providers report no size.
-  checkSize(text.length);
-  return text;
-}
+  async function* generateEntries(drafts, labels, onProgress) {
+    const usedRouteIds = new Set(store.get(recordsAtom).map(({ id }) => id));
+    for (const [index, draft] of drafts.entries()) {
+      await onProgress(index / drafts.length);
+      const entry = createRouteEntry(draft, { labels, usedRouteIds, createId });
+      usedRouteIds.add(entry.route.id);
+      yield entry;
+    }
+  }
 
-export function createImporter({ store, routes, device, createId }) {
   return {
-    /**
-     * Returns createPreview's result for a picked `file`, and stores nothing. A draft whose ride is
-     * already on this device has `isDuplicate` set.
-     */
-    async previewFile(file, { onProgress = noop } = {}) {
-      await onProgress(0);
-      const preview = await createPreview(await readText(file), {
-        fileName: file.name,
+    /** Returns createPreview's result for the picked `files`, and stores nothing. */
+    previewFiles: async (files, { onProgress = noop } = {}) =>
+      createPreview(files, {
         resolution: store.get(settingsAtom).defaultResolution,
         getTimeZone: device.getTimeZone,
+        routes: store.get(routesAtom),
+        knownLines: [...(await transitNetwork.getNetwork()).linesById.values()],
+        storedLabels: getStoredLabels(),
+        loadRawTrack: async (route) => (await database.loadTracks(route).catch(noop))?.rawTrack,
         onProgress,
-      });
-      return { ...preview, drafts: markDuplicates(preview.drafts, store.get(routesAtom)) };
-    },
+      }),
 
-    /** Stores a finished route for each of `drafts`, or none. Returns the records. */
-    importDrafts: async (drafts, { onProgress } = {}) =>
-      routes.addRoutes(
-        drafts.map((draft) => createRouteEntry(draft, createId)),
-        onProgress
-      ),
+    /**
+     * Stores a finished route for each of `drafts`, or none, and remembers the meanings of `labels`.
+     * Returns the records. A kill leaves whole routes, which a new preview marks as stored.
+     */
+    async importDrafts({ drafts, labels }, { onProgress = noop } = {}) {
+      await storeLabels(labels);
+      return routes.addRoutes(generateEntries(drafts, labels, onProgress));
+    },
   };
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { AppError } from '../../../core/AppError.js';
+import { createImportRevision } from '../../../core/sync/importedCopy.js';
 import { getDeviceName } from '../../../core/sync/protocol.js';
 import { LIVE_RECORD_SCHEMAS, omitLocalFields } from '../../../core/sync/recordSchema.js';
 import { getRecordTrackIds, RECORD_TYPES } from '../../../core/sync/recordTypes.js';
@@ -46,10 +47,13 @@ export function createRecordService({ store, database, clock, createId, device }
   });
 
   /** Returns `content`, such as a result of createRoute, as a record that is ready to store. */
-  const createRecord = (content) => ({
-    ...startHistory(content, createRevision()),
-    local: createLocalFields(),
-  });
+  function createRecord(content, { isImportedCopy = false } = {}) {
+    const revision = createRevision();
+    return {
+      ...startHistory(content, isImportedCopy ? createImportRevision(revision, content) : revision),
+      local: { ...createLocalFields(), ...(isImportedCopy && { isRestored: true }) },
+    };
+  }
 
   const applyAddition = ({ content, record }) =>
     content ? createRecord(content) : { ...record, local: createLocalFields() };

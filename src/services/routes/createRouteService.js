@@ -10,17 +10,17 @@ export function createRouteService({ database, records }) {
     getRoute,
 
     /**
-     * Stores every { route, tracksById } of `entries`, or none, and returns the stored records.
-     * `onProgress(fraction)` is awaited before each entry; if it rejects, nothing is kept.
+     * Stores every { route, tracksById, isImportedCopy } of `entries`, or none, and returns the stored
+     * records. `entries` may be an async iterable; if it rejects, nothing is kept.
      */
-    addRoutes: (entries, onProgress) =>
+    addRoutes: (entries) =>
       database.runExclusive(async (transaction) => {
         const addedRoutes = [];
         try {
-          for await (const { route, tracksById } of entries) {
-            await onProgress?.(addedRoutes.length / entries.length);
+          for await (const { route, tracksById, isImportedCopy } of entries) {
             await writeTracks(transaction, tracksById);
-            addedRoutes.push(await transaction.writeRecord(records.createRecord(route)));
+            const record = records.createRecord(route, { isImportedCopy });
+            addedRoutes.push(await transaction.writeRecord(record));
           }
         } catch (error) {
           for (const route of addedRoutes) await transaction.removeRecord(route);

@@ -54,13 +54,13 @@ test('a deleted route cannot be updated', async () => {
   });
 });
 
-test('addRoutes reports progress, and keeps nothing if it is cancelled', async () => {
+test('addRoutes keeps nothing if its entries reject', async () => {
   const { keyValueStore, routes } = device.services;
   const expectedEntries = new Map(keyValueStore.entries);
-  const onProgress = jest.fn().mockResolvedValueOnce().mockRejectedValue(new Error('Cancelled'));
-  await expect(
-    routes.addRoutes([createFinishedRoute(), createFinishedRoute()], onProgress)
-  ).rejects.toThrow('Cancelled');
-  expect(onProgress.mock.calls).toEqual([[0], [0.5]]);
+  async function* generateEntries() {
+    yield createFinishedRoute();
+    throw new Error('Cancelled');
+  }
+  await expect(routes.addRoutes(generateEntries())).rejects.toThrow('Cancelled');
   expect(keyValueStore.entries).toEqual(expectedEntries);
 });

@@ -3,20 +3,26 @@ import { validateRouteFields } from '../../../../core/route/routeFields.js';
 import RouteFieldsForm from '../../common/RouteFieldsForm.js';
 import TimeZoneChoice from '../../common/TimeZoneChoice.js';
 
-const DraftEditor = ({ draft, showsErrors, onChange }) => (
+/** Edits one ride. `onChange` receives the whole draft. `children` stand above the stops. */
+const DraftEditor = ({ draft, labels, showsErrors, onChange, children }) => (
   <>
     <RouteFieldsForm
       fields={draft.fields}
       errors={showsErrors ? validateRouteFields(draft.fields).errors : {}}
-      onChange={(fields) => onChange({ fields })}
+      onChange={(fields) => onChange({ ...draft, fields })}
     />
     {draft.sourceRouteId === null && (
       <TimeZoneChoice
         route={draft.route}
-        onChange={(zone) => onChange({ route: { ...draft.route, ...zone } })}
+        onChange={(zone) => onChange({ ...draft, route: { ...draft.route, ...zone } })}
       />
     )}
-    <StopChoice draft={draft} onChange={(selectedStopIds) => onChange({ selectedStopIds })} />
+    {children}
+    <StopChoice
+      draft={draft}
+      labels={labels}
+      onChange={(excludedStopIds) => onChange({ ...draft, excludedStopIds })}
+    />
   </>
 );
 

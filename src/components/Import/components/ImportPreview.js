@@ -1,45 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 
-import DraftItem from './DraftItem.js';
+import BatchPreview from './BatchPreview.js';
+import DraftEditor from './DraftEditor.js';
+import LabelList from './LabelList.js';
 import PreviewHeader from './PreviewHeader.js';
+import RideSummaryRow from './RideSummaryRow.js';
 import { describeFileError } from '../../../../core/formats/describeFileError.js';
 import { validateRouteFields } from '../../../../core/route/routeFields.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
+import Notice from '../../common/Notice.js';
 import Page from '../../common/Page.js';
-import PagedList from '../../common/PagedList.js';
 import ProgressButton from '../../common/ProgressButton.js';
 import UnsavedChangesGuard from '../../common/UnsavedChangesGuard.js';
 import { useProgressAction } from '../../hooks/useProgressAction.js';
 import { useServices } from '../../hooks/useServices.js';
 
-const isIncomplete = ({ isSelected, fields }) => isSelected && !validateRouteFields(fields).values;
-
 const ImportPreview = ({ preview }) => {
   const navigation = useNavigation();
   const { importer, snackbar } = useServices();
-  const isOnly = preview.drafts.length === 1;
-  const [initialDrafts] = useState(() =>
-    preview.drafts.map((draft) => ({ ...draft, isSelected: isOnly || !draft.isDuplicate }))
-  );
-  const [drafts, setDrafts] = useState(initialDrafts);
-  const [expandedIndex, setExpandedIndex] = useState(-1);
+  const [drafts, setDrafts] = useState(preview.drafts);
+  const [labels, setLabels] = useState(preview.labels);
   const [importedRoutes, setImportedRoutes] = useState(null);
-  const selectedDrafts = drafts.filter((draft) => draft.isSelected);
+  const onlyDraft = drafts.length === 1 ? drafts[0] : null;
+  const selectedDrafts = onlyDraft ? drafts : drafts.filter((draft) => draft.isSelected);
 
-  const updateDraft = useCallback(
-    (draftIndex, changes) =>
-      setDrafts((current) =>
-        current.map((draft, index) => (index === draftIndex ? { ...draft, ...changes } : draft))
-      ),
-    []
+  const replaceDrafts = useCallback((newDrafts) => {
+    const draftsById = new Map(newDrafts.map((draft) => [draft.id, draft]));
+    setDrafts((current) => current.map((draft) => draftsById.get(draft.id) ?? draft));
+  }, []);
+  const save = useProgressAction(async (onProgress) =>
+    setImportedRoutes(
+      await importer.importDrafts({ drafts: selectedDrafts, labels }, { onProgress })
+    )
   );
-  const save = useProgressAction(async (onProgress) => {
-    setExpandedIndex(drafts.findIndex(isIncomplete));
-    setImportedRoutes(await importer.importDrafts(selectedDrafts, { onProgress }));
-  });
+  // In a batch, the dialogs accept only valid fields.
   const hasFieldErrors = save.error?.code === 'ROUTE_FIELDS_INVALID';
-  const isErrorResolved = hasFieldErrors && !isIncomplete(drafts[expandedIndex] ?? {});
+  const isErrorResolved = hasFieldErrors && validateRouteFields(drafts[0].fields).values;
 
   useEffect(() => {
     if (!importedRoutes) return;
@@ -48,24 +45,15 @@ const ImportPreview = ({ preview }) => {
     else navigation.replace('RouteReview', { routeId: importedRoutes[0].id });
   }, [importedRoutes, navigation, snackbar]);
 
-  const renderDraft = (draft, index) => (
-    <DraftItem
-      key={index}
-      draft={draft}
-      index={index}
-      isOnly={isOnly}
-      isExpanded={index === expandedIndex}
-      showsErrors={hasFieldErrors}
-      onChange={updateDraft}
-      onExpand={setExpandedIndex}
-    />
-  );
+  const labelList = <LabelList labels={labels} onChange={setLabels} />;
+  const hasChanges = drafts !== preview.drafts || labels !== preview.labels;
   return (
     <Page
       title="Import GPX"
       footer={
         <ProgressButton
-          label={selectedDrafts.length > 1 ? `Import ${selectedDrafts.length} routes` : 'Import'}
+          cancellable
+          label={onlyDraft ? 'Import' : `Import ${formatCount(selectedDrafts.length, 'route')}`}
           icon="tray-arrow-down"
           disabled={selectedDrafts.length === 0}
           action={save}
@@ -73,13 +61,36 @@ const ImportPreview = ({ preview }) => {
           errorMessage={save.error && !isErrorResolved && describeFileError(save.error)}
         />
       }>
-      <PreviewHeader
-        preview={preview}
-        isAllSelected={selectedDrafts.length === drafts.length}
-        onSelectAll={(isSelected) => setDrafts(drafts.map((draft) => ({ ...draft, isSelected })))}
-      />
-      <PagedList items={drafts} requiredIndex={expandedIndex} renderItem={renderDraft} />
-      <UnsavedChangesGuard hasChanges={drafts !== initialDrafts && !importedRoutes} />
+      <PreviewHeader preview={preview}>
+        {onlyDraft && <RideSummaryRow draft={onlyDraft} labels={labels} />}
+      </PreviewHeader>
+      {onlyDraft?.duplicateOf && (
+        <Notice
+          tone="warning"
+          icon="content-copy"
+          message="This ride is already in your list. Importing adds a second copy."
+        />
+      )}
+      {onlyDraft ? (
+        <DraftEditor
+          draft={onlyDraft}
+          labels={labels}
+          showsErrors={hasFieldErrors}
+          onChange={(draft) => replaceDrafts([draft])}>
+          {labelList}
+        </DraftEditor>
+      ) : (
+        <>
+          {labelList}
+          <BatchPreview
+            drafts={drafts}
+            labels={labels}
+            showsFileNames={preview.fileNames.length > 1}
+            onChange={replaceDrafts}
+          />
+        </>
+      )}
+      <UnsavedChangesGuard hasChanges={hasChanges && !importedRoutes} />
     </Page>
   );
 };

@@ -1,41 +1,34 @@
-import { StyleSheet, View } from 'react-native';
-
-import { describeOmissions } from '../../../../core/formats/import/describeOmissions.js';
+import FailureList from './FailureList.js';
+import FileNotice from './FileNotice.js';
+import OmissionNotice from './OmissionNotice.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
-import { spacing } from '../../../styles/theme.js';
-import Notice from '../../common/Notice.js';
-import SecondaryText from '../../common/SecondaryText.js';
-import TextButton from '../../common/TextButton.js';
+import BannerCard from '../../common/BannerCard.js';
 
-const PreviewHeader = ({
-  preview: { drafts, fileName, omissionCounts },
-  isAllSelected,
-  onSelectAll,
-}) => {
-  const omissionLines = describeOmissions(omissionCounts).map((text) => `• ${text}`);
+/** What was found, and what was wrong with the files. `children` are rows under the banner. */
+const PreviewHeader = ({ preview, children }) => {
+  const { drafts, fileNames, truncatedFileNames, failures } = preview;
+  const source = fileNames.length > 1 ? `${fileNames.length} files` : fileNames[0];
   return (
     <>
-      <View style={styles.row}>
-        <SecondaryText style={styles.summary}>
-          {formatCount(drafts.length, 'ride')} found in {fileName}
-        </SecondaryText>
-        {drafts.length > 1 && (
-          <TextButton
-            label={isAllSelected ? 'Select none' : 'Select all'}
-            onPress={() => onSelectAll(!isAllSelected)}
-          />
-        )}
-      </View>
-      {omissionLines.length > 0 && (
-        <Notice tone="warning" title="Left out" message={omissionLines.join('\n')} />
+      <BannerCard
+        icon="map-marker-path"
+        title={`${formatCount(drafts.length, 'ride')} found`}
+        message={`In ${source}`}>
+        {children}
+      </BannerCard>
+      <FailureList failures={failures} />
+      {truncatedFileNames.length > 0 && (
+        <FileNotice
+          tone="warning"
+          icon="content-cut"
+          fileNames={truncatedFileNames}
+          formatTitle={(subject) => `The end of ${subject} is missing`}
+          message="You can import the part that is complete."
+        />
       )}
+      <OmissionNotice omissionCounts={preview.omissionCounts} />
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flex: 1, marginHorizontal: spacing.xs },
-});
 
 export default PreviewHeader;

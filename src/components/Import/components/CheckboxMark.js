@@ -1,18 +1,16 @@
 import { Icon, useTheme } from 'react-native-paper';
 
 import { sizes } from '../../../styles/theme.js';
-import ListRow from '../../common/ListRow.js';
 
-const CheckboxRow = ({ checked, ...rowProps }) => {
+const CheckboxMark = ({ checked }) => {
   const { colors } = useTheme();
-  const mark = (
+  return (
     <Icon
       source={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
       size={sizes.icon}
       color={checked ? colors.primary : colors.onSurfaceVariant}
     />
   );
-  return <ListRow role="checkbox" aria-checked={checked} left={mark} right={null} {...rowProps} />;
 };
 
-export default CheckboxRow;
+export default CheckboxMark;

@@ -1,0 +1,71 @@
+import { maxBy } from 'es-toolkit';
+import { useAtomValue } from 'jotai';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, useTheme } from 'react-native-paper';
+
+import LineDialog from './LineDialog.js';
+import RideRow from './RideRow.js';
+import { getLineKey } from '../../../../core/network/lineKey.js';
+import { formatCount } from '../../../../core/text/formatQuantity.js';
+import { joinFacts } from '../../../../core/text/typography.js';
+import { linesAtom } from '../../../state/networkAtoms.js';
+import { sizes, spacing } from '../../../styles/theme.js';
+import Card from '../../common/Card.js';
+import ListRow from '../../common/ListRow.js';
+import PagedList from '../../common/PagedList.js';
+import RouteDisc from '../../common/RouteDisc.js';
+import RouteThumbnail from '../../common/RouteThumbnail.js';
+
+const PAGE_SIZE = 10;
+
+/** The `drafts` of one line, under a heading that edits them all. */
+const LineCard = ({ drafts, onChange, ...rowProps }) => {
+  const { colors } = useTheme();
+  const [isEditing, setIsEditing] = useState(false);
+  const [{ fields }] = drafts;
+  const lineKey = getLineKey(fields);
+  const isKnown = useAtomValue(linesAtom).some(({ key }) => key === lineKey);
+  const { route } = maxBy(drafts, (draft) => draft.route.distanceM);
+  return (
+    <Card>
+      <ListRow
+        aria-label={`Edit line ${fields.name}`}
+        title={fields.name}
+        description={joinFacts(
+          isKnown ? 'Known line' : 'New line',
+          formatCount(drafts.length, 'ride')
+        )}
+        left={<RouteDisc name={fields.name} serviceType={fields.serviceType} />}
+        right={
+          <View style={styles.trailing}>
+            <RouteThumbnail route={{ ...route, ...fields }} />
+            <Icon source="pencil-outline" size={sizes.icon} color={colors.primary} />
+          </View>
+        }
+        onPress={() => setIsEditing(true)}
+      />
+      <PagedList
+        items={drafts}
+        pageSize={PAGE_SIZE}
+        renderItem={(draft) => (
+          <RideRow key={draft.id} draft={draft} onChange={onChange} {...rowProps} />
+        )}
+      />
+      {isEditing && (
+        <LineDialog
+          drafts={drafts}
+          labels={rowProps.labels}
+          onChange={onChange}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});
+
+export default LineCard;
