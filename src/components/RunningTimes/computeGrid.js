@@ -6,8 +6,8 @@ import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
 const ROW_HEIGHT = 44;
 const WIDE_ROW_HEIGHT = 40;
 const STOP_WIDTH_FRACTION = 0.4;
-const MAX_STOP_WIDTH = 230;
-const MIN_CHART_WIDTH_FRACTION = 0.3;
+const MAX_STOP_WIDTH = 210;
+const MIN_CHART_WIDTH_FRACTION = 0.26;
 // The figures are tabular, so a column's width follows from the length of its longest text.
 const COLUMN_SIZES = {
   TYPICAL: { minWidth: 58, digitWidth: 8.5 },

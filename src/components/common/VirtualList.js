@@ -1,7 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
+import { useLayoutEffect, useRef } from 'react';
+import { View } from 'react-native';
 
 // By default FlashList anchors the first visible row, which would hide a row added above it.
 const UNANCHORED = { disabled: true };
+
+/** A row's container. FlashList throws on a layout event that arrives after its row was removed. */
+const Cell = ({ index, onLayout, ...viewProps }) => {
+  const onLayoutRef = useRef(null);
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+    return () => {
+      onLayoutRef.current = null;
+    };
+  }, [onLayout]);
+  return <View {...viewProps} onLayout={(event) => onLayoutRef.current?.(event)} />;
+};
 
 /**
  * A list of any length, whose rows are measured. Rows are recycled, so they must hold no state. They
@@ -9,6 +23,7 @@ const UNANCHORED = { disabled: true };
  */
 const VirtualList = (listProps) => (
   <FlashList
+    CellRendererComponent={Cell}
     keyboardShouldPersistTaps="handled"
     maintainVisibleContentPosition={UNANCHORED}
     tabIndex={0}

@@ -17,7 +17,7 @@ const HALF_HEIGHT_FRACTION = 0.52;
 /**
  * A `map` under `topBar` and `chips`, with a sheet of `children` under a `banner`. On a phone the
  * banner drags the sheet to a `position`: COLLAPSED, HALF or EXPANDED. `footer` stays below it. Set
- * `isBare` if the children are cards, which need the page's background behind them.
+ * `isBare` for a list of cards, which needs the page's background and keeps its chips above it.
  */
 const MapSheetLayout = ({
   topBar,
@@ -38,7 +38,8 @@ const MapSheetLayout = ({
   const [bannerHeight, handleBannerLayout] = useLayoutSize('height', sizes.topBar);
   if (useIsWideLayout()) {
     return (
-      <SideBySideLayout topBar={topBar} chips={chips} map={map} isBare={isBare}>
+      <SideBySideLayout topBar={topBar} chips={!isBare && chips} map={map} isBare={isBare}>
+        {isBare && chips}
         <View style={[styles.banner, isBare && styles.bareBanner]}>{banner}</View>
         {children}
         {footer}
@@ -105,7 +106,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingRight: spacing.xs,
     backgroundColor: colors.banner,
   },
-  bareBanner: { marginHorizontal: spacing.lg, marginTop: spacing.md, borderRadius: radii.lg },
+  bareBanner: { marginHorizontal: spacing.lg, borderRadius: radii.lg },
   bareSheet: { backgroundColor: colors.background },
 }));
 
