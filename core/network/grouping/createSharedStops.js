@@ -50,12 +50,32 @@ function createSharedStop(id, { visits, records, parts, headingDeg, isTerminus }
   };
 }
 
+/**
+ * Returns the clusters that the evidence alone gives, or null if they contradict `records`. This
+ * is tried first, so that giving stops their records does not regroup them.
+ */
+function* groupByEvidence(slots, records, { recordsByVisit, areDifferentStops }) {
+  const isCorrection = ({ mergedIntoId, forcedVisits }) =>
+    mergedIntoId !== null || Object.keys(forcedVisits).length > 0;
+  if (records.length === 0 || records.some(isCorrection)) return null;
+  const clusters = yield* mergeClusters(seedClusters(slots, []).clusters, () => false);
+  for (const cluster of clusters) {
+    cluster.records = cluster.visits.flatMap((visit) => recordsByVisit.get(visit) ?? []);
+    const [first, ...others] = cluster.records.map((record) => ({ records: [record] }));
+    if (others.some((other) => areDifferentStops(first, other))) return null;
+  }
+  return clusters;
+}
+
 /** Returns the shared stops of `slots` and `records`, which have no link to any other of either. */
 export function* createSharedStops(slots, records) {
   slots.sort((first, second) => compareVisits(first.visits[0], second.visits[0]));
   records.sort(compareRecords);
-  const { clusters: seeds, areDifferentStops, rootRecords } = seedClusters(slots, records);
-  const clusters = yield* mergeClusters(seeds, areDifferentStops);
+  const seeding = seedClusters(slots, records);
+  const { rootRecords } = seeding;
+  const clusters =
+    (yield* groupByEvidence(slots, records, seeding)) ??
+    (yield* mergeClusters(seeding.clusters, seeding.areDifferentStops));
 
   const isAttached = (cluster, record) =>
     cluster.records.some((other) => rootRecords.get(other) === rootRecords.get(record));

@@ -64,8 +64,8 @@ function splitSlot(slot, recordsByVisit, areDifferentStops) {
 }
 
 /**
- * Returns { clusters, areDifferentStops, rootRecords }. Slots that one record, or merged records,
- * claim are one cluster. areDifferentStops(first, second) tells clusters that must stay apart.
+ * Returns { clusters, areDifferentStops, rootRecords, recordsByVisit }. Slots that one record, or
+ * merged records, claim are one cluster. areDifferentStops tells two clusters that must stay apart.
  */
 export function seedClusters(slots, records) {
   const rootRecords = mapRootRecords(records);
@@ -90,5 +90,5 @@ export function seedClusters(slots, records) {
     }
     clusters.push(cluster);
   }
-  return { clusters, areDifferentStops, rootRecords };
+  return { clusters, areDifferentStops, rootRecords, recordsByVisit };
 }
