@@ -9,7 +9,7 @@ import { computeDistanceM } from '../geo/sphere.js';
 import { nameStops } from '../route/stopNames.js';
 
 const INDEX_RADIUS_M = 300;
-const MAX_TAP_DISTANCE_M = 50;
+export const MAX_TAP_DISTANCE_M = 50;
 
 const memoizeWeakly = (compute) => memoize(compute, { cache: new WeakMap() });
 const getStopGrid = memoizeWeakly((stopsById) =>

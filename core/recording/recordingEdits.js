@@ -1,16 +1,30 @@
 // The changes that recording makes to a route record, as pure functions.
+import { clamp, omit } from 'es-toolkit';
+
 import { createEstimatedPosition } from './createTapLocator.js';
+import { MAX_PASSENGER_COUNT } from '../limits.js';
 import { assignDwells } from '../route/assignDwells.js';
 import { hasRecordedPosition } from '../route/routeRecord.js';
 import { locateTime } from '../track/waypoints.js';
+
+export const assignStop = (route, stopId, fields) => ({
+  ...route,
+  stops: route.stops.map((stop) => (stop.id === stopId ? { ...stop, ...fields } : stop)),
+});
+
+/** Adds `delta` to `field`, boardingCount or alightingCount, of the last stop. */
+export function stepPassengerCount(route, field, delta) {
+  const stop = route.stops.at(-1);
+  if (!stop) return route;
+  const count = clamp((stop[field] ?? 0) + delta, 0, MAX_PASSENGER_COUNT);
+  return assignStop(route, stop.id, { [field]: count });
+}
 
 /** Sets a stop's `position` fields, unless the user has moved that stop. */
 export function reviseStopPosition(route, stopId, position) {
   const isTarget = (stop) => stop.id === stopId && hasRecordedPosition(stop);
   if (!route.stops.some(isTarget)) return route;
-  const changes = { ...position, geocodedName: null, mappedStopName: null };
-  const stops = route.stops.map((stop) => (isTarget(stop) ? { ...stop, ...changes } : stop));
-  return { ...route, stops };
+  return assignStop(route, stopId, { ...position, geocodedName: null, mappedStopName: null });
 }
 
 /** Adds `shiftMs` to each passing time from `startTime` on, keeping the stops in order. */
@@ -47,17 +61,19 @@ export function resumeRoute(route, time) {
 
 /** Finishes `route` at `time`. A stop that is still without a position gets the nearest known. */
 export function finishRoute(route, time, rawTrackId, rawTrack) {
-  const stops = route.stops.map((stop) =>
-    stop.lat === null
-      ? { ...stop, ...createEstimatedPosition(locateTime(rawTrack.waypoints, stop.passingTime)) }
-      : stop
-  );
+  const stops = route.stops.map((stop) => ({
+    ...omit(stop, ['knownIndex', 'knownName']),
+    ...(stop.lat === null &&
+      createEstimatedPosition(locateTime(rawTrack.waypoints, stop.passingTime))),
+  }));
+  // The times of a noted stop may span a queue of several dwells.
+  const keepNotedTimes = (stop, index) => (stop.positionSource === 'NETWORK' ? stops[index] : stop);
   return {
     ...pauseRoute(route, time),
     state: 'FINISHED',
     finishedAt: time,
     rawTrackId,
-    stops: assignDwells(stops, rawTrack),
+    stops: assignDwells(stops, rawTrack).map(keepNotedTimes),
   };
 }
 

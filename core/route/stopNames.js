@@ -22,6 +22,8 @@ export function getMoveFields(stop, { lat, lon }) {
 
 function getAutomaticName(stop) {
   if (stop?.manualName !== null) return null;
+  // Only while recording: the name of the shared stop at which this one was made.
+  if (stop.knownName) return stop.knownName;
   const isElsewhere =
     stop.geocodedPosition && computeDistanceM(stop, stop.geocodedPosition) > MAX_NAME_DISTANCE_M;
   return isElsewhere ? null : stop.geocodedName;

@@ -17,7 +17,11 @@ async function addStop({ recorder, editor }, routeId, { name, notes }) {
  * Sends a ride's `events` to the services of a test `device`, each at its receivedAt, and returns
  * the route's id. Consecutive fixes with one receivedAt are one delivery.
  */
-export async function playEvents(device, { name, resolution, events }, onStopError = throwError) {
+export async function playEvents(
+  device,
+  { name, resolution, itinerary, events },
+  onStopError = throwError
+) {
   const { clock, recorder, store } = device;
   let routeId = store.get(unfinishedRouteAtom)?.id;
   let fixes = [];
@@ -30,7 +34,7 @@ export async function playEvents(device, { name, resolution, events }, onStopErr
       await recorder.receiveFixes(fixes);
       fixes = [];
     } else if (event.type === 'start') {
-      routeId = await recorder.start({ ...ROUTE_FIELDS, name, resolution });
+      routeId = await recorder.start({ ...ROUTE_FIELDS, name, resolution }, itinerary);
     } else if (event.type === 'addStop') {
       await addStop(device, routeId, event).catch(onStopError);
     } else {

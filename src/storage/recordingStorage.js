@@ -3,7 +3,7 @@
 import { groupBy, range, sortBy } from 'es-toolkit';
 import * as v from 'valibot';
 
-import { listKeys, readEntries, writeEntries } from './entries.js';
+import { listKeys, readEntries, readJsonValue, writeEntries, writeJsonValue } from './entries.js';
 import { KEY_PREFIXES } from './storageKeys.js';
 import { joinTracks, shiftTrack } from '../../core/recording/segmentTracks.js';
 import { decodeTrack, encodeTrack } from '../../core/track/trackCodec.js';
@@ -12,6 +12,19 @@ const WAYPOINTS_PER_CHUNK = 100;
 
 export const getRoutePrefix = (routeId) => `${KEY_PREFIXES.recording}${routeId}:`;
 const getTrackPrefix = (routeId) => `${getRoutePrefix(routeId)}track:`;
+const getItineraryKey = (routeId) => `${getRoutePrefix(routeId)}itinerary`;
+
+const pointsSchema = v.array(v.object({ lat: v.number(), lon: v.number(), offsetM: v.number() }));
+const itinerarySchema = v.object({ outline: pointsSchema, stops: pointsSchema });
+
+export const writeItinerary = (keyValueStore, routeId, itinerary) =>
+  writeJsonValue(keyValueStore, getItineraryKey(routeId), itinerary);
+
+/** Returns the itinerary that the route rides again, or null if it has no readable one. */
+export async function readItinerary(keyValueStore, routeId) {
+  const itinerary = await readJsonValue(keyValueStore, getItineraryKey(routeId));
+  return v.is(itinerarySchema, itinerary) ? itinerary : null;
+}
 
 /** Stores one live `segment`, rewriting only the chunks that have changed. */
 export function createChunkWriter(keyValueStore, routeId, segment) {
@@ -84,7 +97,7 @@ export async function readRecordedTrack(keyValueStore, { id: routeId, segments }
   );
 }
 
-/** Removes the chunks and stop log pages of every route for which `isObsolete(routeId)` is true. */
+/** Removes the recording keys of every route for which `isObsolete(routeId)` is true. */
 export async function removeRecordings(keyValueStore, isObsolete) {
   const recordingKeys = await listKeys(keyValueStore, KEY_PREFIXES.recording);
   const keys = recordingKeys.filter((key) => isObsolete(key.split(':')[1]));

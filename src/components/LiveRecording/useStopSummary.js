@@ -7,6 +7,8 @@ import { useFormatters } from '../hooks/useFormatters.js';
 const COORDINATE_DIGIT_COUNT = 5;
 
 function describePosition(stop) {
+  if (stop.captureSource === 'AUTOMATIC') return 'noted for you';
+  if (stop.positionSource === 'NETWORK') return 'confirmed';
   if (stop.lat === null) return 'position will be estimated';
   const coordinates = formatCoordinates(stop, COORDINATE_DIGIT_COUNT);
   return stop.positionSource === 'ESTIMATED' ? `estimated ${coordinates}` : coordinates;

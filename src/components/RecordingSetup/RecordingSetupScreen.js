@@ -15,11 +15,17 @@ import Page from '../common/Page.js';
 import RouteFieldsForm from '../common/RouteFieldsForm.js';
 import UnsavedChangesGuard from '../common/UnsavedChangesGuard.js';
 import BatterySettingNotice from './components/BatterySettingNotice.js';
+import ItineraryCard from './components/ItineraryCard.js';
+import Card from '../common/Card.js';
+import SwitchRow from '../common/SwitchRow.js';
+import { useSetting } from '../hooks/useSetting.js';
 
 const EMPTY_FIELDS = { name: '', serviceType: 'REGULAR', direction: null, session: null };
 
 const RecordingSetupScreen = ({ navigation, route: { params } }) => {
   const { defaultResolution } = useAtomValue(settingsAtom);
+  const counting = useSetting('countsPassengers');
+  const itinerary = params?.itinerary;
   const initialFields = {
     ...EMPTY_FIELDS,
     resolution: defaultResolution,
@@ -40,25 +46,37 @@ const RecordingSetupScreen = ({ navigation, route: { params } }) => {
 
   return (
     <Page
-      title="New route"
+      title={itinerary ? 'Ride again' : 'New route'}
       footer={
         <StartFooter
           prompt={nameError ? null : Object.values(errors)[0]}
           error={start.error}
           isValid={values !== null}
           isStarting={start.isRunning || start.hasStarted}
-          onStart={() => start.run({ ...values, resolution: fields.resolution })}
+          onStart={() => start.run({ ...values, resolution: fields.resolution }, itinerary)}
         />
       }>
       <BatterySettingNotice />
-      <RouteFieldsForm fields={fields} errors={{ name: nameError }} onChange={setFields}>
-        <RecentNames onSelect={(name) => setFields({ ...fields, name })} />
-      </RouteFieldsForm>
+      {itinerary ? (
+        <ItineraryCard itinerary={itinerary} />
+      ) : (
+        <RouteFieldsForm fields={fields} errors={{ name: nameError }} onChange={setFields}>
+          <RecentNames onSelect={(name) => setFields({ ...fields, name })} />
+        </RouteFieldsForm>
+      )}
       <ResolutionField
         value={fields.resolution}
         onChange={(resolution) => setFields({ ...fields, resolution })}
       />
       <GpsReadiness />
+      <Card>
+        <SwitchRow
+          icon="account-multiple-outline"
+          title="Count passengers"
+          description="Shows Got on and Got off beside Add Stop."
+          {...counting}
+        />
+      </Card>
       {start.accessProblem && (
         <LocationAccessDialog problem={start.accessProblem} onClose={start.dismissAccessProblem} />
       )}

@@ -11,8 +11,8 @@ import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useServices } from '../hooks/useServices.js';
 
 /**
- * `run(fields)` goes through the permission flow and starts the recorder. While the flow waits for
- * consent to the background request, `answerDisclosure(isAccepted)` is set.
+ * `run(fields, itinerary)` goes through the permission flow and starts the recorder. While it waits
+ * for consent to the background request, `answerDisclosure(isAccepted)` is set.
  */
 export function useRecordingStart() {
   const { device, location, notifications, recorder, settings } = useServices();
@@ -29,7 +29,7 @@ export function useRecordingStart() {
     return isAccepted;
   }
 
-  const action = useAsyncAction(async (fields) => {
+  const action = useAsyncAction(async (fields, itinerary) => {
     const access = await requestForegroundAccess(location);
     const problem = getAccessProblem(access);
     if (problem) return setAccessProblem(problem);
@@ -41,7 +41,7 @@ export function useRecordingStart() {
       await notifications.requestPermission();
       await settings.updateSettings({ lockScreenAccessRequested: true });
     }
-    await recorder.start(fields);
+    await recorder.start(fields, itinerary);
     setHasStarted(true);
   });
 

@@ -5,21 +5,28 @@ import { MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '../../styles/theme
 import { createStylesHook } from '../hooks/createStylesHook.js';
 import { useGuardedPress } from '../hooks/useTapGuard.js';
 
-/** A chip for ChipRow. It is a button if `onPress` is set, and a toggle if `selected` is too. */
-const PillChip = ({ label, icon, selected, onPress }) => {
+/**
+ * A chip for ChipRow. It is a button if `onPress` is set, and a toggle if `selected` is too.
+ * `maxWidth` cuts the label, but not the `suffix` after it.
+ */
+const PillChip = ({ label, suffix, maxWidth, icon, selected, onPress }) => {
   const styles = useStyles();
   const { colors } = useTheme();
   const handlePress = useGuardedPress(onPress);
   const color = selected ? colors.onPrimaryContainer : colors.onSurface;
+  const textProps = { variant: 'labelLarge', maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE };
   const renderPill = ({ pressed }) => (
-    <View style={[styles.pill, selected && styles.selected, pressed && styles.pressed]}>
+    <View
+      style={[styles.pill, { maxWidth }, selected && styles.selected, pressed && styles.pressed]}>
       {icon && <Icon source={icon} size={sizes.smallIcon} color={color} />}
-      <Text
-        variant="labelLarge"
-        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-        style={[styles.label, { color }]}>
+      <Text {...textProps} numberOfLines={maxWidth && 1} style={[styles.label, { color }]}>
         {label}
       </Text>
+      {suffix && (
+        <Text {...textProps} style={{ color }}>
+          {suffix}
+        </Text>
+      )}
     </View>
   );
   if (!onPress) return <View style={styles.target}>{renderPill({ pressed: false })}</View>;

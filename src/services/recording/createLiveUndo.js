@@ -1,52 +1,58 @@
+import { without } from 'es-toolkit';
+
 import { revertChange } from '../../../core/editing/revertChange.js';
+import { assignStop } from '../../../core/recording/recordingEdits.js';
 import { removeStop } from '../../../core/route/stopEdits.js';
 import { editHistoryAtom } from '../../state/editingAtoms.js';
-import { undoneChangesAtom } from '../../state/recordingAtoms.js';
+import {
+  latestLiveEditAtom,
+  precedingEditsAtom,
+  undoneChangesAtom,
+  undoneEditsAtom,
+  undoTargetAtom,
+} from '../../state/recordingAtoms.js';
+
+/** A noted stop that a tap has only confirmed stays, as it was noted. */
+function revertStop(route, { id, captureSource, positionSource }) {
+  const isConfirmed = captureSource === 'TAP' && positionSource === 'NETWORK';
+  return isConfirmed
+    ? assignStop(route, id, { captureSource: 'AUTOMATIC' })
+    : removeStop(route, id);
+}
 
 /**
  * Steps back through the stops and the edits of a recording `session`, latest first, and forward
  * again. A new stop or edit ends the chance to redo.
  */
-export function createLiveUndo({ store }, { routeId, updateRoute }) {
-  const undoneEdits = new Set();
-  /** Maps a stop's id to the latest edit at the time when it was added. */
-  const precedingEditsByStopId = new Map();
-
+export function createLiveUndo({ store }, { updateRoute }) {
   const clearUndoneChanges = () => store.set(undoneChangesAtom, []);
   const unsubscribe = store.sub(editHistoryAtom, clearUndoneChanges);
-  const findLatestEdit = () =>
-    store
-      .get(editHistoryAtom)
-      .findLast((edit) => edit.routeId === routeId && !undoneEdits.has(edit));
 
-  /** Returns the { edit } or { stop } that is next to be undone, with the resulting `record`. */
-  function revertLatestChange(route) {
-    const edit = findLatestEdit();
-    const stop = route.stops.at(-1);
-    if (edit && edit !== precedingEditsByStopId.get(stop?.id)) {
-      // Also if reverting throws, so that an edit which conflicts does not block earlier changes.
-      undoneEdits.add(edit);
-      return { edit, record: revertChange(route, edit.changes[0]) };
-    }
-    return stop ? { stop, record: removeStop(route, stop.id) } : null;
+  function revertTarget(route, { edit, stop }) {
+    if (stop) return revertStop(route, stop);
+    // Also if reverting throws, so that an edit which conflicts does not block earlier changes.
+    store.set(undoneEditsAtom, (edits) => [...edits, edit]);
+    return revertChange(route, edit.changes[0]);
   }
 
   return {
     registerStop(stopId) {
-      precedingEditsByStopId.set(stopId, findLatestEdit());
+      const edit = store.get(latestLiveEditAtom);
+      if (edit) store.set(precedingEditsAtom, (edits) => ({ ...edits, [stopId]: edit }));
       clearUndoneChanges();
     },
 
-    /** Resolves to the { edit } or { stop } that was undone, or to null if there is none. */
+    /** Resolves to the value of undoTargetAtom that was undone. */
     async undoChange() {
-      let change = null;
+      let target = null;
       await updateRoute((previousRecord) => {
-        change = revertLatestChange(previousRecord);
-        if (!change) return previousRecord;
-        store.set(undoneChangesAtom, (changes) => [...changes, { ...change, previousRecord }]);
+        target = store.get(undoTargetAtom);
+        if (!target) return previousRecord;
+        const change = { ...target, previousRecord, record: revertTarget(previousRecord, target) };
+        store.set(undoneChangesAtom, (changes) => [...changes, change]);
         return change.record;
       });
-      return change;
+      return target;
     },
 
     redoChange: () =>
@@ -54,13 +60,15 @@ export function createLiveUndo({ store }, { routeId, updateRoute }) {
         const change = store.get(undoneChangesAtom).at(-1);
         if (!change) return route;
         store.set(undoneChangesAtom, (changes) => changes.slice(0, -1));
-        undoneEdits.delete(change.edit);
+        store.set(undoneEditsAtom, (edits) => without(edits, change.edit));
         return revertChange(route, change);
       }),
 
     close() {
       unsubscribe();
       clearUndoneChanges();
+      store.set(undoneEditsAtom, []);
+      store.set(precedingEditsAtom, {});
     },
   };
 }

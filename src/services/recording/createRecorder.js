@@ -13,7 +13,12 @@ import {
 import { createRoute } from '../../../core/route/routeRecord.js';
 import { launchAtom, unreadableRouteCountAtom } from '../../state/atoms.js';
 import { routesByIdAtom, unfinishedRouteAtom } from '../../state/selectors.js';
-import { readRecordedTrack, removeRecordings } from '../../storage/recordingStorage.js';
+import {
+  readItinerary,
+  readRecordedTrack,
+  removeRecordings,
+  writeItinerary,
+} from '../../storage/recordingStorage.js';
 
 /**
  * Records one route at a time; docs/recording.md lists the methods. A command that rejects leaves
@@ -54,10 +59,13 @@ export function createRecorder(services) {
     const route = store.get(unfinishedRouteAtom);
     if (session || !route) return;
     const track = await readRecordedTrack(keyValueStore, route);
-    session = createRecordingSession(services, route, track);
+    const itinerary = await readItinerary(keyValueStore, route.id);
+    session = createRecordingSession(services, route, track, itinerary);
     if (route.state !== 'RECORDING') return;
     const endTime = getLastRecordedTime(route, track);
-    await session.updateRoute((latest) => interruptRoute(latest, endTime));
+    await session.closeSegment(endTime, () =>
+      session.updateRoute((latest) => interruptRoute(latest, endTime))
+    );
   }
 
   const runCommand = (command) =>
@@ -76,14 +84,15 @@ export function createRecorder(services) {
       return command(session);
     });
 
-  async function start(fields) {
+  async function start(fields, itinerary) {
     if (session) {
       throw new AppError('RECORDING_IN_PROGRESS', `Route ${session.routeId} is not finished`);
     }
     const startedAt = Math.round(clock.now());
     const route = createRoute({ ...fields, ...device.getTimeZone(), id: createId(), startedAt });
+    if (itinerary) await writeItinerary(keyValueStore, route.id, itinerary);
     await routes.addRoutes([{ route }]);
-    session = createRecordingSession(services, route, { waypoints: [], dwells: [] });
+    session = createRecordingSession(services, route, { waypoints: [], dwells: [] }, itinerary);
     session.openSegment(0, startedAt);
     try {
       await location.startUpdates();
@@ -142,7 +151,7 @@ export function createRecorder(services) {
   });
 
   return {
-    start: (fields) => runCommand(() => start(fields)),
+    start: (fields, itinerary = null) => runCommand(() => start(fields, itinerary)),
     pause,
     resume: requireSession(resume),
     finish: requireSession(finish),
@@ -151,6 +160,7 @@ export function createRecorder(services) {
     undoChange: requireSession(({ stopCapture }) => stopCapture.undoChange()),
     redoChange: requireSession(({ stopCapture }) => stopCapture.redoChange()),
     addStop: async () => session?.stopCapture.addStop() ?? null,
+    stepCount: async (field, delta) => session?.stopCapture.stepCount(field, delta),
     getTime: () => session?.readTime() ?? clock.now(),
     getLiveTrack: (sinceTime) =>
       session?.liveTrack.getTrack(sinceTime) ?? { waypoints: [], dwells: [] },

@@ -3,13 +3,14 @@ import { createStopCapture } from './createStopCapture.js';
 import { createLiveTrack } from '../../../core/recording/createLiveTrack.js';
 import { createRideClock } from '../../../core/recording/createRideClock.js';
 import { getLastRecordedTime } from '../../../core/recording/recordingEdits.js';
-import { liveRecordingAtom } from '../../state/recordingAtoms.js';
+import { itineraryAtom, liveRecordingAtom } from '../../state/recordingAtoms.js';
+import { unfinishedRouteAtom } from '../../state/selectors.js';
 import { createChunkWriter } from '../../storage/recordingStorage.js';
 
 const MIN_WAYPOINT_COUNT = 2;
 
 /** The in-memory state of the unfinished `route`, published in liveRecordingAtom. */
-export function createRecordingSession(services, route, storedTrack) {
+export function createRecordingSession(services, route, storedTrack, itinerary) {
   const { store, keyValueStore, database, routes, clock } = services;
   const routeId = route.id;
   const liveTrack = createLiveTrack(route.resolution, storedTrack);
@@ -36,6 +37,7 @@ export function createRecordingSession(services, route, storedTrack) {
   /** Applies `update` and returns the route. What the store refuses stays in memory and is retried. */
   async function updateRoute(update) {
     const updatedRoute = await routes.forceRouteUpdate(routeId, update);
+    publishProgress();
     await scheduler.attemptFlush();
     return updatedRoute;
   }
@@ -45,13 +47,15 @@ export function createRecordingSession(services, route, storedTrack) {
     store.set(liveRecordingAtom, {
       routeId,
       ...liveTrack.getProgress(),
+      ...stopCapture.getProgress(store.get(unfinishedRouteAtom) ?? route),
       isTooShort: isTooShort(),
       writeError: scheduler.getWriteError(),
     });
   }
 
-  const session = { routeId, liveTrack, isRecording, isTooShort, readTime, updateRoute };
+  const session = { routeId, itinerary, liveTrack, isRecording, isTooShort, readTime, updateRoute };
   const stopCapture = createStopCapture(services, session);
+  store.set(itineraryAtom, itinerary);
   publishProgress();
 
   return {
@@ -74,6 +78,7 @@ export function createRecordingSession(services, route, storedTrack) {
       const previousEndTime = endTime;
       endTime = Math.min(endTime, time);
       try {
+        await stopCapture.noteFinalVisits();
         await commitRoute();
       } catch (error) {
         endTime = previousEndTime;
@@ -96,6 +101,7 @@ export function createRecordingSession(services, route, storedTrack) {
     close() {
       isClosed = true;
       store.set(liveRecordingAtom, null);
+      store.set(itineraryAtom, null);
       stopCapture.close();
       return scheduler.close();
     },

@@ -3,16 +3,19 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import EarlierStops from './EarlierStops.js';
 import LiveStatistics from './LiveStatistics.js';
+import PassengerCounters from './PassengerCounters.js';
 import RecordingButtons from './RecordingButtons.js';
 import StopBanner from './StopBanner.js';
 import { radii, sizes, spacing } from '../../../styles/theme.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
+import { useSetting } from '../../hooks/useSetting.js';
 
 /** Anchored to the bottom edge, so that nothing above the buttons can move them. */
 const ControlSheet = ({ route, onPressStop, onFinish }) => {
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
+  const countsPassengers = useSetting('countsPassengers').value;
   return (
     <SafeAreaView
       edges={isWideLayout ? ['top', 'right', 'bottom'] : ['left', 'right', 'bottom']}
@@ -20,6 +23,7 @@ const ControlSheet = ({ route, onPressStop, onFinish }) => {
       {isWideLayout && <EarlierStops route={route} onPressStop={onPressStop} />}
       <StopBanner route={route} onPressStop={onPressStop} />
       <View style={styles.controls}>
+        {countsPassengers && <PassengerCounters route={route} />}
         <LiveStatistics route={route} />
         <RecordingButtons isPaused={route.state === 'PAUSED'} onFinish={onFinish} />
       </View>

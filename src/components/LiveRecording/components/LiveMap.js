@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import KnownLayers from './KnownLayers.js';
 import LiveStatus from './LiveStatus.js';
 import LiveTopBar from './LiveTopBar.js';
 import { liveRecordingAtom } from '../../../state/recordingAtoms.js';
@@ -35,8 +36,9 @@ const LiveMap = ({ route, onPressStop }) => {
           stops={route.stops}
           vehicle={liveRecording.lastFix}
           insets={insets}
-          onPressStop={onPressStop}
-        />
+          onPressStop={onPressStop}>
+          <KnownLayers color={color} />
+        </RouteMap>
       )}
       <SafeAreaView
         edges={['top', 'left', 'right']}

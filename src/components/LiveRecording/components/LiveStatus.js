@@ -1,14 +1,11 @@
 import { StyleSheet } from 'react-native';
 
+import LiveChips from './LiveChips.js';
 import WaitingForGpsNotice from './WaitingForGpsNotice.js';
 import { RECORDING_MESSAGES } from '../../../../core/recording/describeRecordingError.js';
 import { sizes, spacing } from '../../../styles/theme.js';
-import ChipRow from '../../common/ChipRow.js';
 import Notice from '../../common/Notice.js';
-import PillChip from '../../common/PillChip.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useLiveProgress } from '../useLiveProgress.js';
 import PausedNotice from './PausedNotice.js';
@@ -16,10 +13,8 @@ import PausedNotice from './PausedNotice.js';
 /** The most urgent problem of the recording, or else its GPS and background indicators. */
 const LiveStatus = ({ route }) => {
   const { recorder } = useServices();
-  const { formatDistance } = useFormatters();
-  const { currentFix, isWaitingForGps, writeError, isWaypointLimitReached } =
+  const { currentFix, nextStop, isWaitingForGps, writeError, isWaypointLimitReached } =
     useLiveProgress(route);
-  const isNarrowLayout = useIsNarrowLayout();
   const retry = useAsyncAction(recorder.retryWrite);
 
   if (writeError) {
@@ -41,16 +36,7 @@ const LiveStatus = ({ route }) => {
   }
   if (route.state === 'PAUSED') return <PausedNotice route={route} style={styles.notice} />;
   if (isWaitingForGps) return <WaitingForGpsNotice style={styles.notice} />;
-  return (
-    <ChipRow>
-      {currentFix ? (
-        <PillChip icon="crosshairs-gps" label={`GPS ±${formatDistance(currentFix.accuracyM)}`} />
-      ) : (
-        <PillChip icon="crosshairs" label="Finding GPS" />
-      )}
-      <PillChip icon={isNarrowLayout ? null : 'cellphone-lock'} label="Records when locked" />
-    </ChipRow>
-  );
+  return <LiveChips currentFix={currentFix} nextStop={currentFix && nextStop} />;
 };
 
 const styles = StyleSheet.create({

@@ -1,25 +1,31 @@
+import { useAtomValue } from 'jotai';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import UndoButtons from './UndoButtons.js';
+import { itineraryAtom } from '../../../state/recordingAtoms.js';
 import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../../styles/theme.js';
 import Touchable from '../../common/Touchable.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useMaxFigureScale } from '../useMaxFigureScale.js';
 import { useStopSummary } from '../useStopSummary.js';
 
-const EMPTY_SUMMARY = {
+const getEmptySummary = (itinerary) => ({
   title: 'No stops yet',
-  description: 'Add one each time the bus reaches a stop.',
-};
+  description:
+    itinerary?.stops.length > 0
+      ? 'Known stops are noted as the bus leaves them.'
+      : 'Add one each time the bus reaches a stop.',
+});
 
 /** Confirms the latest stop, opens it in Stop Editor, and offers to undo it. */
 const StopBanner = ({ route, onPressStop }) => {
   const styles = useStyles();
   const maxFigureScale = useMaxFigureScale();
   const summarizeStop = useStopSummary(route);
+  const itinerary = useAtomValue(itineraryAtom);
   const stop = route.stops.at(-1);
-  const { title, description } = stop ? summarizeStop(stop) : EMPTY_SUMMARY;
+  const { title, description } = stop ? summarizeStop(stop) : getEmptySummary(itinerary);
 
   const summary = (
     <View aria-live="polite" testID="stop-banner" style={styles.summary}>
@@ -48,7 +54,7 @@ const StopBanner = ({ route, onPressStop }) => {
       ) : (
         summary
       )}
-      <UndoButtons route={route} />
+      <UndoButtons />
     </View>
   );
 };

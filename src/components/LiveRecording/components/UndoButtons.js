@@ -1,28 +1,28 @@
 import { useAtomValue } from 'jotai';
 import { useTheme } from 'react-native-paper';
 
-import { editHistoryAtom } from '../../../state/editingAtoms.js';
-import { undoneChangesAtom } from '../../../state/recordingAtoms.js';
+import { undoneChangesAtom, undoTargetAtom } from '../../../state/recordingAtoms.js';
 import IconAction from '../../common/IconAction.js';
 import TextButton from '../../common/TextButton.js';
 import { describeUndo, useEditFeedback } from '../../hooks/useEditFeedback.js';
 import { useServices } from '../../hooks/useServices.js';
 
-const UndoButtons = ({ route }) => {
+function describeChange({ edit, stop }) {
+  if (edit) return describeUndo(edit);
+  if (stop.captureSource === 'AUTOMATIC') return `${stop.name} skipped`;
+  return stop.positionSource === 'NETWORK' ? 'Tap undone' : `Stop ${stop.seq} removed`;
+}
+
+const UndoButtons = () => {
   const { colors } = useTheme();
   const { recorder, snackbar } = useServices();
   const { runOperation } = useEditFeedback();
-  const undoneChanges = useAtomValue(undoneChangesAtom);
-  const hasEdit = useAtomValue(editHistoryAtom).some(
-    (edit) => edit.routeId === route.id && !undoneChanges.some((change) => change.edit === edit)
-  );
+  const target = useAtomValue(undoTargetAtom);
+  const canRedo = useAtomValue(undoneChangesAtom).length > 0;
 
   async function undoChange() {
     const change = await recorder.undoChange();
-    if (!change) return;
-    snackbar.showMessage(
-      change.edit ? describeUndo(change.edit) : `Stop ${change.stop.seq} removed`
-    );
+    if (change) snackbar.showMessage(describeChange(change));
   }
 
   async function redoChange() {
@@ -32,7 +32,7 @@ const UndoButtons = ({ route }) => {
 
   return (
     <>
-      {undoneChanges.length > 0 && (
+      {canRedo && (
         <IconAction
           icon="redo"
           label="Redo"
@@ -40,8 +40,12 @@ const UndoButtons = ({ route }) => {
           onPress={() => runOperation(redoChange)}
         />
       )}
-      {(route.stops.length > 0 || hasEdit) && (
-        <TextButton label="Undo" color={colors.accent} onPress={() => runOperation(undoChange)} />
+      {target && (
+        <TextButton
+          label={target.stop?.captureSource === 'AUTOMATIC' ? 'Skip' : 'Undo'}
+          color={colors.accent}
+          onPress={() => runOperation(undoChange)}
+        />
       )}
     </>
   );

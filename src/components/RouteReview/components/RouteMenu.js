@@ -2,18 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
+import { isRun } from '../../../../core/network/lines/summarizeRun.js';
 import { RECORDING_MESSAGES } from '../../../../core/recording/describeRecordingError.js';
 import { getReturnTripFields } from '../../../../core/route/returnTrip.js';
 import { unfinishedRouteAtom } from '../../../state/selectors.js';
 import ActionMenu from '../../common/ActionMenu.js';
 import DeleteRouteDialog from '../../common/DeleteRouteDialog.js';
 import { useCanEdit } from '../../hooks/useCanEdit.js';
+import { useRideAgain } from '../../hooks/useRideAgain.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const RouteMenu = ({ route, isEditable }) => {
   const navigation = useNavigation();
   const { snackbar } = useServices();
   const isRecording = useAtomValue(unfinishedRouteAtom) !== null;
+  const rideAgain = useRideAgain();
   const canEdit = useCanEdit();
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -33,6 +36,12 @@ const RouteMenu = ({ route, isEditable }) => {
               icon: 'pencil-outline',
               title: 'Edit details',
               onPress: editDetails,
+            },
+          isRun(route) &&
+            isEditable && {
+              icon: 'record-circle-outline',
+              title: 'Ride again',
+              onPress: () => rideAgain({ routeId: route.id }),
             },
           { icon: 'swap-horizontal', title: 'Record the return trip', onPress: recordReturnTrip },
           {

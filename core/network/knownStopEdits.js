@@ -1,0 +1,126 @@
+// Relates the stops of an unfinished route to `knownStops`, those of the itinerary that it rides.
+// Until Finish, a stop that was made at one of them has its `knownIndex` and `knownName`.
+// A `ride` is { knownStops, getWaypoints(sinceTime) }.
+import { minBy, pick, pickBy } from 'es-toolkit';
+
+import { measureMismatch } from './grouping/clusters.js';
+import { MIN_REVISIT_DISTANCE_M } from './lines/summarizeRun.js';
+import { MAX_TAP_DISTANCE_M } from './queries.js';
+import { computeDistanceM } from '../geo/sphere.js';
+import { MAX_STOP_COUNT } from '../limits.js';
+import { assignStop } from '../recording/recordingEdits.js';
+import { createStop } from '../route/routeRecord.js';
+import { insertStop, removeStop } from '../route/stopEdits.js';
+import { getStopTimes, measureDwellGapMs } from '../route/stopTimes.js';
+import { locateTime } from '../track/waypoints.js';
+import { MINUTE_MS } from '../units.js';
+
+// Two taps farther apart than this are two stops, even if both are near one known stop.
+const MAX_REPEAT_DISTANCE_M = 25;
+// Within these limits, a tap on a moving bus is an early or late tap for a visit.
+export const MAX_MISTIMED_DISTANCE_M = 120;
+const MAX_MISTIMED_GAP_MS = 20000;
+const MIN_MOVING_SPEED_MPS = 2;
+const SPEED_INTERVAL_MS = 3000;
+const MAX_PASS_DURATION_MS = 10 * MINUTE_MS;
+const ENTERED_FIELDS = ['manualName', 'notes', 'boardingCount', 'alightingCount'];
+
+const isLinked = (stop) => stop.knownIndex !== undefined;
+const isNoted = (stop) => stop.positionSource === 'NETWORK';
+const createLink = ({ knownStops }, knownIndex) => ({
+  knownIndex,
+  knownName: knownStops[knownIndex].knownName,
+});
+
+/** Returns how far the bus went between two times, counting at most MAX_PASS_DURATION_MS. */
+function measureTravelM({ getWaypoints }, firstTime, secondTime) {
+  const endTime = Math.max(firstTime, secondTime);
+  const startTime = Math.max(Math.min(firstTime, secondTime), endTime - MAX_PASS_DURATION_MS);
+  const waypoints = getWaypoints(startTime);
+  return locateTime(waypoints, endTime).offsetM - locateTime(waypoints, startTime).offsetM;
+}
+
+/** Returns the stop that `route` already has for the pass of a known stop at `time`. */
+function findLinkedStop(route, ride, knownIndex, time) {
+  const stop = route.stops.findLast((other) => other.knownIndex === knownIndex);
+  return stop && measureTravelM(ride, stop.passingTime, time) < MIN_REVISIT_DISTANCE_M
+    ? stop
+    : null;
+}
+
+/** A tap during another halt is not one for `visit`: the bus was calling at a further stop. */
+function isTapOfVisit(tap, ride, visit) {
+  const { passingTime } = tap;
+  const gapMs = measureDwellGapMs(passingTime, visit);
+  if (gapMs === 0 || gapMs > MAX_MISTIMED_GAP_MS) return gapMs === 0;
+  const visitTime = passingTime < visit.arrivalTime ? visit.arrivalTime : visit.departureTime;
+  const recentTravelM = measureTravelM(ride, passingTime - SPEED_INTERVAL_MS, passingTime);
+  return (
+    (1000 * recentTravelM) / SPEED_INTERVAL_MS >= MIN_MOVING_SPEED_MPS &&
+    measureTravelM(ride, passingTime, visitTime) <= MAX_MISTIMED_DISTANCE_M
+  );
+}
+
+/** Returns the index of the known stop that a bus at `point`, with its headingDeg, is at. */
+export function findKnownIndex(knownStops, point, expectedIndex) {
+  const candidates = knownStops.flatMap((stop, index) => {
+    const isTerminus = index === 0 || index === knownStops.length - 1;
+    const headingDeg = isTerminus ? null : stop.headingDeg;
+    const cost = measureMismatch({ ...stop, headingDeg }, point, MAX_TAP_DISTANCE_M);
+    return cost <= 1 ? [{ index, cost }] : [];
+  });
+  // A stop at which the line calls twice has two indexes with one cost.
+  const measureCost = ({ index, cost }) => cost + Math.abs(index - expectedIndex) / MAX_STOP_COUNT;
+  return minBy(candidates, measureCost)?.index ?? null;
+}
+
+/**
+ * Relates `tap`, a stop of `route`, to the known stop at its position, whose index may be null. If
+ * the route has that stop already, the tap confirms it and is removed.
+ */
+export function linkTap(route, ride, tap, knownIndex) {
+  function confirmStop({ id }) {
+    const entries = pickBy(pick(tap, ENTERED_FIELDS), (value) => value !== null && value !== '');
+    return assignStop(removeStop(route, tap.id), id, { ...entries, captureSource: 'TAP' });
+  }
+
+  if (knownIndex === null) {
+    const stop = route.stops[route.stops.indexOf(tap) - 1];
+    const isLateTap = stop && isNoted(stop) && isTapOfVisit(tap, ride, getStopTimes(stop));
+    return isLateTap ? confirmStop(stop) : route;
+  }
+  const stop = findLinkedStop(route, ride, knownIndex, tap.passingTime);
+  if (!stop) return assignStop(route, tap.id, createLink(ride, knownIndex));
+  const isRepeat = isNoted(stop) || computeDistanceM(stop, tap) <= MAX_REPEAT_DISTANCE_M;
+  return isRepeat ? confirmStop(stop) : route;
+}
+
+/** Adds a stop with `stopId` for `visit`, a result of createVisitTracker, unless it was tapped. */
+export function noteVisit(route, ride, visit, stopId) {
+  const { index, passingTime, dwell } = visit;
+  const times = { passingTime, ...(dwell && pick(visit, ['arrivalTime', 'departureTime'])) };
+  const linkedStop = findLinkedStop(route, ride, index, passingTime);
+  if (linkedStop) {
+    // A passenger count notes a stop before the visit is over.
+    if (!isNoted(linkedStop)) return route;
+    return insertStop(removeStop(route, linkedStop.id), { ...linkedStop, ...times });
+  }
+
+  const link = createLink(ride, index);
+  const tap = minBy(
+    route.stops.filter((stop) => !isLinked(stop) && isTapOfVisit(stop, ride, visit)),
+    (stop) => measureDwellGapMs(stop.passingTime, visit)
+  );
+  if (tap) return assignStop(route, tap.id, link);
+  if (route.stops.length >= MAX_STOP_COUNT) return route;
+  const { lat, lon } = ride.knownStops[index];
+  const fields = { lat, lon, positionSource: 'NETWORK', captureSource: 'AUTOMATIC' };
+  return insertStop(route, createStop({ id: stopId, ...fields, ...times, ...link }));
+}
+
+/** Returns whether the last stop of `route` is, or may prove to be, the known stop at `index`. */
+export function endsAtKnownStop({ stops }, knownStops, index) {
+  const stop = stops.at(-1);
+  if (!stop || isLinked(stop)) return stop?.knownIndex === index;
+  return stop.lat === null || computeDistanceM(stop, knownStops[index]) <= MAX_MISTIMED_DISTANCE_M;
+}

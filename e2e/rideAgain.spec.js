@@ -1,0 +1,69 @@
+import { expect, expectAccessible, test } from './support/fixtures.js';
+import {
+  addStop,
+  finishRecording,
+  getButton,
+  recordRoute,
+  startRecording,
+} from './support/recording.js';
+import { chooseRouteAction, openStopEditor, saveStop } from './support/review.js';
+
+const getBanner = (page) => page.getByTestId('stop-banner');
+
+/** Records stops at 300, 600 and 900 m, names the first, and stays in Route Review. */
+async function recordKnownRun(device) {
+  await recordRoute(device, { distanceM: 1200, stopCount: 3 });
+  await openStopEditor(device, 1);
+  await saveStop(device, { Name: 'Library' });
+}
+
+test('riding again notes the known stops, also locked and across a kill', async ({ device }) => {
+  const { page } = device;
+  await recordKnownRun(device);
+  await chooseRouteAction(device, 'Ride again');
+  await expect(page.getByText(/^3\sknown stops$/)).toBeVisible();
+  await page.getByRole('switch', { name: 'Count passengers' }).click();
+  await getButton(page, 'Start').click();
+  await expect(getButton(page, 'Add Stop')).toBeVisible();
+  await device.driveDistance(150);
+  await expect(page.getByText('Next: Library')).toBeVisible();
+
+  await device.driveDistance(300);
+  await expect(getBanner(page)).toContainText(/1 · Library.*noted for you/);
+  await getButton(page, 'One more got on').click({ clickCount: 3 });
+  await expect(page.getByTestId('live-boardingCount')).toHaveText('3');
+  await expect(page.getByTestId('live-stop-count')).toHaveText('1 of 3');
+  await expectAccessible(page);
+
+  await device.setControls({ isLocked: true });
+  await device.driveDistance(320);
+  await device.setControls({ isLocked: false });
+  await expect(getBanner(page)).toContainText('2 · Stop 2');
+  await getButton(page, 'Skip').click();
+  await expect(getBanner(page)).toContainText('1 · Library');
+
+  await device.relaunch();
+  await getButton(page, 'Open recording').click();
+  await getButton(page, 'Resume').click();
+  await expect(getButton(page, 'Add Stop')).toBeVisible();
+  await device.driveDistance(300);
+  expect((await finishRecording(device)).stops).toMatchObject([
+    { captureSource: 'AUTOMATIC', boardingCount: 3 },
+    { captureSource: 'AUTOMATIC', boardingCount: null },
+  ]);
+});
+
+test('a new route adds no stop by itself, and a tap takes a known name offline', async ({
+  device,
+}) => {
+  const { page } = device;
+  await recordKnownRun(device);
+  await getButton(page, 'Back').click();
+  await startRecording(device, { name: '9 Powell' });
+  await expect(getButton(page, 'One more got on')).toHaveCount(0);
+  await device.driveDistance(300);
+  await addStop(device);
+  await expect(getBanner(page)).toContainText('1 · Library');
+  await device.driveDistance(500);
+  expect((await finishRecording(device)).stops).toHaveLength(1);
+});

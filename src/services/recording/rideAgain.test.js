@@ -1,0 +1,229 @@
+import { createItinerary } from '../../../core/network/createItinerary.js';
+import { getPlanarTime } from '../../../dev/testing/createPlanarRoute.js';
+import { createTestDevice, relaunchTestDevice } from '../../../dev/testing/createTestDevice.js';
+import {
+  createEvent,
+  createFixEvents,
+  createHaltingMotion,
+  finishRide,
+  playRide,
+} from '../../../dev/testing/rideEvents.js';
+import { liveRecordingAtom } from '../../state/recordingAtoms.js';
+import { unfinishedRouteAtom } from '../../state/selectors.js';
+
+// The known line heads east, with a stop every 500 m from 0 to 2,000 m.
+const STOP_NAMES = ['Depot', 'Library', 'Market', 'School', 'Harbour'];
+// The bus waits at the Depot and the Library, passes the Market and the School, and ends at the Harbour.
+// prettier-ignore
+const getMotion = createHaltingMotion([[0, 20], [70, 90], [240, 999]]);
+
+let device;
+let knownRouteId;
+
+const createTap = (timeS, name) => createEvent('addStop', timeS, { name });
+const getStops = () => device.store.get(unfinishedRouteAtom).stops;
+const getNames = () => getStops().map(({ name }) => name);
+const drive = (startS, endS, events = [], getFields = getMotion) =>
+  playRide(device, [...createFixEvents(startS, endS, getFields), ...events]);
+
+async function recordKnownRun(durationS, getFields, taps) {
+  device = await createTestDevice();
+  await playRide(device, [createEvent('start', 0)]);
+  await drive(0, durationS, taps, getFields);
+  knownRouteId = await device.recorder.finish();
+}
+
+async function startRideAgain(timeS = 0) {
+  const network = await device.transitNetwork.getNetwork();
+  const itinerary = createItinerary(network, { routeId: knownRouteId });
+  device.clock.setTime(getPlanarTime(timeS));
+  await device.recorder.start(itinerary.fields, itinerary);
+}
+
+/** Pause completes the visit under way, as Finish does, but leaves the known names on the stops. */
+async function getFinalNames() {
+  await device.recorder.pause();
+  return getNames();
+}
+
+beforeEach(() =>
+  recordKnownRun(
+    250,
+    getMotion,
+    [10, 80, 140, 190, 245].map((timeS, index) => createTap(timeS, STOP_NAMES[index]))
+  )
+);
+
+test.each([
+  ['one by one', 1],
+  ['in the batches of a locked phone', 30],
+])('notes every known stop with its times, from fixes that arrive %s', async (_, batchS) => {
+  await startRideAgain();
+  await drive(0, 270, [], (timeS) => ({
+    ...getMotion(timeS),
+    receivedAt: getPlanarTime(batchS * Math.ceil(timeS / batchS)),
+  }));
+  expect(getNames()).toEqual(STOP_NAMES.slice(0, 4));
+
+  const { route } = await finishRide(device);
+  const getSeconds = (time) => time && (time - getPlanarTime(0)) / 1000;
+  expect(
+    route.stops.map((stop) =>
+      [stop.arrivalTime, stop.passingTime, stop.departureTime].map(getSeconds)
+    )
+  ).toEqual([
+    [0, 20, 20],
+    [70, 70, 90],
+    [null, expect.closeTo(140, 1), null],
+    [null, expect.closeTo(190, 1), null],
+    [240, 240, 270],
+  ]);
+  expect(route.stops.map(({ captureSource }) => captureSource)).toEqual(Array(5).fill('AUTOMATIC'));
+  expect(route.stops.map(({ offsetM }) => offsetM)).toEqual([0, 500, 1000, 1500, 2000]);
+  expect((await device.transitNetwork.getNetwork()).stopsById.size).toBe(5);
+});
+
+test('names the next stop and its distance, and moves on once that is tapped', async () => {
+  const getNextStop = () => device.store.get(liveRecordingAtom).nextStop;
+  await startRideAgain();
+  await drive(0, 50);
+  expect(getNextStop()).toEqual({ name: 'Library', distanceM: expect.closeTo(200, -1) });
+  await drive(51, 80, [createTap(80)]);
+  expect(getNextStop()).toEqual({ name: 'Market', distanceM: expect.closeTo(500, -1) });
+});
+
+describe('a tap', () => {
+  test.each([
+    ['8 s early', [62]],
+    ['during the halt', [80]],
+    ['twice during the halt', [72, 88]],
+    ['7 s late', [97]],
+    ['after the stop was noted', [101.5]],
+  ])('made %s confirms the known stop', async (_, tapTimesS) => {
+    await startRideAgain();
+    await drive(
+      0,
+      170,
+      tapTimesS.map((timeS) => createTap(timeS))
+    );
+    expect(getStops()).toMatchObject([
+      { name: 'Depot', captureSource: 'AUTOMATIC' },
+      { name: 'Library', captureSource: 'TAP' },
+      { name: 'Market', captureSource: 'AUTOMATIC' },
+    ]);
+  });
+
+  test('from the lock screen, ahead of its fixes, makes no duplicate', async () => {
+    await startRideAgain();
+    await drive(0, 180, [createTap(80), createTap(151)], (timeS) => ({
+      ...getMotion(timeS),
+      receivedAt: getPlanarTime(30 * Math.ceil(timeS / 30)),
+    }));
+    expect(getNames()).toEqual(['Depot', 'Library', 'Market']);
+  });
+
+  test('elsewhere adds a stop, also at a halt soon after a known one', async () => {
+    // prettier-ignore
+    const getFields = createHaltingMotion([[0, 20], [70, 90], [99, 115]]);
+    await startRideAgain();
+    await drive(0, 180, [createTap(45), createTap(105)], getFields);
+    expect(getNames()).toEqual(['Depot', 'Stop 2', 'Library', 'Stop 4', 'Market']);
+  });
+
+  test('that confirmed a noted stop is undone without losing the stop', async () => {
+    await startRideAgain();
+    await drive(0, 102, [createTap(101.5)]);
+    await device.recorder.undoChange();
+    expect(getStops()[1]).toMatchObject({ name: 'Library', captureSource: 'AUTOMATIC' });
+  });
+});
+
+test('a kill keeps the noted stops, the skip and the visit under way, and noting goes on', async () => {
+  await startRideAgain();
+  await drive(0, 50);
+  await device.recorder.undoChange();
+  await drive(51, 85);
+  device = await relaunchTestDevice(device);
+  expect(getNames()).toEqual(['Library']);
+
+  await playRide(device, [createEvent('resume', 87)]);
+  await drive(87, 250);
+  expect(await getFinalNames()).toEqual(STOP_NAMES.slice(1));
+});
+
+test('a count goes to the known stop that the bus is at or has just left', async () => {
+  await startRideAgain();
+  await drive(0, 75);
+  await Promise.all(
+    [1, 1, 1, -1].map((delta) => device.recorder.stepCount('boardingCount', delta))
+  );
+  await drive(76, 145);
+  await device.recorder.stepCount('alightingCount', 1);
+  await drive(146, 170);
+  expect(getStops()).toMatchObject([
+    { name: 'Depot', boardingCount: null },
+    { name: 'Library', boardingCount: 2, alightingCount: null, departureTime: getPlanarTime(90) },
+    { name: 'Market', alightingCount: 1 },
+  ]);
+});
+
+describe('a stop that the bus is not known to have passed is not noted', () => {
+  test('when joining midway', async () => {
+    await startRideAgain(115);
+    await drive(115, 250);
+    expect(await getFinalNames()).toEqual(['Market', 'School', 'Harbour']);
+  });
+
+  test('on a diversion', async () => {
+    await startRideAgain();
+    await drive(0, 250, [], (timeS) => ({
+      ...getMotion(timeS),
+      northM: Math.max(0, 120 - 4 * Math.abs(timeS - 140)),
+    }));
+    expect(await getFinalNames()).toEqual(['Depot', 'Library', 'School', 'Harbour']);
+  });
+
+  test.each([
+    ['a pause', [createEvent('pause', 120), createEvent('resume', 159.9)]],
+    ['an outage', []],
+  ])('during %s', async (_, events) => {
+    await startRideAgain();
+    await drive(0, 120, [...events, ...createFixEvents(160, 250, getMotion)]);
+    expect(await getFinalNames()).toEqual(['Depot', 'Library', 'School', 'Harbour']);
+  });
+
+  test('across the road', async () => {
+    await startRideAgain();
+    await drive(0, 150, [], (timeS) => ({ eastM: 1750 - 10 * timeS, northM: 8, headingDeg: 270 }));
+    expect(await getFinalNames()).toEqual([]);
+  });
+
+  test('before the end of a loop', async () => {
+    const radiusM = 1000 / Math.PI;
+    function getLoopFields(timeS) {
+      const { eastM: offsetM, speedMps } = getMotion(timeS);
+      const angleRad = offsetM / radiusM;
+      const [eastM, northM] = [Math.sin(angleRad), 1 - Math.cos(angleRad)].map(
+        (value) => radiusM * value
+      );
+      return { eastM, northM, speedMps, headingDeg: null };
+    }
+    const names = ['Depot', 'Library', 'Market', 'Depot'];
+    const taps = [10, 80, 140, 245].map((timeS, index) => createTap(timeS, names[index]));
+    await recordKnownRun(250, getLoopFields, taps);
+    await startRideAgain();
+    await drive(0, 120, [createTap(10)], getLoopFields);
+    expect(getNames()).toEqual(['Depot', 'Library']);
+    await drive(121, 250, [createTap(245)], getLoopFields);
+    expect(await getFinalNames()).toEqual(names);
+  });
+});
+
+test('a plain new route notes nothing, and a tap takes the name of the stop on its side', async () => {
+  await device.transitNetwork.getNetwork();
+  await playRide(device, [createEvent('start', 0)]);
+  await drive(0, 170, [createTap(80), createTap(115)]);
+  const getReturnFields = (timeS) => ({ eastM: 3000 - 10 * timeS, northM: 8, headingDeg: 270 });
+  await drive(171, 220, [createTap(200)], getReturnFields);
+  expect(await getFinalNames()).toEqual(['Library', 'Stop 2', 'Stop 3']);
+});
