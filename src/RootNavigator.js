@@ -6,6 +6,8 @@ import { useTheme } from 'react-native-paper';
 import AboutScreen from './components/About/AboutScreen.js';
 import AccountScreen from './components/Account/AccountScreen.js';
 import AccountLinkScreen from './components/AccountLink/AccountLinkScreen.js';
+import BackupScreen from './components/Backup/BackupScreen.js';
+import RestoreScreen from './components/Backup/RestoreScreen.js';
 import CompareVersionsScreen from './components/CompareVersions/CompareVersionsScreen.js';
 import DevicesScreen from './components/Devices/DevicesScreen.js';
 import ExportScreen from './components/Export/ExportScreen.js';
@@ -68,6 +70,8 @@ const RootNavigator = () => {
             <Stack.Screen name="Account" component={AccountScreen} />
             <Stack.Screen name="Devices" component={DevicesScreen} />
             <Stack.Screen name="AccountLink" component={AccountLinkScreen} />
+            <Stack.Screen name="Backup" component={BackupScreen} />
+            <Stack.Screen name="Restore" component={RestoreScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
           </>

@@ -1,6 +1,7 @@
 import { createStore } from 'jotai/vanilla';
 
 import { createAccountService } from './account/createAccountService.js';
+import { createBackupService } from './backup/createBackupService.js';
 import { createSettingsService } from './createSettingsService.js';
 import { createSnackbar } from './createSnackbar.js';
 import { createEditHistory } from './editing/createEditHistory.js';
@@ -42,6 +43,7 @@ export function createServices(adapters) {
   services.suggestionLookup = createSuggestionLookup(services);
   services.exporter = createExporter(services);
   services.importer = createImporter(services);
+  services.backup = createBackupService(services);
   services.sync = createSyncEngine(services);
   services.account = createAccountService(services);
   services.timetable = createTimetableLink(services);

@@ -1,9 +1,17 @@
-import { isPlainObject } from 'es-toolkit';
+import { isEqual, isPlainObject, pickBy } from 'es-toolkit';
 import * as v from 'valibot';
 
 import { readJsonValue, writeJsonValue } from './entries.js';
 import { STORAGE_KEYS } from './storageKeys.js';
 import { RESOLUTIONS } from '../../core/route/routeFields.js';
+
+// These follow from the sign-in, or record what this device's user was asked.
+const DEVICE_SETTING_NAMES = [
+  'cloudSync',
+  'safetyAccepted',
+  'optionalAccessRequested',
+  'lockScreenAccessRequested',
+];
 
 const createFlagSchema = (defaultValue) => v.fallback(v.boolean(), defaultValue);
 
@@ -31,6 +39,14 @@ const createSettingsSchema = ({ usesMiles }) =>
 export async function readSettings(keyValueStore, device) {
   const storedValue = await readJsonValue(keyValueStore, STORAGE_KEYS.settings);
   return v.parse(createSettingsSchema(device), isPlainObject(storedValue) ? storedValue : {});
+}
+
+/** Returns the valid settings in `values` that a backup carries to another device. */
+export function selectPortableSettings(values, device) {
+  const { entries } = v.omit(createSettingsSchema(device), DEVICE_SETTING_NAMES);
+  const isValid = (value, name) =>
+    Object.hasOwn(entries, name) && isEqual(v.parse(entries[name], value), value);
+  return pickBy(values, isValid);
 }
 
 export const writeSettings = (keyValueStore, settings) =>

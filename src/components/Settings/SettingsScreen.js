@@ -39,6 +39,22 @@ const SettingsScreen = ({ navigation }) => {
           <AccountRows />
         </Card>
       </Section>
+      <Section title="Back up and restore">
+        <Card>
+          <ListRow
+            icon="archive-arrow-up-outline"
+            title="Back up"
+            description="Save everything to one file"
+            onPress={() => navigation.navigate('Backup')}
+          />
+          <ListRow
+            icon="backup-restore"
+            title="Restore a backup"
+            description="Brings back missing and deleted routes"
+            onPress={() => navigation.navigate('Restore')}
+          />
+        </Card>
+      </Section>
       <Card>
         <ListRow
           icon="information-outline"

@@ -1,0 +1,129 @@
+import { noop } from 'es-toolkit';
+
+import { createRecordRestorer } from './createRecordRestorer.js';
+import { AppError } from '../../../core/AppError.js';
+import { isLiveRoute } from '../../../core/accounts/ownedRecords.js';
+import { createBackupEntry, parseBackupEntry } from '../../../core/backup/backupEntry.js';
+import {
+  BACKUP_EXTENSION,
+  encodeBackup,
+  readBackupEntries,
+  verifyBackup,
+} from '../../../core/backup/backupFile.js';
+import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
+import { formatLocalTime } from '../../../core/text/formatTime.js';
+import { viewerAtom } from '../../state/accessAtoms.js';
+import { recordsAtom, settingsAtom } from '../../state/atoms.js';
+import { backupRecordsAtom } from '../../state/backupAtoms.js';
+import { selectPortableSettings } from '../../storage/settingsStorage.js';
+import { copyRouteReferences } from '../routes/copyRouteReferences.js';
+
+// A batch holds the database and ends with one publication; other writes run between batches.
+const BATCH_SIZE = 50;
+
+/** Writes everything that the user can see to one file, and merges such a file. See docs/backup.md. */
+export function createBackupService(services) {
+  const { store, database, settings, files, clock, device } = services;
+
+  const readEntry = (record) =>
+    database.runExclusive(async (transaction) => {
+      const tracks = {};
+      for (const trackId of getRecordTrackIds(record)) {
+        tracks[trackId] = await transaction.readEncodedTrack(trackId).catch(noop);
+      }
+      return createBackupEntry(record, tracks);
+    });
+
+  /**
+   * Opens the share sheet with a new backup, which it writes a record at a time.
+   * Returns { fileName, routeCount, omittedRoutes }; a route is omitted if its path cannot be read.
+   */
+  async function shareBackup({ onProgress = noop } = {}) {
+    // Waits until every record is loaded.
+    const records = await database.runExclusive(() => store.get(backupRecordsAtom));
+    const header = {
+      createdAt: Math.round(clock.now()),
+      utcOffsetMinutes: device.getTimeZone().utcOffsetMinutes,
+      deviceName: device.name,
+      settings: selectPortableSettings(store.get(settingsAtom), device),
+      routeIds: records.filter(isLiveRoute).map(({ id }) => id),
+    };
+    const omittedRoutes = [];
+    async function* readEntries() {
+      for (const [index, record] of records.entries()) {
+        await onProgress(index / records.length);
+        const entry = await readEntry(record);
+        if (entry) yield entry;
+        else omittedRoutes.push(record);
+      }
+    }
+
+    const timeText = formatLocalTime(header.createdAt, header.utcOffsetMinutes, 'yyyy-MM-dd_HHmm');
+    const fileName = `Stoptrace_backup_${timeText}${BACKUP_EXTENSION}`;
+    const chunks = encodeBackup(header, readEntries());
+    try {
+      await files.shareFile({ fileName, mimeType: 'application/octet-stream', chunks });
+    } catch (error) {
+      if (error instanceof AppError) throw error;
+      throw new AppError('SHARE_FAILED', `Sharing ${fileName} failed: ${error.message}`);
+    }
+    return { fileName, routeCount: header.routeIds.length - omittedRoutes.length, omittedRoutes };
+  }
+
+  /** Verifies a picked `file`, changing nothing. Returns its header and `file`, for restoreBackup. */
+  const openBackup = async (file, { onProgress = noop } = {}) => ({
+    ...(await verifyBackup(file, onProgress)),
+    file,
+  });
+
+  /**
+   * Merges `backup` into the signed-in account's records, or else into the unowned ones. Calls
+   * `onOutcome` with each route's outcome of restoreEntry, and with DETAILS for any other record that
+   * changes. After a failure what was merged stays, and restoring again adds the rest.
+   */
+  async function restoreBackup(
+    backup,
+    { restoresSettings, onProgress = noop, onOutcome = noop } = {}
+  ) {
+    const viewer = store.get(viewerAtom);
+    const storedRecords = await database.runExclusive(() => store.get(recordsAtom));
+    const { restoreEntry, revivedRouteIds } = createRecordRestorer(
+      viewer,
+      storedRecords,
+      backup.routeIds
+    );
+    const iterator = readBackupEntries(backup.file);
+
+    async function restoreValue(transaction, value) {
+      const entry = parseBackupEntry(value);
+      const outcome = entry ? await restoreEntry(transaction, entry) : 'INVALID';
+      if (['INVALID', 'LOCKED'].includes(outcome) || isLiveRoute(entry.record)) onOutcome(outcome);
+      else if (outcome !== 'UNCHANGED') onOutcome('DETAILS');
+    }
+
+    /** Returns whether entries remain. */
+    async function restoreBatch(transaction) {
+      for (let entryCount = 0; entryCount < BATCH_SIZE; entryCount++) {
+        const { done, value } = await iterator.next();
+        if (done) return false;
+        await onProgress(value.fraction);
+        if (store.get(viewerAtom).userId !== viewer.userId) {
+          throw new AppError('UNAUTHENTICATED', `Account ${viewer.userId} left during the restore`);
+        }
+        await restoreValue(transaction, value.entry);
+      }
+      return true;
+    }
+
+    try {
+      while (await database.runExclusive(restoreBatch));
+    } finally {
+      await iterator.return();
+      await copyRouteReferences(services, revivedRouteIds);
+    }
+    if (restoresSettings)
+      {await settings.updateSettings(selectPortableSettings(backup.settings, device));}
+  }
+
+  return { shareBackup, openBackup, restoreBackup };
+}

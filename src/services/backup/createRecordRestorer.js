@@ -1,0 +1,109 @@
+import { groupBy, minBy, pull, xor } from 'es-toolkit';
+
+import { isLiveRoute } from '../../../core/accounts/ownedRecords.js';
+import { getRecordAccess } from '../../../core/accounts/recordAccess.js';
+import { reviveRoute } from '../../../core/backup/reviveRoute.js';
+import { isUnchangedByMerge, mergeRecords } from '../../../core/sync/mergeRecords.js';
+import { omitLocalFields } from '../../../core/sync/recordSchema.js';
+import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
+import { isTombstone } from '../../../core/sync/revisions.js';
+import { mergeIntoRecord } from '../routes/moveRecord.js';
+
+/**
+ * Returns a function that finds, once each, the one of `routes` that is a backup's route under
+ * another id. Deleting an account changes ids, and so does restoring a deleted route.
+ */
+function createRenamedRouteFinder(routes, backupRouteIds) {
+  const backupIds = new Set(backupRouteIds);
+  const candidates = routes.filter(({ id }) => !backupIds.has(id));
+  const candidatesByTrackId = new Map(
+    Object.entries(groupBy(candidates, (route) => route.rawTrackId))
+  );
+  return function findRenamedRouteId({ id, rawTrackId, revisionIds, conflictOfRouteId }) {
+    const sameRideRoutes = candidatesByTrackId.get(rawTrackId) ?? [];
+    const isEligible = (route) =>
+      (route.conflictOfRouteId === null) === (conflictOfRouteId === null) &&
+      (route.replacedRouteId === id || !backupIds.has(route.replacedRouteId));
+    const match = minBy(
+      sameRideRoutes.filter(isEligible),
+      (route) => xor(route.revisionIds, revisionIds).length
+    );
+    pull(sameRideRoutes, [match]);
+    return match?.id;
+  };
+}
+
+/**
+ * Merges the entries of one backup, whose routes are `backupRouteIds`, into those `storedRecords`
+ * that `viewer` may see. `revivedRouteIds` maps the id of each deleted route that it has brought
+ * back to the new one.
+ */
+export function createRecordRestorer(viewer, storedRecords, backupRouteIds) {
+  const visibleRecords = storedRecords.filter(
+    (record) => getRecordAccess(record, viewer) !== 'NONE'
+  );
+  const accountIds = visibleRecords.map(({ local }) => local.ownerId).filter(Boolean);
+  const ownerIds = [...new Set([...accountIds, viewer.userId, null])];
+  const findRenamedRouteId = createRenamedRouteFinder(
+    visibleRecords.filter(isLiveRoute),
+    backupRouteIds
+  );
+  const newRouteIds = new Map();
+  const revivedRouteIds = new Map();
+
+  /** Returns `route` with the ids that it has, or will have, on this device. */
+  function locateRoute(route, getRecord) {
+    const revivedRoute = reviveRoute(route, getRecord);
+    const id = getRecord(revivedRoute.id)?.id ?? findRenamedRouteId(route) ?? revivedRoute.id;
+    if (id !== route.id) newRouteIds.set(route.id, id);
+    const conflictOfRouteId = newRouteIds.get(route.conflictOfRouteId) ?? route.conflictOfRouteId;
+    return { ...revivedRoute, id, conflictOfRouteId };
+  }
+
+  async function writeTracks(transaction, record, tracks) {
+    for (const trackId of getRecordTrackIds(record)) {
+      if (tracks[trackId]) await transaction.writeEncodedTrack(trackId, tracks[trackId]);
+    }
+  }
+
+  async function mergeEntry(transaction, storedRecord, record, tracks) {
+    if (storedRecord.type !== record.type || isTombstone(storedRecord)) return 'INVALID';
+    const { record: mergedRecord, conflictCopy } = mergeRecords(
+      omitLocalFields(storedRecord),
+      record
+    );
+    if (isUnchangedByMerge(storedRecord, mergedRecord)) {
+      // The stored route may still be waiting for its tracks.
+      await writeTracks(transaction, storedRecord, tracks);
+      await transaction.refreshTrackRecords(record.rawTrackId);
+      return 'UNCHANGED';
+    }
+    if (getRecordAccess(storedRecord, viewer) !== 'EDIT') return 'LOCKED';
+    await writeTracks(transaction, record, tracks);
+    await mergeIntoRecord(transaction, storedRecord, record);
+    return conflictCopy ? 'CONFLICT' : 'MERGED';
+  }
+
+  /** Returns ADDED, REVIVED, MERGED, CONFLICT, UNCHANGED, LOCKED or INVALID. */
+  async function restoreEntry(transaction, { record: backupRecord, tracks }) {
+    const getRecord = (id) =>
+      ownerIds.map((ownerId) => transaction.getRecord(ownerId, id)).find(Boolean);
+    const record = isLiveRoute(backupRecord) ? locateRoute(backupRecord, getRecord) : backupRecord;
+    const storedRecord = getRecord(record.id);
+    if (storedRecord) return mergeEntry(transaction, storedRecord, record, tracks);
+
+    const isRevived = record.id !== backupRecord.id;
+    const original = record.conflictOfRouteId && getRecord(record.conflictOfRouteId);
+    // Resolving a conflict deletes its copy, which must not reopen the conflict.
+    const isResolved =
+      original && !isTombstone(original) && !revivedRouteIds.has(backupRecord.conflictOfRouteId);
+    if (isRevived && isResolved) return 'UNCHANGED';
+    await writeTracks(transaction, record, tracks);
+    const local = { ownerId: viewer.userId, isDirty: true, isRestored: true };
+    await transaction.writeRecord({ ...record, local });
+    if (isRevived) revivedRouteIds.set(backupRecord.id, record.id);
+    return isRevived ? 'REVIVED' : 'ADDED';
+  }
+
+  return { restoreEntry, revivedRouteIds };
+}
