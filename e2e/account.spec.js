@@ -153,7 +153,7 @@ test('removes kept routes after sign-out, once the server confirms them', async 
   await getButton(page, 'Remove from this device').click();
   await device.setControls({ isOffline: true });
   await confirmDialog(device, 'Remove');
-  await expect(page.getByRole('alert')).toContainText('Go online to remove routes');
+  await expect(page.getByRole('dialog')).toContainText('Go online to remove routes');
   await device.setControls({ isOffline: false });
   await confirmDialog(device, 'Remove');
   await expect.poll(device.getRoutes).toEqual([]);

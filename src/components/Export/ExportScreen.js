@@ -20,7 +20,7 @@ import { useServices } from '../hooks/useServices.js';
 
 const PATH_LABELS = { SNAPPED: 'Snapped to roads', RAW: 'As recorded' };
 const OVERSIZED_MESSAGE =
-  'That file is too large to import back. For a backup, export fewer routes at a time.';
+  'That file is too large to import back. For a backup, use Back up in Settings.';
 
 const ExportScreen = ({ navigation, route: { params } }) => {
   const { exporter } = useServices();
