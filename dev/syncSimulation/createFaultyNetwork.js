@@ -1,6 +1,7 @@
 import { noop, pull } from 'es-toolkit';
 
 import { AppError } from '../../core/AppError.js';
+import { flushPromises } from '../testing/createFakeClock.js';
 
 const LOSS_PROBABILITY = 0.12;
 const DUPLICATE_PROBABILITY = 0.1;
@@ -18,19 +19,21 @@ export function createFaultyNetwork(random, log) {
   const sampleFault = (probability) => network.isFaulty && random.sampleBoolean(probability);
   const waitForEvent = () => network.isFaulty && new Promise((resolve) => events.push(resolve));
 
-  async function transmit(description) {
+  async function transmit(description, errorCodes = ['NETWORK_UNAVAILABLE', 'TIMEOUT']) {
     await waitForEvent();
     const isLost = sampleFault(LOSS_PROBABILITY);
     log(`${description} ${isLost ? 'is lost' : 'arrives'}`);
     if (isLost) {
-      throw new AppError(random.sampleItem(['NETWORK_UNAVAILABLE', 'TIMEOUT']), description);
+      throw new AppError(random.sampleItem(errorCodes), description);
     }
   }
 
+  /** Returns whether there was an item to run. */
   function runRandomItem(callbacks) {
     const callback = random.sampleItem(callbacks);
     pull(callbacks, [callback]);
     callback?.();
+    return Boolean(callback);
   }
 
   const network = {
@@ -38,9 +41,22 @@ export function createFaultyNetwork(random, log) {
     isOverloaded: false,
     runEvent: () => runRandomItem(events),
     deliverDuplicate: () => runRandomItem(duplicates),
+    deliverDuplicates: () => duplicates.splice(0).forEach((deliver) => deliver()),
+
+    /** Awaits `action`, a promise that waits for the server, and runs events until it settles. */
+    async runEventsUntil(action) {
+      let isSettled = false;
+      Promise.allSettled([action]).then(() => (isSettled = true));
+      await flushPromises();
+      while (!isSettled) {
+        network.runEvent();
+        await flushPromises();
+      }
+      return action;
+    },
 
     connectDevice(device) {
-      device.intercept = async (deliver) => {
+      device.intercept = async (deliver, _request, name) => {
         // An endless loop of calls would otherwise never yield to the schedule.
         network.isOverloaded ||= device.requests.length > MAX_REQUEST_COUNT;
         if (network.isOverloaded) return new Promise(noop);
@@ -50,8 +66,21 @@ export function createFaultyNetwork(random, log) {
         if (sampleFault(DUPLICATE_PROBABILITY)) {
           duplicates.push(() => deliver(tokenUserId).catch(noop));
         }
-        await transmit(`A request of ${device.name}`);
-        return deliver(tokenUserId).finally(() => transmit(`A response to ${device.name}`));
+        await transmit(`A ${name} request of ${device.name}`);
+        return deliver(tokenUserId).finally(() => transmit(`A ${name} response to ${device.name}`));
+      };
+    },
+
+    connectScheduler(uploadServer) {
+      uploadServer.scheduler = {
+        async putRoute(...parameters) {
+          const deliver = () => uploadServer.timetable.putRoute(...parameters);
+          if (sampleFault(DUPLICATE_PROBABILITY)) duplicates.push(deliver);
+          await transmit('A request to the scheduling service', ['SCHEDULER_UNAVAILABLE']);
+          const remoteId = deliver();
+          await transmit('Its response', ['SCHEDULER_UNAVAILABLE']);
+          return remoteId;
+        },
       };
     },
 
@@ -59,10 +88,10 @@ export function createFaultyNetwork(random, log) {
       store.afterCall = () => sampleFault(SERVER_PAUSE_PROBABILITY) && waitForEvent();
     },
 
-    /** Ends the faults and delivers everything that is pending. */
+    /** Ends the faults and runs every pending event. */
     recover() {
       network.isFaulty = false;
-      for (const callback of [...events.splice(0), ...duplicates.splice(0)]) callback();
+      for (const callback of events.splice(0)) callback();
     },
   };
   return network;

@@ -1,74 +1,87 @@
 import { createFaultyNetwork } from './createFaultyNetwork.js';
-import { createHistory } from './createHistory.js';
-import { INVALID_NAME } from './invariants.js';
-import { syncAccountAtom } from '../../src/state/syncAtoms.js';
+import { createJournal, memoizeWeakly } from './createJournal.js';
+import { createSimulatedDevice } from './createSimulatedDevice.js';
+import { decodeTrack, encodeTrack } from '../../core/track/trackCodec.js';
+import { createRecordDecoder } from '../../functions/src/sync/recordCodec.js';
 import { createRandom } from '../simulation/createRandom.js';
-import { createSyncDevice } from '../testing/createSyncDevice.js';
 import { createSyncServer } from '../testing/createSyncServer.js';
+import { createUploadServer } from '../testing/createUploadServer.js';
 
-/** Lets `clock.skewMs` shift the reported time, which moves no timer, and stops network jobs. */
-function prepareServices({ clock, jobs }) {
-  const { now } = clock;
-  Object.assign(clock, { skewMs: 0, now: () => Math.round(now()) + clock.skewMs });
-  jobs.stop();
+const decodeChange = memoizeWeakly(({ data }) => createRecordDecoder(data)().record);
+
+/** Stands in for the road functions. No two answers are equal, so that devices must agree on one. */
+function createRoadHandlers(random) {
+  return {
+    reverseGeocode: async (_userId, { points }) => ({
+      results: points.map(({ lon }) => ({
+        name: `${lon} ${random.sampleIndex(1000)}`,
+        mappedStopName: null,
+      })),
+    }),
+
+    async snapRoute(_userId, { track }) {
+      const shiftPoint = (point) => ({ ...point, lon: point.lon + random.sampleRange([0, 5e-5]) });
+      return {
+        track: encodeTrack({ waypoints: decodeTrack(track).waypoints.map(shiftPoint), dwells: [] }),
+      };
+    },
+  };
 }
 
-/** Returns three online devices of one account, their server and a second account. */
+/** Returns three online devices of one account, their servers and a second account. */
 export async function createSimulation(seed) {
   const random = createRandom(seed);
   const trace = [];
   const log = (line) => trace.push(line);
   const server = createSyncServer();
+  const uploadServer = createUploadServer();
   const network = createFaultyNetwork(random, log);
+  network.connectScheduler(uploadServer);
   let idCount = 0;
   const createId = () => `id${++idCount}`;
 
   function createAccount() {
     const store = server.getStore(`user-${createId()}`);
-    store.maxPageSize = random.sampleItem([1, 2, Infinity]);
+    store.maxPageSize = random.sampleItem([2, Infinity, Infinity]);
     network.connectStore(store);
     return store.userId;
   }
 
   const userIds = [createAccount(), createAccount()];
+  const options = {
+    createId,
+    sampleJitter: () => random.sampleRange([0, 1]),
+    handlers: { ...createRoadHandlers(random), uploadRoute: uploadServer.handleRequest },
+  };
   const devices = [];
   for (const name of ['A', 'B', 'C']) {
-    const sampleJitter = () => random.sampleRange([0, 1]);
-    const device = await createSyncDevice(server, { createId, sampleJitter });
-    Object.assign(device, {
-      name,
-      editor: null,
-      isTokenDelayed: false,
-      getSyncUserId: () => device.services.store.get(syncAccountAtom)?.userId,
-      listValidRoutes: () => device.listRoutes().filter((route) => route.name !== INVALID_NAME),
-    });
-    prepareServices(device.services);
+    const device = await createSimulatedDevice(name, server, options);
     network.connectDevice(device);
     await device.signIn(userIds[0]);
     device.services.network.setValue(true);
     devices.push(device);
   }
 
-  async function relaunchKilledDevices() {
-    for (const device of devices.filter(({ isKilled }) => isKilled)) {
-      log(`${device.name} is killed`);
-      device.editor = null;
-      await device.relaunch();
-      prepareServices(device.services);
-    }
-  }
-
-  const history = createHistory();
   return {
     random,
     trace,
     log,
     server,
+    uploadServer,
     network,
-    history,
     userIds,
     devices,
+    createId,
     createAccount,
-    relaunchKilledDevices,
+    journal: createJournal(log),
+    /** The last backup of the server's database, or null. */
+    backup: null,
+    /** Whether a fault may have destroyed the only copy of a revision. */
+    hasLostData: false,
+    listServerRecords: (userId) =>
+      server
+        .getStore(userId)
+        .createBackup()
+        .changes.map(([, change]) => decodeChange(change)),
   };
 }

@@ -16,7 +16,7 @@ const totals = {};
 for (let seed = firstSeed; seed < firstSeed + runCount; seed++) {
   const { violation, trace, counts } = await runSchedule(seed);
   if (violation) {
-    console.error(`${trace.join('\n')}\n\n${violation}`);
+    console.error(`${trace.join('\n')}\n\n${violation.stack}`);
     console.error(`Repeat with: npm run simulate:sync -- --runs 1 --seed ${seed}`);
     process.exit(1);
   }

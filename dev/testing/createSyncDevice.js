@@ -51,8 +51,11 @@ export async function createSyncDevice(
       };
     },
 
-    async relaunch() {
-      device.services = await relaunchTestDevice(device.services, sharedAdapters);
+    async relaunch(overrides) {
+      device.services = await relaunchTestDevice(device.services, {
+        ...sharedAdapters,
+        ...overrides,
+      });
       device.isKilled = false;
     },
 

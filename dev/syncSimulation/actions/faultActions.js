@@ -1,0 +1,122 @@
+import { attempt, compact, difference } from 'es-toolkit';
+
+import { DAY_MS, MINUTE_MS } from '../../../core/units.js';
+import { selectRecordKeys } from '../../../src/storage/recordStorage.js';
+import { KEY_PREFIXES } from '../../../src/storage/storageKeys.js';
+import { flushPromises } from '../../testing/createFakeClock.js';
+import { listTokens } from '../createJournal.js';
+
+// A failed batch is read again key by key.
+const FAILED_READ_COUNT = 2;
+
+const getEntries = (device) => device.services.keyValueStore.entries;
+const listRecordKeys = (device) => selectRecordKeys([...getEntries(device).keys()]);
+
+/** Runs `destroy`, and discards the tokens of which that leaves no copy. */
+async function destroyData(simulation, destroy) {
+  const { devices, userIds, journal, listServerRecords } = simulation;
+  const readRecords = (device) =>
+    listRecordKeys(device).map((key) => attempt(() => JSON.parse(getEntries(device).get(key)))[1]);
+  const listAllTokens = () =>
+    compact([...userIds.flatMap(listServerRecords), ...devices.flatMap(readRecords)]).flatMap(
+      listTokens
+    );
+  const tokens = listAllTokens();
+  await destroy();
+  journal.discardTokens(difference(tokens, listAllTokens()));
+  simulation.hasLostData = true;
+}
+
+async function deliverMessages({ random, network }) {
+  for (
+    let eventCount = 1 + random.sampleIndex(10);
+    eventCount > 0 && network.runEvent();
+    eventCount--
+  ) {
+    await flushPromises();
+  }
+}
+
+const deliverDuplicate = ({ network }) => network.deliverDuplicate();
+
+function requestSync(_, device) {
+  device.sync();
+}
+
+async function advanceClocks({ random, devices }) {
+  const durationMs = random.sampleItem([0, 500, 5000, MINUTE_MS]);
+  for (const { services } of devices) await services.clock.advance(durationMs);
+}
+
+export function skewClock({ random }, { services: { clock } }) {
+  clock.skewMs = Math.round(random.sampleRange([-DAY_MS, DAY_MS]));
+}
+
+const toggleNetwork = ({ random }, { services }) =>
+  services.network.setValue(random.sampleBoolean(0.7));
+const toggleForeground = ({ random }, { services }) =>
+  services.appState.setValue(random.sampleBoolean(0.7));
+
+export const killBetweenWrites = ({ random }, device) =>
+  device.failWritesAfter(random.sampleIndex(5));
+
+/** Restarts the app, whose first attempts to read one record or track then fail. */
+async function failRead({ random }, device) {
+  const trackKeys = [...getEntries(device).keys()].filter((key) =>
+    key.startsWith(KEY_PREFIXES.track)
+  );
+  const key = random.sampleItem([...listRecordKeys(device), ...trackKeys]);
+  let failureCount = 0;
+  await device.restartApp((keyValueStore) => {
+    const { multiGet } = keyValueStore;
+    keyValueStore.multiGet = (keys) =>
+      keys.includes(key) && failureCount++ < FAILED_READ_COUNT
+        ? Promise.reject(new Error(`Reading ${key} failed`))
+        : multiGet(keys);
+  });
+  device.hasFailedRead = true;
+}
+
+async function truncateRecord(simulation, device) {
+  const key = simulation.random.sampleItem(listRecordKeys(device));
+  if (!key) return;
+  await destroyData(simulation, () =>
+    getEntries(device).set(key, getEntries(device).get(key).slice(0, 100))
+  );
+  await device.restartApp();
+}
+
+export function backUpServer(simulation) {
+  const { server, uploadServer, userIds } = simulation;
+  simulation.backup = {
+    stores: userIds.map((userId) => [
+      server.getStore(userId),
+      server.getStore(userId).createBackup(),
+    ]),
+    uploads: new Map(uploadServer.documents),
+  };
+}
+
+const restoreServer = (simulation) =>
+  destroyData(simulation, async () => {
+    const { backup, uploadServer } = simulation;
+    uploadServer.documents = new Map(backup.uploads);
+    for (const [store, content] of backup.stores) {
+      if (!store.isDeleted) await store.restoreBackup(content);
+    }
+  });
+
+export const FAULT_ACTIONS = [
+  { run: deliverMessages, weight: 190 },
+  { run: advanceClocks, weight: 90 },
+  { run: requestSync, weight: 25 },
+  { run: deliverDuplicate, weight: 12 },
+  { run: skewClock, weight: 6 },
+  { run: toggleNetwork, weight: 8 },
+  { run: toggleForeground, weight: 5 },
+  { run: killBetweenWrites, weight: 10 },
+  { run: failRead, weight: 4 },
+  { run: truncateRecord, weight: 2 },
+  { run: backUpServer, weight: 4 },
+  { run: restoreServer, weight: 2 },
+].map((action) => ({ ...action, isBackground: true }));

@@ -1,0 +1,113 @@
+// What the users did and saw. The invariants are judged by this, and not by the field histories.
+import { difference, memoize } from 'es-toolkit';
+
+import { diffFields, flattenFields } from '../../core/records/fieldPaths.js';
+import { getRecordType } from '../../core/sync/recordTypes.js';
+import { isTombstone } from '../../core/sync/revisions.js';
+
+const TOKEN_PATTERN = /<e\d+>/g;
+// The paths that the actions write on a user's behalf, as opposed to those that the app maintains.
+const USER_PATH_PATTERN =
+  /^(name|service|trim|dismissed|stops|manualName|notes|headsigns|agencyName)/;
+
+export const isUserPath = (path) => USER_PATH_PATTERN.test(path);
+
+export const memoizeWeakly = (compute) => memoize(compute, { cache: new WeakMap() });
+
+export const findTokens = (value) => JSON.stringify(value ?? null).match(TOKEN_PATTERN) ?? [];
+
+/** Returns a Map from each path of a live `record` that users write to its value. */
+export const getUserValues = memoizeWeakly((record) => {
+  const values = flattenFields(getRecordType(record).declaration, record);
+  return new Map([...values].filter(([path]) => isUserPath(path)));
+});
+
+export const getDeletionToken = ({ id }) => `deletion of ${id}`;
+
+/** Every typed text is a unique token, so a record shows which edits it holds. */
+export const listTokens = memoizeWeakly((record) => {
+  if (isTombstone(record)) return [getDeletionToken(record)];
+  const alternatives = record.alternatives?.filter(({ path }) => isUserPath(path));
+  return findTokens([[...getUserValues(record).values()], alternatives]);
+});
+
+export function createJournal(log) {
+  let tokenCount = 0;
+
+  /** Adds a write for each path that differs between two versions of a record. */
+  function addWrites(previousRecord, record, isUndo) {
+    const [revisionId, ...seenRevisionIds] = record.revisionIds;
+    if (isTombstone(record)) {
+      journal.deletions.push({ ...previousRecord, seenRevisionIds });
+      return [];
+    }
+    const { declaration } = getRecordType(record);
+    const writes = diffFields(declaration, previousRecord ?? declaration.defaults, record)
+      .filter(({ path }) => isUserPath(path))
+      .map(({ path, value }) => ({ path, value, revisionId, seenRevisionIds, isUndo }));
+    for (const { path, value } of writes) {
+      log(`  ${record.id} ${revisionId}: ${path} = ${JSON.stringify(value)}`);
+    }
+    journal.writes.push(...writes);
+    return writes;
+  }
+
+  const journal = {
+    createToken: () => `<e${++tokenCount}>`,
+
+    /** Each is { path, value, revisionId, seenRevisionIds, isUndo, undoRevisionIds }. */
+    writes: [],
+    /** The routes that users deleted, each with its seenRevisionIds. */
+    deletions: [],
+    /** Maps each saved token to the account that was signed in, or to null. */
+    tokenOwnerIds: new Map(),
+    /** Tokens that a user removed while seeing them, or whose last copy a fault destroyed. */
+    discardedTokens: new Set(),
+    /** Holds `${userId}/${rawTrackId}` for each route that a user gave to an account. */
+    consents: new Set(),
+    deletedUserIds: new Set(),
+    /** Maps the id of each conflict copy that has existed to its first version. */
+    conflictCopies: new Map(),
+    /** Holds `${revisionId}/${path}` for each alternative that has existed. */
+    alternativeKeys: new Set(),
+
+    discardTokens(tokens) {
+      for (const token of tokens) journal.discardedTokens.add(token);
+    },
+
+    /**
+     * Runs `save`, a user's action on `device`, and returns { result, writes }. It may remove the
+     * `seenTokens`, or by default any token, since the user then sees the stored records.
+     */
+    async recordAction(device, save, { seenTokens, isUndo = false } = {}) {
+      const previousRecords = device.listRecords();
+      const result = await save();
+      const records = device.listRecords();
+      const writes = difference(records, previousRecords).flatMap((record) => {
+        const previousRecord = previousRecords.find(
+          ({ id, revisionIds }) => id === record.id && record.revisionIds.includes(revisionIds[0])
+        );
+        const isEdit = previousRecord
+          ? previousRecord.revisionIds[0] !== record.revisionIds[0]
+          : record.type !== 'ROUTE';
+        return isEdit ? addWrites(previousRecord, record, isUndo) : [];
+      });
+
+      const [previousTokens, tokens] = [previousRecords, records].map((list) =>
+        list.flatMap(listTokens)
+      );
+      for (const token of findTokens(difference(tokens, previousTokens))) {
+        if (!journal.tokenOwnerIds.has(token)) journal.tokenOwnerIds.set(token, device.getUserId());
+      }
+      journal.discardTokens(
+        seenTokens ??
+          difference(
+            difference(previousRecords, records).flatMap(listTokens),
+            difference(records, previousRecords).flatMap(listTokens)
+          )
+      );
+      return { result, writes };
+    },
+  };
+  return journal;
+}

@@ -1,0 +1,105 @@
+// No lost edit, no false conflict and no resurrection.
+import { isEqual, uniq, uniqBy } from 'es-toolkit';
+import assert from 'node:assert';
+
+import { isTombstone } from '../../../core/sync/revisions.js';
+import { getDeletionToken, getUserValues, isUserPath, listTokens } from '../createJournal.js';
+
+// Edits of these paths can make a merge invalid, and so conflict with each other.
+const CONSTRAINED_PATTERNS = [/\/times$/, /^trim/];
+
+const isWithin = (path, outerPath) => `${path}/`.startsWith(`${outerPath}/`);
+const isStopPresence = (path) => /^stops\/[^/]+$/.test(path);
+const hasSeen = ({ seenRevisionIds }, write) => seenRevisionIds.includes(write.revisionId);
+const areConcurrent = (first, second) =>
+  first.revisionId !== second.revisionId && !hasSeen(first, second) && !hasSeen(second, first);
+
+const listWrites = ({ writes }, { revisionIds }) =>
+  writes.filter(({ revisionId }) => revisionIds.includes(revisionId));
+
+/** Returns the writes of `record` without the undone ones and their undos. */
+const listStandingWrites = (journal, record) =>
+  listWrites(journal, record).filter(
+    ({ isUndo, undoRevisionIds }) =>
+      !isUndo && !undoRevisionIds?.some((id) => record.revisionIds.includes(id))
+  );
+
+function checkConcurrentWrites(journal, record, path) {
+  const pattern = CONSTRAINED_PATTERNS.find((candidate) => candidate.test(path));
+  const writes = listStandingWrites(journal, record).filter(
+    (write) => isWithin(write.path, path) || pattern?.test(write.path)
+  );
+  const isJustified = writes.some((first) => writes.some((second) => areConcurrent(first, second)));
+  assert(isJustified, `No false conflict: ${path} of ${record.id} has no concurrent edits`);
+}
+
+function checkCopy(journal, copy) {
+  for (const path of copy.conflictPaths ?? []) checkConcurrentWrites(journal, copy, path);
+  const hasUnseenWrite = (deletion) =>
+    deletion.rawTrackId === copy.rawTrackId &&
+    listStandingWrites(journal, copy).some((write) => !hasSeen(deletion, write));
+  const isJustified = copy.conflictPaths || journal.deletions.some(hasUnseenWrite);
+  assert(isJustified, `No false conflict: ${copy.id} holds no edit that a deletion had not seen`);
+}
+
+/** Checks each conflict copy and each alternative among `records` when it first appears. */
+export function checkNewConflicts(journal, records) {
+  for (const record of records) {
+    if (record.conflictOfRouteId && !journal.conflictCopies.has(record.id)) {
+      journal.conflictCopies.set(record.id, record);
+      checkCopy(journal, record);
+    }
+    for (const { path, revisionId } of record.alternatives ?? []) {
+      if (!isUserPath(path) || journal.alternativeKeys.has(`${revisionId}/${path}`)) continue;
+      journal.alternativeKeys.add(`${revisionId}/${path}`);
+      checkConcurrentWrites(journal, record, path);
+    }
+  }
+}
+
+/** A path that was in no conflict holds the value of a write that no other write has seen. */
+function checkLastWrites(journal, record) {
+  const writes = listWrites(journal, record);
+  const values = getUserValues(record);
+  const conflictPaths = [...journal.conflictCopies.values()]
+    .filter(({ rawTrackId }) => rawTrackId === record.rawTrackId)
+    .flatMap((copy) => copy.conflictPaths ?? []);
+  for (const path of uniq(writes.map((write) => write.path))) {
+    const isCopyName = path === 'name' && 'conflict' in record.fieldHistories;
+    if (isCopyName || conflictPaths.some((other) => isWithin(path, other))) continue;
+    const pathWrites = writes.filter((write) => isWithin(write.path, path));
+    const lastValues = pathWrites
+      .filter((write) => !pathWrites.some((other) => hasSeen(other, write)))
+      .map(({ value }) => (isStopPresence(path) && value !== undefined ? true : value));
+    // Whether a stop was rightly removed or kept is checked at its presence path.
+    const isStopField = path.startsWith('stops/') && !isStopPresence(path);
+    if (isStopField && [...lastValues, values.get(path)].includes(undefined)) continue;
+    const isHeld = lastValues.some((value) => isEqual(value, values.get(path)));
+    assert(isHeld, `No lost edit: ${path} of ${record.id} holds none of its last values`);
+  }
+}
+
+function checkNoDuplicateStop({ id, stops = [] }) {
+  const dwellStops = stops.filter(
+    ({ positionSource, arrivalTime }) => positionSource === 'DWELL' && arrivalTime
+  );
+  const isUnique =
+    uniqBy(dwellStops, ({ arrivalTime }) => arrivalTime).length === dwellStops.length;
+  assert(isUnique, `No false conflict: ${id} holds one accepted suggestion twice`);
+}
+
+/** Checks the outcome of every saved change, once all accounts have converged. */
+export function checkEdits({ userIds, journal, listServerRecords }) {
+  const records = userIds.flatMap(listServerRecords).filter((record) => !isTombstone(record));
+  const tokens = new Set([...records.flatMap(listTokens), ...journal.discardedTokens]);
+  for (const token of journal.tokenOwnerIds.keys()) {
+    assert(tokens.has(token), `No lost edit: ${token} is in no record`);
+  }
+  for (const record of records) {
+    const isDeleted = journal.deletions.some(({ id }) => id === record.id);
+    const isResurrected = isDeleted && !tokens.has(getDeletionToken(record));
+    assert(!isResurrected, `No resurrection: route ${record.id} is live`);
+    checkLastWrites(journal, record);
+    checkNoDuplicateStop(record);
+  }
+}
