@@ -124,6 +124,27 @@ test('all suggested stops can be added in one edit', async ({ device }) => {
   await expect(getStopRows(device)).toHaveCount(1);
 });
 
+test('the stops of other runs can be added, with their names and this run’s times', async ({
+  device,
+}) => {
+  const { page } = device;
+  const stops = PLANAR_RIDES.straight.stops.with(1, [1000, 0, 100, { manualName: 'Library' }]);
+  await device.addRoutes([
+    createPlanarRoute({ ...PLANAR_RIDES.straight, stops, name: '15 BELMONT' }),
+  ]);
+  await openReview(device, createPlanarRoute({ ...PLANAR_RIDES.lateTap, stops: [[2000, 0, 220]] }));
+  await getCheckbox(device, '1 suggested').click();
+  await expect(page.getByTestId('suggestion-row')).toContainText(
+    /Likely stop.*A stop on 1 other run/
+  );
+  await expectAccessible(page);
+  await getButton(page, 'Add 2 stops from other runs').click();
+  await expect(getStopButton(device, 2)).toContainText(/Library\s*07:4(3:59|4:00)\s*500 m/);
+  await expect(page.getByText(/from other runs|suggested$/)).toHaveCount(0);
+  await getButton(page, 'Undo').click();
+  await expect(getButton(page, 'Add 2 stops from other runs')).toBeVisible();
+});
+
 test('tapping the path of a spur asks which pass the new stop is on', async ({ device }) => {
   const { page } = device;
   await openReview(device, createPlanarRoute(PLANAR_RIDES.spur));

@@ -87,3 +87,30 @@ test('a route outside the road data says so and keeps its stop numbers', async (
   await expect(getButton(device.page, 'Retry')).toBeVisible();
   await expect(getStopButton(device, 1)).toContainText('Stop 1');
 });
+
+test('suggestions are looked up only when shown, and Add all takes those at mapped stops', async ({
+  openDevice,
+}) => {
+  const device = await openDevice(ONLINE);
+  const { page } = device;
+  const requests = [];
+  page.on(
+    'request',
+    (request) => request.url().endsWith('/reverseGeocode') && requests.push(request)
+  );
+  await recordRoute(device, { distanceM: 1200, stopCount: 0 });
+  await expect(page.getByText('Snapped to roads')).toBeVisible();
+  expect(requests).toEqual([]);
+
+  await page.getByRole('checkbox', { name: / suggested$/ }).click();
+  await expect(page.getByTestId('suggestion-row').first()).toContainText(
+    /Likely stop · .* (at|near) .*Bus stop on the map/
+  );
+  await getButton(page, 'Tidy up').click();
+  await getButton(page, 'Add all').click();
+  await expect(getButton(page, 'Add all')).toHaveCount(0);
+  const listMappedNames = async () =>
+    (await device.getRoutes())[0].stops.map((stop) => stop.mappedStopName);
+  await expect.poll(listMappedNames).not.toContain(null);
+  expect((await listMappedNames()).length).toBeGreaterThan(1);
+});

@@ -1,9 +1,9 @@
 import RouteReviewContent from './components/RouteReviewContent.js';
 import DeletedPage from '../common/DeletedPage.js';
-import { useRouteRecord } from '../hooks/useRouteRecord.js';
+import { useNamedRoute } from '../hooks/useNamedRoute.js';
 
 const RouteReviewScreen = ({ route: { params } }) => {
-  const route = useRouteRecord(params.routeId);
+  const route = useNamedRoute(params.routeId);
   return route ? <RouteReviewContent key={route.id} route={route} /> : <DeletedPage />;
 };
 

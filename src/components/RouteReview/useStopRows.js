@@ -1,7 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
-import { suggestStops } from '../../../core/recording/suggestStops.js';
+import { useSuggestions } from './useSuggestions.js';
 import { computePausedS, findPathGaps, isStopInGap } from '../../../core/route/pathGaps.js';
 
 const EMPTY_LIST = [];
@@ -27,9 +27,11 @@ const createStopRows = (route, pathGaps) =>
 export function useStopRows(route, tracks) {
   const [showsSuggestions, setShowsSuggestions] = useState(false);
   const [selection, setSelection] = useState(null);
-  const suggestions = useMemo(
-    () => (tracks ? suggestStops(route, tracks.rawTrack) : EMPTY_LIST),
-    [route, tracks]
+  const [isRepairing, setIsRepairing] = useState(false);
+  const { suggestions, lookupStatus } = useSuggestions(
+    route,
+    tracks,
+    showsSuggestions || isRepairing
   );
   const pathGaps = useMemo(
     () => (tracks ? findPathGaps(route, tracks.rawTrack.waypoints) : EMPTY_LIST),
@@ -65,7 +67,10 @@ export function useStopRows(route, tracks) {
     pathGaps,
     suggestions,
     visibleSuggestions,
+    lookupStatus,
     showsSuggestions,
+    isRepairing,
+    setIsRepairing,
     /** null or { key, shouldScroll }. A new object with `shouldScroll` scrolls the table to its row. */
     selection,
     setSelection,

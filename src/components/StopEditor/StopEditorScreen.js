@@ -2,11 +2,11 @@ import StopEditorContent from './components/StopEditorContent.js';
 import DeletedPage from '../common/DeletedPage.js';
 import { useCloseScreen } from '../hooks/useCloseScreen.js';
 import { useLastValue } from '../hooks/useLastValue.js';
-import { useRouteRecord } from '../hooks/useRouteRecord.js';
+import { useNamedRoute } from '../hooks/useNamedRoute.js';
 
 const StopEditorScreen = ({ navigation, route: { params } }) => {
   const { isClosing, closeScreen } = useCloseScreen();
-  const storedRoute = useRouteRecord(params.routeId);
+  const storedRoute = useNamedRoute(params.routeId);
   const findStop = (route) => route?.stops.find(({ id }) => id === params.stopId);
   const route = useLastValue(findStop(storedRoute) && storedRoute);
   const stop = findStop(route);

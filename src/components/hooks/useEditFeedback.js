@@ -8,7 +8,7 @@ const EDIT_MESSAGES = {
   UPDATE_ROUTE: 'Details changed',
   UPDATE_STOP: 'Stop changed',
   ADD_STOP: 'Stop added',
-  ADD_STOPS: 'Suggested stops added',
+  ADD_STOPS: 'Stops added',
   DELETE_STOP: 'Stop deleted',
   ALIGN_STOPS: 'Stops moved to where the bus stopped',
   DISMISS_SUGGESTIONS: 'Suggestion dismissed',

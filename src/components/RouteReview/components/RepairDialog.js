@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import AlignStopsRow from './AlignStopsRow.js';
+import SuggestionActions from './SuggestionActions.js';
 import TrimRow from './TrimRow.js';
 import { describeEditError } from '../../../../core/route/describeEditError.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
@@ -14,7 +15,7 @@ import { useEditFeedback } from '../../hooks/useEditFeedback.js';
 import { useServices } from '../../hooks/useServices.js';
 
 /** The edits that apply to a whole route. It stays open, so that several can be made in turn. */
-const RepairDialog = ({ route, tracks, suggestions, onClose }) => {
+const RepairDialog = ({ route, tracks, suggestions, lookupStatus, onClose }) => {
   const { editor } = useServices();
   const { announceEdit } = useEditFeedback();
   const { run, error } = useAsyncAction(async (applyEdit, ...parameters) =>
@@ -42,24 +43,12 @@ const RepairDialog = ({ route, tracks, suggestions, onClose }) => {
             onChange={(isEnabled) => run(editor.setTrim, boundary, isEnabled)}
           />
         ))}
-        {suggestions.length > 0 && (
-          <ListRow
-            title={formatCount(suggestions.length, 'suggested stop')}
-            description="Dismiss red lights and queues in the table, then add the rest."
-            right={
-              <View>
-                <TextButton
-                  label="Add all"
-                  onPress={() => run(editor.acceptSuggestions, suggestions)}
-                />
-                <TextButton
-                  label="Dismiss all"
-                  onPress={() => run(editor.dismissSuggestions, suggestions)}
-                />
-              </View>
-            }
-          />
-        )}
+        <SuggestionActions
+          suggestions={suggestions}
+          lookupStatus={lookupStatus}
+          onAdd={(list) => run(editor.acceptSuggestions, list)}
+          onDismiss={(list) => run(editor.dismissSuggestions, list)}
+        />
         {dismissedCount > 0 && (
           <ListRow
             title={formatCount(dismissedCount, 'dismissed suggestion')}

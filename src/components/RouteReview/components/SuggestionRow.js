@@ -3,12 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { formatRoundedDuration } from '../../../../core/text/formatTime.js';
+import { isolateDirection, joinFacts } from '../../../../core/text/typography.js';
 import { spacing } from '../../../styles/theme.js';
+import DetailLine from '../../common/DetailLine.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import TextButton from '../../common/TextButton.js';
 import TimelineRow from '../../common/TimelineRow.js';
 import { useEditFeedback } from '../../hooks/useEditFeedback.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { listSuggestionDetails } from '../listSuggestionDetails.js';
 
 const SuggestionRow = ({ routeId, suggestion, columns, utcOffsetMinutes, ...rowProps }) => {
   const { colors } = useTheme();
@@ -17,23 +20,34 @@ const SuggestionRow = ({ routeId, suggestion, columns, utcOffsetMinutes, ...rowP
   const waitS = (suggestion.departureTime - suggestion.arrivalTime) / 1000;
   return (
     <TimelineRow {...rowProps}>
-      <View style={[styles.content, !columns.hasStackedActions && styles.inlineContent]}>
-        <View style={styles.text}>
-          <Text variant="bodyMedium">Bus waited {formatRoundedDuration(waitS)} here</Text>
-          <SecondaryText variant="bodySmall">
-            {formatTime(suggestion.passingTime, utcOffsetMinutes)}
-          </SecondaryText>
-        </View>
-        <View style={styles.actions}>
-          <TextButton
-            label="Dismiss"
-            color={colors.onSurfaceVariant}
-            onPress={() => runEdit((editor) => editor.dismissSuggestions(routeId, [suggestion]))}
-          />
-          <TextButton
-            label="Add stop"
-            onPress={() => runEdit((editor) => editor.acceptSuggestion(routeId, suggestion))}
-          />
+      <View style={styles.content}>
+        <Text variant="bodyMedium">
+          <Text variant="titleSmall">{suggestion.isLikely ? 'Likely stop' : 'Doubtful stop'}</Text>
+          {suggestion.name && ` · ${isolateDirection(suggestion.name)}`}
+        </Text>
+        <SecondaryText variant="bodySmall">
+          {joinFacts(
+            formatTime(suggestion.passingTime, utcOffsetMinutes),
+            `Bus waited ${formatRoundedDuration(waitS)} here`
+          )}
+        </SecondaryText>
+        <View style={!columns.hasStackedActions && styles.inlineContent}>
+          <View style={styles.evidence}>
+            {listSuggestionDetails(suggestion).map((detail) => (
+              <DetailLine key={detail.icon} {...detail} />
+            ))}
+          </View>
+          <View style={styles.actions}>
+            <TextButton
+              label="Dismiss"
+              color={colors.onSurfaceVariant}
+              onPress={() => runEdit((editor) => editor.dismissSuggestions(routeId, [suggestion]))}
+            />
+            <TextButton
+              label="Add stop"
+              onPress={() => runEdit((editor) => editor.acceptSuggestion(routeId, suggestion))}
+            />
+          </View>
         </View>
       </View>
     </TimelineRow>
@@ -41,9 +55,9 @@ const SuggestionRow = ({ routeId, suggestion, columns, utcOffsetMinutes, ...rowP
 };
 
 const styles = StyleSheet.create({
-  content: { flex: 1, justifyContent: 'flex-end', paddingRight: spacing.xs },
-  inlineContent: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  text: { flexShrink: 1, paddingVertical: spacing.md / 2 },
+  content: { flex: 1, paddingTop: spacing.sm, paddingRight: spacing.xs },
+  inlineContent: { flexDirection: 'row', alignItems: 'center' },
+  evidence: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
 });
 

@@ -11,7 +11,9 @@ const NameField = ({ stop, ...inputProps }) => {
   return (
     <View>
       <TextField
-        placeholder={stop.geocodedName ?? `Stop ${stop.seq}`}
+        placeholder={
+          stop.manualName === null ? stop.name : (stop.geocodedName ?? `Stop ${stop.seq}`)
+        }
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
