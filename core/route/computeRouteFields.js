@@ -1,4 +1,4 @@
-import { isEqual, memoize, sumBy } from 'es-toolkit';
+import { isEqual, memoize, pick, sumBy } from 'es-toolkit';
 
 import { computeLegs } from './computeLegs.js';
 import { computeStopVisits } from './computeStopVisits.js';
@@ -9,6 +9,8 @@ import { getTrimRange } from './routeRecord.js';
 import { nameStops } from './stopNames.js';
 import { createThumbnail } from './thumbnail.js';
 import { getOffsetsM } from '../track/waypoints.js';
+
+const PATH_SOURCE_FIELDS = ['rawTrackId', 'snappedTrackId', 'trimStartTime', 'trimEndTime'];
 
 const getThumbnail = memoize(createThumbnail, { cache: new WeakMap() });
 const getEncodedOutline = memoize((waypoints) => encodeOutline(createOutline(waypoints)), {
@@ -30,11 +32,23 @@ function assignChangedFields(stop, fields) {
   return isUnchanged ? stop : { ...stop, ...fields };
 }
 
+function computePathFields(route, waypoints, previousRoute) {
+  if (previousRoute && PATH_SOURCE_FIELDS.every((field) => route[field] === previousRoute[field])) {
+    return pick(previousRoute, ['distanceM', 'thumbnail', 'outline']);
+  }
+  return {
+    distanceM: Math.round(getOffsetsM(waypoints)[waypoints.length - 1] ?? 0),
+    thumbnail: getThumbnail(waypoints),
+    outline: getEncodedOutline(waypoints),
+  };
+}
+
 /**
  * Returns `route` with its computed fields updated from `tracks`: { rawTrack, snappedTrack }.
  * If `tracks` is null (unfinished route, or tracks not downloaded), only stops are renamed.
+ * `previousRoute`, an optional earlier result, saves the work on a path that has not changed.
  */
-export function computeRouteFields(route, tracks) {
+export function computeRouteFields(route, tracks, previousRoute) {
   if (!tracks) return { ...route, stops: nameStops(route.stops) };
   const stops = nameStops(
     route.stops.map((stop) => estimatePosition(stop, getUntrimmedPath(tracks)))
@@ -47,9 +61,7 @@ export function computeRouteFields(route, tracks) {
     stops: stops.map((stop, index) =>
       assignChangedFields(stop, { ...legs[index], ...visits[index] })
     ),
-    distanceM: Math.round(getOffsetsM(waypoints)[waypoints.length - 1] ?? 0),
     durationS: computeDurationS(route, route.finishedAt),
-    thumbnail: getThumbnail(waypoints),
-    outline: getEncodedOutline(waypoints),
+    ...computePathFields(route, waypoints, previousRoute),
   };
 }

@@ -45,7 +45,9 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
     if (record.type !== 'ROUTE' || isTombstone(record)) return record;
     // With a corrupt track, the record keeps the computed fields that it has.
     const recordTracks = await tracks.loadTracks(record).catch(() => null);
-    const computedRecord = computeRouteFields(record, recordTracks);
+    const storedRecord = index.getRecordByKey(record.local.storageKey);
+    const isReusable = storedRecord?.local.computedVersion === FORMAT_VERSION;
+    const computedRecord = computeRouteFields(record, recordTracks, isReusable && storedRecord);
     const local = {
       ...record.local,
       contentHash: record.uploadedContentHash ? computeContentHash(computedRecord) : null,
