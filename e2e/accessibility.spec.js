@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { submitCredentials, submitLinkCode } from './support/account.js';
 import { chooseFormat, pickFile, pickFiles } from './support/files.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { addStop, fillSetup, getButton, getRouteRow } from './support/recording.js';
+import { addStop, fillSetup, getButton, getRouteRow, recordRoute } from './support/recording.js';
 import { getField, getMarkerCenter, openReview, openStopEditor } from './support/review.js';
 import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
 import { createPlanarRoute } from '../dev/testing/createPlanarRoute.js';
@@ -90,6 +90,24 @@ test('the recording screens and dialogs are accessible', async ({ openDevice }) 
   await auditDialog(page, 'Finish', 'Finish this route?', 'Keep recording');
   await pressButtons(page, 'Back');
   await auditScreen(page, 'Open recording');
+});
+
+test('riding again is accessible', async ({ device }) => {
+  const { page } = device;
+  await recordRoute(device, { distanceM: 900, stopCount: 2 });
+  // Only Android offers the battery setting, before the first ride.
+  await page.evaluate(() => (window.stoptrace.services.device.platform = 'android'));
+  await device.updateSettings({ lockScreenAccessRequested: false, countsPassengers: true });
+  await pressButtons(page, 'More actions');
+  await page.getByRole('menuitem', { name: 'Ride again' }).click();
+  await auditScreen(page, 'Battery settings');
+  await pressButtons(page, 'Start');
+  await expect(getButton(page, 'Add Stop')).toBeVisible();
+  await device.driveDistance(100);
+  await auditScreen(page, 'Next: ');
+  await device.driveDistance(450);
+  await pressButtons(page, 'Skip');
+  await auditScreen(page, 'skipped');
 });
 
 test('Route Review and its dialogs are accessible', async ({ device }) => {

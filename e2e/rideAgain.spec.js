@@ -1,18 +1,21 @@
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import {
-  addStop,
-  finishRecording,
-  getButton,
-  recordRoute,
-  startRecording,
-} from './support/recording.js';
-import { chooseRouteAction, openStopEditor, saveStop } from './support/review.js';
+import { addStop, finishRecording, getButton, startRecording } from './support/recording.js';
+import { chooseRouteAction, getStopButton, openStopEditor, saveStop } from './support/review.js';
 
 const getBanner = (page) => page.getByTestId('stop-banner');
 
 /** Records stops at 300, 600 and 900 m, names the first, and stays in Route Review. */
 async function recordKnownRun(device) {
-  await recordRoute(device, { distanceM: 1200, stopCount: 3 });
+  await startRecording(device);
+  for (let count = 0; count < 3; count++) {
+    await device.driveDistance(300);
+    await device.setControls({ isHalted: true });
+    await device.driveFor(15);
+    await addStop(device);
+    await device.setControls({ isHalted: false });
+  }
+  await device.driveDistance(200);
+  await finishRecording(device);
   await openStopEditor(device, 1);
   await saveStop(device, { Name: 'Library' });
 }
@@ -66,4 +69,18 @@ test('a new route adds no stop by itself, and a tap takes a known name offline',
   await expect(getBanner(page)).toContainText('1 · Library');
   await device.driveDistance(500);
   expect((await finishRecording(device)).stops).toHaveLength(1);
+});
+
+test('a line is ridden again from its screen', async ({ device }) => {
+  const { page } = device;
+  await recordKnownRun(device);
+  await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Lines' }).click();
+  await page.getByRole('button', { name: /Inbound.*1\srun/ }).click();
+  await getButton(page, 'Ride again').click();
+  await getButton(page, 'Start').click();
+  await expect(page.getByTestId('live-stop-count')).toHaveText('0 of 3');
+  await device.driveDistance(1100);
+  expect((await finishRecording(device)).stops).toHaveLength(3);
+  await expect(getStopButton(device, 1)).toContainText('Library');
 });

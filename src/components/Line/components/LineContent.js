@@ -13,6 +13,7 @@ import MapSheetLayout from '../../layout/MapSheetLayout.js';
 import { useIsEditable } from '../../network/useIsEditable.js';
 import { usePatternDetails } from '../../network/usePatternDetails.js';
 import { listPatternRuns } from '../listPatternRuns.js';
+import RideAgainFooter from './RideAgainFooter.js';
 
 /** The sheet's `view` is STOPS, RUNS, or REMOVAL: the stops, each with a button that removes it. */
 const LineContent = ({ network, line, initialPatternId, initialView }) => {
@@ -75,6 +76,7 @@ const LineContent = ({ network, line, initialPatternId, initialView }) => {
         />
       }
       banner={<LineBanner pattern={pattern} times={times} />}
+      footer={pattern && <RideAgainFooter pattern={pattern} />}
       expandLabel="Expand the list"
       position={sheetPosition}
       onPositionChange={setSheetPosition}>

@@ -1,3 +1,4 @@
+import { isNil } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -35,8 +36,12 @@ const PassengerCounters = ({ route }) => {
         <View key={field} style={styles.counter}>
           {renderStepButton(field, -1, 'minus', 'One fewer')}
           <View accessible aria-live="polite" style={styles.figure}>
-            <Text variant="titleLarge" testID={`live-${field}`} {...textProps}>
-              {stop?.[field] ?? '–'}
+            <Text
+              variant="titleLarge"
+              testID={`live-${field}`}
+              style={isNil(stop?.[field]) && styles.uncounted}
+              {...textProps}>
+              {stop?.[field] ?? 0}
             </Text>
             <SecondaryText variant="bodySmall" {...textProps}>
               {label}
@@ -59,6 +64,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.outlineVariant,
     borderRadius: radii.md,
   },
+  uncounted: { color: colors.onSurfaceVariant, fontWeight: '400' },
   // The text may extend over the empty edges of the buttons.
   figure: { flex: 1, alignItems: 'center', marginHorizontal: -spacing.sm, pointerEvents: 'none' },
 }));
