@@ -4,7 +4,7 @@ import { findIndexAtTime } from '../track/waypoints.js';
 // At least half this many fixes are retained for inserting a late fix.
 const REORDER_WINDOW_SIZE = 600;
 export const MAX_ACCURACY_M = 50;
-const DEFAULT_ACCURACY_M = 10;
+export const DEFAULT_ACCURACY_M = 10;
 const MIN_CONSENSUS_COUNT = 3;
 const MAX_CONSENSUS_COUNT = 120;
 // A fallback to a cell tower repeats its position too, so such a run must last longer to count.
