@@ -167,7 +167,7 @@ test('the list, export and import screens are accessible', async ({ device }) =>
   );
   await pickFiles(device, { 'a.gpx': text, 'b.gpx': labelledText.slice(0, -40), 'c.gpx': '' });
   await auditScreen(page, '2 rides found');
-  await auditDialog(page, 'Halt: A stop', 'What is “Halt”?');
+  await auditDialog(page, /Halt.*A stop/, 'What is “Halt”?');
   await auditDialog(page, 'Edit line Line 54', 'Edit line');
   await auditDialog(page, /^Edit ride .*2019/, 'Edit ride');
 });

@@ -176,7 +176,7 @@ test('another tool’s survey is previewed, completed and imported', async ({ op
   ]);
 });
 
-test('a backup restores the routes that a device lacks', async ({ openDevice }) => {
+test('an export adds the routes that a device lacks', async ({ openDevice }) => {
   const entries = [
     createFinishedRoute(),
     createSchoolRoute(),

@@ -11,7 +11,15 @@ const NORTH = EAST.map((northM) => [0, northM]);
 
 function createSurveyText(positions, hour, [origin, terminus]) {
   const points = createRide(positions, 3600 * hour);
-  const labels = { 0: origin, 60: 'Halt', 100: 'Hydrant', 140: 'Halt', 220: 'Halt', 370: terminus };
+  const labels = {
+    0: origin,
+    60: 'Halt',
+    100: 'Hydrant',
+    140: 'Halt',
+    180: 'Hydrant',
+    220: 'Halt',
+    370: terminus,
+  };
   return createRideText(createMarkers(points, labels), points, '');
 }
 
@@ -27,7 +35,7 @@ test('a zipped survey is corrected in one preview and imported by line', async (
   await pickFiles(device, { 'survey.zip': zipBytes, 'notes.txt': 'Fares' });
   await expect(page.getByRole('alert')).toContainText('Could not import notes.txt');
 
-  await getButton(page, 'Hydrant: Not a stop').click();
+  await getButton(page, /Hydrant.*Not a stop/).click();
   await page.getByRole('radio', { name: 'A note on the stop' }).click();
   await getButton(page, 'Edit line 54').click();
   await expect(page.getByText('The first ride runs from Quay to School.')).toBeVisible();
@@ -52,7 +60,7 @@ test('a zipped survey is corrected in one preview and imported by line', async (
   await pickFiles(device, SURVEY_TEXTS);
   await expect(page.getByText('Already in your list')).toHaveCount(2);
   await expect(page.getByText('Known line')).toHaveCount(1);
-  await expect(getButton(page, 'Hydrant: A note on the stop')).toBeVisible();
+  await expect(getButton(page, /Hydrant.*A note on the stop/)).toBeVisible();
   await expect(getButton(page, 'Import 1 route')).toBeVisible();
 });
 

@@ -17,6 +17,7 @@ const OMISSION_TEXTS = {
   POINT_REJECTED: ['point', 'with poor accuracy, a wrong time or an impossible jump'],
   MARKER_WITHOUT_POSITION: ['waypoint', 'with no valid position'],
   MARKER_OFF_PATH: ['waypoint', 'far from the path'],
+  MARKER_AFTER_END: ['waypoint', 'on the missing part of a file'],
   STOP_OVER_LIMIT: ['waypoint', `over the limit of ${MAX_STOP_COUNT} stops a route`],
   NOTES_TRUNCATED: ['note', `cut to ${MAX_NOTES_LENGTH} characters`],
   CHARACTER_UNDECODABLE: ['letter', 'that cannot be read unless the file is saved as UTF-8'],

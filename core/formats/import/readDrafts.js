@@ -13,6 +13,7 @@ import { forEachItem, scaleProgress } from '../progress.js';
 
 const PARSED_FRACTION = 0.8;
 const RESTORED_FRACTION = 0.95;
+const MAX_LATE_MARKER_MS = 15000;
 
 /** Returns the named track points, unless the logger names most points by a number or a constant. */
 function selectPointMarkers({ namedPoints, pointCount }) {
@@ -20,6 +21,16 @@ function selectPointMarkers({ namedPoints, pointCount }) {
   const isAutomatic =
     namedPoints.length > pointCount / 2 && distinctPoints.length <= namedPoints.length / 2;
   return isAutomatic ? [] : namedPoints;
+}
+
+/** Returns `markers` without those of the rides, or parts of a ride, that a truncated file lost. */
+function removeOrphanMarkers(markers, drafts) {
+  const endTime = Math.max(...drafts.map(({ timeSamples }) => timeSamples.endTime));
+  const routeIds = new Set(drafts.map(({ sourceRouteId }) => sourceRouteId));
+  return markers.filter(
+    ({ fix, extensions: { routeId } }) =>
+      !(fix?.fixTimestamp > endTime + MAX_LATE_MARKER_MS) && (!routeId || routeIds.has(routeId))
+  );
 }
 
 /** Returns `drafts`, each with its exportedStops, tapGroups and markerCount. */
@@ -109,7 +120,9 @@ export async function readDrafts(file, { resolution, getTimeZone, onProgress }) 
 
   countOmission('CHARACTER_UNDECODABLE', gpx.undecodableCount);
   countOmission('PLANNED_ROUTE', gpx.plannedRouteCount);
-  const markers = [...gpx.markers, ...gpx.tracks.flatMap(({ pointMarkers }) => pointMarkers)];
+  const fileMarkers = gpx.isTruncated ? removeOrphanMarkers(gpx.markers, drafts) : gpx.markers;
+  countOmission('MARKER_AFTER_END', gpx.markers.length - fileMarkers.length);
+  const markers = [...fileMarkers, ...gpx.tracks.flatMap(({ pointMarkers }) => pointMarkers)];
   return {
     drafts: await addMarkers(drafts, markers, {
       countOmission,

@@ -96,6 +96,17 @@ test('offers the complete points of a file that is cut off anywhere in its last 
   }
 });
 
+test('leaves out the waypoints of a way back that is cut off', async () => {
+  const text = createRideText(
+    [createPoint(100, 10), createPoint(300, 100)],
+    createRide([0, 500, 0])
+  );
+  expect(await previewText(text.slice(0, text.length / 2))).toMatchObject({
+    drafts: [{ markerCount: 1 }],
+    omissionCounts: { MARKER_AFTER_END: 1 },
+  });
+});
+
 test('takes the UTC offset that the times state', async () => {
   const [route] = await importGpxText(services, RIDE_TEXT.replaceAll('.000Z', '-03:00'));
   expect(route).toMatchObject({

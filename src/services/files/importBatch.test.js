@@ -227,6 +227,13 @@ describe('lines', () => {
     ]);
   });
 
+  test('a line keeps a number that only some of its rides have', async () => {
+    expect(await proposeLines({ copy: EAST, '54 back': WEST })).toEqual([
+      '54 OUTBOUND',
+      '54 INBOUND',
+    ]);
+  });
+
   test('a way back on other roads is the opposite of a direction that a name states', async () => {
     expect(await proposeLines({ '5_inbound': EAST, '5_back': [3000, [1500, 900], 0] })).toEqual([
       '5 INBOUND',

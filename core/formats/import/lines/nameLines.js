@@ -1,6 +1,6 @@
 // Surveyors add the direction, the time of day and their initials to a ride's name. What the rides
 // of one line have in common is the line's name.
-import { countBy, maxBy, uniq } from 'es-toolkit';
+import { compact, countBy, maxBy, uniq } from 'es-toolkit';
 
 import { MAX_ROUTE_NAME_LENGTH } from '../../../limits.js';
 import { getNameKey } from '../../../network/lineKey.js';
@@ -14,14 +14,17 @@ const MIN_GENERIC_LINE_COUNT = 3;
 
 const splitWords = (name) => name.split(/[\s_-]+/).filter(Boolean);
 
-/** Returns the keys of all words in `rideNames`, and of those that most of them hold. */
+/** Returns the keys of all words in `rideNames`, and of the common ones, a sole number included. */
 function findWordKeys(rideNames) {
   const rideCounts = new Map();
   for (const key of rideNames.flatMap((name) => uniq(splitWords(name).map(getNameKey)))) {
     rideCounts.set(key, (rideCounts.get(key) ?? 0) + 1);
   }
   const keys = [...rideCounts.keys()];
-  const isCommon = (key) => rideCounts.get(key) >= MIN_COMMON_SHARE * rideNames.length;
+  const numbers = uniq(compact(rideNames.map(getRouteNumber)));
+  const isCommon = (key) =>
+    rideCounts.get(key) >= MIN_COMMON_SHARE * compact(rideNames).length ||
+    (numbers.length === 1 && key === numbers[0]);
   return { keys, commonKeys: new Set(keys.filter(isCommon)) };
 }
 

@@ -1,9 +1,7 @@
-import { groupBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 
 import LineCard from './LineCard.js';
 import { selectTimeZone } from '../../../../core/formats/timeZones.js';
-import { getLineKey } from '../../../../core/network/lineKey.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { spacing } from '../../../styles/theme.js';
 import PagedList from '../../common/PagedList.js';
@@ -14,10 +12,9 @@ import { useServices } from '../../hooks/useServices.js';
 
 const PAGE_SIZE = 12;
 
-/** Several rides, by line. `onChange` receives the drafts that changed. */
-const BatchPreview = ({ drafts, onChange, ...cardProps }) => {
+/** Several `drafts`, which `lines` holds by line. `onChange` receives the drafts that changed. */
+const BatchPreview = ({ drafts, lines, onChange, ...cardProps }) => {
   const { device } = useServices();
-  const lines = Object.values(groupBy(drafts, ({ fields }) => getLineKey(fields)));
   const isAllSelected = drafts.every(({ isSelected }) => isSelected);
   const foreignDrafts = drafts.filter(({ sourceRouteId }) => sourceRouteId === null);
 

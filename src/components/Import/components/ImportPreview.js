@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { groupBy } from 'es-toolkit';
 import { useCallback, useEffect, useState } from 'react';
 
 import BatchPreview from './BatchPreview.js';
@@ -7,6 +8,7 @@ import LabelList from './LabelList.js';
 import PreviewHeader from './PreviewHeader.js';
 import RideSummaryRow from './RideSummaryRow.js';
 import { describeFileError } from '../../../../core/formats/describeFileError.js';
+import { getLineKey } from '../../../../core/network/lineKey.js';
 import { validateRouteFields } from '../../../../core/route/routeFields.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import Notice from '../../common/Notice.js';
@@ -45,6 +47,7 @@ const ImportPreview = ({ preview }) => {
     else navigation.replace('RouteReview', { routeId: importedRoutes[0].id });
   }, [importedRoutes, navigation, snackbar]);
 
+  const lines = Object.values(groupBy(drafts, ({ fields }) => getLineKey(fields)));
   const labelList = <LabelList labels={labels} onChange={setLabels} />;
   const hasChanges = drafts !== preview.drafts || labels !== preview.labels;
   return (
@@ -61,7 +64,7 @@ const ImportPreview = ({ preview }) => {
           errorMessage={save.error && !isErrorResolved && describeFileError(save.error)}
         />
       }>
-      <PreviewHeader preview={preview}>
+      <PreviewHeader preview={preview} lineCount={lines.length}>
         {onlyDraft && <RideSummaryRow draft={onlyDraft} labels={labels} />}
       </PreviewHeader>
       {onlyDraft?.duplicateOf && (
@@ -84,6 +87,7 @@ const ImportPreview = ({ preview }) => {
           {labelList}
           <BatchPreview
             drafts={drafts}
+            lines={lines}
             labels={labels}
             showsFileNames={preview.fileNames.length > 1}
             onChange={replaceDrafts}

@@ -54,10 +54,7 @@ const LabelRow = ({ label, onChange }) => {
   );
   return (
     <>
-      <Touchable
-        role="button"
-        aria-label={`${text}: ${badge.label}`}
-        onPress={() => setIsChoosing(true)}>
+      <Touchable role="button" onPress={() => setIsChoosing(true)}>
         <View style={styles.row}>
           <View style={styles.content}>
             <Text variant="titleMedium" style={styles.text}>

@@ -2,7 +2,6 @@ import { maxBy } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, useTheme } from 'react-native-paper';
 
 import LineDialog from './LineDialog.js';
 import RideRow from './RideRow.js';
@@ -10,18 +9,21 @@ import { getLineKey } from '../../../../core/network/lineKey.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { joinFacts } from '../../../../core/text/typography.js';
 import { linesAtom } from '../../../state/networkAtoms.js';
-import { sizes, spacing } from '../../../styles/theme.js';
+import { spacing } from '../../../styles/theme.js';
 import Card from '../../common/Card.js';
+import IconAction from '../../common/IconAction.js';
 import ListRow from '../../common/ListRow.js';
 import PagedList from '../../common/PagedList.js';
 import RouteDisc from '../../common/RouteDisc.js';
 import RouteThumbnail from '../../common/RouteThumbnail.js';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 
 const PAGE_SIZE = 10;
+const MIN_WIDTH_FOR_DISC = 330;
 
 /** The `drafts` of one line, under a heading that edits them all. */
 const LineCard = ({ drafts, onChange, ...rowProps }) => {
-  const { colors } = useTheme();
+  const hasDisc = !useIsNarrowLayout(MIN_WIDTH_FOR_DISC);
   const [isEditing, setIsEditing] = useState(false);
   const [{ fields }] = drafts;
   const lineKey = getLineKey(fields);
@@ -30,26 +32,34 @@ const LineCard = ({ drafts, onChange, ...rowProps }) => {
   return (
     <Card>
       <ListRow
-        aria-label={`Edit line ${fields.name}`}
         title={fields.name}
         description={joinFacts(
           isKnown ? 'Known line' : 'New line',
           formatCount(drafts.length, 'ride')
         )}
-        left={<RouteDisc name={fields.name} serviceType={fields.serviceType} />}
+        left={hasDisc && <RouteDisc name={fields.name} serviceType={fields.serviceType} />}
         right={
           <View style={styles.trailing}>
             <RouteThumbnail route={{ ...route, ...fields }} />
-            <Icon source="pencil-outline" size={sizes.icon} color={colors.primary} />
+            <IconAction
+              icon="pencil-outline"
+              label={`Edit line ${fields.name}`}
+              onPress={() => setIsEditing(true)}
+            />
           </View>
         }
-        onPress={() => setIsEditing(true)}
       />
       <PagedList
         items={drafts}
         pageSize={PAGE_SIZE}
         renderItem={(draft) => (
-          <RideRow key={draft.id} draft={draft} onChange={onChange} {...rowProps} />
+          <RideRow
+            key={draft.id}
+            draft={draft}
+            isIndented={hasDisc}
+            onChange={onChange}
+            {...rowProps}
+          />
         )}
       />
       {isEditing && (
@@ -65,7 +75,7 @@ const LineCard = ({ drafts, onChange, ...rowProps }) => {
 };
 
 const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  trailing: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
 });
 
 export default LineCard;

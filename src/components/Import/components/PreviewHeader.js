@@ -5,7 +5,7 @@ import { formatCount } from '../../../../core/text/formatQuantity.js';
 import BannerCard from '../../common/BannerCard.js';
 
 /** What was found, and what was wrong with the files. `children` are rows under the banner. */
-const PreviewHeader = ({ preview, children }) => {
+const PreviewHeader = ({ preview, lineCount, children }) => {
   const { drafts, fileNames, truncatedFileNames, failures } = preview;
   const source = fileNames.length > 1 ? `${fileNames.length} files` : fileNames[0];
   return (
@@ -13,7 +13,7 @@ const PreviewHeader = ({ preview, children }) => {
       <BannerCard
         icon="map-marker-path"
         title={`${formatCount(drafts.length, 'ride')} found`}
-        message={`In ${source}`}>
+        message={drafts.length > 1 ? `${formatCount(lineCount, 'line')}, from ${source}` : source}>
         {children}
       </BannerCard>
       <FailureList failures={failures} />

@@ -16,7 +16,7 @@ import { useRideSummary } from '../useRideSummary.js';
 
 const DUPLICATE_LABELS = { STORED: 'Already in your list', BATCH: 'Found twice' };
 
-const RideRow = ({ draft, labels, showsFileNames, onChange }) => {
+const RideRow = ({ draft, labels, isIndented, showsFileNames, onChange }) => {
   const styles = useStyles();
   const [isEditing, setIsEditing] = useState(false);
   const { startText, totalsText } = useRideSummary(draft, labels);
@@ -33,7 +33,7 @@ const RideRow = ({ draft, labels, showsFileNames, onChange }) => {
         onPress={() => onChange([{ ...draft, isSelected: !isSelected }])}
         style={styles.fill}>
         <View style={styles.content}>
-          <View style={styles.mark}>
+          <View style={isIndented && styles.mark}>
             <CheckboxMark checked={isSelected} />
           </View>
           <View style={styles.fill}>
