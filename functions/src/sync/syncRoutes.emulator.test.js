@@ -216,7 +216,7 @@ test('documents of format version 1 open whole, and reach every device after a r
   }
   await restoreDocuments();
   const [phone, tablet] = await Promise.all(range(2).map(() => createEmulatorSyncDevice(user)));
-  await phone.services.sync.syncNow();
+  for (const device of [phone, tablet]) await device.services.sync.syncNow();
   expect(phone.listRoutes().filter(phone.services.database.hasTracks)).toHaveLength(7);
   await tablet.updateRoute('uploaded', { name: 'After the backup' });
   await tablet.services.sync.syncNow();
