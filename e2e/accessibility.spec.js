@@ -167,9 +167,9 @@ test('the list, export and import screens are accessible', async ({ device }) =>
   );
   await pickFiles(device, { 'a.gpx': text, 'b.gpx': labelledText.slice(0, -40), 'c.gpx': '' });
   await auditScreen(page, '2 rides found');
-  await auditDialog(page, /Halt.*A stop/, 'What is “Halt”?');
+  await auditDialog(page, '.Halt.*A stop', 'What is “Halt”?');
   await auditDialog(page, 'Edit line Line 54', 'Edit line');
-  await auditDialog(page, /^Edit ride .*2019/, 'Edit ride');
+  await auditDialog(page, 'Edit ride .*2019', 'Edit ride');
 });
 
 test('a conflict and its comparison are accessible', async ({ device }) => {

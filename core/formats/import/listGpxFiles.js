@@ -3,6 +3,7 @@ import { attempt } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { AppError } from '../../AppError.js';
+import { BACKUP_EXTENSION } from '../../backup/backupFile.js';
 import { MAX_IMPORT_BYTES } from '../../limits.js';
 
 export const MAX_ZIP_BYTES = 100 * 2 ** 20;
@@ -58,7 +59,7 @@ const createEntryFile = (zipBytes, { name: path, originalSize }) => ({
 
 /** Returns the GPX files in `pickedFile` if it is a zip, each inflated when read; else itself. */
 export async function listGpxFiles(pickedFile) {
-  if (/\.stoptrace$/i.test(pickedFile.name)) {
+  if (pickedFile.name.toLowerCase().endsWith(BACKUP_EXTENSION)) {
     throw new AppError('FILE_IS_BACKUP', `${pickedFile.name} has the backup extension`);
   }
   const file = convertReadErrors(pickedFile);
