@@ -92,9 +92,10 @@ test('a GTFS feed asks for the agency and service once', async ({ device }) => {
   const fillField = (name, text) => page.getByRole('textbox', { name }).fill(text);
   await device.addRoutes([createFinishedRoute(), createSchoolRoute({ stopCount: 1 })]);
   await openExportOfAllRoutes(device);
-  await chooseFormat(device, 'Draft GTFS feed');
-  await expect(page.getByText('1 route with fewer than 2 stops will be left out.')).toBeVisible();
+  await chooseFormat(device, 'GTFS feed');
   await getButton(page, 'Continue').click();
+  await expect(page.getByText('1 direction with fewer than 2 stops')).toBeVisible();
+  await getButton(page, 'Add the agency').click();
 
   await fillField('Agency name', 'Town Buses');
   await fillField('Web address', 'buses.example.com');
@@ -106,15 +107,18 @@ test('a GTFS feed asks for the agency and service once', async ({ device }) => {
   await expectAccessible(page);
   await fillField('First day', '1 feb 2027');
   await getButton(page, 'Save').click();
-  await expect(page.getByText('Mon to Sat · 1 Feb 2027 to 31 Dec 2027')).toBeVisible();
+  await expect(
+    page.getByText(/1 Feb 2027 to 31 Dec 2027\s+Weekday runs: Mon to Sat/)
+  ).toBeVisible();
 
   await device.relaunch();
   await openExportOfAllRoutes(device);
-  await chooseFormat(device, 'Draft GTFS feed');
+  await chooseFormat(device, 'GTFS feed');
+  await getButton(page, 'Continue').click();
   expect(readGtfs((await shareFile(device)).content)).toMatchObject({
     'agency.txt': [{ agency_name: 'Town Buses', agency_url: 'https://buses.example.com' }],
     'calendar.txt': [{ saturday: '1', sunday: '0', start_date: '20270201' }],
-    'stop_times.txt': [{ stop_id: 'S1' }, { stop_id: 'S2' }, { stop_id: 'S3' }],
+    'stop_times.txt': [{ stop_sequence: '1' }, { stop_sequence: '2' }, { stop_sequence: '3' }],
   });
 });
 

@@ -11,10 +11,12 @@ import RestoreScreen from './components/Backup/RestoreScreen.js';
 import CompareVersionsScreen from './components/CompareVersions/CompareVersionsScreen.js';
 import DevicesScreen from './components/Devices/DevicesScreen.js';
 import ExportScreen from './components/Export/ExportScreen.js';
+import FeedExportScreen from './components/Export/FeedExportScreen.js';
 import FeedDetailsScreen from './components/FeedDetails/FeedDetailsScreen.js';
 import HomeTabs from './components/Home/HomeTabs.js';
 import ImportScreen from './components/Import/ImportScreen.js';
 import LineScreen from './components/Line/LineScreen.js';
+import LineServiceScreen from './components/LineService/LineServiceScreen.js';
 import LiveRecordingScreen from './components/LiveRecording/LiveRecordingScreen.js';
 import MergeStopScreen from './components/MergeStop/MergeStopScreen.js';
 import PrivacyPolicyScreen from './components/PrivacyPolicy/PrivacyPolicyScreen.js';
@@ -62,6 +64,8 @@ const RootNavigator = () => {
             <Stack.Screen name="MergeStop" component={MergeStopScreen} />
             <Stack.Screen name="SplitStop" component={SplitStopScreen} />
             <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="FeedExport" component={FeedExportScreen} />
+            <Stack.Screen name="LineService" component={LineServiceScreen} />
             <Stack.Screen name="FeedDetails" component={FeedDetailsScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="CompareVersions" component={CompareVersionsScreen} />

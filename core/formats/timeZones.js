@@ -65,3 +65,9 @@ export function formatUtcOffset(utcOffsetMinutes) {
   const sign = utcOffsetMinutes < 0 ? '−' : '+';
   return `UTC${sign}${Math.floor(minutes / 60)}${minutes % 60 ? `:${minutes % 60}` : ''}`;
 }
+
+/** Returns the zone of `route` for its user: a place, or else its offset, never an Etc name. */
+export const formatTimeZone = ({ timeZone, utcOffsetMinutes }) =>
+  timeZone && !timeZone.startsWith('Etc/')
+    ? timeZone.replace(/_/g, ' ')
+    : formatUtcOffset(utcOffsetMinutes);

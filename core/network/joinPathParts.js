@@ -2,8 +2,10 @@ import { getRoutePath } from '../route/routePath.js';
 import { getOffsetsM } from '../track/waypoints.js';
 
 /** Returns the path of a pattern from its `pathParts` and the tracks of each part's route. */
-export function joinPathParts(pathParts, trackPairs) {
-  const routePaths = pathParts.map(({ route }, index) => getRoutePath(route, trackPairs[index]));
+export function joinPathParts(pathParts, trackPairs, options) {
+  const routePaths = pathParts.map(({ route }, index) =>
+    getRoutePath(route, trackPairs[index], options)
+  );
   if (pathParts.length === 1) return routePaths[0];
   let segmentIndex = 0;
   return pathParts.flatMap(({ startOffsetM, endOffsetM }, partIndex) => {

@@ -1,7 +1,8 @@
 // Each edit returns record edits, { type, id, update }. All but pinLine need a pinned line.
 import { getLineKey } from './lineKey.js';
 import { listRemovalKeys } from './lines/assembleLine.js';
-import { setCombinedEntries } from './recordGroups.js';
+import { getPatternKey } from './queries.js';
+import { setCombinedEntries, setCombinedFields } from './recordGroups.js';
 import { getReturnTripFields } from '../route/returnTrip.js';
 import { updateRouteFields } from '../route/routeFields.js';
 
@@ -40,4 +41,16 @@ export function reverseRun({ route }) {
 export function setStopRemoved(line, direction, stop, isRemoved) {
   const keys = listRemovalKeys(direction, stop);
   return setCombinedEntries(line.records, 'removedStops', keys, isRemoved && { [keys[0]]: true });
+}
+
+/** `changes` holds any of the values of validateServiceForm. The colour is the whole line's. */
+export function updateService({ records }, pattern, { headsign, schedules, color }) {
+  const key = getPatternKey(pattern);
+  const setEntry = (field, value) =>
+    setCombinedEntries(records, field, [key], value && { [key]: value });
+  return [
+    ...(headsign === undefined ? [] : setEntry('headsigns', headsign)),
+    ...(schedules === undefined ? [] : setEntry('services', schedules.length > 0 && schedules)),
+    ...(color === undefined ? [] : setCombinedFields(records, { color })),
+  ];
 }

@@ -2,9 +2,11 @@
 import * as v from 'valibot';
 
 import { MAX_NOTES_LENGTH, MAX_STOP_NAME_LENGTH } from '../limits.js';
+import { WEEKDAYS } from './service/serviceDays.js';
 import { declareFields, declareNullable, MAX_MAP_KEY_LENGTH } from '../records/declareFields.js';
 import {
   createListSchema,
+  createRangeSchema,
   createTextSchema,
   headingSchema,
   idSchema,
@@ -20,13 +22,25 @@ export const MAX_AGENCY_NAME_LENGTH = 100;
 const MAX_AGENCY_URL_LENGTH = 10000;
 export const MAX_STOP_CODE_LENGTH = 50;
 const MAX_LINE_KEY_LENGTH = 2000;
+export const MAX_SCHEDULE_COUNT = 7;
+export const MAX_DEPARTURE_COUNT = 500;
+const MAX_DEPARTURE_MINUTE = 72 * 60;
 const MAX_MAP_LENGTH = 2000;
 
 const nameSchema = v.pipe(createTextSchema(MAX_STOP_NAME_LENGTH), v.nonEmpty());
-const serviceDaysSchema = createListSchema(
-  v.picklist(['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday']),
-  7
-);
+const serviceDaysSchema = createListSchema(v.picklist(WEEKDAYS), WEEKDAYS.length);
+
+const createMinuteSchema = (min) =>
+  v.pipe(createRangeSchema(min, MAX_DEPARTURE_MINUTE), v.integer());
+const departureSchema = v.strictObject({
+  startMinute: createMinuteSchema(0),
+  endMinute: createMinuteSchema(0),
+  intervalMinutes: v.nullable(createMinuteSchema(1)),
+});
+const scheduleSchema = v.strictObject({
+  serviceDays: serviceDaysSchema,
+  departures: createListSchema(departureSchema, MAX_DEPARTURE_COUNT),
+});
 
 const declareMap = (schema, options) => ({
   kind: 'MAP',
@@ -60,9 +74,9 @@ export const LINE_FIELDS = declareFields({
   authored: {
     createdAt: { ...declareNullable(timeSchema), isAutomatic: true },
     lineKey: { ...declareNullable(createTextSchema(MAX_LINE_KEY_LENGTH)), isAutomatic: true },
-    color: declareNullable(createTextSchema(20)),
+    color: declareNullable(v.pipe(v.string(), v.regex(/^#[\dA-F]{6}$/))),
     headsigns: declareMap(nameSchema),
-    services: declareMap(v.strictObject({ serviceDays: serviceDaysSchema })),
+    services: declareMap(createListSchema(scheduleSchema, MAX_SCHEDULE_COUNT)),
     runOverrides: declareMap(v.picklist(['BRANCH', 'EXCLUDED']), {
       remapKey: (routeId, mapRouteId) => mapRouteId(routeId),
     }),

@@ -85,12 +85,15 @@ export function listStopPatterns(network, stop) {
   );
 }
 
-/** Returns where `pattern` goes: the typed headsign, else its last stop's name, else null. */
+/** Returns the name of the last stop of `pattern`, or null if it has none. */
+export function getAutomaticHeadsign(network, pattern) {
+  const lastStop = network.stopsById.get(pattern.stops.at(-1)?.stopId);
+  return lastStop && lastStop.nameSource !== 'FALLBACK' ? lastStop.name : null;
+}
+
 export function getHeadsign(network, pattern) {
   const { headsigns } = network.linesById.get(pattern.lineId).fields;
-  const lastStop = network.stopsById.get(pattern.stops.at(-1)?.stopId);
-  const stopName = lastStop && lastStop.nameSource !== 'FALLBACK' ? lastStop.name : null;
-  return headsigns[getPatternKey(pattern)] ?? stopName;
+  return headsigns[getPatternKey(pattern)] ?? getAutomaticHeadsign(network, pattern);
 }
 
 /** Returns the key of `pattern` in the maps of its LINE record. */

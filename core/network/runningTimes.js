@@ -10,12 +10,15 @@ const WEEKEND_DAY_TYPES = { 0: 'SUNDAY', 6: 'SATURDAY' };
 const measureIntervalS = (startTime, endTime) =>
   Math.max(0, Math.floor(endTime / 1000) - Math.floor(startTime / 1000));
 
+/** Returns the kind of day of a local date, as getLocalDate gives it. */
+export const getDayType = (date) => WEEKEND_DAY_TYPES[new Date(date).getUTCDay()] ?? 'WEEKDAY';
+
 /** Returns { dayType, minute }: the local kind of day and minute at which a timed run departs. */
 export function getRunStart({ route, visits }) {
   const time = visits.find(Boolean)?.departureTime ?? route.startedAt;
   const date = getLocalDate(time, route.utcOffsetMinutes);
   return {
-    dayType: WEEKEND_DAY_TYPES[new Date(date).getUTCDay()] ?? 'WEEKDAY',
+    dayType: getDayType(date),
     minute: Math.floor((time - date) / MINUTE_MS) + route.utcOffsetMinutes,
   };
 }

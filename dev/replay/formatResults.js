@@ -1,8 +1,11 @@
 import { omit, pick } from 'es-toolkit';
 
 import { describeFileError } from '../../core/formats/describeFileError.js';
+import { createFeedFields, validateFeedFields } from '../../core/formats/gtfs/feedDetails.js';
 import { MAX_WAYPOINT_COUNT } from '../../core/limits.js';
+import { AGENCY_ID } from '../../core/network/networkRecords.js';
 import { suggestStops } from '../../core/recording/suggestStops.js';
+import { getLocalDate } from '../../core/text/formatTime.js';
 import { createTestDevice } from '../testing/createTestDevice.js';
 
 const VISIT_FIELDS = ['stopId', 'tapTime', 'arrivalTime', 'departureTime'];
@@ -39,6 +42,14 @@ export function createReport({ results, snapDurationMs, stopErrors }, fileWarnin
   };
 }
 
+function addPlaceholderAgency(record) {
+  const fields = createFeedFields(
+    { agencyName: 'Example Buses', agencyUrl: 'example.com' },
+    getLocalDate(Date.now(), 0)
+  );
+  return { ...record, ...validateFeedFields(fields).values };
+}
+
 async function formatNetwork(transitNetwork, routeIds) {
   const { stopsById } = await transitNetwork.getNetwork();
   const stops = [...stopsById.values()].map((stop) => pick(stop, ['id', 'name', 'lat', 'lon']));
@@ -50,9 +61,9 @@ async function formatNetwork(transitNetwork, routeIds) {
   return `${JSON.stringify({ stops, runs })}\n`;
 }
 
-/** Returns the content of one export of all `results`; `format` is GPX, CSV or NETWORK. */
+/** Returns the content of one export of all `results`; `format` is GPX, CSV, GTFS or NETWORK. */
 export async function exportResults(results, format) {
-  const { routes, exporter, transitNetwork } = await createTestDevice();
+  const { routes, records: recordService, exporter, transitNetwork } = await createTestDevice();
   const records = await routes.addRoutes(
     results.map(({ route, rawTrack, snappedTrack }) => ({
       route,
@@ -64,5 +75,6 @@ export async function exportResults(results, format) {
   );
   const routeIds = records.map(({ id }) => id);
   if (format === 'NETWORK') return formatNetwork(transitNetwork, routeIds);
+  await recordService.updateRecord('AGENCY', AGENCY_ID, addPlaceholderAgency);
   return (await exporter.createFile(routeIds, { format })).content;
 }

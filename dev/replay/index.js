@@ -6,7 +6,7 @@ import { replayFile } from './replayFile.js';
 import { AppError } from '../../core/AppError.js';
 
 const USAGE =
-  'Usage: npm run --silent replay -- FILE... [--roads FILE.osm.pbf] [--align-stops] [--format json|gpx|csv|network]';
+  'Usage: npm run --silent replay -- FILE... [--roads FILE.osm.pbf] [--align-stops] [--format json|gpx|csv|network|gtfs]';
 
 // Imported on demand, because most runs need none of the backend's modules.
 async function loadRoadFunctions(pbfPath) {
@@ -30,7 +30,7 @@ async function runReplay() {
   });
   if (values.help) return console.log(USAGE);
   const format = values.format.toUpperCase();
-  if (filePaths.length === 0 || !['JSON', 'GPX', 'CSV', 'NETWORK'].includes(format)) {
+  if (filePaths.length === 0 || !['JSON', 'GPX', 'CSV', 'NETWORK', 'GTFS'].includes(format)) {
     throw new Error(USAGE);
   }
 

@@ -41,6 +41,8 @@ function describeDevice(name) {
     appVersion: Constants.expoConfig.version,
     uses24HourClock: !hour12,
     usesMiles: new Intl.Locale(navigator.language).region === 'US',
+    usesDecimalComma: (0.5).toLocaleString(navigator.language).includes(','),
+    languageCode: new Intl.Locale(navigator.language).language,
     getTimeZone: (time = Date.now()) => ({
       timeZone,
       utcOffsetMinutes: 0 - new Date(time).getTimezoneOffset(),

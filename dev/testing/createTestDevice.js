@@ -22,6 +22,8 @@ export async function createTestDevice({ clock = createFakeClock(), ...overrides
       platform: 'android',
       uses24HourClock: true,
       usesMiles: false,
+      usesDecimalComma: false,
+      languageCode: 'en',
       getTimeZone: () => ({ timeZone: 'UTC', utcOffsetMinutes: 0 }),
     },
     location: { startUpdates: asyncNoop, stopUpdates: asyncNoop },

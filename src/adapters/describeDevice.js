@@ -13,13 +13,16 @@ function getTimeZone(time = Date.now()) {
 
 /** Returns the `device` adapter. */
 export function describeDevice() {
+  const [{ measurementSystem, decimalSeparator, languageCode }] = getLocales();
   return {
     // Since iOS 16, deviceName is only "iPhone" or "iPad".
     name: (Platform.OS === 'android' && deviceName) || modelName || 'Phone',
     platform: Platform.OS,
     appVersion: Constants.expoConfig.version,
     uses24HourClock: getCalendars()[0].uses24hourClock ?? true,
-    usesMiles: ['us', 'uk'].includes(getLocales()[0].measurementSystem),
+    usesMiles: ['us', 'uk'].includes(measurementSystem),
+    usesDecimalComma: decimalSeparator === ',',
+    languageCode: languageCode ?? 'en',
     getTimeZone,
   };
 }

@@ -22,7 +22,7 @@ const importLabelSchema = v.object({
   isChosen: v.optional(v.boolean()),
 });
 
-const createSettingsSchema = ({ usesMiles }) =>
+const createSettingsSchema = ({ usesMiles, usesDecimalComma = false }) =>
   v.looseObject({
     defaultResolution: v.fallback(v.picklist(RESOLUTIONS), 'MEDIUM'),
     units: v.fallback(v.picklist(['KM', 'MI']), usesMiles ? 'MI' : 'KM'),
@@ -30,7 +30,7 @@ const createSettingsSchema = ({ usesMiles }) =>
     cloudSync: createFlagSchema(false),
     importLabels: v.fallback(v.optional(v.array(importLabelSchema)), undefined),
     safetyAccepted: createFlagSchema(false),
-    usesDecimalComma: createFlagSchema(false),
+    usesDecimalComma: createFlagSchema(usesDecimalComma),
     optionalAccessRequested: createFlagSchema(false),
     lockScreenAccessRequested: createFlagSchema(false),
   });

@@ -71,7 +71,9 @@ function formatStop(stop, route) {
       positionSource: stop.positionSource,
       captureSource: stop.captureSource,
       nameSource: stop.nameSource,
-      isNameNumbered: stop.nameSource === 'GEOCODED' && stop.name !== stop.geocodedName ? 1 : null,
+      isNameNumbered:
+        stop.nameSource === 'GEOCODED' && stop.ownName !== stop.geocodedName ? 1 : null,
+      ...(stop.name !== stop.ownName && { sharedName: stop.name, ownName: stop.ownName }),
     }
   );
   return `  <wpt ${formatPosition(stop)}>\n${fields}  </wpt>\n`;

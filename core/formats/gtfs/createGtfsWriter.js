@@ -1,147 +1,111 @@
-// Writes a draft GTFS feed. Notes are never written: a school stop can be a child's home.
-import { groupBy, maxBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
 
 import { createShape } from './createShape.js';
-import { createStopRegistry } from './createStopRegistry.js';
 import { createTableArchive } from './createTableArchive.js';
-import { WEEKDAYS } from './feedDetails.js';
-import { formatStopTimes } from './formatStopTimes.js';
+import * as feedRows from './feedRows.js';
+import { canHaveTrips, selectFeedZone } from './findFeedProblems.js';
+import { parseWebAddress } from './parseWebAddress.js';
 import { AppError } from '../../AppError.js';
-import { roundCoordinate } from '../../geo/roundCoordinate.js';
-import { formatLocalTime } from '../../text/formatTime.js';
+import { getNameKey } from '../../network/lineKey.js';
+import { getHeadsign } from '../../network/queries.js';
+import { planTrips } from '../../network/service/planTrips.js';
 import { OSM_AUTHOR, OSM_LICENSE_URL } from '../../text/osmCredit.js';
 import { collapseWhitespace } from '../../text/plainText.js';
-import { getRouteNumber } from '../../text/routeLabels.js';
-import { forEachChunk } from '../progress.js';
-import { getOffsetZoneName } from '../timeZones.js';
+import { forEachChunk, scaleProgress } from '../progress.js';
 
-const AGENCY_ID = 'A1';
-const SERVICE_ID = 'C1';
-const BUS_ROUTE_TYPE = 3;
 const DIRECTION_IDS = { OUTBOUND: 0, INBOUND: 1, LOOP: 0, AM: 0, PM: 1 };
+const ROW_CHUNK_SIZE = 1000;
 
-export const canBeTrip = (route) => route.stops.length >= 2;
-
-/** Returns the most frequent zone of `routes`. Throws if a route's local time is not that zone's. */
-function selectAgencyTimeZone(routes) {
-  const getZoneName = (route) => route.timeZone ?? getOffsetZoneName(route.utcOffsetMinutes);
-  // The prefix keeps an imported zone name such as "__proto__" from being an object key.
-  const routeGroups = Object.values(groupBy(routes, (route) => `zone ${getZoneName(route)}`));
-  const agencyRoutes = maxBy(routeGroups, (group) => group.length);
-  const agencyTimeZone = getZoneName(agencyRoutes[0]);
-  const offsets = new Set(agencyRoutes.map((route) => route.utcOffsetMinutes));
-  const otherRoute = routes.find((route) => !offsets.has(route.utcOffsetMinutes));
-  if (!otherRoute) return agencyTimeZone;
-  const details = { routeName: otherRoute.name, timeZone: getZoneName(otherRoute), agencyTimeZone };
-  throw new AppError('MIXED_TIME_ZONES', `${details.timeZone} is not ${agencyTimeZone}`, details);
+function requireTimeZone(network, routes) {
+  const { timeZone, agencyRoute, otherRoutes } = selectFeedZone(network, routes);
+  if (otherRoutes.length === 0) return timeZone;
+  const [route] = otherRoutes;
+  const message = `Route ${route.id} has utcOffsetMinutes ${route.utcOffsetMinutes}, unlike ${timeZone}`;
+  throw new AppError('MIXED_TIME_ZONES', message, { route, agencyRoute });
 }
 
-function createRouteRow(name, routeId) {
-  const routeNumber = getRouteNumber(name);
-  return {
-    route_id: routeId,
-    agency_id: AGENCY_ID,
-    route_short_name: routeNumber,
-    route_long_name: routeNumber
-      ? name.replace(new RegExp(`^${routeNumber}(:? [-–] |:? |$)`, 'i'), '')
-      : name,
-    route_type: BUS_ROUTE_TYPE,
-  };
+/** A stored address can come from another version of the app, which checked it less. */
+function requireAgencyUrl({ agencyUrl }) {
+  const url = parseWebAddress(agencyUrl, { maxLength: Infinity });
+  if (url) return url;
+  throw new AppError('AGENCY_URL_INVALID', `agencyUrl ${agencyUrl} is not a web address`);
 }
 
-const createCalendarRow = ({ serviceDays, startDate, endDate }) => ({
-  service_id: SERVICE_ID,
-  ...Object.fromEntries(WEEKDAYS.map((day) => [day, Number(serviceDays.includes(day))])),
-  start_date: formatLocalTime(startDate, 0, 'yyyyMMdd'),
-  end_date: formatLocalTime(endDate, 0, 'yyyyMMdd'),
-});
-
-const createStopRow = ({ id, name, lat, lon }) => ({
-  stop_id: id,
-  stop_name: collapseWhitespace(name),
-  stop_lat: roundCoordinate(lat),
-  stop_lon: roundCoordinate(lon),
-});
-
-/** Throws AppError NO_TRIPS or MIXED_TIME_ZONES if `routes` cannot form one feed. */
-export function createGtfsWriter({ routes, feedDetails, createdAt }) {
-  const tripRoutes = routes.filter(canBeTrip);
-  if (tripRoutes.length === 0) {
-    throw new AppError('NO_TRIPS', `None of the ${routes.length} routes has 2 stops`);
-  }
+/** Throws AppError NO_TRIPS, MIXED_TIME_ZONES or AGENCY_URL_INVALID if there can be no feed. */
+export function createGtfsWriter({ network, routes, agency, createdAt, languageCode }) {
+  const timeZone = requireTimeZone(network, routes);
+  const feedDetails = { ...agency, agencyUrl: requireAgencyUrl(agency) };
   const archive = createTableArchive(createdAt);
-  const stopRegistry = createStopRegistry();
-  const routeRowsByName = new Map();
-  const tripRows = [];
+  const lines = new Set();
+  const stopIds = new Set();
+  const calendarRows = new Map();
   let hasOsmData = false;
 
-  archive.addRows('agency.txt', [
-    {
-      agency_id: AGENCY_ID,
-      agency_name: feedDetails.agencyName,
-      agency_url: feedDetails.agencyUrl,
-      agency_timezone: selectAgencyTimeZone(tripRoutes),
-    },
-  ]);
-  archive.addRows('calendar.txt', [createCalendarRow(feedDetails)]);
-
-  function addTrip(route) {
-    const name = collapseWhitespace(route.name).normalize('NFC');
-    const nameKey = name.toLowerCase();
-    if (!routeRowsByName.has(nameKey)) {
-      routeRowsByName.set(nameKey, createRouteRow(name, `R${routeRowsByName.size + 1}`));
-    }
-    const lastStop = route.stops.at(-1);
-    const tripId = `T${tripRows.length + 1}`;
-    tripRows.push({
-      route_id: routeRowsByName.get(nameKey).route_id,
-      service_id: SERVICE_ID,
-      trip_id: tripId,
-      trip_headsign: lastStop.nameSource === 'FALLBACK' ? null : collapseWhitespace(lastStop.name),
-      direction_id: DIRECTION_IDS[route.direction ?? route.session],
-      shape_id: tripId,
+  function addTrips(trips, { line, pattern, stops }, stopDistancesM) {
+    const tripRows = trips.map(({ id, serviceDays }) => {
+      const serviceId = feedRows.getServiceId(serviceDays);
+      if (!calendarRows.has(serviceId)) {
+        calendarRows.set(serviceId, feedRows.createCalendarRow(serviceDays, feedDetails));
+      }
+      return {
+        route_id: line.id,
+        service_id: serviceId,
+        trip_id: id,
+        trip_headsign: collapseWhitespace(getHeadsign(network, pattern) ?? ''),
+        direction_id: DIRECTION_IDS[pattern.direction],
+        shape_id: pattern.id,
+      };
     });
-    return tripRows.at(-1);
+    archive.addRows('trips.txt', tripRows);
+    archive.addRows(
+      'stop_times.txt',
+      trips.flatMap((trip) => feedRows.createStopTimeRows(trip, stops, stopDistancesM))
+    );
   }
 
   async function addEntry(entry, onProgress) {
-    const { route, waypoints } = entry;
-    if (!canBeTrip(route)) return;
+    const { line, pattern, stops, path } = entry;
+    const trips = canHaveTrips(pattern) ? planTrips(entry, feedDetails.serviceDays) : [];
+    if (trips.length === 0) return;
     hasOsmData ||= entry.hasOsmData;
-    const trip = addTrip(route);
-    const stopIds = stopRegistry.addRun(
-      route.stops,
-      waypoints,
-      `${trip.route_id}:${trip.direction_id}`
-    );
-    const { points, stopDistancesM } = createShape(waypoints, route.stops);
-    const stopTimeRows = formatStopTimes(route).map(([arrivalTime, departureTime], index) => ({
-      trip_id: trip.trip_id,
-      arrival_time: arrivalTime,
-      departure_time: departureTime,
-      stop_id: stopIds[index],
-      stop_sequence: index + 1,
-      shape_dist_traveled: stopDistancesM[index],
-    }));
-    archive.addRows('stop_times.txt', stopTimeRows);
+    lines.add(line);
+    const newStops = stops.filter(({ id }) => !stopIds.has(id) && stopIds.add(id));
+    archive.addRows('stops.txt', newStops.map(feedRows.createStopRow));
 
+    const { points, stopDistancesM } = createShape(path, stops, pattern.distanceM);
     function addShapeRows(chunk, startIndex) {
-      const shapeRows = chunk.map(({ lat, lon, distanceM }, index) => ({
-        shape_id: trip.shape_id,
-        shape_pt_lat: roundCoordinate(lat),
-        shape_pt_lon: roundCoordinate(lon),
+      const shapeRows = chunk.map(({ lat, lon, offsetM }, index) => ({
+        shape_id: pattern.id,
+        shape_pt_lat: lat,
+        shape_pt_lon: lon,
         shape_pt_sequence: startIndex + index + 1,
-        shape_dist_traveled: distanceM,
+        shape_dist_traveled: offsetM,
       }));
       archive.addRows('shapes.txt', shapeRows);
     }
-    await forEachChunk(points, addShapeRows, onProgress);
+    await forEachChunk(points, addShapeRows, scaleProgress(onProgress, 0, 0.5), ROW_CHUNK_SIZE);
+    await forEachChunk(
+      trips,
+      (chunk) => addTrips(chunk, entry, stopDistancesM),
+      scaleProgress(onProgress, 0.5, 1),
+      Math.ceil(ROW_CHUNK_SIZE / stops.length)
+    );
   }
 
   function finishFile() {
-    archive.addRows('routes.txt', [...routeRowsByName.values()]);
-    archive.addRows('trips.txt', tripRows);
-    archive.addRows('stops.txt', stopRegistry.feedStops.map(createStopRow));
+    if (lines.size === 0) {
+      throw new AppError('NO_TRIPS', `None of the ${routes.length} routes gives a trip`);
+    }
+    const nameCounts = countBy([...lines], ({ name }) => getNameKey(name));
+    const routeRows = [...lines].map((line) =>
+      feedRows.createRouteRow(line, nameCounts[getNameKey(line.name)] > 1)
+    );
+    archive.addRows('routes.txt', routeRows);
+    archive.addRows('calendar.txt', [...calendarRows.values()]);
+    archive.addRows('agency.txt', [feedRows.createAgencyRow(feedDetails, timeZone)]);
+    archive.addRows('feed_info.txt', [
+      feedRows.createFeedInfoRow(feedDetails, { languageCode, createdAt }),
+    ]);
     if (hasOsmData) {
       archive.addRows('attributions.txt', [
         { organization_name: OSM_AUTHOR, is_producer: 1, attribution_url: OSM_LICENSE_URL },

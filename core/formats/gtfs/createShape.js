@@ -1,10 +1,16 @@
+import { minBy } from 'es-toolkit';
+
+import { findPartitionIndex } from '../../findPartitionIndex.js';
+import { roundCoordinate } from '../../geo/roundCoordinate.js';
 import { computeDistanceM } from '../../geo/sphere.js';
+import { locateOnOutline } from '../../network/outlinePasses.js';
 import { getOffsetsM } from '../../track/waypoints.js';
 
 // Distances are whole decimetres here, so that "strictly increasing" survives formatting.
 const DECIMETERS_PER_METER = 10;
 // A stop's offsetM is rounded to whole metres.
-const OFFSET_TOLERANCE_M = 1;
+const OFFSET_TOLERANCE_M = 2;
+const SEARCH_RADIUS_M = 500;
 
 /** Returns the strictly increasing values nearest to `distancesDm` that do not exceed `maxDm`. */
 function separateDistances(distancesDm, maxDm) {
@@ -16,41 +22,52 @@ function separateDistances(distancesDm, maxDm) {
   });
 }
 
-/**
- * Returns { points: [{ lat, lon, distanceM }], stopDistancesM }, both strictly increasing.
- * A GTFS shape has no gaps, so unlike an offset its distance includes the line across each pause.
- */
-export function createShape(waypoints, stops) {
-  const offsetsM = getOffsetsM(waypoints);
+/** A GTFS shape has no gaps, so unlike pathOffsetM, its offsetM includes the line across a pause. */
+function createPoints(waypoints) {
+  const pathOffsetsM = getOffsetsM(waypoints);
   const points = [];
-  const pauses = [];
-  let bridgedM = 0;
-  let lengthDm = -1;
+  let lengthDm = 0;
   waypoints.forEach((waypoint, index) => {
-    const previous = waypoints[index - 1];
-    if (previous && previous.segmentIndex !== waypoint.segmentIndex) {
-      bridgedM += computeDistanceM(previous, waypoint);
-      const middleTime = (previous.recordedAt + waypoint.recordedAt) / 2;
-      pauses.push({ offsetM: offsetsM[index], middleTime, bridgedM });
-    }
-    const distanceDm = Math.round((offsetsM[index] + bridgedM) * DECIMETERS_PER_METER);
-    if (distanceDm === lengthDm) return;
-    lengthDm = distanceDm;
+    const position = { lat: roundCoordinate(waypoint.lat), lon: roundCoordinate(waypoint.lon) };
+    const stepDm = Math.round(
+      computeDistanceM(points.at(-1) ?? position, position) * DECIMETERS_PER_METER
+    );
+    if (stepDm === 0 && index > 0) return;
+    lengthDm += stepDm;
+    const { lat, lon } = position;
     points.push({
-      lat: waypoint.lat,
-      lon: waypoint.lon,
-      distanceM: distanceDm / DECIMETERS_PER_METER,
+      lat,
+      lon,
+      offsetM: lengthDm / DECIMETERS_PER_METER,
+      pathOffsetM: pathOffsetsM[index],
     });
   });
+  return points;
+}
 
-  const stopDistancesDm = stops.map(({ offsetM, passingTime }) => {
-    const lastPause = pauses.findLast((pause) =>
-      Math.abs(offsetM - pause.offsetM) > OFFSET_TOLERANCE_M
-        ? offsetM > pause.offsetM
-        : passingTime > pause.middleTime
+/**
+ * Returns { points: [{ lat, lon, offsetM }], stopDistancesM }, both strictly increasing. The offsets
+ * of `stops` are along a path of `distanceM`, of which `waypoints` can be the unsnapped version.
+ */
+export function createShape(waypoints, stops, distanceM) {
+  const points = createPoints(waypoints);
+  const findIndex = (pathOffsetM) =>
+    findPartitionIndex(0, points.length - 1, (index) => points[index].pathOffsetM < pathOffsetM);
+  const stopDistancesDm = stops.map((stop) => {
+    const pathOffsetM = (stop.offsetM * points.at(-1).pathOffsetM) / (distanceM || 1);
+    // Both ends of a pause have one offset on the path.
+    const [before, after] = [-1, 1].map((sign) =>
+      findIndex(pathOffsetM + sign * OFFSET_TOLERANCE_M)
     );
-    return Math.round((offsetM + (lastPause?.bridgedM ?? 0)) * DECIMETERS_PER_METER);
+    const point = minBy(points.slice(before, after + 1), (other) => computeDistanceM(other, stop));
+    const [startIndex, endIndex] = [-1, 1].map((sign) =>
+      findIndex(pathOffsetM + sign * SEARCH_RADIUS_M)
+    );
+    const section = points.slice(Math.max(0, startIndex - 1), endIndex + 1);
+    const expectedOffsetM = point.offsetM + pathOffsetM - point.pathOffsetM;
+    return Math.round(locateOnOutline(section, stop, expectedOffsetM) * DECIMETERS_PER_METER);
   });
+  const lengthDm = Math.round(points.at(-1).offsetM * DECIMETERS_PER_METER);
   const stopDistancesM = separateDistances(stopDistancesDm, lengthDm).map(
     (distanceDm) => distanceDm / DECIMETERS_PER_METER
   );

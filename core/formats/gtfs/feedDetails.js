@@ -4,24 +4,13 @@ import * as v from 'valibot';
 
 import { formatDate, parseDate } from './parseDate.js';
 import { parseWebAddress } from './parseWebAddress.js';
+import { MAX_AGENCY_NAME_LENGTH } from '../../network/networkRecords.js';
+import { DAYS_BY_TYPE, WEEKDAYS } from '../../network/service/serviceDays.js';
 import { collapseWhitespace } from '../../text/plainText.js';
 import { DAY_MS } from '../../units.js';
 import { validateFields } from '../../validateFields.js';
 
-const MAX_AGENCY_NAME_LENGTH = 100;
 const DEFAULT_PERIOD_MS = 364 * DAY_MS;
-
-/** Maps the day columns of calendar.txt to their labels. */
-export const WEEKDAY_LABELS = {
-  monday: 'Mon',
-  tuesday: 'Tue',
-  wednesday: 'Wed',
-  thursday: 'Thu',
-  friday: 'Fri',
-  saturday: 'Sat',
-  sunday: 'Sun',
-};
-export const WEEKDAYS = Object.keys(WEEKDAY_LABELS);
 
 const describeDateError = ({ code, details }) =>
   code === 'DATE_AMBIGUOUS'
@@ -72,19 +61,9 @@ export function createFeedFields(feedDetails, today) {
   return {
     agencyName: '',
     agencyUrl: '',
-    serviceDays: WEEKDAYS.slice(0, 5),
+    serviceDays: DAYS_BY_TYPE.WEEKDAY,
     ...feedDetails,
     startDate: formatDate(startDate),
     endDate: formatDate(endDate),
   };
-}
-
-/** Returns "Every day", "Mon to Fri" or "Mon, Wed". */
-export function formatServiceDays(serviceDays) {
-  const days = WEEKDAYS.filter((day) => serviceDays.includes(day));
-  const labels = days.map((day) => WEEKDAY_LABELS[day]);
-  if (days.length === WEEKDAYS.length) return 'Every day';
-  const spanLength = WEEKDAYS.indexOf(days.at(-1)) - WEEKDAYS.indexOf(days[0]) + 1;
-  const isRange = days.length > 2 && days.length === spanLength;
-  return isRange ? `${labels[0]} to ${labels.at(-1)}` : labels.join(', ');
 }

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
-import { createFeedFields, formatServiceDays, validateFeedFields } from './feedDetails.js';
+import { createFeedFields, validateFeedFields } from './feedDetails.js';
+import { formatServiceDays } from '../../network/service/serviceDays.js';
 
 const FIELDS = {
   agencyName: 'Town Buses',
@@ -55,13 +56,14 @@ test.each([
   ['https//example.com', 'https://example.com'],
   ['http:/example.com:8080', 'http://example.com:8080'],
   ['www. example. com.', 'https://www.example.com'],
-  ['httpbus.example', 'https://httpbus.example'],
+  ['httpbus.org', 'https://httpbus.org'],
+  ['München-Bus.de', 'https://xn--mnchen-bus-9db.de'],
   ['example.com/bus école?a=%20', 'https://example.com/bus%20%C3%A9cole?a=%20'],
 ])('reads the web address %s', (agencyUrl, expectedUrl) => {
   expect(validateChanges({ agencyUrl }).values.agencyUrl).toBe(expectedUrl);
 });
 
-test.each(['Town Buses', 'info@example.com', 'ftp://example.com', 'https://'])(
+test.each(['Town Buses', 'www.townbuses', 'info@example.com', 'ftp://example.com', 'https://'])(
   'rejects the web address %s',
   (agencyUrl) => {
     expect(validateChanges({ agencyUrl }).errors.agencyUrl).toContain('web address');

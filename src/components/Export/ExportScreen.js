@@ -3,67 +3,65 @@ import { useState } from 'react';
 
 import ContentNotices from './components/ContentNotices.js';
 import DecimalCommaSwitch from './components/DecimalCommaSwitch.js';
-import FeedSection from './components/FeedSection.js';
 import FormatChoice from './components/FormatChoice.js';
 import SelectionSummary from './components/SelectionSummary.js';
-import { describeFileError } from '../../../core/formats/describeFileError.js';
+import ShareButton from './components/ShareButton.js';
+import { useExportedRoutes } from './useExportedRoutes.js';
+import { EXPORT_FORMATS } from '../../../core/formats/exportFormats.js';
 import { MAX_IMPORT_BYTES } from '../../../core/limits.js';
-import { agencyAtom, routesByIdAtom } from '../../state/selectors.js';
+import { networkAtom } from '../../state/networkAtoms.js';
 import ActionButton from '../common/ActionButton.js';
 import ChoiceField from '../common/ChoiceField.js';
 import DeletedPage from '../common/DeletedPage.js';
 import Notice from '../common/Notice.js';
 import Page from '../common/Page.js';
-import ProgressButton from '../common/ProgressButton.js';
-import { useProgressAction } from '../hooks/useProgressAction.js';
 import { useServices } from '../hooks/useServices.js';
 
 const PATH_LABELS = { SNAPPED: 'Snapped to roads', RAW: 'As recorded' };
 const OVERSIZED_MESSAGE =
   'That file is too large to import back. For a backup, use Back up in Settings.';
 
+/** `params` is { routeIds }, with the `format` to choose first. */
 const ExportScreen = ({ navigation, route: { params } }) => {
+  const { routeIds, format: initialFormat = 'GPX' } = params;
   const { exporter } = useServices();
-  const routesById = useAtomValue(routesByIdAtom);
-  const feedDetails = useAtomValue(agencyAtom);
-  const routeIds = params.routeIds.filter((routeId) => routesById.has(routeId));
-  const routes = routeIds.map((routeId) => routesById.get(routeId));
-  const [format, setFormat] = useState('GPX');
+  const network = useAtomValue(networkAtom);
+  const routes = useExportedRoutes(routeIds);
+  const [format, setFormat] = useState(initialFormat);
   const [path, setPath] = useState('SNAPPED');
-  const [sharedFormat, setSharedFormat] = useState(null);
   const [isOversized, setIsOversized] = useState(false);
-  const share = useProgressAction(async (onProgress) => {
-    setSharedFormat(format);
-    const isRaw = path === 'RAW';
-    const { content } = await exporter.shareRoutes(routeIds, { format, isRaw, onProgress });
-    setIsOversized(format === 'GPX' && content.length > MAX_IMPORT_BYTES);
-  });
-  const editFeedDetails = () => navigation.navigate('FeedDetails');
+  const { mimeType, patternParts = ['path'] } = EXPORT_FORMATS[format];
+  const isRaw = path === 'RAW';
 
   if (routes.length === 0) return <DeletedPage />;
   return (
     <Page
       title="Export"
       footer={
-        format === 'GTFS' && !feedDetails ? (
-          <ActionButton fill label="Continue" onPress={editFeedDetails} />
+        format === 'GTFS' ? (
+          <ActionButton
+            fill
+            label="Continue"
+            onPress={() => navigation.navigate('FeedExport', { routeIds, isRaw })}
+          />
         ) : (
-          <ProgressButton
-            label="Share"
-            icon="share-variant"
-            action={share}
-            progressLabel="Preparing the file"
-            errorMessage={share.error && format === sharedFormat && describeFileError(share.error)}
+          <ShareButton
+            key={format}
+            routes={routes}
+            format={format}
+            isRaw={isRaw}
+            onShare={({ content }) =>
+              setIsOversized(format === 'GPX' && content.length > MAX_IMPORT_BYTES)
+            }
           />
         )
       }>
       {isOversized && <Notice tone="warning" message={OVERSIZED_MESSAGE} />}
       <SelectionSummary routes={routes} />
-      <FormatChoice value={format} onChange={setFormat} />
-      <ContentNotices routes={routes} format={format} />
-      {format === 'CSV' && <DecimalCommaSwitch />}
-      {format === 'GTFS' && <FeedSection feedDetails={feedDetails} onEdit={editFeedDetails} />}
-      {routes.some((route) => route.snappedTrackId) && (
+      <FormatChoice value={format} initialValue={initialFormat} onChange={setFormat} />
+      {format !== 'GTFS' && <ContentNotices network={network} routes={routes} format={format} />}
+      {mimeType === 'text/csv' && <DecimalCommaSwitch />}
+      {patternParts.includes('path') && routes.some((route) => route.snappedTrackId) && (
         <ChoiceField label="Path" options={PATH_LABELS} value={path} onChange={setPath} />
       )}
       <Notice tone="neutral" icon="file-outline" message={exporter.getFileName(routes, format)} />

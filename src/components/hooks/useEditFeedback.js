@@ -22,6 +22,7 @@ const EDIT_MESSAGES = {
   MERGE_STOPS: 'Stops merged',
   SPLIT_STOP: 'Stop split',
   RENAME_LINE: 'Line renamed',
+  UPDATE_SERVICE: 'Service changed',
   EXCLUDE_RUN: 'Run left out',
   INCLUDE_RUN: 'Run no longer left out',
   BRANCH_RUN: 'Run kept as a branch',

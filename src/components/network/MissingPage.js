@@ -10,6 +10,7 @@ import Page from '../common/Page.js';
 const MESSAGES = {
   Line: 'This line has no runs any more.',
   'Running times': 'No run goes this way any more.',
+  Service: 'No run goes this way any more.',
   Stop: 'No run calls at this stop any more.',
 };
 

@@ -1,43 +1,75 @@
 import { noop, sortBy } from 'es-toolkit';
 
 import { AppError } from '../../../core/AppError.js';
-import { createCsvWriter } from '../../../core/formats/createCsvWriter.js';
 import { createExportEntry } from '../../../core/formats/createExportEntry.js';
 import { createFileName } from '../../../core/formats/createFileName.js';
-import { createGpxWriter } from '../../../core/formats/gpx/createGpxWriter.js';
-import { createGtfsWriter } from '../../../core/formats/gtfs/createGtfsWriter.js';
+import { EXPORT_FORMATS } from '../../../core/formats/exportFormats.js';
 import { forEachItem } from '../../../core/formats/progress.js';
+import {
+  createPatternEntry,
+  listExportedItems,
+  listSelectedPatterns,
+} from '../../../core/formats/survey/patternEntries.js';
 import { getLocalDate } from '../../../core/text/formatTime.js';
 import { settingsAtom } from '../../state/atoms.js';
 import { agencyAtom, routesAtom } from '../../state/selectors.js';
 
-// A writer receives one route at a time, so that only that route's tracks need to be in memory.
-const FORMATS = {
-  GPX: { suffix: '.gpx', mimeType: 'application/gpx+xml', createWriter: createGpxWriter },
-  CSV: { suffix: '_stops.csv', mimeType: 'text/csv', createWriter: createCsvWriter },
-  GTFS: { suffix: '_gtfs.zip', mimeType: 'application/zip', createWriter: createGtfsWriter },
-};
+export function createExporter(services) {
+  const { store, database, routes: routeService, transitNetwork, files, clock, device } = services;
 
-export function createExporter({ store, database, routes: routeService, files, clock, device }) {
   const getFileName = (routes, format) =>
-    createFileName(routes, FORMATS[format].suffix, store.get(routesAtom));
+    createFileName(routes, EXPORT_FORMATS[format].suffix, store.get(routesAtom));
 
-  const loadEntry = async (route, isRaw) =>
-    createExportEntry(route, await database.requireTracks(route), { isRaw });
+  async function writeRoutes(writer, { network, routes, isRaw }, onProgress) {
+    async function addRoute(route, onRouteProgress) {
+      const tracks = await database.requireTracks(route);
+      await writer.addEntry(createExportEntry(network, route, tracks, { isRaw }), onRouteProgress);
+    }
+    await forEachItem(routes, addRoute, onProgress);
+  }
+
+  async function writePatterns(writer, { network, routes, isRaw, patternParts }, onProgress) {
+    const routeIds = new Set(routes.map(({ id }) => id));
+    const patterns = listSelectedPatterns(network, routes);
+    if (patterns.length === 0) {
+      throw new AppError('NO_COUNTED_RUNS', `None of the ${routes.length} routes is on a pattern`);
+    }
+    if (!patternParts.includes('path') && patterns.every(({ stops }) => stops.length === 0)) {
+      throw new AppError('NO_STOPS', `None of the ${patterns.length} patterns has a stop`);
+    }
+    async function addPattern(pattern, onPatternProgress) {
+      const options = { parts: patternParts, isRaw, requiresTracks: true };
+      const details = await transitNetwork.loadDetails(network, pattern, options);
+      const entry = createPatternEntry(network, pattern, details, { routeIds, isRaw });
+      await writer.addEntry(entry, onPatternProgress);
+    }
+    await forEachItem(patterns, addPattern, onProgress);
+  }
 
   /**
    * Returns { fileName, mimeType, content } for the finished routes `routeIds`, oldest first.
    * Format GTFS requires the AGENCY record.
    */
   async function createFile(routeIds, { format, isRaw = false, onProgress = noop }) {
-    const { mimeType, createWriter } = FORMATS[format];
-    const routes = sortBy(routeIds.map(routeService.getRoute), ['startedAt']);
-    const { usesDecimalComma } = store.get(settingsAtom);
-    const feedDetails = store.get(agencyAtom);
-    const writer = createWriter({ routes, feedDetails, usesDecimalComma, createdAt: clock.now() });
-    const addRoute = async (route, onRouteProgress) =>
-      writer.addEntry(await loadEntry(route, isRaw), onRouteProgress);
-    await forEachItem(routes, addRoute, onProgress);
+    const { mimeType, createWriter, hasIds, patternParts } = EXPORT_FORMATS[format];
+    const listRoutes = () => sortBy(routeIds.map(routeService.getRoute), ['startedAt']);
+    const network = await (hasIds
+      ? transitNetwork.pinSelection(
+          (latest) => listExportedItems(latest, listRoutes()),
+          () => onProgress(0)
+        )
+      : transitNetwork.getNetwork());
+    const routes = listRoutes();
+    const writer = createWriter({
+      network,
+      routes,
+      agency: store.get(agencyAtom),
+      usesDecimalComma: store.get(settingsAtom).usesDecimalComma,
+      languageCode: device.languageCode,
+      createdAt: clock.now(),
+    });
+    const writeEntries = patternParts ? writePatterns : writeRoutes;
+    await writeEntries(writer, { network, routes, isRaw, patternParts }, onProgress);
     return { fileName: getFileName(routes, format), mimeType, content: await writer.finishFile() };
   }
 

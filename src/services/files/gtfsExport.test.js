@@ -1,228 +1,279 @@
-import { range } from 'es-toolkit';
-
 import { describeFileError } from '../../../core/formats/describeFileError.js';
-import { translatePoint } from '../../../core/geo/sphere.js';
-import { AGENCY_ID } from '../../../core/network/networkRecords.js';
-import { createStop } from '../../../core/route/routeRecord.js';
-import { DEFAULT_START_TIME } from '../../../dev/testing/createFakeClock.js';
-import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js';
-import { createTestDevice } from '../../../dev/testing/createTestDevice.js';
-import { readGtfs } from '../../../dev/testing/readExports.js';
+import { findFeedProblems } from '../../../core/formats/gtfs/findFeedProblems.js';
+import { validateServiceForm } from '../../../core/network/service/serviceForm.js';
+import { getPlanarPoint } from '../../../dev/testing/createPlanarRoute.js';
+import { createSyncDevice } from '../../../dev/testing/createSyncDevice.js';
+import { createSyncServer } from '../../../dev/testing/createSyncServer.js';
+import {
+  createSurvey,
+  haltAt,
+  startSurvey,
+  tapAlong,
+  tapAt,
+} from '../../../dev/testing/planarRuns.js';
+import { exportFeed, storeAgency } from '../../../dev/testing/surveyExports.js';
+import { routesAtom } from '../../state/selectors.js';
 
-const ORIGIN = { lat: 45.5, lon: -122.7 };
-const SPACING_M = 10;
-const EASTBOUND = [
-  [0, 0],
-  [1000, 0],
-];
-const FEED_DETAILS = {
-  agencyName: 'Town Buses, Ltd',
-  agencyUrl: 'https://buses.example.com',
-  serviceDays: ['monday', 'saturday'],
-  startDate: Date.UTC(2027, 0, 7),
-  endDate: Date.UTC(2027, 11, 31),
-};
+// The first run starts at 07:42 on a Thursday.
+const SATURDAY_HOUR = 48;
 
-/** Returns a run at 10 m/s through `corners` ([eastM, northM]), with a stop at each `atM`. */
-function createRun(corners, stopFields, { startedAt = DEFAULT_START_TIME, ...routeFields } = {}) {
-  const positions = corners.slice(1).flatMap(([eastM, northM], index) => {
-    const [deltaEastM, deltaNorthM] = [eastM - corners[index][0], northM - corners[index][1]];
-    const stepCount = Math.hypot(deltaEastM, deltaNorthM) / SPACING_M;
-    return range(1 - stepCount, 1).map((step) => [
-      eastM + (deltaEastM * step) / stepCount,
-      northM + (deltaNorthM * step) / stepCount,
-    ]);
-  });
-  const waypoints = [corners[0], ...positions].map((position, index) => ({
-    ...translatePoint(ORIGIN, ...position),
-    recordedAt: startedAt + index * 1000,
-    segmentIndex: 0,
-  }));
-  const stops = stopFields.map(({ atM, ...fields }, index) => {
-    const { lat, lon, recordedAt } = waypoints[atM / SPACING_M];
-    return createStop({ id: `stop-${index}`, lat, lon, passingTime: recordedAt, ...fields });
-  });
-  return createFinishedRoute({ waypoints, stops, startedAt, ...routeFields });
-}
-
-const createStopsAt = (...offsetsM) => offsetsM.map((atM) => ({ atM }));
 const getColumn = (rows, column) => rows.map((row) => row[column]);
-const getStopIds = (feed) => getColumn(feed['stop_times.txt'], 'stop_id').join(' ');
+const listCalls = (feed, tripId) =>
+  feed['stop_times.txt']
+    .filter((row) => row.trip_id === tripId)
+    .map((row) => `${row.arrival_time} ${row.departure_time} ${row.timepoint}`);
 
-async function exportFeed(...entries) {
-  const services = await createTestDevice();
-  services.stop();
-  await services.records.updateRecord('AGENCY', AGENCY_ID, (agency) => ({
-    ...agency,
-    ...FEED_DETAILS,
-  }));
-  const routeIds = getColumn(await services.routes.addRoutes(entries), 'id');
-  return readGtfs((await services.exporter.createFile(routeIds, { format: 'GTFS' })).content);
+let survey;
+beforeEach(async () => {
+  survey = await startSurvey();
+});
+
+async function setService(route, form) {
+  const { values } = validateServiceForm({
+    headsign: '',
+    color: '#1F62C4',
+    schedules: [],
+    ...form,
+  });
+  return survey.transitNetwork.updateService((await survey.getRun(route)).patternId, values);
 }
 
-test('writes the agency, the calendar and one route for runs with one name', async () => {
-  const stops = [
-    { atM: 100, notes: 'Home of a pupil' },
-    { atM: 900, manualName: 'Mill\nRoad' },
-  ];
-  const feed = await exportFeed(
-    createRun(EASTBOUND, stops),
-    createRun(EASTBOUND, stops, { name: '15  belmont', direction: 'OUTBOUND' }),
-    createRun(EASTBOUND, stops, { name: 'Airport' }),
-    createRun(EASTBOUND, createStopsAt(500), { name: 'One stop' })
-  );
-  expect(Object.keys(feed).sort()).toEqual(
-    ['agency', 'calendar', 'routes', 'shapes', 'stop_times', 'stops', 'trips'].map(
-      (name) => `${name}.txt`
-    )
-  );
+test('writes one route per line, with its shared stops and no notes', async () => {
+  const notes = 'Home of a pupil';
+  await survey.addRun([tapAt(0, 0, { notes }), tapAt(900, 0, { geocodedName: 'Mill\nRoad' })]);
+  await survey.addRun(tapAlong(900, 0), { name: '15  belmont', direction: 'OUTBOUND', hour: -1 });
+  await survey.addRun([tapAt(5000), [6000, 0]], { name: 'One stop' });
+  await survey.transitNetwork.updateStop((await survey.getStop(0)).id, { code: '0042', notes });
+  const feed = await exportFeed(survey);
   expect(feed).toMatchObject({
     'agency.txt': [{ agency_name: 'Town Buses, Ltd', agency_timezone: 'UTC' }],
-    'calendar.txt': [
-      { monday: '1', tuesday: '0', saturday: '1', start_date: '20270107', end_date: '20271231' },
+    'feed_info.txt': [
+      {
+        feed_publisher_url: 'https://buses.example.com',
+        feed_lang: 'en',
+        feed_end_date: '20271231',
+      },
     ],
-    'routes.txt': [
-      { route_id: 'R1', route_short_name: '15', route_long_name: 'Belmont', route_type: '3' },
-      { route_id: 'R2', route_short_name: '', route_long_name: 'Airport' },
-    ],
+    'calendar.txt': [{ monday: '1', saturday: '0', start_date: '20270107', end_date: '20271231' }],
+    'routes.txt': [{ route_short_name: '15', route_long_name: 'Belmont', route_color: 'C62F4B' }],
     'trips.txt': [
-      { route_id: 'R1', direction_id: '1', trip_headsign: 'Mill Road' },
-      { route_id: 'R1', direction_id: '0' },
-      { route_id: 'R2' },
+      { direction_id: '1', trip_headsign: 'Mill Road' },
+      { direction_id: '0', trip_headsign: '' },
     ],
+    'stops.txt': [{ stop_name: 'Stop 1', stop_code: '0042' }, { stop_name: 'Mill Road' }],
+    'attributions.txt': [{ organization_name: 'OpenStreetMap contributors' }],
   });
   expect(JSON.stringify(feed)).not.toContain('pupil');
 });
 
-describe('stop identity', () => {
-  const createFirstRun = () => createRun(EASTBOUND, createStopsAt(200, 600));
-
-  test('runs in one direction share a stop, at its mean position and with its best name', async () => {
-    const feed = await exportFeed(
-      createFirstRun(),
-      createRun(EASTBOUND, [{ atM: 240, geocodedName: 'Mill Road' }, { atM: 600 }], { name: '77' })
-    );
-    expect(getStopIds(feed)).toBe('S1 S2 S1 S2');
-    expect(feed['stops.txt'][0].stop_name).toBe('Mill Road');
-    expect(Number(feed['stops.txt'][0].stop_lon)).toBeCloseTo(
-      translatePoint(ORIGIN, 220, 0).lon,
-      5
-    );
-    expect(feed['attributions.txt'][0].organization_name).toBe('OpenStreetMap contributors');
-  });
-
-  test.each([
-    [
-      'across the road',
-      [
-        [1000, 5],
-        [0, 5],
-      ],
-      createStopsAt(400, 800),
-      { direction: 'OUTBOUND' },
-    ],
-    [
-      'on a parallel street',
-      [
-        [0, 50],
-        [1000, 50],
-      ],
-      createStopsAt(200, 600),
-      { name: '77' },
-    ],
-    [
-      'on the cross street',
-      [
-        [200, -500],
-        [200, 500],
-      ],
-      createStopsAt(490, 900),
-      { name: '77' },
-    ],
-  ])('a stop %s keeps its own id', async (_, corners, stops, routeFields) => {
-    const feed = await exportFeed(createFirstRun(), createRun(corners, stops, routeFields));
-    expect(getStopIds(feed)).toBe('S1 S2 S3 S4');
-  });
-
-  test('close consecutive stops stay apart in every run', async () => {
-    const feed = await exportFeed(
-      createRun(EASTBOUND, createStopsAt(200, 250)),
-      createRun(EASTBOUND, createStopsAt(230, 260))
-    );
-    expect(getStopIds(feed)).toBe('S1 S2 S1 S2');
-  });
-
-  test('a loop ends at its first stop, and a spur has a stop on each side', async () => {
-    const loop = [
-      [0, 0],
-      [300, 0],
-      [300, 300],
-      [-300, 300],
-      [-300, 0],
-      [0, 0],
-    ];
-    expect(getStopIds(await exportFeed(createRun(loop, createStopsAt(0, 900, 1800))))).toBe(
-      'S1 S2 S1'
-    );
-    const spur = [
-      [0, 0],
-      [500, 0],
-      [500, 10],
-      [0, 10],
-    ];
-    const spurRuns = range(2).map(() => createRun(spur, createStopsAt(100, 910)));
-    expect(getStopIds(await exportFeed(...spurRuns))).toBe('S1 S2 S1 S2');
-  });
-});
-
-test('times are local, pass 24:00:00, and use a dwell unless the passing time was edited', async () => {
-  const startedAt = Date.parse('2027-01-07T23:59:00-08:00');
-  const dwell = { arrivalTime: startedAt + 5000, departureTime: startedAt + 25000 };
-  const stops = [
-    { atM: 100, ...dwell },
-    { atM: 200, ...dwell },
-    { atM: 900, ...dwell },
-  ];
-  const feed = await exportFeed(createRun(EASTBOUND, stops, { startedAt, utcOffsetMinutes: -480 }));
-  expect(feed['stop_times.txt'].map((row) => [row.arrival_time, row.departure_time])).toEqual([
-    ['23:59:05', '23:59:25'],
-    ['23:59:25', '23:59:25'],
-    ['24:00:30', '24:00:30'],
+test.each([
+  ['School run 7:30', '', 'School run 7:30'],
+  ['3 PM', '', '3 PM'],
+  ['5-Elm', '5', 'Elm'],
+  ['#X4: Airport', 'X4', 'Airport'],
+  ['21 AM', '21', 'AM'],
+  ['5 Amsterdam 7.45', '5', 'Amsterdam 7.45'],
+])('the line "%s" has the number "%s" and the name "%s"', async (name, shortName, longName) => {
+  await survey.addRun(tapAlong(0, 900), { name });
+  expect((await exportFeed(survey))['routes.txt']).toMatchObject([
+    { route_short_name: shortName, route_long_name: longName },
   ]);
 });
 
-test('distances increase strictly, also across a pause and for stops at one position', async () => {
-  const entry = createRun(EASTBOUND, createStopsAt(300, 300, 600, 1000, 1000));
-  const track = entry.tracksById[entry.route.rawTrackId];
-  track.waypoints = [
-    ...track.waypoints.slice(0, 31),
-    { ...track.waypoints[30], recordedAt: track.waypoints[31].recordedAt },
-    ...track.waypoints.slice(60).map((waypoint) => ({ ...waypoint, segmentIndex: 1 })),
+test('a position that was typed on one run is the stop’s position', async () => {
+  const route = await survey.addRun(tapAlong(0, 500, 1000));
+  for (const eastM of [495, 505, 510]) await survey.addRun(tapAlong(0, eastM, 1000));
+  await survey.editor.updateStop(route.id, route.stops[1].id, { lat: 1.000045, lon: 30.004501 });
+  expect((await exportFeed(survey))['stops.txt'][1]).toMatchObject({
+    stop_lat: '1.000045',
+    stop_lon: '30.004501',
+  });
+});
+
+test('ids stay the same after a repair, a rename and a deletion, in a subset and on another device', async () => {
+  const server = createSyncServer();
+  const devices = [await createSyncDevice(server), await createSyncDevice(server)];
+  for (const device of devices) await device.signIn('surveyor');
+  const [phone, tablet] = devices.map(({ services }) => createSurvey(services));
+  const otherRoute = await phone.addRun(tapAlong(0, 500, 1500), { name: '1 Airport' });
+  const route = await phone.addRun([tapAt(0), tapAt(500, 0, getPlanarPoint(590, 0)), tapAt(1000)]);
+  const listIds = (feed) => [
+    feed['trips.txt'].find((row) => row.trip_id === route.id).route_id,
+    ...getColumn(
+      feed['stop_times.txt'].filter((row) => row.trip_id === route.id),
+      'stop_id'
+    ),
   ];
-  const feed = await exportFeed(entry);
+  const ids = listIds(await exportFeed(phone));
+
+  await phone.editor.alignStops(route.id);
+  await phone.transitNetwork.renameLine(ids[0], '16 Belmont');
+  expect(listIds(await exportFeed(phone, [route]))).toEqual(ids);
+  await phone.routes.deleteRoute(otherRoute.id);
+  for (const device of devices) await device.sync();
+  expect(listIds(await exportFeed(tablet))).toEqual(ids);
+});
+
+describe('recorded runs', () => {
+  test('every trip calls at every stop, with typical times where its run has none', async () => {
+    await survey.addRun(tapAlong(0, 500, 1000, 1500));
+    const untappedRoute = await survey.addRun([haltAt(0), haltAt(500), haltAt(1500)]);
+    const partialRoute = await survey.addRun([
+      tapAt(500),
+      [700, 0],
+      [1300, 0, { gap: 'OUTAGE' }],
+      tapAt(1500),
+    ]);
+    const feed = await exportFeed(survey);
+    expect(listCalls(feed, untappedRoute.id)).toEqual([
+      '08:42:20 08:42:20 1',
+      '08:43:10 08:43:30 1',
+      '08:44:20 08:44:20 1',
+      '08:45:10 08:45:10 1',
+    ]);
+    expect(listCalls(feed, partialRoute.id)).toEqual([
+      '09:40:50 09:40:50 0',
+      '09:42:00 09:42:20 1',
+      '09:43:14 09:43:14 0',
+      '09:44:00 09:44:00 1',
+    ]);
+  });
+
+  test('a run operates on its own kind of day', async () => {
+    for (const hour of [0, SATURDAY_HOUR, SATURDAY_HOUR + 24]) {
+      await survey.addRun(tapAlong(0, 900), { hour });
+    }
+    const feed = await exportFeed(survey);
+    expect(getColumn(feed['trips.txt'], 'service_id')).toEqual(['MonTueWedThuFri', 'Sat', 'Sun']);
+    expect(feed['calendar.txt'][1]).toMatchObject({
+      service_id: 'Sat',
+      friday: '0',
+      saturday: '1',
+    });
+  });
+
+  test('weekday runs stand in on the agency’s weekend days that have no run', async () => {
+    await storeAgency(survey, { serviceDays: ['monday', 'saturday', 'sunday'] });
+    for (const hour of [0, SATURDAY_HOUR]) await survey.addRun(tapAlong(0, 900), { hour });
+    expect(getColumn((await exportFeed(survey))['trips.txt'], 'service_id')).toEqual([
+      'MonSun',
+      'Sat',
+    ]);
+  });
+
+  test('times are local and pass 24:00:00', async () => {
+    const route = await survey.addRun(tapAlong(0, 12000), { hour: 0, utcOffsetMinutes: -480 });
+    expect(listCalls(await exportFeed(survey), route.id)).toEqual([
+      '23:42:20 23:42:20 1',
+      '24:02:20 24:02:20 1',
+    ]);
+  });
+});
+
+describe('a line’s service', () => {
+  test('departures replace the runs, with the typical times of the nearest hours', async () => {
+    const route = await survey.addRun(tapAlong(0, 1000, 2000), { speedMps: 5 });
+    await survey.addRun(tapAlong(0, 1000, 2000), { hour: 6 });
+    const schedules = [
+      { serviceDays: ['monday', 'tuesday'], departures: '06:00 to 20:00 every 15 min' },
+      { serviceDays: ['tuesday', 'wednesday', 'sunday'], departures: '8:00' },
+    ];
+    await setService(route, { schedules });
+    const feed = await exportFeed(survey);
+    const findTrip = (suffix) => feed['trips.txt'].find((row) => row.trip_id.endsWith(suffix));
+    expect(feed['trips.txt']).toHaveLength(58);
+    expect([findTrip('WEEKDAY-0800').service_id, findTrip('SUNDAY-0800').service_id]).toEqual([
+      'MonTueWed',
+      'Sun',
+    ]);
+    expect(listCalls(feed, findTrip('WEEKDAY-0800').trip_id)).toEqual([
+      '08:00:00 08:00:00 1',
+      '08:03:20 08:03:40 0',
+      '08:07:00 08:07:00 0',
+    ]);
+    expect(listCalls(feed, findTrip('WEEKDAY-1400').trip_id).at(-1)).toBe('14:03:40 14:03:40 0');
+  });
+
+  test('the headsign and colour reach the feed, until the edit is undone', async () => {
+    const route = await survey.addRun(tapAlong(0, 1000));
+    const edit = await setService(route, { headsign: ' City  Centre', color: 'fc0' });
+    expect(await exportFeed(survey)).toMatchObject({
+      'routes.txt': [{ route_color: 'FFCC00', route_text_color: '000000' }],
+      'trips.txt': [{ trip_headsign: 'City Centre' }],
+    });
+    await survey.editor.undoEdit(edit);
+    expect((await exportFeed(survey))['trips.txt']).toMatchObject([{ trip_headsign: '' }]);
+  });
+});
+
+test('distances increase strictly, also across a pause and for stops at one position', async () => {
+  const tapBay = (manualName) => tapAt(1000, 0, { manualName });
+  await survey.addRun([
+    [0, 0],
+    tapAt(300),
+    [600, 0, { gap: 'PAUSE' }],
+    tapAt(620),
+    tapBay('Bay A'),
+    tapBay('Bay B'),
+  ]);
+  const feed = await exportFeed(survey);
   const [stopDistancesM, shapeDistancesM] = ['stop_times.txt', 'shapes.txt'].map((fileName) =>
     getColumn(feed[fileName], 'shape_dist_traveled').map(Number)
   );
-  expect(stopDistancesM.map(Math.round)).toEqual([300, 300, 600, 1000, 1000]);
+  expect(stopDistancesM.map(Math.round)).toEqual([300, 620, 1000, 1000]);
   expect(stopDistancesM.at(-1)).toBeLessThanOrEqual(shapeDistancesM.at(-1));
   for (const distancesM of [stopDistancesM, shapeDistancesM]) {
     expect(distancesM.filter((distanceM, index) => distanceM <= distancesM[index - 1])).toEqual([]);
   }
 });
 
-test('accepts summer and winter runs of one zone, and refuses two zones', async () => {
-  const createZonedRun = (timeZone, utcOffsetMinutes) =>
-    createRun(EASTBOUND, createStopsAt(0, 900), { timeZone, utcOffsetMinutes });
-  const parisRuns = [createZonedRun('Europe/Paris', 60), createZonedRun('Europe/Paris', 120)];
-  const feed = await exportFeed(createZonedRun('Europe/Berlin', 60), ...parisRuns);
-  expect(feed['agency.txt'][0].agency_timezone).toBe('Europe/Paris');
-  const message = await exportFeed(...parisRuns, createZonedRun('Asia/Tokyo', 540)).catch(
-    describeFileError
+test('accepts summer and winter runs of one zone, and names another zone as its user knows it', async () => {
+  const addZonedRun = (timeZone, utcOffsetMinutes) =>
+    survey.addRun(tapAlong(0, 900), { timeZone, utcOffsetMinutes });
+  await addZonedRun('Europe/Lisbon', 0);
+  await addZonedRun('Europe/London', 0);
+  await addZonedRun('Europe/London', 60);
+  expect((await exportFeed(survey))['agency.txt'][0].agency_timezone).toBe('Europe/London');
+  await addZonedRun('Etc/GMT-2', 120);
+  expect(await exportFeed(survey).catch(describeFileError)).toContain(
+    'recorded in UTC+2 and other routes in Europe/London'
   );
-  expect(message).toContain('recorded in Asia/Tokyo');
+});
+
+test('a stored web address is escaped or refused', async () => {
+  await survey.addRun(tapAlong(0, 900));
+  await storeAgency(survey, { agencyUrl: 'https://münchen-bus.de' });
+  expect((await exportFeed(survey))['agency.txt'][0].agency_url).toBe(
+    'https://xn--mnchen-bus-9db.de'
+  );
+  await storeAgency(survey, { agencyUrl: 'https://www.townbuses' });
+  expect(await exportFeed(survey).catch(describeFileError)).toContain('web address is not valid');
 });
 
 test('refuses a feed without a trip', async () => {
-  const message = await exportFeed(createRun(EASTBOUND, createStopsAt(0))).catch(describeFileError);
-  expect(message).toContain('at least 2 stops');
+  await survey.addRun([tapAt(0), [900, 0]]);
+  expect(await exportFeed(survey).catch(describeFileError)).toContain('at least 2 stops');
+});
+
+test('lists what a journey planner would reject, and leaves a flagged run out', async () => {
+  const distantStop = { ...getPlanarPoint(500, 130), positionSource: 'MANUAL', manualName: 'Far' };
+  const route = await survey.addRun([
+    tapAt(0, 0, { manualName: 'Depot' }),
+    tapAt(500, 0, distantStop),
+    tapAt(2000),
+  ]);
+  const flaggedRoute = await survey.addRun(tapAlong(2000, 0));
+  await survey.addRun([tapAt(5000), [6000, 0]], { name: 'One stop' });
+  const problems = findFeedProblems(
+    await survey.transitNetwork.getNetwork(),
+    survey.store.get(routesAtom)
+  );
+  expect(problems).toMatchObject({
+    otherZoneRoutes: [],
+    flaggedRuns: [{ route: { id: flaggedRoute.id } }],
+    unnamedStops: [{ id: (await survey.getStop(2000)).id }],
+    distantStops: [{ name: 'Far' }],
+    shortPatterns: [{ direction: 'INBOUND' }],
+  });
+  expect(getColumn((await exportFeed(survey))['trips.txt'], 'trip_id')).toEqual([route.id]);
 });

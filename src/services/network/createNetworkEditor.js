@@ -13,7 +13,8 @@ import * as stopEdits from '../../../core/network/stopEdits.js';
 import { canEditAtom } from '../../state/accessAtoms.js';
 import { sharedStopRecordsAtom } from '../../state/selectors.js';
 
-const PIN_BATCH_SIZE = 25;
+const PIN_BATCH_SIZE = 50;
+const MAX_PIN_ROUND_COUNT = 3;
 
 const isLine = (item) => 'patterns' in item;
 
@@ -42,7 +43,7 @@ export function createNetworkEditor({ store, records, history, clock, getNetwork
 
   function* listPinEdits(network, items) {
     const edits = [];
-    for (const item of items) {
+    for (const item of items.filter((candidate) => canEditItem(network, candidate))) {
       const now = clock.now();
       edits.push(
         ...(isLine(item) ? lineEdits.pinLine(item, now) : stopEdits.pinStop(network, item, now))
@@ -53,10 +54,11 @@ export function createNetworkEditor({ store, records, history, clock, getNetwork
   }
 
   /** Pinning is no part of an edit, so that an undo leaves the ids as they are. */
-  async function pinItems(network, items) {
+  async function pinItems(network, items, onBatch) {
     for (const batch of chunk(items, PIN_BATCH_SIZE)) {
       const edits = await runSteps(listPinEdits(network, batch));
       if (edits.length > 0) await records.updateRecords(edits);
+      await onBatch?.();
     }
   }
 
@@ -78,20 +80,37 @@ export function createNetworkEditor({ store, records, history, clock, getNetwork
       return edit;
     });
 
+  /**
+   * Stores the records that keep the ids of `selectItems(network)` stable, except a signed-out
+   * account's, and resolves to the network with them. Awaits `onBatch()` between writes.
+   */
+  const pinSelection = (selectItems, onBatch) =>
+    mutex.runExclusive(async () => {
+      let network = await getNetwork();
+      // Beside a user's corrections, new records can regroup a neighbour into a new stop.
+      for (let round = 0; round < MAX_PIN_ROUND_COUNT; round++) {
+        const previousNetwork = network;
+        const items = selectItems(network).filter(
+          (item) => round === 0 || item.records.length === 0
+        );
+        await pinItems(network, items, onBatch);
+        network = await getNetwork();
+        if (network === previousNetwork) break;
+      }
+      return network;
+    });
+
   return {
-    /** Stores the records that keep these ids stable. Those of a signed-out account are skipped. */
+    pinSelection,
+
+    /** Like pinSelection, for the lines and stops that have these ids. */
     pinIds: ({ stopIds = [], lineIds = [] }) =>
-      mutex.runExclusive(async () => {
-        const network = await getNetwork();
-        const items = compact([
+      pinSelection((network) =>
+        compact([
           ...new Set(stopIds.map((id) => getSharedStop(network, id))),
           ...new Set(lineIds.map((id) => getLine(network, id))),
-        ]);
-        await pinItems(
-          network,
-          items.filter((item) => canEditItem(network, item))
-        );
-      }),
+        ])
+      ),
 
     updateStop: (stopId, changes) =>
       applyEdit(
@@ -126,6 +145,13 @@ export function createNetworkEditor({ store, records, history, clock, getNetwork
         'RENAME_LINE',
         (network) => [requireLine(network, lineId)],
         (line) => lineEdits.renameLine(line, name)
+      ),
+
+    updateService: (patternId, changes) =>
+      applyEdit(
+        'UPDATE_SERVICE',
+        (network) => [requireLine(network, requirePattern(network, patternId).lineId)],
+        (line, network) => lineEdits.updateService(line, getPattern(network, patternId), changes)
       ),
 
     /** `override` is EXCLUDED, BRANCH or null. */

@@ -57,18 +57,35 @@ export function createVisitLoader({ database, getNetwork, runSteps }) {
     });
 
   /** Resolves to the pattern's waypoints, or to its outline while a track is unavailable. */
-  async function loadPath({ pathParts, outline }) {
+  async function loadPath({ pathParts, outline }, isRaw) {
     const trackPairs = await Promise.all(pathParts.map(({ route }) => loadTracks(route)));
-    return trackPairs.includes(null) ? outline : joinPathParts(pathParts, trackPairs);
+    return trackPairs.includes(null) ? outline : joinPathParts(pathParts, trackPairs, { isRaw });
   }
 
-  /** Resolves to { stops, runs, path, missingTrackCount }. A run's `visits` parallel `stops`. */
-  const loadDetails = async (network, pattern) => ({
-    stops: listPatternStops(network, pattern),
-    runs: await loadRuns(network, pattern),
-    path: await loadPath(pattern),
-    missingTrackCount: pattern.runs.filter(({ route }) => tracklessRoutes.has(route)).length,
-  });
+  /**
+   * Resolves to { stops, runs, path, missingTrackCount }, with only those of runs and path that
+   * `parts` names. A run's `visits` parallel `stops`. `isRaw` selects the unsnapped path. With
+   * `requiresTracks`, a track that is needed but unavailable rejects as database.requireTracks does.
+   */
+  async function loadDetails(
+    network,
+    pattern,
+    { parts = ['runs', 'path'], isRaw = false, requiresTracks = false } = {}
+  ) {
+    const runs = parts.includes('runs') ? await loadRuns(network, pattern) : undefined;
+    const path = parts.includes('path') ? await loadPath(pattern, isRaw) : undefined;
+    const sources = [...(runs ?? []), ...(path ? pattern.pathParts : [])];
+    const routes = uniq(sources.map(({ route }) => route)).filter((route) =>
+      tracklessRoutes.has(route)
+    );
+    if (requiresTracks) for (const route of routes) await database.requireTracks(route);
+    return {
+      stops: listPatternStops(network, pattern),
+      runs,
+      path,
+      missingTrackCount: routes.length,
+    };
+  }
 
   return {
     loadDetails,

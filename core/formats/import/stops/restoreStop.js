@@ -3,8 +3,9 @@ import { parseDecimal, parseTime } from '../../gpx/parseValues.js';
 import { pickValidStopFields } from '../pickValidFields.js';
 
 /** Returns the name fields of an exported stop. A name edited in another tool becomes manual. */
-function restoreName({ fields, extensions: { nameSource, isNameNumbered } }) {
-  const name = fields.name ?? '';
+function restoreName({ fields, extensions }) {
+  const { nameSource, isNameNumbered, sharedName, ownName } = extensions;
+  const name = (fields.name === sharedName ? ownName : fields.name) ?? '';
   if (!name.trim() || (nameSource === 'FALLBACK' && /^Stop \d+$/.test(name))) return {};
   if (nameSource !== 'GEOCODED') return { manualName: name };
   return pickValidStopFields({

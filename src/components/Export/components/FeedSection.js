@@ -1,5 +1,5 @@
-import { formatServiceDays } from '../../../../core/formats/gtfs/feedDetails.js';
 import { formatDate } from '../../../../core/formats/gtfs/parseDate.js';
+import { formatServiceDays } from '../../../../core/network/service/serviceDays.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
 import Notice from '../../common/Notice.js';
@@ -7,7 +7,7 @@ import Section from '../../common/Section.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const formatCalendar = ({ serviceDays, startDate, endDate }) =>
-  `${formatServiceDays(serviceDays)} · ${formatDate(startDate)} to ${formatDate(endDate)}`;
+  `${formatDate(startDate)} to ${formatDate(endDate)}\nWeekday runs: ${formatServiceDays(serviceDays)}`;
 
 const FeedSection = ({ feedDetails, onEdit }) => {
   const { exporter } = useServices();

@@ -1,15 +1,15 @@
 import { intersection, xor } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 
-import { WEEKDAY_LABELS, WEEKDAYS } from '../../../../core/formats/gtfs/feedDetails.js';
-import { spacing } from '../../../styles/theme.js';
-import Notice from '../../common/Notice.js';
-import PillChip from '../../common/PillChip.js';
-import Section from '../../common/Section.js';
+import Notice from './Notice.js';
+import PillChip from './PillChip.js';
+import Section from './Section.js';
+import { WEEKDAY_LABELS, WEEKDAYS } from '../../../core/network/service/serviceDays.js';
+import { spacing } from '../../styles/theme.js';
 
-const ServiceDayChoice = ({ value, error, onChange }) => (
-  <Section title="Service days">
-    <View role="group" aria-label="Service days" style={styles.days}>
+const ServiceDayChoice = ({ label, value, error, onChange }) => (
+  <Section title={label}>
+    <View role="group" aria-label={label} style={styles.days}>
       {Object.entries(WEEKDAY_LABELS).map(([day, label]) => (
         <PillChip
           key={day}
