@@ -6,8 +6,10 @@ import { chooseFormat, pickFile, pickFiles } from './support/files.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { addStop, fillSetup, getButton, getRouteRow, recordRoute } from './support/recording.js';
 import { getField, getMarkerCenter, openReview, openStopEditor } from './support/review.js';
+import { createBackup } from '../dev/testing/backupFiles.js';
 import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
 import { createPlanarRoute } from '../dev/testing/createPlanarRoute.js';
+import { createTestDevice } from '../dev/testing/createTestDevice.js';
 import { getAdminServices } from '../dev/testing/emulators.js';
 import { createGpxText } from '../dev/testing/gpxFiles.js';
 import { createMarkers, createRide, createRideText } from '../dev/testing/gpxRides.js';
@@ -234,4 +236,20 @@ test('the account screens and dialogs are accessible', async ({ openDevice }) =>
   await auditScreen(page, 'Sign in to this account?');
   await pressButtons(page, 'Cancel');
   await auditScreen(page, 'Stoptrace account');
+});
+
+test('the backup screens are accessible', async ({ device }) => {
+  const { page } = device;
+  const source = await createTestDevice();
+  await source.routes.addRoutes([createFinishedRoute()]);
+  await pressButtons(page, 'Settings', 'Back up');
+  await auditScreen(page, 'Everything in one file');
+  await pressButtons(page, 'Back$', 'Restore a backup');
+  await pickFile(device, 'not a backup', { buttonLabel: 'Choose a file' });
+  await auditScreen(page, 'This is not a Stoptrace backup');
+  const { bytes } = await createBackup(source);
+  await pickFile(device, bytes, { buttonLabel: 'Choose another file' });
+  await auditScreen(page, 'Backup of 1 route');
+  await pressButtons(page, 'Restore$');
+  await auditScreen(page, '1 route added');
 });

@@ -8,7 +8,13 @@ import {
   submitLinkCode,
 } from './support/account.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { confirmDialog, getButton, getRouteRow } from './support/recording.js';
+import {
+  addStop,
+  confirmDialog,
+  getButton,
+  getRouteRow,
+  startRecording,
+} from './support/recording.js';
 import { getLocalUrl, PROJECT_ID } from '../dev/ports.js';
 import { createEmulatorSyncDevice } from '../dev/testing/createEmulatorSyncDevice.js';
 import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
@@ -16,6 +22,7 @@ import {
   callAuth,
   createEmulatorUser,
   getAdminServices,
+  postFunction,
   waitUntilRevocable,
 } from '../dev/testing/emulators.js';
 
@@ -157,6 +164,29 @@ test('removes kept routes after sign-out, once the server confirms them', async 
   await device.setControls({ isOffline: false });
   await confirmDialog(device, 'Remove');
   await expect.poll(device.getRoutes).toEqual([]);
+});
+
+test('asks to finish a recording before sign-out, which a revocation does not interrupt', async ({
+  openDevice,
+}) => {
+  const user = await createEmulatorUser();
+  const device = await openDevice(ONLINE);
+  const { page } = device;
+  device.allowHttpStatus(401);
+  await signIn(device, user);
+  await startRecording(device);
+  await getButton(page, 'Back').click();
+  await openSettingsRow(device, 'Your account');
+  await getButton(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('Finish or discard it, then sign out');
+  await expectAccessible(page);
+  await confirmDialog(device, 'Open route');
+
+  await postFunction('signOutOtherDevices', {}, user.idToken);
+  await expect(page.getByText('You have been signed out. Recording goes on.')).toBeVisible();
+  await device.driveDistance(300);
+  await addStop(device);
+  expect(await device.getRoutes()).toMatchObject([{ state: 'RECORDING', stops: [{}] }]);
 });
 
 /** Gets a link code on `device`, which shows Your account. */

@@ -5,6 +5,7 @@ import { openSettingsRow } from './support/account.js';
 import { pickFile } from './support/files.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { confirmDialog, getButton, getRouteRow } from './support/recording.js';
+import { chooseRouteAction } from './support/review.js';
 import { createBackup } from '../dev/testing/backupFiles.js';
 import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
 import { createTestDevice } from '../dev/testing/createTestDevice.js';
@@ -27,8 +28,7 @@ test('backs up, refuses bad files, and brings a deleted route back', async ({ de
 
   await device.relaunch();
   await getRouteRow(device, '77 Broadway').click();
-  await getButton(page, 'Route actions').click();
-  await page.getByRole('menuitem', { name: 'Delete route' }).click();
+  await chooseRouteAction(device, 'Delete route');
   await confirmDialog(device, 'Delete');
   await openSettingsRow(device, 'Restore a backup');
   await pickBackup(device, '<gpx/>');

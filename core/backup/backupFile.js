@@ -1,4 +1,4 @@
-// A backup is JSON Lines: a header, one entry per record, and a trailer. Each line is
+// A backup is JSON Lines: a header, one entry per record, an index and a trailer. Each line is
 // ["checksum",value], and each checksum is seeded with the one before. docs/backup.md has the format.
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { concatBytes } from '@noble/hashes/utils.js';
@@ -22,7 +22,7 @@ const EDGE_BYTE_COUNT = 100;
 // A record and its two tracks, each at its maximum, take under half of this.
 const MAX_LINE_BYTES = 32 * 1024 * 1024;
 
-const headerSchema = v.object({
+const summarySchema = v.object({
   createdAt: timeSchema,
   utcOffsetMinutes: utcOffsetSchema,
   deviceName: v.string(),
@@ -35,8 +35,11 @@ const PREFIX_LENGTH = createLinePrefix(0).length;
 const getValueBytes = (line) => line.subarray(PREFIX_LENGTH, -LINE_SUFFIX.length);
 const createDamageError = (message) => new AppError('BACKUP_DAMAGED', message);
 
-/** Yields the bytes of a backup, a line at a time. `entries` is an async iterable of JSON values. */
-export async function* encodeBackup(header, entries) {
+/**
+ * Yields the bytes of a backup, a line at a time. `entries` is an async iterable of JSON values.
+ * `getIndex` returns { routeIds } once they are written.
+ */
+export async function* encodeBackup(header, entries, getIndex) {
   let checksum = 0;
   function encodeLine(value) {
     const bytes = utf8fromStringLoose(JSON.stringify(value));
@@ -46,6 +49,7 @@ export async function* encodeBackup(header, entries) {
   }
   yield encodeLine({ format: FORMAT_NAME, version: BACKUP_VERSION, ...header });
   for await (const entry of entries) yield encodeLine(entry);
+  yield encodeLine(getIndex());
   yield encodeLine(TRAILER);
 }
 
@@ -100,12 +104,13 @@ async function checkEdges(file, onProgress) {
 const parseLine = (line) => attempt(() => JSON.parse(utf8toStringLoose(getValueBytes(line))))[1];
 
 /**
- * Verifies all of `file`, { sizeBytes, readChunks }, and returns its header. Throws AppError
- * NOT_A_BACKUP, BACKUP_TOO_NEW, BACKUP_TRUNCATED or BACKUP_DAMAGED.
+ * Verifies all of `file`, { sizeBytes, readChunks }, and returns its header and index. Throws
+ * AppError NOT_A_BACKUP, BACKUP_TOO_NEW, BACKUP_TRUNCATED or BACKUP_DAMAGED.
  */
 export async function verifyBackup(file, onProgress) {
   await checkEdges(file, onProgress);
   let headerLine = null;
+  let lastLines = [];
   let checksum = 0;
   for await (const { line, fraction } of readLines(file)) {
     checksum = murmurhash.v3(getValueBytes(line), checksum);
@@ -114,10 +119,14 @@ export async function verifyBackup(file, onProgress) {
       throw createDamageError(`The checksum fails at fraction ${fraction} of the file`);
     }
     headerLine ??= line;
+    lastLines = [lastLines.at(-1) ?? line, line];
     await onProgress(fraction);
   }
-  const { success, output } = v.safeParse(headerSchema, parseLine(headerLine));
-  if (!success) throw createDamageError('The header is invalid');
+  const { success, output } = v.safeParse(summarySchema, {
+    ...parseLine(headerLine),
+    ...parseLine(lastLines[0]),
+  });
+  if (!success) throw createDamageError('The header or the index is invalid');
   return output;
 }
 
@@ -125,6 +134,6 @@ export async function verifyBackup(file, onProgress) {
 export async function* readBackupEntries(file) {
   for await (const { line, fraction } of readLines(file)) {
     const entry = parseLine(line);
-    if (entry?.format !== FORMAT_NAME && !entry?.isEnd) yield { entry, fraction };
+    if (!entry?.format && !entry?.routeIds && !entry?.isEnd) yield { entry, fraction };
   }
 }

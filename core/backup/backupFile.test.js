@@ -9,13 +9,13 @@ const HEADER = {
   utcOffsetMinutes: 60,
   deviceName: 'Phone',
   settings: {},
-  routeIds: [],
 };
+const INDEX = { routeIds: ['route-1'] };
 const ENTRIES = [{ notes: 'Line one\nسطر 🚌 "]\n' }, { notes: 'Second' }];
 
 async function encodeBytes(entries = ENTRIES, header = HEADER) {
   const parts = [];
-  for await (const part of encodeBackup(header, entries)) parts.push(part);
+  for await (const part of encodeBackup(header, entries, () => INDEX)) parts.push(part);
   return Buffer.concat(parts);
 }
 
@@ -25,7 +25,7 @@ const getErrorCode = (content) =>
 test('returns the header and entries, also those that span chunks', async () => {
   const entries = [...ENTRIES, { notes: '駅'.repeat(100000) }];
   const file = createBackupFile(await encodeBytes(entries));
-  expect(await verifyBackup(file, noop)).toEqual(HEADER);
+  expect(await verifyBackup(file, noop)).toEqual({ ...HEADER, ...INDEX });
   const readEntries = [];
   for await (const { entry } of readBackupEntries(file)) readEntries.push(entry);
   expect(readEntries).toEqual(entries);
@@ -72,5 +72,5 @@ test('refuses a file with any one byte changed', async () => {
 test('reports a missing line or an invalid header as damage', async () => {
   const lines = String(await encodeBytes()).split('\n');
   expect(await getErrorCode(lines.toSpliced(1, 1).join('\n'))).toBe('BACKUP_DAMAGED');
-  expect(await getErrorCode(await encodeBytes([], { routeIds: 7 }))).toBe('BACKUP_DAMAGED');
+  expect(await getErrorCode(await encodeBytes([], { createdAt: 'today' }))).toBe('BACKUP_DAMAGED');
 });

@@ -195,6 +195,26 @@ test('signOutOtherDevices revokes tokens, codes and custom tokens', async () => 
   expect(await callAs(lateSession, 'getAccount')).toBe('401 TOKEN_REVOKED');
 });
 
+test("a guest can check an account's cloud copy, but only the account can list it", async () => {
+  const [owner, guest] = [await createEmulatorUser(), await createGuest()];
+  const { userId } = owner;
+  const state = { changeSequence: 3, historyId: 'history-1' };
+  await firestore.doc(`users/${userId}/sync/state`).set(state);
+  await firestore.doc(`users/${userId}/tracks/track-1`).set({ routeIds: ['route-1'], length: 9 });
+  const checkCopy = async (historyId, cursor) =>
+    (await postFunction('checkCloudCopy', { userId, historyId, cursor }, guest.idToken)).body;
+  expect(await checkCopy('history-1', 3)).toEqual({ isDeleted: false, isIntact: true });
+  expect((await checkCopy('history-1', 4)).isIntact).toBe(false);
+  expect((await checkCopy(null, 3)).isIntact).toBe(false);
+  expect(await callAs(guest, 'listCloudContents', { userId })).toBe('403 ACCOUNT_REQUIRED');
+  expect((await postFunction('listCloudContents', {}, owner.idToken)).body).toEqual({
+    ...state,
+    tracks: [{ id: 'track-1', routeIds: ['route-1'] }],
+  });
+  await callAs(owner, 'deleteAccount');
+  expect(await checkCopy('history-1', 3)).toEqual({ isDeleted: true, isIntact: false });
+});
+
 describe('deleteAccount', () => {
   async function createUserWithData() {
     const user = await createOperator();

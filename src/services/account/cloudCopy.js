@@ -2,15 +2,18 @@
 import { uniq } from 'es-toolkit';
 
 import { isTombstone } from '../../../core/sync/revisions.js';
+import { accountAtom } from '../../state/atoms.js';
 import { readCheckpoint } from '../../storage/syncStorage.js';
 
 /** Returns { isDeleted, isIntact }: whether the cloud still holds what it confirmed for `userId`. */
-export async function checkCloudCopy({ keyValueStore, callFunction }, userId) {
+export async function checkCloudCopy({ store, keyValueStore, callFunction }, userId) {
   const { historyId, cursor } = await readCheckpoint(keyValueStore, userId);
+  const callerId = store.get(accountAtom)?.userId;
   try {
     return await callFunction('checkCloudCopy', { userId, historyId, cursor });
   } catch (error) {
-    if (error.code !== 'ACCOUNT_DELETED') throw error;
+    // That refusal is about the caller.
+    if (error.code !== 'ACCOUNT_DELETED' || callerId !== userId) throw error;
     return { isDeleted: true, isIntact: false };
   }
 }

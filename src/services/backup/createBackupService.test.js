@@ -3,7 +3,7 @@ import { noop, omit, range } from 'es-toolkit';
 import { AppError } from '../../../core/AppError.js';
 import { AGENCY_ID } from '../../../core/network/networkRecords.js';
 import { omitLocalFields } from '../../../core/sync/recordSchema.js';
-import { createBackup, restoreBackup } from '../../../dev/testing/backupFiles.js';
+import { createBackup, createBackupFile, restoreBackup } from '../../../dev/testing/backupFiles.js';
 import { flushPromises } from '../../../dev/testing/createFakeClock.js';
 import { createSyncDevice } from '../../../dev/testing/createSyncDevice.js';
 import {
@@ -12,7 +12,7 @@ import {
   pullWithoutTracks,
   USER_ID,
 } from '../../../dev/testing/syncScenario.js';
-import { dirtyRecordsAtom, settingsAtom } from '../../state/atoms.js';
+import { dirtyRecordsAtom, settingsAtom, unreadableKeysAtom } from '../../state/atoms.js';
 import { backupRecordsAtom } from '../../state/backupAtoms.js';
 import { lineRecordsAtom } from '../../state/selectors.js';
 
@@ -78,6 +78,8 @@ test('leaves out and reports a route whose path is damaged, but not one that can
   const { bytes, ...result } = await createBackup(deviceA.services);
   expect(result).toMatchObject({ routeCount: 1, omittedRoutes: [{ name: 'Damaged' }] });
   const device = await createSyncDevice(server);
+  const { routeIds } = await device.services.backup.openBackup(createBackupFile(bytes));
+  expect(routeIds).toEqual([routeId]);
   await restoreOn(device, bytes);
   expect(device.listRoutes()).toMatchObject([{ id: routeId, snappedTrackId: null }]);
 });
@@ -87,6 +89,20 @@ test('an invalid record is counted, and the others are restored', async () => {
   await deviceA.addRoute();
   const device = await createSyncDevice(server);
   expect(await restoreOn(device, await backUp(deviceA))).toEqual({ ADDED: 1, INVALID: 1 });
+});
+
+test('a route that is deleted while the file is written is not reported as left out', async () => {
+  const onProgress = () => deviceA.deleteRoute(routeId);
+  const result = await createBackup(deviceA.services, { onProgress });
+  expect(result).toMatchObject({ routeCount: 0, omittedRoutes: [] });
+});
+
+test('a restore replaces a stored record that is corrupt', async () => {
+  const bytes = await backUp(deviceA);
+  deviceA.services.keyValueStore.entries.set(deviceA.getRoute(routeId).local.storageKey, '{"id"');
+  await deviceA.relaunch();
+  expect(await restoreOn(deviceA, bytes)).toEqual({ ADDED: 1 });
+  expect(deviceA.services.store.get(unreadableKeysAtom)).toEqual([]);
 });
 
 describe('merging', () => {

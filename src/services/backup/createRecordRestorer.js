@@ -99,7 +99,8 @@ export function createRecordRestorer(viewer, storedRecords, backupRouteIds) {
       original && !isTombstone(original) && !revivedRouteIds.has(backupRecord.conflictOfRouteId);
     if (isRevived && isResolved) return 'UNCHANGED';
     await writeTracks(transaction, record, tracks);
-    const local = { ownerId: viewer.userId, isDirty: true, isRestored: true };
+    const storageKey = await transaction.findCorruptKey(record);
+    const local = { ownerId: viewer.userId, isDirty: true, isRestored: true, storageKey };
     await transaction.writeRecord({ ...record, local });
     if (isRevived) revivedRouteIds.set(backupRecord.id, record.id);
     return isRevived ? 'REVIVED' : 'ADDED';

@@ -86,12 +86,12 @@ const RestorePage = ({ title, openedBackup }) => {
           message={`Made on ${deviceName}, ${date} at ${formatShortTime(createdAt, utcOffsetMinutes)}`}>
           <ListRow
             icon="call-merge"
-            title="Merged with what is here"
+            title="Merges with what is here"
             description="Missing and deleted routes come back. Your later changes stay."
           />
           <ListRow
             icon={email ? 'account-circle-outline' : 'cellphone'}
-            title={email ? 'Added to your account' : 'Kept on this device'}
+            title={email ? 'Goes into your account' : 'Stays on this device'}
             description={email ?? 'You are not signed in'}
           />
         </BannerCard>
