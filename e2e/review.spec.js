@@ -114,10 +114,15 @@ test('a suggested stop is hidden behind a chip, and can be dismissed or added', 
   await expect(getStopRows(device)).toHaveText([/07:48:00/, /07:50:00\s*1.2 km\s*2:00/]);
 });
 
-test('all suggested stops can be added in one edit', async ({ device }) => {
-  await openReview(device, createPlanarRoute(PLANAR_RIDES.terminus));
+test('the likely suggestions can be added in one edit, without the doubtful ones', async ({
+  device,
+}) => {
+  const dwells = [...PLANAR_RIDES.terminus.dwells, [2500, 0, 605, 615]];
+  await openReview(device, createPlanarRoute({ ...PLANAR_RIDES.terminus, dwells }));
   await getButton(device.page, 'Tidy up').click();
+  await expect(device.page.getByText('Go online to check the suggestions')).toBeVisible();
   await confirmDialog(device, 'Add all');
+  await expect(device.page.getByText('1 doubtful stop')).toBeVisible();
   await confirmDialog(device, 'Done');
   await expect(getStopRows(device)).toHaveText([/07:48:00/, /07:50:00/]);
   await getButton(device.page, 'Undo last change').click();

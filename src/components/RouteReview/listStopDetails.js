@@ -26,6 +26,7 @@ export function listStopDetails(stop, { pausedS, isInPathGap }) {
         'map-marker-question-outline',
         isInPathGap ? 'Position unknown: place it by hand' : 'Estimated position'
       ),
+    stop.captureSource === 'AUTOMATIC' && { icon: 'auto-fix', text: 'Noted automatically' },
     countText && { icon: 'account-multiple-outline', text: countText },
     notes && { icon: 'note-text-outline', text: notes, numberOfLines: 1 },
   ].filter(Boolean);

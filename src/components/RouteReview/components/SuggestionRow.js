@@ -9,11 +9,13 @@ import DetailLine from '../../common/DetailLine.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import TextButton from '../../common/TextButton.js';
 import TimelineRow from '../../common/TimelineRow.js';
+import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useEditFeedback } from '../../hooks/useEditFeedback.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { listSuggestionDetails } from '../listSuggestionDetails.js';
 
 const SuggestionRow = ({ routeId, suggestion, columns, utcOffsetMinutes, ...rowProps }) => {
+  const styles = useStyles();
   const { colors } = useTheme();
   const { formatTime } = useFormatters();
   const { runEdit } = useEditFeedback();
@@ -54,11 +56,17 @@ const SuggestionRow = ({ routeId, suggestion, columns, utcOffsetMinutes, ...rowP
   );
 };
 
-const styles = StyleSheet.create({
-  content: { flex: 1, paddingTop: spacing.sm, paddingRight: spacing.xs },
+const useStyles = createStylesHook(({ colors }) => ({
+  content: {
+    flex: 1,
+    paddingTop: spacing.sm,
+    paddingRight: spacing.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.outlineVariant,
+  },
   inlineContent: { flexDirection: 'row', alignItems: 'center' },
   evidence: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
-});
+}));
 
 export default memo(SuggestionRow);

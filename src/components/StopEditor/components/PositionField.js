@@ -6,6 +6,7 @@ const SOURCE_LABELS = {
   ESTIMATED: 'estimated',
   DWELL: 'where the bus stopped',
   MANUAL: 'set by hand',
+  NETWORK: 'from other runs',
 };
 
 const PositionField = ({ stop, changes, ...inputProps }) => {
