@@ -1,5 +1,5 @@
 // Locates points on an outline, which core/route/outline.js describes.
-import { memoize, minBy } from 'es-toolkit';
+import { chunk, memoize, minBy } from 'es-toolkit';
 
 import { computeBearingDeg, projectPoint } from '../geo/sphere.js';
 
@@ -9,6 +9,7 @@ const MAX_LOCATION_DISTANCE_M = 150;
 // An expected offset is less exact than a position, so an error in it counts for less.
 const OFFSET_ERROR_WEIGHT = 0.25;
 const MAX_OFFSET_ERROR_M = 500;
+const EDGES_PER_BLOCK = 20;
 
 function createEdges(outline) {
   const points = outline.map((point) => projectPoint(outline[0], point));
@@ -29,21 +30,39 @@ function createEdges(outline) {
   });
 }
 
-const getEdges = memoize(createEdges, { cache: new WeakMap() });
+/** Returns runs of consecutive edges with their bounding box, so that a search skips most of them. */
+const createBlocks = (outline) =>
+  chunk(createEdges(outline), EDGES_PER_BLOCK).map((edges) => ({
+    edges,
+    minX: Math.min(...edges.map(({ minX }) => minX)),
+    maxX: Math.max(...edges.map(({ maxX }) => maxX)),
+    minY: Math.min(...edges.map(({ minY }) => minY)),
+    maxY: Math.max(...edges.map(({ maxY }) => maxY)),
+  }));
+
+const getBlocks = memoize(createBlocks, { cache: new WeakMap() });
+
+/** Returns the edges whose bounding box is within `marginM` of the projected point. */
+function listNearEdges(outline, { x, y }, marginM) {
+  const west = x - marginM;
+  const east = x + marginM;
+  const south = y - marginM;
+  const north = y + marginM;
+  const isNear = (box) =>
+    box.maxX >= west && box.minX <= east && box.maxY >= south && box.minY <= north;
+  const edges = [];
+  for (const block of getBlocks(outline)) {
+    if (isNear(block)) edges.push(...block.edges.filter(isNear));
+  }
+  return edges;
+}
 
 /** Returns { offsetM, distanceM, bearingDeg } on each edge within `maxDistanceM` of `point`. */
 export function findOutlinePasses(outline, point, maxDistanceM = ROAD_TOLERANCE_M) {
   const passes = [];
   if (outline.length === 0) return passes;
-  const edges = getEdges(outline);
   const { x, y } = projectPoint(outline[0], point);
-  const west = x - maxDistanceM;
-  const east = x + maxDistanceM;
-  const south = y - maxDistanceM;
-  const north = y + maxDistanceM;
-  for (let index = 0; index < edges.length; index++) {
-    const edge = edges[index];
-    if (edge.maxX < west || edge.minX > east || edge.maxY < south || edge.minY > north) continue;
+  for (const edge of listNearEdges(outline, { x, y }, maxDistanceM)) {
     const { from, to, start, deltaX, deltaY, bearingDeg } = edge;
     const dotProduct = (x - start.x) * deltaX + (y - start.y) * deltaY;
     const fraction = Math.max(0, Math.min(1, dotProduct / (deltaX ** 2 + deltaY ** 2 || 1)));

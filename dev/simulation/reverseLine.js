@@ -5,7 +5,7 @@ export function reverseLine({ geometry, properties }) {
   const lengthM = getOffsetsM(geometry.coordinates.map(([lon, lat]) => ({ lat, lon }))).at(-1);
   const reverseOffsetM = (offsetM) => Math.max(0, lengthM - offsetM);
   return {
-    geometry: { coordinates: geometry.coordinates.toReversed() },
+    geometry: { type: 'LineString', coordinates: geometry.coordinates.toReversed() },
     properties: {
       stops: properties.stops
         .map((stop) => ({ ...stop, offsetM: reverseOffsetM(stop.offsetM) }))

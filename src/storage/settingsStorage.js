@@ -33,6 +33,7 @@ const createSettingsSchema = ({ usesMiles, usesDecimalComma = false }) =>
     usesDecimalComma: createFlagSchema(usesDecimalComma),
     optionalAccessRequested: createFlagSchema(false),
     lockScreenAccessRequested: createFlagSchema(false),
+    countsPassengers: createFlagSchema(false),
   });
 
 /** Returns the settings. Each one that is absent or invalid has its default for `device`. */

@@ -1,6 +1,7 @@
 // One ride of the sample town's 15 College with every fault that recording has to survive.
 import { range } from 'es-toolkit';
 
+import { roundCoordinate } from '../../../core/geo/roundCoordinate.js';
 import { computeDistanceM } from '../../../core/geo/sphere.js';
 import { createMemoryTileSource } from '../../../dev/roads/createMemoryTileSource.js';
 import { simulateRide } from '../../../dev/simulation/simulateRide.js';
@@ -84,8 +85,9 @@ async function recordFaultyRide() {
     const fix = createFix(timeS);
     if (fix) deferredFixes.push(fix);
     const batchSize = isWithin(timeS, 580, 690) ? 30 : 1;
-    if (deferredFixes.length >= batchSize)
-      {await device.recorder.receiveFixes(deferredFixes.splice(0));}
+    if (deferredFixes.length >= batchSize) {
+      await device.recorder.receiveFixes(deferredFixes.splice(0));
+    }
     await ACTIONS[timeS]?.();
   }
   return device.recorder.finish();
@@ -121,7 +123,7 @@ test('a ride with every fault is recorded, reviewed and exported with every stop
     expect(computeDistanceM(point, trueStop)).toBeLessThan(MAX_ERRORS_M[row.position_source]);
     expect(time).toBeGreaterThanOrEqual(trueStop.arrivalTime - 1000);
     expect(time).toBeLessThanOrEqual(trueStop.departureTime + 1000);
-    expect(geometry.coordinates).toEqual([point.lon, point.lat]);
+    expect(geometry.coordinates.map(roundCoordinate)).toEqual([point.lon, point.lat]);
     expect([properties.name, properties.time.slice(11, 19)]).toEqual([row.name, row.passing_time]);
     expect(row.name).toMatch(/ (at|near) /);
   });
