@@ -1,10 +1,10 @@
-import { addTileIds } from './tiles/tileGrid.js';
+import { addTileIds, computeTileId } from './tiles/tileGrid.js';
 import { projectOntoEdge, projectPoint, translatePoint } from '../../../core/geo/sphere.js';
 
 const MIN_EDGE_LENGTH_M = 0.01;
 
 /**
- * The road graph over a Map of indexed tiles, for one request. Nodes and edges are created when
+ * The road graph over a Map of RoadTiles, for one request. Nodes and edges are created when
  * they are first reached, so the cost depends on the ride's length, not on tile density.
  *
  * Node: { id, lat, lon }.
@@ -30,8 +30,7 @@ export class RoadNetwork {
     const [minLon, maxLon] = min.lon < max.lon ? [min.lon, max.lon] : [-180, 180];
     const nodes = new Set();
     for (const tile of this.findTiles(point, radiusM)) {
-      for (const vertex of tile.edgeIndex?.search(minLon, min.lat, maxLon, max.lat) ?? []) {
-        if (!isSameRoad(tile, vertex, vertex + 1)) continue;
+      for (const vertex of tile.searchEdges(minLon, min.lat, maxLon, max.lat)) {
         nodes.add(this.getNode(tile, vertex)).add(this.getNode(tile, vertex + 1));
       }
     }
@@ -55,7 +54,7 @@ export class RoadNetwork {
     const id = tile.nodeIds[vertex];
     let node = this.nodes.get(id);
     if (!node) {
-      node = { id, lat: tile.lats[vertex], lon: tile.lons[vertex], tile, vertex, edges: null };
+      node = { id, lat: tile.lats[vertex], lon: tile.lons[vertex], tile, edges: null };
       this.nodes.set(id, node);
     }
     return node;
@@ -63,22 +62,17 @@ export class RoadNetwork {
 
   createEdges(from) {
     // Only the tile that contains a node is certain to hold all of its edges.
-    const homeTile = this.tiles.get(from.tile.homeTileIds[from.vertex]);
-    const homeVertex = homeTile === from.tile ? undefined : homeTile?.borderVertices.get(from.id);
-    const tile = homeVertex === undefined ? from.tile : homeTile;
-    const firstVertex = homeVertex ?? from.vertex;
-
+    const homeTile = this.tiles.get(computeTileId(from));
+    const tile = homeTile?.findVertex(from.id) >= 0 ? homeTile : from.tile;
     const edges = [];
-    let vertex = firstVertex;
-    do {
+    for (let vertex = tile.findVertex(from.id); vertex >= 0; vertex = tile.nextVertices[vertex]) {
       const road = tile.roads[tile.roadIndexes[vertex]];
       for (let step = -1; step <= 1; step += 2) {
         if (!isSameRoad(tile, vertex, vertex + step)) continue;
         const to = this.getNode(tile, vertex + step);
         edges.push(createEdge(from, to, road, road.isOneWay && step < 0));
       }
-      vertex = tile.nextVertices[vertex];
-    } while (vertex !== firstVertex);
+    }
     return edges;
   }
 }

@@ -253,6 +253,67 @@ describe('gaps and missing roads', () => {
   );
 });
 
+describe.each(['LOW', 'MEDIUM', 'HIGH'])('fixes without speeds, recorded at %s', (resolution) => {
+  const ONE_WAY = { oneway: 'yes' };
+
+  /** Resolves to the snapped recording of one fix a second, at 8 m/s. */
+  async function snapFixes(text, roads, accuracyM = null) {
+    const { rawTrack } = createPlanarRoute({ corners: parseCorners(text), spacingM: 8 }).tracks;
+    const fixes = rawTrack.waypoints.map(({ lat, lon }, index) => ({
+      lat,
+      lon,
+      accuracyM,
+      fixTimestamp: getPlanarTime(index),
+    }));
+    return snapToRoads((await buildTrack([fixes], resolution)).waypoints, roads);
+  }
+
+  test.each(['0,45 500,45', '0,0 300,0 400,45 900,45 1000,0 1400,0'])(
+    'a drift of 45 m for 500 m follows the road: %s',
+    async (text) => {
+      expect(getNorthingsM(await snapFixes(text, [createRoad('0,0 1500,0')]))).toEqual([0]);
+    }
+  );
+
+  test('a drift that cuts a corner follows the corner', async () => {
+    const path = await snapFixes('600,0 400,0 40,40 40,260', [createRoad('600,0 0,0 0,400')]);
+    expect(path.map(getPosition)).toContainEqual([0, 0]);
+    expect(path.map(getPosition).filter(([x, y]) => x !== 0 && y !== 0)).toEqual([]);
+  });
+
+  test('a drift beyond the opposite carriageway follows the direction of travel', async () => {
+    const roads = [createRoad('0,0 1000,0', ONE_WAY), createRoad('1000,13 0,13', ONE_WAY)];
+    expect(getNorthingsM(await snapFixes('100,34 600,34', roads))).toEqual([0]);
+  });
+
+  test('a drift that begins along a side street stays on the main road', async () => {
+    const roads = [createRoad('0,0 500,0 1500,0'), createRoad('500,0 500,300')];
+    expect(getNorthingsM(await snapFixes('400,0 490,15 505,70 700,90 850,0', roads))).toEqual([0]);
+  });
+
+  test.each([
+    [120, 5],
+    [200, 5],
+    [800, 5],
+    [200, null],
+  ])(
+    '%i m of unmapped road beside a street are kept at accuracyM %s',
+    async (lengthM, accuracyM) => {
+      const road = createRoad(`0,0 400,0 400,50 ${400 + lengthM},50 ${400 + lengthM},0 1700,0`);
+      expect(getNorthingsM(await snapFixes('0,0 1600,0', [road], accuracyM))).toEqual([0]);
+    }
+  );
+});
+
+test('a branch that fits the fixes but leads nowhere is given up for the one that continues', async () => {
+  const roads = [createRoad('0,0 300,0 900,0'), createRoad('300,0 400,22 900,22 1000,0 1500,0')];
+  const path = await snapToRoads(
+    createDrive('0,-4 1400,-4').map((point) => ({ ...point, accuracyM: 12 })),
+    roads
+  );
+  expect(path.map(getPosition)).toContainEqual([400, 22]);
+});
+
 test('any track gives finite positions, ordered times and the same segment bounds', async () => {
   const tileSource = await createMemoryTileSource(
     createRoadElements(createGridRoads(1000, 1000, 100))

@@ -6,7 +6,6 @@ import { useServices } from '../hooks/useServices.js';
 const FAILURE_CAUSES = {
   TIMEOUT: 'It took too long.',
   TOO_MANY_ROAD_TILES: 'The route covers too large an area.',
-  TRACK_TOO_COMPLEX: 'The path is too hard to follow.',
   STORAGE_WRITE_FAILED: 'The result could not be saved on this device.',
   BACKEND_NOT_CONFIGURED: 'No server is set up.',
 };

@@ -11,7 +11,6 @@ const PERMANENT_ERROR_CODES = [
   'NO_ROAD_DATA',
   'REQUEST_TOO_LARGE',
   'TOO_MANY_ROAD_TILES',
-  'TRACK_TOO_COMPLEX',
 ];
 
 function getRetryDelayMs({ code }, attemptCount) {

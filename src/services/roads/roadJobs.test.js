@@ -177,7 +177,7 @@ describe('snapping', () => {
 
   test('a track that the server refuses waits for Retry', async () => {
     const device = await createDevice();
-    const error = new AppError('TRACK_TOO_COMPLEX', 'The call failed');
+    const error = new AppError('TOO_MANY_ROAD_TILES', 'The call failed');
     device.callFunction.mockRejectedValueOnce(error).mockRejectedValueOnce(error);
     await connectDevice(device);
     await device.clock.advance(48 * HOUR_MS);

@@ -7,29 +7,35 @@ const MAX_OUTLIER_RESIDUAL_COST = 6;
 const MAX_IGNORED_DISTANCE_M = 70;
 
 /**
- * Returns a hidden state. `previous` is a candidate of the previous observation, `step` ends the
- * route, `prediction` and `state` are the drift filter's before and after the observation, and
- * `outlierStartS` is the time since which the observations have been outliers.
+ * Returns a hidden state. `previous` is a candidate of the previous observation, `model` is an error
+ * model, `step` ends the route, `prediction` and `state` are the drift filter's before and after the
+ * observation, and `outlierStartS` is the time since which the observations have been outliers.
  */
-function createCandidate(cost, previous, step, prediction, state, outlierStartS) {
-  return { cost, previous, step, prediction, state, outlierStartS };
+function createCandidate(cost, previous, model, step, prediction, state, outlierStartS) {
+  return { cost, previous, model, step, prediction, state, outlierStartS };
 }
 
 /** Returns the candidate of a bus that is on no mapped road. */
 export const createOffRoadCandidate = (cost, previous) =>
-  createCandidate(cost, previous, null, null, null, null);
+  createCandidate(cost, previous, null, null, null, null, null);
 
-function getOutlierCost({ outlierStartS }, { timeS, travelM }) {
+/** A reflection is unlikely where the fixes are accurate and do not jump. */
+const computeOutlierStartCost = ({ jumpM, degradedSigmaM }) =>
+  parameters.OUTLIER_START_COST *
+  Math.max(1, parameters.OUTLIER_SIGMA_M / Math.max(jumpM, degradedSigmaM));
+
+function computeOutlierCost({ outlierStartS }, observation) {
+  const { timeS, travelM } = observation;
   const isRepeated =
     outlierStartS !== null && timeS - outlierStartS <= parameters.MAX_OUTLIER_DURATION_S;
   // Ignoring a stretch of fixes must cost as much as leaving the roads there, or a detour around a
   // missing road would pass as a reflection.
   const ignoredM = Math.min(travelM, MAX_IGNORED_DISTANCE_M);
   const cost = parameters.OFF_ROAD_COST + parameters.OFF_ROAD_COST_PER_M * ignoredM;
-  return isRepeated ? cost : cost + parameters.OUTLIER_START_COST;
+  return isRepeated ? cost : cost + computeOutlierStartCost(observation);
 }
 
-const computeCrossTrackM = (state, edge) =>
+export const computeCrossTrackM = (state, edge) =>
   Math.abs(state.driftX * edge.unitY - state.driftY * edge.unitX);
 
 /** Returns whether `candidate` waits at a node without a junction, behind a cheaper candidate. */
@@ -38,9 +44,12 @@ function isTrailing({ cost, step, state }, candidates) {
   return candidates.some((other) => other.cost < cost && other.step.parent?.edge === step.edge);
 }
 
-/** The candidates of one observation: `offRoad`, and the cheapest on each edge inside the beam. */
+/**
+ * The candidates of one observation: `offRoad`, and those inside the beam that are the cheapest of
+ * their edge and error model. Searches end once it has evaluated `maxEvaluationCount` candidates.
+ */
 export class CandidateSet {
-  constructor(observation, offRoad, beamWidth) {
+  constructor(observation, offRoad, beamWidth, maxEvaluationCount) {
     this.observation = observation;
     this.offRoad = offRoad;
     this.beamWidth = beamWidth;
@@ -49,14 +58,24 @@ export class CandidateSet {
     /** The lowest cost that is outside the beam. */
     this.maxCost = offRoad.cost + parameters.OFF_ROAD_SWITCH_COST + beamWidth;
     this.evaluationCount = 0;
+    this.maxEvaluationCount = maxEvaluationCount;
+  }
+
+  /** Returns whether a candidate that costs at least `cost` could still be added. */
+  canAdd(cost) {
+    return cost < this.maxCost && this.evaluationCount < this.maxEvaluationCount;
   }
 
   /** Adds a candidate on the edge of `step` unless it is too costly; returns whether it did. */
-  addCandidate(previous, step, prediction) {
+  addCandidate(previous, model, step, prediction) {
     const { observation, candidates } = this;
     this.evaluationCount++;
     let index = 0;
-    while (index < candidates.length && candidates[index].step.edge !== step.edge) index++;
+    while (
+      index < candidates.length &&
+      (candidates[index].step.edge !== step.edge || candidates[index].model !== model)
+    )
+      {index++;}
     const maxCost =
       index < candidates.length ? Math.min(this.maxCost, candidates[index].cost) : this.maxCost;
     const maxStateCost = maxCost - step.entryCost;
@@ -71,8 +90,8 @@ export class CandidateSet {
       observation.noiseVariance,
       maxStateCost
     );
-    if (state && computeCrossTrackM(state, step.edge) > observation.radiusM) state = null;
-    const outlierCost = getOutlierCost(previous, observation);
+    if (state && computeCrossTrackM(state, step.edge) > model.radiusM) state = null;
+    const outlierCost = computeOutlierCost(previous, observation);
     const maxOutlierCost = Math.min(
       prediction.cost + MAX_OUTLIER_RESIDUAL_COST,
       (state ? state.cost : maxStateCost) - outlierCost
@@ -93,26 +112,33 @@ export class CandidateSet {
     const cost = state ? state.cost + computeRouteCost(step, state.offsetM) : Infinity;
     if (cost >= maxCost) return false;
     const outlierStartS = outlierState && (previous.outlierStartS ?? observation.timeS);
-    candidates[index] = createCandidate(cost, previous, step, prediction, state, outlierStartS);
+    candidates[index] = createCandidate(
+      cost,
+      previous,
+      model,
+      step,
+      prediction,
+      state,
+      outlierStartS
+    );
     if (cost < this.best.cost) this.best = candidates[index];
     this.maxCost = Math.min(this.maxCost, cost + this.beamWidth);
     return true;
   }
 
   /** Starts a route at `cost` on each edge near the observation. */
-  addNearbyCandidates(network, previous, cost) {
-    if (cost >= this.maxCost) return;
-    const { observation } = this;
-    for (const { edge, fraction } of network.findEdges(observation, observation.radiusM)) {
+  addNearbyCandidates(network, previous, model, cost) {
+    if (!this.canAdd(cost)) return;
+    for (const { edge, fraction } of network.findEdges(this.observation, model.radiusM)) {
       const offsetM = fraction * edge.lengthM;
-      const prior = createPriorState(cost, offsetM, observation);
-      this.addCandidate(previous, startRoute(edge, offsetM), prior);
+      const prior = createPriorState(cost, offsetM, model);
+      this.addCandidate(previous, model, startRoute(edge, offsetM), prior);
     }
   }
 
   /** Returns the candidates on roads that are inside the beam, cheapest first. */
   listCandidates() {
-    const isWide = this.beamWidth === parameters.WIDE_BEAM_WIDTH;
+    const isWide = this.beamWidth >= parameters.WIDE_BEAM_WIDTH;
     return this.candidates
       .filter((candidate) => candidate.cost < this.maxCost)
       .filter((candidate) => isWide || !isTrailing(candidate, this.candidates))

@@ -32,11 +32,17 @@ export function reverseState({ cost, offsetM, driftX, driftY, oo, ox, oy, xx, xy
   return createState(cost, offsetM, driftX, driftY, variance, -ox, -oy, xx, xy, yy);
 }
 
-export function predictState(state, { travelM, travelVariance, driftDecay, driftVariance }) {
+/** Returns `state` after `travelM`, under an error model, with `addedCost`. */
+export function predictState(
+  state,
+  travelM,
+  { travelVariance, driftDecay, driftVariance },
+  addedCost
+) {
   const squaredDecay = driftDecay * driftDecay;
   const addedVariance = (1 - squaredDecay) * driftVariance;
   return createState(
-    state.cost,
+    state.cost + addedCost,
     state.offsetM + travelM,
     state.driftX * driftDecay,
     state.driftY * driftDecay,

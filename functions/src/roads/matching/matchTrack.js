@@ -7,7 +7,7 @@ import { splitSegments } from '../../../../core/track/waypoints.js';
 
 /** Returns `waypoints` matched to a RoadNetwork, segment by segment, or null if none matches. */
 export function matchTrack(waypoints, network) {
-  const decoder = new Decoder(network);
+  const decoder = new Decoder(network, waypoints.length);
   let isMatched = false;
   const path = [];
   for (const segment of splitSegments(waypoints)) {

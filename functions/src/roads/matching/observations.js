@@ -1,6 +1,6 @@
 import { median } from 'es-toolkit';
 
-import { computeIntervalS, estimateSpeedScale, estimateTravel } from './odometry.js';
+import { computeIntervalS, createOdometer } from './odometry.js';
 import * as parameters from './parameters.js';
 import {
   METERS_PER_DEGREE,
@@ -8,6 +8,7 @@ import {
   RADIANS_PER_DEGREE,
   wrapAngleDeg,
 } from '../../../../core/geo/sphere.js';
+import { DEFAULT_ACCURACY_M } from '../../../../core/recording/createFixFilter.js';
 
 const MIN_NOISE_SAMPLE_COUNT = 5;
 const MAX_NOISE_SAMPLE_COUNT = 50;
@@ -20,9 +21,16 @@ export const computeNorthM = (from, observation) =>
   (observation.lat - from.lat) * METERS_PER_DEGREE;
 
 function computeSigmaM(waypoint) {
-  const accuracyM = waypoint.accuracyM > 0 ? waypoint.accuracyM : parameters.DEFAULT_ACCURACY_M;
+  const accuracyM = waypoint.accuracyM > 0 ? waypoint.accuracyM : DEFAULT_ACCURACY_M;
   const sigmaM = parameters.SIGMA_PER_ACCURACY * Math.min(accuracyM, parameters.MAX_ACCURACY_M);
   return Math.sqrt(sigmaM ** 2 + parameters.CENTERLINE_SIGMA_M ** 2);
+}
+
+/** The recorder gives DEFAULT_ACCURACY_M to a fix without an accuracy, so that value bounds nothing. */
+function computeDegradedSigmaM({ accuracyM }) {
+  const isReported = accuracyM > 0 && accuracyM !== DEFAULT_ACCURACY_M;
+  const sigmaM = isReported ? parameters.DEGRADED_SIGMA_PER_ACCURACY * accuracyM : Infinity;
+  return Math.min(sigmaM, parameters.MAX_DEGRADED_SIGMA_M);
 }
 
 /** Estimates the uncorrelated position error, which depends on how much the receiver smooths. */
@@ -41,28 +49,52 @@ function estimateNoiseSigmaM(waypoints) {
   return Math.max(parameters.MIN_NOISE_SIGMA_M, SIGMA_PER_MEDIAN_DEVIATION * deviationM);
 }
 
+/** Sets each observation's `turn`: the turn, in right angles, that the track took to reach it. */
+function addTurns(observations) {
+  let previousEastM = 0;
+  let previousNorthM = 0;
+  for (let index = 1; index < observations.length; index++) {
+    const from = observations[index - 1];
+    const to = observations[index];
+    const eastM = computeEastM(from, to);
+    const northM = computeNorthM(from, to);
+    to.chordM = Math.sqrt(eastM * eastM + northM * northM);
+    const cosine = (eastM * previousEastM + northM * previousNorthM) / (from.chordM * to.chordM);
+    if (cosine < 1) to.turn = Math.sqrt(1 - cosine);
+    const cornerVariance = (parameters.CORNER_SIGMA_M * to.turn) ** 2;
+    if (!from.isTravelFromSpeeds) from.travelVariance += cornerVariance;
+    if (!to.isTravelFromSpeeds) to.travelVariance += cornerVariance;
+    previousEastM = eastM;
+    previousNorthM = northM;
+  }
+}
+
 /**
  * Returns { observations, odometerM } for the waypoints of one segment. `odometerM` holds the
  * estimated distance driven up to each waypoint. An observation is a waypoint far enough from the
  * previous observation, with the travel since then and the parameters of its position error.
  */
 export function createObservations(waypoints) {
-  const speedScale = estimateSpeedScale(waypoints);
   const noiseSigmaM = estimateNoiseSigmaM(waypoints);
+  const estimateTravel = createOdometer(waypoints, noiseSigmaM);
   const odometerM = new Float64Array(waypoints.length);
   const observations = [];
   let previousIndex = 0;
   let travelVariance = 0;
   let maxTravelM = 0;
+  let jumpM = 0;
+  let isTravelFromSpeeds = true;
   let driftSigmaM = computeSigmaM(waypoints[0]);
   for (let index = 0; index < waypoints.length; index++) {
     const waypoint = waypoints[index];
     const sigmaM = computeSigmaM(waypoint);
     if (index > 0) {
-      const travel = estimateTravel(waypoints[index - 1], waypoint, speedScale, sigmaM);
+      const travel = estimateTravel(index, sigmaM);
       odometerM[index] = odometerM[index - 1] + travel.travelM;
       travelVariance += travel.variance;
       maxTravelM += travel.maxTravelM;
+      jumpM += travel.jumpM;
+      isTravelFromSpeeds &&= travel.isFromSpeeds;
     }
     const travelM = odometerM[index] - odometerM[previousIndex];
     const intervalS = computeIntervalS(waypoints[previousIndex], waypoint);
@@ -77,21 +109,30 @@ export function createObservations(waypoints) {
     observations.push({
       waypointIndex: index,
       timeS: computeIntervalS(waypoints[0], waypoint),
+      intervalS,
       lat: waypoint.lat,
       lon: waypoint.lon,
       lonScale: METERS_PER_DEGREE * Math.cos(waypoint.lat * RADIANS_PER_DEGREE),
+      chordM: 0,
+      turn: 0,
       travelM,
       travelVariance,
       maxTravelM,
+      jumpM,
+      isTravelFromSpeeds,
+      sigmaM,
+      degradedSigmaM: computeDegradedSigmaM(waypoint),
       driftDecay,
       driftVariance: driftSigmaM ** 2,
       // In a sparse track, the estimate measures the bends of the road instead.
       noiseVariance: Math.min(noiseSigmaM, sigmaM) ** 2 + suddenSigmaM ** 2,
-      radiusM: parameters.ROAD_RADIUS_M + parameters.ROAD_RADIUS_SIGMAS * sigmaM,
     });
     previousIndex = index;
     travelVariance = 0;
     maxTravelM = 0;
+    jumpM = 0;
+    isTravelFromSpeeds = true;
   }
+  addTurns(observations);
   return { observations, odometerM };
 }

@@ -41,26 +41,50 @@ export function estimateSpeedScale(waypoints) {
   return Math.abs(ratio - 1) <= MAX_SPEED_SCALE_ERROR ? 1 / ratio : NaN;
 }
 
+/** Returns the variance of the distance driven, given only the straight line `chordM`. */
+function computeChordVariance(chordM, intervalS, driftSigmaM, noiseSigmaM) {
+  const bendFraction =
+    parameters.BEND_SIGMA_FRACTION * Math.min(1, intervalS / parameters.BEND_TIME_S);
+  const driftFraction = 1 - Math.exp(-intervalS / parameters.DRIFT_TIME_S);
+  const errorVariance = 2 * (noiseSigmaM ** 2 + driftFraction * driftSigmaM ** 2);
+  return (bendFraction * chordM) ** 2 + Math.min(chordM ** 2, errorVariance);
+}
+
 /**
- * Returns { travelM, variance, maxTravelM } of the distance driven between consecutive waypoints.
- * Over a short interval the speeds measure it best, because they do not drift with the positions.
+ * Returns estimateTravel(index, driftSigmaM), which gives the distance driven to waypoints[index]
+ * from the one before: { travelM, variance, maxTravelM, isFromSpeeds, jumpM }. Speeds measure it
+ * best, because they do not drift with the positions. `jumpM` is the part of the straight line that
+ * the pace before and after cannot explain.
  */
-export function estimateTravel(from, to, speedScale, positionSigmaM) {
-  const intervalS = computeIntervalS(from, to);
-  const chordM = computeDistanceM(from, to);
-  const chordVariance =
-    (parameters.CHORD_SIGMA_FRACTION * chordM + Math.min(chordM, positionSigmaM)) ** 2;
-  const integralM = speedScale * integrateSpeedM(from, to);
-  const integralVariance =
-    intervalS *
-    (parameters.ODOMETER_DENSITY + (parameters.ACCELERATION_DENSITY * intervalS ** 2) / 12);
-  const isIntegralBetter = integralM >= 0 && integralVariance < chordVariance;
-  return {
-    travelM: isIntegralBetter ? integralM : chordM,
-    variance: isIntegralBetter ? integralVariance : chordVariance,
-    maxTravelM: Math.min(
-      chordM * parameters.MAX_DETOUR_FACTOR + parameters.MAX_DETOUR_M,
-      chordM + parameters.MAX_DETOUR_SPEED_MPS * intervalS
-    ),
+export function createOdometer(waypoints, noiseSigmaM) {
+  const chordsM = new Float64Array(waypoints.length);
+  const chordSpeedsMps = new Float64Array(waypoints.length + 1);
+  for (let index = 1; index < waypoints.length; index++) {
+    const from = waypoints[index - 1];
+    chordsM[index] = computeDistanceM(from, waypoints[index]);
+    chordSpeedsMps[index] = chordsM[index] / (computeIntervalS(from, waypoints[index]) || 1);
+  }
+  const speedScale = estimateSpeedScale(waypoints);
+
+  return function estimateTravel(index, driftSigmaM) {
+    const intervalS = computeIntervalS(waypoints[index - 1], waypoints[index]);
+    const chordM = chordsM[index];
+    const adjacentSpeedMps = Math.max(chordSpeedsMps[index - 1], chordSpeedsMps[index + 1]);
+    const jumpM = Math.max(0, chordM - adjacentSpeedMps * intervalS);
+    const integralM = speedScale * integrateSpeedM(waypoints[index - 1], waypoints[index]);
+    const isFromSpeeds = integralM >= 0 && chordM > 0;
+    return {
+      travelM: isFromSpeeds ? integralM : chordM,
+      variance: isFromSpeeds
+        ? parameters.ODOMETER_DENSITY * intervalS +
+          (parameters.ACCELERATION_DENSITY * intervalS ** 3) / 12
+        : computeChordVariance(chordM, intervalS, driftSigmaM, noiseSigmaM) + jumpM ** 2,
+      maxTravelM: Math.min(
+        chordM * parameters.MAX_DETOUR_FACTOR + parameters.MAX_DETOUR_M,
+        chordM + parameters.MAX_DETOUR_SPEED_MPS * intervalS
+      ),
+      isFromSpeeds,
+      jumpM,
+    };
   };
 }

@@ -1,16 +1,30 @@
 // The matcher's one parameter set. A cost is the negative natural logarithm of a probability.
 
 // Position error is a slow drift, plus noise that is independent between fixes.
-export const DEFAULT_ACCURACY_M = 10;
 export const MAX_ACCURACY_M = 50;
 export const SIGMA_PER_ACCURACY = 0.7;
 /** Lanes and map errors separate a bus from the mapped line, however accurate its fixes are. */
 export const CENTERLINE_SIGMA_M = 5;
 export const DRIFT_TIME_S = 25;
 export const MIN_NOISE_SIGMA_M = 1;
+/** The drift variance is scaled, within these limits, to what the last observations showed. */
+export const MIN_VARIANCE_SCALE = 0.5;
+export const MAX_VARIANCE_SCALE = 3;
+export const VARIANCE_WINDOW_LENGTH = 60;
 /** A fix further than ROAD_RADIUS_M plus ROAD_RADIUS_SIGMAS beside a road is not on it. */
 export const ROAD_RADIUS_M = 15;
 export const ROAD_RADIUS_SIGMAS = 3;
+
+// Among tall buildings, reception degrades: drift exceeds the reported accuracy for minutes.
+export const DEGRADED_SIGMA_PER_ACCURACY = 2;
+export const MAX_DEGRADED_SIGMA_M = 40;
+export const DEGRADED_RADIUS_SIGMAS = 2.6;
+export const DEGRADED_DRIFT_TIME_S = 40;
+export const DEGRADED_START_COST = 6;
+// With the cost of a road these match the off-road costs, so that the shape of a stretch decides
+// between the two, and its length does not.
+export const DEGRADED_COST = 2;
+export const DEGRADED_COST_PER_M = 0.05;
 
 // A reflected signal displaces several consecutive fixes.
 export const OUTLIER_SIGMA_M = 40;
@@ -19,10 +33,14 @@ export const MAX_JUMP_COST = 8;
 export const MAX_OUTLIER_DURATION_S = 15;
 
 // The variance of the distance driven in t seconds: from speeds, ODOMETER_DENSITY * t plus
-// ACCELERATION_DENSITY * t³ / 12; from positions, the square of a fraction of their distance.
+// ACCELERATION_DENSITY * t³ / 12; from positions, that of their errors and of unseen bends.
 export const ODOMETER_DENSITY = 4;
 export const ACCELERATION_DENSITY = 1.5;
-export const CHORD_SIGMA_FRACTION = 0.3;
+/** Bends add this fraction of the straight line, in full after BEND_TIME_S. */
+export const BEND_SIGMA_FRACTION = 0.3;
+export const BEND_TIME_S = 12;
+/** How much a right angle as driven differs in length from the mapped one. */
+export const CORNER_SIGMA_M = 4;
 
 // A route between two waypoints may exceed the straight line by these limits on length and speed.
 export const MAX_DETOUR_FACTOR = 2;
@@ -37,6 +55,8 @@ export const WRONG_WAY_ENTRY_COST = 8;
 /** The costs of a right angle at a junction, and between junctions. */
 export const TURN_COST = 1.2;
 export const BEND_COST = 0.5;
+/** The cost of a right angle that fixes and map cannot both confirm: off road, or degraded. */
+export const UNCONFIRMED_TURN_COST = 4;
 export const U_TURN_COST = 10;
 export const DEAD_END_U_TURN_COST = 3;
 export const OFF_ROAD_SWITCH_COST = 10;
@@ -48,6 +68,8 @@ export const OBSERVATION_SPACING_M = 20;
 export const OBSERVATION_INTERVAL_S = 6;
 export const NARROW_BEAM_WIDTH = 4.5;
 export const WIDE_BEAM_WIDTH = 15;
-/** The beam widens when three consecutive observations cost more than this. */
+export const RECOVERY_BEAM_WIDTH = 22;
+/** The costs of three consecutive observations above which each wider beam is used. */
 export const WIDENING_COST = 12;
+export const RECOVERY_COST = 18;
 export const MAX_CANDIDATE_COUNT = 30;

@@ -14,18 +14,13 @@ function listSteps(lastStep) {
 }
 
 /** Returns the non-decreasing route offset of each candidate, given all of the observations. */
-function smoothOffsets(candidates, observations) {
+function smoothOffsets(candidates) {
   const offsetsM = new Float64Array(candidates.length);
   let smoothed = candidates.at(-1).state;
   offsetsM[candidates.length - 1] = smoothed.offsetM;
   for (let index = candidates.length - 2; index >= 0; index--) {
-    const { prediction } = candidates[index + 1];
-    smoothed = smoothState(
-      candidates[index].state,
-      prediction,
-      smoothed,
-      observations[index + 1].driftDecay
-    );
+    const { model, prediction } = candidates[index + 1];
+    smoothed = smoothState(candidates[index].state, prediction, smoothed, model.driftDecay);
     offsetsM[index] = Math.max(0, Math.min(smoothed.offsetM, offsetsM[index + 1]));
   }
   return offsetsM;
@@ -34,7 +29,7 @@ function smoothOffsets(candidates, observations) {
 /** Appends to `path` the route that `candidates` share: its nodes, and each waypoint's position. */
 function appendRoute(path, candidates, observations, waypoints, odometerM) {
   const steps = listSteps(candidates.at(-1).step);
-  const offsetsM = smoothOffsets(candidates, observations);
+  const offsetsM = smoothOffsets(candidates);
   let stepIndex = steps.findLastIndex((step) => step.entryM <= offsetsM[0]);
   let previousOffsetM = offsetsM[0];
 

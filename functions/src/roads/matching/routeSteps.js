@@ -15,13 +15,18 @@ const getEntryCost = ({ road, isWrongWay }) =>
   (road.isBusRoad ? 0 : parameters.CLASS_ENTRY_COSTS[road.roadClass]) +
   (isWrongWay ? parameters.WRONG_WAY_ENTRY_COST : 0);
 
+const computeCosine = (edge, nextEdge) => edge.unitX * nextEdge.unitX + edge.unitY * nextEdge.unitY;
+
+/** Returns the added cost of a turn that degraded fixes cannot confirm. */
+export const computeUnconfirmedTurnCost = (edge, nextEdge) =>
+  parameters.UNCONFIRMED_TURN_COST * Math.min(1, 1 - computeCosine(edge, nextEdge));
+
 function computeTurnCost(edge, nextEdge, branchCount) {
   if (branchCount === 1) return parameters.DEAD_END_U_TURN_COST;
   if (nextEdge.to === edge.from) return parameters.U_TURN_COST;
-  const cosine = edge.unitX * nextEdge.unitX + edge.unitY * nextEdge.unitY;
   const rightAngleCost = branchCount === 2 ? parameters.BEND_COST : parameters.TURN_COST;
   // Nearly proportional to the angle, so the number of nodes in a curve does not matter.
-  return rightAngleCost * Math.sqrt(Math.abs(1 - cosine));
+  return rightAngleCost * Math.sqrt(Math.abs(1 - computeCosine(edge, nextEdge)));
 }
 
 /** Returns the cost of leaving `edge` by `nextEdge`, at a point with `branchCount` edges. */

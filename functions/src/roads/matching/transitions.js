@@ -2,11 +2,13 @@ import { clamp } from 'es-toolkit';
 import FlatQueue from 'flatqueue';
 
 import { predictState, reverseState } from './driftFilter.js';
+import { computeModelCost } from './errorModels.js';
 import { computeEastM, computeNorthM } from './observations.js';
 import * as parameters from './parameters.js';
 import {
   computeManeuverCost,
   computeRouteCost,
+  computeUnconfirmedTurnCost,
   extendRoute,
   getEndM,
   reverseRoute,
@@ -21,13 +23,12 @@ const MAX_POSITION_ERROR_M = 2 * parameters.OUTLIER_SIGMA_M;
  * driven cannot explain is a reflection, and no evidence of a missing road.
  */
 export function computeOffRoadTravelCost(from, to) {
-  const distanceM = Math.sqrt(computeEastM(from, to) ** 2 + computeNorthM(from, to) ** 2);
   const variance =
     to.travelVariance +
     2 * (1 - to.driftDecay) * to.driftVariance +
     from.noiseVariance +
     to.noiseVariance;
-  const jumpCost = Math.max(0, distanceM - to.travelM) ** 2 / (2 * variance);
+  const jumpCost = Math.max(0, to.chordM - to.travelM) ** 2 / (2 * variance);
   return parameters.OFF_ROAD_COST_PER_M * to.travelM + Math.min(jumpCost, parameters.MAX_JUMP_COST);
 }
 
@@ -39,17 +40,20 @@ export class TransitionSearch {
     this.searchId = 0;
   }
 
-  /** Adds the continuations of the candidate `source` to `candidateSet`. */
-  addTransitions(source, candidateSet) {
-    const prediction = predictState(source.state, candidateSet.observation);
-    this.searchRoutes(source, source.step, prediction, candidateSet);
-    if (source.cost + parameters.U_TURN_COST < candidateSet.maxCost) {
-      this.addUTurn(source, candidateSet);
+  /** Adds the continuations of the candidate `source`, under an error model, to `candidateSet`. */
+  addTransitions(source, model, candidateSet) {
+    const modelCost = computeModelCost(source, model);
+    if (!candidateSet.canAdd(source.cost + modelCost)) return;
+    const { travelM } = candidateSet.observation;
+    const prediction = predictState(source.state, travelM, model, modelCost);
+    this.searchRoutes(source, model, source.step, prediction, candidateSet);
+    if (candidateSet.canAdd(source.cost + modelCost + parameters.U_TURN_COST)) {
+      this.addUTurn(source, model, modelCost, candidateSet);
     }
   }
 
   /** A road may have no node for hundreds of metres, so a bus can also turn inside an edge. */
-  addUTurn(source, candidateSet) {
+  addUTurn(source, model, modelCost, candidateSet) {
     const { observation } = candidateSet;
     const { step, state } = source;
     const { from, to, unitX, unitY } = step.edge;
@@ -62,28 +66,33 @@ export class TransitionSearch {
     const turnOffsetM = (state.offsetM + observation.travelM + observedOffsetM) / 2;
     this.searchRoutes(
       source,
+      model,
       reverseRoute(step, reverseEdge, clamp(turnOffsetM, state.offsetM, getEndM(step))),
-      predictState(reverseState(state, observation.travelM), observation),
+      predictState(reverseState(state, observation.travelM), observation.travelM, model, modelCost),
       candidateSet
     );
   }
 
   /** A* from `firstStep`. A route ends where no extension of it can be inside the beam. */
-  searchRoutes(source, firstStep, prediction, candidateSet) {
+  searchRoutes(source, model, firstStep, prediction, candidateSet) {
     const { network, queue } = this;
     const { observation } = candidateSet;
-    const maxOffsetM = source.state.offsetM + observation.maxTravelM + observation.radiusM;
+    const maxOffsetM = source.state.offsetM + observation.maxTravelM + model.radiusM;
     const searchId = ++this.searchId;
     let maxPriority = Infinity;
     queue.clear();
     queue.push(firstStep, Infinity);
-    while (queue.length > 0 && queue.peekValue() <= maxPriority) {
+    while (
+      queue.length > 0 &&
+      queue.peekValue() <= maxPriority &&
+      candidateSet.canAdd(source.cost)
+    ) {
       const priority = queue.peekValue();
       const step = queue.pop();
       const { edge } = step;
       if (edge.searchId === searchId) continue;
       edge.searchId = searchId;
-      if (candidateSet.addCandidate(source, step, prediction)) {
+      if (candidateSet.addCandidate(source, model, step, prediction)) {
         maxPriority = Math.min(maxPriority, priority + 2 * candidateSet.beamWidth);
       }
 
@@ -99,7 +108,10 @@ export class TransitionSearch {
 
       const nextEdges = network.getOutgoingEdges(edge.to);
       for (const nextEdge of nextEdges) {
-        const cost = endCost + computeManeuverCost(edge, nextEdge, nextEdges.length);
+        const cost =
+          endCost +
+          computeManeuverCost(edge, nextEdge, nextEdges.length) +
+          (model.isDegraded ? computeUnconfirmedTurnCost(edge, nextEdge) : 0);
         if (cost >= maxRouteCost || nextEdge.searchId === searchId) continue;
         queue.push(extendRoute(step, nextEdge, cost), cost + (endM + remainingM) * PRIORITY_PER_M);
       }

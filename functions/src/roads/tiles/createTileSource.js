@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
-import { indexTile } from './indexTile.js';
+import { RoadTile } from './RoadTile.js';
 import { MAX_ROAD_TILE_COUNT } from '../../../../core/limits.js';
 import { HttpError } from '../../http/HttpError.js';
 
@@ -11,8 +11,8 @@ const MAX_ABSENT_TILE_COUNT = 100000;
 
 // The approximate memory of an indexed tile.
 const TILE_BYTES = 2000;
-const BYTES_PER_VERTEX = 75;
-const BYTES_PER_OBJECT = 150;
+const BYTES_PER_VERTEX = 50;
+const BYTES_PER_OBJECT = 200;
 
 const estimateSizeBytes = ({ nodeIds, roads, busStops, trafficSignals }) =>
   TILE_BYTES +
@@ -28,7 +28,7 @@ export function assertTileCount(tileIds) {
 
 /**
  * Creates a cached source of indexed tiles. `readLayers(tileIds)` resolves to a Map from tileId to
- * the `layers` of indexTile, and omits tiles that have no data. `readImportId()` resolves to a
+ * the `layers` of a RoadTile, and omits tiles that have no data. `readImportId()` resolves to a
  * string that changes with each import.
  */
 export function createTileSource({ readLayers, readImportId, cacheSizeBytes = CACHE_SIZE_BYTES }) {
@@ -46,7 +46,7 @@ export function createTileSource({ readLayers, readImportId, cacheSizeBytes = CA
     const layersByTileId = await readLayers(unknownTileIds);
     for (const tileId of unknownTileIds) {
       if (layersByTileId.has(tileId)) {
-        tiles.set(tileId, indexTile(tileId, layersByTileId.get(tileId)));
+        tiles.set(tileId, new RoadTile(layersByTileId.get(tileId)));
         cache.set(tileId, tiles.get(tileId));
       } else {
         importIdsByAbsentTileId.set(tileId, importId);

@@ -1,9 +1,10 @@
-// A tile part is a Protocol Buffers message that decodes to { roads, busStops, trafficSignals }.
+// A tile part is a Protocol Buffers message of roads, bus stops and traffic signals.
 // Road: { wayId, name, ref, roadClass, isOneWay, isBusRoad, nodes: [{ id, lat, lon }] }, the
 // consecutive nodes of one OSM way whose edges touch the tile. Roads connect at equal node ids.
 // Bus stop: { id, name, lat, lon }. An absent name or ref is null.
 // Traffic signal: { id, lat, lon }.
 // Version 1 is the same encoding, without traffic signals and unnamed bus stops.
+import { sumBy } from 'es-toolkit';
 import { PbfReader } from 'pbf';
 
 export const TILE_FORMAT_VERSION = 2;
@@ -13,6 +14,8 @@ const ROAD_FIELD = 1;
 const BUS_STOP_FIELD = 2;
 const TRAFFIC_SIGNAL_FIELD = 3;
 const ORIGIN_NODE = { id: 0, lat: 0, lon: 0 };
+const MIN_BYTES_PER_NODE = 3;
+const VERTEX_COLUMNS = ['nodeIds', 'lats', 'lons'];
 
 export const scaleCoordinate = (degrees) => Math.round(degrees * COORDINATE_SCALE);
 
@@ -27,16 +30,14 @@ function writeNodes(nodes, writer) {
   }
 }
 
-function readNodes(reader) {
-  const nodes = [];
-  let { id, lat, lon } = ORIGIN_NODE;
-  for (let count = reader.readVarint(); count > 0; count--) {
-    id += reader.readSVarint();
-    lat += reader.readSVarint();
-    lon += reader.readSVarint();
-    nodes.push({ id, lat: lat / COORDINATE_SCALE, lon: lon / COORDINATE_SCALE });
-  }
-  return nodes;
+/** Reads a node list whose length is 1. */
+function readNode(reader) {
+  reader.readVarint();
+  return {
+    id: reader.readSVarint(),
+    lat: reader.readSVarint() / COORDINATE_SCALE,
+    lon: reader.readSVarint() / COORDINATE_SCALE,
+  };
 }
 
 /** Writes every field of `road` except its nodes. */
@@ -78,17 +79,39 @@ export function writeTrafficSignal(node, writer) {
   writer.writeMessage(TRAFFIC_SIGNAL_FIELD, () => writeNodes([node], writer));
 }
 
-function readField(field, { roads, busStops, trafficSignals }, reader) {
-  reader.readVarint(); // The message length.
-  if (field === ROAD_FIELD) roads.push({ ...readRoadAttributes(reader), nodes: readNodes(reader) });
-  else if (field === TRAFFIC_SIGNAL_FIELD) trafficSignals.push(readNodes(reader)[0]);
-  else busStops.push({ name: reader.readString() || null, ...readNodes(reader)[0] });
+function readRoad(content, reader) {
+  const { roads, roadStarts, nodeIds, lats, lons } = content;
+  roads.push(readRoadAttributes(reader));
+  const start = roadStarts[roads.length - 1];
+  const end = start + reader.readVarint();
+  roadStarts.push(end);
+  let { id, lat, lon } = ORIGIN_NODE;
+  for (let vertex = start; vertex < end; vertex++) {
+    nodeIds[vertex] = id += reader.readSVarint();
+    lats[vertex] = (lat += reader.readSVarint()) / COORDINATE_SCALE;
+    lons[vertex] = (lon += reader.readSVarint()) / COORDINATE_SCALE;
+  }
 }
 
-export function decodeTilePart(bytes) {
-  return new PbfReader(bytes).readFields(readField, {
-    roads: [],
-    busStops: [],
-    trafficSignals: [],
-  });
+function readField(field, content, reader) {
+  reader.readVarint(); // The message length.
+  if (field === ROAD_FIELD) readRoad(content, reader);
+  else if (field === TRAFFIC_SIGNAL_FIELD) content.trafficSignals.push(readNode(reader));
+  else content.busStops.push({ name: reader.readString() || null, ...readNode(reader) });
+}
+
+/**
+ * Returns { roads, roadStarts, nodeIds, lats, lons, busStops, trafficSignals } of encoded `parts`.
+ * A vertex is one occurrence of a node in a road, and an index of the three typed arrays. Road i
+ * has the vertices from roadStarts[i] to before roadStarts[i + 1], and no `nodes`.
+ */
+export function decodeTileParts(parts) {
+  const maxVertexCount = Math.floor(sumBy(parts, (part) => part.length) / MIN_BYTES_PER_NODE);
+  const content = { roads: [], roadStarts: [0], busStops: [], trafficSignals: [] };
+  for (const column of VERTEX_COLUMNS) content[column] = new Float64Array(maxVertexCount);
+  for (const part of parts) new PbfReader(part).readFields(readField, content);
+  for (const column of VERTEX_COLUMNS) {
+    content[column] = content[column].slice(0, content.roadStarts.at(-1));
+  }
+  return content;
 }
