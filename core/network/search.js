@@ -1,11 +1,18 @@
-// The search of the three tabs. A filter is { query, serviceType }; a null serviceType matches both.
+// The search of the three tabs. A filter is { query, serviceType, needsAttention }. A null serviceType
+// matches both types; needsAttention keeps the lines with a flagged run, or the stops with no name.
 import { findSharedStop } from './queries.js';
 import { formatDirection } from '../text/routeLabels.js';
 import { listUnmatchedTerms, parseSearchTerms } from '../text/searchText.js';
 
-export const EMPTY_FILTER = { query: '', serviceType: null };
+export const EMPTY_FILTER = { query: '', serviceType: null, needsAttention: false };
 
 const hasName = (stop) => Boolean(stop) && stop.nameSource !== 'FALLBACK';
+
+export const listUnnamedStops = (stops) => stops.filter((stop) => !hasName(stop));
+
+export const listFlaggedRuns = ({ runs }) => runs.filter(({ status }) => status === 'FLAGGED');
+
+const hasFlaggedRun = (line) => listFlaggedRuns(line).length > 0;
 
 const filterByService = (items, serviceType) =>
   serviceType === null ? items : items.filter((item) => item.serviceType === serviceType);
@@ -39,15 +46,16 @@ export const searchRoutes = (network, routes, { query, serviceType }) =>
     ]
   );
 
-export const searchLines = (network, lines, { query, serviceType }) =>
+export const searchLines = (network, lines, { query, serviceType, needsAttention }) =>
   searchItems(
-    filterByService(lines, serviceType),
+    filterByService(needsAttention ? lines.filter(hasFlaggedRun) : lines, serviceType),
     query,
     ({ name, patterns }) => [name, ...patterns.map(formatDirection)],
     (line) => listLineStopIds(line).map((stopId) => network.stopsById.get(stopId))
   );
 
-export function searchStops(lines, stops, { query, serviceType }) {
+export function searchStops(lines, allStops, { query, serviceType, needsAttention }) {
+  const stops = needsAttention ? listUnnamedStops(allStops) : allStops;
   const stopIds =
     serviceType && new Set(filterByService(lines, serviceType).flatMap(listLineStopIds));
   return searchItems(

@@ -3,7 +3,7 @@ import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 
 import LineCard from './components/LineCard.js';
-import { listLineStopIds, searchLines } from '../../../core/network/search.js';
+import { listFlaggedRuns, listLineStopIds, searchLines } from '../../../core/network/search.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { joinFacts } from '../../../core/text/typography.js';
 import { linesAtom, networkAtom } from '../../state/networkAtoms.js';
@@ -23,17 +23,13 @@ const EMPTY_STATE = {
 
 function summarizeLines(lines, formatDistance) {
   const runs = lines.flatMap((line) => line.runs);
-  const flaggedCount = runs.filter(({ status }) => status === 'FLAGGED').length;
   return {
     title: joinFacts(
       formatCount(lines.length, 'line'),
       formatCount(runs.length, 'run'),
       formatCount(new Set(lines.flatMap(listLineStopIds)).size, 'stop')
     ),
-    subtitle: joinFacts(
-      `${formatDistance(sumBy(runs, ({ route }) => route.distanceM))} surveyed`,
-      flaggedCount && `${formatCount(flaggedCount, 'run')} to check`
-    ),
+    subtitle: `${formatDistance(sumBy(runs, ({ route }) => route.distanceM))} surveyed`,
   };
 }
 
@@ -56,6 +52,7 @@ const LinesScreen = ({ navigation }) => {
       ref={listRef}
       noun="lines"
       search={search}
+      attention={{ count: allLines.flatMap(listFlaggedRuns).length, label: 'to check' }}
       emptyState={allLines.length === 0 ? EMPTY_STATE : null}
       map={
         <MapCanvas fitLabel="Show all lines on the map">

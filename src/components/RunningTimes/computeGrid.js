@@ -3,8 +3,13 @@ import { clamp, sum } from 'es-toolkit';
 
 import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
 
-const ROW_HEIGHT = 44;
-const WIDE_ROW_HEIGHT = 40;
+const LINE_HEIGHT = 20;
+const MIN_ROW_HEIGHTS = {
+  TABLE: 2 * LINE_HEIGHT + spacing.xxs,
+  BOTH: 2 * LINE_HEIGHT,
+  CHART: LINE_HEIGHT,
+};
+const MAX_ROW_HEIGHT = 2 * LINE_HEIGHT + spacing.xxs;
 const STOP_WIDTH_FRACTION = 0.4;
 const MAX_STOP_WIDTH = 210;
 const MIN_CHART_WIDTH_FRACTION = 0.26;
@@ -24,9 +29,17 @@ function measureColumn({ kind, cells, total }, fontScale) {
   return Math.ceil(fontScale * Math.max(minWidth, maxLength * digitWidth + spacing.md));
 }
 
-/** `panes` is TABLE, CHART or BOTH: what stands beside the stops in a table that is `width` wide. */
-export function computeGrid({ width, fontScale, columns, panes }) {
-  const pinnedScale = Math.min(fontScale, MAX_PINNED_FONT_SCALE);
+/**
+ * `panes` is TABLE, CHART or BOTH: what stands beside the stops, in a card of `width` and `height`. A
+ * chart alone has rows as low as needed to show all of it, down to one line of text.
+ */
+export function computeGrid({ width, height, fontScale, columns, panes }) {
+  const pinnedScale = clamp(fontScale, 1, MAX_PINNED_FONT_SCALE);
+  const headerHeight = Math.ceil(sizes.touchTarget * pinnedScale);
+  const fittingRowHeight = (height - 2 * headerHeight - spacing.xs) / columns[0].cells.length;
+  const rowHeight = Math.floor(
+    clamp(fittingRowHeight, MIN_ROW_HEIGHTS[panes] * pinnedScale, MAX_ROW_HEIGHT * pinnedScale)
+  );
   const stopWidth = Math.round(Math.min(STOP_WIDTH_FRACTION * width, MAX_STOP_WIDTH * pinnedScale));
   const columnWidths = columns.map((column) => measureColumn(column, fontScale));
   const contentWidth = sum(columnWidths) + spacing.sm;
@@ -37,10 +50,9 @@ export function computeGrid({ width, fontScale, columns, panes }) {
   }[panes];
   let left = 0;
   return {
-    rowHeight: Math.ceil(
-      (panes === 'BOTH' ? WIDE_ROW_HEIGHT : ROW_HEIGHT) * Math.max(1, pinnedScale)
-    ),
-    headerHeight: Math.ceil(sizes.touchTarget * Math.max(1, pinnedScale)),
+    rowHeight,
+    headerHeight,
+    nameLineCount: rowHeight >= Math.floor(2 * LINE_HEIGHT * pinnedScale) ? 2 : 1,
     stopWidth,
     figuresWidth,
     chartWidth: width - stopWidth - figuresWidth,

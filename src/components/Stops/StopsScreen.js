@@ -1,11 +1,11 @@
+import { countBy, uniq } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
 import { useMemo, useState } from 'react';
 
 import StopListRow from './components/StopListRow.js';
 import StopsMap from './components/StopsMap.js';
-import { searchStops } from '../../../core/network/search.js';
+import { listLineStopIds, listUnnamedStops, searchStops } from '../../../core/network/search.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
-import { joinFacts } from '../../../core/text/typography.js';
 import { linesAtom, listedStopsAtom, networkAtom } from '../../state/networkAtoms.js';
 import { useSearch } from '../hooks/useSearch.js';
 import SheetBanner from '../layout/SheetBanner.js';
@@ -16,19 +16,16 @@ const EMPTY_STATE = {
   message: 'No stops yet. Each stop that you add on a ride is listed here once.',
 };
 
-function summarizeStops(stops, totalCount) {
-  const unnamedCount = stops.filter(({ nameSource }) => nameSource === 'FALLBACK').length;
-  const codedCount = stops.filter(({ code }) => code).length;
+function summarizeStops(stops, totalCount, lines) {
+  const lineCounts = countBy(
+    lines.flatMap((line) => uniq(listLineStopIds(line))),
+    String
+  );
+  const sharedCount = stops.filter(({ id }) => lineCounts[id] > 1).length;
   const total = formatCount(totalCount, 'stop');
-  if (stops.length < totalCount) {
-    return { title: `${stops.length} of ${total}`, subtitle: 'Matching your search' };
-  }
   return {
-    title: total,
-    subtitle: joinFacts(
-      unnamedCount ? `${unnamedCount} without a name` : 'All named',
-      codedCount && `${codedCount} with a stop code`
-    ),
+    title: stops.length < totalCount ? `${stops.length} of ${total}` : total,
+    subtitle: lines.length > 1 ? `${sharedCount} on more than one line` : 'On 1 line',
   };
 }
 
@@ -41,10 +38,14 @@ const StopsScreen = ({ navigation }) => {
     () => searchStops(lines, allStops, search.appliedFilter).map(({ item }) => item),
     [lines, allStops, search.appliedFilter]
   );
+  const summary = useMemo(
+    () => summarizeStops(stops, allStops.length, lines),
+    [stops, allStops, lines]
+  );
   // A new search ends the selection, so that the map shows what it found.
   const [selection, setSelection] = useState(null);
   const selectedStop =
-    selection?.filter === search.appliedFilter ? network.stopsById.get(selection.stopId) : null;
+    selection?.filter === search.appliedFilter ? network?.stopsById.get(selection.stopId) : null;
 
   function handlePressDot(stop) {
     if (stop === selectedStop) {
@@ -60,6 +61,7 @@ const StopsScreen = ({ navigation }) => {
       ref={listRef}
       noun="stops"
       search={search}
+      attention={{ count: listUnnamedStops(allStops).length, label: 'unnamed' }}
       emptyState={allStops.length === 0 ? EMPTY_STATE : null}
       map={
         <StopsMap
@@ -70,7 +72,7 @@ const StopsScreen = ({ navigation }) => {
           onClearSelection={() => setSelection(null)}
         />
       }
-      banner={<SheetBanner testID="stops-summary" {...summarizeStops(stops, allStops.length)} />}
+      banner={<SheetBanner testID="stops-summary" {...summary} />}
       data={stops}
       renderItem={({ item: stop, index }) => (
         <StopListRow

@@ -9,20 +9,28 @@ const OPTIONS = [
   { value: 'SCHOOL', label: SERVICE_TYPE_LABELS.SCHOOL, icon: 'bus-school' },
 ];
 
-/** Chooses the service type of a `search` (useSearch). */
-const ServiceChips = ({ search: { filter, updateFilter } }) => {
-  const isNarrowLayout = useIsNarrowLayout();
+/** Chooses the service type of a `search` (useSearch). `attentionLabel` adds its needsAttention chip. */
+const ServiceChips = ({ search: { filter, updateFilter }, attentionLabel }) => {
+  const hasIcons = !useIsNarrowLayout() && !attentionLabel;
   return (
     <ChipRow>
       {OPTIONS.map(({ value, label, icon }) => (
         <PillChip
           key={label}
           label={label}
-          icon={isNarrowLayout ? null : icon}
+          icon={hasIcons ? icon : null}
           selected={value === filter.serviceType}
           onPress={() => updateFilter({ serviceType: value })}
         />
       ))}
+      {attentionLabel ? (
+        <PillChip
+          icon="alert-outline"
+          label={attentionLabel}
+          selected={filter.needsAttention}
+          onPress={() => updateFilter({ needsAttention: !filter.needsAttention })}
+        />
+      ) : null}
     </ChipRow>
   );
 };

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 import { EMPTY_FILTER } from '../../../core/network/search.js';
 
@@ -10,7 +10,12 @@ import { EMPTY_FILTER } from '../../../core/network/search.js';
 export function useSearch() {
   const listRef = useRef(null);
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const appliedFilter = useDeferredValue(filter);
+  const [appliedFilter, setAppliedFilter] = useState(filter);
+  // Not useDeferredValue: FlashList keeps the rows of a render that React has abandoned.
+  useEffect(() => {
+    const timer = setTimeout(() => setAppliedFilter(filter));
+    return () => clearTimeout(timer);
+  }, [filter]);
   useScrollToTop(listRef);
   useLayoutEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

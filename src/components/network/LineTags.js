@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxs,
     borderRadius: radii.pill,
   },
-  text: { flexShrink: 1, marginLeft: spacing.xxs },
+  text: { flexShrink: 1 },
 });
 
 export default LineTags;

@@ -16,9 +16,10 @@ import MapSheetLayout from '../layout/MapSheetLayout.js';
 
 /**
  * A `map` over a searchable list of `noun`: lines or stops. While there are none, `emptyState`
- * ({ icon, message }) replaces both. The other props go to the list.
+ * ({ icon, message }) replaces both. `attention` is the { count, label } of what needs the user's
+ * attention. The other props go to the list.
  */
-const NetworkTab = ({ noun, search, emptyState, map, banner, ...listProps }) => {
+const NetworkTab = ({ noun, search, attention, emptyState, map, banner, ...listProps }) => {
   const network = useAtomValue(networkAtom);
   const [sheetPosition, setSheetPosition] = useState('HALF');
   const topBar = (
@@ -43,11 +44,17 @@ const NetworkTab = ({ noun, search, emptyState, map, banner, ...listProps }) => 
       </ColumnLayout>
     );
   }
+  const hasAttentionChip = attention.count > 0 || search.filter.needsAttention;
   return (
     <MapSheetLayout
       isBare
       topBar={topBar}
-      chips={<ServiceChips search={search} />}
+      chips={
+        <ServiceChips
+          search={search}
+          attentionLabel={hasAttentionChip && `${attention.count} ${attention.label}`}
+        />
+      }
       map={map}
       banner={banner}
       expandLabel={`Expand the list of ${noun}`}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import PatternRow from './PatternRow.js';
+import { listFlaggedRuns } from '../../../../core/network/search.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import Card from '../../common/Card.js';
 import DetailLine from '../../common/DetailLine.js';
@@ -17,7 +18,7 @@ import { useIsEditable } from '../../network/useIsEditable.js';
 const LineCard = ({ network, line, stopName }) => {
   const navigation = useNavigation();
   const isEditable = useIsEditable(network, line);
-  const [flaggedRun, ...otherFlaggedRuns] = line.runs.filter(({ status }) => status === 'FLAGGED');
+  const [flaggedRun, ...otherFlaggedRuns] = listFlaggedRuns(line);
   const openLine = (params) => navigation.navigate('Line', { lineId: line.id, ...params });
   return (
     <Card testID="line-card" style={styles.card}>

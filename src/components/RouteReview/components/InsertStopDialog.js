@@ -2,26 +2,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { deriveStopId } from '../../../../core/route/deriveStopId.js';
+import { getCompassPoint } from '../../../../core/text/formatHeading.js';
 import { spacing } from '../../../styles/theme.js';
 import ConfirmDialog from '../../common/ConfirmDialog.js';
 import RadioRow from '../../common/RadioRow.js';
 import { useEditFeedback } from '../../hooks/useEditFeedback.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 
-const COMPASS_POINTS = [
-  'north',
-  'north-east',
-  'east',
-  'south-east',
-  'south',
-  'south-west',
-  'west',
-  'north-west',
-];
-
 /** Returns, for example, "east, between stops 3 and 4". */
 function describePass({ bearingDeg, time }, stops) {
-  const heading = COMPASS_POINTS[Math.round(bearingDeg / 45) % COMPASS_POINTS.length];
+  const heading = getCompassPoint(bearingDeg);
   const earlierCount = stops.filter(({ passingTime }) => passingTime <= time).length;
   if (stops.length === 0) return heading;
   if (earlierCount === 0) return `${heading}, before stop 1`;

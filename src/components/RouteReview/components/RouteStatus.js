@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import LineLink from './LineLink.js';
 import { describePathGap } from '../../../../core/route/describePathGap.js';
 import { getTrimRange } from '../../../../core/route/routeRecord.js';
 import { spacing } from '../../../styles/theme.js';
@@ -42,6 +43,7 @@ const RouteStatus = ({ route, pathGaps, trackError, onRetryTracks }) => (
     <SyncNotice route={route} />
     <UploadNotice route={route} />
     <SnapNotice route={route} />
+    <LineLink route={route} />
   </View>
 );
 

@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { DISC_SIZE } from '../../../../core/map/markers.js';
 import { MAX_PINNED_FONT_SCALE, spacing } from '../../../styles/theme.js';
 import TimelineDisc from '../../common/TimelineDisc.js';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { useRouteColor } from '../../hooks/useRouteColor.js';
 
 /** The fixed column. It `isHidden` from screen readers while each row of figures names its stop. */
-const StopPane = ({ line, stops, grid: { stopWidth, rowHeight }, rowIndexes, isHidden }) => {
+const StopPane = ({ line, stops, grid, rowIndexes, isHidden }) => {
+  const { stopWidth, rowHeight, nameLineCount } = grid;
   const color = useRouteColor(line.name);
-  const hasDiscs = !useIsNarrowLayout();
+  const hasDiscs = !useIsNarrowLayout() && rowHeight > DISC_SIZE;
   return (
     <View aria-hidden={isHidden} style={{ width: stopWidth }}>
       {rowIndexes.map((index) => (
@@ -23,8 +25,8 @@ const StopPane = ({ line, stops, grid: { stopWidth, rowHeight }, rowIndexes, isH
             />
           )}
           <Text
-            variant="bodyMedium"
-            numberOfLines={2}
+            variant={rowHeight > DISC_SIZE ? 'bodyMedium' : 'bodySmall'}
+            numberOfLines={nameLineCount}
             maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             style={styles.name}>
             {stops[index].name}

@@ -20,12 +20,18 @@ import { getFilterCriteria } from '../runFilters.js';
 
 /** The runs of `details` that pass `filter`, in order of their time of day, or why none is shown. */
 const TimesCard = ({ line, details, view, panes, filter, onClearFilter }) => {
-  const [width, handleLayout] = useLayoutSize('width', 0);
+  const [width, handleWidth] = useLayoutSize('width', 0);
+  const [height, handleHeight] = useLayoutSize('height', 0);
   const times = useMemo(() => {
     if (!details) return null;
     const runs = filterRuns(details.runs, getFilterCriteria(filter));
     return computeRunningTimes(sortBy(runs, [(run) => getRunStart(run).minute]), details.stops);
   }, [details, filter]);
+
+  function handleLayout(event) {
+    handleWidth(event);
+    handleHeight(event);
+  }
 
   function renderContent() {
     if (!times || width === 0) {
@@ -58,6 +64,7 @@ const TimesCard = ({ line, details, view, panes, filter, onClearFilter }) => {
         view={view}
         panes={panes}
         width={width}
+        height={height}
       />
     );
   }

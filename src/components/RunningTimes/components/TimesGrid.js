@@ -23,19 +23,26 @@ import { useScrollWindow } from '../useScrollWindow.js';
  * Stops down and runs across, beside the chart. The stops, the headings and the totals stay in view,
  * and only the cells near the view are rendered.
  */
-const TimesGrid = ({ line, stops, times, view, panes, width }) => {
+const TimesGrid = ({ line, stops, times, view, panes, width, height }) => {
   const { routePalette } = useTheme().colors;
   const { formatTime } = useFormatters();
-  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const grid = useMemo(
-    () => computeGrid({ width, fontScale, panes, columns: createColumns(times, view, formatTime) }),
-    [width, fontScale, panes, times, view, formatTime]
+    () =>
+      computeGrid({
+        width,
+        height,
+        fontScale,
+        panes,
+        columns: createColumns(times, view, formatTime),
+      }),
+    [width, height, fontScale, panes, times, view, formatTime]
   );
   const { rowHeight } = grid;
   const chart = useChart(times, grid.chartWidth);
   const scrollX = useSharedValue(0);
   const [columnWindow, setColumnOffset] = useScrollWindow(grid.figuresWidth);
-  const [rowWindow, setRowOffset] = useScrollWindow(windowHeight);
+  const [rowWindow, setRowOffset] = useScrollWindow(height);
   const columns = grid.columns.filter(
     (column) => column.left + column.width > columnWindow.start && column.left < columnWindow.end
   );

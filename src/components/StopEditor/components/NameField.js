@@ -1,38 +1,31 @@
-import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
 
+import { networkAtom } from '../../../state/networkAtoms.js';
 import PillChip from '../../common/PillChip.js';
-import TextField from '../../common/TextField.js';
+import StopNameField from '../../common/StopNameField.js';
 
-/** The name input. Clearing it restores the automatic name, which the placeholder shows. */
-const NameField = ({ stop, ...inputProps }) => {
-  const { mappedStopName } = stop;
-  const hasAlternative =
-    mappedStopName && mappedStopName !== inputProps.value && !inputProps.readOnly;
+/** The name of a run's stop. If other runs share the stop, it leads to the name that all of them show. */
+const NameField = ({ route, stop, ...inputProps }) => {
+  const navigation = useNavigation();
+  const sharedStop = useAtomValue(networkAtom)?.stopsById.get(stop.sharedStopId);
+  const isShared = sharedStop?.visits.some(({ routeId }) => routeId !== route.id);
+  const automaticName = sharedStop?.manualName ?? stop.geocodedName ?? `Stop ${stop.seq}`;
   return (
-    <View>
-      <TextField
-        placeholder={
-          stop.manualName === null ? stop.name : (stop.geocodedName ?? `Stop ${stop.seq}`)
-        }
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="done"
-        selectTextOnFocus={stop.nameSource === 'FALLBACK' && inputProps.value === stop.name}
-        {...inputProps}
-      />
-      {hasAlternative ? (
-        <View style={styles.alternative}>
-          <PillChip
-            icon="bus-stop"
-            label={`Use “${mappedStopName}”`}
-            onPress={() => inputProps.onChangeText(mappedStopName)}
-          />
-        </View>
-      ) : null}
-    </View>
+    <StopNameField
+      stop={stop}
+      detail={isShared && 'on this run'}
+      placeholder={stop.manualName === null ? stop.name : automaticName}
+      {...inputProps}>
+      {isShared && (
+        <PillChip
+          icon="transit-connection-variant"
+          label="Edit for all runs"
+          onPress={() => navigation.navigate('SharedStop', { sharedStopId: sharedStop.id })}
+        />
+      )}
+    </StopNameField>
   );
 };
-
-const styles = StyleSheet.create({ alternative: { alignSelf: 'flex-start', maxWidth: '100%' } });
 
 export default NameField;

@@ -1,15 +1,15 @@
 import MoveChip from './MoveChip.js';
-import PositionWarningDialog from './PositionWarningDialog.js';
 import StopEditorFooter from './StopEditorFooter.js';
 import StopEditorMap from './StopEditorMap.js';
 import StopEditorTopBar from './StopEditorTopBar.js';
 import StopForm from './StopForm.js';
 import DeletedPage from '../../common/DeletedPage.js';
 import Notice from '../../common/Notice.js';
+import PositionWarningDialog from '../../common/PositionWarningDialog.js';
 import TrackNotice from '../../common/TrackNotice.js';
 import UnsavedChangesGuard from '../../common/UnsavedChangesGuard.js';
+import { useFieldFocus } from '../../hooks/useFieldFocus.js';
 import FormSheetLayout from '../../layout/FormSheetLayout.js';
-import { useFieldFocus } from '../useFieldFocus.js';
 import { useStopForm } from '../useStopForm.js';
 import { useStopSaving } from '../useStopSaving.js';
 import { useStopTracks } from '../useStopTracks.js';

@@ -1,35 +1,28 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import DeleteStopDialog from './DeleteStopDialog.js';
 import { describeEditError } from '../../../../core/route/describeEditError.js';
-import { spacing } from '../../../styles/theme.js';
 import ActionButton from '../../common/ActionButton.js';
-import Notice from '../../common/Notice.js';
-import { createStylesHook } from '../../hooks/createStylesHook.js';
+import SheetFooter from '../../layout/SheetFooter.js';
 
 const StopEditorFooter = ({ route, stop, tracks, saving, disabled, onClose }) => {
-  const styles = useStyles();
   const [isDeleting, setIsDeleting] = useState(false);
   return (
-    <View style={styles.footer}>
-      {saving.error && <Notice pinned message={describeEditError(saving.error)} />}
-      <View style={styles.buttons}>
-        <ActionButton
-          fill
-          variant="destructive"
-          label="Delete stop"
-          disabled={disabled}
-          onPress={() => setIsDeleting(true)}
-        />
-        <ActionButton
-          fill
-          label="Save"
-          loading={saving.isRunning}
-          disabled={disabled}
-          onPress={() => saving.submitForm(onClose)}
-        />
-      </View>
+    <SheetFooter errorMessage={saving.error && describeEditError(saving.error)}>
+      <ActionButton
+        fill
+        variant="destructive"
+        label="Delete stop"
+        disabled={disabled}
+        onPress={() => setIsDeleting(true)}
+      />
+      <ActionButton
+        fill
+        label="Save"
+        loading={saving.isRunning}
+        disabled={disabled}
+        onPress={() => saving.submitForm(onClose)}
+      />
       {isDeleting && (
         <DeleteStopDialog
           route={route}
@@ -39,20 +32,8 @@ const StopEditorFooter = ({ route, stop, tracks, saving, disabled, onClose }) =>
           onDeleted={onClose}
         />
       )}
-    </View>
+    </SheetFooter>
   );
 };
-
-const useStyles = createStylesHook(({ colors }) => ({
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.outlineVariant,
-  },
-  buttons: { flexDirection: 'row', gap: spacing.md },
-}));
 
 export default StopEditorFooter;

@@ -36,7 +36,7 @@ const StopForm = ({ route, stop, form, focus, readOnly, children }) => {
       onLayout={revealFocusedInput}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {children}
-        <NameField stop={stop} {...getInputProps('name')} />
+        <NameField route={route} stop={stop} {...getInputProps('name')} />
         <PassingTimeField
           route={route}
           stop={form.editedStop}

@@ -1,7 +1,7 @@
-import { formatCoordinates } from '../../../../core/text/formatQuantity.js';
-import AppDialog from '../../common/AppDialog.js';
-import TextButton from '../../common/TextButton.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
+import AppDialog from './AppDialog.js';
+import TextButton from './TextButton.js';
+import { formatCoordinates } from '../../../core/text/formatQuantity.js';
+import { useFormatters } from '../hooks/useFormatters.js';
 
 function describeWarning({ code, distanceM, swappedPoint, neighbor }, formatDistance) {
   if (neighbor) {

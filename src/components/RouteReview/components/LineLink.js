@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, useTheme } from 'react-native-paper';
+
+import { listSourceRecords } from '../../../../core/network/queries.js';
+import { networkAtom } from '../../../state/networkAtoms.js';
+import { radii, sizes, spacing } from '../../../styles/theme.js';
+import Touchable from '../../common/Touchable.js';
+import { useCanEdit } from '../../hooks/useCanEdit.js';
+import FlaggedRunNotice from '../../network/FlaggedRunNotice.js';
+
+/** Leads from a run to its line, once that has another run. A flagged run offers its remedies. */
+const LineLink = ({ route }) => {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const canEdit = useCanEdit();
+  const network = useAtomValue(networkAtom);
+  const run = network?.runsByRouteId.get(route.id);
+  const line = network?.linesById.get(run?.lineId);
+  if (!line || line.runs.length === 1) return null;
+
+  const openLine = () => navigation.navigate('Line', { lineId: line.id, routeId: route.id });
+  if (run.status === 'FLAGGED') {
+    const isEditable = listSourceRecords(network, line).every(canEdit);
+    return <FlaggedRunNotice run={run} isEditable={isEditable} onPress={openLine} />;
+  }
+  return (
+    <Touchable
+      borderless
+      role="button"
+      onPress={openLine}
+      style={[styles.link, { backgroundColor: colors.background }]}>
+      <View style={styles.row}>
+        <Icon source="transit-connection-variant" size={sizes.icon} color={colors.primary} />
+        <Text variant="titleSmall" style={styles.text}>
+          {run.status === 'EXCLUDED'
+            ? 'Left out of its line'
+            : `One of ${line.runs.length} runs of this line`}
+        </Text>
+        <Icon source="chevron-right" size={sizes.icon} color={colors.onSurfaceVariant} />
+      </View>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  link: { borderRadius: radii.md },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  text: { flex: 1 },
+});
+
+export default LineLink;
