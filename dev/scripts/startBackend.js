@@ -41,7 +41,7 @@ function writeEmulatorConfig(functionsDirectory, host, ports) {
   ]);
   const config = {
     firestore: { rules: 'firestore.rules' },
-    functions: { source: path.relative(ROOT_DIRECTORY, functionsDirectory), runtime: 'nodejs22' },
+    functions: { source: path.relative(ROOT_DIRECTORY, functionsDirectory), runtime: 'nodejs24' },
     emulators: {
       auth: { host, port: ports.auth },
       firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebsocket },

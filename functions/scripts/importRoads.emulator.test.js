@@ -39,14 +39,14 @@ function createStreets(names) {
   return createRoadElements(roads).filter((element) => element.tags?.name !== null);
 }
 
-function runImport(fileName) {
+function runImport(fileName, env = process.env) {
   const parameters = [
     'functions/scripts/importRoads.js',
     join(directory, fileName),
     '--project',
     app.name,
   ];
-  return spawnSync(process.execPath, parameters, { encoding: 'utf8', env: process.env });
+  return spawnSync(process.execPath, parameters, { encoding: 'utf8', env });
 }
 
 async function importElements(fileName, elements) {
@@ -67,6 +67,22 @@ const loadStreetNames = async () =>
 
 const listTileDocumentIds = async () =>
   (await getFirestore(app).collection(TILE_COLLECTION).select().get()).docs.map(({ id }) => id);
+
+test('missing credentials are reported before the extract is opened', () => {
+  const { status, stderr } = runImport('absent.osm.pbf', {
+    GOOGLE_APPLICATION_CREDENTIALS: join(directory, 'absent.json'),
+    METADATA_SERVER_DETECTION: 'none',
+  });
+  expect([status, stderr]).toEqual([1, expect.stringContaining('application-default login')]);
+});
+
+test('a running function finds roads in an area that it had found empty', async () => {
+  const tileSource = createFirestoreTileSource(getFirestore(app));
+  const tileIds = addTileIds(new Set(), ORIGIN, ORIGIN, 0);
+  expect((await tileSource.loadTiles(tileIds)).size).toBe(0);
+  await importElements('town.osm.pbf', createStreets(['A']));
+  expect((await tileSource.loadTiles(tileIds)).size).toBe(1);
+});
 
 test('a newer version of a region renames, adds and removes roads', async () => {
   await importElements('town-260101.osm.pbf', createStreets(['A', 'B', 'C']));

@@ -1,11 +1,12 @@
 import { SingleBar } from 'cli-progress';
-import { initializeApp } from 'firebase-admin/app';
+import { applicationDefault, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { readExtract } from '../src/roads/import/readExtract.js';
 import { storeExtract } from '../src/roads/import/storeExtract.js';
+import { MANIFEST_COLLECTION } from '../src/roads/tiles/firestoreTiles.js';
 
 const USAGE = 'Usage: npm run roads:import -- FILE.osm.pbf [--project ID] [--region NAME]';
 const FILE_NAME_SUFFIX = /([-_](latest|\d{6,8}))?(\.osm)?\.pbf$/i;
@@ -35,14 +36,28 @@ async function runWithProgress(label, task) {
   }
 }
 
+async function checkAccess(firestore) {
+  if (!process.env.FIRESTORE_EMULATOR_HOST) {
+    await applicationDefault()
+      .getAccessToken()
+      .catch((error) => {
+        throw new Error(`${error.message}\nRun "gcloud auth application-default login" first.`);
+      });
+  }
+  await firestore.collection(MANIFEST_COLLECTION).limit(1).select().get();
+}
+
 async function importRoads({ path, projectId, region }) {
   const firestore = getFirestore(initializeApp({ projectId }));
+  function rethrowWithProject(error) {
+    throw new Error(`${path} was not imported into project ${projectId}: ${error.message}`);
+  }
+  // Reading a large extract takes minutes, so missing credentials or roles are reported first.
+  await checkAccess(firestore).catch(rethrowWithProject);
   const extract = await runWithProgress('Reading', (onProgress) => readExtract(path, onProgress));
   const replacedRegions = await runWithProgress('Writing', (onProgress) =>
     storeExtract(firestore, extract, { region, onProgress })
-  ).catch((error) => {
-    throw new Error(`${path} was not imported into project ${projectId}: ${error.message}`);
-  });
+  ).catch(rethrowWithProject);
   const counts = `${extract.wayIds.length} roads in ${extract.partsByTileId.size} tiles`;
   console.log(`Imported "${region}" into project ${projectId}: ${counts}`);
   for (const name of replacedRegions) console.log(`Removed the earlier extract of "${name}"`);

@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
 
@@ -6,6 +7,21 @@ import { ACCESS_POLICIES } from './accessPolicies.js';
 import { authenticateCaller } from './authenticateCaller.js';
 import { createRateLimiter } from './createRateLimiter.js';
 import { MAX_REQUEST_BYTES } from '../../../core/limits.js';
+
+// The message of such an error names the missing role, API, database or index, and no request data.
+const CONFIGURATION_ERROR_CODES = [
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.NOT_FOUND,
+  GrpcStatus.PERMISSION_DENIED,
+  GrpcStatus.RESOURCE_EXHAUSTED,
+  GrpcStatus.UNAUTHENTICATED,
+  'app/invalid-credential',
+  'auth/configuration-not-found',
+  'auth/insufficient-permission',
+  'auth/internal-error',
+  'auth/invalid-credential',
+  'auth/project-not-found',
+];
 
 function checkSize(rawBody) {
   if (rawBody?.length > MAX_REQUEST_BYTES) {
@@ -22,10 +38,16 @@ function parseBody(schema, body) {
   throw new HttpError(400, 'INVALID_REQUEST', message, { field });
 }
 
-// An error's message may quote the request, which holds positions, so it is not logged.
+// Any other error's message may quote the request, which holds positions, so it is not logged.
 function reportUnexpectedError(error) {
   const frames = error.stack?.replace(error.message, '').match(/^ +at .*$/gm);
-  logger.error('Request failed', { errorName: error.name, errorCode: error.code, frames });
+  const errorMessage = CONFIGURATION_ERROR_CODES.includes(error.code) ? error.message : undefined;
+  logger.error('Request failed', {
+    errorName: error.name,
+    errorCode: error.code,
+    errorMessage,
+    frames,
+  });
   return new HttpError(500, 'SERVER_ERROR', 'The request failed unexpectedly');
 }
 
@@ -33,15 +55,15 @@ function reportUnexpectedError(error) {
  * Returns the (request, response) handler of a JSON POST endpoint.
  * - access: a key of ACCESS_POLICIES.
  * - schema: the valibot schema of the body.
- * - requestsPerMinute: the limit per user and instance.
+ * - requestsPerMinute, and optionally cpuMsPerMinute: the limits per user and instance.
  * - handle({ body, caller, firestore, auth }): returns the response body or throws HttpError.
  */
-export function createRequestHandler({ access, schema, requestsPerMinute, handle }, getClients) {
+export function createRequestHandler({ access, schema, handle, ...limits }, getClients) {
   const authorizeCaller = ACCESS_POLICIES[access];
   if (!authorizeCaller) {
     throw new TypeError(`access must be one of ${Object.keys(ACCESS_POLICIES)}, got ${access}`);
   }
-  const countRequest = createRateLimiter(requestsPerMinute);
+  const runLimited = createRateLimiter(limits);
 
   async function processRequest({ method, headers, rawBody, body }) {
     if (method !== 'POST') {
@@ -54,8 +76,9 @@ export function createRequestHandler({ access, schema, requestsPerMinute, handle
     );
     const caller = await authorizeCaller(authenticatedCaller, firestore);
     checkSize(rawBody);
-    countRequest(caller.authUserId);
-    return handle({ body: parseBody(schema, body), caller, firestore, auth });
+    return runLimited(caller, () =>
+      handle({ body: parseBody(schema, body), caller, firestore, auth })
+    );
   }
 
   return async function handleRequest(request, response) {

@@ -111,6 +111,19 @@ test('names an invalid field without echoing or logging its value', async () => 
   expect(logger.error).not.toHaveBeenCalled();
 });
 
+test.each([
+  [7, '7 PERMISSION_DENIED: Missing or insufficient permissions.'],
+  ['auth/insufficient-permission', "Permission 'iam.serviceAccounts.signBlob' denied"],
+])(
+  'logs the message of the configuration error %s, and keeps it from the caller',
+  async (code, message) => {
+    const handle = () => Promise.reject(Object.assign(new Error(message), { code }));
+    const result = await createTestEndpoint({ handle }).sendRequest();
+    expect(logger.error.mock.lastCall[1].errorMessage).toBe(message);
+    expect(result).toMatchObject({ status: 500, message: 'The request failed unexpectedly' });
+  }
+);
+
 test('logs the stack frames of an unexpected error, and nothing from the body', async () => {
   const handle = ({ body }) => Promise.reject(new RangeError(`Bad value\n    at ${body.lat}`));
   const result = await createTestEndpoint({ handle }).sendRequest({ body: { lat: 52.312345 } });

@@ -53,9 +53,12 @@ test.each([
   });
 });
 
-test('a ride over too many tiles is refused before any is read', async () => {
+test.each([
+  [3000, 2500],
+  [20, 25000],
+])('%i waypoints %i m apart are refused before any tile is read', async (count, spacingM) => {
   const tileSource = { loadTiles: jest.fn() };
-  const body = createBody(range(3000).map((index) => createWaypoint(index * 2500)));
+  const body = createBody(range(count).map((index) => createWaypoint(index * spacingM)));
   await expect(handleSnapRequest(body, tileSource)).rejects.toMatchObject({
     status: 413,
     code: 'TOO_MANY_ROAD_TILES',

@@ -3,14 +3,22 @@ import { matchTrack } from './matching/matchTrack.js';
 import { assertTileCount } from './tiles/createTileSource.js';
 import { addTileIds } from './tiles/tileGrid.js';
 import { computeDistanceM } from '../../../core/geo/sphere.js';
+import { MAX_ROAD_TILE_COUNT } from '../../../core/limits.js';
 
 const CORRIDOR_STEP_M = 100;
 const CORRIDOR_MARGIN_M = 250;
 const MAX_GAP_M = 30000;
 const MAX_GAP_MARGIN_M = 2000;
+// A small request may not read many tiles.
+const BASE_TILE_COUNT = 300;
+const TILES_PER_WAYPOINT = 2;
 
 /** Returns the tiles along `waypoints`. The corridor widens across an outage. */
 function listCorridorTileIds(waypoints) {
+  const maxTileCount = Math.min(
+    BASE_TILE_COUNT + TILES_PER_WAYPOINT * waypoints.length,
+    MAX_ROAD_TILE_COUNT
+  );
   const tileIds = new Set();
   let previous = null;
   for (const waypoint of waypoints) {
@@ -23,7 +31,7 @@ function listCorridorTileIds(waypoints) {
       const marginM = Math.max(CORRIDOR_MARGIN_M, Math.min(distanceM / 2, MAX_GAP_MARGIN_M));
       addTileIds(tileIds, previous, waypoint, marginM);
     }
-    assertTileCount(tileIds);
+    assertTileCount(tileIds, maxTileCount);
     previous = waypoint;
   }
   return tileIds;

@@ -19,11 +19,11 @@ const estimateSizeBytes = ({ nodeIds, roads, busStops, trafficSignals }) =>
   BYTES_PER_VERTEX * nodeIds.length +
   BYTES_PER_OBJECT * (roads.length + busStops.length + trafficSignals.length);
 
-/** Throws HttpError TOO_MANY_ROAD_TILES if the Set `tileIds` is too large for one call. */
-export function assertTileCount(tileIds) {
-  if (tileIds.size <= MAX_ROAD_TILE_COUNT) return;
-  const message = `the request covers more than ${MAX_ROAD_TILE_COUNT} road tiles`;
-  throw new HttpError(413, 'TOO_MANY_ROAD_TILES', message, { maxTileCount: MAX_ROAD_TILE_COUNT });
+/** Throws HttpError TOO_MANY_ROAD_TILES if the Set `tileIds` exceeds `maxTileCount`. */
+export function assertTileCount(tileIds, maxTileCount) {
+  if (tileIds.size <= maxTileCount) return;
+  const message = `the request covers more than ${maxTileCount} road tiles`;
+  throw new HttpError(413, 'TOO_MANY_ROAD_TILES', message, { maxTileCount });
 }
 
 /**
@@ -57,7 +57,7 @@ export function createTileSource({ readLayers, readImportId, cacheSizeBytes = CA
   return {
     /** Resolves to a Map from tileId to tile, for those of the Set `tileIds` that have data. */
     async loadTiles(tileIds) {
-      assertTileCount(tileIds);
+      assertTileCount(tileIds, MAX_ROAD_TILE_COUNT);
       const tiles = new Map();
       const uncachedTileIds = [];
       for (const tileId of tileIds) {
