@@ -54,7 +54,10 @@ export function createTrackStorage(keyValueStore) {
         return track;
       } catch (error) {
         const message = `Track ${trackId} cannot be read: ${error.message}`;
-        throw new AppError('TRACK_CORRUPT', message, { trackId });
+        throw new AppError('TRACK_CORRUPT', message, {
+          trackId,
+          isDecodeError: error.code === 'TRACK_CORRUPT',
+        });
       }
     },
 

@@ -46,22 +46,23 @@ const createSlowRequest = ({ clock }, durationMs) =>
   jest.fn(() => new Promise((resolve) => clock.schedule(resolve, durationMs)));
 
 describe('a backlog', () => {
-  test.each([['failures', () => Promise.reject(SERVER_ERROR)]])(
-    'of ten times the %s is published no more often',
-    async (_, handleRequest) => {
-      async function countPublications(routeCount) {
-        const device = await createDevice(routeCount);
-        const [listener, request] = [jest.fn(), jest.fn(handleRequest)];
-        for (const publishedAtom of [routesByIdAtom, jobsAtom])
-          {device.store.sub(publishedAtom, listener);}
-        await startQueue(device, request);
-        expect(request).toHaveBeenCalledTimes(routeCount);
-        expect(listJobs(device).filter((job) => job.lastError === null)).toEqual([]);
-        return listener.mock.calls.length;
+  test.each([
+    ['successes', asyncNoop],
+    ['failures', () => Promise.reject(SERVER_ERROR)],
+  ])('of ten times the %s is published no more often', async (_, handleRequest) => {
+    async function countPublications(routeCount) {
+      const device = await createDevice(routeCount);
+      const [listener, request] = [jest.fn(), jest.fn(handleRequest)];
+      for (const publishedAtom of [routesByIdAtom, jobsAtom]) {
+        device.store.sub(publishedAtom, listener);
       }
-      expect(await countPublications(500)).toBeLessThanOrEqual(await countPublications(50));
+      await startQueue(device, request);
+      expect(request).toHaveBeenCalledTimes(routeCount);
+      expect(listJobs(device).filter((job) => job.lastError === null)).toEqual([]);
+      return listener.mock.calls.length;
     }
-  );
+    expect(await countPublications(500)).toBeLessThanOrEqual(await countPublications(50));
+  });
 
   test('stores a result within five seconds although the next request hangs', async () => {
     const device = await createDevice(200);

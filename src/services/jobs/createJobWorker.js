@@ -9,9 +9,9 @@ const UNREACHABLE_RETRY_DELAY_MS = 15000;
 const RATE_LIMIT_DELAY_MS = 60000;
 
 /** Runs the jobs of `jobKind`, one request at a time. `onChange` is called when jobs have changed. */
-export function createJobWorker({ store, keyValueStore, routes, clock }, jobKind, onChange) {
+export function createJobWorker({ store, keyValueStore, records, clock }, jobKind, onChange) {
   const table = createJobTable(keyValueStore, jobKind.kind);
-  const batch = createResultBatch({ store, routes, clock }, handleBatchEnd);
+  const batch = createResultBatch({ store, records, clock }, handleBatchEnd);
   let cancelTimer = noop;
   let isStopped = false;
   let isBusy = false;
@@ -41,7 +41,7 @@ export function createJobWorker({ store, keyValueStore, routes, clock }, jobKind
   async function attemptJob(job, onRequestEnd) {
     function saveResult(update, tracksById) {
       onRequestEnd();
-      return batch.addResult({ routeId: job.routeId, update, tracksById });
+      return batch.addResult(job.routeId, update, tracksById);
     }
 
     table.activateJob(job);
@@ -114,8 +114,9 @@ export function createJobWorker({ store, keyValueStore, routes, clock }, jobKind
       let hasChanged = false;
       for (const routeId of routeIds) {
         const route = routesById.get(routeId);
-        if (table.setInputKey(routeId, route ? jobKind.getInputKey(route) : null))
-          {hasChanged = true;}
+        if (table.setInputKey(routeId, route ? jobKind.getInputKey(route) : null)) {
+          hasChanged = true;
+        }
       }
       return hasChanged;
     },
@@ -127,8 +128,9 @@ export function createJobWorker({ store, keyValueStore, routes, clock }, jobKind
     /** Ends the backoff of the jobs that could not reach the server. */
     resumeUnreachableJobs() {
       for (const job of table.listJobs()) {
-        if (job.lastError?.code === 'NETWORK_UNAVAILABLE')
-          {table.updateJob(job, { nextAttemptAt: 0 });}
+        if (job.lastError?.code === 'NETWORK_UNAVAILABLE') {
+          table.updateJob(job, { nextAttemptAt: 0 });
+        }
       }
     },
 

@@ -8,21 +8,21 @@ const MAX_FLUSH_DELAY_MS = 5000;
  * time in proportion to the number of routes, so the batch size grows with that number, which keeps
  * the cost of a backlog linear. `onEnd(hasSuccess)` is called when a batch's attempts have ended.
  */
-export function createResultBatch({ store, routes, clock }, onEnd) {
+export function createResultBatch({ store, records, clock }, onEnd) {
   const attempts = [];
   const results = [];
   let cancelTimer = null;
   let isStopped = false;
 
   async function storeResults(entries) {
-    const outcomes = await Promise.allSettled(
-      entries.map(({ result }) =>
-        routes.updateRoute(result.routeId, result.update, result.tracksById)
-      )
-    );
-    outcomes.forEach(({ status, value, reason }, index) =>
-      status === 'fulfilled' ? entries[index].resolve(value) : entries[index].reject(reason)
-    );
+    try {
+      const routes = await records.updateRecords(entries.map(({ edit }) => edit));
+      entries.forEach(({ resolve }, index) => resolve(routes[index]));
+    } catch (error) {
+      // One failing result, such as that of a deleted route, must not fail the others.
+      if (entries.length === 1) entries[0].reject(error);
+      else for (const entry of entries) await storeResults([entry]);
+    }
   }
 
   async function flushBatch() {
@@ -36,10 +36,10 @@ export function createResultBatch({ store, routes, clock }, onEnd) {
     /** `attempt` is a promise of whether a job succeeds. */
     addAttempt: (attempt) => attempts.push(attempt),
 
-    /** Queues { routeId, update, tracksById }, and settles as routes.updateRoute does. */
-    addResult: (result) =>
+    /** Queues an update of a route, and settles as routes.updateRoute does. */
+    addResult: (id, update, tracksById) =>
       new Promise((resolve, reject) => {
-        results.push({ result, resolve, reject });
+        results.push({ edit: { type: 'ROUTE', id, update, tracksById }, resolve, reject });
         if (isStopped) flushBatch();
       }),
 

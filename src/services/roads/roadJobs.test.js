@@ -206,6 +206,21 @@ describe('snapping', () => {
     expect(getStatus(device)).toBe('DONE');
   });
 
+  test('a damaged snapped track blocks no edit, and is snapped again', async () => {
+    const oldDevice = await createDevice();
+    await connectDevice(oldDevice);
+    oldDevice.network.setValue(false);
+    oldDevice.keyValueStore.entries.set(`track:${getRoute(oldDevice).snappedTrackId}:0:1`, 'AAAA');
+    const device = await relaunchTestDevice(oldDevice);
+    await device.editor.updateStop(ROUTE_ID, getRoute(device).stops[0].id, { manualName: 'Depot' });
+    await device.clock.advance();
+    expect([getStatus(device), getNames(device)[0]]).toEqual(['PENDING', 'Depot']);
+
+    await connectDevice(device);
+    const { snappedTrack } = await device.database.loadTracks(getRoute(device));
+    expect(snappedTrack.waypoints.at(-1).lat).toBeCloseTo(getPoint(0, 0).lat, 5);
+  });
+
   test('an unreachable server keeps the snap pending', async () => {
     const device = await createDevice();
     const error = new AppError('NETWORK_UNAVAILABLE', 'The connection failed');

@@ -29,7 +29,7 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
   const mutex = new Mutex();
   const trackStorage = createTrackStorage(keyValueStore);
   const index = createRecordIndex(store, trackStorage);
-  const tracks = createTrackManager(store, trackStorage, index);
+  const tracks = createTrackManager(store, trackStorage, index, discardSnappedTrack);
 
   function setRecord(key, record, options) {
     const previousRecord = index.getRecordByKey(key);
@@ -156,6 +156,18 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
         index.publishChanges();
       }
     });
+
+  /** Returns the routes of `trackId` to their raw track, so that a job or sync snaps them again. */
+  function discardSnappedTrack(trackId) {
+    const clearTrackId = (route) => ({
+      ...route,
+      snappedTrackId: null,
+      local: { ...route.local, isDirty: true },
+    });
+    runExclusive(() =>
+      writeRecords(index.listTrackRecords(trackId).map(clearTrackId), { isForced: true })
+    ).catch(console.error);
+  }
 
   const reportUnreadableKeys = (newKeys) =>
     newKeys.length > 0 && store.set(unreadableKeysAtom, (keys) => [...keys, ...newKeys]);

@@ -1,14 +1,18 @@
-import { noop } from 'es-toolkit';
+import { memoize, noop } from 'es-toolkit';
 
 import { AppError } from '../../../core/AppError.js';
 import { getTrackIds } from '../../../core/route/routeRecord.js';
 import { unreadableKeysAtom } from '../../state/atoms.js';
 import { invalidatedTrackCountAtom } from '../../state/syncAtoms.js';
 
-/** Loads the tracks of records, and removes the tracks that no record of `index` references. */
-export function createTrackManager(store, trackStorage, index) {
+/**
+ * Loads the tracks of records, and removes the tracks that no record of `index` references.
+ * `onCorruptSnappedTrack(trackId)` is called once per launch for a snapped track that fails to decode.
+ */
+export function createTrackManager(store, trackStorage, index, onCorruptSnappedTrack) {
   const orphanCandidateIds = new Set();
   const invalidatedTrackIds = new Set();
+  const reportCorruptSnappedTrack = memoize(onCorruptSnappedTrack);
 
   const hasTracks = (route) =>
     Boolean(route.rawTrackId) && getTrackIds(route).every(trackStorage.hasTrack);
@@ -29,15 +33,23 @@ export function createTrackManager(store, trackStorage, index) {
     store.set(invalidatedTrackCountAtom, invalidatedTrackIds.add(trackId).size);
   }
 
+  const readSnappedTrack = (trackId) =>
+    trackStorage.readTrack(trackId).catch((error) => {
+      if (!error.details.isDecodeError) throw error;
+      reportCorruptSnappedTrack(trackId);
+      return null;
+    });
+
   /**
    * Returns { rawTrack, snappedTrack }, or null unless every referenced track is stored.
-   * Throws AppError TRACK_CORRUPT; if the server has that track, sync replaces it.
+   * A corrupt snapped track is null. For any other failure it throws AppError TRACK_CORRUPT; if the
+   * server has that track, sync replaces it.
    */
   async function loadTracks(route) {
     if (!hasTracks(route)) return null;
     try {
       const rawTrack = await trackStorage.readTrack(route.rawTrackId);
-      return { rawTrack, snappedTrack: await trackStorage.readTrack(route.snappedTrackId) };
+      return { rawTrack, snappedTrack: await readSnappedTrack(route.snappedTrackId) };
     } catch (error) {
       invalidateSyncedTrack(error.details.trackId);
       throw error;
