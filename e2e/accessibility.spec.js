@@ -2,8 +2,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { submitCredentials, submitLinkCode } from './support/account.js';
+import { auditScreen } from './support/auditScreen.js';
 import { chooseFormat, pickFile, pickFiles } from './support/files.js';
-import { expect, expectAccessible, test } from './support/fixtures.js';
+import { expect, test } from './support/fixtures.js';
 import { addStop, fillSetup, getButton, getRouteRow, recordRoute } from './support/recording.js';
 import { getField, getMarkerCenter, openReview, openStopEditor } from './support/review.js';
 import { createBackup } from '../dev/testing/backupFiles.js';
@@ -15,33 +16,6 @@ import { createGpxText } from '../dev/testing/gpxFiles.js';
 import { createMarkers, createRide, createRideText } from '../dev/testing/gpxRides.js';
 import { PLANAR_RIDES } from '../dev/testing/planarRides.js';
 import { createOperator } from '../dev/testing/timetable.js';
-
-const MIN_TARGET_SIZE = 48;
-// Map pins are exempt: the stop table has a full-size target for each.
-const TARGET_SELECTOR = `:is(input, textarea, [role=button], [role=checkbox], [role=link],
-  [role=menuitem], [role=radio], [role=slider], [role=switch]):not([aria-label^="Map pin"]):visible`;
-
-const listSmallTargets = (page) =>
-  page
-    .locator(TARGET_SELECTOR)
-    .evaluateAll(
-      (elements, minSize) =>
-        elements
-          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
-          .map((element) => element.ariaLabel ?? element.textContent),
-      MIN_TARGET_SIZE
-    );
-
-/** Waits for `expectedText`, then runs axe in both themes and measures the touch targets. */
-async function auditScreen(page, expectedText) {
-  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await page.evaluate(() => new Promise(window.requestAnimationFrame));
-    await expectAccessible(page);
-  }
-  expect(await listSmallTargets(page)).toEqual([]);
-}
 
 /** Presses, in turn, the topmost buttons whose names start with `labels`. */
 async function pressButtons(page, ...labels) {

@@ -1,50 +1,20 @@
 import { range } from 'es-toolkit';
 
-import { openSettingsRow, signIn } from './support/account.js';
+import { openSettingsRow } from './support/account.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { confirmDialog, getButton, getRouteRow, recordRoute } from './support/recording.js';
-import { chooseRouteAction, getStopRows, openStopEditor, saveStop } from './support/review.js';
+import { getStopRows, openStopEditor, saveStop } from './support/review.js';
+import {
+  addSyncedRoute,
+  deleteRoute,
+  editStop,
+  goBack,
+  openSyncedDevices,
+  ROUTE_NAME,
+} from './support/sync.js';
 import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
-import { createEmulatorUser } from '../dev/testing/emulators.js';
 
-const ROUTE_NAME = '15 Belmont';
-const COPY_NAME = `${ROUTE_NAME} (conflict copy)`;
-
-const goBack = ({ page }) => getButton(page, 'Back').click();
 const getSyncSwitch = ({ page }) => page.getByRole('switch', { name: 'Cloud sync' });
-
-/** Returns online devices with `names`, signed in to one new account. */
-async function openSyncedDevices(openDevice, names = ['Phone', 'Tablet']) {
-  const user = await createEmulatorUser();
-  const devices = [];
-  for (const name of names) {
-    devices.push(await openDevice({ name, controls: { isOffline: false } }));
-    await signIn(devices.at(-1), user);
-  }
-  return devices;
-}
-
-async function addSyncedRoute(devices) {
-  await devices[0].addRoutes([createFinishedRoute()]);
-  for (const device of devices) {
-    await expect(getRouteRow(device, ROUTE_NAME)).toContainText('Synced');
-  }
-}
-
-/** Edits a stop, from Route List to Route List. */
-async function editStop(device, seq, textsByLabel) {
-  await getRouteRow(device, ROUTE_NAME).click();
-  await openStopEditor(device, seq);
-  await saveStop(device, textsByLabel);
-  await goBack(device);
-}
-
-async function deleteRoute(device) {
-  await getRouteRow(device, ROUTE_NAME).click();
-  await chooseRouteAction(device, 'Delete');
-  await expect(device.page.getByRole('dialog')).toContainText('timetable account is not deleted');
-  await confirmDialog(device, 'Delete');
-}
 
 test('a route recorded on the phone is on the tablet, identical and viewable offline', async ({
   openDevice,
@@ -73,41 +43,6 @@ test('a route recorded on the phone is on the tablet, identical and viewable off
   await expect(getStopRows(tablet).nth(1)).toContainText('Library');
 });
 
-test('edits made offline on both devices are compared and combined', async ({ openDevice }) => {
-  const devices = await openSyncedDevices(openDevice);
-  const [phone, tablet] = devices;
-  await addSyncedRoute(devices);
-  for (const device of devices) await device.setControls({ isOffline: true });
-  await editStop(phone, 1, { Name: 'Mill Road', Notes: 'Pole missing' });
-  await editStop(tablet, 1, { Name: 'Library', 'Got on': '4' });
-  await expect(getRouteRow(phone, ROUTE_NAME)).toContainText('Waiting to sync');
-  await getButton(phone.page, 'Settings').click();
-  await expect(getSyncSwitch(phone)).toContainText('Offline · 1 change waiting');
-  await goBack(phone);
-
-  for (const device of devices) await device.setControls({ isOffline: false });
-  for (const device of devices) {
-    await expect(getRouteRow(device, ROUTE_NAME)).toContainText('Conflict');
-    await expect(getRouteRow(device, COPY_NAME)).toContainText('Conflict');
-  }
-  await getRouteRow(phone, COPY_NAME).click();
-  await getButton(phone.page, 'Compare versions').click();
-  await expect(phone.page.getByRole('radiogroup')).toHaveCount(3);
-  await expect(phone.page.getByRole('radio', { name: 'Library Tablet' })).toBeChecked();
-  await expectAccessible(phone.page);
-  await phone.page.getByRole('radio', { name: 'Mill Road This device' }).click();
-  await getButton(phone.page, 'Combine').click();
-
-  await expect(phone.page.getByRole('heading', { name: ROUTE_NAME, exact: true })).toBeVisible();
-  await expect.poll(tablet.getRoutes).toMatchObject([
-    {
-      name: ROUTE_NAME,
-      stops: [{ name: 'Mill Road', notes: 'Pole missing', boardingCount: 4 }, {}, {}],
-    },
-  ]);
-  await expect(getRouteRow(tablet, ROUTE_NAME)).toContainText('Synced');
-});
-
 test('acceptance 12: a deleted route disappears and does not return after a sync', async ({
   openDevice,
 }) => {
@@ -122,20 +57,6 @@ test('acceptance 12: a deleted route disappears and does not return after a sync
     await goBack(device);
     await expect(device.page.getByText('No routes yet')).toBeVisible();
   }
-});
-
-test('an edit to a route that another device deleted can be kept', async ({ openDevice }) => {
-  const [phone, tablet] = await openSyncedDevices(openDevice);
-  await addSyncedRoute([phone, tablet]);
-  await tablet.setControls({ isOffline: true });
-  await editStop(tablet, 1, { Name: 'Library' });
-  await deleteRoute(phone);
-  await tablet.setControls({ isOffline: false });
-  await getRouteRow(tablet, COPY_NAME).click();
-  await getButton(tablet.page, 'Keep route').click();
-  await expect
-    .poll(phone.getRoutes)
-    .toMatchObject([{ name: ROUTE_NAME, stops: [{ name: 'Library' }, {}, {}] }]);
 });
 
 test('Your devices lists the other device, which can be removed from the list', async ({

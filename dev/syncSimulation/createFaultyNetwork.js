@@ -84,9 +84,8 @@ export function createFaultyNetwork(random, log) {
       };
     },
 
-    connectStore(store) {
-      store.afterCall = () => sampleFault(SERVER_PAUSE_PROBABILITY) && waitForEvent();
-    },
+    /** Returns a promise for the server to await between two store calls, or false. */
+    pauseServer: () => sampleFault(SERVER_PAUSE_PROBABILITY) && waitForEvent(),
 
     /** Ends the faults and runs every pending event. */
     recover() {

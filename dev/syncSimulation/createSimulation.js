@@ -40,10 +40,22 @@ export async function createSimulation(seed) {
   let idCount = 0;
   const createId = () => `id${++idCount}`;
 
+  // One step can merge a record several times, and a conflict is judged by its first version.
+  const uncheckedRecords = [];
+
+  function listServerRecords(userId) {
+    const { changes } = server.getStore(userId).createBackup();
+    return changes.map(([, change]) => decodeChange(change));
+  }
+
   function createAccount() {
     const store = server.getStore(`user-${createId()}`);
     store.maxPageSize = random.sampleItem([2, Infinity, Infinity]);
-    network.connectStore(store);
+    store.afterCall = (methodName) => {
+      if (methodName === 'runTransaction')
+        {uncheckedRecords.push(...listServerRecords(store.userId));}
+      return network.pauseServer();
+    };
     return store.userId;
   }
 
@@ -78,10 +90,7 @@ export async function createSimulation(seed) {
     backup: null,
     /** Whether a fault may have destroyed the only copy of a revision. */
     hasLostData: false,
-    listServerRecords: (userId) =>
-      server
-        .getStore(userId)
-        .createBackup()
-        .changes.map(([, change]) => decodeChange(change)),
+    uncheckedRecords,
+    listServerRecords,
   };
 }

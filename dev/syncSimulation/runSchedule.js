@@ -42,12 +42,9 @@ const COUNTED_LINES = {
 };
 
 /** Checks what must hold after every step. */
-function checkStep({ userIds, devices, journal, listServerRecords }) {
-  for (const userId of userIds) {
-    const records = listServerRecords(userId);
-    checkAccountContents(journal, userId, records);
-    checkNewConflicts(journal, records);
-  }
+function checkStep({ userIds, devices, journal, uncheckedRecords, listServerRecords }) {
+  checkNewConflicts(journal, uncheckedRecords.splice(0));
+  for (const userId of userIds) checkAccountContents(journal, userId, listServerRecords(userId));
   for (const device of devices) {
     checkVisibleRoutes(device);
     checkNewConflicts(journal, device.listRecords());
@@ -89,8 +86,9 @@ async function waitUntilIdle(simulation) {
 async function endFaults(simulation) {
   const { devices, network, journal } = simulation;
   for (const { services } of devices) services.keyValueStore.beforeWrite = null;
-  for (const device of devices)
-    {await runStep(simulation, device, { run: submitForm, isBackground: true });}
+  for (const device of devices) {
+    await runStep(simulation, device, { run: submitForm, isBackground: true });
+  }
   network.recover();
   await flushPromises();
   for (const device of devices) {

@@ -88,18 +88,25 @@ function checkNoDuplicateStop({ id, stops = [] }) {
   assert(isUnique, `No false conflict: ${id} holds one accepted suggestion twice`);
 }
 
+function checkDeletions({ journal, listServerRecords }) {
+  for (const route of journal.deletions) {
+    if (journal.discardedTokens.has(getDeletionToken(route))) continue;
+    const record = listServerRecords(route.local.ownerId).find(({ id }) => id === route.id);
+    assert(!record || isTombstone(record), `No resurrection: route ${route.id} is live`);
+  }
+}
+
 /** Checks the outcome of every saved change, once all accounts have converged. */
-export function checkEdits({ userIds, journal, listServerRecords }) {
+export function checkEdits(simulation) {
+  const { userIds, journal, listServerRecords } = simulation;
   const records = userIds.flatMap(listServerRecords).filter((record) => !isTombstone(record));
   const tokens = new Set([...records.flatMap(listTokens), ...journal.discardedTokens]);
   for (const token of journal.tokenOwnerIds.keys()) {
     assert(tokens.has(token), `No lost edit: ${token} is in no record`);
   }
   for (const record of records) {
-    const isDeleted = journal.deletions.some(({ id }) => id === record.id);
-    const isResurrected = isDeleted && !tokens.has(getDeletionToken(record));
-    assert(!isResurrected, `No resurrection: route ${record.id} is live`);
     checkLastWrites(journal, record);
     checkNoDuplicateStop(record);
   }
+  checkDeletions(simulation);
 }

@@ -1,0 +1,28 @@
+import { expect, expectAccessible } from './fixtures.js';
+
+const MIN_TARGET_SIZE = 48;
+// Map pins are exempt: the stop table has a full-size target for each.
+const TARGET_SELECTOR = `:is(input, textarea, [role=button], [role=checkbox], [role=link],
+  [role=menuitem], [role=radio], [role=slider], [role=switch]):not([aria-label^="Map pin"]):visible`;
+
+const listSmallTargets = (page) =>
+  page
+    .locator(TARGET_SELECTOR)
+    .evaluateAll(
+      (elements, minSize) =>
+        elements
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+          .map((element) => element.ariaLabel ?? element.textContent),
+      MIN_TARGET_SIZE
+    );
+
+/** Waits for `expectedText`, then runs axe in both themes and measures the touch targets. */
+export async function auditScreen(page, expectedText) {
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(() => new Promise(window.requestAnimationFrame));
+    await expectAccessible(page);
+  }
+  expect(await listSmallTargets(page)).toEqual([]);
+}
