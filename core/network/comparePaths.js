@@ -50,11 +50,18 @@ function matchSamples(samples, referenceOutline) {
   return { forwardMatches, reverseMatches };
 }
 
-const hasGap = (outline, startOffsetM, endOffsetM) =>
-  outline.some(
-    ({ followsGap, offsetM }, index) =>
-      followsGap && offsetM >= startOffsetM && outline[index - 1].offsetM <= endOffsetM
-  );
+/** Returns { knownM, hasGap } of a part of `outline`; knownM is its length outside the gaps. */
+function measurePart(outline, startOffsetM, endOffsetM) {
+  const part = { knownM: endOffsetM - startOffsetM, hasGap: false };
+  outline.forEach(({ followsGap, offsetM }, index) => {
+    if (!followsGap) return;
+    const gapM = Math.min(offsetM, endOffsetM) - Math.max(outline[index - 1].offsetM, startOffsetM);
+    if (gapM < 0) return;
+    part.knownM -= gapM;
+    part.hasGap = true;
+  });
+  return part;
+}
 
 /**
  * Compares two outlines. `range` and `referenceRange` are [startOffsetM, endOffsetM] of the parts
@@ -81,11 +88,17 @@ export function comparePaths(
   const sharedM = anchors.length * spacingM;
   const minSharedM = MIN_SHARED_FRACTION * Math.min(lengthM, getLengthM(referenceOutline));
 
-  // Between anchors, either path can make a detour. Beyond them, one of the two may simply end.
-  const isDeviation = (from, to, selectLength) =>
-    selectLength(to.row - from.row, to.column - from.column) > MAX_DEVIATION_M + spacingM &&
-    !hasGap(outline, from.row, to.row) &&
-    !hasGap(referenceOutline, from.column, to.column);
+  // Between anchors, either path can make a detour. Beyond them, one of the two may simply end. In
+  // a gap, a bus may have followed the other path, so only what is known of its own counts.
+  function isDeviation(from, to, selectLength) {
+    const limitM = MAX_DEVIATION_M + spacingM;
+    if (selectLength(to.row - from.row, to.column - from.column) <= limitM) return false;
+    const parts = [
+      measurePart(outline, from.row, to.row),
+      measurePart(referenceOutline, from.column, to.column),
+    ];
+    return parts.every(({ knownM, hasGap }) => !hasGap || knownM > limitM);
+  }
 
   /** Returns whether the path travels along the reference again before or after the shared part. */
   function retracesReference() {

@@ -1,7 +1,8 @@
 // Locates points on an outline, which core/route/outline.js describes.
 import { chunk, memoize, minBy } from 'es-toolkit';
 
-import { computeBearingDeg, projectPoint } from '../geo/sphere.js';
+import { findPartitionIndex } from '../findPartitionIndex.js';
+import { computeBearingDeg, interpolatePoint, projectPoint } from '../geo/sphere.js';
 
 /** Two paths this near each other use one road: a dual carriageway, plus GPS and outline error. */
 export const ROAD_TOLERANCE_M = 60;
@@ -81,4 +82,11 @@ export function locateOnOutline(outline, point, expectedOffsetM) {
     (candidate) => candidate.distanceM + OFFSET_ERROR_WEIGHT * measureErrorM(candidate)
   );
   return pass && measureErrorM(pass) <= MAX_OFFSET_ERROR_M ? pass.offsetM : expectedOffsetM;
+}
+
+export function findPointAtOffset(outline, offsetM) {
+  const isBefore = (index) => outline[index].offsetM < offsetM;
+  const toIndex = findPartitionIndex(1, outline.length - 1, isBefore);
+  const [from, to] = [outline[toIndex - 1], outline[toIndex]];
+  return interpolatePoint(from, to, (offsetM - from.offsetM) / (to.offsetM - from.offsetM || 1));
 }

@@ -5,16 +5,16 @@ import { measureMismatch } from './grouping/clusters.js';
 import { getVisitKey } from './lines/summarizeRun.js';
 import { locateOnOutline } from './outlinePasses.js';
 import { createPointGrid } from '../geo/createPointGrid.js';
-import { computeDistanceM } from '../geo/sphere.js';
+import { computeDistanceM, METERS_PER_DEGREE } from '../geo/sphere.js';
 import { nameStops } from '../route/stopNames.js';
 
 const INDEX_RADIUS_M = 300;
-export const MAX_TAP_DISTANCE_M = 50;
+export // Building the index costs about as much as this many scans, and an edit needs only one.
+const MAX_SCAN_COUNT = 20;
+const MAX_TAP_DISTANCE_M = 50;
 
 const memoizeWeakly = (compute) => memoize(compute, { cache: new WeakMap() });
-const getStopGrid = memoizeWeakly((stopsById) =>
-  createPointGrid(INDEX_RADIUS_M, stopsById.values())
-);
+const getStopIndex = memoizeWeakly(() => ({ scanCount: 0, grid: null }));
 const getPatternStopCache = memoizeWeakly(() => new WeakMap());
 
 /** An id stays valid after its line or stop has been merged into another. */
@@ -114,11 +114,19 @@ export function applySharedNames(network, route) {
   return { ...route, stops };
 }
 
+function listCandidateStops(stopsById, point, radiusM) {
+  const index = getStopIndex(stopsById);
+  if (radiusM <= INDEX_RADIUS_M && index.scanCount++ >= MAX_SCAN_COUNT) {
+    index.grid ??= createPointGrid(INDEX_RADIUS_M, stopsById.values());
+    return index.grid.listNear(point);
+  }
+  const [minLat, maxLat] = [-1, 1].map((sign) => point.lat + (sign * radiusM) / METERS_PER_DEGREE);
+  return [...stopsById.values()].filter(({ lat }) => lat >= minLat && lat <= maxLat);
+}
+
 /** Returns the shared stops within `radiusM` of `point`, the nearest first. */
 export function findStopsNear({ stopsById }, point, radiusM) {
-  const stops =
-    radiusM <= INDEX_RADIUS_M ? getStopGrid(stopsById).listNear(point) : [...stopsById.values()];
-  return stops
+  return listCandidateStops(stopsById, point, radiusM)
     .map((stop) => ({ stop, distanceM: computeDistanceM(point, stop) }))
     .filter(({ distanceM }) => distanceM <= radiusM)
     .sort((first, second) => first.distanceM - second.distanceM)

@@ -10,6 +10,7 @@ import { getOffsetsM, isOutage } from '../track/waypoints.js';
 
 const MIN_TOLERANCE_M = 10;
 const MAX_SAMPLE_COUNT = 4000;
+const CHUNK_SIZE = 200;
 const MAX_POINT_COUNT = 500;
 const MAX_SECTION_COUNT = 100;
 const UNITS_PER_DEGREE = 1e5;
@@ -29,6 +30,15 @@ function listSections(waypoints) {
   return sections;
 }
 
+/** Douglas-Peucker takes quadratic time on a long, winding path. */
+function simplifyInChunks(samples, toleranceM) {
+  const points = [samples[0]];
+  for (let index = 0; index < samples.length - 1; index += CHUNK_SIZE) {
+    points.push(...simplify(samples.slice(index, index + CHUNK_SIZE + 1), toleranceM).slice(1));
+  }
+  return points;
+}
+
 export function createOutline(waypoints) {
   if (waypoints.length < 2) return [];
   const stride = Math.ceil(waypoints.length / MAX_SAMPLE_COUNT);
@@ -43,7 +53,7 @@ export function createOutline(waypoints) {
   });
   let toleranceM = MIN_TOLERANCE_M;
   do {
-    sections = sections.map((samples) => simplify(samples, toleranceM));
+    sections = sections.map((samples) => simplifyInChunks(samples, toleranceM));
     toleranceM *= 2;
   } while (sumBy(sections, ({ length }) => length) > MAX_POINT_COUNT);
 
@@ -90,7 +100,12 @@ function decodeOutline(text) {
   });
 }
 
+// Keyed by a route's `segments`, which keep their identity when the route is edited.
+const getOutlineCache = memoize(() => ({ text: null, outline: null }), { cache: new WeakMap() });
+
 /** Returns the outline of a route record; it is empty until the route's tracks are stored. */
-export const getRouteOutline = memoize((route) => decodeOutline(route.outline), {
-  cache: new WeakMap(),
-});
+export function getRouteOutline({ outline: text, segments }) {
+  const cache = getOutlineCache(segments);
+  if (cache.text !== text) Object.assign(cache, { text, outline: decodeOutline(text) });
+  return cache.outline;
+}

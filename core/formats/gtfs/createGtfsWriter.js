@@ -51,7 +51,7 @@ export function createGtfsWriter({ network, routes, agency, createdAt, languageC
         route_id: line.id,
         service_id: serviceId,
         trip_id: id,
-        trip_headsign: collapseWhitespace(getHeadsign(network, pattern) ?? ''),
+        trip_headsign: collapseWhitespace(getHeadsign(network, pattern) ?? stops.at(-1).name),
         direction_id: DIRECTION_IDS[pattern.direction],
         shape_id: pattern.id,
       };

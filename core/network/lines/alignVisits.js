@@ -1,6 +1,6 @@
 // Aligns the stop sequences of the runs of one course. A slot is one position in the combined
 // sequence, with at most one visit from each run; a loop has two slots at its terminus.
-import { clamp } from 'es-toolkit';
+import { clamp, memoize } from 'es-toolkit';
 
 import { compareRuns, compareVisits } from './summarizeRun.js';
 import { computeAngleDifferenceDeg, computeDistanceM } from '../../geo/sphere.js';
@@ -23,10 +23,18 @@ const SWEEP_COUNT = 2;
 export const getLineLimitM = (spacingM) =>
   clamp(LIMIT_PER_SPACING * spacingM, MIN_LIMIT_M, MAX_LIMIT_M);
 
+const getOffsetCache = memoize(() => ({}), { cache: new WeakMap() });
+
 function createEntries({ run, anchors }, outline) {
+  const cache = getOffsetCache(run);
+  if (cache.anchors !== anchors || cache.outline !== outline) {
+    const locateVisit = (visit) =>
+      locateOnOutline(outline, visit, convertOffset(anchors, visit.stop.offsetM));
+    Object.assign(cache, { anchors, outline, offsetsM: run.visits.map(locateVisit) });
+  }
   return run.visits.map((visit, index) => ({
     visit,
-    offsetM: locateOnOutline(outline, visit, convertOffset(anchors, visit.stop.offsetM)),
+    offsetM: cache.offsetsM[index],
     weight: 1 / getVisitErrorM(visit) ** 2,
     isEndpoint: index === 0 || index === run.visits.length - 1,
     column: null,

@@ -58,7 +58,7 @@ test('writes one route per line, with its shared stops and no notes', async () =
     'routes.txt': [{ route_short_name: '15', route_long_name: 'Belmont', route_color: 'C62F4B' }],
     'trips.txt': [
       { direction_id: '1', trip_headsign: 'Mill Road' },
-      { direction_id: '0', trip_headsign: '' },
+      { direction_id: '0', trip_headsign: 'Stop 2' },
     ],
     'stops.txt': [{ stop_name: 'Stop 1', stop_code: '0042' }, { stop_name: 'Mill Road' }],
     'attributions.txt': [{ organization_name: 'OpenStreetMap contributors' }],
@@ -202,7 +202,7 @@ describe('a line’s service', () => {
       'trips.txt': [{ trip_headsign: 'City Centre' }],
     });
     await survey.editor.undoEdit(edit);
-    expect((await exportFeed(survey))['trips.txt']).toMatchObject([{ trip_headsign: '' }]);
+    expect((await exportFeed(survey))['trips.txt']).toMatchObject([{ trip_headsign: 'Stop 2' }]);
   });
 });
 

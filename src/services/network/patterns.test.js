@@ -105,6 +105,20 @@ test.each(['OUTAGE', 'PAUSE'])('a corner that is cut by an %s is no other road',
   expect(await survey.getRun(route)).toMatchObject({ status: 'COUNTED' });
 });
 
+test('a short outage does not excuse a long diversion', async () => {
+  const route = await survey.addRun(DIVERSION.with(3, [1200, 600, { gap: 'OUTAGE' }]));
+  expect(await survey.getRun(route)).toMatchObject({ flag: 'OTHER_ROADS' });
+});
+
+test('the path follows the run that has stops, not the one that drove on to the depot', async () => {
+  const fields = { name: 'Fork' };
+  const route = await survey.addRun([...MAIN_ROAD, [4000, 0]], fields);
+  await survey.addRun([...MAIN_ROAD, tapAt(3000, 1500)], fields);
+  const { path } = await survey.loadDetails(route);
+  expect(getPlanarPosition(path.at(-1))).toEqual([3000, 1500]);
+  expect(path.filter((point) => getPlanarPosition(point)[0] > 3000)).toEqual([]);
+});
+
 test('the path reaches the stops that only a longer run has', async () => {
   await survey.addRun(tapAlong(-800, 0, 1000, 3000, 3700));
   const { stops, path } = await survey.loadDetails(mainRoute);
