@@ -6,9 +6,12 @@ const PRELOAD_TILE_COUNT = 500;
 
 /**
  * Resolves to a tile source over `roads`: the path of a .osm.pbf file, or an array of OSM elements.
- * The tiles of a city-sized input are indexed in advance, so that timings exclude that.
+ * By default, the tiles of a city-sized input are decoded in advance, as in a running function.
  */
-export async function createMemoryTileSource(roads) {
+export async function createMemoryTileSource(
+  roads,
+  { preloadTileCount = PRELOAD_TILE_COUNT } = {}
+) {
   const { partsByTileId } = await (Array.isArray(roads)
     ? buildTiles(() => [roads])
     : readExtract(roads));
@@ -17,6 +20,6 @@ export async function createMemoryTileSource(roads) {
     return new Map(storedTileIds.map((tileId) => [tileId, [partsByTileId.get(tileId)]]));
   }
   const tileSource = createTileSource({ readLayers, readImportId: async () => '' });
-  await tileSource.loadTiles(new Set([...partsByTileId.keys()].slice(0, PRELOAD_TILE_COUNT)));
+  await tileSource.loadTiles(new Set([...partsByTileId.keys()].slice(0, preloadTileCount)));
   return tileSource;
 }
