@@ -1,7 +1,7 @@
-import { minBy } from 'es-toolkit';
+import { memoize, minBy } from 'es-toolkit';
 
 import { locateStop } from './locateStop.js';
-import { matchTaps } from './matchTaps.js';
+import { createTap, matchTaps } from './matchTaps.js';
 import { hasRecordedPosition } from './routeRecord.js';
 import { getStopTimes, MAX_TAP_ERROR_MS, measureDwellGapMs } from './stopTimes.js';
 import { findPartitionIndex } from '../findPartitionIndex.js';
@@ -33,8 +33,8 @@ const isOnTrack = (stop, waypoints) =>
   stop.positionSource === 'ESTIMATED' ||
   computeDistanceM(stop, locateTime(waypoints, stop.passingTime)) <= MAX_TAP_DISTANCE_M;
 
-/** Returns the argument of matchTaps for `stop`. */
-function createTap(stop, { waypoints, dwells }) {
+/** Returns the first argument of createTap for `stop`. */
+function describeTap(stop, { waypoints, dwells }) {
   const { passingTime, arrivalTime, departureTime, dwell } = getStopTimes(stop);
   const point = stop.lat === null ? locateTime(waypoints, passingTime) : stop;
   const storedDwell = dwell && findDwellAt(dwells, (arrivalTime + departureTime) / 2);
@@ -57,16 +57,22 @@ function createTap(stop, { waypoints, dwells }) {
   };
 }
 
+/** An edit keeps the identity of the other stops, so only the edited one is examined again. */
+const getTapFactory = memoize(
+  (rawTrack) =>
+    memoize((stop) => createTap(describeTap(stop, rawTrack), rawTrack.waypoints), {
+      cache: new WeakMap(),
+    }),
+  { cache: new WeakMap() }
+);
+
 /**
  * Returns, for each of `stops`, which are in time order, its dwell of `rawTrack` or null. A stop
  * keeps the dwell that gave it its times, and one with a typed time keeps that at its position.
  */
 export function findStopDwells(stops, rawTrack) {
   if (rawTrack.dwells.length === 0 || rawTrack.waypoints.length === 0) return stops.map(() => null);
-  return matchTaps(
-    stops.map((stop) => createTap(stop, rawTrack)),
-    rawTrack.waypoints
-  );
+  return matchTaps(stops.map(getTapFactory(rawTrack)));
 }
 
 /**

@@ -1,7 +1,21 @@
+import { memoize } from 'es-toolkit';
+
 import { findStopDwells } from './assignDwells.js';
 import { locateStop } from './locateStop.js';
 import { roundCoordinate } from '../geo/roundCoordinate.js';
 import { findHeadingDeg } from '../track/findHeadingDeg.js';
+
+function describeDwell({ lat, lon, arrivalTime, departureTime }, waypoints) {
+  return {
+    headingDeg: findHeadingDeg(waypoints, (arrivalTime + departureTime) / 2),
+    dwellPosition: { lat: roundCoordinate(lat), lon: roundCoordinate(lon) },
+  };
+}
+
+const getDwellDescriber = memoize(
+  (waypoints) => memoize((dwell) => describeDwell(dwell, waypoints), { cache: new WeakMap() }),
+  { cache: new WeakMap() }
+);
 
 /**
  * Returns { headingDeg, dwellPosition } for each of `stops`, by which stops are grouped across runs
@@ -9,12 +23,11 @@ import { findHeadingDeg } from '../track/findHeadingDeg.js';
  */
 export function computeStopVisits(stops, waypoints, rawTrack) {
   return findStopDwells(stops, rawTrack).map((dwell, index) => {
-    const time = dwell
-      ? (dwell.arrivalTime + dwell.departureTime) / 2
-      : waypoints.length > 0 && locateStop(waypoints, stops[index]).time;
+    if (dwell) return getDwellDescriber(waypoints)(dwell);
+    const location = waypoints.length > 0 ? locateStop(waypoints, stops[index]) : null;
     return {
-      headingDeg: findHeadingDeg(waypoints, time),
-      dwellPosition: dwell && { lat: roundCoordinate(dwell.lat), lon: roundCoordinate(dwell.lon) },
+      headingDeg: location && findHeadingDeg(waypoints, location.time),
+      dwellPosition: null,
     };
   });
 }

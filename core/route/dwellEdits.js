@@ -60,22 +60,25 @@ export function editStop(route, stopId, changes, rawTrack, now) {
   return applyStopChanges(changes, { route, stop, dwell, now });
 }
 
-/** Returns { stop, dwell } for each stop that has a dwell and that no user has positioned. */
+/** Returns { stop, dwell, index } for each stop that has a dwell and that no user has positioned. */
 export function findAlignableStops(stops, rawTrack) {
   return findStopDwells(stops, rawTrack)
-    .map((dwell, index) => ({ stop: stops[index], dwell }))
+    .map((dwell, index) => ({ stop: stops[index], dwell, index }))
     .filter(({ stop, dwell }) => dwell !== null && hasRecordedPosition(stop));
 }
 
 /** Moves every alignable stop to its dwell. A time that was typed outside the dwell stays. */
 export function alignStops(route, rawTrack, now) {
-  return findAlignableStops(route.stops, rawTrack).reduce(
-    (editedRoute, { stop, dwell }) =>
-      getStopTimes(stop).dwell
-        ? applyStopChanges(getDwellPosition(dwell), { route: editedRoute, stop, dwell, now })
-        : updateStop(editedRoute, stop.id, getDwellPosition(dwell), now),
-    route
-  );
+  const stops = [...route.stops];
+  for (const { stop, dwell, index } of findAlignableStops(route.stops, rawTrack)) {
+    // Only its neighbours constrain a stop, and omitting the others keeps the cost linear.
+    const excerpt = { ...route, stops: stops.slice(Math.max(0, index - 1), index + 2) };
+    const editedExcerpt = getStopTimes(stop).dwell
+      ? applyStopChanges(getDwellPosition(dwell), { route: excerpt, stop, dwell, now })
+      : updateStop(excerpt, stop.id, getDwellPosition(dwell), now);
+    stops[index] = editedExcerpt.stops[Math.min(index, 1)];
+  }
+  return { ...route, stops };
 }
 
 /** Returns whether a stop of `route` has the arrivalTime of a suggestion or an untapped visit. */

@@ -60,9 +60,8 @@ function createOption(waypoints, { time, point }, dwell) {
 }
 
 /** Returns the cost function of two consecutive options. It favours the ride's usual stop spacing. */
-function createLegCostFunction(taps, waypoints) {
-  const offsetsM = taps.map(({ time }) => locateTime(waypoints, time).offsetM);
-  const legsM = offsetsM.slice(1).map((offsetM, index) => Math.abs(offsetM - offsetsM[index]));
+function createLegCostFunction(taps) {
+  const legsM = taps.slice(1).map(({ offsetM }, index) => Math.abs(offsetM - taps[index].offsetM));
   const spacingM = median([...legsM, ...PRIOR_LEGS_M]);
   const weight = (SPACING_WEIGHT * taps.length) / (taps.length + PRIOR_TAP_COUNT);
   return (from, to) => {
@@ -99,18 +98,21 @@ function computeHabitCost(selection, kind) {
   return -Math.log(share / PRIOR_SHARE);
 }
 
-/**
- * Returns one of the `candidates` of each of `taps`, which are { time, point, candidates } in time
- * order. A candidate is a dwell, or null for none. `waypoints` must not be empty.
- */
-export function matchTaps(taps, waypoints) {
-  if (taps.every(({ candidates }) => candidates.length === 1)) {
-    return taps.map(({ candidates }) => candidates[0]);
+/** Returns a tap for matchTaps. Each of `candidates` is a dwell, or null for none. */
+export function createTap({ time, point, candidates }, waypoints) {
+  return {
+    offsetM: locateTime(waypoints, time).offsetM,
+    options: candidates.map((dwell) => createOption(waypoints, { time, point }, dwell)),
+  };
+}
+
+/** Returns one candidate of each of `taps`, which are in time order. */
+export function matchTaps(taps) {
+  const optionLists = taps.map(({ options }) => options);
+  if (optionLists.every((options) => options.length === 1)) {
+    return optionLists.map(([{ dwell }]) => dwell);
   }
-  const optionLists = taps.map((tap) =>
-    tap.candidates.map((dwell) => createOption(waypoints, tap, dwell))
-  );
-  const computeLegCost = createLegCostFunction(taps, waypoints);
+  const computeLegCost = createLegCostFunction(taps);
   const selection = selectOptions(optionLists, computeLegCost);
   const habitCosts = {
     LATE: computeHabitCost(selection, 'LATE'),

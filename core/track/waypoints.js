@@ -46,8 +46,10 @@ export function locateTime(waypoints, time) {
   const ratio = (time - from.recordedAt) / (to.recordedAt - from.recordedAt || 1);
   const clampedRatio = Math.max(0, Math.min(1, ratio));
   const fraction = from.segmentIndex === to.segmentIndex ? clampedRatio : Math.round(clampedRatio);
+  const { lat, lon } = interpolatePoint(from, to, fraction);
   return {
-    ...interpolatePoint(from, to, fraction),
+    lat,
+    lon,
     offsetM: offsetsM[index] + (offsetsM[toIndex] - offsetsM[index]) * fraction,
     index,
   };
