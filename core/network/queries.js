@@ -9,9 +9,9 @@ import { computeDistanceM, METERS_PER_DEGREE } from '../geo/sphere.js';
 import { nameStops } from '../route/stopNames.js';
 
 const INDEX_RADIUS_M = 300;
-export // Building the index costs about as much as this many scans, and an edit needs only one.
+// Building the index costs about as much as this many scans, and an edit needs only one.
 const MAX_SCAN_COUNT = 20;
-const MAX_TAP_DISTANCE_M = 50;
+export const MAX_TAP_DISTANCE_M = 50;
 
 const memoizeWeakly = (compute) => memoize(compute, { cache: new WeakMap() });
 const getStopIndex = memoizeWeakly(() => ({ scanCount: 0, grid: null }));
