@@ -4,7 +4,6 @@ import StopEditorMap from './StopEditorMap.js';
 import StopEditorTopBar from './StopEditorTopBar.js';
 import StopForm from './StopForm.js';
 import DeletedPage from '../../common/DeletedPage.js';
-import Notice from '../../common/Notice.js';
 import PositionWarningDialog from '../../common/PositionWarningDialog.js';
 import TrackNotice from '../../common/TrackNotice.js';
 import UnsavedChangesGuard from '../../common/UnsavedChangesGuard.js';
@@ -42,20 +41,14 @@ const StopEditorContent = ({ route, stop, deletedItem, isClosing, onClose, onOpe
         form={form}
         focus={focus}
         readOnly={Boolean(error ?? deletedItem)}>
-        {deletedItem ? (
-          <Notice
-            message={`This ${deletedItem} has been deleted, so your changes cannot be saved.`}
-          />
-        ) : (
-          <TrackNotice error={error} onRetry={retry} />
-        )}
+        {!deletedItem && <TrackNotice error={error} onRetry={retry} />}
       </StopForm>
       <StopEditorFooter
         route={route}
         stop={stop}
         tracks={tracks}
         saving={saving}
-        disabled={!tracks || Boolean(deletedItem)}
+        deletedItem={deletedItem}
         onClose={onClose}
       />
       {saving.warning && (

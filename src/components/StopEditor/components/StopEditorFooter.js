@@ -5,10 +5,14 @@ import { describeEditError } from '../../../../core/route/describeEditError.js';
 import ActionButton from '../../common/ActionButton.js';
 import SheetFooter from '../../layout/SheetFooter.js';
 
-const StopEditorFooter = ({ route, stop, tracks, saving, disabled, onClose }) => {
+const StopEditorFooter = ({ route, stop, tracks, saving, deletedItem, onClose }) => {
   const [isDeleting, setIsDeleting] = useState(false);
+  const disabled = !tracks || Boolean(deletedItem);
+  const errorMessage = deletedItem
+    ? `This ${deletedItem} has been deleted, so your changes cannot be saved.`
+    : saving.error && describeEditError(saving.error);
   return (
-    <SheetFooter errorMessage={saving.error && describeEditError(saving.error)}>
+    <SheetFooter errorMessage={errorMessage}>
       <ActionButton
         fill
         variant="destructive"
