@@ -1,4 +1,6 @@
+import { isEqual } from 'es-toolkit';
 import { atom } from 'jotai/vanilla';
+import { selectAtom } from 'jotai/vanilla/utils';
 
 import { lineRecordsAtom, routesByIdAtom, sharedStopRecordsAtom } from './selectors.js';
 
@@ -31,3 +33,13 @@ export const listedStopsAtom = atom((get) => {
     .flatMap((pattern) => pattern.stops.map(({ stopId }) => network.stopsById.get(stopId)));
   return [...new Set(stops)].sort(compareNames);
 });
+
+/** Maps a line's key to the colour that a user chose. It keeps its identity until one changes. */
+export const chosenColorsAtom = selectAtom(
+  linesAtom,
+  (lines) =>
+    new Map(
+      lines.filter(({ fields }) => fields.color).map(({ key, fields }) => [key, fields.color])
+    ),
+  isEqual
+);

@@ -1,5 +1,7 @@
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
+import { LINE_PALETTE } from '../../core/network/service/lineColors.js';
+
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 };
 export const sizes = {
@@ -111,7 +113,7 @@ export const lightTheme = createTheme(MD3LightTheme, {
   onSuccessContainer: '#14603A',
   warningContainer: '#FFF1C7',
   onWarningContainer: '#664A00',
-  routePalette: ['#C62F4B', '#1F62C4', '#1B7A4B', '#6B4BB3', '#B4530A'],
+  routePalette: LINE_PALETTE,
   onRoute: '#FFFFFF',
   backdrop: 'rgba(16, 22, 23, 0.45)',
   mapGround: '#E6EBE4',

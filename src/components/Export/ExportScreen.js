@@ -57,7 +57,7 @@ const ExportScreen = ({ navigation, route: { params } }) => {
         )
       }>
       {isOversized && <Notice tone="warning" message={OVERSIZED_MESSAGE} />}
-      <SelectionSummary routes={routes} />
+      <SelectionSummary routes={routes} hasSharedStops={'patternParts' in EXPORT_FORMATS[format]} />
       <FormatChoice value={format} initialValue={initialFormat} onChange={setFormat} />
       {format !== 'GTFS' && <ContentNotices network={network} routes={routes} format={format} />}
       {mimeType === 'text/csv' && <DecimalCommaSwitch />}

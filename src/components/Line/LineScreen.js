@@ -20,7 +20,7 @@ const LineScreen = ({ route: { params } }) => {
       network={network}
       line={line}
       initialPatternId={patternId}
-      initialView={run && run.patternId === null ? 'RUNS' : 'STOPS'}
+      initialRouteId={run?.patternId === null ? run.route.id : null}
     />
   );
 };

@@ -53,6 +53,7 @@ const LinesScreen = ({ navigation }) => {
       noun="lines"
       search={search}
       attention={{ count: allLines.flatMap(listFlaggedRuns).length, label: 'to check' }}
+      exportedRuns={lines.flatMap(({ runs }) => runs)}
       emptyState={allLines.length === 0 ? EMPTY_STATE : null}
       map={
         <MapCanvas fitLabel="Show all lines on the map">

@@ -55,11 +55,13 @@ const RouteListScreen = ({ navigation }) => {
               <IconAction icon="arrow-left" label="Cancel selection" onPress={endSelection} />
             )
           }>
-          <IconAction
-            icon="tray-arrow-down"
-            label="Import GPX"
-            onPress={() => navigation.navigate('Import')}
-          />
+          {!search.filter.query && (
+            <IconAction
+              icon="tray-arrow-down"
+              label="Import GPX"
+              onPress={() => navigation.navigate('Import')}
+            />
+          )}
         </SearchBar>
       }
       map={<RoutesMap routes={drawnRoutes} selectedIds={selectedIds} onToggle={toggleRoute} />}>

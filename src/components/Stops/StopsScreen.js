@@ -29,6 +29,14 @@ function summarizeStops(stops, totalCount, lines) {
   };
 }
 
+function listCallingRuns(lines, stops) {
+  const stopIds = new Set(stops.map(({ id }) => id));
+  return lines
+    .flatMap(({ patterns }) => patterns)
+    .filter((pattern) => pattern.stops.some(({ stopId }) => stopIds.has(stopId)))
+    .flatMap(({ runs }) => runs);
+}
+
 const StopsScreen = ({ navigation }) => {
   const network = useAtomValue(networkAtom);
   const lines = useAtomValue(linesAtom);
@@ -42,6 +50,7 @@ const StopsScreen = ({ navigation }) => {
     () => summarizeStops(stops, allStops.length, lines),
     [stops, allStops, lines]
   );
+  const exportedRuns = useMemo(() => listCallingRuns(lines, stops), [lines, stops]);
   // A new search ends the selection, so that the map shows what it found.
   const [selection, setSelection] = useState(null);
   const selectedStop =
@@ -62,6 +71,7 @@ const StopsScreen = ({ navigation }) => {
       noun="stops"
       search={search}
       attention={{ count: listUnnamedStops(allStops).length, label: 'unnamed' }}
+      exportedRuns={exportedRuns}
       emptyState={allStops.length === 0 ? EMPTY_STATE : null}
       map={
         <StopsMap

@@ -8,7 +8,7 @@ import { useRouteColor } from '../hooks/useRouteColor.js';
 /** The coloured disc with a route's line number, or its service icon if `name` has no number. */
 const RouteDisc = ({ name, serviceType, style }) => {
   const color = useTheme().colors.onRoute;
-  const backgroundColor = useRouteColor(name);
+  const backgroundColor = useRouteColor({ name, serviceType });
   const routeNumber = getRouteNumber(name);
   const icon = serviceType === 'SCHOOL' ? 'bus-school' : 'bus';
   return (

@@ -13,7 +13,7 @@ const MIN_WINDOW_WIDTH = 330;
 /** The shape of the path. Renders nothing where the text beside it needs the width. */
 const RouteThumbnail = ({ route }) => {
   const { colors } = useTheme();
-  const color = useRouteColor(route.name);
+  const color = useRouteColor(route);
   if (useIsNarrowLayout(MIN_WINDOW_WIDTH)) return null;
   return (
     <Svg

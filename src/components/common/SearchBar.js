@@ -11,7 +11,7 @@ import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout.js';
 
 /**
  * A tab's top bar, which edits the query of `search` (useSearch). `children` are actions beside
- * Settings. A `left` action, which leaves a mode, replaces them all.
+ * Settings, which gives way to a query. A `left` action, which leaves a mode, replaces them all.
  */
 const SearchBar = ({ label, search, left, children, ...inputProps }) => {
   const { query } = search.filter;
@@ -29,7 +29,16 @@ const SearchBar = ({ label, search, left, children, ...inputProps }) => {
       }
       right={
         !left && (
-          <IconAction icon="cog" label="Settings" onPress={() => navigation.navigate('Settings')} />
+          <>
+            {children}
+            {!query && (
+              <IconAction
+                icon="cog"
+                label="Settings"
+                onPress={() => navigation.navigate('Settings')}
+              />
+            )}
+          </>
         )
       }>
       <TextInput
@@ -54,9 +63,7 @@ const SearchBar = ({ label, search, left, children, ...inputProps }) => {
           label="Clear search"
           onPress={() => search.updateFilter({ query: '' })}
         />
-      ) : (
-        !left && children
-      )}
+      ) : null}
     </TopBar>
   );
 };

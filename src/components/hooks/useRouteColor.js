@@ -1,13 +1,23 @@
-import { sumBy } from 'es-toolkit';
+import { useAtomValue } from 'jotai';
+import { useCallback } from 'react';
 import { useTheme } from 'react-native-paper';
 
-import { getRouteNumber } from '../../../core/text/routeLabels.js';
+import { getLineKey } from '../../../core/network/lineKey.js';
+import { getLineColor } from '../../../core/network/service/lineColors.js';
+import { chosenColorsAtom } from '../../state/networkAtoms.js';
+import { adaptLineColor } from '../../styles/adaptLineColor.js';
 
-/** Returns the colour for a route `name` among a theme's colours. A line number has one colour. */
-export function getRouteColor(name, { routePalette }) {
-  const digits = getRouteNumber(name)?.replace(/\D/g, '');
-  const hash = digits ? Number(digits) : sumBy([...name], (character) => character.codePointAt(0));
-  return routePalette[hash % routePalette.length];
+/** Returns getColor({ name, serviceType }): the colour of a route or line in the current theme. */
+export function useRouteColors() {
+  const theme = useTheme();
+  const chosenColors = useAtomValue(chosenColorsAtom);
+  return useCallback(
+    (route) => {
+      const fields = { color: chosenColors.get(getLineKey(route)) };
+      return adaptLineColor(getLineColor({ name: route.name, fields }), theme);
+    },
+    [chosenColors, theme]
+  );
 }
 
-export const useRouteColor = (name) => getRouteColor(name, useTheme().colors);
+export const useRouteColor = (route) => useRouteColors()(route);

@@ -33,8 +33,8 @@ const REMEDIES = {
   },
 };
 
-/** A flagged `run` and its one-tap remedies. `otherCount` further flagged runs are not shown. */
-const FlaggedRunNotice = ({ run, otherCount, isEditable, onPress, style }) => {
+/** A flagged `run` and its one-tap remedies. `icon` says what `onPress` does. */
+const FlaggedRunNotice = ({ run, detail, icon = 'chevron-right', isEditable, onPress, style }) => {
   const { backgroundColor, color } = useToneColors('warning');
   const formatStart = useStartFormatter();
   const editNetwork = useNetworkEdit();
@@ -48,14 +48,10 @@ const FlaggedRunNotice = ({ run, otherCount, isEditable, onPress, style }) => {
               {FLAG_TITLES[run.flag]}
             </Text>
             <Text variant="bodySmall" style={{ color }}>
-              {joinFacts(
-                formatDirection(run),
-                formatStart(run.route),
-                otherCount && `${otherCount} more to check`
-              )}
+              {joinFacts(formatDirection(run), formatStart(run.route), detail)}
             </Text>
           </View>
-          <Icon source="chevron-right" size={sizes.icon} color={color} />
+          <Icon source={icon} size={sizes.icon} color={color} />
         </View>
       </Touchable>
       {isEditable && (

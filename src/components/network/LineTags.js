@@ -4,20 +4,21 @@ import { Text, useTheme } from 'react-native-paper';
 import { getRouteNumber } from '../../../core/text/routeLabels.js';
 import { radii, sizes, spacing } from '../../styles/theme.js';
 import SecondaryText from '../common/SecondaryText.js';
-import { getRouteColor } from '../hooks/useRouteColor.js';
+import { useRouteColors } from '../hooks/useRouteColor.js';
 
 const MAX_TAG_COUNT = 6;
 
 /** The numbers, or else names, of `lines` in their colours, followed by `text`. */
 const LineTags = ({ lines, text }) => {
   const { colors } = useTheme();
+  const getColor = useRouteColors();
   const hiddenCount = lines.length - MAX_TAG_COUNT;
   return (
     <View style={styles.tags}>
-      {lines.slice(0, MAX_TAG_COUNT).map(({ name }, index) => (
-        <View key={index} style={[styles.tag, { backgroundColor: getRouteColor(name, colors) }]}>
+      {lines.slice(0, MAX_TAG_COUNT).map((line, index) => (
+        <View key={index} style={[styles.tag, { backgroundColor: getColor(line) }]}>
           <Text variant="labelSmall" numberOfLines={1} style={{ color: colors.onRoute }}>
-            {getRouteNumber(name) ?? name}
+            {getRouteNumber(line.name) ?? line.name}
           </Text>
         </View>
       ))}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import NetworkPlaceholder from './NetworkPlaceholder.js';
+import ShareAction from './ShareAction.js';
 import { networkAtom } from '../../state/networkAtoms.js';
 import { spacing } from '../../styles/theme.js';
 import EmptyState from '../common/EmptyState.js';
@@ -19,7 +20,16 @@ import MapSheetLayout from '../layout/MapSheetLayout.js';
  * ({ icon, message }) replaces both. `attention` is the { count, label } of what needs the user's
  * attention. The other props go to the list.
  */
-const NetworkTab = ({ noun, search, attention, emptyState, map, banner, ...listProps }) => {
+const NetworkTab = ({
+  noun,
+  search,
+  attention,
+  exportedRuns,
+  emptyState,
+  map,
+  banner,
+  ...listProps
+}) => {
   const network = useAtomValue(networkAtom);
   const [sheetPosition, setSheetPosition] = useState('HALF');
   const topBar = (
@@ -28,8 +38,9 @@ const NetworkTab = ({ noun, search, attention, emptyState, map, banner, ...listP
       search={search}
       // The keyboard would cover a sheet of half height.
       onFocus={() => setSheetPosition('EXPANDED')}
-      onSubmitEditing={() => setSheetPosition('HALF')}
-    />
+      onSubmitEditing={() => setSheetPosition('HALF')}>
+      {!emptyState && <ShareAction runs={exportedRuns} />}
+    </SearchBar>
   );
   if (!network || emptyState) {
     return (

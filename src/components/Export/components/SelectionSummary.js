@@ -16,11 +16,15 @@ function formatNames(routes) {
   return hiddenCount > 0 ? `${list} and ${hiddenCount} more` : list;
 }
 
-const SelectionSummary = ({ routes }) => {
+/** Set `hasSharedStops` for a file in which the routes' stops do not simply add up. */
+const SelectionSummary = ({ routes, hasSharedStops }) => {
   const { formatDistance } = useFormatters();
   const distanceM = sumBy(routes, (route) => route.distanceM);
   const stopCount = sumBy(routes, (route) => route.stops.length);
-  const totals = `${formatDistance(distanceM)} · ${formatCount(stopCount, 'stop')}`;
+  const distance = formatDistance(distanceM);
+  const totals = hasSharedStops
+    ? `${distance} surveyed`
+    : `${distance} · ${formatCount(stopCount, 'stop')}`;
   return (
     <Card>
       {routes.length === 1 ? (

@@ -16,9 +16,10 @@ import { listPatternRuns } from '../listPatternRuns.js';
 import RideAgainFooter from './RideAgainFooter.js';
 
 /** The sheet's `view` is STOPS, RUNS, or REMOVAL: the stops, each with a button that removes it. */
-const LineContent = ({ network, line, initialPatternId, initialView }) => {
+const LineContent = ({ network, line, initialPatternId, initialRouteId }) => {
   const [patternId, setPatternId] = useState(initialPatternId);
-  const [view, setView] = useState(initialView);
+  const [view, setView] = useState(initialRouteId ? 'RUNS' : 'STOPS');
+  const [drawnRouteId, setDrawnRouteId] = useState(initialRouteId);
   const [isSatellite, setIsSatellite] = useState(false);
   const [sheetPosition, setSheetPosition] = useState('HALF');
   // null or { key, shouldScroll }, where `key` is a stop's seq: a loop lists one stop twice.
@@ -34,6 +35,10 @@ const LineContent = ({ network, line, initialPatternId, initialView }) => {
     [details]
   );
   const showsRuns = view === 'RUNS' || !pattern;
+  // The map compares the pattern with one run at a time that does not count.
+  const drawnRun =
+    runs.find(({ route, status }) => route.id === drawnRouteId && status !== 'COUNTED') ??
+    runs.find(({ status }) => status === 'FLAGGED' || !pattern);
 
   const tools = (
     <LineTools
@@ -69,7 +74,7 @@ const LineContent = ({ network, line, initialPatternId, initialView }) => {
           pattern={pattern}
           path={details?.path}
           stops={stops}
-          runs={showsRuns ? runs : null}
+          comparedRun={showsRuns ? drawnRun : null}
           isSatellite={isSatellite}
           selectedSeq={selection?.key}
           onSelect={setSelection}
@@ -81,7 +86,17 @@ const LineContent = ({ network, line, initialPatternId, initialView }) => {
       position={sheetPosition}
       onPositionChange={setSheetPosition}>
       {showsRuns ? (
-        <RunList key={pattern?.id} runs={runs} isEditable={isEditable} header={tools} />
+        <RunList
+          key={pattern?.id}
+          runs={runs}
+          drawnRun={drawnRun}
+          isEditable={isEditable}
+          header={tools}
+          onDrawRun={({ route }) => {
+            setDrawnRouteId(route.id);
+            setSheetPosition('HALF');
+          }}
+        />
       ) : (
         <LineStopList
           key={pattern.id}

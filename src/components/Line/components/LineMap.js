@@ -11,27 +11,31 @@ import { useRouteColor } from '../../hooks/useRouteColor.js';
 const EMPTY_LIST = [];
 
 /**
- * A pattern's numbered `stops` on its `path`, or on its outline until that has loaded. Those of
- * `runs` that do not count are drawn beside it. A tap selects a pin, or opens the selected one.
+ * A pattern's numbered `stops` on its `path`, or on its outline until that has loaded. The path of
+ * `comparedRun` is drawn under it. A tap selects a pin, or opens the selected one.
  */
-const LineMap = ({ line, pattern, path, stops, runs, isSatellite, selectedSeq, onSelect }) => {
+const LineMap = ({
+  line,
+  pattern,
+  path,
+  stops,
+  comparedRun,
+  isSatellite,
+  selectedSeq,
+  onSelect,
+}) => {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const pins = useMemo(
     () => (stops ?? []).map(({ seq, lat, lon }) => ({ id: seq, seq, lat, lon })),
     [stops]
   );
-  const uncountedPaths = useMemo(
-    () =>
-      (runs ?? [])
-        .filter(({ status }) => status !== 'COUNTED')
-        .map(({ route, status }) => ({
-          id: route.id,
-          color: status === 'FLAGGED' ? colors.flaggedPath : colors.outline,
-          waypoints: getRouteOutline(route),
-        })),
-    [runs, colors]
-  );
+  const comparedPaths = useMemo(() => {
+    const { route } = comparedRun ?? {};
+    return route
+      ? [{ id: route.id, color: colors.flaggedPath, waypoints: getRouteOutline(route) }]
+      : [];
+  }, [comparedRun, colors]);
 
   function handlePressPin(seq) {
     if (seq === selectedSeq) navigation.navigate('SharedStop', { sharedStopId: stops[seq - 1].id });
@@ -40,7 +44,7 @@ const LineMap = ({ line, pattern, path, stops, runs, isSatellite, selectedSeq, o
 
   return (
     <RouteMap
-      color={useRouteColor(line.name)}
+      color={useRouteColor(line)}
       waypoints={path ?? pattern?.outline ?? EMPTY_LIST}
       stops={pins}
       isSatellite={isSatellite}
@@ -49,7 +53,7 @@ const LineMap = ({ line, pattern, path, stops, runs, isSatellite, selectedSeq, o
       focusPoint={pins[selectedSeq - 1]}
       onPressStop={handlePressPin}
       onClearFocus={() => onSelect(null)}>
-      <Paths paths={uncountedPaths} width={sizes.wideLine} />
+      <Paths paths={comparedPaths} width={sizes.wideLine} />
     </RouteMap>
   );
 };

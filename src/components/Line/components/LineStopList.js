@@ -26,7 +26,7 @@ const LineStopList = ({
   header,
 }) => {
   const listRef = useRef(null);
-  const color = useRouteColor(line.name);
+  const color = useRouteColor(line);
   const { width, fontScale } = useWindowDimensions();
   const isStacked =
     (useIsWideLayout() ? sizes.sidePanel : width) / fontScale < MIN_WIDTH_FOR_COLUMNS;

@@ -31,6 +31,11 @@ const LineTools = ({ pattern, runs, view, isEditable, timesStatus, onChangeView 
             label={flaggedCount > 0 ? `${runsLabel} · ${flaggedCount} to check` : runsLabel}
             {...getViewProps('RUNS')}
           />
+          <PillChip
+            icon="calendar-clock"
+            label="Service"
+            onPress={() => navigation.navigate('LineService', { patternId: pattern.id })}
+          />
           {isEditable && pattern.stops.length + pattern.removedStopIds.length > 0 && (
             <PillChip icon="playlist-edit" label="Edit stops" {...getViewProps('REMOVAL')} />
           )}

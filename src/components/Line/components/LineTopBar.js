@@ -4,6 +4,7 @@ import RenameLineDialog from './RenameLineDialog.js';
 import ActionMenu from '../../common/ActionMenu.js';
 import TopBar from '../../common/TopBar.js';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
+import ShareAction from '../../network/ShareAction.js';
 import UndoAction from '../../network/UndoAction.js';
 
 const LineTopBar = ({ line, isEditable }) => {
@@ -14,21 +15,20 @@ const LineTopBar = ({ line, isEditable }) => {
         title={line.name}
         line={useIsNarrowLayout() ? null : line}
         right={
-          isEditable && (
-            <>
-              <UndoAction subject={line} />
-              <ActionMenu
-                label="Line actions"
-                items={[
-                  {
-                    icon: 'pencil-outline',
-                    title: 'Rename line',
-                    onPress: () => setIsRenaming(true),
-                  },
-                ]}
-              />
-            </>
-          )
+          <>
+            {isEditable && <UndoAction subject={line} />}
+            <ShareAction runs={line.runs} />
+            <ActionMenu
+              label="Line actions"
+              items={[
+                isEditable && {
+                  icon: 'pencil-outline',
+                  title: 'Rename line',
+                  onPress: () => setIsRenaming(true),
+                },
+              ]}
+            />
+          </>
         }
       />
       {isRenaming && <RenameLineDialog line={line} onClose={() => setIsRenaming(false)} />}

@@ -6,13 +6,20 @@ import { spacing } from '../../../styles/theme.js';
 import VirtualList from '../../common/VirtualList.js';
 import FlaggedRunNotice from '../../network/FlaggedRunNotice.js';
 
-const RunList = ({ runs, isEditable, header }) => {
+/** A press on a flagged run draws it on the map; on any other, or the `drawnRun`, opens it. */
+const RunList = ({ runs, drawnRun, isEditable, header, onDrawRun }) => {
   const navigation = useNavigation();
   function renderItem({ item: run }) {
     const onPress = () => navigation.navigate('RouteReview', { routeId: run.route.id });
     return run.status === 'FLAGGED' ? (
       <View style={styles.notice}>
-        <FlaggedRunNotice run={run} isEditable={isEditable} onPress={onPress} />
+        <FlaggedRunNotice
+          run={run}
+          isEditable={isEditable}
+          detail={run === drawnRun && 'amber on the map'}
+          icon={run === drawnRun ? undefined : 'map-search-outline'}
+          onPress={run === drawnRun ? onPress : () => onDrawRun(run)}
+        />
       </View>
     ) : (
       <RunRow run={run} isEditable={isEditable} onPress={onPress} />

@@ -47,7 +47,7 @@ const LineCard = ({ network, line, stopName }) => {
       {flaggedRun && (
         <FlaggedRunNotice
           run={flaggedRun}
-          otherCount={otherFlaggedRuns.length}
+          detail={otherFlaggedRuns.length > 0 && `${otherFlaggedRuns.length} more to check`}
           isEditable={isEditable}
           onPress={() => openLine({ routeId: flaggedRun.route.id })}
           style={styles.notice}

@@ -19,7 +19,7 @@ const SHEET_OVERLAP = radii.lg;
 
 const LiveMap = ({ route, onPressStop }) => {
   const liveRecording = useAtomValue(liveRecordingAtom);
-  const color = useRouteColor(route.name);
+  const color = useRouteColor(route);
   const isWideLayout = useIsWideLayout();
   const [overlayHeight, handleOverlayLayout] = useLayoutSize('height', 0);
   const insets = useMemo(

@@ -6,6 +6,7 @@ import MapMarker from './MapMarker.js';
 import { computeMetersPerPoint } from '../../../../core/map/camera.js';
 import { findPressedLine } from '../../../../core/map/findPressedLine.js';
 import { findPressedMarker } from '../../../../core/map/markers.js';
+import { adaptLineColor } from '../../../styles/adaptLineColor.js';
 import { darkTheme, fadeColor } from '../../../styles/theme.js';
 import { useMapFeatures } from '../hooks/useMapFeatures.js';
 
@@ -23,16 +24,15 @@ const renderMarker = (marker) => <MapMarker {...marker} />;
 const MapContent = ({ MapView, layers, onPressMap, ...viewProps }) => {
   const { camera, viewport, isFlyingOver, onCameraChange } = viewProps;
   const { lines, markers } = useMapFeatures(layers, camera, viewport);
-  const { dark: isDark, colors } = useTheme();
+  const { dark: isDark } = useTheme();
   const hasImagery = viewProps.isSatellite && MapView !== GridMapView;
   const getLineColor = useCallback(
     ({ color, isFaint }) => {
       // Imagery is dark in either theme, so a line takes the dark theme's lighter tint.
-      const lightTint = darkTheme.colors.routePalette[colors.routePalette.indexOf(color)];
-      const lineColor = (hasImagery && lightTint) || color;
+      const lineColor = hasImagery ? adaptLineColor(color, darkTheme) : color;
       return isFaint ? fadeColor(lineColor) : lineColor;
     },
-    [colors, hasImagery]
+    [hasImagery]
   );
 
   const getHandlers = ({ layerId }) => layers.find(({ id }) => id === layerId).getHandlers();

@@ -2,20 +2,13 @@ import { pick } from 'es-toolkit';
 import { useState } from 'react';
 
 import { formatUtcOffset } from '../../../../core/formats/timeZones.js';
-import { describeEditError } from '../../../../core/route/describeEditError.js';
 import { validateRouteFields } from '../../../../core/route/routeFields.js';
 import { ROUTE_FIELDS, SERVICE_FIELDS } from '../../../../core/route/routeRecord.js';
 import { formatService } from '../../../../core/text/routeLabels.js';
-import ActionButton from '../../common/ActionButton.js';
 import DeletedPage from '../../common/DeletedPage.js';
-import Notice from '../../common/Notice.js';
-import Page from '../../common/Page.js';
+import FormPage from '../../common/FormPage.js';
 import RouteFieldsForm from '../../common/RouteFieldsForm.js';
-import StaleFieldsDialog from '../../common/StaleFieldsDialog.js';
 import TimeZoneChoice from '../../common/TimeZoneChoice.js';
-import UnsavedChangesGuard from '../../common/UnsavedChangesGuard.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useEditFeedback } from '../../hooks/useEditFeedback.js';
 import { useFormDraft } from '../../hooks/useFormDraft.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -32,7 +25,6 @@ const formatValue = (value, field) => FIELD_FORMATTERS[field](value);
 const RouteDetailsForm = ({ route, isDeleted }) => {
   const { editor } = useServices();
   const { announceEdit } = useEditFeedback();
-  const { isClosing, closeScreen } = useCloseScreen();
   const draft = useFormDraft({
     name: route.name,
     service: pick(route, SERVICE_FIELDS),
@@ -40,15 +32,14 @@ const RouteDetailsForm = ({ route, isDeleted }) => {
   });
   const [isSubmitted, setIsSubmitted] = useState(false);
   const fields = { name: draft.values.name, ...draft.values.service };
-  const { values, errors } = validateRouteFields(fields);
+  const { errors } = validateRouteFields(fields);
 
-  const saving = useAsyncAction(async () => {
+  async function saveChanges() {
     const { service, zone, ...changes } = draft.changes;
     announceEdit(
       await editor.updateRouteFields(route.id, { ...changes, ...service, ...zone }, route)
     );
-    closeScreen();
-  });
+  }
 
   function setFields({ name, ...service }) {
     draft.setValue('name', name);
@@ -61,23 +52,22 @@ const RouteDetailsForm = ({ route, isDeleted }) => {
     draft.setValue('zone', isUnchanged ? draft.storedValues.zone : zone);
   }
 
-  function submitForm() {
-    setIsSubmitted(true);
-    if (values) draft.confirmSave(saving.run);
-  }
-
   // What the user typed stays on the screen; Save then says that the route is deleted.
   if (isDeleted && !draft.hasChanges) return <DeletedPage />;
   return (
-    <Page
+    <FormPage
+      isEditable
       title="Edit details"
-      footer={<ActionButton fill label="Save" loading={saving.isRunning} onPress={submitForm} />}>
-      {saving.error && <Notice message={describeEditError(saving.error)} />}
+      draft={draft}
+      errors={errors}
+      labels={FIELD_LABELS}
+      formatValue={formatValue}
+      isSubmitted={isSubmitted}
+      onSubmit={() => setIsSubmitted(true)}
+      onSave={saveChanges}>
       <RouteFieldsForm fields={fields} errors={isSubmitted ? errors : {}} onChange={setFields} />
       <TimeZoneChoice route={{ ...route, ...draft.values.zone }} onChange={setZone} />
-      <StaleFieldsDialog draft={draft} labels={FIELD_LABELS} formatValue={formatValue} />
-      <UnsavedChangesGuard hasChanges={!isClosing && draft.hasChanges} />
-    </Page>
+    </FormPage>
   );
 };
 

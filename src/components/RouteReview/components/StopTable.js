@@ -24,7 +24,7 @@ const StopTable = ({
   children,
 }) => {
   const listRef = useRef(null);
-  const color = useRouteColor(route.name);
+  const color = useRouteColor(route);
   const { uses24HourClock } = useServices().device;
   const { width, height, fontScale } = useWindowDimensions();
   const estimatedWidth = useIsWideLayout() ? sizes.sidePanel : width;

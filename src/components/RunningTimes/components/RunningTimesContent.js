@@ -1,19 +1,26 @@
-import { useState } from 'react';
+import { sortBy } from 'es-toolkit';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import FilterDialog from './FilterDialog.js';
 import TimesCard from './TimesCard.js';
 import TimesChips from './TimesChips.js';
+import {
+  computeRunningTimes,
+  filterRuns,
+  getRunStart,
+} from '../../../../core/network/runningTimes.js';
 import { spacing } from '../../../styles/theme.js';
 import TopBar from '../../common/TopBar.js';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
+import ShareAction from '../../network/ShareAction.js';
 import TimesNotice from '../../network/TimesNotice.js';
 import { formatPatternName } from '../../network/patternLabels.js';
 import { usePatternDetails } from '../../network/usePatternDetails.js';
 import { VIEWS } from '../createColumns.js';
-import { UNFILTERED } from '../runFilters.js';
+import { getFilterCriteria, UNFILTERED } from '../runFilters.js';
 
 const RunningTimesContent = ({ line, pattern }) => {
   const isWide = useIsWideLayout();
@@ -23,6 +30,11 @@ const RunningTimesContent = ({ line, pattern }) => {
   const [showsChart, setShowsChart] = useState(false);
   const [filter, setFilter] = useState(UNFILTERED);
   const [isFiltering, setIsFiltering] = useState(false);
+  const times = useMemo(() => {
+    if (!details) return null;
+    const runs = filterRuns(details.runs, getFilterCriteria(filter));
+    return computeRunningTimes(sortBy(runs, [(run) => getRunStart(run).minute]), details.stops);
+  }, [details, filter]);
   const narrowPanes = showsChart ? 'CHART' : 'TABLE';
   const panes = isWide ? 'BOTH' : narrowPanes;
   const titleParts = [
@@ -33,7 +45,11 @@ const RunningTimesContent = ({ line, pattern }) => {
 
   return (
     <SafeAreaView style={styles.screen}>
-      <TopBar title={titleParts.join(' · ')} line={isNarrow ? null : line} />
+      <TopBar
+        title={titleParts.join(' · ')}
+        line={isNarrow ? null : line}
+        right={<ShareAction runs={times?.runs ?? []} format="RUNNING_TIMES" />}
+      />
       <TimesChips
         view={view}
         panes={panes}
@@ -54,10 +70,10 @@ const RunningTimesContent = ({ line, pattern }) => {
       {!error && (
         <TimesCard
           line={line}
-          details={details}
+          stops={details?.stops}
+          times={times}
           view={view}
           panes={panes}
-          filter={filter}
           onClearFilter={() => setFilter(UNFILTERED)}
         />
       )}

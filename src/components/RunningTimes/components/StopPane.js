@@ -10,7 +10,7 @@ import { useRouteColor } from '../../hooks/useRouteColor.js';
 /** The fixed column. It `isHidden` from screen readers while each row of figures names its stop. */
 const StopPane = ({ line, stops, grid, rowIndexes, isHidden }) => {
   const { stopWidth, rowHeight, nameLineCount } = grid;
-  const color = useRouteColor(line.name);
+  const color = useRouteColor(line);
   const hasDiscs = !useIsNarrowLayout() && rowHeight > DISC_SIZE;
   return (
     <View aria-hidden={isHidden} style={{ width: stopWidth }}>

@@ -1,14 +1,7 @@
-import { sortBy } from 'es-toolkit';
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import TimesGrid from './TimesGrid.js';
-import {
-  computeRunningTimes,
-  filterRuns,
-  getRunStart,
-} from '../../../../core/network/runningTimes.js';
 import { spacing } from '../../../styles/theme.js';
 import Card from '../../common/Card.js';
 import EmptyState from '../../common/EmptyState.js';
@@ -16,17 +9,11 @@ import MessageArea from '../../common/MessageArea.js';
 import TextButton from '../../common/TextButton.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { VIEWS } from '../createColumns.js';
-import { getFilterCriteria } from '../runFilters.js';
 
-/** The runs of `details` that pass `filter`, in order of their time of day, or why none is shown. */
-const TimesCard = ({ line, details, view, panes, filter, onClearFilter }) => {
+/** The grid of `times`, which are null while they load, or why there is nothing to show. */
+const TimesCard = ({ line, stops, times, view, panes, onClearFilter }) => {
   const [width, handleWidth] = useLayoutSize('width', 0);
   const [height, handleHeight] = useLayoutSize('height', 0);
-  const times = useMemo(() => {
-    if (!details) return null;
-    const runs = filterRuns(details.runs, getFilterCriteria(filter));
-    return computeRunningTimes(sortBy(runs, [(run) => getRunStart(run).minute]), details.stops);
-  }, [details, filter]);
 
   function handleLayout(event) {
     handleWidth(event);
@@ -59,7 +46,7 @@ const TimesCard = ({ line, details, view, panes, filter, onClearFilter }) => {
     return (
       <TimesGrid
         line={line}
-        stops={details.stops}
+        stops={stops}
         times={times}
         view={view}
         panes={panes}
