@@ -59,7 +59,7 @@ export function createJournal(log) {
     writes: [],
     /** The routes that users deleted, each with its seenRevisionIds. */
     deletions: [],
-    /** Maps each saved token to the account that was signed in, or to null. */
+    /** Maps each saved token to the owner that its record had then, which may be null. */
     tokenOwnerIds: new Map(),
     /** Tokens that a user removed while seeing them, or whose last copy a fault destroyed. */
     discardedTokens: new Set(),
@@ -83,7 +83,8 @@ export function createJournal(log) {
       const previousRecords = device.listRecords();
       const result = await save();
       const records = device.listRecords();
-      const writes = difference(records, previousRecords).flatMap((record) => {
+      const changedRecords = difference(records, previousRecords);
+      const writes = changedRecords.flatMap((record) => {
         const previousRecord = previousRecords.find(
           ({ id, revisionIds }) => id === record.id && record.revisionIds.includes(revisionIds[0])
         );
@@ -93,18 +94,15 @@ export function createJournal(log) {
         return isEdit ? addWrites(previousRecord, record, isUndo) : [];
       });
 
-      const [previousTokens, tokens] = [previousRecords, records].map((list) =>
-        list.flatMap(listTokens)
-      );
-      for (const token of findTokens(difference(tokens, previousTokens))) {
-        if (!journal.tokenOwnerIds.has(token)) journal.tokenOwnerIds.set(token, device.getUserId());
+      const previousTokens = difference(previousRecords, records).flatMap(listTokens);
+      for (const record of changedRecords) {
+        for (const token of findTokens(listTokens(record))) {
+          if (!journal.tokenOwnerIds.has(token))
+            {journal.tokenOwnerIds.set(token, record.local.ownerId);}
+        }
       }
       journal.discardTokens(
-        seenTokens ??
-          difference(
-            difference(previousRecords, records).flatMap(listTokens),
-            difference(records, previousRecords).flatMap(listTokens)
-          )
+        seenTokens ?? difference(previousTokens, changedRecords.flatMap(listTokens))
       );
       return { result, writes };
     },

@@ -1,7 +1,8 @@
-// No lost edit, no false conflict and no resurrection.
+// No lost edit, no false conflict, no resurrection, and the validity of merged routes.
 import { isEqual, uniq, uniqBy } from 'es-toolkit';
 import assert from 'node:assert';
 
+import { getTrimRange } from '../../../core/route/routeRecord.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
 import { getDeletionToken, getUserValues, isUserPath, listTokens } from '../createJournal.js';
 
@@ -57,13 +58,16 @@ export function checkNewConflicts(journal, records) {
   }
 }
 
+const listConflictPaths = ({ conflictCopies }, { rawTrackId }) =>
+  [...conflictCopies.values()].flatMap(
+    (copy) => (copy.rawTrackId === rawTrackId && copy.conflictPaths) || []
+  );
+
 /** A path that was in no conflict holds the value of a write that no other write has seen. */
 function checkLastWrites(journal, record) {
   const writes = listWrites(journal, record);
   const values = getUserValues(record);
-  const conflictPaths = [...journal.conflictCopies.values()]
-    .filter(({ rawTrackId }) => rawTrackId === record.rawTrackId)
-    .flatMap((copy) => copy.conflictPaths ?? []);
+  const conflictPaths = listConflictPaths(journal, record);
   for (const path of uniq(writes.map((write) => write.path))) {
     const isCopyName = path === 'name' && 'conflict' in record.fieldHistories;
     if (isCopyName || conflictPaths.some((other) => isWithin(path, other))) continue;
@@ -79,13 +83,28 @@ function checkLastWrites(journal, record) {
   }
 }
 
-function checkNoDuplicateStop({ id, stops = [] }) {
+function checkNoDuplicateStop({ id, stops }) {
   const dwellStops = stops.filter(
     ({ positionSource, arrivalTime }) => positionSource === 'DWELL' && arrivalTime
   );
   const isUnique =
     uniqBy(dwellStops, ({ arrivalTime }) => arrivalTime).length === dwellStops.length;
-  assert(isUnique, `No false conflict: ${id} holds one accepted suggestion twice`);
+  assert(isUnique, `Validity: ${id} holds one accepted suggestion twice`);
+}
+
+/** Only a user's choice in a conflict may reorder stops that were never deleted. */
+function checkValidRoute(journal, route) {
+  const [startTime, endTime] = getTrimRange(route);
+  assert(startTime < endTime, `Validity: the trim range of ${route.id} is empty`);
+  if (listConflictPaths(journal, route).some((path) => path.endsWith('/times'))) return;
+  const writtenPaths = listWrites(journal, route).map(({ path }) => path);
+  const stopIds = route.stops
+    .map(({ id }) => id)
+    .filter((id) => !writtenPaths.includes(`stops/${id}`));
+  assert(
+    isEqual(stopIds, [...stopIds].sort()),
+    `Validity: a merge reordered the stops of ${route.id}`
+  );
 }
 
 function checkDeletions({ journal, listServerRecords }) {
@@ -106,7 +125,9 @@ export function checkEdits(simulation) {
   }
   for (const record of records) {
     checkLastWrites(journal, record);
+    if (record.type !== 'ROUTE') continue;
     checkNoDuplicateStop(record);
+    checkValidRoute(journal, record);
   }
   checkDeletions(simulation);
 }
