@@ -18,9 +18,9 @@ export function applyServerRecord(localRecord, serverRecord, origin) {
   const syncFields = { ...origin, isDirty: false, syncedTrackIds: getRecordTrackIds(serverRecord) };
   if (!localRecord) return { ...serverRecord, local: syncFields };
   if (!isSyncable(localRecord)) return localRecord;
+  // The server's record has changed, so the cause of a rejection may be gone.
+  const rejection = localRecord.local.rejectedRevisionId && { rejectedRevisionId: null };
   if (!includesRevisions(serverRecord, localRecord)) {
-    // The server's record has changed, so the cause of a rejection may be gone.
-    const rejection = localRecord.local.rejectedRevisionId && { rejectedRevisionId: null };
     return assignLocalFields(localRecord, { isDirty: true, ...rejection });
   }
 
@@ -31,7 +31,7 @@ export function applyServerRecord(localRecord, serverRecord, origin) {
   const isDirty = !isUnchangedByMerge(serverRecord, record);
   const isCurrent = isUnchangedByMerge(localRecord, record) && hasEqualHistory(localRecord, record);
   const result = isCurrent ? localRecord : { ...record, local: localRecord.local };
-  return assignLocalFields(result, { ...syncFields, isDirty });
+  return assignLocalFields(result, { ...syncFields, isDirty, ...rejection });
 }
 
 /** Applies the server's `result` for `pushedRecord` to `localRecord`, which may have changed since. */

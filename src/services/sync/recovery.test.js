@@ -5,7 +5,7 @@ import { describeSyncError } from '../../../core/sync/syncText.js';
 import { MINUTE_MS } from '../../../core/units.js';
 import { createMemoryStore } from '../../../dev/testing/createMemoryStore.js';
 import { relaunchTestDevice } from '../../../dev/testing/createTestDevice.js';
-import { createSyncScenario } from '../../../dev/testing/syncScenario.js';
+import { createSyncScenario, pullWithoutTracks } from '../../../dev/testing/syncScenario.js';
 import { unreadableRouteCountAtom } from '../../state/atoms.js';
 
 let store, deviceA, deviceB, routeId, expectConvergence;
@@ -19,13 +19,12 @@ const getUnreadableCount = (device) => device.services.store.get(unreadableRoute
 const listRouteKeys = (device) =>
   [...getEntries(device).keys()].filter((key) => key.startsWith('route:'));
 
-/** Relaunches `device` with a store in which each read of the route fails. */
-async function relaunchWithReadFailure(device) {
-  const { storageKey } = device.getRoute(routeId).local;
+/** Relaunches `device` with a store in which each read of the record or track `id` fails. */
+async function relaunchWithReadFailure(device, id = routeId) {
   const keyValueStore = createMemoryStore(new Map(getEntries(device)));
   const { multiGet } = keyValueStore;
   keyValueStore.multiGet = (keys) =>
-    keys.includes(storageKey) ? Promise.reject(new Error('I/O error')) : multiGet(keys);
+    keys.some((key) => key.includes(id)) ? Promise.reject(new Error('I/O error')) : multiGet(keys);
   device.services = await relaunchTestDevice(device.services, { keyValueStore });
 }
 
@@ -61,6 +60,14 @@ describe('a record that fails to read at one launch', () => {
       copies: [{ stops: [{ notes: 'Unsent' }, {}, {}] }],
     });
   });
+});
+
+test('a track that fails to read at one launch is pushed at the next', async () => {
+  await relaunchWithReadFailure(deviceB, (await deviceB.addRoute()).rawTrackId);
+  await deviceB.sync();
+  expect(store.listRecords()).toHaveLength(1);
+  await deviceB.relaunch();
+  expect((await expectConvergence()).routes).toHaveLength(2);
 });
 
 describe('a truncated record', () => {
@@ -125,6 +132,20 @@ describe('a server restored from a backup', () => {
     await store.restoreBackup({ state: {} }, { isHistoryReset: false });
     await deviceB.sync();
     expect(await expectConvergence()).toMatchObject({ routes: [{ id }], copies: [] });
+  });
+
+  test('receives later changes of a route that it refused for lack of a track', async () => {
+    const backup = store.createBackup();
+    const { id } = await deviceA.addRoute();
+    await deviceA.sync();
+    await pullWithoutTracks(deviceB);
+    await store.restoreBackup(backup);
+    await deviceB.sync();
+    expect(deviceB.getRoute(id).local.rejectedField).toBe('track');
+    await expectConvergence();
+    await deviceB.updateStop(id, 0, { geocodedName: 'Mill Road' });
+    await expectConvergence();
+    expect(deviceA.getRoute(id).stops[0].name).toBe('Mill Road');
   });
 
   test('receives a record that was unreadable when the restore was noticed', async () => {

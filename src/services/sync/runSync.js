@@ -1,13 +1,13 @@
 import { difference, intersection } from 'es-toolkit';
 
 import { buildRequest } from './buildRequest.js';
-import { markUnconfirmedRecords } from './markUnconfirmedRecords.js';
+import { recoverTransfers } from './recovery.js';
 import { sendRequest } from './sendRequest.js';
 import { storeResponse } from './storeResponse.js';
 import { listTransfers } from './transfers.js';
 import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
 import { unreadableKeysAtom } from '../../state/atoms.js';
-import { rewindCheckpoints, updateCheckpoint } from '../../storage/syncStorage.js';
+import { updateCheckpoint } from '../../storage/syncStorage.js';
 
 const INITIAL_RUN = {
   hasPulledAll: false,
@@ -66,13 +66,7 @@ export async function runSync(services, session, { isFirstRun }) {
     return transfers.length;
   }
 
-  if (isFirstRun) {
-    await session.runExclusive(async (transaction, { historyId }) => {
-      await rewindCheckpoints(keyValueStore, store.get(unreadableKeysAtom));
-      await markUnconfirmedRecords(transaction, session.userId, historyId);
-    });
-  }
-
+  if (isFirstRun) await recoverTransfers(services, session);
   let run = INITIAL_RUN;
   countTransfers(run);
   for (;;) {

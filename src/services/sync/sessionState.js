@@ -10,6 +10,7 @@ export const INITIAL_SESSION_STATE = {
   status: 'IDLE',
   dueTime: Infinity,
   failureCount: 0,
+  hasSucceeded: false,
   // The cursor after the last run, and the listener's last report since that run started.
   cursor: 0,
   notifiedSequence: 0,
@@ -39,7 +40,7 @@ const TRANSITIONS = {
 
   RUN_SUCCEEDED(state, { cursor, now }) {
     const dueTime = Math.min(state.dueTime, state.notifiedSequence > cursor ? now : Infinity);
-    return requestRun({ ...INITIAL_SESSION_STATE, cursor }, dueTime);
+    return requestRun({ ...INITIAL_SESSION_STATE, hasSucceeded: true, cursor }, dueTime);
   },
 
   // retryTime is Infinity for a failure that only a user can end.

@@ -84,7 +84,7 @@ export function startSyncSession(services, { userId, onAccountDeleted }) {
     updateActivity({ isSyncing: true });
     do {
       dispatchEvent('RUN_STARTED');
-      const options = { isFirstRun: state.cursor === 0 };
+      const options = { isFirstRun: !state.hasSucceeded };
       await runSync(services, session, options).then(handleSuccess, handleFailure);
     } while (state.dueTime === -Infinity);
     pendingRuns = null;

@@ -1,4 +1,4 @@
-import { markUnconfirmedRecords } from './markUnconfirmedRecords.js';
+import { markUnconfirmedRecords } from './recovery.js';
 import { isPendingRestore, reviveRoute } from '../../../core/backup/reviveRoute.js';
 import { applyPushResult, applyServerRecord } from '../../../core/sync/applyResponse.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
