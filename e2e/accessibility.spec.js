@@ -76,7 +76,7 @@ test('riding again is accessible', async ({ device }) => {
   await device.updateSettings({ lockScreenAccessRequested: false, countsPassengers: true });
   await pressButtons(page, 'More actions');
   await page.getByRole('menuitem', { name: 'Ride again' }).click();
-  await auditScreen(page, 'Battery settings');
+  await auditScreen(page, 'battery optimisation');
   await pressButtons(page, 'Start');
   await expect(getButton(page, 'Add Stop')).toBeVisible();
   await device.driveDistance(100);

@@ -4,17 +4,14 @@ import { chooseRouteAction, getStopButton, openStopEditor, saveStop } from './su
 
 const getBanner = (page) => page.getByTestId('stop-banner');
 
-/** Records stops at 300, 600 and 900 m, names the first, and stays in Route Review. */
+/** Taps while the bus halts at 370, 1,070 and 1,400 m, names the first stop, and stays in Review. */
 async function recordKnownRun(device) {
   await startRecording(device);
-  for (let count = 0; count < 3; count++) {
-    await device.driveDistance(300);
-    await device.setControls({ isHalted: true });
-    await device.driveFor(15);
+  for (const durationS of [70, 110, 65]) {
+    await device.driveFor(durationS);
     await addStop(device);
-    await device.setControls({ isHalted: false });
   }
-  await device.driveDistance(200);
+  await device.driveFor(40);
   await finishRecording(device);
   await openStopEditor(device, 1);
   await saveStop(device, { Name: 'Library' });
@@ -28,10 +25,10 @@ test('riding again notes the known stops, also locked and across a kill', async 
   await page.getByRole('switch', { name: 'Count passengers' }).click();
   await getButton(page, 'Start').click();
   await expect(getButton(page, 'Add Stop')).toBeVisible();
-  await device.driveDistance(150);
+  await device.driveFor(35);
   await expect(page.getByText('Next: Library')).toBeVisible();
 
-  await device.driveDistance(300);
+  await device.driveFor(85);
   await expect(getBanner(page)).toContainText(/1 · Library.*noted for you/);
   await getButton(page, 'One more got on').click({ clickCount: 3 });
   await expect(page.getByTestId('live-boardingCount')).toHaveText('3');
@@ -39,7 +36,7 @@ test('riding again notes the known stops, also locked and across a kill', async 
   await expectAccessible(page);
 
   await device.setControls({ isLocked: true });
-  await device.driveDistance(320);
+  await device.driveFor(105);
   await device.setControls({ isLocked: false });
   await expect(getBanner(page)).toContainText('2 · Stop 2');
   await getButton(page, 'Skip').click();
@@ -49,7 +46,7 @@ test('riding again notes the known stops, also locked and across a kill', async 
   await getButton(page, 'Open recording').click();
   await getButton(page, 'Resume').click();
   await expect(getButton(page, 'Add Stop')).toBeVisible();
-  await device.driveDistance(300);
+  await device.driveFor(60);
   expect((await finishRecording(device)).stops).toMatchObject([
     { captureSource: 'AUTOMATIC', boardingCount: 3 },
     { captureSource: 'AUTOMATIC', boardingCount: null },
@@ -64,10 +61,10 @@ test('a new route adds no stop by itself, and a tap takes a known name offline',
   await getButton(page, 'Back').click();
   await startRecording(device, { name: '9 Powell' });
   await expect(getButton(page, 'One more got on')).toHaveCount(0);
-  await device.driveDistance(300);
+  await device.driveFor(70);
   await addStop(device);
   await expect(getBanner(page)).toContainText('1 · Library');
-  await device.driveDistance(500);
+  await device.driveFor(160);
   expect((await finishRecording(device)).stops).toHaveLength(1);
 });
 
@@ -80,7 +77,7 @@ test('a line is ridden again from its screen', async ({ device }) => {
   await getButton(page, 'Ride again').click();
   await getButton(page, 'Start').click();
   await expect(page.getByTestId('live-stop-count')).toHaveText('0 of 3');
-  await device.driveDistance(1100);
+  await device.driveFor(285);
   expect((await finishRecording(device)).stops).toHaveLength(3);
   await expect(getStopButton(device, 1)).toContainText('Library');
 });

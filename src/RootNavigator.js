@@ -30,6 +30,7 @@ import SharedStopScreen from './components/SharedStop/SharedStopScreen.js';
 import SignInScreen from './components/SignIn/SignInScreen.js';
 import SplitStopScreen from './components/SplitStop/SplitStopScreen.js';
 import StopEditorScreen from './components/StopEditor/StopEditorScreen.js';
+import { useTapGuard } from './components/hooks/useTapGuard.js';
 import { settingsAtom } from './state/atoms.js';
 
 const Stack = createNativeStackNavigator();
@@ -37,8 +38,13 @@ const Stack = createNativeStackNavigator();
 const RootNavigator = () => {
   const { safetyAccepted } = useAtomValue(settingsAtom);
   const { dark, colors } = useTheme();
+  // A map's pin opens a screen without the guard that other controls have.
+  const blockSecondTap = useTapGuard();
   return (
-    <NavigationContainer theme={dark ? DarkTheme : DefaultTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={dark ? DarkTheme : DefaultTheme}
+      onStateChange={blockSecondTap}
+      documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{
           headerShown: false,

@@ -5,7 +5,7 @@ import { formatCount } from '../text/formatQuantity.js';
 
 function describeLastStop({ stops, utcOffsetMinutes }, { formatTime }) {
   const stop = stops.at(-1);
-  if (!stop) return 'Add one each time the bus reaches a stop.';
+  if (!stop) return 'No stops yet.';
   if (stops.length >= MAX_STOP_COUNT) return describeError({ code: 'STOP_LIMIT_REACHED' });
   return `Last: ${stop.name}, ${formatTime(stop.passingTime, utcOffsetMinutes)}`;
 }

@@ -23,7 +23,7 @@ const PillChip = ({ label, suffix, maxWidth, icon, selected, onPress }) => {
         {label}
       </Text>
       {suffix && (
-        <Text {...textProps} style={{ color }}>
+        <Text {...textProps} style={[styles.suffix, { color }]}>
           {suffix}
         </Text>
       )}
@@ -58,6 +58,7 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
     boxShadow: floatingShadow,
   },
   label: { flexShrink: 1 },
+  suffix: { flexShrink: 0 },
   selected: { backgroundColor: colors.primaryContainer, borderColor: colors.primary },
   pressed: { backgroundColor: colors.surfaceVariant },
 }));

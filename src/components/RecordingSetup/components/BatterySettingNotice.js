@@ -11,10 +11,10 @@ const BatterySettingNotice = () => {
     <Notice
       tone="warning"
       icon="battery-alert-variant-outline"
-      title="Recording with the screen locked?"
-      message="Turn off battery optimisation for Stoptrace, or Android may leave gaps in a long ride."
+      message="Turn off battery optimisation for Stoptrace, or Android may leave gaps while the screen is locked."
       action={{
-        label: 'Battery settings',
+        label: 'Settings',
+        accessibilityLabel: 'Battery settings',
         onPress: () => snackbar.runWithRetry(location.openBatterySettings),
       }}
     />
