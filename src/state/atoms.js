@@ -28,6 +28,9 @@ export const unsavedRecordsAtom = atom(new Map());
 
 export const storedTrackIdsAtom = atom(new Set());
 
+/** The number of tracks that a stored record references, but that are not stored. */
+export const missingTrackCountAtom = atom(0);
+
 /** The storage keys of the records that could not be read at launch. */
 export const unreadableKeysAtom = atom([]);
 export const unreadableRouteCountAtom = atom((get) => get(unreadableKeysAtom).length);

@@ -5,6 +5,7 @@ import { isSyncable } from '../../../core/sync/localFlags.js';
 import { getRecordTrackIds, RECORD_TYPES } from '../../../core/sync/recordTypes.js';
 import {
   dirtyRecordsAtom,
+  missingTrackCountAtom,
   storedRecordsAtoms,
   storedTrackIdsAtom,
   unsavedRecordsAtom,
@@ -36,6 +37,7 @@ export function createRecordIndex(store, tracks) {
   function updateMissingTrack(trackId) {
     if (recordsByTrackId.has(trackId) && !tracks.hasTrack(trackId)) missingTrackIds.add(trackId);
     else missingTrackIds.delete(trackId);
+    unpublishedAtoms.set(missingTrackCountAtom, () => missingTrackIds.size);
   }
 
   function removeReferences(record) {

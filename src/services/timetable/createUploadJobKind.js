@@ -1,11 +1,9 @@
-import { atom } from 'jotai/vanilla';
-
 import { createUploader } from './createUploader.js';
 import { isUploadable, isUploadCurrent } from '../../../core/accounts/uploadStatus.js';
 import { mergeUploadResults } from '../../../core/timetable/uploadResult.js';
 import { MINUTE_MS } from '../../../core/units.js';
 import { timetableLinkAtom } from '../../state/accountAtoms.js';
-import { hasTracksAtom, routesAtom } from '../../state/selectors.js';
+import { missingTrackCountAtom } from '../../state/atoms.js';
 import { sharedStopHashesAtom } from '../../state/uploadAtoms.js';
 
 const BACKOFF_MINUTES = [1, 5, 30, 120];
@@ -31,9 +29,6 @@ function getRetryDelayMs(error, attemptCount) {
 export function createUploadJobKind(services) {
   const { store, database } = services;
   const uploadRoute = createUploader(services, isDue);
-  const incompleteRouteCountAtom = atom(
-    (get) => get(routesAtom).filter((route) => !get(hasTracksAtom)(route)).length
-  );
 
   function isDue(route) {
     const link = store.get(timetableLinkAtom);
@@ -51,7 +46,7 @@ export function createUploadJobKind(services) {
 
   return {
     kind: 'UPLOAD',
-    dependencyAtoms: [timetableLinkAtom, incompleteRouteCountAtom, sharedStopHashesAtom],
+    dependencyAtoms: [timetableLinkAtom, missingTrackCountAtom, sharedStopHashesAtom],
     getRetryDelayMs,
     isRevivable: isTemporary,
 
