@@ -32,8 +32,11 @@ function assignChangedFields(stop, fields) {
   return isUnchanged ? stop : { ...stop, ...fields };
 }
 
+const hasSamePath = (route, previousRoute) =>
+  previousRoute && PATH_SOURCE_FIELDS.every((field) => route[field] === previousRoute[field]);
+
 function computePathFields(route, waypoints, previousRoute) {
-  if (previousRoute && PATH_SOURCE_FIELDS.every((field) => route[field] === previousRoute[field])) {
+  if (hasSamePath(route, previousRoute)) {
     return pick(previousRoute, ['distanceM', 'thumbnail', 'outline']);
   }
   return {
@@ -64,4 +67,15 @@ export function computeRouteFields(route, tracks, previousRoute) {
     durationS: computeDurationS(route, route.finishedAt),
     ...computePathFields(route, waypoints, previousRoute),
   };
+}
+
+/** A generator of computeRouteFields, which yields after each memoized pass over the path. */
+export function* computeRouteFieldsInSteps(route, tracks, previousRoute) {
+  if (tracks) {
+    const waypoints = getRoutePath(route, tracks);
+    yield;
+    yield getOffsetsM(waypoints);
+    if (!hasSamePath(route, previousRoute)) yield getEncodedOutline(waypoints);
+  }
+  return computeRouteFields(route, tracks, previousRoute);
 }

@@ -6,7 +6,7 @@ import { writeEntries } from './entries.js';
 import { KEY_PREFIXES } from './storageKeys.js';
 import { AppError } from '../../core/AppError.js';
 import { MAX_WAYPOINT_COUNT } from '../../core/limits.js';
-import { decodeTrack } from '../../core/track/trackCodec.js';
+import { decodeTrackInSteps } from '../../core/track/trackCodec.js';
 
 // Android cannot read a value over about 2 MB.
 const MAX_PART_LENGTH = 1000000;
@@ -14,7 +14,8 @@ const MAX_PART_LENGTH = 1000000;
 const createKeys = (trackId, partCount) =>
   range(partCount).map((partIndex) => `${KEY_PREFIXES.track}${trackId}:${partIndex}:${partCount}`);
 
-export function createTrackStorage(keyValueStore) {
+/** `runSteps(generator)` resolves to the generator's result without blocking the screen. */
+export function createTrackStorage(keyValueStore, runSteps) {
   /** Maps a trackId to { keys, isComplete }. An interrupted write leaves an incomplete track. */
   const trackIndex = new Map();
   const decodedTracks = new LRUCache({
@@ -49,9 +50,12 @@ export function createTrackStorage(keyValueStore) {
     async readTrack(trackId) {
       if (!hasTrack(trackId)) return null;
       try {
-        const track = decodedTracks.get(trackId) ?? decodeTrack(await readEncodedTrack(trackId));
-        decodedTracks.set(trackId, track);
-        return track;
+        if (!decodedTracks.has(trackId)) {
+          const track = await runSteps(decodeTrackInSteps(await readEncodedTrack(trackId)));
+          // Results are memoized by the identity of a track, so concurrent reads share the first.
+          if (!decodedTracks.has(trackId)) decodedTracks.set(trackId, track);
+        }
+        return decodedTracks.get(trackId);
       } catch (error) {
         const message = `Track ${trackId} cannot be read: ${error.message}`;
         throw new AppError('TRACK_CORRUPT', message, {

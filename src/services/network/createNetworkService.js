@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { isEqual } from 'es-toolkit';
 
 import { createNetworkEditor } from './createNetworkEditor.js';
-import { createStepRunner } from './createStepRunner.js';
+import { createStepRunner } from '../createStepRunner.js';
 import { createVisitLoader } from './createVisitLoader.js';
 import { createNetworkBuilder } from '../../../core/network/createNetworkBuilder.js';
 import { viewerAtom } from '../../state/accessAtoms.js';

@@ -1,7 +1,8 @@
 import { computeBackoffMs } from './computeBackoffMs.js';
 import { AppError } from '../../../core/AppError.js';
-import { decodeTrack, encodeTrack } from '../../../core/track/trackCodec.js';
+import { decodeTrackInSteps } from '../../../core/track/trackCodec.js';
 import { settingsAtom } from '../../state/atoms.js';
+import { createStepRunner } from '../createStepRunner.js';
 
 const MISSING_TRACK_DELAY_MS = 30000;
 // The same request would fail in the same way, so these wait for a manual retry.
@@ -19,7 +20,8 @@ function getRetryDelayMs({ code }, attemptCount) {
 }
 
 /** Snaps each finished route that has no snapped track. */
-export function createSnapJobKind({ store, database, callFunction, createId }) {
+export function createSnapJobKind({ store, database, callFunction, clock, createId }) {
+  const runSteps = createStepRunner({ clock });
   return {
     kind: 'SNAP',
     dependencyAtoms: [settingsAtom],
@@ -30,17 +32,21 @@ export function createSnapJobKind({ store, database, callFunction, createId }) {
     },
 
     async run(route, saveResult) {
-      const { rawTrack } = await database.requireTracks(route);
+      await database.requireTracks(route);
       const { track } = await callFunction('snapRoute', {
-        track: encodeTrack({ waypoints: rawTrack.waypoints, dwells: [] }),
+        track: await database.runExclusive(({ readEncodedTrack }) =>
+          readEncodedTrack(route.rawTrackId)
+        ),
       });
       if (track === null) throw new AppError('NO_ROAD_DATA', `No road is near route ${route.id}`);
+      // Throws for a response that is no track.
+      await runSteps(decodeTrackInSteps(track));
       const snappedTrackId = createId();
       await saveResult(
         // Another device's snapped track may have arrived during the call.
         (latestRoute) =>
           latestRoute.snappedTrackId ? latestRoute : { ...latestRoute, snappedTrackId },
-        { [snappedTrackId]: decodeTrack(track) }
+        { [snappedTrackId]: track }
       );
     },
 

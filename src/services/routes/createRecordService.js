@@ -19,9 +19,13 @@ import { visibleRecordsAtoms } from '../../state/selectors.js';
 
 const hasDeterministicIds = (type) => !RECORD_TYPES[type].createConflictCopy;
 
+/** A value of `tracksById` is a track, or its encoded form. */
 export async function writeTracks(transaction, tracksById = {}) {
   for (const [trackId, track] of Object.entries(tracksById)) {
-    await transaction.writeEncodedTrack(trackId, encodeTrack(track));
+    await transaction.writeEncodedTrack(
+      trackId,
+      typeof track === 'string' ? track : encodeTrack(track)
+    );
   }
 }
 

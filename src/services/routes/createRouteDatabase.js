@@ -5,7 +5,7 @@ import { createRecordIndex } from './createRecordIndex.js';
 import { createTrackManager } from './createTrackManager.js';
 import { mergeIntoRecord } from './moveRecord.js';
 import { AppError } from '../../../core/AppError.js';
-import { computeRouteFields } from '../../../core/route/computeRouteFields.js';
+import { computeRouteFieldsInSteps } from '../../../core/route/computeRouteFields.js';
 import { computeContentHash } from '../../../core/sync/computeContentHash.js';
 import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
@@ -14,6 +14,7 @@ import { createTrackStorage } from '../../storage/createTrackStorage.js';
 import { FORMAT_VERSION } from '../../storage/formatVersion.js';
 import * as recordStorage from '../../storage/recordStorage.js';
 import { removeCheckpoint, rewindCheckpoints } from '../../storage/syncStorage.js';
+import { createStepRunner } from '../createStepRunner.js';
 
 const FIRST_PAGE_SIZE = 10;
 const PAGE_SIZE = 100;
@@ -25,9 +26,10 @@ const hasSameContent = (record, otherRecord) =>
  * Stores the records of every type with their tracks, and mirrors them in atoms. A record's
  * device-local fields are in `local`, which docs/storage.md describes.
  */
-export function createRouteDatabase({ store, keyValueStore, createId }) {
+export function createRouteDatabase({ store, keyValueStore, clock, createId }) {
+  const runSteps = createStepRunner({ clock });
   const mutex = new Mutex();
-  const trackStorage = createTrackStorage(keyValueStore);
+  const trackStorage = createTrackStorage(keyValueStore, runSteps);
   const index = createRecordIndex(store, trackStorage);
   const tracks = createTrackManager(store, trackStorage, index, discardSnappedTrack);
 
@@ -47,7 +49,9 @@ export function createRouteDatabase({ store, keyValueStore, createId }) {
     const recordTracks = await tracks.loadTracks(record).catch(() => null);
     const storedRecord = index.getRecordByKey(record.local.storageKey);
     const isReusable = storedRecord?.local.computedVersion === FORMAT_VERSION;
-    const computedRecord = computeRouteFields(record, recordTracks, isReusable && storedRecord);
+    const computedRecord = await runSteps(
+      computeRouteFieldsInSteps(record, recordTracks, isReusable && storedRecord)
+    );
     const local = {
       ...record.local,
       contentHash: record.uploadedContentHash ? computeContentHash(computedRecord) : null,

@@ -4,7 +4,7 @@ import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js
 import { createMemoryStore } from '../../../dev/testing/createMemoryStore.js';
 import { createSyncDevice } from '../../../dev/testing/createSyncDevice.js';
 import { createSyncServer } from '../../../dev/testing/createSyncServer.js';
-import { createTestDevice } from '../../../dev/testing/createTestDevice.js';
+import { createTestDevice, relaunchTestDevice } from '../../../dev/testing/createTestDevice.js';
 import { recordsAtom, unreadableRouteCountAtom } from '../../state/atoms.js';
 
 let device, route;
@@ -45,6 +45,23 @@ test('a corrupt track is reported, and blocks neither an edit nor deletion', asy
   });
   await device.deleteRoute(route.id);
   expect([device.listRoutes(), device.listTrackIds()]).toEqual([[], []]);
+});
+
+test('a long track is decoded in slices, and concurrent reads share the result', async () => {
+  const oldServices = await createTestDevice();
+  const [longRoute] = await oldServices.routes.addRoutes([
+    createFinishedRoute({ waypointCount: 20001 }),
+  ]);
+  const { clock, database, transitNetwork } = await relaunchTestDevice(oldServices);
+  transitNetwork.stop();
+  let time = clock.now();
+  clock.now = () => (time += 100);
+  clock.schedule = jest.fn((callback) => setImmediate(callback));
+
+  const [first, second] = await Promise.all([longRoute, longRoute].map(database.loadTracks));
+  expect(clock.schedule).toHaveBeenCalledTimes(8);
+  expect(first.rawTrack.waypoints).toHaveLength(20001);
+  expect(second.rawTrack).toBe(first.rawTrack);
 });
 
 test('a track whose record was never written is deleted at launch', async () => {
