@@ -59,10 +59,11 @@ test('the sync time is written for the first sync, then once a minute while reco
 });
 
 test('an unlisted device returns to the list only once the server accepts its sign-in', async () => {
-  callFunction.mockRejectedValueOnce(new AppError('TIMEOUT', 'No response'));
+  callFunction.mockRejectedValue(new AppError('TIMEOUT', 'No response'));
   unlistDevice();
   await device.clock.advance(0);
   expect(listReportedTimes()).toHaveLength(1);
+  callFunction.mockResolvedValue({});
   await device.clock.advance(1000);
   expect(listReportedTimes()).toHaveLength(2);
 });

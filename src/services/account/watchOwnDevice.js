@@ -6,7 +6,7 @@ import { recordsAtom } from '../../state/atoms.js';
 import { syncActivityAtom } from '../../state/syncAtoms.js';
 
 const MIN_REPORT_INTERVAL_MS = MINUTE_MS;
-const MIN_RESTART_DELAY_MS = 500;
+const RESTART_STEP_MS = 500;
 const MAX_RESTART_DELAY_MS = 5 * MINUTE_MS;
 
 /** Returns how the account's list of devices names the `device` adapter. */
@@ -58,7 +58,7 @@ export function watchOwnDevice(services, { userId, deviceId, checkSession }) {
       .then(() => isStopped || onValidSession())
       .catch(noop);
     if (isStopped) return;
-    const delayMs = Math.min(MAX_RESTART_DELAY_MS, MIN_RESTART_DELAY_MS * 2 ** restartCount++);
+    const delayMs = Math.min(MAX_RESTART_DELAY_MS, RESTART_STEP_MS * (2 ** restartCount++ - 1));
     cancelRestart = clock.schedule(startListener, delayMs);
   }
 
