@@ -47,7 +47,11 @@ export default {
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: createIgnorePatterns([...NATIVE_PACKAGES, ...ESM_PACKAGES]),
       resolver: 'react-native-worklets/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup', './dev/testing/mockFlashList.js'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        './dev/testing/mockFlashList.js',
+        './dev/testing/markBufferAsPolyfill.js',
+      ],
     })),
   ],
 };

@@ -52,3 +52,13 @@ test('picking gives the chosen files in chunks, or none on cancel', async () => 
   expect(Buffer.concat(chunks).toString()).toBe(text);
   expect(await files.pickFiles()).toEqual([]);
 });
+
+test('a picked GPX file in a legacy encoding is decoded in the phone’s runtime', async () => {
+  const copy = new File(Paths.cache, 'legacy');
+  const text = '<?xml version="1.0" encoding="ISO-8859-1"?><gpx><name>Dépôt</name></gpx>';
+  copy.write(Uint8Array.from(Buffer.from(text, 'latin1')));
+  phone.pickDocument.mockResolvedValueOnce({ assets: [{ uri: copy.uri, name: 'ride.gpx' }] });
+  const [file] = await files.pickFiles();
+  const { parseGpx } = require('../../core/formats/gpx/parseGpx.js');
+  expect((await parseGpx(file)).name).toBe('Dépôt');
+});

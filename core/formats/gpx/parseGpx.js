@@ -11,8 +11,10 @@ import {
 import { readXml } from './readXml.js';
 import { AppError } from '../../AppError.js';
 import { wrapAngleDeg } from '../../geo/sphere.js';
+import { truncateText } from '../../text/plainText.js';
 
 const CHUNK_BYTES = 32768;
+const MAX_FIELD_LENGTH = 4000;
 const MAX_ACCURACY_M = 1e7;
 const MAX_ALTITUDE_M = 100000;
 const NETWORK_SOURCE_PATTERN = /^\s*(network|cell|wifi)\s*$/i;
@@ -125,7 +127,7 @@ function createGpxBuilder() {
     if (depth === node.depth) {
       closeNode();
     } else if (depth === node.depth + 1) {
-      node.fields[localName] = textContent;
+      node.fields[localName] = truncateText(textContent, MAX_FIELD_LENGTH);
     } else if (localName === 'recording') {
       const recording = { ...recordingAttributes, encodedTrack: textContent };
       gpx.recordingsByRouteId.set(recording.routeId, recording);

@@ -25,7 +25,7 @@ const removeTimestamp = (text) =>
 function selectName({ fields: { name = '' }, extensions }, { gpxName = '', fileName }) {
   if (extensions.routeId && name.trim()) return name;
   const texts = [name, gpxName, fileName.replace(/\.\w+$/, '').replace(/_/g, ' ')]
-    .map((text) => collapseWhitespace(truncateText(text, 4 * MAX_ROUTE_NAME_LENGTH)))
+    .map(collapseWhitespace)
     .filter((text) => text && !DEFAULT_TRACK_NAME_PATTERN.test(text));
   return texts.map(removeTimestamp).find(Boolean) ?? '';
 }

@@ -9,6 +9,8 @@ import { collapseWhitespace } from '../../../text/plainText.js';
 import { findIndexAtTime } from '../../../track/waypoints.js';
 import { parseDecimal } from '../../gpx/parseValues.js';
 
+// Labels are compared in pairs within a group.
+const MAX_TAP_COUNT = 50;
 const MAX_SPOT_DISTANCE_M = 35;
 const MAX_WAIT_DRIFT_M = 80;
 // Two quick taps may span a moving bus.
@@ -49,7 +51,7 @@ export function groupMarkers(locatedMarkers, rawTrack) {
   for (const tap of sortBy(locatedMarkers.map(createTap), ['passingTime'])) {
     const taps = tapLists.at(-1);
     const isJoined = (isNear) => isNear(taps[0], taps.at(-1), tap, rawTrack.waypoints);
-    if (taps && [isQuickTap, isSameWait].some(isJoined)) taps.push(tap);
+    if (taps?.length < MAX_TAP_COUNT && [isQuickTap, isSameWait].some(isJoined)) taps.push(tap);
     else tapLists.push([tap]);
   }
   const stops = assignDwells(
