@@ -1,6 +1,7 @@
 import { attempt } from 'es-toolkit';
 
-import { compareVersions, listOpenPaths, normalizeCopy } from './compareVersions.js';
+import { areComparable, compareVersions, listOpenPaths, normalizeCopy } from './compareVersions.js';
+import { AppError } from '../AppError.js';
 import { copyPaths } from '../editing/copyPaths.js';
 import { checkStopCount } from '../route/stopEdits.js';
 import { setTrim } from '../route/trimEdits.js';
@@ -27,8 +28,15 @@ function listDismissalPaths(versions) {
  * Returns the original with the copy's value for each difference whose path `choices` maps to
  * 'copy'; a difference without a choice takes its default. A suggestion that was dismissed in the
  * copy stays dismissed. Stops are ordered by passing time, and the trim range follows them.
+ * Throws AppError ORIGINAL_NOT_SYNCED unless the versions areComparable.
  */
 export function combineVersions(versions, choices, tracks) {
+  if (!areComparable(versions)) {
+    throw new AppError(
+      'ORIGINAL_NOT_SYNCED',
+      'versions.original lacks an ancestor of versions.copy'
+    );
+  }
   const chosenPaths = compareVersions(versions)
     .filter(({ path, defaultChoice }) => (choices[path] ?? defaultChoice) === 'copy')
     .map(({ path }) => path);

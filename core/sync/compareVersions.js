@@ -1,5 +1,5 @@
 // `versions` is { original, copy }: a route and its conflict copy. A choice is one of those keys.
-import { mapValues, maxBy, sortBy } from 'es-toolkit';
+import { dropWhile, isSubset, mapValues, maxBy, sortBy } from 'es-toolkit';
 
 import { getFullName } from './conflictCopy.js';
 import { planFieldMerge } from './mergeFields.js';
@@ -10,6 +10,16 @@ const TRIM_GROUPS = ['trimStartTime', 'trimEndTime'];
 
 const overlapsPath = (path, otherPath) =>
   `${path}/`.startsWith(`${otherPath}/`) || otherPath.startsWith(`${path}/`);
+
+/**
+ * Returns whether the original has the merge that made the copy. The two can arrive in different
+ * pages, and until then the original may hold the very values that it is about to lose.
+ */
+export function areComparable({ original, copy }) {
+  const creationId = copy.fieldHistories.conflict?.[0][0];
+  const ancestorIds = dropWhile(copy.revisionIds, (id) => id !== creationId).slice(1);
+  return isSubset(original.revisionIds, ancestorIds);
+}
 
 /** Returns the copy without what differs by no user's choice: the name suffix, and trim times. */
 export function normalizeCopy({ original, copy }) {

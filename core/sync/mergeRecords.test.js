@@ -222,6 +222,12 @@ describe('an undone edit', () => {
     });
   });
 
+  test('yields also after an edit back to the old value was undone', () => {
+    const retyped = reviseRecord(renamed, { name: base.name });
+    const reverted = undoEdit(undoEdit(retyped, { name: renamed.name }), { name: base.name });
+    expectMerge(reverted, reviseRecord(renamed, { name: 'B' }), { record: { name: 'B' } });
+  });
+
   test('leaves the edit before it in conflict', () => {
     const reverted = undoEdit(reviseRecord(renamed, { name: 'Second' }), { name: renamed.name });
     expectMerge(reverted, makeLatest(reviseRecord(base, { name: 'B' })), {

@@ -1,6 +1,6 @@
 // The revisions of a record, and the history of each field path. docs/sync.md explains both.
 // A history is a list of [revisionId, valueHash, restoredRevisionId?], newest first.
-import { isEqual, isSubset, pick } from 'es-toolkit';
+import { dropWhile, isEqual, isSubset, pick } from 'es-toolkit';
 import murmurhash from 'murmurhash';
 
 import { diffFields, getItemPath } from '../records/fieldPaths.js';
@@ -92,7 +92,10 @@ function findExtendedHistory(declaration, record, { path, previousValue, value }
 
 function createHistoryEntry(history, value, { id, isUndo }) {
   const valueHash = hashValue(value);
-  const restoredEntry = isUndo && history.find(([, hash]) => hash === valueHash);
+  // After an earlier undo, the entries above the one that it restored are undone themselves.
+  const standingEntries = dropWhile(history, ([entryId]) => entryId !== history[0][2]);
+  const restoredEntry =
+    isUndo && [...standingEntries, ...history].find(([, hash]) => hash === valueHash);
   if (!restoredEntry) return [id, valueHash];
   const [revisionId, , restoredId = revisionId] = restoredEntry;
   return [id, valueHash, restoredId];

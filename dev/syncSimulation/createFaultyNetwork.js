@@ -15,6 +15,7 @@ const MAX_REQUEST_COUNT = 500;
 export function createFaultyNetwork(random, log) {
   const events = [];
   const duplicates = [];
+  let isLosingUploadReplies = false;
 
   const sampleFault = (probability) => network.isFaulty && random.sampleBoolean(probability);
   const waitForEvent = () => network.isFaulty && new Promise((resolve) => events.push(resolve));
@@ -55,6 +56,13 @@ export function createFaultyNetwork(random, log) {
       return action;
     },
 
+    /** During `action`, new messages arrive at once, except the scheduling service's replies. */
+    async loseUploadReplies(action) {
+      [network.isFaulty, isLosingUploadReplies] = [false, true];
+      await action();
+      [network.isFaulty, isLosingUploadReplies] = [true, false];
+    },
+
     connectDevice(device) {
       device.intercept = async (deliver, _request, name) => {
         // An endless loop of calls would otherwise never yield to the schedule.
@@ -78,6 +86,8 @@ export function createFaultyNetwork(random, log) {
           if (sampleFault(DUPLICATE_PROBABILITY)) duplicates.push(deliver);
           await transmit('A request to the scheduling service', ['SCHEDULER_UNAVAILABLE']);
           const remoteId = deliver();
+          if (isLosingUploadReplies)
+            {throw new AppError('SCHEDULER_UNAVAILABLE', 'The reply is lost');}
           await transmit('Its response', ['SCHEDULER_UNAVAILABLE']);
           return remoteId;
         },

@@ -1,3 +1,4 @@
+import { timetableLinkAtom } from '../../src/state/accountAtoms.js';
 import { accountAtom, recordsAtom } from '../../src/state/atoms.js';
 import { networkAtom } from '../../src/state/networkAtoms.js';
 import { syncAccountAtom } from '../../src/state/syncAtoms.js';
@@ -31,6 +32,7 @@ export async function createSimulatedDevice(name, server, options) {
 
     getUserId: () => getValue(accountAtom)?.userId ?? null,
     getSyncUserId: () => getValue(syncAccountAtom)?.userId,
+    isLinked: () => getValue(timetableLinkAtom) !== null,
     getNetwork: () => getValue(networkAtom),
     listRecords: () => getValue(recordsAtom),
     listValidRoutes: () => device.listRoutes().filter((route) => route.name !== INVALID_NAME),

@@ -27,12 +27,12 @@ function openCompareVersions(simulation, device) {
   device.submitForm = () => saveEdit(simulation, device, save, { seenTokens });
 }
 
-function combineVersions(simulation, device) {
+export function combineVersions(simulation, device) {
   openCompareVersions(simulation, device);
   return submitForm(simulation, device);
 }
 
-function keepCopy(simulation, device) {
+export function keepCopy(simulation, device) {
   const { copy } = sampleVersions(simulation, device);
   const save = () => device.services.sync.keepConflictCopy(copy.id);
   return copy && simulation.journal.recordAction(device, save, { seenTokens: [] });

@@ -4,6 +4,7 @@ import { ACCOUNT_ACTIONS } from './accountActions.js';
 import { CONFLICT_ACTIONS } from './conflictActions.js';
 import { FAULT_ACTIONS } from './faultActions.js';
 import { NETWORK_ACTIONS } from './networkActions.js';
+import { RACE_ACTIONS } from './raceActions.js';
 import { ROUTE_ACTIONS } from './routeActions.js';
 
 /** Holds each action as many times as its weight, for uniform sampling. */
@@ -11,6 +12,7 @@ export const WEIGHTED_ACTIONS = [
   ...ROUTE_ACTIONS,
   ...CONFLICT_ACTIONS,
   ...NETWORK_ACTIONS,
+  ...RACE_ACTIONS,
   ...ACCOUNT_ACTIONS,
   ...FAULT_ACTIONS,
 ].flatMap((action) => Array(action.weight).fill(action));

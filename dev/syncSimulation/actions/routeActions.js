@@ -37,11 +37,15 @@ export async function addRoute({ random, journal, createId }, device) {
   await device.services.routes.addRoutes([entry]);
 }
 
-function openStopEditor(simulation, device, route) {
+/** `target`, { stopIndex, field }, is random by default. */
+export function openStopEditor(simulation, device, route, target = {}) {
   const { random, journal } = simulation;
-  const stop = random.sampleItem(route.stops);
+  const {
+    stopIndex = random.sampleIndex(route.stops.length),
+    field = random.sampleItem(['notes', 'notes', 'manualName']),
+  } = target;
+  const stop = route.stops[stopIndex];
   if (!stop) return;
-  const field = random.sampleItem(['notes', 'notes', 'manualName']);
   const changes = { [field]: journal.createToken() };
   const save = ({ editor }) => editor.updateStop(route.id, stop.id, changes, route);
   device.submitForm = () =>
@@ -54,8 +58,8 @@ export function submitForm(_, device) {
   return submit?.();
 }
 
-export function editStop(simulation, device, route) {
-  openStopEditor(simulation, device, route);
+export function editStop(simulation, device, route, target) {
+  openStopEditor(simulation, device, route, target);
   return submitForm(simulation, device);
 }
 
@@ -128,8 +132,9 @@ export async function undoEdit({ random, journal }, device) {
     }
   );
   journal.discardTokens(findTokens(entry.writes));
-  for (const write of entry.writes)
-    {write.undoRevisionIds = writes.map(({ revisionId }) => revisionId);}
+  for (const write of entry.writes) {
+    write.undoRevisionIds = writes.map(({ revisionId }) => revisionId);
+  }
 }
 
 const deleteRoute = ({ journal }, device, route) =>

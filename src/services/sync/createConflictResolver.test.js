@@ -1,4 +1,5 @@
 import { compareVersions } from '../../../core/sync/compareVersions.js';
+import { createNetworkError } from '../../../dev/testing/createSyncDevice.js';
 import { createSyncScenario } from '../../../dev/testing/syncScenario.js';
 import { snackbarAtom } from '../../state/atoms.js';
 import { conflictCopyIdsAtom } from '../../state/syncAtoms.js';
@@ -58,8 +59,9 @@ describe('comparing', () => {
 
 describe('Combine', () => {
   test('on both devices keeps the other edits of both, and removes the copy', async () => {
-    for (const { services } of [deviceA, deviceB])
-      {await services.sync.combineConflictCopy(copyId, {});}
+    for (const { services } of [deviceA, deviceB]) {
+      await services.sync.combineConflictCopy(copyId, {});
+    }
     expect(await expectConvergence()).toMatchObject({
       routes: [{ name: ROUTE_NAME, stops: [{ notes: 'Shelter' }, { name: 'Library' }] }],
       copies: [],
@@ -78,6 +80,23 @@ describe('Combine', () => {
     deviceA.failWritesAfter(0);
     await expect(chooseCopy(deviceA)).rejects.toMatchObject({ code: 'STORAGE_WRITE_FAILED' });
     expect(compareVersions(getVersions(deviceA))).toMatchObject([NOTES_DIFFERENCE]);
+  });
+
+  test('waits for an original that lacks the merge which made the copy', async () => {
+    await deviceA.deleteRoute(copyId);
+    await deviceB.updateStop(routeId, 1, { notes: 'Bench' });
+    await deviceB.sync();
+    await deviceA.updateStop(routeId, 1, { notes: 'Bin' });
+    deviceA.interceptOnce(async (deliver) => {
+      await deviceA.updateRoute(routeId, { name: 'Renamed during the call' });
+      deviceA.interceptOnce(() => Promise.reject(createNetworkError()));
+      return deliver();
+    });
+    await deviceA.sync();
+    await expect(chooseCopy(deviceA)).rejects.toMatchObject({ code: 'ORIGINAL_NOT_SYNCED' });
+    await deviceA.sync();
+    await chooseCopy(deviceA);
+    expect((await expectConvergence()).routes[0].stops[1].notes).toBe('Bin');
   });
 
   test('is refused if the copy has changed since the user chose', async () => {

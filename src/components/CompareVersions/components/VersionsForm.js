@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import DifferenceCard from './DifferenceCard.js';
 import PickAllCard from './PickAllCard.js';
 import { describeEditError } from '../../../../core/route/describeEditError.js';
-import { compareVersions } from '../../../../core/sync/compareVersions.js';
+import { areComparable, compareVersions } from '../../../../core/sync/compareVersions.js';
 import { isolateDirection } from '../../../../core/text/typography.js';
 import ActionButton from '../../common/ActionButton.js';
 import Page from '../../common/Page.js';
@@ -19,10 +19,22 @@ const ERROR_MESSAGES = {
   STOP_LIMIT_REACHED: 'That is too many stops for one route. Leave some out, or keep both.',
 };
 
+function getInstruction(isComparable, differenceCount) {
+  if (!isComparable)
+    {return 'The other version has not arrived yet. Let this device sync to compare them.';}
+  return differenceCount > 0
+    ? 'Pick what to keep. Every other change is already in the route.'
+    : 'The versions now match. Combine them to remove the copy.';
+}
+
 const VersionsForm = ({ original, copy }) => {
   const navigation = useNavigation();
   const { snackbar, sync } = useServices();
-  const differences = useMemo(() => compareVersions({ original, copy }), [original, copy]);
+  const isComparable = areComparable({ original, copy });
+  const differences = useMemo(
+    () => (isComparable ? compareVersions({ original, copy }) : []),
+    [isComparable, original, copy]
+  );
   const { announceEdit } = useEditFeedback();
   const [choices, setChoices] = useState({});
   const resolution = useAsyncAction((resolveConflict) =>
@@ -46,10 +58,7 @@ const VersionsForm = ({ original, copy }) => {
 
   const pickAll = (choice) =>
     setChoices(Object.fromEntries(differences.map(({ path }) => [path, choice])));
-  const instruction =
-    differences.length > 0
-      ? 'Pick what to keep. Every other change is already in the route.'
-      : 'The versions now match. Combine them to remove the copy.';
+  const instruction = getInstruction(isComparable, differences.length);
   return (
     <Page
       title="Compare versions"
@@ -61,7 +70,12 @@ const VersionsForm = ({ original, copy }) => {
             label="Keep both"
             onPress={() => resolution.run(keepBoth)}
           />
-          <ActionButton fill label="Combine" onPress={() => resolution.run(combineVersions)} />
+          <ActionButton
+            fill
+            label="Combine"
+            disabled={!isComparable}
+            onPress={() => resolution.run(combineVersions)}
+          />
         </>
       }>
       <SecondaryText variant="bodyLarge">{`${isolateDirection(original.name)} was changed on two devices. ${instruction}`}</SecondaryText>
