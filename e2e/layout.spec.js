@@ -42,6 +42,42 @@ test('on a small phone, the totals scroll with the stops instead of covering the
   await expect(totals).toBeInViewport();
 });
 
+test('the banner drags the sheet up, and down to its banner', async ({ device }) => {
+  const { page } = device;
+  await openReview(device, createFinishedRoute());
+  async function dragBanner(endY) {
+    await page.getByTestId('route-summary').hover();
+    await page.mouse.down();
+    await page.mouse.move(150, endY, { steps: 8 });
+    await page.mouse.up();
+  }
+  await dragBanner(100);
+  await expect(getButton(page, 'Show the map')).toBeVisible();
+  await expect(page.getByTestId('stop-totals')).toBeInViewport({ ratio: 0.95 });
+  await dragBanner(830);
+  await expect(getStopButton(device, 1)).not.toBeInViewport();
+  await expect(page.getByTestId('route-summary')).toBeInViewport({ ratio: 1 });
+});
+
+test('a message covers no chip, and its Undo works while a dialog is open', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({ viewport: { width: 320, height: 568 } });
+  const { page } = device;
+  await openReview(device, createFinishedRoute());
+  await getButton(page, 'Tidy up').click();
+  const trimSwitch = page.getByRole('switch', { name: 'Start at first stop' });
+  await trimSwitch.click();
+  await getButton(page, 'Undo').click();
+  await expect(page.getByRole('alert')).toContainText('Undone');
+
+  await trimSwitch.click();
+  await getButton(page, 'Done').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  const chip = await page.getByRole('checkbox', { name: 'Satellite' }).boundingBox();
+  expect((await page.getByRole('alert').boundingBox()).y).toBeGreaterThan(chip.y + chip.height);
+});
+
 test('the banner of a route from another year names the year', async ({ device }) => {
   await openReview(device, createFinishedRoute({ startedAt: Date.UTC(2019, 9, 29, 8) }));
   await expect(device.page.getByText('Inbound · 29 Oct 2019')).toBeVisible();

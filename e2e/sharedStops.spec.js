@@ -16,8 +16,9 @@ import { createPlanarRun, tapAlong, tapAt } from '../dev/testing/planarRuns.js';
 const getVisitRows = ({ page }) => page.getByTestId('visit-row').filter({ visible: true });
 
 async function saveSharedStop(device, textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel))
-    {await getField(device, label).fill(text);}
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await getField(device, label).fill(text);
+  }
   await getButton(device.page, 'Save').click();
   await expect(getField(device, 'Stop code')).toHaveCount(0);
 }
@@ -175,7 +176,7 @@ test('after a sign-out, lines and stops can be viewed but not changed', async ({
 
   await openLine(device, '15 Belmont', 'Inbound');
   await getChip(device, '4 runs').click();
-  await expect(page.getByText('View and export only')).toBeVisible();
+  await expect(page.getByText('View and export only', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'A run goes the other way' })).toBeVisible();
   await expect(page.getByRole('button', { name: /Leave out|Make it/ })).toHaveCount(0);
   await expect(getChip(device, 'Edit stops')).toHaveCount(0);

@@ -1,12 +1,13 @@
 // The search of the three tabs. A filter is { query, serviceType, needsAttention }. A null serviceType
 // matches both types; needsAttention keeps the lines with a flagged run, or the stops with no name.
-import { findSharedStop } from './queries.js';
+import { memoize } from 'es-toolkit';
+
 import { formatDirection } from '../text/routeLabels.js';
 import { listUnmatchedTerms, parseSearchTerms } from '../text/searchText.js';
 
 export const EMPTY_FILTER = { query: '', serviceType: null, needsAttention: false };
 
-const hasName = (stop) => Boolean(stop) && stop.nameSource !== 'FALLBACK';
+const hasName = (stop) => stop.nameSource !== 'FALLBACK';
 
 export const listUnnamedStops = (stops) => stops.filter((stop) => !hasName(stop));
 
@@ -17,41 +18,64 @@ const hasFlaggedRun = (line) => listFlaggedRuns(line).length > 0;
 const filterByService = (items, serviceType) =>
   serviceType === null ? items : items.filter((item) => item.serviceType === serviceType);
 
+const matchesStopName = (stop, terms) =>
+  hasName(stop) && listUnmatchedTerms(terms, [stop.name]).length === 0;
+
+const listTypedStops = memoize(
+  ({ stops }) => stops.filter(({ manualName }) => manualName !== null),
+  {
+    cache: new WeakMap(),
+  }
+);
+
 /**
  * Returns { item, stopName } for each item that holds every word of `query`: in `listTexts(item)`,
- * or else in the name of one stop of `listStops(item)`, which is then its `stopName`.
+ * or else in the name of the one stop that `findStop(item, terms)` returns.
  */
-function searchItems(items, query, listTexts, listStops = () => []) {
+function searchItems(items, query, listTexts, findStop = () => null) {
   const terms = parseSearchTerms(query);
   if (terms.length === 0) return items.map((item) => ({ item, stopName: null }));
   return items.flatMap((item) => {
     const unmatchedTerms = listUnmatchedTerms(terms, listTexts(item));
     if (unmatchedTerms.length === 0) return { item, stopName: null };
-    const matchedStop = listStops(item).find(
-      (stop) => hasName(stop) && listUnmatchedTerms(unmatchedTerms, [stop.name]).length === 0
-    );
-    return matchedStop ? { item, stopName: matchedStop.name } : [];
+    const stop = findStop(item, unmatchedTerms);
+    return stop ? { item, stopName: stop.name } : [];
   });
 }
 
+/** Returns a Map from a route's id to a shared stop that it visits and whose name has `terms`. */
+function mapMatchingStops({ stopsById }, terms) {
+  const stopsByRouteId = new Map();
+  for (const stop of stopsById.values()) {
+    if (!matchesStopName(stop, terms)) continue;
+    for (const { routeId } of stop.visits) stopsByRouteId.set(routeId, stop);
+  }
+  return stopsByRouteId;
+}
+
 /** `network` may be null; only the routes' own stop names are then searched. */
-export const searchRoutes = (network, routes, { query, serviceType }) =>
-  searchItems(
-    filterByService(routes, serviceType),
-    query,
-    (route) => [route.name, formatDirection(route)],
-    ({ id, stops }) => [
-      ...stops.filter(({ manualName }) => manualName !== null),
-      ...stops.map((stop) => (network && findSharedStop(network, id, stop.id)) ?? stop),
-    ]
-  );
+export function searchRoutes(network, routes, { query, serviceType }) {
+  const getMatchingStops = memoize((terms) => mapMatchingStops(network, terms), {
+    getCacheKey: String,
+  });
+  function findStop(route, terms) {
+    const isMatch = (stop) => matchesStopName(stop, terms);
+    if (!network?.runsByRouteId.has(route.id)) return route.stops.find(isMatch);
+    return listTypedStops(route).find(isMatch) ?? getMatchingStops(terms).get(route.id);
+  }
+  const listTexts = (route) => [route.name, formatDirection(route)];
+  return searchItems(filterByService(routes, serviceType), query, listTexts, findStop);
+}
 
 export const searchLines = (network, lines, { query, serviceType, needsAttention }) =>
   searchItems(
     filterByService(needsAttention ? lines.filter(hasFlaggedRun) : lines, serviceType),
     query,
     ({ name, patterns }) => [name, ...patterns.map(formatDirection)],
-    (line) => listLineStopIds(line).map((stopId) => network.stopsById.get(stopId))
+    (line, terms) =>
+      listLineStopIds(line)
+        .map((stopId) => network.stopsById.get(stopId))
+        .find((stop) => matchesStopName(stop, terms))
   );
 
 export function searchStops(lines, allStops, { query, serviceType, needsAttention }) {

@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -12,8 +14,17 @@ const Tabs = createBottomTabNavigator();
 
 const renderTabBar = (props) => <TabBar {...props} />;
 
-// A provider of its own gives a tab no inset on the side that the tab bar covers.
-const renderScene = ({ children }) => <SafeAreaProvider>{children}</SafeAreaProvider>;
+/**
+ * A provider of its own gives a tab no inset on the side that the tab bar covers. `inert` keeps a
+ * keyboard's focus out of the tabs that are behind it.
+ */
+const TabScene = ({ children }) => (
+  <View inert={!useIsFocused()} style={StyleSheet.absoluteFill}>
+    <SafeAreaProvider>{children}</SafeAreaProvider>
+  </View>
+);
+
+const renderScene = ({ children }) => <TabScene>{children}</TabScene>;
 
 const HomeTabs = () => (
   <Tabs.Navigator

@@ -1,0 +1,50 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import App from '../../../App.js';
+import { createTestDevice } from '../../../dev/testing/createTestDevice.js';
+import { createSurvey, tapAlong } from '../../../dev/testing/planarRuns.js';
+import { networkAtom, networkErrorAtom } from '../../state/networkAtoms.js';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+
+async function pressElement(elementPromise) {
+  const element = await elementPromise;
+  await act(async () => fireEvent.press(element));
+}
+
+async function renderSurvey() {
+  const survey = createSurvey(await createTestDevice({ maps: { MapView: null } }));
+  await survey.settings.updateSettings({ safetyAccepted: true });
+  await survey.addRun(tapAlong(0, 600, 1200));
+  await survey.addRun(tapAlong(0, 1200));
+  await survey.transitNetwork.getNetwork();
+  jest.useFakeTimers();
+  render(<App services={survey} />);
+  return survey;
+}
+
+test('a line, a shared stop and running times work with the native renderer', async () => {
+  await renderSurvey();
+  await pressElement(screen.findByLabelText('Lines'));
+  await pressElement(screen.findByLabelText('15 Belmont'));
+  await pressElement(screen.findByLabelText(/^Open stop 2, Stop 2, Stopped on 1 of 2 runs/));
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Mill');
+  await pressElement(screen.findByLabelText('Save'));
+  await pressElement(screen.findByLabelText('Running times'));
+  const layout = { width: 360, height: 600 };
+  fireEvent(await screen.findByLabelText('Loading'), 'layout', { nativeEvent: { layout } });
+  expect(await screen.findByLabelText(/^Mill; Typical: 1:10; Range: 1:00–1:20/)).toBeVisible();
+});
+
+test('a network that could not be built offers Retry', async () => {
+  const { store } = await renderSurvey();
+  await pressElement(screen.findByLabelText('Stops'));
+  act(() => store.set(networkAtom, null));
+  expect(screen.getByText('Working out lines and stops')).toBeVisible();
+  act(() => store.set(networkErrorAtom, new Error('The build failed')));
+  await pressElement(screen.findByLabelText('Retry'));
+  expect(await screen.findByText('3 stops')).toBeVisible();
+});
