@@ -35,6 +35,8 @@ test('acceptance 10: an upload is pending during a 503, and uploaded after recov
   const device = await openDevice(ONLINE);
   const { page } = device;
   device.allowHttpStatus(503);
+  // If stop names arrive after a failed attempt, the next request first learns its version.
+  device.allowHttpStatus(409);
   await linkAccount(device, operator);
   await setSchedulerStatus(operator, 503);
   const { name } = await recordRoute(device);
