@@ -11,11 +11,12 @@ import { createImporter } from './files/createImporter.js';
 import { createJobQueue } from './jobs/createJobQueue.js';
 import { createNetworkService } from './network/createNetworkService.js';
 import { createRecorder } from './recording/createRecorder.js';
+import { createRecordingNotifier } from './recording/createRecordingNotifier.js';
 import { createGeocodeJobKind } from './roads/createGeocodeJobKind.js';
 import { createSnapJobKind } from './roads/createSnapJobKind.js';
 import { createSuggestionLookup } from './roads/createSuggestionLookup.js';
+import { createDatabase } from './routes/createDatabase.js';
 import { createRecordService } from './routes/createRecordService.js';
-import { createRouteDatabase } from './routes/createRouteDatabase.js';
 import { createRouteRefresher } from './routes/createRouteRefresher.js';
 import { createRouteService } from './routes/createRouteService.js';
 import { migrateFeedDetails } from './routes/migrateFeedDetails.js';
@@ -24,7 +25,6 @@ import { createTimetableLink } from './timetable/createTimetableLink.js';
 import { createUploadJobKind } from './timetable/createUploadJobKind.js';
 import { isForegroundAtom, isOnlineAtom, launchAtom } from '../state/atoms.js';
 import { openStorage } from '../storage/formatVersion.js';
-import { createRecordingNotifier } from './recording/createRecordingNotifier.js';
 
 /** Wires one device's services to its `adapters`, which docs/architecture.md lists. */
 export function createServices(adapters) {
@@ -33,7 +33,7 @@ export function createServices(adapters) {
   const services = { ...adapters, store, start, stop };
   services.snackbar = createSnackbar(services);
   services.settings = createSettingsService(services);
-  services.database = createRouteDatabase(services);
+  services.database = createDatabase(services);
   services.records = createRecordService(services);
   services.routes = createRouteService(services);
   services.history = createEditHistory(services);

@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
-import { chunk, noop, without } from 'es-toolkit';
+import { noop, without } from 'es-toolkit';
 
 import { createRecordIndex } from './createRecordIndex.js';
 import { createTrackManager } from './createTrackManager.js';
-import { mergeIntoRecord } from './moveRecord.js';
+import { loadRecords } from './loadRecords.js';
 import { AppError } from '../../../core/AppError.js';
 import { computeRouteFieldsInSteps } from '../../../core/route/computeRouteFields.js';
 import { computeContentHash } from '../../../core/sync/computeContentHash.js';
@@ -16,9 +16,6 @@ import * as recordStorage from '../../storage/recordStorage.js';
 import { removeCheckpoint, rewindCheckpoints } from '../../storage/syncStorage.js';
 import { createStepRunner } from '../createStepRunner.js';
 
-const FIRST_PAGE_SIZE = 10;
-const PAGE_SIZE = 100;
-
 const hasSameContent = (record, otherRecord) =>
   Object.keys(record).every((field) => field === 'local' || record[field] === otherRecord[field]);
 
@@ -26,7 +23,7 @@ const hasSameContent = (record, otherRecord) =>
  * Stores the records of every type with their tracks, and mirrors them in atoms. A record's
  * device-local fields are in `local`, which docs/storage.md describes.
  */
-export function createRouteDatabase({ store, keyValueStore, clock, createId }) {
+export function createDatabase({ store, keyValueStore, clock, createId }) {
   const runSteps = createStepRunner({ clock });
   const mutex = new Mutex();
   const trackStorage = createTrackStorage(keyValueStore, runSteps);
@@ -173,39 +170,11 @@ export function createRouteDatabase({ store, keyValueStore, clock, createId }) {
     ).catch(console.error);
   }
 
-  const reportUnreadableKeys = (newKeys) =>
-    newKeys.length > 0 && store.set(unreadableKeysAtom, (keys) => [...keys, ...newKeys]);
-
-  async function loadPage(keys) {
-    const { records, unreadableKeys } = await recordStorage.readRecords(keyValueStore, keys);
-    reportUnreadableKeys(unreadableKeys);
-    for (const record of records) {
-      const { storageKey, ownerId } = record.local;
-      // A record that was unreadable at an earlier launch may have been pulled under a second key.
-      const loadedRecord = index.getRecord(ownerId, record.id);
-      if (!loadedRecord) {
-        index.setRecord(storageKey, record);
-        continue;
-      }
-      await mergeIntoRecord(transaction, loadedRecord, record)
-        .then(() => transaction.removeRecord(record))
-        .catch(() => reportUnreadableKeys([storageKey]));
-    }
-  }
-
-  /** Reads every record, and calls `onFirstPage` once the newest FIRST_PAGE_SIZE are published. */
   const load = (onFirstPage) =>
     runExclusive(async () => {
       const allKeys = await keyValueStore.getAllKeys();
-      const recordKeys = recordStorage
-        .selectRecordKeys(allKeys)
-        .filter((key) => !index.getRecordByKey(key));
       tracks.indexKeys(allKeys);
-      store.set(unreadableKeysAtom, []);
-      await loadPage(recordKeys.slice(0, FIRST_PAGE_SIZE));
-      index.publishChanges();
-      onFirstPage();
-      for (const keys of chunk(recordKeys.slice(FIRST_PAGE_SIZE), PAGE_SIZE)) await loadPage(keys);
+      await loadRecords({ store, keyValueStore, index, transaction }, allKeys, onFirstPage);
       tracks.markOrphanCandidates(trackStorage.listTrackIds());
     });
 
