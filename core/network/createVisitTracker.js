@@ -4,7 +4,7 @@
 import { clamp, minBy, remove } from 'es-toolkit';
 
 import { MIN_REVISIT_DISTANCE_M } from './lines/summarizeRun.js';
-import { findOutlinePasses, locateOnOutline } from './outlinePasses.js';
+import { findOutlinePasses, findPointAtOffset, locateOnOutline } from './outlinePasses.js';
 import { selectStopQueue } from './selectStopQueue.js';
 import { createPointGrid } from '../geo/createPointGrid.js';
 import {
@@ -23,10 +23,16 @@ const INDEX_RADIUS_M = SEARCH_RADIUS_M + 2 * MAX_STEP_M;
 // A bus farther from the stop than this is on another road.
 const MIN_PASS_RADIUS_M = 35;
 const PASS_RADIUS_PER_ACCURACY = 2.5;
+// A bus that leaves or joins the line at a junction comes near a stop beyond it without passing it.
+const JUNCTION_PASS_RADIUS_M = 20;
+const MAX_LINE_DISTANCE_M = 50;
 // A track that starts or ends farther from a stop does not show that the bus was there.
 const MAX_BOUNDARY_DISTANCE_M = 25;
 const MAX_ANGLE_DEG = 100;
 const HEADING_BASELINE_M = 30;
+// Drift can reverse a heading over that baseline, but not the course from this far before a stop.
+const APPROACH_DISTANCE_M = 100;
+const MAX_TRAIL_POINT_COUNT = 200;
 /** A pass is complete once the bus is this far beyond it. */
 export const PASS_END_DISTANCE_M = 60;
 
@@ -52,6 +58,8 @@ export function createVisitTracker(stops, outline) {
   let searchCenter = null;
   // The latest points since the last gap, back to one that is a heading baseline away.
   let recentPoints = [];
+  // The latest waypoints since the last pause.
+  let trail = [];
   let recentDwells = [];
   let lastWaypoint = null;
   let lastDwellTime = -Infinity;
@@ -73,19 +81,43 @@ export function createVisitTracker(stops, outline) {
     );
   }
 
+  /** Returns the bus's positions well before `pass` and now. */
+  function getCourse({ point, time }) {
+    const isApproach = (other) =>
+      other.recordedAt < time && computeDistanceM(other, point) >= APPROACH_DISTANCE_M;
+    return [trail.findLast(isApproach) ?? trail[0], lastWaypoint];
+  }
+
+  const isOffLine = (point) => findOutlinePasses(outline, point, MAX_LINE_DISTANCE_M).length === 0;
+
+  function isOpposite({ index, point }, busCourse) {
+    const lineCourse = busCourse.map((end, endIndex) => {
+      const distanceM = Math.min(computeDistanceM(end, point), APPROACH_DISTANCE_M);
+      const endOffsetM = stops[index].offsetM + (endIndex === 0 ? -distanceM : distanceM);
+      return findPointAtOffset(outline, endOffsetM);
+    });
+    const [headingDeg, lineHeadingDeg] = [busCourse, lineCourse].map((ends) =>
+      computeDistanceM(...ends) >= HEADING_BASELINE_M ? computeBearingDeg(...ends) : null
+    );
+    return !hasSimilarHeading({ headingDeg }, lineHeadingDeg);
+  }
+
   function closePass(pass, isAtEnd) {
     const { index, distanceM, time, point } = pass;
     const queue = selectStopQueue(stops, pass, recentDwells);
     const isAtBoundary = pass.isAtStart || (isAtEnd && offsetM - pass.offsetM < 1);
+    const course = getCourse(pass);
     let radiusM = Math.max(MIN_PASS_RADIUS_M, PASS_RADIUS_PER_ACCURACY * (pass.accuracyM ?? 0));
     if (isTerminus(index) && queue) radiusM = SEARCH_RADIUS_M;
     else if (isAtBoundary && !queue) radiusM = MAX_BOUNDARY_DISTANCE_M;
+    else if (!isTerminus(index) && course.some(isOffLine)) radiusM = JUNCTION_PASS_RADIUS_M;
     if (pass.headingDeg === null && computeDistanceM(point, lastWaypoint) >= HEADING_BASELINE_M) {
       pass.headingDeg = computeBearingDeg(point, lastWaypoint);
     }
     const isVisit =
       distanceM <= radiusM &&
-      (isTerminus(index) || hasSimilarHeading(stops[index], pass.headingDeg)) &&
+      (isTerminus(index) ||
+        (hasSimilarHeading(stops[index], pass.headingDeg) && !isOpposite(pass, course))) &&
       !(pass.offsetM - visitOffsetsM.get(index) < MIN_REVISIT_DISTANCE_M) &&
       !isOtherPass(pass);
     if (!isVisit) return;
@@ -166,6 +198,8 @@ export function createVisitTracker(stops, outline) {
       recentPoints = [waypoint];
       recentDwells = [];
     }
+    if (from?.segmentIndex !== waypoint.segmentIndex) trail = [];
+    if (trail.push(waypoint) > MAX_TRAIL_POINT_COUNT) trail.shift();
     lastWaypoint = waypoint;
     closePasses(false);
   }

@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import { createItinerary } from '../../../core/network/createItinerary.js';
 import { getPlanarTime } from '../../../dev/testing/createPlanarRoute.js';
 import { createTestDevice, relaunchTestDevice } from '../../../dev/testing/createTestDevice.js';
@@ -183,6 +185,14 @@ describe('a stop that the bus is not known to have passed is not noted', () => {
     expect(await getFinalNames()).toEqual(['Depot', 'Library', 'School', 'Harbour']);
   });
 
+  test('when the bus turns off 30 m before it', async () => {
+    await startRideAgain();
+    await drive(0, 170, [], (timeS) =>
+      timeS <= 137 ? getMotion(timeS) : { eastM: 970, northM: 10 * (timeS - 137), headingDeg: 0 }
+    );
+    expect(await getFinalNames()).toEqual(['Depot', 'Library']);
+  });
+
   test.each([
     ['a pause', [createEvent('pause', 120), createEvent('resume', 159.9)]],
     ['an outage', []],
@@ -195,6 +205,18 @@ describe('a stop that the bus is not known to have passed is not noted', () => {
   test('across the road', async () => {
     await startRideAgain();
     await drive(0, 150, [], (timeS) => ({ eastM: 1750 - 10 * timeS, northM: 8, headingDeg: 270 }));
+    expect(await getFinalNames()).toEqual([]);
+  });
+
+  test('across the road, when drift beside it points the other way', async () => {
+    await startRideAgain();
+    await drive(0, 200, [], (timeS) => ({
+      eastM: 1250 - 2.5 * timeS + 6 * clamp(timeS - 105, 0, 15),
+      northM: 8,
+      accuracyM: 25,
+      speedMps: 2.5,
+      headingDeg: 270,
+    }));
     expect(await getFinalNames()).toEqual([]);
   });
 
