@@ -19,7 +19,7 @@ const ProgressButton = ({ action, cancellable, progressLabel, errorMessage, ...b
           {progressLabel} · {Math.round(action.progress * 100)}%
         </SecondaryText>
         <View style={styles.track}>
-          <ProgressBar aria-label={progressLabel} animatedValue={action.progress} />
+          <ProgressBar aria-label={progressLabel} progress={action.progress} />
         </View>
       </>
     )}

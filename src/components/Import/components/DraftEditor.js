@@ -4,11 +4,11 @@ import RouteFieldsForm from '../../common/RouteFieldsForm.js';
 import TimeZoneChoice from '../../common/TimeZoneChoice.js';
 
 /** Edits one ride. `onChange` receives the whole draft. `children` stand above the stops. */
-const DraftEditor = ({ draft, labels, showsErrors, onChange, children }) => (
+const DraftEditor = ({ draft, labels, onChange, children }) => (
   <>
     <RouteFieldsForm
       fields={draft.fields}
-      errors={showsErrors ? validateRouteFields(draft.fields).errors : {}}
+      errors={validateRouteFields(draft.fields).errors}
       onChange={(fields) => onChange({ ...draft, fields })}
     />
     {draft.sourceRouteId === null && (

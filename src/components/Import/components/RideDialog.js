@@ -20,7 +20,7 @@ const RideDialog = ({ draft: initialDraft, labels, onChange, onClose }) => {
       onConfirm={applyChanges}
       onCancel={onClose}
       onDismiss={values ? applyChanges : undefined}>
-      <DraftEditor showsErrors draft={draft} labels={labels} onChange={setDraft} />
+      <DraftEditor draft={draft} labels={labels} onChange={setDraft} />
     </ConfirmDialog>
   );
 };
