@@ -5,6 +5,7 @@ import DevLayout from './panel/DevLayout.js';
 import LockScreen from './panel/LockScreen.js';
 import { createBrowserDevice } from './standIns/createBrowserDevice.js';
 import { createTestHooks } from './standIns/createTestHooks.js';
+import './standIns/coveredScreens.css';
 import { createSampleTown } from './town/createSampleTown.js';
 
 // ?device=NAME selects a simulated device, ?controls=JSON presets the panel, ?panel=off hides it.

@@ -5,6 +5,7 @@ import { submitCredentials, submitLinkCode } from './support/account.js';
 import { auditScreen } from './support/auditScreen.js';
 import { chooseFormat, pickFile, pickFiles } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
+import { getChip, openLine, openTab } from './support/network.js';
 import { addStop, fillSetup, getButton, getRouteRow, recordRoute } from './support/recording.js';
 import { getField, getMarkerCenter, openReview, openStopEditor } from './support/review.js';
 import { createBackup } from '../dev/testing/backupFiles.js';
@@ -226,4 +227,52 @@ test('the backup screens are accessible', async ({ device }) => {
   await auditScreen(page, 'Backup of 1 route');
   await pressButtons(page, 'Restore$');
   await auditScreen(page, '1 route added');
+});
+
+test('Lines, a line and its running times are accessible', async ({ device }) => {
+  const { page } = device;
+  await openTab(device, 'Lines');
+  await auditScreen(page, 'No lines yet');
+  await device.loadSampleSurvey();
+  await getChip(device, '1 to check').click();
+  await auditScreen(page, 'A run goes the other way');
+  await openLine(device, '27 Infirmary', 'Outbound');
+  await auditScreen(page, 'Stopped on');
+  await getChip(device, '3 runs').click();
+  await auditScreen(page, 'Keep as branch');
+  await getChip(device, 'Edit stops').click();
+  await pressButtons(page, 'Remove stop 2,');
+  await auditScreen(page, 'Put back');
+  await pressButtons(page, 'More actions');
+  await page.getByRole('menuitem', { name: 'Rename line' }).click();
+  await auditScreen(page, 'Line name');
+  await pressButtons(page, 'Cancel', 'Running times');
+  await auditScreen(page, 'Whole run');
+  await auditDialog(page, 'All days', 'Morning peak', 'Done');
+  await getChip(device, 'Chart').click();
+  await auditScreen(page, '0 min');
+});
+
+test('a line’s service and the feed are accessible', async ({ device }) => {
+  const { page } = device;
+  await device.loadSampleSurvey();
+  await openTab(device, 'Lines');
+  await pressButtons(page, 'Export');
+  await chooseFormat(device, 'GTFS feed');
+  await pressButtons(page, 'Continue');
+  await auditScreen(page, '1 run to check');
+  await page.getByRole('button', { name: '1 Town Circular' }).click();
+  await page.getByRole('radio', { name: 'Timetable' }).click();
+  await auditScreen(page, 'Departures');
+});
+
+test('Stops, a shared stop, Merge and Split are accessible', async ({ device }) => {
+  const { page } = device;
+  await device.loadSampleSurvey();
+  await openTab(device, 'Stops');
+  await auditScreen(page, 'Abbey Fields');
+  await pressButtons(page, 'Abbey Fields');
+  await auditScreen(page, 'Waited');
+  await auditDialog(page, 'Merge with', 'Choose the stop', 'Back');
+  await auditDialog(page, 'Split', 'Choose the runs', 'Back');
 });

@@ -67,7 +67,7 @@ test('the sample survey becomes a feed with a timetable and a colour', async ({ 
   await expect(page.getByTestId('lines-summary')).toContainText('17 runs');
   await openFeedExport(device);
   await solveProblem(device, '1 run to check', async () => {
-    await getButton(page, 'Make it Inbound').click();
+    await getButton(page, 'Make Inbound').click();
     await getButton(page, 'Back').click();
   });
   await solveProblem(device, '1 stop with no name', async () => {

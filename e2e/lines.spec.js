@@ -33,11 +33,11 @@ test('one ride shows nothing about lines, and the empty tabs lead to a new route
   const [firstRun, secondRun] = createBelmontRuns();
   await openReview(device, secondRun);
   await expect(page.getByTestId('stop-row').first()).toContainText('Stop 1');
-  await expect(page.getByText('of this line')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /^Line/ })).toHaveCount(0);
 
   await device.addRoutes([firstRun]);
   await expect(page.getByTestId('stop-row').first()).toContainText('Depot');
-  await page.getByRole('button', { name: 'One of 2 runs of this line' }).click();
+  await page.getByRole('button', { name: 'Line · 2 runs' }).click();
   await expect(getLineStops(device)).toHaveCount(4);
 });
 
@@ -145,8 +145,8 @@ test('a flagged run is put right with one tap, which can be undone', async ({ de
   await searchTab(device, 'Lines', '27');
 
   for (const [remedy, expectedText] of [
-    ['Make it Inbound', /Inbound to .North Bridge/],
-    ['Keep as a branch', /Outbound branch to .North Bridge/],
+    ['Make Inbound', /Inbound to .North Bridge/],
+    ['Keep as branch', /Outbound branch to .North Bridge/],
     ['Leave out', /2\sruns/],
   ]) {
     await getButton(page, remedy).click();

@@ -120,6 +120,20 @@ test('a tap on the map selects a stop in the list, and a second one opens it', a
   await expect(getField(device, 'Name')).toHaveValue('Quay');
 });
 
+test('the list of stops keeps its position while a stop is open', async ({ device }) => {
+  const { page } = device;
+  await device.loadSampleSurvey();
+  await openTab(device, 'Stops');
+  const rows = page.getByTestId('shared-stop-row');
+  await rows.first().hover();
+  await page.mouse.wheel(0, 10000);
+  const lastRow = rows.filter({ hasText: 'West End' }).first();
+  await lastRow.click();
+  await getButton(page, 'Close').click();
+  await expect(lastRow).toBeInViewport();
+  expect(await rows.count()).toBeLessThan(30);
+});
+
 test('offline edits of one shared stop on two devices are all kept or offered', async ({
   openDevice,
 }) => {
@@ -178,7 +192,7 @@ test('after a sign-out, lines and stops can be viewed but not changed', async ({
   await getChip(device, '4 runs').click();
   await expect(page.getByText('View and export only', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'A run goes the other way' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /Leave out|Make it/ })).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /Leave out|Make / })).toHaveCount(0);
   await expect(getChip(device, 'Edit stops')).toHaveCount(0);
   await getButton(page, 'Back').click();
   await openSharedStop(device, 'mill');

@@ -20,11 +20,11 @@ const FLAG_TITLES = {
 const REMEDIES = {
   REVERSE: {
     formatLabel: ({ direction }) =>
-      `Make it ${formatDirection({ direction: OPPOSITE_DIRECTIONS[direction] })}`,
+      `Make ${formatDirection({ direction: OPPOSITE_DIRECTIONS[direction] })}`,
     applyEdit: (network, routeId) => network.reverseRun(routeId),
   },
   BRANCH: {
-    formatLabel: () => 'Keep as a branch',
+    formatLabel: () => 'Keep as branch',
     applyEdit: (network, routeId) => network.setRunOverride(routeId, 'BRANCH'),
   },
   EXCLUDE: {

@@ -16,7 +16,7 @@ const RunList = ({ runs, drawnRun, isEditable, header, onDrawRun }) => {
         <FlaggedRunNotice
           run={run}
           isEditable={isEditable}
-          detail={run === drawnRun && 'amber on the map'}
+          detail={run === drawnRun && 'on the map'}
           icon={run === drawnRun ? undefined : 'map-search-outline'}
           onPress={run === drawnRun ? onPress : () => onDrawRun(run)}
         />

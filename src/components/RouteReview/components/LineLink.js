@@ -23,38 +23,43 @@ const LineLink = ({ route }) => {
   const openLine = () => navigation.navigate('Line', { lineId: line.id, routeId: route.id });
   if (run.status === 'FLAGGED') {
     const isEditable = listSourceRecords(network, line).every(canEdit);
-    return <FlaggedRunNotice run={run} isEditable={isEditable} onPress={openLine} />;
+    return (
+      <FlaggedRunNotice
+        run={run}
+        isEditable={isEditable}
+        onPress={openLine}
+        style={styles.notice}
+      />
+    );
   }
   return (
-    <Touchable
-      borderless
-      role="button"
-      onPress={openLine}
-      style={[styles.link, { backgroundColor: colors.background }]}>
+    <Touchable borderless role="button" onPress={openLine} style={styles.link}>
       <View style={styles.row}>
-        <Icon source="transit-connection-variant" size={sizes.icon} color={colors.primary} />
-        <Text variant="titleSmall" style={styles.text}>
-          {run.status === 'EXCLUDED'
-            ? 'Left out of its line'
-            : `One of ${line.runs.length} runs of this line`}
+        <Text variant="titleSmall" style={[styles.text, { color: colors.primary }]}>
+          {run.status === 'EXCLUDED' ? 'Left out of its line' : `Line · ${line.runs.length} runs`}
         </Text>
-        <Icon source="chevron-right" size={sizes.icon} color={colors.onSurfaceVariant} />
+        <Icon source="chevron-right" size={sizes.icon} color={colors.primary} />
       </View>
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
-  link: { borderRadius: radii.md },
+  notice: { width: '100%', marginTop: spacing.xs },
+  // The touch target extends beyond the row of badges that holds it.
+  link: {
+    maxWidth: '100%',
+    marginLeft: 'auto',
+    marginVertical: -spacing.sm,
+    borderRadius: radii.xl,
+  },
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingLeft: spacing.md,
   },
-  text: { flex: 1 },
+  text: { flexShrink: 1 },
 });
 
 export default LineLink;

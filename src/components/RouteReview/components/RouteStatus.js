@@ -27,6 +27,7 @@ const RouteStatus = ({ route, pathGaps, trackError, onRetryTracks }) => (
       {(route.trimStartTime ?? route.trimEndTime) !== null && (
         <StatusBadge icon="content-cut" label="Trimmed" />
       )}
+      <LineLink route={route} />
     </View>
     <OwnershipNotice route={route} />
     <TrackNotice error={trackError} onRetry={onRetryTracks} />
@@ -43,7 +44,6 @@ const RouteStatus = ({ route, pathGaps, trackError, onRetryTracks }) => (
     <SyncNotice route={route} />
     <UploadNotice route={route} />
     <SnapNotice route={route} />
-    <LineLink route={route} />
   </View>
 );
 
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xxs,
   },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
 });
 
 export default RouteStatus;
