@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { encodeBackup, readBackupEntries, verifyBackup } from './backupFile.js';
 import { createBackupFile } from '../../dev/testing/backupFiles.js';
