@@ -50,7 +50,8 @@ const stopFields = fc.record({
   geocodedName: fc.constantFrom(null, 'Mill Road', 'Mill Road', '82 Avenue', 'Ring (4)'),
   mappedStopName: fc.option(name),
   notes: text,
-  positionSource: fc.constantFrom('FIX', 'ESTIMATED', 'DWELL', 'MANUAL'),
+  positionSource: fc.constantFrom('FIX', 'ESTIMATED', 'DWELL', 'MANUAL', 'NETWORK'),
+  captureSource: fc.constantFrom('TAP', 'AUTOMATIC'),
   boardingCount: count,
   alightingCount: count,
   hasDwell: fc.boolean(),
@@ -89,6 +90,7 @@ function createEntry({ service, zone, pauseIndexes, isSnapped, stops, ...options
   route.segments = [route.startedAt, ...resumeTimes].map((startedAt, index) => ({
     startedAt,
     endedAt: resumeTimes[index] ? Math.max(startedAt, resumeTimes[index] - 1500) : route.finishedAt,
+    ...(index === 1 && { isInterrupted: true }),
   }));
 
   stops.forEach(({ hasDwell, ...fields }, index) => {

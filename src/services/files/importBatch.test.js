@@ -219,12 +219,9 @@ describe('lines', () => {
       'Coast OUTBOUND',
       'Coast INBOUND',
     ]);
-    expect(await proposeLines({ '8 am': EAST, '9 am': EAST, '8 pm': WEST, '9 pm': WEST })).toEqual([
-      '8 OUTBOUND',
-      '9 OUTBOUND',
-      '8 INBOUND',
-      '9 INBOUND',
-    ]);
+    expect(
+      await proposeLines({ '8 out': EAST, '9 out': EAST, '8 back': WEST, '9 back': WEST })
+    ).toEqual(['8 OUTBOUND', '9 OUTBOUND', '8 INBOUND', '9 INBOUND']);
   });
 
   test('a line keeps a number that only some of its rides have', async () => {
