@@ -28,10 +28,16 @@ const MAX_EVALUATION_COUNT = 6e6;
 // Across a long outage, only the cheapest candidates are worth a search of their own.
 const MAX_EVALUATIONS_FOR_NEW_SEARCH = 5000;
 
+function isPoorMatch({ step, model, state }, observation) {
+  if (!step || step.edge.isWrongWay || model.isDegraded) return true;
+  const variance = Math.max(model.driftVariance, observation.driftVariance);
+  return computeCrossTrackM(state, step.edge) ** 2 > parameters.RECOVERY_SIGMAS ** 2 * variance;
+}
+
 /** Returns the search level that the candidate `best` calls for, after `windowCost`. */
-function selectLevel({ step, model }, windowCost) {
-  const isUnusual = !step || step.edge.isWrongWay || model.isDegraded;
-  if (isUnusual || windowCost > parameters.RECOVERY_COST) return RECOVERY_LEVEL;
+function selectLevel(best, observation, windowCost) {
+  if (isPoorMatch(best, observation) || windowCost > parameters.RECOVERY_COST)
+    {return RECOVERY_LEVEL;}
   return windowCost > parameters.WIDENING_COST ? WIDE_LEVEL : NARROW_LEVEL;
 }
 
@@ -112,7 +118,7 @@ export class Decoder {
         continue;
       }
       const windowCost = best.cost - sets[Math.max(0, index - COST_WINDOW_LENGTH)].best.cost;
-      const level = Math.min(selectLevel(best, windowCost), levels[index] + 1);
+      const level = Math.min(selectLevel(best, observation, windowCost), levels[index] + 1);
       levels[index + 1] = Math.max(levels[index + 1], level);
       const minIndex = Math.max(
         0,

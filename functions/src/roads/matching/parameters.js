@@ -72,4 +72,6 @@ export const RECOVERY_BEAM_WIDTH = 22;
 /** The costs of three consecutive observations above which each wider beam is used. */
 export const WIDENING_COST = 12;
 export const RECOVERY_COST = 18;
+/** A drift across the road of this many sigmas also calls for the recovery beam. */
+export const RECOVERY_SIGMAS = 3;
 export const MAX_CANDIDATE_COUNT = 30;
