@@ -6,6 +6,7 @@ import { clamp, minBy, remove } from 'es-toolkit';
 import { MIN_REVISIT_DISTANCE_M } from './lines/summarizeRun.js';
 import { findOutlinePasses, findPointAtOffset, locateOnOutline } from './outlinePasses.js';
 import { selectStopQueue } from './selectStopQueue.js';
+import { findPartitionIndex } from '../findPartitionIndex.js';
 import { createPointGrid } from '../geo/createPointGrid.js';
 import {
   computeAngleDifferenceDeg,
@@ -91,6 +92,7 @@ export function createVisitTracker(stops, outline) {
   const isOffLine = (point) => findOutlinePasses(outline, point, MAX_LINE_DISTANCE_M).length === 0;
 
   function isOpposite({ index, point }, busCourse) {
+    if (outline.length < 2) return false;
     const lineCourse = busCourse.map((end, endIndex) => {
       const distanceM = Math.min(computeDistanceM(end, point), APPROACH_DISTANCE_M);
       const endOffsetM = stops[index].offsetM + (endIndex === 0 ? -distanceM : distanceM);
@@ -236,11 +238,9 @@ export function createVisitTracker(stops, outline) {
     /** Returns { index, distanceM } of the next stop for a bus at `point`, or null after the last. */
     getNext(point) {
       const pointOffsetM = locatePoint(point);
-      const index = stops.findIndex(
-        (stop, other) =>
-          other > progress.index && stop.offsetM >= pointOffsetM - MAX_BOUNDARY_DISTANCE_M
-      );
-      if (index < 0) return null;
+      const isBehind = (other) => stops[other].offsetM < pointOffsetM - MAX_BOUNDARY_DISTANCE_M;
+      const index = findPartitionIndex(progress.index + 1, stops.length, isBehind);
+      if (index === stops.length) return null;
       const distanceM = computeDistanceM(point, stops[index]);
       return { index, distanceM: Math.max(distanceM, stops[index].offsetM - pointOffsetM) };
     },

@@ -173,7 +173,10 @@ export function createRecorder(services) {
     },
 
     async receiveFixes(fixes) {
-      await session?.addFixes(fixes);
+      await session?.addFixes(fixes).catch((error) => {
+        // The route can be discarded while its fixes are being added.
+        if (error.code !== 'ROUTE_NOT_FOUND') throw error;
+      });
       if (mutex.isLocked()) return;
       if (!session?.isRecording()) await mutex.runExclusive(stopUpdates);
       else if (session.liveTrack.isFull()) await pause().catch(noop);

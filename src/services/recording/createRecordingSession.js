@@ -36,7 +36,10 @@ export function createRecordingSession(services, route, storedTrack, itinerary) 
 
   /** Applies `update` and returns the route. What the store refuses stays in memory and is retried. */
   async function updateRoute(update) {
-    const updatedRoute = await routes.forceRouteUpdate(routeId, update);
+    // Fixes that arrive during Finish queue their updates behind it.
+    const updatedRoute = await routes.forceRouteUpdate(routeId, (latest) =>
+      latest.state === 'FINISHED' ? latest : update(latest)
+    );
     publishProgress();
     await scheduler.attemptFlush();
     return updatedRoute;

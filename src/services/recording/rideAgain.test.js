@@ -11,7 +11,7 @@ import {
   playRide,
 } from '../../../dev/testing/rideEvents.js';
 import { liveRecordingAtom } from '../../state/recordingAtoms.js';
-import { unfinishedRouteAtom } from '../../state/selectors.js';
+import { routesAtom, unfinishedRouteAtom } from '../../state/selectors.js';
 
 // The known line heads east, with a stop every 500 m from 0 to 2,000 m.
 const STOP_NAMES = ['Depot', 'Library', 'Market', 'School', 'Harbour'];
@@ -151,6 +151,31 @@ test('a kill keeps the noted stops, the skip and the visit under way, and noting
   await playRide(device, [createEvent('resume', 87)]);
   await drive(87, 250);
   expect(await getFinalNames()).toEqual(STOP_NAMES.slice(1));
+});
+
+test('a skipped stop can be brought back', async () => {
+  await startRideAgain();
+  await drive(0, 50);
+  await device.recorder.undoChange();
+  await device.recorder.redoChange();
+  expect(getStops()).toMatchObject([{ name: 'Depot', captureSource: 'AUTOMATIC', knownIndex: 0 }]);
+});
+
+test.each([
+  ['Finish', () => device.recorder.finish()],
+  ['Discard', () => device.recorder.discard()],
+])('fixes that arrive while %s is being stored change no route', async (_, endRecording) => {
+  await startRideAgain();
+  await drive(0, 50);
+  device.clock.setTime(getPlanarTime(120));
+  let delivery = null;
+  device.keyValueStore.beforeWrite = () => {
+    delivery ??= device.recorder.receiveFixes(createFixEvents(51, 120, getMotion));
+  };
+  await endRecording();
+  await delivery;
+  const stops = device.store.get(routesAtom).flatMap((route) => route.stops);
+  expect(stops.filter((stop) => 'knownIndex' in stop)).toEqual([]);
 });
 
 test('a count goes to the known stop that the bus is at or has just left', async () => {
