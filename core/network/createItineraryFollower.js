@@ -18,7 +18,7 @@ export function createItineraryFollower({ stops, outline }, getTrack) {
     const waypointCount = countWaypoints(waypoints);
     if (!(waypoints[waypointCount - 1]?.recordedAt > trackedTime)) return [];
     trackedTime = waypoints[waypointCount - 1].recordedAt;
-    return tracker.advance({ waypoints: waypoints.slice(0, waypointCount), dwells });
+    return tracker.readTrack({ waypoints: waypoints.slice(0, waypointCount), dwells });
   }
 
   function countSettledWaypoints(waypoints) {
@@ -40,14 +40,14 @@ export function createItineraryFollower({ stops, outline }, getTrack) {
 
     /** Like takeVisits, for a track whose last segment has ended. */
     takeFinalVisits: () =>
-      recordVisits([...trackWaypoints(({ length }) => length), ...tracker.finish()]),
+      recordVisits([...trackWaypoints(({ length }) => length), ...tracker.finishTrack()]),
 
     /**
      * Returns { next, currentIndex } for a bus at `point`. `next` is { index, distanceM }, or null
      * after the last stop. currentIndex is that of a stop whose visit is under way, or null.
      */
     locateBus(point) {
-      const next = tracker.getNext(point);
+      const next = tracker.getNextStop(point);
       if (next?.distanceM <= MAX_TAP_DISTANCE_M) return { next, currentIndex: next.index };
       const index = (next?.index ?? stops.length) - 1;
       const isLeaving =

@@ -90,7 +90,7 @@ export function* timeVisits(route, tracks, pattern, stops) {
   const trackedVisits = [];
   for (let index = 0; index < waypoints.length; index += WAYPOINT_CHUNK_SIZE) {
     const chunk = waypoints.slice(index, index + WAYPOINT_CHUNK_SIZE);
-    trackedVisits.push(...tracker.advance({ waypoints: chunk, dwells }));
+    trackedVisits.push(...tracker.readTrack({ waypoints: chunk, dwells }));
     yield;
   }
 
@@ -101,7 +101,7 @@ export function* timeVisits(route, tracks, pattern, stops) {
     column,
     weight,
   });
-  const matches = [...trackedVisits, ...tracker.finish()]
+  const matches = [...trackedVisits, ...tracker.finishTrack()]
     .filter(({ index }) => visits[index] === null)
     .map((pass) => createMatch(createUntappedVisit(stops[pass.index].id, pass), pass.index, 1));
   visits.forEach((visit, index) => visit && matches.push(createMatch(visit, index, stops.length)));

@@ -20,7 +20,7 @@ export function createFaultyNetwork(random, log) {
   const sampleFault = (probability) => network.isFaulty && random.sampleBoolean(probability);
   const waitForEvent = () => network.isFaulty && new Promise((resolve) => events.push(resolve));
 
-  async function transmit(description, errorCodes = ['NETWORK_UNAVAILABLE', 'TIMEOUT']) {
+  async function transmitMessage(description, errorCodes = ['NETWORK_UNAVAILABLE', 'TIMEOUT']) {
     await waitForEvent();
     const isLost = sampleFault(LOSS_PROBABILITY);
     log(`${description} ${isLost ? 'is lost' : 'arrives'}`);
@@ -42,7 +42,7 @@ export function createFaultyNetwork(random, log) {
     isOverloaded: false,
     runEvent: () => runRandomItem(events),
     deliverDuplicate: () => runRandomItem(duplicates),
-    deliverDuplicates: () => duplicates.splice(0).forEach((deliver) => deliver()),
+    deliverDuplicates: () => duplicates.splice(0).forEach((deliverRequest) => deliverRequest()),
 
     /** Awaits `action`, a promise that waits for the server, and runs events until it settles. */
     async runEventsUntil(action) {
@@ -64,7 +64,7 @@ export function createFaultyNetwork(random, log) {
     },
 
     connectDevice(device) {
-      device.intercept = async (deliver, _request, name) => {
+      device.intercept = async (deliverRequest, _request, name) => {
         // An endless loop of calls would otherwise never yield to the schedule.
         network.isOverloaded ||= device.requests.length > MAX_REQUEST_COUNT;
         if (network.isOverloaded) return new Promise(noop);
@@ -72,23 +72,26 @@ export function createFaultyNetwork(random, log) {
         if (device.isTokenDelayed || sampleFault(LOSS_PROBABILITY)) await waitForEvent();
         const tokenUserId = device.services.auth.getUserId();
         if (sampleFault(DUPLICATE_PROBABILITY)) {
-          duplicates.push(() => deliver(tokenUserId).catch(noop));
+          duplicates.push(() => deliverRequest(tokenUserId).catch(noop));
         }
-        await transmit(`A ${name} request of ${device.name}`);
-        return deliver(tokenUserId).finally(() => transmit(`A ${name} response to ${device.name}`));
+        await transmitMessage(`A ${name} request of ${device.name}`);
+        return deliverRequest(tokenUserId).finally(() =>
+          transmitMessage(`A ${name} response to ${device.name}`)
+        );
       };
     },
 
     connectScheduler(uploadServer) {
       uploadServer.scheduler = {
         async putRoute(...parameters) {
-          const deliver = () => uploadServer.timetable.putRoute(...parameters);
-          if (sampleFault(DUPLICATE_PROBABILITY)) duplicates.push(deliver);
-          await transmit('A request to the scheduling service', ['SCHEDULER_UNAVAILABLE']);
-          const remoteId = deliver();
-          if (isLosingUploadReplies)
-            {throw new AppError('SCHEDULER_UNAVAILABLE', 'The reply is lost');}
-          await transmit('Its response', ['SCHEDULER_UNAVAILABLE']);
+          const deliverRequest = () => uploadServer.timetable.putRoute(...parameters);
+          if (sampleFault(DUPLICATE_PROBABILITY)) duplicates.push(deliverRequest);
+          await transmitMessage('A request to the scheduling service', ['SCHEDULER_UNAVAILABLE']);
+          const remoteId = deliverRequest();
+          if (isLosingUploadReplies) {
+            throw new AppError('SCHEDULER_UNAVAILABLE', 'The reply is lost');
+          }
+          await transmitMessage('Its response', ['SCHEDULER_UNAVAILABLE']);
           return remoteId;
         },
       };

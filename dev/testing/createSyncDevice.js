@@ -15,7 +15,7 @@ export const createNetworkError = () => new AppError('NETWORK_UNAVAILABLE', 'The
 
 /**
  * Starts a test device whose syncRoutes calls reach `server`. It reports no network, so it syncs
- * only when `sync` is called. Assign `intercept(deliver, request, name)` to delay, drop or repeat
+ * only when `sync` is called. Assign `intercept(deliverRequest, request, name)` to delay, drop or repeat
  * calls. `handlers` maps the names of further functions to `(tokenUserId, request) => response`.
  */
 export async function createSyncDevice(
@@ -34,8 +34,8 @@ export async function createSyncDevice(
     const handleRequest = name === 'syncRoutes' ? server.handleRequest : handlers[name];
     if (!handleRequest) throw createNetworkError();
     device.requests.push(request);
-    const deliver = (tokenUserId = auth.getUserId()) => handleRequest(tokenUserId, request);
-    return device.intercept ? device.intercept(deliver, request, name) : deliver();
+    const deliverRequest = (tokenUserId = auth.getUserId()) => handleRequest(tokenUserId, request);
+    return device.intercept ? device.intercept(deliverRequest, request, name) : deliverRequest();
   }
 
   const device = {
@@ -45,9 +45,9 @@ export async function createSyncDevice(
     isKilled: false,
 
     interceptOnce(intercept) {
-      device.intercept = (deliver, request) => {
+      device.intercept = (deliverRequest, request) => {
         device.intercept = null;
-        return intercept(deliver, request);
+        return intercept(deliverRequest, request);
       };
     },
 

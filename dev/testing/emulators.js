@@ -15,7 +15,8 @@ export function getAdminServices() {
 async function postJson(url, body, headers) {
   const response = await fetch(url, {
     method: 'POST',
-    headers: { 'Content-Type': 'application/json', ...headers },
+    // The emulator can close an idle connection while Jest's compiler blocks this process.
+    headers: { 'Content-Type': 'application/json', Connection: 'close', ...headers },
     body: typeof body === 'string' ? body : JSON.stringify(body),
   });
   const text = await response.text();

@@ -9,8 +9,8 @@ import { omitLocalFields } from '../../core/sync/recordSchema.js';
 export const USER_ID = 'surveyor';
 export const OTHER_USER_ID = 'planner';
 
-export async function loseResponse(deliver) {
-  await deliver();
+export async function loseResponse(deliverRequest) {
+  await deliverRequest();
   throw createNetworkError();
 }
 
@@ -58,9 +58,9 @@ export async function createSyncScenario(routeOptions) {
 
 /** Runs a sync in which only the first call succeeds, so new records arrive without tracks. */
 export async function pullWithoutTracks(device) {
-  device.interceptOnce((deliver) => {
+  device.interceptOnce((deliverRequest) => {
     device.interceptOnce(() => Promise.reject(createNetworkError()));
-    return deliver();
+    return deliverRequest();
   });
   await device.sync();
 }

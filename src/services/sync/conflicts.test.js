@@ -170,7 +170,9 @@ describe('derived fields', () => {
 
   test('a remoteId that arrives during a call is kept and pushed', async () => {
     await deviceA.updateRoute(routeId, { name: 'A' });
-    deviceA.interceptOnce((deliver) => deliver().finally(() => recordUpload(deviceA)));
+    deviceA.interceptOnce((deliverRequest) =>
+      deliverRequest().finally(() => recordUpload(deviceA))
+    );
     await deviceA.sync();
     expect(store.listRecords()).toMatchObject([{ name: 'A', remoteId: 'remote-1' }]);
   });

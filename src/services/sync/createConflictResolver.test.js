@@ -87,10 +87,10 @@ describe('Combine', () => {
     await deviceB.updateStop(routeId, 1, { notes: 'Bench' });
     await deviceB.sync();
     await deviceA.updateStop(routeId, 1, { notes: 'Bin' });
-    deviceA.interceptOnce(async (deliver) => {
+    deviceA.interceptOnce(async (deliverRequest) => {
       await deviceA.updateRoute(routeId, { name: 'Renamed during the call' });
       deviceA.interceptOnce(() => Promise.reject(createNetworkError()));
-      return deliver();
+      return deliverRequest();
     });
     await deviceA.sync();
     await expect(chooseCopy(deviceA)).rejects.toMatchObject({ code: 'ORIGINAL_NOT_SYNCED' });

@@ -88,12 +88,12 @@ test('a track that is absent when requested is requested again for a conflict co
   const { id } = await deviceA.addRoute();
   await deviceA.sync();
   await deviceA.updateRoute(id, { name: 'A' });
-  deviceB.intercept = async (deliver, request) => {
-    if (request.requestedTrackIds.length === 0) return deliver();
+  deviceB.intercept = async (deliverRequest, request) => {
+    if (request.requestedTrackIds.length === 0) return deliverRequest();
     deviceB.intercept = null;
     const records = [createTombstone(deviceB.getRoute(id))];
     await server.handleRequest(USER_ID, { ...request, records });
-    const response = await deliver();
+    const response = await deliverRequest();
     await deviceA.sync();
     deviceB.sync();
     return response;

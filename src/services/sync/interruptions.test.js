@@ -115,8 +115,10 @@ test('a route whose push always times out blocks neither other pushes nor pulls'
   await deviceA.addRoute();
   await deviceB.updateRoute(routeId, { name: 'B' });
   await deviceB.sync();
-  deviceA.intercept = (deliver, { records }) =>
-    records[0]?.id === id ? Promise.reject(new AppError('TIMEOUT', 'No response')) : deliver();
+  deviceA.intercept = (deliverRequest, { records }) =>
+    records[0]?.id === id
+      ? Promise.reject(new AppError('TIMEOUT', 'No response'))
+      : deliverRequest();
   await deviceA.sync();
   await deviceA.sync();
   expect(store.listRecords()).toHaveLength(2);

@@ -79,8 +79,8 @@ test('with cloud sync off, neither an edit nor syncNow makes a call', async () =
 
 test('one call is in flight at a time, and an edit made during it follows', async () => {
   let resumeCall;
-  deviceA.interceptOnce((deliver) =>
-    new Promise((resolve) => (resumeCall = resolve)).then(deliver)
+  deviceA.interceptOnce((deliverRequest) =>
+    new Promise((resolve) => (resumeCall = resolve)).then(deliverRequest)
   );
   await renameOnA('First');
   await renameOnA('Second');

@@ -21,8 +21,8 @@ async function advanceClocks() {
 }
 
 function interceptUploads(device, intercept) {
-  device.intercept = (deliver, _request, name) =>
-    name === 'uploadRoute' ? intercept(deliver) : deliver();
+  device.intercept = (deliverRequest, _request, name) =>
+    name === 'uploadRoute' ? intercept(deliverRequest) : deliverRequest();
 }
 
 const rename = (device, name) => device.services.editor.updateRouteFields(routeId, { name });
@@ -94,8 +94,8 @@ test('another device repairs a correction whose reply was lost and that was then
 
 test('a request that arrives after the one that replaced it changes nothing', async () => {
   const delayedRequests = [];
-  interceptUploads(deviceA, (deliver) => {
-    delayedRequests.push(deliver);
+  interceptUploads(deviceA, (deliverRequest) => {
+    delayedRequests.push(deliverRequest);
     throw createNetworkError();
   });
   await rename(deviceA, 'Second');

@@ -13,7 +13,7 @@ export function useGridGestures(viewProps) {
   const [draggedMarker, setDraggedMarker] = useState(null);
   // Several gesture events can arrive between two renders.
   const cameraRef = useRef(camera);
-  const grabRef = useRef(null);
+  const dragStartRef = useRef(null);
   useLayoutEffect(() => {
     cameraRef.current = camera;
   }, [camera]);
@@ -27,7 +27,7 @@ export function useGridGestures(viewProps) {
   }
 
   function getDropPoint(event) {
-    const { marker, x, y } = grabRef.current;
+    const { marker, x, y } = dragStartRef.current;
     const { zoom } = cameraRef.current;
     return unprojectFromScreen({ ...marker, zoom }, { x: event.x - x, y: event.y - y });
   }
@@ -35,17 +35,18 @@ export function useGridGestures(viewProps) {
   function handlePanBegin(event) {
     const draggableMarkers = markers.filter(({ isDraggable }) => isDraggable);
     const marker = findPressedMarker(draggableMarkers, getPoint(event), camera.zoom);
-    grabRef.current = marker && { marker, x: event.x, y: event.y };
+    dragStartRef.current = marker && { marker, x: event.x, y: event.y };
   }
 
   function handlePanChange(event) {
     const change = { x: event.changeX, y: event.changeY };
-    if (grabRef.current) setDraggedMarker({ ...grabRef.current.marker, ...getDropPoint(event) });
-    else moveCamera((current) => anchorCamera(current, current.zoom, change));
+    if (dragStartRef.current) {
+      setDraggedMarker({ ...dragStartRef.current.marker, ...getDropPoint(event) });
+    } else moveCamera((current) => anchorCamera(current, current.zoom, change));
   }
 
   function handlePanEnd(event, isCompleted) {
-    if (grabRef.current && isCompleted) onDragMarker(getDropPoint(event));
+    if (dragStartRef.current && isCompleted) onDragMarker(getDropPoint(event));
     setDraggedMarker(null);
   }
 
