@@ -5,7 +5,7 @@ import { diffFields } from '../records/fieldPaths.js';
 import { getRecordType } from '../sync/recordTypes.js';
 
 /**
- * Throws AppError EDIT_CONFLICT if `editedRecord`, or null for a deletion, replaces a value of
+ * Throws AppError EDIT_CONFLICT if `editedRecord`, or null for all values, replaces a value of
  * `record` that differs from `seenRecord`, the version that the user was looking at.
  */
 export function checkSeenValues(seenRecord, record, editedRecord) {

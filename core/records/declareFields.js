@@ -40,6 +40,7 @@ export const declareNullable = (schema, group) => ({
  * - group: names the authored fields that are valid only together, and so merge as one.
  * - isComputed(object): whether this authored field currently holds a computed value.
  * - isAutomatic: the app writes this authored field, so a conflict in it is never offered.
+ * - selectValue(first, second): picks one of two concurrent non-null values, without a conflict.
  * - kind: VALUE, or for an authored collection, which also needs maxLength:
  *   - SET: an array of numbers or strings.
  *   - MAP: an object without null values. remapKey(key, mapRouteId) rewrites route ids in a key.

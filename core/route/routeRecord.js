@@ -101,8 +101,9 @@ export const ROUTE_FIELDS = declareFields({
     session: { schema: routeFieldsSchema.entries.session, default: null, group: 'service' },
     timeZone: declareNullable(createTextSchema(100), 'zone'),
     utcOffsetMinutes: { schema: utcOffsetSchema, group: 'zone' },
-    trimStartTime: declareNullable(timeSchema),
-    trimEndTime: declareNullable(timeSchema),
+    // A user only turns a trim on; its time follows the stop. The wider range cuts off neither side's.
+    trimStartTime: { ...declareNullable(timeSchema), selectValue: Math.min },
+    trimEndTime: { ...declareNullable(timeSchema), selectValue: Math.max },
     conflictOfRouteId: { ...declareNullable(idSchema, 'conflict'), isAutomatic: true },
     conflictPaths: declareNullable(pathsSchema, 'conflict'),
     conflictName: declareNullable(routeNameSchema, 'conflict'),

@@ -34,7 +34,7 @@ export function combineVersions(versions, choices, tracks) {
   if (!areComparable(versions)) {
     throw new AppError(
       'ORIGINAL_NOT_SYNCED',
-      'versions.original lacks an ancestor of versions.copy'
+      'versions.original lacks the merge that made versions.copy'
     );
   }
   const chosenPaths = compareVersions(versions)

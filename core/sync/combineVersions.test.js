@@ -16,7 +16,7 @@ const [first, second, third, fourth] = base.stops;
 /** Returns versions as format version 1 left them: without conflictPaths or field histories. */
 const createVersions = (originalChanges, copyChanges) => ({
   original: { ...base, ...originalChanges },
-  copy: createConflictCopy({ ...base, ...copyChanges }, 'copy', null),
+  copy: { ...createConflictCopy({ ...base, ...copyChanges }, 'copy', null), fieldHistories: {} },
 });
 const chooseAll = (versions, choice) =>
   Object.fromEntries(compareVersions(versions).map(({ path }) => [path, choice]));
@@ -68,6 +68,13 @@ test('choosing the copy everywhere gives its content, and a position brings its 
 test('a trim moves to the last stop of the combined route', () => {
   const versions = createVersions({ stops: [first, second], trimEndTime: second.passingTime }, {});
   expect(combineVersions(versions, {}, routeTracks).trimEndTime).toBe(fourth.passingTime);
+});
+
+test('the copy of a route whose deletion has not arrived is not combined into it', () => {
+  const versions = { original: base, copy: createConflictCopy(base, 'copy', null) };
+  expect(() => combineVersions(versions, {}, routeTracks)).toThrow(
+    expect.objectContaining({ code: 'ORIGINAL_NOT_SYNCED' })
+  );
 });
 
 test('a combination of more than 400 stops is refused', () => {

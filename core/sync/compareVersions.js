@@ -17,6 +17,8 @@ const overlapsPath = (path, otherPath) =>
  */
 export function areComparable({ original, copy }) {
   const creationId = copy.fieldHistories.conflict?.[0][0];
+  // The merge that made this copy deleted the original.
+  if (creationId && copy.conflictPaths === null) return false;
   const ancestorIds = dropWhile(copy.revisionIds, (id) => id !== creationId).slice(1);
   return isSubset(original.revisionIds, ancestorIds);
 }

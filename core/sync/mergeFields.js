@@ -58,8 +58,13 @@ function selectSource(declaration, sides, unitPath, paths) {
     Math.max(...paths.map(side.getChangeLevel))
   );
   if (pushedLevel > storedLevel) return sides[1].record;
-  if (storedLevel > pushedLevel || storedLevel === UNTOUCHED) return sides[0].record;
+  if (storedLevel > pushedLevel || storedLevel < CHANGED) return sides[0].record;
   if (isAutomatic(declaration, unitPath)) return sides[0].record;
+  const { selectValue } = declaration.fields[unitPath] ?? {};
+  const unitValues = sides.map(({ values }) => values.get(unitPath));
+  if (selectValue && !unitValues.includes(null)) {
+    return sides[unitValues.indexOf(selectValue(...unitValues))].record;
+  }
   const isSetElement = declaration.fields[parsePath(unitPath).field]?.kind === 'SET';
   return isSetElement ? sides.find(({ values }) => values.has(unitPath)).record : null;
 }

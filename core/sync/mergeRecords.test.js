@@ -86,6 +86,13 @@ describe('edits of different fields', () => {
     );
   });
 
+  test('two times of one trim give the wider range', () => {
+    const [early, late] = [firstStop, secondStop].map(({ passingTime }) =>
+      reviseRecord(base, { trimStartTime: passingTime })
+    );
+    expectMerge(early, late, { record: { trimStartTime: firstStop.passingTime } });
+  });
+
   test('stops with equal times keep their order', () => {
     const tied = editStop(base, 1, { passingTime: firstStop.passingTime });
     const deleted = deleteStop(tied, 0);
@@ -226,6 +233,12 @@ describe('an undone edit', () => {
     const retyped = reviseRecord(renamed, { name: base.name });
     const reverted = undoEdit(undoEdit(retyped, { name: renamed.name }), { name: base.name });
     expectMerge(reverted, reviseRecord(renamed, { name: 'B' }), { record: { name: 'B' } });
+  });
+
+  test('yields with the trim that followed it to a new time', () => {
+    const trimmed = reviseRecord(base, { trimStartTime: secondStop.passingTime });
+    const followed = undoEdit(trimmed, { trimStartTime: firstStop.passingTime });
+    expectMerge(followed, createTombstone(trimmed), { record: { deletedAt: expect.any(Number) } });
   });
 
   test('leaves the edit before it in conflict', () => {

@@ -92,12 +92,12 @@ function findExtendedHistory(declaration, record, { path, previousValue, value }
 
 function createHistoryEntry(history, value, { id, isUndo }) {
   const valueHash = hashValue(value);
+  if (!isUndo || history.length === 0) return [id, valueHash];
   // After an earlier undo, the entries above the one that it restored are undone themselves.
   const standingEntries = dropWhile(history, ([entryId]) => entryId !== history[0][2]);
-  const restoredEntry =
-    isUndo && [...standingEntries, ...history].find(([, hash]) => hash === valueHash);
-  if (!restoredEntry) return [id, valueHash];
-  const [revisionId, , restoredId = revisionId] = restoredEntry;
+  // A new value, such as a trim that follows its restored stop, stands for the one that it adjusts.
+  const [revisionId, , restoredId = revisionId] =
+    [...standingEntries, ...history].find(([, hash]) => hash === valueHash) ?? history[0];
   return [id, valueHash, restoredId];
 }
 

@@ -43,6 +43,7 @@ export function createFaultyNetwork(random, log) {
     runEvent: () => runRandomItem(events),
     deliverDuplicate: () => runRandomItem(duplicates),
     deliverDuplicates: () => duplicates.splice(0).forEach((deliverRequest) => deliverRequest()),
+    dropDuplicates: () => duplicates.splice(0),
 
     /** Awaits `action`, a promise that waits for the server, and runs events until it settles. */
     async runEventsUntil(action) {

@@ -44,7 +44,7 @@ export function createJournal(log) {
     const { declaration } = getRecordType(record);
     const writes = diffFields(declaration, previousRecord ?? declaration.defaults, record)
       .filter(({ path }) => isUserPath(path))
-      .map(({ path, value }) => ({ path, value, revisionId, seenRevisionIds, isUndo }));
+      .map((change) => ({ ...change, revisionId, seenRevisionIds, isUndo }));
     for (const { path, value } of writes) {
       log(`  ${record.id} ${revisionId}: ${path} = ${JSON.stringify(value)}`);
     }
@@ -55,7 +55,7 @@ export function createJournal(log) {
   const journal = {
     createToken: () => `<e${++tokenCount}>`,
 
-    /** Each is { path, value, revisionId, seenRevisionIds, isUndo, undoRevisionIds }. */
+    /** Each is { path, previousValue, value, revisionId, seenRevisionIds, isUndo, undoRevisionIds }. */
     writes: [],
     /** The routes that users deleted, each with its seenRevisionIds. */
     deletions: [],
@@ -94,11 +94,15 @@ export function createJournal(log) {
         return isEdit ? addWrites(previousRecord, record, isUndo) : [];
       });
 
-      const previousTokens = difference(previousRecords, records).flatMap(listTokens);
+      const previousTokens = [
+        ...difference(previousRecords, records).flatMap(listTokens),
+        ...findTokens(writes.map(({ previousValue }) => previousValue)),
+      ];
       for (const record of changedRecords) {
         for (const token of findTokens(listTokens(record))) {
-          if (!journal.tokenOwnerIds.has(token))
-            {journal.tokenOwnerIds.set(token, record.local.ownerId);}
+          if (!journal.tokenOwnerIds.has(token)) {
+            journal.tokenOwnerIds.set(token, record.local.ownerId);
+          }
         }
       }
       journal.discardTokens(

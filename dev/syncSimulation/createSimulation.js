@@ -51,9 +51,14 @@ export async function createSimulation(seed) {
   function createAccount() {
     const store = server.getStore(`user-${createId()}`);
     store.maxPageSize = random.sampleItem([2, Infinity, Infinity]);
+    uploadServer.timetableAccounts.set(store.userId, {
+      id: `${store.userId}-south`,
+      label: 'South',
+    });
     store.afterCall = (methodName) => {
-      if (methodName === 'runTransaction')
-        {uncheckedRecords.push(...listServerRecords(store.userId));}
+      if (methodName === 'runTransaction') {
+        uncheckedRecords.push(...listServerRecords(store.userId));
+      }
       return network.pauseServer();
     };
     return store.userId;

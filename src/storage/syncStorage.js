@@ -1,5 +1,5 @@
 // Sync state: this installation's device id, and a checkpoint per user id.
-import { isSubset } from 'es-toolkit';
+import { isSubset, xor } from 'es-toolkit';
 import * as v from 'valibot';
 
 import { listKeys, readJsonValue, writeJsonValue } from './entries.js';
@@ -39,12 +39,13 @@ export function removeCheckpoint(keyValueStore, userId) {
  * that record, and its owner is unknown. Callers must hold the database mutex.
  */
 export async function rewindCheckpoints(keyValueStore, unreadableKeys) {
-  if (unreadableKeys.length === 0) return;
   for (const key of await listKeys(keyValueStore, KEY_PREFIXES.checkpoint)) {
     const userId = key.slice(KEY_PREFIXES.checkpoint.length);
     const checkpoint = await readCheckpoint(keyValueStore, userId);
-    if (isSubset(checkpoint.unreadableKeys, unreadableKeys)) continue;
-    await updateCheckpoint(keyValueStore, userId, { cursor: 0, unreadableKeys });
+    // A key that has become readable is dropped, so that its next failure counts as new.
+    if (xor(checkpoint.unreadableKeys, unreadableKeys).length === 0) continue;
+    const cursor = isSubset(checkpoint.unreadableKeys, unreadableKeys) ? checkpoint.cursor : 0;
+    await updateCheckpoint(keyValueStore, userId, { cursor, unreadableKeys });
   }
 }
 

@@ -56,7 +56,7 @@ async function deleteAccount(simulation) {
 const unlinkAccount = (_, device) => device.services.timetable.unlinkAccount();
 
 function moveTimetableAccount({ random, uploadServer, userIds }) {
-  const id = random.sampleItem(['north', 'sample-transit']);
+  const id = `${userIds[0]}-${random.sampleItem(['north', 'south'])}`;
   uploadServer.timetableAccounts.set(userIds[0], { id, label: id });
 }
 

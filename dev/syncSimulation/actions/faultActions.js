@@ -1,5 +1,6 @@
-import { attempt, compact, difference } from 'es-toolkit';
+import { attempt, difference, differenceBy, isSubset } from 'es-toolkit';
 
+import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
 import { DAY_MS, MINUTE_MS } from '../../../core/units.js';
 import { selectRecordKeys } from '../../../src/storage/recordStorage.js';
 import { KEY_PREFIXES } from '../../../src/storage/storageKeys.js';
@@ -12,18 +13,24 @@ const FAILED_READ_COUNT = 2;
 const getEntries = (device) => device.services.keyValueStore.entries;
 const listRecordKeys = (device) => selectRecordKeys([...getEntries(device).keys()]);
 
-/** Runs `destroy`, and discards the tokens of which that leaves no copy. */
+function readUsableRecords(device) {
+  const trackIds = device.listTrackIds();
+  return listRecordKeys(device)
+    .map((key) => attempt(() => JSON.parse(getEntries(device).get(key)))[1])
+    .filter((record) => record && isSubset(trackIds, getRecordTrackIds(record)));
+}
+
+/** Runs `destroy`, and discards each token that no version of its record holds afterwards. */
 async function destroyData(simulation, destroy) {
   const { devices, userIds, journal, listServerRecords } = simulation;
-  const readRecords = (device) =>
-    listRecordKeys(device).map((key) => attempt(() => JSON.parse(getEntries(device).get(key)))[1]);
-  const listAllTokens = () =>
-    compact([...userIds.flatMap(listServerRecords), ...devices.flatMap(readRecords)]).flatMap(
-      listTokens
+  const listEntries = () =>
+    [...userIds.flatMap(listServerRecords), ...devices.flatMap(readUsableRecords)].flatMap(
+      (record) => listTokens(record).map((token) => ({ key: `${record.id}/${token}`, token }))
     );
-  const tokens = listAllTokens();
+  const entries = listEntries();
   await destroy();
-  journal.discardTokens(difference(tokens, listAllTokens()));
+  const lostEntries = differenceBy(entries, listEntries(), ({ key }) => key);
+  journal.discardTokens(lostEntries.map(({ token }) => token));
   simulation.hasLostData = true;
 }
 
@@ -77,9 +84,17 @@ async function failRead({ random }, device) {
   device.hasFailedRead = true;
 }
 
+/** Another device may still hold such a token, but only in a version that is about to be replaced. */
+function discardUnsentTokens({ journal, listServerRecords }, record) {
+  const sentRecords = listServerRecords(record.local.ownerId).filter(({ id }) => id === record.id);
+  journal.discardTokens(difference(listTokens(record), sentRecords.flatMap(listTokens)));
+}
+
 async function truncateRecord(simulation, device) {
   const key = simulation.random.sampleItem(listRecordKeys(device));
   if (!key) return;
+  const record = device.listRecords().find(({ local }) => local.storageKey === key);
+  if (record?.local.isDirty) discardUnsentTokens(simulation, record);
   await destroyData(simulation, () =>
     getEntries(device).set(key, getEntries(device).get(key).slice(0, 100))
   );
@@ -99,7 +114,9 @@ export function backUpServer(simulation) {
 
 const restoreServer = (simulation) =>
   destroyData(simulation, async () => {
-    const { backup, uploadServer } = simulation;
+    const { backup, network, uploadServer } = simulation;
+    // A restore takes longer than a network delays a request.
+    network.dropDuplicates();
     uploadServer.documents = new Map(backup.uploads);
     for (const [store, content] of backup.stores) {
       if (!store.isDeleted) await store.restoreBackup(content);

@@ -41,23 +41,40 @@ function checkTracks(device, records) {
   assert(isReferenced, `Convergence: ${device.name} has an orphan track`);
 }
 
+/** A restore can destroy the only copy of a track that a device has yet to download. */
+function listStrandedIds({ server, devices, hasLostData }, userId) {
+  if (!hasLostData) return [];
+  const trackIds = [...server.getStore(userId).trackData.keys()];
+  return devices.flatMap((device) =>
+    device
+      .listRoutes()
+      .filter(
+        (route) => !isSubset([...trackIds, ...device.listTrackIds()], getRecordTrackIds(route))
+      )
+      .map(({ id }) => id)
+  );
+}
+
 /** Checks that every device, signed in as `userId` and idle, holds what the server holds. */
-export function checkConvergence({ server, devices, listServerRecords }, userId) {
+export function checkConvergence(simulation, userId) {
+  const { server, devices, listServerRecords } = simulation;
   const serverRecords = sortLiveRecords(listServerRecords(userId));
   const serverTrackIds = [...server.getStore(userId).trackData.keys()].sort();
   const hasExactTracks = isEqual(serverTrackIds, listTrackIds(serverRecords));
   assert(hasExactTracks, 'Convergence: the server lacks a track or holds an unreferenced one');
 
+  const strandedIds = listStrandedIds(simulation, userId);
+  const canConverge = ({ id, name }) => name !== INVALID_NAME && !strandedIds.includes(id);
   const listRecords = (device) =>
     sortLiveRecords(device.listRecords())
-      .filter(({ name, local }) => local.ownerId === userId && name !== INVALID_NAME)
+      .filter((record) => record.local.ownerId === userId && canConverge(record))
       .map(omitLocalFields);
   for (const device of devices) {
     const records = listRecords(device);
     const hasRejection = device.listValidRoutes().length < device.listRoutes().length;
     assert.deepStrictEqual(
       records.map(getSharedContent),
-      serverRecords.map(getSharedContent),
+      serverRecords.filter(canConverge).map(getSharedContent),
       `${hasRejection ? 'Progress' : 'Convergence'}: ${device.name} differs from the server`
     );
     assert.deepStrictEqual(

@@ -1,12 +1,12 @@
 // No lost edit, no false conflict, no resurrection, and the validity of merged routes.
-import { isEqual, uniq, uniqBy } from 'es-toolkit';
+import { isEqual, partition, uniq, uniqBy } from 'es-toolkit';
 import assert from 'node:assert';
 
 import { getTrimRange } from '../../../core/route/routeRecord.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
 import { getDeletionToken, getUserValues, isUserPath, listTokens } from '../createJournal.js';
 
-// Edits of these paths can make a merge invalid, and so conflict with each other.
+// Edits and undos of these paths can make a merge invalid, and so conflict with each other.
 const CONSTRAINED_PATTERNS = [/\/times$/, /^trim/];
 
 const isWithin = (path, outerPath) => `${path}/`.startsWith(`${outerPath}/`);
@@ -18,18 +18,30 @@ const areConcurrent = (first, second) =>
 const listWrites = ({ writes }, { revisionIds }) =>
   writes.filter(({ revisionId }) => revisionIds.includes(revisionId));
 
-/** Returns the writes of `record` without the undone ones and their undos. */
-const listStandingWrites = (journal, record) =>
-  listWrites(journal, record).filter(
-    ({ isUndo, undoRevisionIds }) =>
-      !isUndo && !undoRevisionIds?.some((id) => record.revisionIds.includes(id))
-  );
+/** Returns the writes of `record` without the undos, and without the edits that stay undone. */
+function listStandingWrites(journal, record) {
+  const [undos, edits] = partition(listWrites(journal, record), ({ isUndo }) => isUndo);
+  const isUndone = ({ undoRevisionIds }) =>
+    undoRevisionIds?.some((id) => record.revisionIds.includes(id));
+  // Another device can bring the value back, by an undo of its own.
+  const isRestored = (edit) =>
+    undos.some(
+      (undo) =>
+        undo.path === edit.path &&
+        isEqual(undo.value, edit.value) &&
+        hasSeen(undo, edit) &&
+        !undos.some(
+          (other) => edit.undoRevisionIds.includes(other.revisionId) && hasSeen(other, undo)
+        )
+    );
+  return edits.filter((edit) => !isUndone(edit) || isRestored(edit));
+}
 
 function checkConcurrentWrites(journal, record, path) {
   const pattern = CONSTRAINED_PATTERNS.find((candidate) => candidate.test(path));
-  const writes = listStandingWrites(journal, record).filter(
-    (write) => isWithin(write.path, path) || pattern?.test(write.path)
-  );
+  const writes = pattern
+    ? listWrites(journal, record).filter((write) => pattern.test(write.path))
+    : listStandingWrites(journal, record).filter((write) => isWithin(write.path, path));
   const isJustified = writes.some((first) => writes.some((second) => areConcurrent(first, second)));
   assert(isJustified, `No false conflict: ${path} of ${record.id} has no concurrent edits`);
 }

@@ -187,6 +187,8 @@ export function createDatabase({ store, keyValueStore, clock, createId }) {
     requireTracks: tracks.requireTracks,
     hasTracks: tracks.hasTracks,
     hasTrack: trackStorage.hasTrack,
+    /** Includes the tracks that failed to read, for which hasTrack is false. */
+    listTrackIds: trackStorage.listTrackIds,
 
     /** Stores the records of unsavedRecordsAtom. Throws AppError STORAGE_WRITE_FAILED. */
     async flushRecords() {

@@ -172,6 +172,16 @@ describe('after the account is deleted', () => {
     expect(deviceB.requests).toHaveLength(1);
   });
 
+  test('a route whose track failed to read once is kept', async () => {
+    await deviceA.relaunch();
+    const { keyValueStore, database } = deviceA.services;
+    jest.spyOn(keyValueStore, 'multiGet').mockRejectedValueOnce(new Error('The disk is busy'));
+    await expect(database.loadTracks(deviceA.getRoute(routeId))).rejects.toThrow();
+    await deviceA.services.sync.releaseDeletedAccount(USER_ID);
+    await deviceA.relaunch();
+    expect(deviceA.listRoutes().filter(deviceA.services.database.hasTracks)).toHaveLength(1);
+  });
+
   test('routes released late merge with those already pulled from the new account', async () => {
     await deviceA.updateRoute(routeId, { name: 'A' });
     await deviceB.updateRoute(routeId, { name: 'B' });

@@ -1,4 +1,5 @@
 import { AppError } from '../../../core/AppError.js';
+import { checkSeenValues } from '../../../core/editing/checkSeenValues.js';
 import { combineVersions } from '../../../core/sync/combineVersions.js';
 import { keepCopy, restoreCopy } from '../../../core/sync/conflictCopy.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
@@ -50,21 +51,26 @@ export function createConflictResolver({ store, database, routes, history, snack
      * Applies `choices`, as combineVersions takes them, to the original and deletes the copy, as one
      * edit of history.applyEdit. `seenVersions` are the versions that the user chose from.
      */
-    async combineConflictCopy(copyId, choices, seenVersions) {
+    async combineConflictCopy(copyId, choices, seenVersions = {}) {
       const routeId = getCopy(copyId).conflictOfRouteId;
       const tracks = await database.requireTracks(routes.getRoute(routeId));
+      function combineIntoOriginal(original) {
+        const versions = { original, copy: getCopy(copyId) };
+        // Any change to either version can add a difference that the user has not been offered.
+        for (const [version, seenRecord] of Object.entries(seenVersions)) {
+          checkSeenValues(seenRecord, versions[version], null);
+        }
+        return combineVersions(versions, choices, tracks);
+      }
       return history.applyEdit({ type: 'COMBINE_VERSIONS', routeId }, [
         {
           type: 'ROUTE',
           id: routeId,
-          seenRecord: seenVersions?.original,
-          update: (original) =>
-            combineVersions({ original, copy: getCopy(copyId) }, choices, tracks),
+          update: combineIntoOriginal,
         },
         {
           type: 'ROUTE',
           id: copyId,
-          seenRecord: seenVersions?.copy,
           update: () => null,
           restore: (copy) => restoreCopy(copy, routes.getRoute(routeId)),
         },

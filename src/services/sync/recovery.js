@@ -12,15 +12,20 @@ export async function markUnconfirmedRecords(transaction, userId, historyId) {
   }
 }
 
+/** Pushes again those of `records` that were rejected because a track could not be sent. */
+export async function clearTrackRejections(transaction, records) {
+  const hasRejectedTrack = (record) => isRejected(record) && record.local.rejectedField === 'track';
+  for (const record of records.filter(hasRejectedTrack)) {
+    await transaction.writeRecord(assignLocalFields(record, { rejectedRevisionId: null }));
+  }
+}
+
 /** Requests again, at the start of a session, whatever a failed read has kept from syncing. */
 export function recoverTransfers({ store, keyValueStore }, { userId, runExclusive }) {
-  const hasRejectedTrack = (record) =>
-    record.local.ownerId === userId && isRejected(record) && record.local.rejectedField === 'track';
   return runExclusive(async (transaction, { historyId }) => {
     await rewindCheckpoints(keyValueStore, store.get(unreadableKeysAtom));
     await markUnconfirmedRecords(transaction, userId, historyId);
-    for (const record of transaction.listDirtyRecords().filter(hasRejectedTrack)) {
-      await transaction.writeRecord(assignLocalFields(record, { rejectedRevisionId: null }));
-    }
+    const records = transaction.listDirtyRecords().filter(({ local }) => local.ownerId === userId);
+    await clearTrackRejections(transaction, records);
   });
 }

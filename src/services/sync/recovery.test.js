@@ -71,6 +71,15 @@ test('a track that fails to read at one launch is pushed at the next', async () 
 });
 
 describe('a truncated record', () => {
+  test('is restored each time that it is damaged', async () => {
+    for (let damageCount = 0; damageCount < 2; damageCount++) {
+      await relaunchWithTruncatedRoute(deviceB, routeId);
+      expect((await expectConvergence()).routes).toHaveLength(1);
+      await deviceB.relaunch();
+      await deviceB.sync();
+    }
+  });
+
   test('is restored by sync, after which removing the routes leaves no track', async () => {
     await relaunchWithTruncatedRoute(deviceB, routeId);
     expect(getUnreadableCount(deviceB)).toBe(1);

@@ -68,8 +68,10 @@ export function releaseRoutes({ database, keyValueStore }, userId) {
   return database.runExclusive(async (transaction) => {
     // First, so that the next launch completes an interrupted release.
     await updateCheckpoint(keyValueStore, userId, { isAccountDeleted: true });
+    // A track that failed to read once may be intact, and is now the only copy.
+    const trackIds = new Set(database.listTrackIds());
     for (const record of selectOwnedRecords(transaction.listRecords(), userId)) {
-      if (record.rawTrackId && !database.hasTrack(record.rawTrackId)) {
+      if (record.rawTrackId && !trackIds.has(record.rawTrackId)) {
         await transaction.removeRecord(record);
       } else {
         const releasedRecord = createReleasedRecord(record, userId, database.hasTrack);

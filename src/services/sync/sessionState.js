@@ -6,6 +6,8 @@
 // BACKING_OFF  The last run failed, and is repeated at dueTime. Local changes do not hasten it.
 // CLOSED       The session has ended, and ignores every event.
 
+const MAX_REQUEST_DELAY_MS = 30000;
+
 export const INITIAL_SESSION_STATE = {
   status: 'IDLE',
   dueTime: Infinity,
@@ -39,7 +41,10 @@ const TRANSITIONS = {
   RUN_STARTED: (state) => ({ ...state, status: 'RUNNING', dueTime: Infinity, notifiedSequence: 0 }),
 
   RUN_SUCCEEDED(state, { cursor, now }) {
-    const dueTime = Math.min(state.dueTime, state.notifiedSequence > cursor ? now : Infinity);
+    // The clock may have been set back since the request.
+    const requestedTime =
+      state.dueTime === Infinity ? Infinity : Math.min(state.dueTime, now + MAX_REQUEST_DELAY_MS);
+    const dueTime = Math.min(requestedTime, state.notifiedSequence > cursor ? now : Infinity);
     return requestRun({ ...INITIAL_SESSION_STATE, hasSucceeded: true, cursor }, dueTime);
   },
 

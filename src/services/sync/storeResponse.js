@@ -1,6 +1,7 @@
-import { markUnconfirmedRecords } from './recovery.js';
+import { clearTrackRejections, markUnconfirmedRecords } from './recovery.js';
 import { isPendingRestore, reviveRoute } from '../../../core/backup/reviveRoute.js';
 import { applyPushResult, applyServerRecord } from '../../../core/sync/applyResponse.js';
+import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
 import { updateCheckpoint } from '../../storage/syncStorage.js';
 import { copyRouteReferences } from '../routes/copyRouteReferences.js';
@@ -11,6 +12,8 @@ async function storeTracks(transaction, tracks) {
     if (data === null) continue;
     await transaction.writeEncodedTrack(id, data);
     await transaction.refreshTrackRecords(id);
+    const isCompleted = (record) => getRecordTrackIds(record).includes(id);
+    await clearTrackRejections(transaction, transaction.listDirtyRecords().filter(isCompleted));
   }
 }
 

@@ -66,7 +66,10 @@ export function createUploader(services, isDue) {
     await transitNetwork.pinIds({ stopIds: compact(fields.map((stop) => stop.sharedStopId)) });
   }
 
-  async function createRequest(route) {
+  async function createRequest(storedRoute) {
+    // After a failed read or a kill, the stored distances can be those of an earlier version.
+    await database.requireTracks(storedRoute);
+    const route = await database.computeRecord(storedRoute);
     const network = await transitNetwork.getNetwork();
     return {
       userId: route.local.ownerId,
@@ -111,8 +114,9 @@ export function createUploader(services, isDue) {
         return await sendRequest(await createRequest(route));
       } catch (error) {
         if (error.code === 'ACCOUNT_DELETED') await sync.releaseDeletedAccount(route.local.ownerId);
-        if (error.code !== 'UPLOAD_VERSION_STALE' || requestCount === MAX_REQUEST_COUNT)
-          {throw error;}
+        if (error.code !== 'UPLOAD_VERSION_STALE' || requestCount === MAX_REQUEST_COUNT) {
+          throw error;
+        }
         seenVersion = error.details.version;
       }
     }
