@@ -49,10 +49,10 @@ test('repeat runs give one stop list with typical times, and a run can be left o
   await expect
     .poll(() => listLabels(getLineStops(device)))
     .toEqual([
-      'Open stop 1, Depot, Stopped on 3 of 3 runs',
-      'Open stop 2, Mill, Stopped on 3 of 3 runs, 1:20 from previous, 1:20 from start',
-      'Open stop 3, Park, Stopped on 2 of 3 runs, 1:20 from previous, 2:40 from start',
-      'Open stop 4, Quay, Stopped on 3 of 3 runs, 1:00 from previous, 3:40 from start',
+      'Open stop 1, Depot, Stopped on 3 of 3 runs, –, 0:00, from previous and from start',
+      'Open stop 2, Mill, Stopped on 3 of 3 runs, 1:20, 1:20, from previous and from start',
+      'Open stop 3, Park, Stopped on 2 of 3 runs, 1:20, 2:40, from previous and from start',
+      'Open stop 4, Quay, Stopped on 3 of 3 runs, 1:00, 3:40, from previous and from start',
     ]);
 
   await getChip(device, '3 runs').click();
@@ -74,7 +74,7 @@ test('a line whose only run is left out can still be opened to include it', asyn
   await page.getByRole('button', { name: /^Leave out/ }).click();
   await getButton(page, 'Back').click();
   await expect(page.getByTestId('line-card')).toContainText('Every run is left out');
-  await getButton(page, '15 Belmont').click();
+  await page.getByRole('button', { name: '15 Belmont' }).click();
   await page.getByRole('button', { name: /^Include/ }).click();
   await expect(getLineStops(device)).toHaveCount(4);
 });

@@ -74,7 +74,7 @@ test('a typed position is checked, and the measured one can be restored', async 
   await saveSharedStop(device, {});
   await openSharedStop(device, 'mill');
   await expect(getField(device, 'Position')).toHaveValue(measuredText);
-  await expect(page.getByText('Position · from 2 runs')).toBeVisible();
+  await expect(page.getByText('Position · from 2 visits')).toBeVisible();
 });
 
 test('Merge and Split hold when a run is added, and can be undone', async ({ device }) => {

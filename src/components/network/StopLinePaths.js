@@ -1,24 +1,27 @@
 import { uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
+import { usePatternDetails } from './usePatternDetails.js';
 import { listStopPatterns } from '../../../core/network/queries.js';
 import { sizes } from '../../styles/theme.js';
 import Paths from '../Map/layers/Paths.js';
-import { useRouteColors } from '../hooks/useRouteColor.js';
+import { useRouteColor } from '../hooks/useRouteColor.js';
 
-/** The map layer of the lines that call at `stop`. It is faint, so that visits stand out on it. */
-const StopLinePaths = ({ network, stop }) => {
-  const getColor = useRouteColors();
+/** Draws the full path, since from this close an outline would be visibly off the road. */
+const PatternPath = ({ line, pattern }) => {
+  const color = useRouteColor(line);
+  const waypoints = usePatternDetails(pattern).details?.path;
   const paths = useMemo(
-    () =>
-      uniqBy(listStopPatterns(network, stop), ({ line }) => line).map(({ line, pattern }) => ({
-        id: pattern.id,
-        color: getColor(line),
-        waypoints: pattern.outline,
-      })),
-    [network, stop, getColor]
+    () => (waypoints ? [{ id: pattern.id, color, waypoints }] : []),
+    [pattern.id, color, waypoints]
   );
   return <Paths isFaint paths={paths} width={sizes.overviewLine} />;
 };
+
+/** The map layers of the lines that call at `stop`. They are faint, so that visits stand out. */
+const StopLinePaths = ({ network, stop }) =>
+  uniqBy(listStopPatterns(network, stop), ({ line }) => line).map(({ line, pattern }) => (
+    <PatternPath key={pattern.id} line={line} pattern={pattern} />
+  ));
 
 export default StopLinePaths;

@@ -1,8 +1,6 @@
-import { compact } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { formatDirection } from '../../../core/text/routeLabels.js';
 import { joinFacts } from '../../../core/text/typography.js';
 import { spacing } from '../../styles/theme.js';
 import RouteDisc from '../common/RouteDisc.js';
@@ -18,12 +16,11 @@ const VisitRow = ({ route, time, description, children, ...touchableProps }) => 
     formatTime(time, route.utcOffsetMinutes)
   );
   return (
-    <Touchable
-      testID="visit-row"
-      aria-label={compact([route.name, formatDirection(route), title, description]).join(', ')}
-      {...touchableProps}>
+    <Touchable testID="visit-row" {...touchableProps}>
       <View style={styles.row}>
-        <RouteDisc name={route.name} serviceType={route.serviceType} />
+        <View role="img" aria-label={route.name}>
+          <RouteDisc name={route.name} serviceType={route.serviceType} />
+        </View>
         <View style={styles.text}>
           <Text variant="bodyLarge">{title}</Text>
           <SecondaryText>{description}</SecondaryText>

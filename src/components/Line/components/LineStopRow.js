@@ -21,6 +21,11 @@ const describeFigures = ({ typicalLegS, typicalElapsedS }) =>
     typicalElapsedS > 0 && `${formatDuration(typicalElapsedS)} from start`,
   ]);
 
+const describeColumns = ({ typicalLegS, typicalElapsedS }) => [
+  ...[typicalLegS, typicalElapsedS].map(formatFigure),
+  'from previous and from start',
+];
+
 /** `times` is null while they load. Without `elapsedWidth`, the figures stand under the name. */
 const LineStopRow = ({ stop, pattern, times, elapsedWidth, isRemoving, ...rowProps }) => {
   const navigation = useNavigation();
@@ -36,9 +41,12 @@ const LineStopRow = ({ stop, pattern, times, elapsedWidth, isRemoving, ...rowPro
     <TimelineRow rowKey={stop.seq} seq={stop.seq} {...rowProps}>
       <Touchable
         role="button"
-        aria-label={compact([`Open stop ${stop.seq}`, stop.name, stoppedText, ...figureTexts]).join(
-          ', '
-        )}
+        aria-label={compact([
+          `Open stop ${stop.seq}`,
+          stop.name,
+          stoppedText,
+          ...(elapsedWidth && times && !isRemoving ? describeColumns(times) : figureTexts),
+        ]).join(', ')}
         onPress={() => navigation.navigate('SharedStop', { sharedStopId: stop.id })}
         style={styles.button}>
         <View style={styles.cells}>

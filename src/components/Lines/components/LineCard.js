@@ -22,7 +22,7 @@ const LineCard = ({ network, line, stopName }) => {
   const openLine = (params) => navigation.navigate('Line', { lineId: line.id, ...params });
   return (
     <Card testID="line-card" style={styles.card}>
-      <Touchable role="button" aria-label={line.name} onPress={openLine}>
+      <Touchable role="button" onPress={openLine}>
         <View style={styles.heading}>
           <RouteDisc name={line.name} serviceType={line.serviceType} />
           <View style={styles.text}>

@@ -9,7 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 
 /** A column's `title`, or the start of its `run`, which a press highlights in table and chart. */
 const ColumnHeading = ({ title, run, highlight }) => {
-  const { formatDate, formatShortTime } = useFormatters();
+  const { formatShortTime } = useFormatters();
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE };
   if (!run) {
     return (
@@ -20,10 +20,11 @@ const ColumnHeading = ({ title, run, highlight }) => {
   }
   const { startedAt, utcOffsetMinutes } = run.route;
   const time = formatShortTime(startedAt, utcOffsetMinutes);
+  const date = formatLocalTime(startedAt, utcOffsetMinutes, 'EEE d MMM');
   return (
     <Touchable
       role="checkbox"
-      aria-label={`Highlight the run of ${formatDate(startedAt, utcOffsetMinutes)}, ${time}`}
+      aria-label={`Highlight the run of ${time}, ${date}`}
       aria-checked={run === highlight.run}
       onPress={() => highlight.toggleRun(run)}>
       <View style={styles.heading}>
@@ -34,7 +35,7 @@ const ColumnHeading = ({ title, run, highlight }) => {
           </Text>
         </View>
         <SecondaryText variant="labelSmall" style={styles.date} {...textProps}>
-          {formatLocalTime(startedAt, utcOffsetMinutes, 'EEE d MMM')}
+          {date}
         </SecondaryText>
       </View>
     </Touchable>

@@ -21,7 +21,7 @@ function describePosition({ hasTypedPosition, position }, formatDistance) {
   if (hasTypedPosition) return 'set by hand';
   const { positionCount, spreadM } = position;
   const spreadText = positionCount > 1 ? `, ±${formatDistance(spreadM)}` : '';
-  return `from ${formatCount(positionCount, 'run')}${spreadText}`;
+  return `from ${formatCount(positionCount, 'visit')}${spreadText}`;
 }
 
 /** The scrolling fields of `form` (useSharedStopForm), above `children`. */
