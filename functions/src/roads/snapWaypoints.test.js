@@ -286,6 +286,15 @@ describe.each(['LOW', 'MEDIUM', 'HIGH'])('fixes without speeds, recorded at %s',
     expect(getNorthingsM(await snapFixes('100,34 600,34', roads))).toEqual([0]);
   });
 
+  test('an unmapped turning loop is kept if the fixes are accurate', async () => {
+    const path = await snapFixes(
+      '0,0 600,0 600,55 630,55 630,0 0,0',
+      [createRoad('0,0 1500,0')],
+      5
+    );
+    expect(Math.max(...getNorthingsM(path))).toBe(55);
+  });
+
   test('a drift that begins along a side street stays on the main road', async () => {
     const roads = [createRoad('0,0 500,0 1500,0'), createRoad('500,0 500,300')];
     expect(getNorthingsM(await snapFixes('400,0 490,15 505,70 700,90 850,0', roads))).toEqual([0]);
@@ -304,6 +313,23 @@ describe.each(['LOW', 'MEDIUM', 'HIGH'])('fixes without speeds, recorded at %s',
     }
   );
 });
+
+test.each([null, 5, 12, 25])(
+  'at accuracyM %s, laps of an unmapped yard move to no road before or beside it',
+  async (accuracyM) => {
+    const laps = range(8).map(() => '620,0 620,20 600,20 600,0');
+    const waypoints = createDrive(`0,0 600,0 ${laps.join(' ')}`).map((point) => ({
+      ...point,
+      accuracyM,
+      speedMps: null,
+    }));
+    const path = await snapToRoads(waypoints, [
+      createRoad('0,0 300,0'),
+      createRoad('610,105 610,900'),
+    ]);
+    expect(path.slice(-42)).toEqual(waypoints.slice(-42));
+  }
+);
 
 test('a branch that fits the fixes but leads nowhere is given up for the one that continues', async () => {
   const roads = [createRoad('0,0 300,0 900,0'), createRoad('300,0 400,22 900,22 1000,0 1500,0')];

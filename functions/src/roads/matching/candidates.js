@@ -5,6 +5,7 @@ import { computeRouteCost, getEndM, startRoute } from './routeSteps.js';
 const OUTLIER_VARIANCE = parameters.OUTLIER_SIGMA_M ** 2;
 const MAX_OUTLIER_RESIDUAL_COST = 6;
 const MAX_IGNORED_DISTANCE_M = 70;
+const MAX_DRIFT_M = parameters.DEGRADED_RADIUS_SIGMAS * parameters.MAX_DEGRADED_SIGMA_M;
 
 /**
  * Returns a hidden state. `previous` is a candidate of the previous observation, `model` is an error
@@ -37,6 +38,9 @@ function computeOutlierCost({ outlierStartS }, observation) {
 
 export const computeCrossTrackM = (state, edge) =>
   Math.abs(state.driftX * edge.unitY - state.driftY * edge.unitX);
+
+const computeAlongTrackM = (state, edge) =>
+  Math.abs(state.driftX * edge.unitX + state.driftY * edge.unitY);
 
 /** Returns whether `candidate` waits at a node without a junction, behind a cheaper candidate. */
 function isTrailing({ cost, step, state }, candidates) {
@@ -74,8 +78,9 @@ export class CandidateSet {
     while (
       index < candidates.length &&
       (candidates[index].step.edge !== step.edge || candidates[index].model !== model)
-    )
-      {index++;}
+    ) {
+      index++;
+    }
     const maxCost =
       index < candidates.length ? Math.min(this.maxCost, candidates[index].cost) : this.maxCost;
     const maxStateCost = maxCost - step.entryCost;
@@ -109,7 +114,9 @@ export class CandidateSet {
       state.cost += outlierCost;
     }
 
-    const cost = state ? state.cost + computeRouteCost(step, state.offsetM) : Infinity;
+    // Unlimited drift would explain any distance beyond the end of a road.
+    if (!state || computeAlongTrackM(state, step.edge) > MAX_DRIFT_M) return false;
+    const cost = state.cost + computeRouteCost(step, state.offsetM);
     if (cost >= maxCost) return false;
     const outlierStartS = outlierState && (previous.outlierStartS ?? observation.timeS);
     candidates[index] = createCandidate(

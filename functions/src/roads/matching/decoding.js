@@ -36,8 +36,9 @@ function isPoorMatch({ step, model, state }, observation) {
 
 /** Returns the search level that the candidate `best` calls for, after `windowCost`. */
 function selectLevel(best, observation, windowCost) {
-  if (isPoorMatch(best, observation) || windowCost > parameters.RECOVERY_COST)
-    {return RECOVERY_LEVEL;}
+  if (isPoorMatch(best, observation) || windowCost > parameters.RECOVERY_COST) {
+    return RECOVERY_LEVEL;
+  }
   return windowCost > parameters.WIDENING_COST ? WIDE_LEVEL : NARROW_LEVEL;
 }
 
@@ -54,7 +55,10 @@ function traceCandidates(lastSet) {
 }
 
 function createNextOffRoad(offRoad, onRoad, observation, travelCost) {
-  const turnCost = parameters.UNCONFIRMED_TURN_COST * Math.max(0, observation.turn - NOISE_TURN);
+  // Accurate fixes confirm a turn by themselves.
+  const weight = (observation.degradedSigmaM / parameters.MAX_DEGRADED_SIGMA_M) ** 2;
+  const turnCost =
+    weight * parameters.UNCONFIRMED_TURN_COST * Math.max(0, observation.turn - NOISE_TURN);
   const stayCost = offRoad.cost + turnCost;
   const exitCost = onRoad ? onRoad.cost + parameters.OFF_ROAD_SWITCH_COST : Infinity;
   return createOffRoadCandidate(
@@ -151,7 +155,15 @@ export class Decoder {
       entryCost
     );
     if (level === RECOVERY_LEVEL) {
-      this.addCandidates(set, createDegradedModel(observation), sources, offRoad, entryCost);
+      // Degraded fixes are no evidence that a bus has returned to the roads.
+      const degradedEntryCost = offRoad.previous ? Infinity : 0;
+      this.addCandidates(
+        set,
+        createDegradedModel(observation),
+        sources,
+        offRoad,
+        degradedEntryCost
+      );
     }
     this.evaluationCount += set.evaluationCount;
     return set;
