@@ -9,7 +9,8 @@ import { getAuthoredFields } from '../route/routeRecord.js';
  */
 export function computeContentHash(route) {
   const authoredFields = omit(getAuthoredFields(route), ['dismissedDwellTimes']);
-  const stopNames = route.stops.map((stop) => stop.name);
-  const text = JSON.stringify([authoredFields, stopNames, route.snappedTrackId]);
+  // An estimated stop's position is not authored.
+  const stopValues = route.stops.map(({ name, lat, lon }) => [name, lat, lon]);
+  const text = JSON.stringify([authoredFields, stopValues, route.snappedTrackId]);
   return `${murmurhash.v3(text)}.${text.length}`;
 }

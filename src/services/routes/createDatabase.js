@@ -176,6 +176,8 @@ export function createDatabase({ store, keyValueStore, clock, createId }) {
       tracks.indexKeys(allKeys);
       await loadRecords({ store, keyValueStore, index, transaction }, allKeys, onFirstPage);
       tracks.markOrphanCandidates(trackStorage.listTrackIds());
+      // With full storage, the first sync run does this.
+      await rewindCheckpoints(keyValueStore, store.get(unreadableKeysAtom)).catch(noop);
     });
 
   return {
