@@ -88,7 +88,7 @@ test('a route outside the road data says so and keeps its stop numbers', async (
   await expect(getStopButton(device, 1)).toContainText('Stop 1');
 });
 
-test('suggestions are looked up only when shown, and Add all takes those at mapped stops', async ({
+test('suggestions are looked up only if shown and allowed; Add all takes the mapped stops', async ({
   openDevice,
 }) => {
   const device = await openDevice(ONLINE);
@@ -102,7 +102,16 @@ test('suggestions are looked up only when shown, and Add all takes those at mapp
   await expect(page.getByText('Snapped to roads')).toBeVisible();
   expect(requests).toEqual([]);
 
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').click();
+  await page.getByRole('switch', { name: 'Look up stop names' }).click();
+  await getButton(page, 'Back').click();
+  await getRouteRow(device, '15 Belmont').click();
   await page.getByRole('checkbox', { name: / suggested$/ }).click();
+  await expect(page.getByText('turn on Look up stop names')).toBeVisible();
+  expect(requests).toEqual([]);
+
+  await device.updateSettings({ lookupEnabled: true });
   await expect(page.getByTestId('suggestion-row').first()).toContainText(
     /Likely stop · .* (at|near) .*Bus stop on the map/
   );

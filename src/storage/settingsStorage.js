@@ -1,4 +1,4 @@
-import { isEqual, isPlainObject, pickBy } from 'es-toolkit';
+import { isEqual, isPlainObject, omitBy, pickBy } from 'es-toolkit';
 import * as v from 'valibot';
 
 import { readJsonValue, writeJsonValue } from './entries.js';
@@ -12,6 +12,9 @@ const DEVICE_SETTING_NAMES = [
   'optionalAccessRequested',
   'lockScreenAccessRequested',
 ];
+
+// While these are true, positions are sent to the server.
+const POSITION_SETTING_NAMES = ['snapEnabled', 'lookupEnabled'];
 
 const createFlagSchema = (defaultValue) => v.fallback(v.boolean(), defaultValue);
 
@@ -27,6 +30,7 @@ const createSettingsSchema = ({ usesMiles, usesDecimalComma = false }) =>
     defaultResolution: v.fallback(v.picklist(RESOLUTIONS), 'MEDIUM'),
     units: v.fallback(v.picklist(['KM', 'MI']), usesMiles ? 'MI' : 'KM'),
     snapEnabled: createFlagSchema(true),
+    lookupEnabled: createFlagSchema(true),
     cloudSync: createFlagSchema(false),
     importLabels: v.fallback(v.optional(v.array(importLabelSchema)), undefined),
     safetyAccepted: createFlagSchema(false),
@@ -49,6 +53,13 @@ export function selectPortableSettings(values, device) {
     Object.hasOwn(entries, name) && isEqual(v.parse(entries[name], value), value);
   return pickBy(values, isValid);
 }
+
+/** Returns the settings to apply from a backup's `values`. None turns on the sending of positions. */
+export const selectRestoredSettings = (values, device) =>
+  omitBy(
+    selectPortableSettings(values, device),
+    (value, name) => value && POSITION_SETTING_NAMES.includes(name)
+  );
 
 export const writeSettings = (keyValueStore, settings) =>
   writeJsonValue(keyValueStore, STORAGE_KEYS.settings, settings);

@@ -3,7 +3,7 @@ export const POLICY_SECTIONS = {
   'On your device':
     'Routes, stops, notes and settings are stored on your device. Stoptrace reads your location only while you set up or record a route. On an iPhone or iPad, your device backup includes your routes. The device remembers the email address of each account that has signed out. Routes that you keep there can be viewed and exported by whoever uses it, until another account signs in. The app has no advertising and no analytics.',
   'Stop names and snapping':
-    'When you are online, the position and direction of each stop that you have not named is sent to the Stoptrace server to find its street. When you show the suggested stops of a route, or open Tidy up, so are those of the places where the bus waited. If Snap to roads is on, the recorded path is sent too. The server answers, and neither stores nor logs these positions.',
+    'While Look up stop names is on, the position and direction of each stop that you have not named is sent to the Stoptrace server to find its street. When you show the suggested stops of a route, or open Tidy up, so are those of the places where the bus waited. While Snap to roads is on, the recorded path is sent. The server answers, and neither stores nor logs these positions. Both are on at first, and you can turn them off in Settings on each device.',
   'Guest ID':
     'Those requests carry the sign-in of your account or, if you are not signed in, a random guest ID, which holds no name or email address. After a sign-out, it is also used to ask whether the account still exists and holds your routes. You can delete the guest ID in Settings, under Your account.',
   'Your account and Cloud sync':

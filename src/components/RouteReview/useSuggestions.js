@@ -3,16 +3,18 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { rateSuggestions } from '../../../core/network/rateSuggestions.js';
 import { suggestStops } from '../../../core/recording/suggestStops.js';
-import { isOnlineAtom } from '../../state/atoms.js';
+import { isOnlineAtom, settingsAtom } from '../../state/atoms.js';
 import { networkAtom } from '../../state/networkAtoms.js';
 import { useServices } from '../hooks/useServices.js';
 
 const EMPTY_LIST = [];
 
 /** Returns { lookups, lookupStatus } for `suggestions`. A failure is retried when they change. */
-function useLookups(suggestions, tracks, isEnabled) {
+function useLookups(suggestions, tracks, isShown) {
   const { suggestionLookup } = useServices();
   const isOnline = useAtomValue(isOnlineAtom);
+  const { lookupEnabled } = useAtomValue(settingsAtom);
+  const canRequest = isShown && lookupEnabled && isOnline;
   const [lookups, setLookups] = useState(new Map());
   const [hasFailed, setHasFailed] = useState(false);
   const pendingSuggestions = useMemo(
@@ -21,7 +23,7 @@ function useLookups(suggestions, tracks, isEnabled) {
   );
 
   useEffect(() => {
-    if (!isEnabled || !isOnline || pendingSuggestions.length === 0) return;
+    if (!canRequest || pendingSuggestions.length === 0) return;
     let isCurrent = true;
     suggestionLookup.lookUpSuggestions(pendingSuggestions, tracks).then(
       (results) => isCurrent && setLookups((previous) => new Map([...previous, ...results])),
@@ -31,16 +33,17 @@ function useLookups(suggestions, tracks, isEnabled) {
       isCurrent = false;
       setHasFailed(false);
     };
-  }, [suggestionLookup, pendingSuggestions, tracks, isEnabled, isOnline]);
+  }, [suggestionLookup, pendingSuggestions, tracks, canRequest]);
 
   if (pendingSuggestions.length === 0) return { lookups, lookupStatus: 'DONE' };
+  if (!lookupEnabled) return { lookups, lookupStatus: 'DISABLED' };
   if (!isOnline) return { lookups, lookupStatus: 'OFFLINE' };
   return { lookups, lookupStatus: hasFailed ? 'FAILED' : 'LOADING' };
 }
 
 /**
  * Returns the route's { suggestions, lookupStatus }. Only while `isShown` are they rated, and their
- * positions sent to the server. lookupStatus is LOADING, DONE, OFFLINE or FAILED.
+ * positions sent to the server. lookupStatus is LOADING, DONE, DISABLED, OFFLINE or FAILED.
  */
 export function useSuggestions(route, tracks, isShown) {
   const network = useAtomValue(networkAtom);

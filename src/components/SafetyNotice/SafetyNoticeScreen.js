@@ -24,7 +24,8 @@ const SafetyNoticeScreen = () => {
         <View style={styles.column}>
           <SafetyWarnings />
           <SecondaryText style={styles.privacyNote}>
-            Positions are sent to name stops and snap paths to roads, and are not kept.
+            Positions are sent to name stops and snap paths to roads, and are not kept. You can turn
+            both off in Settings.
           </SecondaryText>
         </View>
       </ScrollView>

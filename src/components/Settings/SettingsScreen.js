@@ -15,6 +15,7 @@ const SettingsScreen = ({ navigation }) => {
   const resolutionSetting = useSetting('defaultResolution');
   const unitsSetting = useSetting('units');
   const snapSetting = useSetting('snapEnabled');
+  const lookupSetting = useSetting('lookupEnabled');
   return (
     <Page title="Settings">
       <Section title="Recording">
@@ -28,8 +29,14 @@ const SettingsScreen = ({ navigation }) => {
           <SwitchRow
             icon="road-variant"
             title="Snap to roads"
-            description="The recorded path is always kept"
+            description="Sends the path to the server. The original is kept."
             {...snapSetting}
+          />
+          <SwitchRow
+            icon="map-search-outline"
+            title="Look up stop names"
+            description="Sends the positions of stops and suggestions to the server."
+            {...lookupSetting}
           />
         </Card>
       </Section>

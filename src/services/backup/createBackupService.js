@@ -16,7 +16,7 @@ import { formatLocalTime } from '../../../core/text/formatTime.js';
 import { viewerAtom } from '../../state/accessAtoms.js';
 import { recordsAtom, settingsAtom } from '../../state/atoms.js';
 import { backupRecordsAtom } from '../../state/backupAtoms.js';
-import { selectPortableSettings } from '../../storage/settingsStorage.js';
+import { selectPortableSettings, selectRestoredSettings } from '../../storage/settingsStorage.js';
 import { copyRouteReferences } from '../routes/copyRouteReferences.js';
 
 // A batch holds the database and ends with one publication; other writes run between batches.
@@ -128,7 +128,7 @@ export function createBackupService(services) {
       await copyRouteReferences(services, revivedRouteIds);
     }
     if (restoresSettings) {
-      await settings.updateSettings(selectPortableSettings(backup.settings, device));
+      await settings.updateSettings(selectRestoredSettings(backup.settings, device));
     }
   }
 

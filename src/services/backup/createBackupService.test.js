@@ -55,6 +55,17 @@ test('a new device gets every record type, whole tracks and the portable setting
   });
 });
 
+test('restored settings can turn the sending of positions off, but not on', async () => {
+  await deviceA.services.settings.updateSettings({ snapEnabled: false, lookupEnabled: true });
+  const device = await createSyncDevice(server);
+  await device.services.settings.updateSettings({ snapEnabled: true, lookupEnabled: false });
+  await restoreOn(device, await backUp(deviceA), { restoresSettings: true });
+  expect(device.services.store.get(settingsAtom)).toMatchObject({
+    snapEnabled: false,
+    lookupEnabled: false,
+  });
+});
+
 test("holds nothing of another account's hidden records", async () => {
   await editRecord(deviceA, 'AGENCY', AGENCY_ID, { agencyName: 'Town Buses' });
   const { name, rawTrackId } = deviceA.getRoute(routeId);

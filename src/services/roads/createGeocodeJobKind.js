@@ -4,6 +4,7 @@ import { locateStop, MAX_PATH_DISTANCE_M } from '../../../core/route/locateStop.
 import { hasCurrentNames } from '../../../core/route/stopNames.js';
 import { findHeadingDeg } from '../../../core/track/findHeadingDeg.js';
 import { DAY_MS, MINUTE_MS } from '../../../core/units.js';
+import { settingsAtom } from '../../state/atoms.js';
 
 const HEADING_LOOKBACK_MS = 10 * MINUTE_MS;
 const NO_ROAD_DATA_DELAY_MS = DAY_MS;
@@ -19,7 +20,7 @@ function findStreetHeadingDeg(waypoints, stop) {
 }
 
 /** Names all of a route's unnamed or moved stops in one call. */
-export function createGeocodeJobKind({ database, recorder, callFunction, clock }) {
+export function createGeocodeJobKind({ store, database, recorder, callFunction, clock }) {
   /** Maps the key of a position with no road data to the time when it may be requested again. */
   const retryTimes = new Map();
 
@@ -49,8 +50,12 @@ export function createGeocodeJobKind({ database, recorder, callFunction, clock }
 
   return {
     kind: 'GEOCODE',
-    dependencyAtoms: [],
-    getInputKey: (route) => route.stops.filter(needsName).map(getPositionKey).join(' ') || null,
+    dependencyAtoms: [settingsAtom],
+
+    getInputKey({ stops }) {
+      if (!store.get(settingsAtom).lookupEnabled) return null;
+      return stops.filter(needsName).map(getPositionKey).join(' ') || null;
+    },
 
     async run(route, saveResult) {
       const isDue = (stop) => (retryTimes.get(getPositionKey(stop)) ?? 0) <= clock.now();

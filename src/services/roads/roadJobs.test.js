@@ -63,6 +63,26 @@ describe('naming', () => {
     expect(getRoute(device).revisionIds).toEqual(revisionIds);
   });
 
+  test('no stop position is sent while lookups are off, and naming resumes once they are on', async () => {
+    const firstLaunch = await createDevice();
+    await firstLaunch.settings.updateSettings({ lookupEnabled: false });
+    const device = await relaunchTestDevice(firstLaunch);
+    await connectDevice(device);
+    expect(countCalls(device, 'reverseGeocode')).toBe(0);
+    await device.settings.updateSettings({ lookupEnabled: true });
+    await device.clock.advance();
+    expect(getNames(device)[0]).toBe('Mill Road (1)');
+  });
+
+  test('turning lookups off cancels the retry of a failed lookup', async () => {
+    const device = await createDevice();
+    device.callFunction.mockRejectedValue(new AppError('SERVER_ERROR', 'Status 503'));
+    await connectDevice(device);
+    await device.settings.updateSettings({ lookupEnabled: false });
+    await device.clock.advance(HOUR_MS);
+    expect(countCalls(device, 'reverseGeocode')).toBe(1);
+  });
+
   test('a reply in flight replaces neither a manual name nor the name of a moved stop', async () => {
     const device = await createDevice();
     const [first, second] = getRoute(device).stops;

@@ -1,6 +1,7 @@
 import Notice from '../../common/Notice.js';
 
 const MESSAGES = {
+  DISABLED: 'To check the suggestions against the map, turn on Look up stop names in Settings.',
   OFFLINE: 'Go online to check the suggestions against the map.',
   FAILED: 'The suggestions could not be checked against the map. Open them again to retry.',
 };

@@ -7,6 +7,7 @@ import { spacing } from '../../../styles/theme.js';
 import Notice from '../../common/Notice.js';
 import StatusBadge from '../../common/StatusBadge.js';
 import TrackNotice from '../../common/TrackNotice.js';
+import NamingNotice from '../../status/NamingNotice.js';
 import OwnershipNotice from '../../status/OwnershipNotice.js';
 import SnapNotice from '../../status/SnapNotice.js';
 import SyncBadge from '../../status/SyncBadge.js';
@@ -44,6 +45,7 @@ const RouteStatus = ({ route, pathGaps, trackError, onRetryTracks }) => (
     <SyncNotice route={route} />
     <UploadNotice route={route} />
     <SnapNotice route={route} />
+    <NamingNotice route={route} />
   </View>
 );
 
