@@ -254,7 +254,7 @@ test('Android offers the battery setting before the first ride only', async () =
   await pressControl('I understand');
   await pressControl('New route');
   const { sendIntent } = require('react-native').Linking;
-  if (IS_ANDROID) await pressControl('Battery settings');
+  if (IS_ANDROID) await pressControl(/Battery settings/);
   expect(sendIntent.mock.calls.map(([action]) => action)).toEqual(
     IS_ANDROID ? ['android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS'] : []
   );

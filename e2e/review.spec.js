@@ -248,6 +248,17 @@ test('edited details are validated, and prefill the return trip', async ({ devic
   await expect(page.getByRole('radio', { name: 'PM' })).toBeChecked();
 });
 
+test('a corrected time zone changes the local times, and not the instants', async ({ device }) => {
+  await openReview(device, createPlanarRoute(PLANAR_RIDES.terminus));
+  await chooseRouteAction(device, 'Edit details');
+  await getButton(device.page, 'Later time zone').click({ clickCount: 2 });
+  await getButton(device.page, 'Save').click();
+  await expect(getStopButton(device, 1)).toContainText('09:50:00');
+  expect(await device.getRoutes()).toMatchObject([
+    { timeZone: 'Etc/GMT-2', stops: [{ passingTime: getPlanarTime(480) }] },
+  ]);
+});
+
 test('a route without stops says what to do, and can be deleted', async ({ device }) => {
   await openReview(device, createFinishedRoute({ stopCount: 0 }));
   await expect(device.page.getByText('No stops yet. Tap the path to add one.')).toBeInViewport();

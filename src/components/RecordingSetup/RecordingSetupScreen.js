@@ -14,7 +14,7 @@ import LocationAccessDialog from '../LocationAccess/LocationAccessDialog.js';
 import Page from '../common/Page.js';
 import RouteFieldsForm from '../common/RouteFieldsForm.js';
 import UnsavedChangesGuard from '../common/UnsavedChangesGuard.js';
-import BatterySettingNotice from './components/BatterySettingNotice.js';
+import BatterySettingCard from './components/BatterySettingCard.js';
 import ItineraryCard from './components/ItineraryCard.js';
 import Card from '../common/Card.js';
 import SwitchRow from '../common/SwitchRow.js';
@@ -56,7 +56,7 @@ const RecordingSetupScreen = ({ navigation, route: { params } }) => {
           onStart={() => start.run({ ...values, resolution: fields.resolution }, itinerary)}
         />
       }>
-      <BatterySettingNotice />
+      <BatterySettingCard />
       {itinerary ? (
         <ItineraryCard itinerary={itinerary} />
       ) : (
