@@ -1,11 +1,10 @@
 import { minBy } from 'es-toolkit';
 
+import { hasEqualPosition } from './stopEdits.js';
 import { getMoveFields } from './stopNames.js';
 import { roundCoordinate } from '../geo/roundCoordinate.js';
 import { computeDistanceM } from '../geo/sphere.js';
 import { locateTime } from '../track/waypoints.js';
-
-const MIN_MOVE_DISTANCE_M = 1;
 
 /** Returns `stop`, put on `waypoints` at its passing time if it was tapped without a fix. */
 export function estimatePosition(stop, waypoints) {
@@ -16,7 +15,7 @@ export function estimatePosition(stop, waypoints) {
   // Between two segments, the stop stays at the end that the recorder chose.
   const point =
     edge[0].segmentIndex === edge[1].segmentIndex ? location : minBy(edge, getDistanceM);
-  if (getDistanceM(point) < MIN_MOVE_DISTANCE_M) return stop;
   const position = { lat: roundCoordinate(point.lat), lon: roundCoordinate(point.lon) };
+  if (hasEqualPosition(stop, position)) return stop;
   return { ...stop, ...getMoveFields(stop, position) };
 }

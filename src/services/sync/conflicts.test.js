@@ -187,6 +187,13 @@ describe('derived fields', () => {
     });
   });
 
+  test('an estimated stop has one position, wherever a device had put it before', async () => {
+    const { stops } = await deviceA.updateStop(routeId, 0, { positionSource: 'ESTIMATED' });
+    await expectConvergence();
+    await deviceB.updateStop(routeId, 0, { lon: stops[0].lon + 0.000005 });
+    expect((await expectConvergence()).routes[0].stops[0].lon).toBe(stops[0].lon);
+  });
+
   test('snapping on two devices leaves one snapped track, and its distance', async () => {
     const { snappedTrackId } = await deviceA.snapRoute(routeId);
     await deviceB.snapRoute(routeId);
