@@ -1,5 +1,5 @@
 // What the users did and saw. The invariants are judged by this, and not by the field histories.
-import { difference, memoize } from 'es-toolkit';
+import { difference, maxBy, memoize } from 'es-toolkit';
 
 import { diffFields, flattenFields } from '../../core/records/fieldPaths.js';
 import { getRecordType } from '../../core/sync/recordTypes.js';
@@ -85,9 +85,11 @@ export function createJournal(log) {
       const records = device.listRecords();
       const changedRecords = difference(records, previousRecords);
       const writes = changedRecords.flatMap((record) => {
-        const previousRecord = previousRecords.find(
+        // Another owner's record with this id can be an earlier ancestor.
+        const ancestors = previousRecords.filter(
           ({ id, revisionIds }) => id === record.id && record.revisionIds.includes(revisionIds[0])
         );
+        const previousRecord = maxBy(ancestors, ({ revisionIds }) => revisionIds.length);
         const isEdit = previousRecord
           ? previousRecord.revisionIds[0] !== record.revisionIds[0]
           : record.type !== 'ROUTE';
