@@ -1,9 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
+import { Mutex } from 'async-mutex';
+import { memoize } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
 import { useEffect, useReducer, useState } from 'react';
 
 import { storedTrackIdsAtom } from '../../state/atoms.js';
 import { networkAtom } from '../../state/networkAtoms.js';
+
+// Delayed loads start one at a time, so that a screen that opens waits for at most one of them.
+const getDelayedLoadMutex = memoize(() => new Mutex(), { cache: new WeakMap() });
 
 /**
  * Returns { value, error, retry } of `loadResult(id)`, a network query that reads tracks. While the
@@ -21,12 +26,17 @@ export function useTrackResult(loadResult, id, delayMs = 0) {
     if (!id || !isFocused) return;
     let isCurrent = true;
     const publishResult = (outcome) => isCurrent && setResult({ id, ...outcome });
-    const timer = setTimeout(() => {
+    const loadIfCurrent = () =>
+      isCurrent &&
       loadResult(id).then(
         (value) => publishResult({ value }),
         (error) => publishResult({ error })
       );
-    }, delayMs);
+    const timer = setTimeout(
+      () =>
+        delayMs > 0 ? getDelayedLoadMutex(loadResult).runExclusive(loadIfCurrent) : loadIfCurrent(),
+      delayMs
+    );
     return () => {
       isCurrent = false;
       clearTimeout(timer);
