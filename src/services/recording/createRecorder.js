@@ -21,7 +21,7 @@ import {
 } from '../../storage/recordingStorage.js';
 
 /**
- * Records one route at a time; docs/recording.md lists the methods. A command that rejects leaves
+ * Records one route at a time; docs/recorder.md lists the methods. A command that rejects leaves
  * the route in its previous state. Fixes and taps never wait for a command.
  */
 export function createRecorder(services) {
