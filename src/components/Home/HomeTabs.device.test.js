@@ -29,7 +29,7 @@ async function renderSurvey() {
 test('a line, a shared stop and running times work with the native renderer', async () => {
   await renderSurvey();
   await pressElement(screen.findByLabelText('Lines'));
-  await pressElement(screen.findByLabelText('15 Belmont'));
+  await pressElement(screen.findByText('15 Belmont'));
   await pressElement(screen.findByLabelText(/^Open stop 2, Stop 2, Stopped on 1 of 2 runs/));
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Mill');
   await pressElement(screen.findByLabelText('Save'));
