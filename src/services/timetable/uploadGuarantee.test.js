@@ -155,6 +155,18 @@ describe('shared stops', () => {
     expect(listFirstStops()).toMatchObject(Array(2).fill({ name: 'Stop 1', sharedStopName: null }));
   });
 
+  test('keep their new name when a request with the old one arrives late', async () => {
+    const renameStop = (manualName) =>
+      deviceA.services.transitNetwork.updateStop(getSharedStop(deviceA).id, { manualName });
+    await renameStop('Mill Road');
+    await advanceClocks();
+    const request = deviceA.requests.findLast(({ sharedStopFields }) => sharedStopFields);
+    await renameStop('Library');
+    await advanceClocks();
+    await uploadServer.handleRequest(USER_ID, request).catch(noop);
+    expect(listFirstStops()).toMatchObject([{ name: 'Library' }]);
+  });
+
   test('that two devices name differently for good end in a failure, not in endless uploads', async () => {
     // A run that is left out of the account names the stop on B only.
     const entry = createFinishedRoute({ name: 'First', waypointCount: 10 });
