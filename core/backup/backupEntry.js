@@ -7,7 +7,7 @@ import { getRecordTrackIds } from '../sync/recordTypes.js';
 import { isTombstone } from '../sync/revisions.js';
 import { decodeTrack } from '../track/trackCodec.js';
 
-const isValidTrack = (encodedTrack) =>
+export const isValidTrack = (encodedTrack) =>
   typeof encodedTrack === 'string' &&
   attempt(() => decodeTrack(encodedTrack))[1]?.waypoints.length > 0;
 

@@ -67,11 +67,13 @@ function createItinerary(course, { removedStops }, { stopsById, assignmentsBySlo
   };
 }
 
-function getPatternId(lineId, { role, runs }, { runOverrides }) {
+function getPatternId(lineId, { role, runs }, { runOverrides }, otherPatterns) {
   const mainId = `${lineId}-${runs[0].direction}`;
   if (role !== 'BRANCH') return role === 'MAIN' ? mainId : null;
   const { route } = runs.find((run) => runOverrides[run.route.id] === 'BRANCH');
-  return deriveFreeId(`${mainId}-`, route.id, () => false);
+  const isTaken = (id) => otherPatterns.some((pattern) => pattern.id === id);
+  // Unlike its id, a route's start survives a restore and the deletion of its account.
+  return deriveFreeId(`${mainId}-`, route.startedAt, isTaken);
 }
 
 /** Returns the line of `draft`, now that `grouping`, a stop grouper, has assigned its slots. */
@@ -81,7 +83,7 @@ export function assembleLine(lineId, draft, grouping) {
   const runs = [];
   for (const course of draft.courses) {
     const { calls, ...itinerary } = createItinerary(course, fields, grouping);
-    const patternId = getPatternId(lineId, course, fields);
+    const patternId = getPatternId(lineId, course, fields, patterns);
     const stopIdsByVisitKey = new Map();
     for (const { stopId, visits } of calls) {
       for (const { key } of visits) stopIdsByVisitKey.set(key, stopId);

@@ -1,7 +1,8 @@
-import { groupBy, minBy, pull, xor } from 'es-toolkit';
+import { groupBy, minBy, noop, pull, xor } from 'es-toolkit';
 
 import { isLiveRoute } from '../../../core/accounts/ownedRecords.js';
 import { getRecordAccess } from '../../../core/accounts/recordAccess.js';
+import { isValidTrack } from '../../../core/backup/backupEntry.js';
 import { reviveRoute } from '../../../core/backup/reviveRoute.js';
 import { isUnchangedByMerge, mergeRecords } from '../../../core/sync/mergeRecords.js';
 import { omitLocalFields } from '../../../core/sync/recordSchema.js';
@@ -60,10 +61,18 @@ export function createRecordRestorer(viewer, storedRecords, backupRouteIds) {
     return { ...revivedRoute, id, conflictOfRouteId };
   }
 
+  /** Writes those tracks of `record` that are absent or corrupt, and returns their number. */
   async function writeTracks(transaction, record, tracks) {
-    for (const trackId of getRecordTrackIds(record)) {
-      if (tracks[trackId]) await transaction.writeEncodedTrack(trackId, tracks[trackId]);
+    let writtenCount = 0;
+    for (const trackId of getRecordTrackIds(record).filter((id) => tracks[id])) {
+      const storedTrack = await transaction.readEncodedTrack(trackId).catch(noop);
+      if (storedTrack === tracks[trackId] || isValidTrack(storedTrack)) continue;
+      transaction.invalidateTrack(trackId);
+      await transaction.writeEncodedTrack(trackId, tracks[trackId]);
+      await transaction.refreshTrackRecords(trackId);
+      writtenCount++;
     }
+    return writtenCount;
   }
 
   async function mergeEntry(transaction, storedRecord, record, tracks) {
@@ -73,10 +82,7 @@ export function createRecordRestorer(viewer, storedRecords, backupRouteIds) {
       record
     );
     if (isUnchangedByMerge(storedRecord, mergedRecord)) {
-      // The stored route may still be waiting for its tracks.
-      await writeTracks(transaction, storedRecord, tracks);
-      await transaction.refreshTrackRecords(record.rawTrackId);
-      return 'UNCHANGED';
+      return (await writeTracks(transaction, storedRecord, tracks)) > 0 ? 'MERGED' : 'UNCHANGED';
     }
     if (getRecordAccess(storedRecord, viewer) !== 'EDIT') return 'LOCKED';
     await writeTracks(transaction, record, tracks);

@@ -57,7 +57,8 @@ export function createNetworkEditor({ store, records, history, clock, getNetwork
   async function pinItems(network, items, onBatch) {
     for (const batch of chunk(items, PIN_BATCH_SIZE)) {
       const edits = await runSteps(listPinEdits(network, batch));
-      if (edits.length > 0) await records.updateRecords(edits);
+      // Forced, because a user with full storage exports routes in order to delete them.
+      if (edits.length > 0) await records.updateRecords(edits, { isForced: true });
       await onBatch?.();
     }
   }

@@ -32,7 +32,7 @@ export function createVisitLoader({ database, getNetwork, runSteps }) {
       const ownVisits = visits.filter(({ routeId }) => routeId === route.id);
       return [id, lat, lon, offsetM, headingDeg, ownVisits.map(({ stop }) => stop.seq)];
     };
-    return `${database.hasTracks(route)} ${pattern.stops.map(describeCall).join(' ')}`;
+    return pattern.stops.map(describeCall).join(' ');
   }
 
   async function loadVisits(network, route, pattern) {
@@ -41,7 +41,10 @@ export function createVisitLoader({ database, getNetwork, runSteps }) {
     if (cache.get(route)?.key === key) return cache.get(route).visits;
     let visits = await runSteps(timeVisits(route, null, pattern, stops));
     if (visits.includes(null)) {
-      visits = await runSteps(timeVisits(route, await loadTracks(route), pattern, stops));
+      const tracks = await loadTracks(route);
+      // Not cached, because the next read may succeed.
+      if (!tracks) return visits;
+      visits = await runSteps(timeVisits(route, tracks, pattern, stops));
     }
     cache.set(route, { key, visits });
     return visits;
