@@ -110,9 +110,9 @@ export function createBackupService(services) {
     /** Returns whether entries remain. */
     async function restoreBatch(transaction) {
       for (let entryCount = 0; entryCount < BATCH_SIZE; entryCount++) {
-        const { done, value } = await iterator.next();
+        const { done, value } = await transaction.yieldLock(() => iterator.next());
         if (done) return false;
-        await onProgress(value.fraction);
+        await transaction.yieldLock(() => onProgress(value.fraction));
         if (store.get(viewerAtom).userId !== viewer.userId) {
           throw new AppError('UNAUTHENTICATED', `Account ${viewer.userId} left during the restore`);
         }

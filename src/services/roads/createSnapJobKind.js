@@ -21,7 +21,7 @@ function getRetryDelayMs({ code }, attemptCount) {
 
 /** Snaps each finished route that has no snapped track. */
 export function createSnapJobKind({ store, database, callFunction, clock, createId }) {
-  const runSteps = createStepRunner({ clock });
+  const runSteps = createStepRunner({ store, clock });
   return {
     kind: 'SNAP',
     dependencyAtoms: [settingsAtom],

@@ -24,8 +24,10 @@ const hasSameContent = (record, otherRecord) =>
  * device-local fields are in `local`, which docs/storage.md describes.
  */
 export function createDatabase({ store, keyValueStore, clock, createId }) {
-  const runSteps = createStepRunner({ clock });
-  const mutex = new Mutex();
+  const runSteps = createStepRunner({ store, clock });
+  // A transaction holds both, unless it is urgent: that one needs only writeMutex.
+  const queueMutex = new Mutex();
+  const writeMutex = new Mutex();
   const trackStorage = createTrackStorage(keyValueStore, runSteps);
   const index = createRecordIndex(store, trackStorage);
   const tracks = createTrackManager(store, trackStorage, index, discardSnappedTrack);
@@ -122,6 +124,20 @@ export function createDatabase({ store, keyValueStore, clock, createId }) {
     writeRecords,
     readEncodedTrack: trackStorage.readEncodedTrack,
     writeEncodedTrack: tracks.writeEncodedTrack,
+    invalidateTrack: trackStorage.invalidateTrack,
+
+    /**
+     * Lets urgent transactions run until `step()`, which must not write, settles. They publish the
+     * writes so far, and remove the tracks that no record references yet.
+     */
+    async yieldLock(step = noop) {
+      writeMutex.release();
+      try {
+        return await step();
+      } finally {
+        await writeMutex.acquire();
+      }
+    },
 
     /** Removes `record` from this device, leaving no tombstone. */
     async removeRecord({ local: { storageKey } }) {
@@ -146,9 +162,9 @@ export function createDatabase({ store, keyValueStore, clock, createId }) {
       recordStorage.findCorruptKey(keyValueStore, store.get(unreadableKeysAtom), record),
   };
 
-  /** Runs `operation(transaction)` alone, then publishes its writes. There is no rollback. */
-  const runExclusive = (operation) =>
-    mutex.runExclusive(async () => {
+  /** Like runExclusive, but ahead of queued transactions. Only for the unfinished route's writes. */
+  const runUrgent = (operation) =>
+    writeMutex.runExclusive(async () => {
       try {
         return await operation(transaction);
       } finally {
@@ -157,6 +173,9 @@ export function createDatabase({ store, keyValueStore, clock, createId }) {
         index.publishChanges();
       }
     });
+
+  /** Runs `operation(transaction)` alone, then publishes its writes. There is no rollback. */
+  const runExclusive = (operation) => queueMutex.runExclusive(() => runUrgent(operation));
 
   /** Returns the routes of `trackId` to their raw track, so that a job or sync snaps them again. */
   function discardSnappedTrack(trackId) {
@@ -183,6 +202,7 @@ export function createDatabase({ store, keyValueStore, clock, createId }) {
   return {
     load,
     runExclusive,
+    runUrgent,
     computeRecord,
     listRecordsWithoutTracks: index.listRecordsWithoutTracks,
     loadTracks: tracks.loadTracks,
@@ -194,7 +214,7 @@ export function createDatabase({ store, keyValueStore, clock, createId }) {
 
     /** Stores the records of unsavedRecordsAtom. Throws AppError STORAGE_WRITE_FAILED. */
     async flushRecords() {
-      if (index.listUnsavedRecords().length > 0) await runExclusive(storeUnsavedRecords);
+      if (index.listUnsavedRecords().length > 0) await runUrgent(storeUnsavedRecords);
     },
 
     /** Removes the unreadable records, and with them the tracks that no other record references. */

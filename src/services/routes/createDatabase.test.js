@@ -56,7 +56,10 @@ test('a long track is decoded in slices, and concurrent reads share the result',
   transitNetwork.stop();
   let time = clock.now();
   clock.now = () => (time += 100);
-  clock.schedule = jest.fn((callback) => setImmediate(callback));
+  clock.schedule = jest.fn((callback) => {
+    const timer = setImmediate(callback);
+    return () => clearImmediate(timer);
+  });
 
   const [first, second] = await Promise.all([longRoute, longRoute].map(database.loadTracks));
   expect(clock.schedule).toHaveBeenCalledTimes(8);

@@ -15,7 +15,7 @@ import {
 import { encodeTrack } from '../../../core/track/trackCodec.js';
 import { canEditAtom } from '../../state/accessAtoms.js';
 import { accountAtom } from '../../state/atoms.js';
-import { visibleRecordsAtoms } from '../../state/selectors.js';
+import { unfinishedRouteAtom, visibleRecordsAtoms } from '../../state/selectors.js';
 
 const hasDeterministicIds = (type) => !RECORD_TYPES[type].createConflictCopy;
 
@@ -106,6 +106,13 @@ export function createRecordService({ store, database, clock, createId, device }
     return local.ownerId === getUserId() ? record : { ...record, local: createLocalFields() };
   }
 
+  /** A recording must not wait for an import, a restore or a download. */
+  function runTransaction(edits, operation) {
+    const route = store.get(unfinishedRouteAtom);
+    const isUrgent = route !== null && edits.every(({ id }) => id === route.id);
+    return isUrgent ? database.runUrgent(operation) : database.runExclusive(operation);
+  }
+
   /**
    * Applies `edits` with one write and one publication, and returns the resulting record of each.
    * If one throws, none is stored. An edit is one of:
@@ -116,7 +123,7 @@ export function createRecordService({ store, database, clock, createId, device }
    * `isUndo` makes the changes yield to concurrent edits. `isForced` is that of writeRecords.
    */
   const updateRecords = (edits, { isUndo = false, isForced = false } = {}) =>
-    database.runExclusive(async (transaction) => {
+    runTransaction(edits, async (transaction) => {
       const changedRecords = new Map();
       const newTracks = {};
       const results = edits.map(({ type, id, update, tracksById, ...addition }) => {

@@ -1,5 +1,15 @@
 import { writeTracks } from './createRecordService.js';
 
+/** Yields `entries`, with the lock of `transaction` released while each is produced. */
+async function* readUnlocked(transaction, entries) {
+  const iterator = entries[Symbol.asyncIterator]?.() ?? entries[Symbol.iterator]();
+  for (;;) {
+    const { done, value } = await transaction.yieldLock(() => iterator.next());
+    if (done) return;
+    yield value;
+  }
+}
+
 /** Adds, changes and deletes routes. */
 export function createRouteService({ database, records }) {
   const getRoute = (routeId) => records.getRecord('ROUTE', routeId);
@@ -17,7 +27,10 @@ export function createRouteService({ database, records }) {
       database.runExclusive(async (transaction) => {
         const addedRoutes = [];
         try {
-          for await (const { route, tracksById, isImportedCopy } of entries) {
+          for await (const { route, tracksById, isImportedCopy } of readUnlocked(
+            transaction,
+            entries
+          )) {
             await writeTracks(transaction, tracksById);
             const record = records.createRecord(route, { isImportedCopy });
             addedRoutes.push(await transaction.writeRecord(record));

@@ -10,6 +10,7 @@ import { moveRecord } from '../routes/moveRecord.js';
 async function storeTracks(transaction, tracks) {
   for (const { id, data } of tracks) {
     if (data === null) continue;
+    await transaction.yieldLock();
     await transaction.writeEncodedTrack(id, data);
     await transaction.refreshTrackRecords(id);
     const isCompleted = (record) => getRecordTrackIds(record).includes(id);
@@ -51,6 +52,7 @@ async function storeRecords(transaction, ownerId, { response, transfers }) {
     await storeRecord(localRecord, applyPushResult(localRecord, pushedRecord, result, origin));
   }
   for (const record of response.records) {
+    await transaction.yieldLock();
     const localRecord = transaction.getRecord(ownerId, record.id);
     await storeRecord(localRecord, applyServerRecord(localRecord, record, origin));
   }
