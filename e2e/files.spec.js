@@ -35,9 +35,7 @@ async function shareRecordedRoute(device) {
   return { route, fileName, text: content.toString() };
 }
 
-test('acceptance 8: Export shares a .gpx file that holds the same stops', async ({
-  openDevice,
-}) => {
+test('Export shares a .gpx file that holds the same stops', async ({ openDevice }) => {
   const device = await openDevice({ locale: 'de-DE' });
   const { route, fileName, text } = await shareRecordedRoute(device);
   const { stops, tracks } = readGpx(text);
@@ -57,9 +55,7 @@ test('acceptance 8: Export shares a .gpx file that holds the same stops', async 
   await expectAccessible(device.page);
 });
 
-test('acceptance 8: the shared file validates against the GPX 1.1 schema', async ({
-  openDevice,
-}) => {
+test('the shared file validates against the GPX 1.1 schema', async ({ openDevice }) => {
   test.skip(!GPX_SCHEMA_PATH, 'GPX_SCHEMA_PATH does not name the official schema');
   const { text } = await shareRecordedRoute(await openDevice({ locale: 'de-DE' }));
   expect(await findSchemaErrors(text, GPX_SCHEMA_PATH)).toEqual([]);

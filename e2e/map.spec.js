@@ -49,9 +49,7 @@ async function openReview(device, options) {
   return entry.route;
 }
 
-test('acceptance 11: offline, Route Review shows the path, the stops and the whole table', async ({
-  device,
-}) => {
+test('offline, Route Review shows the path, the stops and the whole table', async ({ device }) => {
   const { page } = device;
   await device.addRoutes([createFinishedRoute({ waypoints: CORNER_WAYPOINTS, stopCount: 4 })]);
   await device.relaunch();

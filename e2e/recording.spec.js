@@ -24,9 +24,7 @@ function expectWithin(actual, expected, tolerance) {
   expect(Math.abs(actual - expected), `${actual} against ${expected}`).toBeLessThan(tolerance);
 }
 
-test('acceptance 3: a 3 km drive keeps three stops with their positions, times and legs', async ({
-  device,
-}) => {
+test('a 3 km drive keeps three stops with their positions, times and legs', async ({ device }) => {
   const { page } = device;
   await startRecording(device, { choices: ['Inbound', 'Medium'] });
   const legLengthsM = [400, 1000, 1200];
@@ -55,7 +53,7 @@ test('acceptance 3: a 3 km drive keeps three stops with their positions, times a
   expect(sumBy(stops, (stop) => stop.distFromPrevM)).toBeLessThanOrEqual(distanceM);
 });
 
-test('acceptance 4: a pause adds no path, distance or duration', async ({ device }) => {
+test('a pause adds no path, distance or duration', async ({ device }) => {
   const { page } = device;
   await startRecording(device);
   await device.driveDistance(200);
@@ -78,7 +76,7 @@ test('acceptance 4: a pause adds no path, distance or duration', async ({ device
   await expect(page.getByTestId('grid-path')).toHaveAttribute('d', /^M[^M]+M[^M]+$/);
 });
 
-test('acceptance 5: the same path has more waypoints at High than at Low', async ({ device }) => {
+test('the same path has more waypoints at High than at Low', async ({ device }) => {
   const waypointCounts = {};
   for (const resolution of ['Low', 'High']) {
     const { id } = await recordRoute(device, {
@@ -92,9 +90,7 @@ test('acceptance 5: the same path has more waypoints at High than at Low', async
   expect(waypointCounts.High).toBeGreaterThan(2 * waypointCounts.Low);
 });
 
-test('acceptance 9: without a linked account, a route is saved and shows Not linked', async ({
-  device,
-}) => {
+test('without a linked account, a route is saved and shows Not linked', async ({ device }) => {
   const { name } = await recordRoute(device, { distanceM: 200, stopCount: 1 });
   await expect(device.page.getByRole('alert')).toHaveCount(0);
   await device.relaunch();

@@ -13,9 +13,7 @@ import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
 const ONLINE = { controls: { isOffline: false } };
 const STREET_NAME = / (at|near) /;
 
-test('acceptance 6: a stop added offline is named once online, unless it was edited', async ({
-  device,
-}) => {
+test('a stop added offline is named once online, unless it was edited', async ({ device }) => {
   const { page } = device;
   await recordRoute(device, { stopCount: 2 });
   await expect(getStopButton(device, 1)).toContainText('Stop 1');

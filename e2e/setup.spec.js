@@ -4,9 +4,7 @@ import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
 
 const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
 
-test('acceptance 1: a fresh install shows the safety notice, then an empty list', async ({
-  openDevice,
-}) => {
+test('a fresh install shows the safety notice, then an empty list', async ({ openDevice }) => {
   const { page, relaunch } = await openDevice({ settings: {} });
   const emptyMessage = page.getByText('No routes yet. Tap New route to start.');
   await expect(page.getByText('Never use your phone while driving')).toBeVisible();
@@ -20,9 +18,7 @@ test('acceptance 1: a fresh install shows the safety notice, then an empty list'
   await expect(emptyMessage).toBeVisible();
 });
 
-test('acceptance 2: without location access, Start explains why and creates no route', async ({
-  device,
-}) => {
+test('without location access, Start explains why and creates no route', async ({ device }) => {
   const { page } = device;
   const dialogTitles = {
     DENIED: 'Location access is off',
@@ -46,9 +42,7 @@ test('acceptance 2: without location access, Start explains why and creates no r
   await expect(getButton(page, 'Add Stop')).toBeVisible();
 });
 
-test('acceptance 7: a school service hides the direction and needs AM or PM', async ({
-  device,
-}) => {
+test('a school service hides the direction and needs AM or PM', async ({ device }) => {
   const { page } = device;
   await fillSetup(device, { name: ' Lincoln High ', choices: ['Inbound', 'School'] });
   await expect(page.getByRole('radiogroup', { name: 'Direction' })).toHaveCount(0);

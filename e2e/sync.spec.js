@@ -43,9 +43,7 @@ test('a route recorded on the phone is on the tablet, identical and viewable off
   await expect(getStopRows(tablet).nth(1)).toContainText('Library');
 });
 
-test('acceptance 12: a deleted route disappears and does not return after a sync', async ({
-  openDevice,
-}) => {
+test('a deleted route disappears and does not return after a sync', async ({ openDevice }) => {
   const devices = await openSyncedDevices(openDevice);
   await addSyncedRoute(devices);
   await deleteRoute(devices[0]);

@@ -18,7 +18,7 @@ import {
 
 const ONLINE = { controls: { isOffline: false } };
 
-test('acceptance 9: a route finished while not linked is saved with a "Not linked" badge', async ({
+test('a route finished while not linked is saved with a "Not linked" badge', async ({
   openDevice,
 }) => {
   const device = await openDevice(ONLINE);
@@ -28,9 +28,7 @@ test('acceptance 9: a route finished while not linked is saved with a "Not linke
   await expect(getRouteRow(device, route.name)).toContainText('Not linked');
 });
 
-test('acceptance 10: an upload is pending during a 503, and uploaded after recovery', async ({
-  openDevice,
-}) => {
+test('an upload is pending during a 503, and uploaded after recovery', async ({ openDevice }) => {
   const operator = await createOperator();
   const device = await openDevice(ONLINE);
   const { page } = device;
