@@ -8,7 +8,7 @@ export default {
   name: 'Stoptrace',
   slug: 'stoptrace',
   scheme: 'stoptrace',
-  version: '1.0.0',
+  version: '2.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
