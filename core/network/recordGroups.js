@@ -33,7 +33,7 @@ export function combineRecords({ defaults, fields }, records) {
   });
 }
 
-const createEdit = ({ type, id }, update) => ({ type, id, update });
+const createEdit = ({ type, id }, update) => ({ type, id, update, keepsOwner: true });
 
 /** Returns the record edits after which `records` give `changes`. */
 export const setCombinedFields = (records, changes) =>
@@ -54,6 +54,14 @@ export const setCombinedEntries = (records, field, keys, entries = {}) =>
       [field]: { ...omit(latest[field], keys), ...(index === 0 && entries) },
     }))
   );
+
+/** Returns the record edit that resets every field of `record`, whose type has no tombstones. */
+export const eraseRecord = (record) =>
+  createEdit(record, (latest) => ({
+    ...latest,
+    ...getRecordType(record).declaration.defaults,
+    alternatives: [],
+  }));
 
 /** Returns, as conflicts, the values of `field` that an earlier one of `records` hides. */
 function listHiddenValues(records, field) {

@@ -36,6 +36,7 @@ export function createServices(adapters) {
   services.database = createDatabase(services);
   services.records = createRecordService(services);
   services.routes = createRouteService(services);
+  services.routeRefresher = createRouteRefresher(services);
   services.history = createEditHistory(services);
   services.transitNetwork = createNetworkService(services);
   services.recorder = createRecorder(services);
@@ -55,12 +56,12 @@ export function createServices(adapters) {
   const { settings, database, recorder, sync, account, timetable, jobs } = services;
   const backgroundServices = [
     createRecordingNotifier(services),
+    services.routeRefresher,
     services.transitNetwork,
     account,
     timetable,
     sync,
     jobs,
-    createRouteRefresher(services),
   ];
   const unsubscribers = [
     adapters.network.subscribe((isOnline) => store.set(isOnlineAtom, isOnline)),

@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { atom } from 'jotai/vanilla';
 import { selectAtom } from 'jotai/vanilla/utils';
 
+import { canEditAtom } from './accessAtoms.js';
 import { lineRecordsAtom, routesByIdAtom, sharedStopRecordsAtom } from './selectors.js';
 
 const { compare: compareText } = new Intl.Collator(undefined, { numeric: true });
@@ -43,3 +44,14 @@ export const chosenColorsAtom = selectAtom(
     ),
   isEqual
 );
+
+/** The LINE and SHARED_STOP records that no run uses, and that have not been erased. */
+export const unusedRecordsAtom = atom((get) => {
+  const network = get(networkAtom);
+  if (!network) return [];
+  const items = [...network.linesById.values(), ...network.stopsById.values()];
+  const usedIds = new Set(items.flatMap(({ records }) => records.map(({ id }) => id)));
+  return [...get(lineRecordsAtom).values(), ...get(sharedStopRecordsAtom).values()]
+    .filter(({ id, createdAt }) => createdAt !== null && !usedIds.has(id))
+    .filter(get(canEditAtom));
+});

@@ -67,6 +67,14 @@ function* groupByEvidence(slots, records, { recordsByVisit, areDifferentStops })
   return clusters;
 }
 
+/** A merge applies after each of its stops has gathered its slots, which their mean could miss. */
+function* groupByRecords({ clusters, areDifferentStops, joinMergedStops }) {
+  const unmergedClusters = yield* mergeClusters(clusters, areDifferentStops);
+  const mergedClusters = joinMergedStops(unmergedClusters);
+  if (mergedClusters.length === unmergedClusters.length) return mergedClusters;
+  return yield* mergeClusters(mergedClusters, areDifferentStops);
+}
+
 /** Returns the shared stops of `slots` and `records`, which have no link to any other of either. */
 export function* createSharedStops(slots, records) {
   slots.sort((first, second) => compareVisits(first.visits[0], second.visits[0]));
@@ -74,8 +82,7 @@ export function* createSharedStops(slots, records) {
   const seeding = seedClusters(slots, records);
   const { rootRecords } = seeding;
   const clusters =
-    (yield* groupByEvidence(slots, records, seeding)) ??
-    (yield* mergeClusters(seeding.clusters, seeding.areDifferentStops));
+    (yield* groupByEvidence(slots, records, seeding)) ?? (yield* groupByRecords(seeding));
 
   const isAttached = (cluster, record) =>
     cluster.records.some((other) => rootRecords.get(other) === rootRecords.get(record));

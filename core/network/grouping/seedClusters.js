@@ -64,8 +64,9 @@ function splitSlot(slot, recordsByVisit, areDifferentStops) {
 }
 
 /**
- * Returns { clusters, areDifferentStops, rootRecords, recordsByVisit }. Slots that one record, or
- * merged records, claim are one cluster. areDifferentStops tells two clusters that must stay apart.
+ * Returns the initial `clusters`, in which the slots that one record claims are joined.
+ * areDifferentStops tells two clusters that must stay apart, and joinMergedStops joins those whose
+ * records a user has merged.
  */
 export function seedClusters(slots, records) {
   const rootRecords = mapRootRecords(records);
@@ -80,15 +81,25 @@ export function seedClusters(slots, records) {
 
   const visits = records.length > 0 ? slots.flatMap((slot) => slot.visits) : [];
   const recordsByVisit = claimVisits(visits, records);
-  let clusters = [];
-  for (const part of slots.flatMap((slot) => splitSlot(slot, recordsByVisit, areDifferentStops))) {
-    const cluster = createCluster(part);
-    if (part.records.length > 0) {
-      const sameStops = clusters.filter((other) => hasRecordPair(other, part, haveOneRoot));
-      clusters = clusters.filter((other) => !sameStops.includes(other));
-      sameStops.reduce(joinClusters, cluster);
+  function joinMatches(clusters, isMatch) {
+    let joinedClusters = [];
+    for (const cluster of clusters) {
+      if (cluster.records.length > 0) {
+        const matches = joinedClusters.filter((other) => hasRecordPair(other, cluster, isMatch));
+        joinedClusters = joinedClusters.filter((other) => !matches.includes(other));
+        matches.reduce(joinClusters, cluster);
+      }
+      joinedClusters.push(cluster);
     }
-    clusters.push(cluster);
+    return joinedClusters;
   }
-  return { clusters, areDifferentStops, rootRecords, recordsByVisit };
+
+  const parts = slots.flatMap((slot) => splitSlot(slot, recordsByVisit, areDifferentStops));
+  return {
+    clusters: joinMatches(parts.map(createCluster), Object.is),
+    joinMergedStops: (clusters) => joinMatches(clusters, haveOneRoot),
+    areDifferentStops,
+    rootRecords,
+    recordsByVisit,
+  };
 }

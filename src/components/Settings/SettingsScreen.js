@@ -2,6 +2,7 @@ import { useSetting } from '../hooks/useSetting.js';
 import AccountRows from './components/AccountRows.js';
 import ChoiceRow from './components/ChoiceRow.js';
 import CloudSyncRows from './components/CloudSyncRows.js';
+import EraseDetailsRow from './components/EraseDetailsRow.js';
 import { RESOLUTION_LABELS } from '../../../core/text/routeLabels.js';
 import Card from '../common/Card.js';
 import ListRow from '../common/ListRow.js';
@@ -38,6 +39,7 @@ const SettingsScreen = ({ navigation }) => {
             description="Sends the positions of stops and suggestions to the server."
             {...lookupSetting}
           />
+          <EraseDetailsRow />
         </Card>
       </Section>
       <Section title="Account">

@@ -27,22 +27,23 @@ export function createEditHistory({ store, records }) {
 
   /**
    * Stores all of `updates` or none. Resolves to the edit, `details` with its `changes`, or to null
-   * if no authored field changed. An update is { type, id, update } as for records.updateRecords,
-   * with these optional fields:
+   * if no authored field changed. An update is { type, id, update, keepsOwner } as for
+   * records.updateRecords, with these optional fields:
    * - seenRecord: the version on the screen, for checkSeenValues.
    * - restore(deletedRecord): required if `update` deletes; returns the record that an undo adds.
    */
   const applyEdit = (details, updates) =>
     mutex.runExclusive(async () => {
       const changes = [];
-      const trackUpdate = ({ type, id, update, seenRecord, restore }) => ({
+      const trackUpdate = ({ type, id, update, keepsOwner, seenRecord, restore }) => ({
         type,
         id,
+        keepsOwner,
         update(previousRecord) {
           const editedRecord = update(previousRecord);
           if (seenRecord) checkSeenValues(seenRecord, previousRecord, editedRecord);
           const record = isEdited(previousRecord, editedRecord) ? editedRecord : previousRecord;
-          changes.push({ type, id, previousRecord, record, restore });
+          changes.push({ type, id, keepsOwner, previousRecord, record, restore });
           return record;
         },
       });
@@ -63,9 +64,10 @@ export function createEditHistory({ store, records }) {
       if (!store.get(editHistoryAtom).includes(edit)) return false;
       const removeEdit = () => store.set(editHistoryAtom, (edits) => without(edits, edit));
       const updates = edit.changes.map((change) => {
-        const { type, id, previousRecord, record, restore } = change;
+        const { type, id, keepsOwner, previousRecord, record, restore } = change;
         if (record === null) return { record: restore(previousRecord) };
-        return { type, id, update: (latest) => adjustRecord(latest, revertChange(latest, change)) };
+        const update = (latest) => adjustRecord(latest, revertChange(latest, change));
+        return { type, id, update, keepsOwner };
       });
       try {
         await records.updateRecords(updates.reverse(), { isUndo: true });

@@ -9,14 +9,17 @@ import {
   getSharedStop,
   listSourceRecords,
 } from '../../../core/network/queries.js';
+import { eraseRecord } from '../../../core/network/recordGroups.js';
 import * as stopEdits from '../../../core/network/stopEdits.js';
 import { canEditAtom } from '../../state/accessAtoms.js';
+import { unusedRecordsAtom } from '../../state/networkAtoms.js';
 import { sharedStopRecordsAtom } from '../../state/selectors.js';
 
-const PIN_BATCH_SIZE = 50;
+const BATCH_SIZE = 50;
 const MAX_PIN_ROUND_COUNT = 3;
 
 const isLine = (item) => 'patterns' in item;
+const hasNoOwner = (record) => record.local.ownerId === null;
 
 function requireItem(item, code, id) {
   if (item) return item;
@@ -35,19 +38,33 @@ function checkObstacle(reason) {
 }
 
 /** Stores a user's corrections of the network. Each edit resolves as history.applyEdit does. */
-export function createNetworkEditor({ store, records, history, clock, getNetwork, runSteps }) {
+export function createNetworkEditor(services) {
+  const { store, records, routeRefresher, history, clock, getNetwork, runSteps } = services;
   const mutex = new Mutex();
+
+  // Until a migrated route has its headings, the stops on both sides of a road are grouped as one.
+  const runExclusive = (operation) =>
+    mutex.runExclusive(async () => {
+      await routeRefresher.waitForRefresh();
+      return operation();
+    });
 
   const canEditItem = (network, item) =>
     listSourceRecords(network, item).every(store.get(canEditAtom));
+
+  /** A line or stop joins the account only with one of the account's runs. */
+  const isUnownedItem = (network, item) => listSourceRecords(network, item).every(hasNoOwner);
 
   function* listPinEdits(network, items) {
     const edits = [];
     for (const item of items.filter((candidate) => canEditItem(network, candidate))) {
       const now = clock.now();
-      edits.push(
-        ...(isLine(item) ? lineEdits.pinLine(item, now) : stopEdits.pinStop(network, item, now))
-      );
+      const pinEdits = isLine(item)
+        ? lineEdits.pinLine(item, now)
+        : stopEdits.pinStop(network, item, now);
+      const keepsOwner = isUnownedItem(network, item);
+      if (!keepsOwner) edits.push(...item.records.filter(hasNoOwner).map((record) => ({ record })));
+      edits.push(...pinEdits.map((edit) => ({ ...edit, keepsOwner })));
       yield;
     }
     return edits;
@@ -55,7 +72,7 @@ export function createNetworkEditor({ store, records, history, clock, getNetwork
 
   /** Pinning is no part of an edit, so that an undo leaves the ids as they are. */
   async function pinItems(network, items, onBatch) {
-    for (const batch of chunk(items, PIN_BATCH_SIZE)) {
+    for (const batch of chunk(items, BATCH_SIZE)) {
       const edits = await runSteps(listPinEdits(network, batch));
       // Forced, because a user with full storage exports routes in order to delete them.
       if (edits.length > 0) await records.updateRecords(edits, { isForced: true });
@@ -65,7 +82,7 @@ export function createNetworkEditor({ store, records, history, clock, getNetwork
 
   /** Pins the lines and stops of `selectItems(network)`, then stores `createEdits(...items, network)`. */
   const applyEdit = (type, selectItems, createEdits) =>
-    mutex.runExclusive(async () => {
+    runExclusive(async () => {
       const unpinnedNetwork = await getNetwork();
       const items = selectItems(unpinnedNetwork);
       if (!items.every((item) => canEditItem(unpinnedNetwork, item))) {
@@ -76,7 +93,12 @@ export function createNetworkEditor({ store, records, history, clock, getNetwork
       const pinnedItems = selectItems(network);
       const [[line], [stop]] = partition(pinnedItems, isLine);
       const details = { type, lineId: line?.id, stopId: stop?.id };
-      const edit = await history.applyEdit(details, createEdits(...pinnedItems, network));
+      const keepsOwner = pinnedItems.some((item) => isUnownedItem(network, item));
+      const updates = createEdits(...pinnedItems, network).map((update) => ({
+        ...update,
+        keepsOwner,
+      }));
+      const edit = await history.applyEdit(details, updates);
       await getNetwork();
       return edit;
     });
@@ -86,7 +108,7 @@ export function createNetworkEditor({ store, records, history, clock, getNetwork
    * account's, and resolves to the network with them. Awaits `onBatch()` between writes.
    */
   const pinSelection = (selectItems, onBatch) =>
-    mutex.runExclusive(async () => {
+    runExclusive(async () => {
       let network = await getNetwork();
       // Beside a user's corrections, new records can regroup a neighbour into a new stop.
       for (let round = 0; round < MAX_PIN_ROUND_COUNT; round++) {
@@ -112,6 +134,15 @@ export function createNetworkEditor({ store, records, history, clock, getNetwork
           ...new Set(lineIds.map((id) => getLine(network, id))),
         ])
       ),
+
+    /** Erases the records of unusedRecordsAtom. There is no undo. */
+    eraseUnusedRecords: () =>
+      runExclusive(async () => {
+        await getNetwork();
+        for (const batch of chunk(store.get(unusedRecordsAtom), BATCH_SIZE)) {
+          await records.updateRecords(batch.map(eraseRecord));
+        }
+      }),
 
     updateStop: (stopId, changes) =>
       applyEdit(

@@ -7,7 +7,7 @@ import { getPlanarPoint } from '../../../dev/testing/createPlanarRoute.js';
 import { createSyncDevice } from '../../../dev/testing/createSyncDevice.js';
 import { createSyncServer } from '../../../dev/testing/createSyncServer.js';
 import { relaunchTestDevice } from '../../../dev/testing/createTestDevice.js';
-import { createSurvey, startSurvey, tapAlong } from '../../../dev/testing/planarRuns.js';
+import { createSurvey, startSurvey, tapAlong, tapAt } from '../../../dev/testing/planarRuns.js';
 import { networkAtom } from '../../state/networkAtoms.js';
 import { sharedStopRecordsAtom } from '../../state/selectors.js';
 
@@ -242,4 +242,20 @@ describe('on two devices', () => {
     await device.signIn('planner');
     expect(survey.store.get(networkAtom)?.stopsById.size ?? 0).toBe(0);
   });
+});
+
+test('merging stops takes every line of both, also one that is surveyed later', async () => {
+  const survey = await startSurvey();
+  const addWestboundRun = (name) =>
+    survey.addRun([tapAt(1500, 15), tapAt(640, 15), tapAt(-300, 15)], { name });
+  for (const name of ['1', '2']) {
+    await survey.addRun(tapAlong(0, 600, 1200), { name });
+    await addWestboundRun(name);
+  }
+  const [keptStop, mergedStop] = [await survey.getStop(600), await survey.getStop(640, 15)];
+  await survey.transitNetwork.mergeStops(keptStop.id, mergedStop.id);
+  await addWestboundRun('3');
+
+  const { stopsById } = await survey.transitNetwork.getNetwork();
+  expect(stopsById.get(keptStop.id).visits.length).toBe(5);
 });

@@ -86,7 +86,7 @@ export function createRecordService({ store, database, clock, createId, device }
   }
 
   /** Returns the record to store for `update(previous)`, or `previous` if there is none. */
-  function applyUpdate(previous, update, isUndo) {
+  function applyUpdate(previous, { update, keepsOwner }, isUndo) {
     const content = update(previous);
     if (content === previous) return previous;
     const local = { ...previous.local, isDirty: true };
@@ -102,6 +102,8 @@ export function createRecordService({ store, database, clock, createId, device }
     if (!hasDeterministicIds(record.type)) return record;
     if (!isEdited) return previous;
     validateRecord(record);
+    if (keepsOwner && !(local.storageKey && local.ownerId))
+      {return { ...record, local: { ...local, ownerId: null } };}
     // An edit of an unowned record starts the account's own version, which syncs.
     return local.ownerId === getUserId() ? record : { ...record, local: createLocalFields() };
   }
@@ -118,6 +120,7 @@ export function createRecordService({ store, database, clock, createId, device }
    * If one throws, none is stored. An edit is one of:
    * - { type, id, update, tracksById }: stores `update(latestRecord)`, after the new tracks. It
    *   stores nothing if `update` returns its argument, and deletes a route if it returns null.
+   *   With `keepsOwner`, a new or unowned record with a deterministic id joins no account.
    * - { content, tracksById }: adds a route.
    * - { record }: adds a route that has its revisions already.
    * `isUndo` makes the changes yield to concurrent edits. `isForced` is that of writeRecords.
@@ -126,9 +129,10 @@ export function createRecordService({ store, database, clock, createId, device }
     runTransaction(edits, async (transaction) => {
       const changedRecords = new Map();
       const newTracks = {};
-      const results = edits.map(({ type, id, update, tracksById, ...addition }) => {
+      const results = edits.map((edit) => {
+        const { type, id, update, tracksById } = edit;
         const previous = update && (changedRecords.get(id) ?? getRecord(type, id));
-        const record = update ? applyUpdate(previous, update, isUndo) : applyAddition(addition);
+        const record = update ? applyUpdate(previous, edit, isUndo) : applyAddition(edit);
         if (record !== previous) {
           changedRecords.set(record.id, record);
           Object.assign(newTracks, tracksById);

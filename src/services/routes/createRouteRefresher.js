@@ -12,6 +12,7 @@ const BATCH_SIZE = 50;
 export function createRouteRefresher({ store, database, clock }) {
   let cancelTimer = noop;
   let isStopped = false;
+  let completion = null;
 
   const isStale = (route) =>
     route.local.computedVersion !== FORMAT_VERSION && database.hasTracks(route);
@@ -42,9 +43,11 @@ export function createRouteRefresher({ store, database, clock }) {
   }
 
   return {
+    waitForRefresh: () => completion,
+
     start() {
       isStopped = false;
-      refreshRoutes().catch(console.error);
+      completion = refreshRoutes().catch(console.error);
     },
 
     stop() {

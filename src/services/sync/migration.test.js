@@ -41,6 +41,15 @@ describe('a version 1 store', () => {
   const countTrackReads = ({ multiGet }) =>
     multiGet.mock.calls.flat(2).filter((key) => key.startsWith('track:')).length;
 
+  test('gives its stops their ids only once their headings are computed', async () => {
+    const { clock, transitNetwork } = await openStore();
+    const listStops = ({ stopsById }) => [...stopsById.values()];
+    const pinning = transitNetwork.pinSelection(listStops);
+    await clock.advance();
+    const visits = listStops(await pinning).flatMap((stop) => stop.visits);
+    expect(visits.map(({ headingDeg }) => headingDeg)).not.toContain(null);
+  });
+
   test('is listed before any track is read, and is recomputed once', async () => {
     const services = await openStore();
     expect(services.store.get(routesAtom)).toHaveLength(7);
