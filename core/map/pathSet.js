@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit';
 import { computeBounds } from './camera.js';
 import { MAX_DRAWN_POINT_COUNT, MAX_LINE_COUNT, preparePath, selectLines } from './pathLines.js';
 
-export const MAX_PATH_SET_POINT_COUNT = 4 * MAX_DRAWN_POINT_COUNT;
+const MAX_PATH_SET_POINT_COUNT = 4 * MAX_DRAWN_POINT_COUNT;
 
 export const getPathBounds = memoize(computeBounds, { cache: new WeakMap() });
 

@@ -3,7 +3,7 @@ import { median, sum } from 'es-toolkit';
 import { getLocalDate } from '../text/formatTime.js';
 import { MINUTE_MS } from '../units.js';
 
-export const DAY_TYPES = ['WEEKDAY', 'SATURDAY', 'SUNDAY'];
+const DAY_TYPES = ['WEEKDAY', 'SATURDAY', 'SUNDAY'];
 const WEEKEND_DAY_TYPES = { 0: 'SUNDAY', 6: 'SATURDAY' };
 
 // Times are truncated as they are displayed, so that a table's columns agree.

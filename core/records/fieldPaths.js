@@ -10,7 +10,7 @@ function getFieldValue({ fields }, object, name) {
 }
 
 /** Returns the authored value of a group: that of its only field, or an object of its fields. */
-export function getGroupValue(declaration, object, group) {
+function getGroupValue(declaration, object, group) {
   const names = declaration.authoredGroups[group];
   if (names.length === 1) return getFieldValue(declaration, object, names[0]);
   return Object.fromEntries(names.map((name) => [name, getFieldValue(declaration, object, name)]));

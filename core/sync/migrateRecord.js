@@ -3,7 +3,7 @@ import { createRoute, createStop } from '../route/routeRecord.js';
 import { EMPTY_UPLOAD_RESULT } from '../timetable/uploadResult.js';
 
 /** Format version 1 had only routes, and so no `type`. */
-export const isVersion1Record = (record) => record.type === undefined;
+const isVersion1Record = (record) => record.type === undefined;
 
 // Version 1 cleared a stop's names when it moved, so they belong to its position.
 const migrateStop = (stop) =>

@@ -21,7 +21,7 @@ export const EMPTY_UPLOAD_RESULT = {
   uploadedContentHash: null,
 };
 
-export const UPLOAD_RESULT_FIELDS = Object.keys(EMPTY_UPLOAD_RESULT);
+const UPLOAD_RESULT_FIELDS = Object.keys(EMPTY_UPLOAD_RESULT);
 
 /**
  * Returns the upload result fields of `first` or `second`: those with the greater uploadedVersion

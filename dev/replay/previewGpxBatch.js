@@ -4,7 +4,7 @@ import path from 'node:path';
 import { describeFileError } from '../../core/formats/describeFileError.js';
 import { createTestDevice } from '../testing/createTestDevice.js';
 
-export const isGpxPath = (filePath) => /\.(gpx|zip)$/i.test(filePath);
+const isGpxPath = (filePath) => /\.(gpx|zip)$/i.test(filePath);
 
 /** Returns the file at `filePath` as the files adapter's pickFiles would. */
 export const openPickedFile = (filePath) => ({

@@ -8,7 +8,7 @@ import { OPPOSITE_DIRECTIONS } from '../../route/returnTrip.js';
 import { LINE_FIELDS } from '../networkRecords.js';
 import { combineRecords } from '../recordGroups.js';
 
-export const hasSameItems = (first, second) =>
+const hasSameItems = (first, second) =>
   first.length === second.length && first.every((item, index) => item === second[index]);
 
 function* createCourses(runs) {

@@ -19,7 +19,7 @@ export const isRun = (route) => route.state === 'FINISHED' && route.conflictOfRo
 export const getVisitKey = (routeId, routeStopId) => `${routeId}:${routeStopId}`;
 
 /** Returns the stops of `route` whose visit lies at least partly inside its trim range. */
-export function listCountedStops(route) {
+function listCountedStops(route) {
   if (route.trimStartTime === null && route.trimEndTime === null) return route.stops;
   const [startTime, endTime] = getTrimRange(route);
   return route.stops.filter((stop) => {

@@ -13,7 +13,7 @@ export const LINE_COLORS = {
 export const LINE_PALETTE = Object.values(LINE_COLORS);
 
 /** Returns the default colour of a route `name` as an index. A line number has one colour. */
-export function getPaletteIndex(name) {
+function getPaletteIndex(name) {
   const digits = getRouteNumber(name)?.replace(/\D/g, '');
   const hash = digits ? Number(digits) : sumBy([...name], (character) => character.codePointAt(0));
   return hash % LINE_PALETTE.length;

@@ -21,7 +21,7 @@ function integrateSpeedM(from, to) {
  * Returns the factor that makes the speeds of `waypoints` agree with their positions, or NaN if
  * the speeds are unusable. Real receivers are off by a few percent.
  */
-export function estimateSpeedScale(waypoints) {
+function estimateSpeedScale(waypoints) {
   const ratios = [];
   let start = waypoints[0];
   let integralM = 0;
