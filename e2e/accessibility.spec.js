@@ -125,9 +125,10 @@ test('the list, export and import screens are accessible', async ({ device }) =>
   await auditScreen(page, '1 selected');
   await auditDialog(page, 'Delete', `Delete ${route.name}?`);
   await pressButtons(page, 'Export');
-  await chooseFormat(device, 'Draft GTFS feed');
+  await chooseFormat(device, 'GTFS feed');
+  await pressButtons(page, 'Continue');
   await auditScreen(page, 'Not set yet');
-  await pressButtons(page, 'Continue', 'Save');
+  await pressButtons(page, 'Add the agency', 'Save');
   await auditScreen(page, 'Correct 2 fields');
 
   await device.relaunch();

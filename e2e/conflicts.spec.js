@@ -110,6 +110,7 @@ test('Agency and service offers the other value of a field until someone picks',
     await getButton(device.page, 'Export').click();
     await chooseFormat(device, 'GTFS');
     await getButton(device.page, 'Continue').click();
+    await getButton(device.page, 'Add the agency').click();
     await getField(device, 'Agency name').fill(name);
     await getField(device, 'Web address').fill('buses.example.com');
     await getButton(device.page, 'Save').click();
