@@ -42,8 +42,10 @@ function checkConcurrentWrites(journal, record, path) {
   const writes = pattern
     ? listWrites(journal, record).filter((write) => pattern.test(write.path))
     : listStandingWrites(journal, record).filter((write) => isWithin(write.path, path));
-  const isJustified = writes.some((first) => writes.some((second) => areConcurrent(first, second)));
-  assert(isJustified, `No false conflict: ${path} of ${record.id} has no concurrent edits`);
+  const hasConcurrentEdits = writes.some((first) =>
+    writes.some((second) => areConcurrent(first, second))
+  );
+  assert(hasConcurrentEdits, `No false conflict: ${path} of ${record.id} has no concurrent edits`);
 }
 
 function checkCopy(journal, copy) {
@@ -51,8 +53,11 @@ function checkCopy(journal, copy) {
   const hasUnseenWrite = (deletion) =>
     deletion.rawTrackId === copy.rawTrackId &&
     listStandingWrites(journal, copy).some((write) => !hasSeen(deletion, write));
-  const isJustified = copy.conflictPaths || journal.deletions.some(hasUnseenWrite);
-  assert(isJustified, `No false conflict: ${copy.id} holds no edit that a deletion had not seen`);
+  const hasConcurrentEdits = copy.conflictPaths || journal.deletions.some(hasUnseenWrite);
+  assert(
+    hasConcurrentEdits,
+    `No false conflict: ${copy.id} holds no edit that a deletion had not seen`
+  );
 }
 
 /** Checks each conflict copy and each alternative among `records` when it first appears. */

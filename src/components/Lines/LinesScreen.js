@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import LineCard from './components/LineCard.js';
 import { listFlaggedRuns, listLineStopIds, searchLines } from '../../../core/network/search.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
-import { joinFacts } from '../../../core/text/typography.js';
+import { joinLabels } from '../../../core/text/typography.js';
 import { linesAtom, networkAtom } from '../../state/networkAtoms.js';
 import { sizes } from '../../styles/theme.js';
 import MapCanvas from '../Map/MapCanvas.js';
@@ -24,7 +24,7 @@ const EMPTY_STATE = {
 function summarizeLines(lines, formatDistance) {
   const runs = lines.flatMap((line) => line.runs);
   return {
-    title: joinFacts(
+    title: joinLabels(
       formatCount(lines.length, 'line'),
       formatCount(runs.length, 'run'),
       formatCount(new Set(lines.flatMap(listLineStopIds)).size, 'stop')

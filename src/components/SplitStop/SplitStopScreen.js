@@ -7,7 +7,7 @@ import { findSplitObstacle } from '../../../core/network/stopEdits.js';
 import { getCompassPoint } from '../../../core/text/formatHeading.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { formatDirection } from '../../../core/text/routeLabels.js';
-import { joinFacts } from '../../../core/text/typography.js';
+import { joinLabels } from '../../../core/text/typography.js';
 import { sizes } from '../../styles/theme.js';
 import MapCanvas from '../Map/MapCanvas.js';
 import Dots from '../Map/layers/Dots.js';
@@ -44,7 +44,7 @@ const SplitStopScreen = ({ network, stop }) => {
         aria-checked={isChosen}
         route={visit.route}
         time={visit.passingTime}
-        description={joinFacts(formatDirection(visit.route), offsetText)}
+        description={joinLabels(formatDirection(visit.route), offsetText)}
         onPress={() => toggleVisit(visit)}>
         <Icon
           source={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'}

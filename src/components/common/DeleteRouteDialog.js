@@ -8,7 +8,7 @@ import SecondaryText from './SecondaryText.js';
 import { describeError } from '../../../core/text/describeError.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { formatDirection } from '../../../core/text/routeLabels.js';
-import { joinFacts } from '../../../core/text/typography.js';
+import { joinLabels } from '../../../core/text/typography.js';
 import { routesByIdAtom } from '../../state/selectors.js';
 import RemoveKeptRoutesDialog from '../Account/RemoveKeptRoutesDialog.js';
 import { useCanEdit } from '../hooks/useCanEdit.js';
@@ -48,7 +48,7 @@ const DeleteRouteDialog = ({ routes: selectedRoutes, onClose, onDeleted }) => {
       onCancel={onClose}>
       {isSingle && (
         <Text variant="titleMedium">
-          {joinFacts(
+          {joinLabels(
             formatDirection(routes[0]),
             formatStart(routes[0]),
             formatCount(routes[0].stops.length, 'stop')

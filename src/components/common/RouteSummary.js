@@ -7,7 +7,7 @@ import SecondaryText from './SecondaryText.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { formatRoundedDuration } from '../../../core/text/formatTime.js';
 import { formatService } from '../../../core/text/routeLabels.js';
-import { joinFacts } from '../../../core/text/typography.js';
+import { joinLabels } from '../../../core/text/typography.js';
 import { spacing } from '../../styles/theme.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout.js';
@@ -26,13 +26,13 @@ const RouteSummary = ({ route, leading, children }) => {
           <View style={styles.column}>
             <Text variant="titleMedium">{route.name}</Text>
             <SecondaryText>
-              {joinFacts(
+              {joinLabels(
                 formatService(route),
                 formatShortTime(route.startedAt, route.utcOffsetMinutes)
               )}
             </SecondaryText>
             <SecondaryText>
-              {joinFacts(
+              {joinLabels(
                 formatDistance(route.distanceM),
                 formatRoundedDuration(route.durationS),
                 formatCount(route.stops.length, 'stop')

@@ -5,7 +5,7 @@ import { useNetworkEdit } from './useNetworkEdit.js';
 import { listRemedies } from '../../../core/network/flags.js';
 import { OPPOSITE_DIRECTIONS } from '../../../core/route/returnTrip.js';
 import { formatDirection } from '../../../core/text/routeLabels.js';
-import { joinFacts } from '../../../core/text/typography.js';
+import { joinLabels } from '../../../core/text/typography.js';
 import { radii, sizes, spacing } from '../../styles/theme.js';
 import TextButton from '../common/TextButton.js';
 import Touchable from '../common/Touchable.js';
@@ -48,7 +48,7 @@ const FlaggedRunNotice = ({ run, detail, icon = 'chevron-right', isEditable, onP
               {FLAG_TITLES[run.flag]}
             </Text>
             <Text variant="bodySmall" style={{ color }}>
-              {joinFacts(formatDirection(run), formatStart(run.route), detail)}
+              {joinLabels(formatDirection(run), formatStart(run.route), detail)}
             </Text>
           </View>
           <Icon source={icon} size={sizes.icon} color={color} />

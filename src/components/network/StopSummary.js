@@ -6,7 +6,7 @@ import LineTags from './LineTags.js';
 import { listStopPatterns } from '../../../core/network/queries.js';
 import { listFieldConflicts } from '../../../core/sync/fieldConflicts.js';
 import { formatHeading } from '../../../core/text/formatHeading.js';
-import { joinFacts } from '../../../core/text/typography.js';
+import { joinLabels } from '../../../core/text/typography.js';
 import { spacing } from '../../styles/theme.js';
 import DetailLine from '../common/DetailLine.js';
 
@@ -16,7 +16,7 @@ const StopSummary = ({ network, stop, detail }) => (
     <Text variant="bodyLarge">{stop.name}</Text>
     <LineTags
       lines={uniq(listStopPatterns(network, stop).map(({ line }) => line))}
-      text={joinFacts(
+      text={joinLabels(
         stop.isTerminus ? 'Terminus' : stop.headingDeg !== null && formatHeading(stop.headingDeg),
         stop.code && `Code ${stop.code}`,
         detail

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { joinFacts } from '../../../core/text/typography.js';
+import { joinLabels } from '../../../core/text/typography.js';
 import { spacing } from '../../styles/theme.js';
 import RouteDisc from '../common/RouteDisc.js';
 import SecondaryText from '../common/SecondaryText.js';
@@ -11,7 +11,7 @@ import { useFormatters } from '../hooks/useFormatters.js';
 /** The visit of `route` to a shared stop at `time`. `children` stand at its right edge. */
 const VisitRow = ({ route, time, description, children, ...touchableProps }) => {
   const { formatDate, formatTime } = useFormatters();
-  const title = joinFacts(
+  const title = joinLabels(
     formatDate(time, route.utcOffsetMinutes),
     formatTime(time, route.utcOffsetMinutes)
   );

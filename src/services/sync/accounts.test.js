@@ -47,8 +47,8 @@ describe('signing out', () => {
   test('discards the response of a call in flight, even after signing in again', async () => {
     await deviceB.addRoute();
     await deviceB.sync();
-    deviceA.interceptOnce(async (deliver) => {
-      const response = await deliver();
+    deviceA.interceptOnce(async (deliverRequest) => {
+      const response = await deliverRequest();
       await deviceA.signOut(true);
       await deviceA.signIn(USER_ID);
       return response;
@@ -73,9 +73,9 @@ describe('switching accounts', () => {
   test('between building a request and reading the token stores nothing', async () => {
     await deviceA.addRoute();
     let pendingResponse;
-    deviceA.interceptOnce(async (deliver) => {
+    deviceA.interceptOnce(async (deliverRequest) => {
       await deviceA.signIn(OTHER_USER_ID);
-      return (pendingResponse = deliver());
+      return (pendingResponse = deliverRequest());
     });
     await deviceA.sync();
     await expect(pendingResponse).rejects.toMatchObject({ status: 403, code: 'USER_MISMATCH' });

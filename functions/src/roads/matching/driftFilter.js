@@ -126,10 +126,10 @@ export function smoothState(state, prediction, next, driftDecay) {
   const weightX = (reducedYY * deltaX - reducedXY * deltaY) / determinant;
   const weightY = (reducedXX * deltaY - reducedXY * deltaX) / determinant;
   const weightO = (deltaO - ox * weightX - oy * weightY) / oo;
-  const revise = (o, x, y) => o * weightO + driftDecay * (x * weightX + y * weightY);
+  const computeCorrection = (o, x, y) => o * weightO + driftDecay * (x * weightX + y * weightY);
   return {
-    offsetM: state.offsetM + revise(state.oo, state.ox, state.oy),
-    driftX: state.driftX + revise(state.ox, state.xx, state.xy),
-    driftY: state.driftY + revise(state.oy, state.xy, state.yy),
+    offsetM: state.offsetM + computeCorrection(state.oo, state.ox, state.oy),
+    driftX: state.driftX + computeCorrection(state.ox, state.xx, state.xy),
+    driftY: state.driftY + computeCorrection(state.oy, state.xy, state.yy),
   };
 }

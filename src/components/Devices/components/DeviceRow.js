@@ -1,5 +1,5 @@
 import { formatTimeAgo } from '../../../../core/text/formatTime.js';
-import { joinFacts } from '../../../../core/text/typography.js';
+import { joinLabels } from '../../../../core/text/typography.js';
 import ListRow from '../../common/ListRow.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 
@@ -15,7 +15,7 @@ const DeviceRow = ({ device: { name, platform, lastSyncedAt, isLinked }, right }
   const { icon, label } = PLATFORMS[platform] ?? OTHER_PLATFORM;
   const syncText =
     lastSyncedAt === null ? 'Not synced yet' : `Synced ${formatTimeAgo(lastSyncedAt, now)}`;
-  const description = joinFacts(label, isLinked && 'By link code', syncText);
+  const description = joinLabels(label, isLinked && 'By link code', syncText);
   return <ListRow icon={icon} title={name} description={description} right={right} />;
 };
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { formatDuration } from '../../../../core/text/formatTime.js';
-import { joinFacts } from '../../../../core/text/typography.js';
+import { joinLabels } from '../../../../core/text/typography.js';
 import { MAX_HEADLINE_FONT_SCALE, radii, spacing } from '../../../styles/theme.js';
 import AppDialog from '../../common/AppDialog.js';
 import Notice from '../../common/Notice.js';
@@ -32,7 +32,7 @@ const LinkCodeDialog = ({ code, expiresAt, onClose }) => {
               {code}
             </Text>
             <Text variant="bodyMedium" style={styles.text}>
-              {joinFacts('Works once', `${formatDuration((expiresAt - now) / 1000)} left`)}
+              {joinLabels('Works once', `${formatDuration((expiresAt - now) / 1000)} left`)}
             </Text>
           </View>
           <Notice

@@ -7,7 +7,7 @@ import LineDialog from './LineDialog.js';
 import RideRow from './RideRow.js';
 import { getLineKey } from '../../../../core/network/lineKey.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
-import { joinFacts } from '../../../../core/text/typography.js';
+import { joinLabels } from '../../../../core/text/typography.js';
 import { linesAtom } from '../../../state/networkAtoms.js';
 import { spacing } from '../../../styles/theme.js';
 import Card from '../../common/Card.js';
@@ -33,7 +33,7 @@ const LineCard = ({ drafts, onChange, ...rowProps }) => {
     <Card>
       <ListRow
         title={fields.name}
-        description={joinFacts(
+        description={joinLabels(
           isKnown ? 'Known line' : 'New line',
           formatCount(drafts.length, 'ride')
         )}

@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import CheckboxMark from './CheckboxMark.js';
 import RideDialog from './RideDialog.js';
 import { DIRECTION_LABELS, SESSION_LABELS } from '../../../../core/text/routeLabels.js';
-import { joinFacts } from '../../../../core/text/typography.js';
+import { joinLabels } from '../../../../core/text/typography.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import IconAction from '../../common/IconAction.js';
 import SecondaryText from '../../common/SecondaryText.js';
@@ -21,7 +21,7 @@ const RideRow = ({ draft, labels, isIndented, showsFileNames, onChange }) => {
   const [isEditing, setIsEditing] = useState(false);
   const { startText, totalsText } = useRideSummary(draft, labels);
   const { fields, isSelected, duplicateOf } = draft;
-  const title = joinFacts(
+  const title = joinLabels(
     DIRECTION_LABELS[fields.direction] ?? SESSION_LABELS[fields.session],
     startText
   );

@@ -1,6 +1,6 @@
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { formatRoundedDuration } from '../../../../core/text/formatTime.js';
-import { joinFacts } from '../../../../core/text/typography.js';
+import { joinLabels } from '../../../../core/text/typography.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useStartFormatter } from '../../hooks/useStartFormatter.js';
 import SheetBanner from '../../layout/SheetBanner.js';
@@ -22,15 +22,15 @@ const LineBanner = ({ pattern, times }) => {
   return (
     <SheetBanner
       testID="line-summary"
-      title={joinFacts(
+      title={joinLabels(
         formatDistance(distanceM),
         times?.typicalTotalS && formatRoundedDuration(times.typicalTotalS),
         formatCount(stops.length, 'stop')
       )}
       subtitle={
         runs.length === 1
-          ? joinFacts('1 run', formatStart(runs[0].route))
-          : joinFacts(`Typical of ${runs.length} runs`, times && formatTotalRange(times))
+          ? joinLabels('1 run', formatStart(runs[0].route))
+          : joinLabels(`Typical of ${runs.length} runs`, times && formatTotalRange(times))
       }
     />
   );

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { formatRoundedDuration } from '../../../../core/text/formatTime.js';
 import { formatDirection } from '../../../../core/text/routeLabels.js';
-import { joinFacts } from '../../../../core/text/typography.js';
+import { joinLabels } from '../../../../core/text/typography.js';
 import { spacing } from '../../../styles/theme.js';
 import DetailLine from '../../common/DetailLine.js';
 import SecondaryText from '../../common/SecondaryText.js';
@@ -26,7 +26,7 @@ const RunRow = ({ run, isEditable, onPress }) => {
         <View>
           <Text variant="bodyLarge">{start}</Text>
           <SecondaryText>
-            {joinFacts(
+            {joinLabels(
               formatCount(route.stops.length, 'stop'),
               formatRoundedDuration(route.durationS)
             )}

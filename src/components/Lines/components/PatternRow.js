@@ -5,7 +5,7 @@ import { Icon, Text, useTheme } from 'react-native-paper';
 import { computeRunningTimes } from '../../../../core/network/runningTimes.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { formatRoundedDuration } from '../../../../core/text/formatTime.js';
-import { joinFacts } from '../../../../core/text/typography.js';
+import { joinLabels } from '../../../../core/text/typography.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import Touchable from '../../common/Touchable.js';
@@ -30,7 +30,7 @@ const PatternRow = ({ pattern, title, onPress }) => {
         <View style={styles.text}>
           <Text variant="bodyLarge">{title}</Text>
           <SecondaryText>
-            {joinFacts(
+            {joinLabels(
               formatCount(pattern.runs.length, 'run'),
               formatCount(pattern.stops.length, 'stop'),
               typicalTotalS && formatRoundedDuration(typicalTotalS)

@@ -1,6 +1,6 @@
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { formatService } from '../../../../core/text/routeLabels.js';
-import { joinFacts } from '../../../../core/text/typography.js';
+import { joinLabels } from '../../../../core/text/typography.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
 import RouteDisc from '../../common/RouteDisc.js';
@@ -11,7 +11,7 @@ const ItineraryCard = ({ itinerary: { fields, distanceM, stops } }) => (
     <ListRow
       left={<RouteDisc name={fields.name} serviceType={fields.serviceType} />}
       title={fields.name}
-      description={joinFacts(formatService(fields), useFormatters().formatDistance(distanceM))}
+      description={joinLabels(formatService(fields), useFormatters().formatDistance(distanceM))}
     />
     <ListRow
       icon="bus-stop"

@@ -2,7 +2,7 @@ import { intersection, union } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { joinFacts } from '../../../../core/text/typography.js';
+import { joinLabels } from '../../../../core/text/typography.js';
 import { MAX_PINNED_FONT_SCALE, spacing } from '../../../styles/theme.js';
 import TextButton from '../../common/TextButton.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
@@ -20,7 +20,7 @@ const SelectionCount = ({ listedRoutes, selectedRoutes, onSelect }) => {
         role="heading"
         maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.count}>
-        {joinFacts(`${selectedRoutes.length} selected`, hiddenCount && `${hiddenCount} not shown`)}
+        {joinLabels(`${selectedRoutes.length} selected`, hiddenCount && `${hiddenCount} not shown`)}
       </Text>
       <TextButton
         label={isAllSelected ? 'Select none' : 'Select all'}

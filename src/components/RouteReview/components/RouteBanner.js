@@ -2,7 +2,7 @@ import { getSnapStatus } from '../../../../core/route/getSnapStatus.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { formatLocalTime, formatRoundedDuration } from '../../../../core/text/formatTime.js';
 import { formatService } from '../../../../core/text/routeLabels.js';
-import { joinFacts } from '../../../../core/text/typography.js';
+import { joinLabels } from '../../../../core/text/typography.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useJob } from '../../hooks/useJob.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -17,12 +17,12 @@ const RouteBanner = ({ route }) => {
   const { clock } = useServices();
   const formatYear = (time) => formatLocalTime(time, route.utcOffsetMinutes, 'yyyy');
   const isCurrentYear = formatYear(route.startedAt) === formatYear(clock.now());
-  const totals = joinFacts(
+  const totals = joinLabels(
     formatDistance(route.distanceM),
     formatRoundedDuration(route.durationS),
     formatCount(route.stops.length, 'stop')
   );
-  const facts = joinFacts(
+  const facts = joinLabels(
     formatService(route),
     formatLocalTime(
       route.startedAt,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { formatRoundedDuration } from '../../../../core/text/formatTime.js';
-import { isolateDirection, joinFacts } from '../../../../core/text/typography.js';
+import { isolateDirection, joinLabels } from '../../../../core/text/typography.js';
 import { spacing } from '../../../styles/theme.js';
 import DetailLine from '../../common/DetailLine.js';
 import SecondaryText from '../../common/SecondaryText.js';
@@ -28,7 +28,7 @@ const SuggestionRow = ({ routeId, suggestion, columns, utcOffsetMinutes, ...rowP
           {suggestion.name && ` · ${isolateDirection(suggestion.name)}`}
         </Text>
         <SecondaryText variant="bodySmall">
-          {joinFacts(
+          {joinLabels(
             formatTime(suggestion.passingTime, utcOffsetMinutes),
             `Bus waited ${formatRoundedDuration(waitS)} here`
           )}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { filterRuns } from '../../../../core/network/runningTimes.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
-import { joinFacts } from '../../../../core/text/typography.js';
+import { joinLabels } from '../../../../core/text/typography.js';
 import { MINUTE_MS } from '../../../../core/units.js';
 import { spacing } from '../../../styles/theme.js';
 import AppDialog from '../../common/AppDialog.js';
@@ -25,7 +25,7 @@ const FilterDialog = ({ runs, filter, onChange, onClose }) => {
       <RadioRow
         key={period}
         title={label}
-        description={joinFacts(
+        description={joinLabels(
           period !== 'ALL' && `${formatMinute(startMinute)} to ${formatMinute(endMinute)}`,
           formatCount(runCount, 'run')
         )}

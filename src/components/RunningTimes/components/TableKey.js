@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { joinFacts } from '../../../../core/text/typography.js';
+import { joinLabels } from '../../../../core/text/typography.js';
 import { MAX_PINNED_FONT_SCALE, spacing } from '../../../styles/theme.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import { UNKNOWN_VALUE } from '../createColumns.js';
@@ -9,7 +9,7 @@ import { UNKNOWN_VALUE } from '../createColumns.js';
 /** Explains the marks that `columns` hold. */
 const TableKey = ({ columns }) => {
   const hasCell = (predicate) => columns.some(({ cells }) => cells.some(predicate));
-  const text = joinFacts(
+  const text = joinLabels(
     hasCell(({ hasPassed }) => hasPassed) && '› did not stop',
     hasCell((cell) => cell.text === UNKNOWN_VALUE) && `${UNKNOWN_VALUE} not known`
   );

@@ -5,7 +5,7 @@ import { ActivityIndicator, Icon, useTheme } from 'react-native-paper';
 
 import StopSection from './StopSection.js';
 import { formatRoundedDuration } from '../../../../core/text/formatTime.js';
-import { joinFacts } from '../../../../core/text/typography.js';
+import { joinLabels } from '../../../../core/text/typography.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import PagedList from '../../common/PagedList.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -18,7 +18,7 @@ const PAGE_SIZE = 10;
 function describeVisit({ hasStopped, arrivalTime, departureTime, boardingCount, alightingCount }) {
   if (!hasStopped) return 'Passed without stopping';
   const waitS = Math.floor(departureTime / 1000) - Math.floor(arrivalTime / 1000);
-  return joinFacts(
+  return joinLabels(
     waitS > 0 ? `Waited ${formatRoundedDuration(waitS)}` : 'No wait recorded',
     compact([
       boardingCount !== null && `${boardingCount} on`,

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getStopTimes } from '../../../../core/route/stopTimes.js';
 import { formatRoundedDuration } from '../../../../core/text/formatTime.js';
-import { joinFacts } from '../../../../core/text/typography.js';
+import { joinLabels } from '../../../../core/text/typography.js';
 import { spacing } from '../../../styles/theme.js';
 import IconAction from '../../common/IconAction.js';
 import SecondaryText from '../../common/SecondaryText.js';
@@ -40,7 +40,7 @@ const PassingTimeField = ({ route, stop, onStep, ...inputProps }) => {
       />
       {dwell && (
         <SecondaryText style={styles.dwell}>
-          {joinFacts(
+          {joinLabels(
             `Arrived ${formatTime(dwell.arrivalTime, route.utcOffsetMinutes)}`,
             `left ${formatTime(dwell.departureTime, route.utcOffsetMinutes)}`,
             `waited ${formatRoundedDuration(dwell.durationS)}`
