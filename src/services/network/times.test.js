@@ -86,6 +86,21 @@ describe('an untapped visit', () => {
   });
 });
 
+test('a bus that only halts on another street near the terminus does not visit it', async () => {
+  for (let round = 0; round < 2; round++) await survey.addRun(tapAlong(0, 1000, 3000));
+  const route = await survey.addRun([[3600, 70], haltAt(3000, 70), [2950, 70], [2950, 900]]);
+  expect(await survey.transitNetwork.loadRunVisits(route.id)).toEqual([]);
+});
+
+test('a bus that crosses the line at a stop does not visit it', async () => {
+  for (let round = 0; round < 2; round++) await survey.addRun(tapAlong(0, 2000, 3000));
+  const route = await survey.addRun([
+    [2010, -600],
+    [2010, 600],
+  ]);
+  expect(await survey.transitNetwork.loadRunVisits(route.id)).toEqual([]);
+});
+
 test('a spur times each side of the road on its own pass', async () => {
   await survey.addRun([tapAt(0), tapAt(500), [1000, 0], [1000, 10], tapAt(500, 10), tapAt(0, 10)]);
   const route = await survey.addRun([
