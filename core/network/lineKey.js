@@ -8,3 +8,7 @@ export const getLineKey = ({ name, serviceType }) => `${serviceType}:${getNameKe
 
 /** Returns the direction of a regular route, or the session of a school route. */
 export const getDirection = ({ direction, session }) => direction ?? session;
+
+/** Returns a key that puts line 7 before line 27, on every device alike. */
+export const getLineSortKey = ({ name, serviceType }) =>
+  `${getNameKey(name.replace(/\d+/g, (digits) => digits.padStart(6, '0')))} ${serviceType}`;

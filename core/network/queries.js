@@ -2,6 +2,7 @@
 import { memoize, minBy, sortBy, uniq } from 'es-toolkit';
 
 import { measureMismatch } from './grouping/clusters.js';
+import { getLineSortKey } from './lineKey.js';
 import { getVisitKey } from './lines/summarizeRun.js';
 import { locateOnOutline } from './outlinePasses.js';
 import { createPointGrid } from '../geo/createPointGrid.js';
@@ -81,7 +82,7 @@ export function listStopPatterns(network, stop) {
   );
   return sortBy(
     calls.filter(({ seq }) => seq > 0),
-    [({ line }) => line.key]
+    [({ line }) => getLineSortKey(line)]
   );
 }
 

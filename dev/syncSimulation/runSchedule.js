@@ -131,8 +131,9 @@ async function runSteps(simulation) {
   if (random.sampleBoolean(0.2)) await devices[0].addRoute({ name: INVALID_NAME, stopCount: 0 });
   for (const device of devices) {
     skewClock(simulation, device);
-    if (random.sampleBoolean(0.4))
-      {await signInAs(simulation, device, userIds[0], { isLinked: true });}
+    if (random.sampleBoolean(0.4)) {
+      await signInAs(simulation, device, userIds[0], { isLinked: true });
+    }
   }
   await addRoute(simulation, devices[0]);
   await waitUntilIdle(simulation);

@@ -1,6 +1,8 @@
 // The input of the writers that read the network: one entry per pattern.
 import { sortBy, uniq } from 'es-toolkit';
 
+import { getLineSortKey } from '../../network/lineKey.js';
+
 /** Returns the runs of `routes`. A conflict copy is none. */
 export const listSelectedRuns = (network, routes) =>
   routes.map(({ id }) => network.runsByRouteId.get(id)).filter(Boolean);
@@ -10,7 +12,7 @@ export function listSelectedPatterns(network, routes) {
   const runs = listSelectedRuns(network, routes);
   const patternIds = new Set(runs.map(({ patternId }) => patternId));
   const lines = uniq(runs.map(({ lineId }) => network.linesById.get(lineId)));
-  return sortBy(lines, ['key'])
+  return sortBy(lines, [getLineSortKey])
     .flatMap(({ patterns }) => patterns)
     .filter(({ id }) => patternIds.has(id));
 }

@@ -109,7 +109,8 @@ export function assembleLine(lineId, draft, grouping) {
   return {
     id: lineId,
     key: lineKey,
-    name: collapseWhitespace(findCommonest(draft.runs.map((run) => run.route.name))),
+    // The first spelling wins a tie, so one new run does not rename the line.
+    name: collapseWhitespace(findCommonest(draft.runs.map((run) => run.route.name).reverse())),
     serviceType: route.serviceType,
     patterns: sortBy(patterns, [({ direction }) => DIRECTION_ORDER.indexOf(direction), 'isBranch']),
     runs: runs.sort(compareRuns),

@@ -14,8 +14,9 @@ function createQuota(limit, unit) {
   const windows = new LRUCache({ max: MAX_TRACKED_USER_COUNT });
   function getWindow(key) {
     const now = Date.now();
-    if (!(windows.get(key)?.endTime > now))
-      {windows.set(key, { endTime: now + WINDOW_MS, usage: 0 });}
+    if (!(windows.get(key)?.endTime > now)) {
+      windows.set(key, { endTime: now + WINDOW_MS, usage: 0 });
+    }
     return windows.get(key);
   }
   return {

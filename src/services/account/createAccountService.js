@@ -142,8 +142,9 @@ export function createAccountService(services) {
     signOut: ({ removeRoutes }) =>
       runTransition(async () => {
         if (getUserId() !== null) checkUnfinishedRoute(null);
-        if (getUserId() !== null && removeRoutes)
-          {await removeRecords(getUserId(), createSelector());}
+        if (getUserId() !== null && removeRoutes) {
+          await removeRecords(getUserId(), createSelector());
+        }
         await leaveAccount();
       }),
 

@@ -1,4 +1,5 @@
 import { listRemedies } from '../../../core/network/flags.js';
+import { listStopPatterns } from '../../../core/network/queries.js';
 import {
   getPlanarPosition,
   startSurvey,
@@ -34,6 +35,17 @@ test('names that differ in case, accents or spacing are one line, per service ty
     ['15 Belmont', 3],
     ['15 Belmont', 1],
   ]);
+});
+
+test('a second run in another spelling does not rename its line', async () => {
+  for (const name of ['27 Infirmary', '27 infirmary']) await survey.addRun(MAIN_ROAD, { name });
+  expect((await survey.listLines()).map(({ name }) => name)).toContain('27 Infirmary');
+});
+
+test('the lines at a stop are in the order of their numbers', async () => {
+  await survey.addRun(MAIN_ROAD, { name: '7 Mill' });
+  const calls = listStopPatterns(await survey.transitNetwork.getNetwork(), await survey.getStop(0));
+  expect(calls.map(({ line }) => line.name)).toEqual(['7 Mill', '15 Belmont']);
 });
 
 test('a run that goes the other way is flagged until its direction is changed', async () => {

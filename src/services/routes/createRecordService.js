@@ -102,8 +102,9 @@ export function createRecordService({ store, database, clock, createId, device }
     if (!hasDeterministicIds(record.type)) return record;
     if (!isEdited) return previous;
     validateRecord(record);
-    if (keepsOwner && !(local.storageKey && local.ownerId))
-      {return { ...record, local: { ...local, ownerId: null } };}
+    if (keepsOwner && !(local.storageKey && local.ownerId)) {
+      return { ...record, local: { ...local, ownerId: null } };
+    }
     // An edit of an unowned record starts the account's own version, which syncs.
     return local.ownerId === getUserId() ? record : { ...record, local: createLocalFields() };
   }

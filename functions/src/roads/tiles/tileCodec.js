@@ -87,7 +87,8 @@ function readRoad(content, reader) {
   roadStarts.push(end);
   let { id, lat, lon } = ORIGIN_NODE;
   for (let vertex = start; vertex < end; vertex++) {
-    nodeIds[vertex] = id += reader.readSVarint();
+    id += reader.readSVarint();
+    nodeIds[vertex] = id;
     lats[vertex] = (lat += reader.readSVarint()) / COORDINATE_SCALE;
     lons[vertex] = (lon += reader.readSVarint()) / COORDINATE_SCALE;
   }

@@ -20,8 +20,9 @@ const ERROR_MESSAGES = {
 };
 
 function getInstruction(isComparable, differenceCount) {
-  if (!isComparable)
-    {return 'The other version has not arrived yet. Let this device sync to compare them.';}
+  if (!isComparable) {
+    return 'The other version has not arrived yet. Let this device sync to compare them.';
+  }
   return differenceCount > 0
     ? 'Pick what to keep. Every other change is already in the route.'
     : 'The versions now match. Combine them to remove the copy.';

@@ -7,13 +7,15 @@ import AsyncConfirmDialog from '../../common/AsyncConfirmDialog.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useLiveProgress } from '../useLiveProgress.js';
 
-function describeOutcome(stopCount, isTooShort) {
+function describeOutcome(stopCount, { isTooShort, isAtUnnotedStop }) {
   const stops = formatCount(stopCount, 'stop');
   if (isTooShort) {
     const loss = stopCount > 0 ? ` and its ${stops}` : '';
     return `No path has been recorded yet. Keep recording, or discard this route${loss}.`;
   }
-  const summary = stopCount > 0 ? `It has ${stops}.` : 'You can add the stops afterwards.';
+  const qualifier = isAtUnnotedStop ? ' before this one' : '';
+  const summary =
+    stopCount > 0 ? `It has ${stops}${qualifier}.` : 'You can add the stops afterwards.';
   return `${summary} A finished route cannot be resumed.`;
 }
 
@@ -21,7 +23,7 @@ function describeOutcome(stopCount, isTooShort) {
 const FinishDialog = ({ route, onClose }) => {
   const navigation = useNavigation();
   const { recorder } = useServices();
-  const { isTooShort, now } = useLiveProgress(route);
+  const { isTooShort, isAtUnnotedStop, now } = useLiveProgress(route);
 
   async function endRecording() {
     if (isTooShort) {
@@ -37,7 +39,7 @@ const FinishDialog = ({ route, onClose }) => {
       // A new key cancels a press that began on the other action.
       key={isTooShort}
       title={isTooShort ? 'Route too short' : 'Finish this route?'}
-      message={describeOutcome(route.stops.length, isTooShort)}
+      message={describeOutcome(route.stops.length, { isTooShort, isAtUnnotedStop })}
       cancelLabel="Keep recording"
       confirmLabel={isTooShort ? 'Discard' : 'Finish'}
       destructive={isTooShort}
