@@ -34,7 +34,7 @@ test('the stop list has one row per shared stop of the selected lines', async ()
       name: "'1 May",
       longitude: '30.004497',
       spread_m: '4',
-      lines: '15 Belmont | 2 Airport',
+      lines: '2 Airport | 15 Belmont',
     },
     {},
   ]);
