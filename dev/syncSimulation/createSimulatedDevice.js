@@ -45,6 +45,17 @@ export async function createSimulatedDevice(name, server, options) {
       Object.assign(device, { submitForm: null, undoableEdits: [], hasFailedRead: false });
       await device.relaunch({ keyValueStore });
       addClockSkew(device.services);
+      // Network edits wait until these routes are recomputed, which a timer starts.
+      const { database, clock } = device.services;
+      const isStale = (route) => !route.local.computedVersion && database.hasTracks(route);
+      if (
+        device
+          .listRecords()
+          .filter(({ rawTrackId }) => rawTrackId)
+          .some(isStale)
+      ) {
+        await clock.advance();
+      }
     },
   });
 }

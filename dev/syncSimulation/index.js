@@ -13,7 +13,12 @@ if (!Number.isSafeInteger(runCount) || runCount < 1 || !Number.isSafeInteger(fir
 }
 
 const totals = {};
-for (let seed = firstSeed; seed < firstSeed + runCount; seed++) {
+let seed = firstSeed;
+// Node exits without a message when a top-level await can never settle.
+process.on('beforeExit', () => {
+  if (seed < firstSeed + runCount) console.error(`The schedule with seed ${seed} never completes.`);
+});
+for (; seed < firstSeed + runCount; seed++) {
   const { violation, trace, counts } = await runSchedule(seed);
   if (violation) {
     console.error(`${trace.join('\n')}\n\n${violation.stack}`);

@@ -41,7 +41,7 @@ async function setService(route, form) {
 test('writes one route per line, with its shared stops and no notes', async () => {
   const notes = 'Home of a pupil';
   await survey.addRun([tapAt(0, 0, { notes }), tapAt(900, 0, { geocodedName: 'Mill\nRoad' })]);
-  await survey.addRun(tapAlong(900, 0), { name: '15  belmont', direction: 'OUTBOUND', hour: -1 });
+  await survey.addRun(tapAlong(900, 0), { name: '15  belmont', direction: 'OUTBOUND' });
   await survey.addRun([tapAt(5000), [6000, 0]], { name: 'One stop' });
   await survey.transitNetwork.updateStop((await survey.getStop(0)).id, { code: '0042', notes });
   const feed = await exportFeed(survey);
