@@ -1,5 +1,5 @@
 import { describeFileError } from '../../../core/formats/describeFileError.js';
-import { createTestDevice } from '../../../dev/testing/createTestDevice.js';
+import { createTestDevice, relaunchTestDevice } from '../../../dev/testing/createTestDevice.js';
 import { importGpxText } from '../../../dev/testing/gpxFiles.js';
 import {
   createSurvey,
@@ -9,7 +9,7 @@ import {
   tapAt,
 } from '../../../dev/testing/planarRuns.js';
 import { readCsv, readGpx } from '../../../dev/testing/readExports.js';
-import { exportRoutes } from '../../../dev/testing/surveyExports.js';
+import { exportFeed, exportRoutes } from '../../../dev/testing/surveyExports.js';
 
 let survey;
 let route;
@@ -96,4 +96,20 @@ test('the first table of a device that writes decimal commas has semicolons', as
   );
   await germanSurvey.addRun(tapAlong(0, 500));
   expect(await exportRoutes(germanSurvey, 'STOP_LIST')).toContain(';1;30,004497;');
+});
+
+test('a route whose snapped track is damaged is edited and exported on its raw track', async () => {
+  const { rawTrack } = await survey.database.loadTracks(route);
+  const addSnappedTrack = (latest) => ({ ...latest, snappedTrackId: 'snapped' });
+  await survey.routes.updateRoute(route.id, addSnappedTrack, { snapped: rawTrack });
+  const { entries } = survey.keyValueStore;
+  const trackKey = [...entries.keys()].find((key) => key.startsWith('track:snapped'));
+  entries.set(trackKey, entries.get(trackKey).slice(0, 20));
+
+  const services = await relaunchTestDevice(survey);
+  expect(readGpx(await exportRoutes(services, 'GPX')).tracks).toHaveLength(3);
+  await services.editor.updateStop(route.id, route.stops[0].id, { manualName: 'Depot' });
+  const feed = await exportFeed(services);
+  expect(feed['trips.txt']).toHaveLength(3);
+  expect(feed['stops.txt'].map((row) => row.stop_name)).toContain('Depot');
 });
