@@ -6,7 +6,7 @@ const SampleSurveyButton = ({ services, town }) => {
     services.snackbar.runWithRetry(() => loadSampleSurvey(services, town))
   );
   return (
-    <button disabled={loading.isRunning} onClick={() => loading.run()}>
+    <button disabled={loading.isRunning} onClick={() => loading.runAction()}>
       Load a sample survey
     </button>
   );

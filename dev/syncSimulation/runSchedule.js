@@ -53,13 +53,13 @@ function checkStep({ userIds, devices, journal, uncheckedRecords, listServerReco
   }
 }
 
-async function runStep(simulation, device, { run, needsRoute, isBackground }) {
+async function runStep(simulation, device, { performAction, needsRoute, isBackground }) {
   const { random, log, devices } = simulation;
   const route = needsRoute ? random.sampleItem(device.listValidRoutes()) : null;
   if ((needsRoute && !route) || (device.submitForm && !isBackground)) return;
-  log(`${device.name}: ${run.name} ${route?.id ?? ''}`);
+  log(`${device.name}: ${performAction.name} ${route?.id ?? ''}`);
   try {
-    await run(simulation, device, route);
+    await performAction(simulation, device, route);
   } catch (error) {
     if (!EXPECTED_ERROR_CODES.includes(error.code)) throw error;
     log(`  refused: ${error.code}`);
@@ -89,7 +89,7 @@ async function endFaults(simulation) {
   const { devices, network, journal } = simulation;
   for (const { services } of devices) services.keyValueStore.beforeWrite = null;
   for (const device of devices) {
-    await runStep(simulation, device, { run: submitForm, isBackground: true });
+    await runStep(simulation, device, { performAction: submitForm, isBackground: true });
   }
   network.recover();
   await flushPromises();

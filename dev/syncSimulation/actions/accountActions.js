@@ -61,12 +61,12 @@ function moveTimetableAccount({ random, uploadServer, userIds }) {
 }
 
 export const ACCOUNT_ACTIONS = [
-  { run: signIn, weight: 16 },
-  { run: signOut, weight: 3 },
-  { run: killDuringSignOut, weight: 1 },
-  { run: removeKeptRecords, weight: 3 },
-  { run: switchAccountDuringPush, weight: 1, needsRoute: true },
-  { run: deleteAccount, weight: 1, isBackground: true },
-  { run: unlinkAccount, weight: 6 },
-  { run: moveTimetableAccount, weight: 2, isBackground: true },
+  { performAction: signIn, weight: 16 },
+  { performAction: signOut, weight: 3 },
+  { performAction: killDuringSignOut, weight: 1 },
+  { performAction: removeKeptRecords, weight: 3 },
+  { performAction: switchAccountDuringPush, weight: 1, needsRoute: true },
+  { performAction: deleteAccount, weight: 1, isBackground: true },
+  { performAction: unlinkAccount, weight: 6 },
+  { performAction: moveTimetableAccount, weight: 2, isBackground: true },
 ];

@@ -51,8 +51,8 @@ function pickFieldValue({ random, journal }, device) {
 }
 
 export const CONFLICT_ACTIONS = [
-  { run: openCompareVersions, weight: 12 },
-  { run: combineVersions, weight: 20 },
-  { run: keepCopy, weight: 12 },
-  { run: pickFieldValue, weight: 15 },
+  { performAction: openCompareVersions, weight: 12 },
+  { performAction: combineVersions, weight: 20 },
+  { performAction: keepCopy, weight: 12 },
+  { performAction: pickFieldValue, weight: 15 },
 ];

@@ -124,16 +124,16 @@ const restoreServer = (simulation) =>
   });
 
 export const FAULT_ACTIONS = [
-  { run: deliverMessages, weight: 190 },
-  { run: advanceClocks, weight: 90 },
-  { run: requestSync, weight: 25 },
-  { run: deliverDuplicate, weight: 12 },
-  { run: skewClock, weight: 6 },
-  { run: toggleNetwork, weight: 8 },
-  { run: toggleForeground, weight: 5 },
-  { run: killBetweenWrites, weight: 10 },
-  { run: failRead, weight: 4 },
-  { run: truncateRecord, weight: 2 },
-  { run: backUpServer, weight: 4 },
-  { run: restoreServer, weight: 2 },
+  { performAction: deliverMessages, weight: 190 },
+  { performAction: advanceClocks, weight: 90 },
+  { performAction: requestSync, weight: 25 },
+  { performAction: deliverDuplicate, weight: 12 },
+  { performAction: skewClock, weight: 6 },
+  { performAction: toggleNetwork, weight: 8 },
+  { performAction: toggleForeground, weight: 5 },
+  { performAction: killBetweenWrites, weight: 10 },
+  { performAction: failRead, weight: 4 },
+  { performAction: truncateRecord, weight: 2 },
+  { performAction: backUpServer, weight: 4 },
+  { performAction: restoreServer, weight: 2 },
 ].map((action) => ({ ...action, isBackground: true }));

@@ -1,5 +1,6 @@
-// The steps of a schedule. `run` takes (simulation, device, route), where `route` is one that the
-// device shows if `needsRoute` is set. An open form excludes all actions but `isBackground` ones.
+// The steps of a schedule. `performAction` takes (simulation, device, route), where `route` is one
+// that the device shows if `needsRoute` is set. An open form excludes all actions but
+// `isBackground` ones.
 import { ACCOUNT_ACTIONS } from './accountActions.js';
 import { CONFLICT_ACTIONS } from './conflictActions.js';
 import { FAULT_ACTIONS } from './faultActions.js';

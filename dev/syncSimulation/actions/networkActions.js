@@ -47,10 +47,10 @@ function editAgency(simulation, device) {
 }
 
 export const NETWORK_ACTIONS = [
-  { run: editSharedStop, weight: 10 },
-  { run: mergeStops, weight: 2 },
-  { run: splitStop, weight: 2 },
-  { run: renameLine, weight: 3 },
-  { run: editHeadsign, weight: 5 },
-  { run: editAgency, weight: 7 },
+  { performAction: editSharedStop, weight: 10 },
+  { performAction: mergeStops, weight: 2 },
+  { performAction: splitStop, weight: 2 },
+  { performAction: renameLine, weight: 3 },
+  { performAction: editHeadsign, weight: 5 },
+  { performAction: editAgency, weight: 7 },
 ];

@@ -50,8 +50,8 @@ async function undoUnconfirmedUpload(simulation, device, route) {
 }
 
 export const RACE_ACTIONS = [
-  { run: editUnderOpenForm, weight: 2, needsRoute: true },
-  { run: crossPassingTimes, weight: 1, needsRoute: true },
-  { run: keepWhileCombining, weight: 8 },
-  { run: undoUnconfirmedUpload, weight: 6, needsRoute: true },
+  { performAction: editUnderOpenForm, weight: 2, needsRoute: true },
+  { performAction: crossPassingTimes, weight: 1, needsRoute: true },
+  { performAction: keepWhileCombining, weight: 8 },
+  { performAction: undoUnconfirmedUpload, weight: 6, needsRoute: true },
 ];

@@ -141,16 +141,16 @@ const deleteRoute = ({ journal }, device, route) =>
   journal.recordAction(device, () => device.deleteRoute(route.id));
 
 export const ROUTE_ACTIONS = [
-  { run: addRoute, weight: 6 },
-  { run: editStop, weight: 35, needsRoute: true },
-  { run: openStopEditor, weight: 8, needsRoute: true },
-  { run: submitForm, weight: 40, isBackground: true },
-  { run: moveStop, weight: 8, needsRoute: true },
-  { run: retimeStop, weight: 12, needsRoute: true },
-  { run: deleteStop, weight: 8, needsRoute: true },
-  { run: answerSuggestion, weight: 8, needsRoute: true },
-  { run: toggleTrim, weight: 10, needsRoute: true },
-  { run: editDetails, weight: 12, needsRoute: true },
-  { run: undoEdit, weight: 35 },
-  { run: deleteRoute, weight: 4, needsRoute: true },
+  { performAction: addRoute, weight: 6 },
+  { performAction: editStop, weight: 35, needsRoute: true },
+  { performAction: openStopEditor, weight: 8, needsRoute: true },
+  { performAction: submitForm, weight: 40, isBackground: true },
+  { performAction: moveStop, weight: 8, needsRoute: true },
+  { performAction: retimeStop, weight: 12, needsRoute: true },
+  { performAction: deleteStop, weight: 8, needsRoute: true },
+  { performAction: answerSuggestion, weight: 8, needsRoute: true },
+  { performAction: toggleTrim, weight: 10, needsRoute: true },
+  { performAction: editDetails, weight: 12, needsRoute: true },
+  { performAction: undoEdit, weight: 35 },
+  { performAction: deleteRoute, weight: 4, needsRoute: true },
 ];

@@ -22,7 +22,7 @@ const RestoreScreen = () => {
   });
   const picker = useAsyncAction(async () => {
     const [file] = await files.pickFiles();
-    if (file) await verification.run(file);
+    if (file) await verification.runAction(file);
   });
 
   if (openedBackup) return <RestorePage title={TITLE} openedBackup={openedBackup} />;
@@ -37,7 +37,7 @@ const RestoreScreen = () => {
           action={verification}
           progressLabel="Checking the file"
           errorMessage={picker.error && describeBackupError(picker.error)}
-          onPress={picker.run}
+          onPress={picker.runAction}
         />
       }>
       {verification.error && (

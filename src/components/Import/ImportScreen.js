@@ -22,9 +22,9 @@ const ImportScreen = () => {
   });
   const pick = useAsyncAction(async () => {
     const pickedFiles = await files.pickFiles({ isMultiple: true });
-    if (pickedFiles.length > 0) await read.run(pickedFiles);
+    if (pickedFiles.length > 0) await read.runAction(pickedFiles);
   });
-  const openPicker = useEffectEvent(pick.run);
+  const openPicker = useEffectEvent(pick.runAction);
   useEffect(() => {
     openPicker();
   }, []);
@@ -41,7 +41,7 @@ const ImportScreen = () => {
           action={read}
           progressLabel={progressLabel}
           errorMessage={(pick.error ?? read.error) && describeFileError(pick.error ?? read.error)}
-          onPress={pick.run}
+          onPress={pick.runAction}
         />
       }>
       {preview && <FailureList failures={preview.failures} />}

@@ -53,7 +53,7 @@ const RecordingSetupScreen = ({ navigation, route: { params } }) => {
           error={start.error}
           isValid={values !== null}
           isStarting={start.isRunning || start.hasStarted}
-          onStart={() => start.run({ ...values, resolution: fields.resolution }, itinerary)}
+          onStart={() => start.runAction({ ...values, resolution: fields.resolution }, itinerary)}
         />
       }>
       <BatterySettingCard />

@@ -11,7 +11,7 @@ import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useServices } from '../hooks/useServices.js';
 
 /**
- * `run(fields, itinerary)` goes through the permission flow and starts the recorder. While it waits
+ * `runAction(fields, itinerary)` goes through the permission flow and starts the recorder. While it waits
  * for consent to the background request, `answerDisclosure(isAccepted)` is set.
  */
 export function useRecordingStart() {

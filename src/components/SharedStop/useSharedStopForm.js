@@ -38,7 +38,7 @@ export function useSharedStopForm({ network, stop, onInvalidField, onSaved }) {
     const outline = getRouteOutline(network.runsByRouteId.get(stop.visits[0].routeId).route);
     const newWarning = changes.manualPosition && checkPathDistance(changes.manualPosition, outline);
     if (newWarning) setWarning(newWarning);
-    else saving.run(changes);
+    else saving.runAction(changes);
   }
 
   const typedPosition = 'manualPosition' in changes ? changes.manualPosition : manualPosition;
@@ -62,7 +62,7 @@ export function useSharedStopForm({ network, stop, onInvalidField, onSaved }) {
 
     confirmPosition(swappedPoint) {
       setWarning(null);
-      saving.run({ ...changes, manualPosition: swappedPoint ?? changes.manualPosition });
+      saving.runAction({ ...changes, manualPosition: swappedPoint ?? changes.manualPosition });
     },
 
     dismissWarning: () => setWarning(null),

@@ -22,7 +22,7 @@ const SignInPage = ({ title, submitLabel, canCreateAccount, willLink, onSignIn, 
   const footer = (
     <ProgressButton
       label={isNewAccount ? 'Create account' : submitLabel}
-      action={{ isRunning: form.isRunning, run: form.submitForm }}
+      action={{ isRunning: form.isRunning, runAction: form.submitForm }}
       errorMessage={form.error && describeAccountError(form.error)}
     />
   );

@@ -20,7 +20,7 @@ export function useSignInForm({ willLink, onSignIn }) {
   const [fields, setFields] = useState({ email, password: '', code: '' });
   const [submission, setSubmission] = useState(null);
   const [pendingCandidate, setPendingCandidate] = useState(null);
-  const { isRunning, error, run } = useAsyncAction((operation) => operation());
+  const { isRunning, error, runAction } = useAsyncAction((operation) => operation());
   const { values, errors } = validateCredentials(mode, fields);
 
   async function verifyCredentials() {
@@ -48,11 +48,11 @@ export function useSignInForm({ willLink, onSignIn }) {
     submitForm() {
       Keyboard.dismiss();
       setSubmission({ mode, fields });
-      if (values) run(verifyCredentials);
+      if (values) runAction(verifyCredentials);
     },
     confirmCandidate(choices) {
       setPendingCandidate(null);
-      run(() => onSignIn({ ...pendingCandidate, ...choices }));
+      runAction(() => onSignIn({ ...pendingCandidate, ...choices }));
     },
     cancelCandidate: () => setPendingCandidate(null),
   };

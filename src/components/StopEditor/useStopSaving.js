@@ -17,7 +17,7 @@ export function useStopSaving({ route, tracks, form, onInvalidField }) {
   const { editedStop, changes } = form;
 
   const {
-    run: storeChanges,
+    runAction: storeChanges,
     isRunning,
     error,
   } = useAsyncAction(async (onSaved, point) => {

@@ -33,7 +33,7 @@ const FormPage = ({
 
   function submitForm() {
     onSubmit();
-    if (errorCount === 0) draft.confirmSave(save.run);
+    if (errorCount === 0) draft.confirmSave(save.runAction);
   }
 
   // On a small screen, the invalid field can be out of view.
@@ -46,7 +46,7 @@ const FormPage = ({
         <ProgressButton
           label="Save"
           disabled={!isEditable}
-          action={{ ...save, run: submitForm }}
+          action={{ ...save, runAction: submitForm }}
           errorMessage={save.error ? describeEditError(save.error) : errorSummary}
         />
       }>

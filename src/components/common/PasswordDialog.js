@@ -14,19 +14,19 @@ const describePasswordError = (error) =>
 /** Asks for the password again, and shows why `onSubmit(password)` failed, if it did. */
 const PasswordDialog = ({ confirmLabel, onSubmit, onCancel, ...dialogProps }) => {
   const [password, setPassword] = useState('');
-  const { isRunning, error, run } = useAsyncAction(() => password && onSubmit(password));
+  const { isRunning, error, runAction } = useAsyncAction(() => password && onSubmit(password));
   return (
     <ConfirmDialog
       confirmLabel={isRunning ? 'Working…' : confirmLabel}
       disabled={isRunning || !password}
-      onConfirm={run}
+      onConfirm={runAction}
       onCancel={isRunning ? noop : onCancel}
       {...dialogProps}>
       {/* Uncontrolled: a Portal renders one commit late, which would move the caret. */}
       <PasswordField
         error={error && describePasswordError(error)}
         onChangeText={setPassword}
-        onSubmitEditing={run}
+        onSubmitEditing={runAction}
       />
     </ConfirmDialog>
   );

@@ -26,7 +26,7 @@ const ProgressButton = ({ action, cancellable, progressLabel, errorMessage, ...b
     {cancellable && action.isRunning ? (
       <ActionButton label="Cancel" variant="secondary" onPress={action.cancel} />
     ) : (
-      <ActionButton loading={action.isRunning} onPress={action.run} {...buttonProps} />
+      <ActionButton loading={action.isRunning} onPress={action.runAction} {...buttonProps} />
     )}
   </View>
 );

@@ -2,12 +2,12 @@ import { useRef, useState } from 'react';
 
 import { AppError } from '../../../core/AppError.js';
 
-/** Tracks an async `action` for a form. `run` ignores calls made while one is in flight. */
+/** Tracks an async `action` for a form. `runAction` ignores calls made while one is in flight. */
 export function useAsyncAction(action) {
   const [state, setState] = useState({ isRunning: false, error: null });
   const isRunningRef = useRef(false);
 
-  async function run(...parameters) {
+  async function runAction(...parameters) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setState({ isRunning: true, error: null });
@@ -21,5 +21,5 @@ export function useAsyncAction(action) {
     isRunningRef.current = false;
   }
 
-  return { ...state, run };
+  return { ...state, runAction };
 }

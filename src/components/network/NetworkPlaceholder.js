@@ -18,7 +18,7 @@ const NetworkPlaceholder = () => {
       <EmptyState
         icon="alert-circle-outline"
         message="Lines and stops could not be worked out. Your routes are not affected.">
-        <ActionButton label="Retry" loading={retry.isRunning} onPress={retry.run} />
+        <ActionButton label="Retry" loading={retry.isRunning} onPress={retry.runAction} />
       </EmptyState>
     );
   }

@@ -48,7 +48,7 @@ const RegroupLayout = ({
           label={submitLabel}
           disabled={!isReady}
           loading={saving.isRunning}
-          onPress={saving.run}
+          onPress={saving.runAction}
         />
       </SheetFooter>
     </FormSheetLayout>

@@ -14,7 +14,7 @@ import { readJobs } from '../../storage/jobStorage.js';
  * - kind: its name.
  * - dependencyAtoms: the atoms, other than the route, that getInputKey reads.
  * - getInputKey(route): null if there is no work, else a string; a new string resets the history.
- * - run(route, saveResult): does the work, and is called again while getInputKey is unchanged.
+ * - runJob(route, saveResult): does the work, and is called again while getInputKey is unchanged.
  *   saveResult(update, tracksById) is routes.updateRoute for this route, batched with other results.
  * - getRetryDelayMs({ code, details }, attemptCount): the backoff, or null to wait for retryJob.
  * - isRevivable({ code, details }), optional: whether a job that waits for retryJob after this error

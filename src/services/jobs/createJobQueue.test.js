@@ -17,7 +17,7 @@ async function startQueue(device, request) {
     kind: 'SNAP',
     dependencyAtoms: [],
     getInputKey: (route) => (route.name === RESULT_NAME ? null : route.rawTrackId),
-    async run(route, saveResult) {
+    async runJob(route, saveResult) {
       await request(route.id);
       await saveResult((latestRoute) => ({ ...latestRoute, name: RESULT_NAME }));
     },

@@ -46,7 +46,7 @@ export function createJobWorker({ store, keyValueStore, records, clock }, jobKin
 
     table.activateJob(job);
     try {
-      await jobKind.run(store.get(routesByIdAtom).get(job.routeId), saveResult);
+      await jobKind.runJob(store.get(routesByIdAtom).get(job.routeId), saveResult);
       return true;
     } catch (error) {
       if (!isStopped) recordFailure(job, error);

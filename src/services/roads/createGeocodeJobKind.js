@@ -57,7 +57,7 @@ export function createGeocodeJobKind({ store, database, recorder, callFunction, 
       return stops.filter(needsName).map(getPositionKey).join(' ') || null;
     },
 
-    async run(route, saveResult) {
+    async runJob(route, saveResult) {
       const isDue = (stop) => (retryTimes.get(getPositionKey(stop)) ?? 0) <= clock.now();
       const stops = route.stops.filter(needsName).filter(isDue);
       const namesByPosition = stops.length > 0 ? await requestNames(route, stops) : new Map();

@@ -31,7 +31,7 @@ export function createSnapJobKind({ store, database, callFunction, clock, create
       return isRequired && store.get(settingsAtom).snapEnabled ? rawTrackId : null;
     },
 
-    async run(route, saveResult) {
+    async runJob(route, saveResult) {
       await database.requireTracks(route);
       const { track } = await callFunction('snapRoute', {
         track: await database.runExclusive(({ readEncodedTrack }) =>

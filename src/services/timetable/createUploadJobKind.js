@@ -56,7 +56,7 @@ export function createUploadJobKind(services) {
         ? `${store.get(timetableLinkAtom).timetableAccountId}:${route.revisionIds[0]}`
         : null,
 
-    async run({ id, local }, saveResult) {
+    async runJob({ id, local }, saveResult) {
       const result = await uploadRoute(id);
       if (!result) return;
       await saveResult((route) =>

@@ -22,13 +22,13 @@ const DeleteAccountDialog = ({ onClose }) => {
   const { colors } = useTheme();
   const [loss, setLoss] = useState(null);
   const [isLossAccepted, setIsLossAccepted] = useState(false);
-  const { isRunning, error, run } = useAsyncAction(async (prepareCheck) => {
+  const { isRunning, error, runAction } = useAsyncAction(async (prepareCheck) => {
     setLoss(null);
     setIsLossAccepted(false);
     await prepareCheck?.();
     setLoss(await account.findMissingContents());
   });
-  const checkCloud = () => run();
+  const checkCloud = () => runAction();
   const handleOpen = useEffectEvent(checkCloud);
   useEffect(() => {
     handleOpen();
@@ -75,7 +75,10 @@ const DeleteAccountDialog = ({ onClose }) => {
                 color={colors.error}
                 onPress={() => setIsLossAccepted(true)}
               />
-              <TextButton label="Download first" onPress={() => run(account.downloadContents)} />
+              <TextButton
+                label="Download first"
+                onPress={() => runAction(account.downloadContents)}
+              />
             </>
           )}
         </>

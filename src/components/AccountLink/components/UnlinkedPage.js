@@ -21,7 +21,7 @@ const UnlinkedPage = ({ title }) => {
   const account = useAtomValue(accountAtom);
   const uploadCount = countUploads(useAtomValue(recordsAtom), account?.userId);
   const [isSigningIn, setIsSigningIn] = useState(!account);
-  const { isRunning, error, run } = useAsyncAction(timetable.linkAccount);
+  const { isRunning, error, runAction } = useAsyncAction(timetable.linkAccount);
   const uploadText = ` Linking sends ${formatCount(uploadCount, 'route')} from this device.`;
   const intro = (
     <BannerCard
@@ -41,7 +41,7 @@ const UnlinkedPage = ({ title }) => {
   return (
     <Page
       title={title}
-      footer={<ActionButton fill label="Link" loading={isRunning} onPress={run} />}>
+      footer={<ActionButton fill label="Link" loading={isRunning} onPress={runAction} />}>
       {error && <Notice message={describeAccountError(error)} />}
       {intro}
       <Card>

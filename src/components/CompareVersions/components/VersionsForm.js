@@ -69,13 +69,13 @@ const VersionsForm = ({ original, copy }) => {
             fill
             variant="secondary"
             label="Keep both"
-            onPress={() => resolution.run(keepBoth)}
+            onPress={() => resolution.runAction(keepBoth)}
           />
           <ActionButton
             fill
             label="Combine"
             disabled={!isComparable}
-            onPress={() => resolution.run(combineVersions)}
+            onPress={() => resolution.runAction(combineVersions)}
           />
         </>
       }>

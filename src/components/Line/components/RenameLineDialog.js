@@ -31,7 +31,7 @@ const RenameLineDialog = ({ line, onClose }) => {
       message={`This renames its ${formatCount(line.runs.length, 'run')} too.`}
       confirmLabel={otherLine ? 'Join lines' : 'Rename'}
       disabled={Boolean(errors.name) || saving.isRunning}
-      onConfirm={saving.run}
+      onConfirm={saving.runAction}
       onCancel={onClose}>
       <TextField
         label="Line name"
@@ -42,7 +42,7 @@ const RenameLineDialog = ({ line, onClose }) => {
         value={name}
         error={errors.name}
         onChangeText={setName}
-        onSubmitEditing={saving.run}
+        onSubmitEditing={saving.runAction}
       />
       {otherLine && (
         <Notice

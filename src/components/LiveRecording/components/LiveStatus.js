@@ -24,7 +24,7 @@ const LiveStatus = ({ route }) => {
         icon="content-save-alert-outline"
         title="Could not save"
         message="Free some space. Leave the app running."
-        action={{ label: 'Retry', disabled: retry.isRunning, onPress: retry.run }}
+        action={{ label: 'Retry', disabled: retry.isRunning, onPress: retry.runAction }}
         style={styles.notice}
       />
     );

@@ -18,7 +18,7 @@ import { useServices } from '../../hooks/useServices.js';
 const RepairDialog = ({ route, tracks, suggestions, lookupStatus, onClose }) => {
   const { editor } = useServices();
   const { announceEdit } = useEditFeedback();
-  const { run, error } = useAsyncAction(async (applyEdit, ...parameters) =>
+  const { runAction, error } = useAsyncAction(async (applyEdit, ...parameters) =>
     announceEdit(await applyEdit(route.id, ...parameters))
   );
   const dismissedCount = route.dismissedDwellTimes.length;
@@ -32,7 +32,7 @@ const RepairDialog = ({ route, tracks, suggestions, lookupStatus, onClose }) => 
         <AlignStopsRow
           stops={route.stops}
           rawTrack={tracks.rawTrack}
-          onPress={() => run(editor.alignStops)}
+          onPress={() => runAction(editor.alignStops)}
         />
         {['START', 'END'].map((boundary) => (
           <TrimRow
@@ -40,19 +40,21 @@ const RepairDialog = ({ route, tracks, suggestions, lookupStatus, onClose }) => 
             route={route}
             tracks={tracks}
             boundary={boundary}
-            onChange={(isEnabled) => run(editor.setTrim, boundary, isEnabled)}
+            onChange={(isEnabled) => runAction(editor.setTrim, boundary, isEnabled)}
           />
         ))}
         <SuggestionActions
           suggestions={suggestions}
           lookupStatus={lookupStatus}
-          onAdd={(list) => run(editor.acceptSuggestions, list)}
-          onDismiss={(list) => run(editor.dismissSuggestions, list)}
+          onAdd={(list) => runAction(editor.acceptSuggestions, list)}
+          onDismiss={(list) => runAction(editor.dismissSuggestions, list)}
         />
         {dismissedCount > 0 && (
           <ListRow
             title={formatCount(dismissedCount, 'dismissed suggestion')}
-            right={<TextButton label="Bring back" onPress={() => run(editor.restoreSuggestions)} />}
+            right={
+              <TextButton label="Bring back" onPress={() => runAction(editor.restoreSuggestions)} />
+            }
           />
         )}
       </View>

@@ -14,7 +14,7 @@ const ResetPasswordDialog = ({ initialEmail, onClose }) => {
   const [email, setEmail] = useState(initialEmail);
   const [emailError, setEmailError] = useState();
   const [recipient, setRecipient] = useState(null);
-  const { isRunning, error, run } = useAsyncAction(async () => {
+  const { isRunning, error, runAction } = useAsyncAction(async () => {
     const { values, errors } = validateCredentials('PASSWORD_RESET', { email });
     setEmailError(errors.email);
     if (!values) return;
@@ -38,13 +38,13 @@ const ResetPasswordDialog = ({ initialEmail, onClose }) => {
       message="We will email you a link to choose a new one."
       confirmLabel="Send link"
       disabled={isRunning}
-      onConfirm={run}
+      onConfirm={runAction}
       onCancel={onClose}>
       <EmailField
         defaultValue={initialEmail}
         error={emailError ?? (error && describeAccountError(error))}
         onChangeText={setEmail}
-        onSubmitEditing={run}
+        onSubmitEditing={runAction}
       />
     </ConfirmDialog>
   );
