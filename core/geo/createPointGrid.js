@@ -1,38 +1,27 @@
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from './sphere.js';
 
-/**
- * A spatial index of points that can be added and removed one by one. `listNear(point)` returns
- * every point within `radiusM` of it, and some that are farther.
- */
-export function createPointGrid(radiusM, initialPoints = []) {
-  const cellSizeDeg = radiusM / METERS_PER_DEGREE;
+/** `cells` maps a key to an array of points, which is replaced and never changed. */
+function createGrid(cellSizeDeg, cells) {
   const maxColumnCount = Math.ceil(360 / cellSizeDeg);
-  const cells = new Map();
 
   function getColumnCount(row) {
     const lonScale = Math.cos((Math.abs(row) + 2) * cellSizeDeg * RADIANS_PER_DEGREE);
     return Math.max(3, Math.floor((360 * lonScale) / cellSizeDeg));
   }
 
-  function getCell(point) {
+  function updateCell(point, updatePoints) {
     const row = Math.floor(point.lat / cellSizeDeg);
     const columnCount = getColumnCount(row);
     const column = Math.floor((point.lon / 360 + 1) * columnCount);
     const key = row * maxColumnCount + (column % columnCount);
-    if (!cells.has(key)) cells.set(key, []);
-    return cells.get(key);
+    cells.set(key, updatePoints(cells.get(key) ?? []));
   }
 
-  const addPoint = (point) => getCell(point).push(point);
-  for (const point of initialPoints) addPoint(point);
-
   return {
-    addPoint,
-
-    removePoint(point) {
-      const cell = getCell(point);
-      cell.splice(cell.indexOf(point), 1);
-    },
+    addPoint: (point) => updateCell(point, (points) => [...points, point]),
+    removePoint: (point) =>
+      updateCell(point, (points) => points.filter((other) => other !== point)),
+    copyGrid: () => createGrid(cellSizeDeg, new Map(cells)),
 
     listNear({ lat, lon }) {
       const nearCells = [];
@@ -48,4 +37,14 @@ export function createPointGrid(radiusM, initialPoints = []) {
       return [].concat(...nearCells);
     },
   };
+}
+
+/**
+ * A spatial index of points that can be added and removed one by one. `listNear(point)` returns
+ * every point within `radiusM` of it, and some that are farther.
+ */
+export function createPointGrid(radiusM, initialPoints = []) {
+  const grid = createGrid(radiusM / METERS_PER_DEGREE, new Map());
+  for (const point of initialPoints) grid.addPoint(point);
+  return grid;
 }

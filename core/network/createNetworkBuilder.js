@@ -1,4 +1,4 @@
-// Derives the network, { linesById, stopsById, runsByRouteId }, from routes and records. The result
+// Derives the network, { linesById, runsByRouteId, stopsById, stopGrid }, from routes and records. It
 // depends only on its input; the builder keeps earlier work so that a change costs only its part.
 // Generators here yield no values: each yield is a point at which the caller may pause.
 import { createStopGrouper } from './grouping/createStopGrouper.js';
@@ -25,7 +25,11 @@ export function createNetworkBuilder() {
   const draftsByLineKey = new Map();
   const linesByKey = new Map();
   let input = { routesById: new Map(), lineRecordsById: new Map(), stopRecordsById: new Map() };
-  let network = { linesById: new Map(), stopsById: new Map(), runsByRouteId: new Map() };
+  const copyStops = () => ({
+    stopsById: new Map(grouper.stopsById),
+    stopGrid: grouper.stopGrid.copyGrid(),
+  });
+  let network = { linesById: new Map(), runsByRouteId: new Map(), ...copyStops() };
 
   /** Updates runsByLineKey, and adds the keys of the lines that changed to `lineKeys`. */
   function* indexRuns({ removed, added }, lineKeys) {
@@ -54,7 +58,8 @@ export function createNetworkBuilder() {
     yield;
   }
 
-  function* assembleNetwork(lineKeys) {
+  function* assembleLines(lineKeys) {
+    if (lineKeys.size === 0) return network;
     const linesById = new Map(network.linesById);
     const runsByRouteId = new Map(network.runsByRouteId);
     for (const line of [...lineKeys].map((lineKey) => linesByKey.get(lineKey)).filter(Boolean)) {
@@ -74,7 +79,7 @@ export function createNetworkBuilder() {
       for (const run of line.runs) runsByRouteId.set(run.route.id, run);
       yield;
     }
-    return { linesById, stopsById: new Map(grouper.stopsById), runsByRouteId };
+    return { linesById, runsByRouteId };
   }
 
   /** `nextInput` is { routesById, lineRecordsById, stopRecordsById }. One call runs at a time. */
@@ -96,7 +101,7 @@ export function createNetworkBuilder() {
     for (const record of stopRecords.removed.filter(hasAnchor)) yield grouper.removeNode(record);
     for (const record of stopRecords.added.filter(hasAnchor)) yield grouper.addNode(record);
     for (const lineKey of yield* grouper.regroupNodes()) lineKeys.add(lineKey);
-    network = yield* assembleNetwork(lineKeys);
+    network = { ...(yield* assembleLines(lineKeys)), ...copyStops() };
     return network;
   }
 

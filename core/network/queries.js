@@ -5,17 +5,12 @@ import { measureMismatch } from './grouping/clusters.js';
 import { getLineSortKey } from './lineKey.js';
 import { getVisitKey } from './lines/summarizeRun.js';
 import { locateOnOutline } from './outlinePasses.js';
-import { createPointGrid } from '../geo/createPointGrid.js';
-import { computeDistanceM, METERS_PER_DEGREE } from '../geo/sphere.js';
+import { computeDistanceM } from '../geo/sphere.js';
 import { nameStops } from '../route/stopNames.js';
 
-const INDEX_RADIUS_M = 300;
-// Building the index costs about as much as this many scans, and an edit needs only one.
-const MAX_SCAN_COUNT = 20;
 export const MAX_TAP_DISTANCE_M = 50;
 
 const memoizeWeakly = (compute) => memoize(compute, { cache: new WeakMap() });
-const getStopIndex = memoizeWeakly(() => ({ scanCount: 0, grid: null }));
 const getPatternStopCache = memoizeWeakly(() => new WeakMap());
 
 /** An id stays valid after its line or stop has been merged into another. */
@@ -115,22 +110,16 @@ export function applySharedNames(network, route) {
   return { ...route, stops };
 }
 
-function listCandidateStops(stopsById, point, radiusM) {
-  const index = getStopIndex(stopsById);
-  if (radiusM <= INDEX_RADIUS_M && index.scanCount++ >= MAX_SCAN_COUNT) {
-    index.grid ??= createPointGrid(INDEX_RADIUS_M, stopsById.values());
-    return index.grid.listNear(point);
-  }
-  const [minLat, maxLat] = [-1, 1].map((sign) => point.lat + (sign * radiusM) / METERS_PER_DEGREE);
-  return [...stopsById.values()].filter(({ lat }) => lat >= minLat && lat <= maxLat);
-}
-
-/** Returns the shared stops within `radiusM` of `point`, the nearest first. */
-export function findStopsNear({ stopsById }, point, radiusM) {
-  return listCandidateStops(stopsById, point, radiusM)
+/** Returns the shared stops within `radiusM`, at most MAX_SEARCH_RADIUS_M, the nearest first. */
+export function findStopsNear({ stopGrid }, point, radiusM) {
+  return stopGrid
+    .listNear(point)
     .map((stop) => ({ stop, distanceM: computeDistanceM(point, stop) }))
     .filter(({ distanceM }) => distanceM <= radiusM)
-    .sort((first, second) => first.distanceM - second.distanceM)
+    .sort(
+      (first, second) =>
+        first.distanceM - second.distanceM || (first.stop.id < second.stop.id ? -1 : 1)
+    )
     .map(({ stop }) => stop);
 }
 

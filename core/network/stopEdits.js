@@ -5,6 +5,7 @@ import * as v from 'valibot';
 import { estimatePosition } from './estimatePosition.js';
 import { createAnchor, measureAnchorDistanceM } from './grouping/anchors.js';
 import { deriveSharedStopId } from './grouping/createSharedStops.js';
+import { MAX_SEARCH_RADIUS_M } from './grouping/createStopGrouper.js';
 import { MAX_STOP_CODE_LENGTH } from './networkRecords.js';
 import { findStopsNear } from './queries.js';
 import { setCombinedFields } from './recordGroups.js';
@@ -12,7 +13,7 @@ import { computeDistanceM } from '../geo/sphere.js';
 import { createTypedTextSchema, parseStopChanges, stopChangesSchema } from '../route/stopFields.js';
 import { latSchema, lonSchema } from '../schemas.js';
 
-export const MAX_MERGE_DISTANCE_M = 500;
+export const MAX_MERGE_DISTANCE_M = MAX_SEARCH_RADIUS_M;
 const NEIGHBOR_RADIUS_M = 300;
 
 export const sharedStopChangesSchema = v.partial(

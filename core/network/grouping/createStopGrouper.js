@@ -9,6 +9,9 @@ import { createPointGrid } from '../../geo/createPointGrid.js';
 import { computeDistanceM } from '../../geo/sphere.js';
 import { compareVisits } from '../lines/summarizeRun.js';
 
+/** The largest radius that the index of shared stops can search. */
+export const MAX_SEARCH_RADIUS_M = 500;
+
 const isSlot = (node) => node.visits !== undefined;
 
 const getSlotCluster = memoize(
@@ -44,6 +47,7 @@ export function createStopGrouper() {
   const nodesByLinkKey = new Map();
   const componentsByNode = new Map();
   const stopsById = new Map();
+  const stopGrid = createPointGrid(MAX_SEARCH_RADIUS_M);
   // Maps a slot to its { stopId, visits }: one, unless a user has split it.
   const assignmentsBySlot = new WeakMap();
   // The nodes that are in no component.
@@ -54,6 +58,7 @@ export function createStopGrouper() {
     if (!component) return;
     for (const stop of component.stops) {
       if (stopsById.get(stop.id) === stop) stopsById.delete(stop.id);
+      stopGrid.removePoint(stop);
     }
     for (const member of component.nodes) {
       componentsByNode.delete(member);
@@ -104,6 +109,7 @@ export function createStopGrouper() {
     }
     for (const stop of stops) {
       stopsById.set(stop.id, stop);
+      stopGrid.addPoint(stop);
       for (const { slot, visits } of stop.parts) {
         assignmentsBySlot.get(slot).push({ stopId: stop.id, visits });
       }
@@ -133,5 +139,5 @@ export function createStopGrouper() {
     return lineKeys;
   }
 
-  return { addNode, removeNode, regroupNodes, stopsById, assignmentsBySlot };
+  return { addNode, removeNode, regroupNodes, stopsById, stopGrid, assignmentsBySlot };
 }

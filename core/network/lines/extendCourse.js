@@ -1,5 +1,7 @@
 // A path part is { route, outline, startOffsetM, endOffsetM, shiftM }: a range of one run's own
 // offsets, which shiftM converts to those of the course.
+import { memoize } from 'es-toolkit';
+
 import { convertOffset } from '../comparePaths.js';
 import { findOutlinePasses, findPointAtOffset } from '../outlinePasses.js';
 
@@ -40,6 +42,10 @@ const clipParts = (pathParts, startOffsetM, endOffsetM) =>
     }))
     .filter((part) => part.startOffsetM < part.endOffsetM);
 
+// Keyed by anchors, which stand for both outlines. An equal extension keeps the identity of its
+// outline, under which the comparisons with the later runs are cached.
+const getExtensionCache = memoize(() => new Map(), { cache: new WeakMap() });
+
 /** Lets the path of `course` follow `run` to a first or last stop that it does not reach. */
 export function extendCourse(course, run, anchors) {
   if (run.visits.length === 0 || anchors.length === 0) return;
@@ -63,7 +69,8 @@ export function extendCourse(course, run, anchors) {
     pathParts = [...clipParts(pathParts, -Infinity, end.column), part];
     course.range = [course.range[0], end.offsetM];
   }
-  if (pathParts !== course.pathParts) {
-    Object.assign(course, { pathParts, outline: pathParts.flatMap(listPartPoints) });
-  }
+  if (pathParts === course.pathParts) return;
+  const [outlines, rangeKey] = [getExtensionCache(anchors), String(course.range)];
+  if (!outlines.has(rangeKey)) outlines.set(rangeKey, pathParts.flatMap(listPartPoints));
+  Object.assign(course, { pathParts, outline: outlines.get(rangeKey) });
 }

@@ -11,6 +11,8 @@ const MAX_CANDIDATE_COUNT = 10;
 // The reference is chosen among the oldest runs, so that each new run does not replace it.
 const REFERENCE_RUN_COUNT = 15;
 
+const NO_ANCHORS = [];
+
 const getComparisonCache = memoize(() => new WeakMap(), { cache: new WeakMap() });
 
 /** Returns `runs` with the most typical first: snapped, without gaps, and of median length. */
@@ -30,7 +32,7 @@ function rankRuns(runs) {
 }
 
 const createCourse = (run) => ({
-  members: [{ run, anchors: [] }],
+  members: [{ run, anchors: NO_ANCHORS }],
   outline: run.outline,
   range: run.range,
   pathParts: [createPathPart(run)],
@@ -40,7 +42,7 @@ const createCourse = (run) => ({
 export function compareCourses({ outline, range }, reference) {
   // A route has no outline while its tracks are downloading, which is no reason to flag it.
   if (outline.length === 0 || reference.outline.length === 0) {
-    return { relation: 'SAME', anchors: [] };
+    return { relation: 'SAME', anchors: NO_ANCHORS };
   }
   const comparisons = getComparisonCache(outline);
   const rangeKey = `${range} ${reference.range}`;

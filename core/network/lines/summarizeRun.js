@@ -38,30 +38,35 @@ function listNameKeys(stops) {
   return nameKeys.map((nameKey) => (useCounts.get(nameKey) > MAX_NAME_USE_COUNT ? null : nameKey));
 }
 
-function createVisits(route) {
-  const stops = listCountedStops(route);
-  const nameKeys = listNameKeys(stops);
-  const spacingM = median(stops.slice(1).map(({ distFromPrevM }) => distFromPrevM)) || 0;
-  return stops.map((stop, index) => {
-    // The dwell counts whether or not the user has moved the stop to it.
-    const usesDwell =
-      stop.positionSource === 'FIX' &&
-      stop.dwellPosition !== null &&
-      computeDistanceM(stop, stop.dwellPosition) <= MAX_DWELL_DISTANCE_M;
-    const { lat, lon } = usesDwell ? stop.dwellPosition : stop;
-    return {
-      key: getVisitKey(route.id, stop.id),
-      routeId: route.id,
-      stop,
-      lat,
-      lon,
-      positionSource: usesDwell ? 'DWELL' : stop.positionSource,
-      headingDeg: stop.headingDeg,
-      nameKey: nameKeys[index],
-      spacingM,
-      isExcluded: false,
-    };
-  });
+function createVisit(routeId, stop, nameKey) {
+  // The dwell counts whether or not the user has moved the stop to it.
+  const usesDwell =
+    stop.positionSource === 'FIX' &&
+    stop.dwellPosition !== null &&
+    computeDistanceM(stop, stop.dwellPosition) <= MAX_DWELL_DISTANCE_M;
+  const { lat, lon } = usesDwell ? stop.dwellPosition : stop;
+  return {
+    key: getVisitKey(routeId, stop.id),
+    routeId,
+    stop,
+    lat,
+    lon,
+    positionSource: usesDwell ? 'DWELL' : stop.positionSource,
+    headingDeg: stop.headingDeg,
+    nameKey,
+    isExcluded: false,
+  };
+}
+
+const visitsByStop = new WeakMap();
+
+/** The visit of an unchanged stop keeps its identity when its route is edited. */
+function getVisit(routeId, stop, nameKey) {
+  const visit = visitsByStop.get(stop);
+  if (visit?.routeId !== routeId || visit.nameKey !== nameKey) {
+    visitsByStop.set(stop, createVisit(routeId, stop, nameKey));
+  }
+  return visitsByStop.get(stop);
 }
 
 /** Orders visits by time, in the same way on every device. */
@@ -71,16 +76,19 @@ export const compareVisits = (first, second) =>
 export const compareRuns = ({ route: first }, { route: second }) =>
   first.startedAt - second.startedAt || (first.id < second.id ? -1 : 1);
 
-/** Returns { route, lineKey, direction, outline, visits, range }; `range` spans the stops. */
+/** Returns { route, lineKey, direction, outline, visits, range, spacingM }; `range` spans the stops. */
 export const summarizeRun = memoize(
   (route) => {
-    const visits = createVisits(route);
+    const stops = listCountedStops(route);
+    const nameKeys = listNameKeys(stops);
+    const visits = stops.map((stop, index) => getVisit(route.id, stop, nameKeys[index]));
+    const spacingM = median(stops.slice(1).map(({ distFromPrevM }) => distFromPrevM)) || 0;
     const range =
       visits.length >= 2
         ? [visits[0].stop.offsetM, visits.at(-1).stop.offsetM]
         : [0, route.distanceM];
     const [lineKey, direction] = [getLineKey(route), getDirection(route)];
-    return { route, lineKey, direction, outline: getRouteOutline(route), visits, range };
+    return { route, lineKey, direction, outline: getRouteOutline(route), visits, range, spacingM };
   },
   { cache: new WeakMap() }
 );

@@ -1,7 +1,8 @@
-import { mapValues, noop, pick, sortBy } from 'es-toolkit';
+import { cloneDeep, difference, mapValues, noop, pick, sortBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 
 import { createNetworkBuilder } from '../../../core/network/createNetworkBuilder.js';
+import { getPlanarPoint } from '../../../dev/testing/createPlanarRoute.js';
 import { relaunchTestDevice } from '../../../dev/testing/createTestDevice.js';
 import { startSurvey, tapAlong } from '../../../dev/testing/planarRuns.js';
 import { networkInputAtom } from '../../state/networkAtoms.js';
@@ -21,8 +22,9 @@ function summarizeNetwork({ stopsById, linesById }) {
   return { stops: sortBy(stops, ['id']), lines: sortBy(lines, ['id']) };
 }
 
+/** The input is cloned, so that nothing is taken from a cache. */
 function buildReversedNetwork(input) {
-  const reversedInput = mapValues(input, (map) => new Map([...map].reverse()));
+  const reversedInput = mapValues(input, (map) => new Map(cloneDeep([...map]).reverse()));
   const generator = createNetworkBuilder().buildNetwork(reversedInput);
   for (;;) {
     const { done, value } = generator.next();
@@ -42,7 +44,11 @@ async function applyAction(survey, { kind, index, eastsM }) {
   const stops = sortBy(await survey.listStops(), ['lon', 'headingDeg']);
   const stop = selectItem(stops, index);
   const { lineId } = await survey.getRun(route);
+  const routeStop = selectItem(route.stops, index);
+  const updateRouteStop = (changes) => survey.editor.updateStop(route.id, routeStop.id, changes);
   const actions = {
+    NAME_TAP: () => updateRouteStop({ manualName: `Name ${index % 2}` }),
+    MOVE_TAP: () => updateRouteStop(getPlanarPoint(eastsM[0], 0)),
     DELETE: () => survey.routes.deleteRoute(route.id),
     EXCLUDE: () => transitNetwork.setRunOverride(route.id, index % 2 ? 'EXCLUDED' : 'BRANCH'),
     RENAME: () => transitNetwork.renameLine(lineId, `Line ${index % 4}`),
@@ -57,7 +63,9 @@ async function applyAction(survey, { kind, index, eastsM }) {
 }
 
 const actionArbitrary = fc.record({
-  kind: fc.constantFrom(...'ADD ADD ADD ADD DELETE EXCLUDE RENAME PIN EDIT MERGE SPLIT'.split(' ')),
+  kind: fc.constantFrom(
+    ...'ADD ADD ADD ADD ADD NAME_TAP MOVE_TAP DELETE EXCLUDE RENAME PIN EDIT MERGE SPLIT'.split(' ')
+  ),
   index: fc.nat(60),
   eastsM: fc
     .uniqueArray(fc.nat(80), { minLength: 2, maxLength: 7 })
@@ -87,6 +95,17 @@ test('the network depends on the records only, and pinning or editing a stop los
     }
   );
   await fc.assert(property, { seed: 1, numRuns: 20, endOnFailure: true });
+});
+
+test('editing a stop of a run regroups only the shared stop that it visits', async () => {
+  const survey = await startSurvey();
+  const route = await survey.addRun(tapAlong(0, 500, 1000, 1500));
+  await survey.addRun(tapAlong(5, 510, 990, 1500, 2000));
+  await survey.addRun(tapAlong(0, 490, 1500));
+  const previousStops = await survey.listStops();
+  await survey.editor.updateStop(route.id, route.stops[1].id, { manualName: 'Bank' });
+  const newStops = difference(await survey.listStops(), previousStops);
+  expect(newStops).toMatchObject([{ name: 'Bank', positionCount: 3 }]);
 });
 
 test('building the network reads no track', async () => {
