@@ -35,6 +35,15 @@ describe('grouping', () => {
     ]);
   });
 
+  test('a bus that turned during a GPS outage is on the side on which it drives off', async () => {
+    await survey.addRun(tapAlong(0, 500, 1000));
+    await survey.addRun([tapAt(1000, 10), tapAt(520, 10), tapAt(0, 10)], { direction: 'OUTBOUND' });
+    const tapAfterOutage = [500, 2, { waitS: 20, stop: {}, gap: 'OUTAGE' }];
+    await survey.addRun([tapAt(-900), [-300, 0], tapAfterOutage, tapAt(-600, 10)], { name: '2' });
+    expect((await survey.getStop(500, 0)).visits).toHaveLength(1);
+    expect((await survey.getStop(520, 10)).visits).toHaveLength(2);
+  });
+
   test('two lines share a stop, but not with the cross street or a parallel one', async () => {
     await survey.addRun(tapAlong(0, 500, 1000));
     await survey.addRun(tapAlong(-400, 512, 1400), { name: '2' });
