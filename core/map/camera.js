@@ -27,7 +27,7 @@ export function computeNorthing(lat) {
   return Math.atanh(Math.sin(clampedLat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 }
 
-const computeLatitude = (northing) =>
+export const computeLatitude = (northing) =>
   Math.asin(Math.tanh(northing * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 
 /** Returns the { x, y } of `point`, right of and below the centre of a flat, north-up `camera`. */

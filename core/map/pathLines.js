@@ -1,7 +1,8 @@
 import { range, sumBy } from 'es-toolkit';
-import simplify from 'simplify-js';
 
-import { computeNorthing, computePointsPerDegree } from './camera.js';
+import { computeLatitude, computeNorthing, computePointsPerDegree } from './camera.js';
+import { findPartitionIndex } from '../findPartitionIndex.js';
+import { simplifyInChunks } from '../geo/simplifyInChunks.js';
 import { wrapAngleDeg } from '../geo/sphere.js';
 
 export const MAX_DRAWN_POINT_COUNT = 2000;
@@ -9,27 +10,28 @@ export const MAX_LINE_COUNT = 200;
 const TOLERANCE_POINTS = 0.4;
 // Consecutive waypoints share a bounding box, so that hidden stretches are skipped a block at a time.
 const BLOCK_LENGTH = 128;
+// More waypoints in view than this are sampled evenly before they are simplified.
+const MAX_SAMPLE_COUNT = 10 * MAX_DRAWN_POINT_COUNT;
 
 /** Returns the runs { startIndex, endIndex, isDashed } of equally styled, connected edges. */
 function findRuns(waypoints, outages) {
+  const getEdgeTime = (index) =>
+    (waypoints[index].recordedAt + waypoints[index + 1].recordedAt) / 2;
+  const edgeCount = waypoints.length - 1;
   const runs = [];
-  let run = null;
   let outageIndex = 0;
-  for (let index = 1; index < waypoints.length; index++) {
-    const from = waypoints[index - 1];
-    const to = waypoints[index];
-    if (from.segmentIndex !== to.segmentIndex) {
-      run = null;
-      continue;
-    }
-    const time = (from.recordedAt + to.recordedAt) / 2;
-    while (outageIndex < outages.length && outages[outageIndex].endTime <= time) outageIndex++;
-    const isDashed = outageIndex < outages.length && outages[outageIndex].startTime < time;
-    if (run?.isDashed !== isDashed) {
-      run = { startIndex: index - 1, endIndex: index, isDashed };
-      runs.push(run);
-    }
-    run.endIndex = index;
+  for (let startIndex = 0; startIndex < edgeCount;) {
+    const time = getEdgeTime(startIndex);
+    while (outages[outageIndex]?.endTime <= time) outageIndex++;
+    const { startTime = Infinity, endTime } = outages[outageIndex] ?? {};
+    const isDashed = startTime < time;
+    const { segmentIndex } = waypoints[startIndex];
+    const isInRun = (index) =>
+      waypoints[index + 1].segmentIndex === segmentIndex &&
+      !(isDashed ? getEdgeTime(index) >= endTime : getEdgeTime(index) > startTime);
+    const endIndex = findPartitionIndex(startIndex, edgeCount, isInRun);
+    if (endIndex > startIndex) runs.push({ startIndex, endIndex, isDashed });
+    startIndex = Math.max(endIndex, startIndex + 1);
   }
   return runs;
 }
@@ -56,6 +58,13 @@ export function preparePath(waypoints, outages) {
   return { waypoints, originLon, eastings, northings, blocks, runs: findRuns(waypoints, outages) };
 }
 
+/** Returns points that have the same bounds as `path`, without reading its waypoints. */
+export const listBoundingPoints = ({ originLon, blocks }) =>
+  blocks.flatMap(({ minX, minY, maxX, maxY }) => [
+    { lat: computeLatitude(minY), lon: originLon + minX },
+    { lat: computeLatitude(maxY), lon: originLon + maxX },
+  ]);
+
 /**
  * Returns the Cohen–Sutherland outcodes of the waypoints and blocks: one bit per side of `region`
  * that they lie beyond. The waypoints of a hidden block take its outcode.
@@ -77,7 +86,8 @@ function computeOutcodes({ originLon, eastings, northings, blocks }, region) {
   blockOutcodes.forEach((blockOutcode, blockIndex) => {
     const startIndex = blockIndex * BLOCK_LENGTH;
     const endIndex = Math.min(startIndex + BLOCK_LENGTH, outcodes.length);
-    if (blockOutcode !== 0) {
+    const { minX, minY, maxX, maxY } = blocks[blockIndex];
+    if (blockOutcode !== 0 || (getOutcode(minX, minY) | getOutcode(maxX, maxY)) === 0) {
       outcodes.fill(blockOutcode, startIndex, endIndex);
       return;
     }
@@ -91,8 +101,9 @@ function computeOutcodes({ originLon, eastings, northings, blocks }, region) {
 /**
  * Returns the vertices { x, y, index } of `run` that shape its visible part, at least `tolerance`
  * apart, or [] if none of it is visible. A stretch beyond one side collapses to one hidden edge.
+ * Inside the region, it reads one waypoint in `stride`.
  */
-function clipRun({ eastings, northings }, run, { outcodes, blockOutcodes }, tolerance) {
+function clipRun({ eastings, northings }, run, { outcodes, blockOutcodes }, tolerance, stride) {
   const { startIndex, endIndex } = run;
   const createVertex = (index) => ({ x: eastings[index], y: northings[index], index });
   let previous = createVertex(startIndex);
@@ -104,6 +115,13 @@ function clipRun({ eastings, northings }, run, { outcodes, blockOutcodes }, tole
       const startsHiddenBlock = index % BLOCK_LENGTH === 0 && blockOutcodes[index / BLOCK_LENGTH];
       if (startsHiddenBlock) index += BLOCK_LENGTH - 2;
       continue;
+    }
+    if (
+      stride > 1 &&
+      index + stride <= endIndex &&
+      outcodes[index] + outcodes[index + stride - 1] === 0
+    ) {
+      index += stride - 1;
     }
     const deltaX = eastings[index] - previous.x;
     const deltaY = northings[index] - previous.y;
@@ -128,9 +146,11 @@ const countVertices = (run) => run.vertices.length;
 export function selectLines(path, region) {
   const outcodes = computeOutcodes(path, region);
   let tolerance = TOLERANCE_POINTS / computePointsPerDegree(region.zoom);
+  const visibleBlockCount = outcodes.blockOutcodes.filter((outcode) => outcode === 0).length;
+  const stride = Math.ceil((visibleBlockCount * BLOCK_LENGTH) / MAX_SAMPLE_COUNT);
   const clipRuns = (runs) =>
     runs
-      .map((run) => ({ ...run, vertices: clipRun(path, run, outcodes, tolerance) }))
+      .map((run) => ({ ...run, vertices: clipRun(path, run, outcodes, tolerance, stride) }))
       .filter(countVertices);
 
   let runs = clipRuns(path.runs);
@@ -140,7 +160,7 @@ export function selectLines(path, region) {
       .slice(0, MAX_LINE_COUNT);
   }
   do {
-    for (const run of runs) run.vertices = simplify(run.vertices, tolerance);
+    for (const run of runs) run.vertices = simplifyInChunks(run.vertices, tolerance);
     tolerance *= 2;
   } while (sumBy(runs, countVertices) > MAX_DRAWN_POINT_COUNT);
 

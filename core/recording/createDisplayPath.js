@@ -20,7 +20,7 @@ function simplifyEntries(entries) {
   const gapIndexes = entries
     .flatMap(({ followsGap }, index) => (followsGap ? [index - 1, index] : []))
     .slice(-SIMPLIFIED_COUNT / 2);
-  let toleranceM = INITIAL_TOLERANCE_M;
+  let toleranceM = INITIAL_TOLERANCE_M * stride;
   while (points.length + gapIndexes.length > SIMPLIFIED_COUNT) {
     points = simplify(points, toleranceM);
     toleranceM *= 2;

@@ -66,12 +66,19 @@ const getTapFactory = memoize(
   { cache: new WeakMap() }
 );
 
+const hasDwells = ({ dwells, waypoints }) => dwells.length > 0 && waypoints.length > 0;
+
+/** Does the part of findStopDwells that concerns each of `stops` alone, and memoizes it. */
+export function cacheTaps(stops, rawTrack) {
+  if (hasDwells(rawTrack)) stops.forEach(getTapFactory(rawTrack));
+}
+
 /**
  * Returns, for each of `stops`, which are in time order, its dwell of `rawTrack` or null. A stop
  * keeps the dwell that gave it its times, and one with a typed time keeps that at its position.
  */
 export function findStopDwells(stops, rawTrack) {
-  if (rawTrack.dwells.length === 0 || rawTrack.waypoints.length === 0) return stops.map(() => null);
+  if (!hasDwells(rawTrack)) return stops.map(() => null);
   return matchTaps(stops.map(getTapFactory(rawTrack)));
 }
 

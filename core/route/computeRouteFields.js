@@ -1,16 +1,19 @@
-import { isEqual, memoize, pick, sumBy } from 'es-toolkit';
+import { chunk, isEqual, memoize, pick, sumBy } from 'es-toolkit';
 
+import { cacheTaps } from './assignDwells.js';
 import { computeLegs } from './computeLegs.js';
 import { computeStopVisits } from './computeStopVisits.js';
 import { estimatePosition } from './estimatePosition.js';
+import { locateStop } from './locateStop.js';
 import { createOutline, encodeOutline } from './outline.js';
 import { getRoutePath, getUntrimmedPath } from './routePath.js';
 import { getTrimRange } from './routeRecord.js';
 import { nameStops } from './stopNames.js';
 import { createThumbnail } from './thumbnail.js';
-import { getOffsetsM } from '../track/waypoints.js';
+import { getOffsetsInSteps, getOffsetsM, getOutages } from '../track/waypoints.js';
 
 const PATH_SOURCE_FIELDS = ['rawTrackId', 'snappedTrackId', 'trimStartTime', 'trimEndTime'];
+const STOPS_PER_STEP = 25;
 
 const getThumbnail = memoize(createThumbnail, { cache: new WeakMap() });
 const getEncodedOutline = memoize((waypoints) => encodeOutline(createOutline(waypoints)), {
@@ -69,13 +72,24 @@ export function computeRouteFields(route, tracks, previousRoute) {
   };
 }
 
-/** A generator of computeRouteFields, which yields after each memoized pass over the path. */
+/** A generator that fills the caches of `rawTrack` and its `stops`, and yields between steps. */
+export function* indexRawTrack(stops, rawTrack) {
+  yield* getOffsetsInSteps(rawTrack.waypoints);
+  yield getOutages(rawTrack.waypoints);
+  for (const batch of chunk(stops, STOPS_PER_STEP)) yield cacheTaps(batch, rawTrack);
+}
+
+/** A generator of computeRouteFields, which first fills the caches that it reads, step by step. */
 export function* computeRouteFieldsInSteps(route, tracks, previousRoute) {
   if (tracks) {
+    yield* indexRawTrack(route.stops, tracks.rawTrack);
     const waypoints = getRoutePath(route, tracks);
     yield;
-    yield getOffsetsM(waypoints);
+    yield* getOffsetsInSteps(waypoints);
     if (!hasSamePath(route, previousRoute)) yield getEncodedOutline(waypoints);
+    for (const batch of chunk(waypoints.length > 0 ? route.stops : [], STOPS_PER_STEP)) {
+      yield batch.map((stop) => locateStop(waypoints, stop));
+    }
   }
   return computeRouteFields(route, tracks, previousRoute);
 }

@@ -1,8 +1,9 @@
 import { mapValues, range, sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 
-import { computeRouteFields } from './computeRouteFields.js';
+import { computeRouteFields, computeRouteFieldsInSteps } from './computeRouteFields.js';
 import { createRoute, createStop } from './routeRecord.js';
+import { createFinishedRoute } from '../../dev/testing/createFinishedRoute.js';
 import { createPlanarRoute, getPlanarTime } from '../../dev/testing/createPlanarRoute.js';
 import { PLANAR_RIDES } from '../../dev/testing/planarRides.js';
 
@@ -120,4 +121,24 @@ test('extreme, unordered and null values in a delivered route give finite result
     expect(Number.isFinite(route.distanceM + route.durationS)).toBe(true);
   });
   fc.assert(property, { seed: 1, numRuns: 1000 });
+});
+
+test('no step of the computation reads a path four times, with all stops far off it', () => {
+  const { route, tracksById } = createFinishedRoute({ waypointCount: 20000, stopCount: 400 });
+  const { waypoints } = tracksById[route.rawTrackId];
+  const readCounts = [0];
+  const createCountedTrack = () => ({
+    dwells: [],
+    waypoints: new Proxy(waypoints, {
+      get(target, key) {
+        if (key !== 'length') readCounts[readCounts.length - 1]++;
+        return target[key];
+      },
+    }),
+  });
+  const stops = route.stops.map((stop) => ({ ...stop, lat: stop.lat + 0.01 }));
+  const tracks = { rawTrack: createCountedTrack(), snappedTrack: createCountedTrack() };
+  const steps = computeRouteFieldsInSteps({ ...route, stops }, tracks);
+  while (!steps.next().done) readCounts.push(0);
+  expect(Math.max(...readCounts)).toBeLessThan(4 * waypoints.length);
 });

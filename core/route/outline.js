@@ -3,14 +3,13 @@
 // Point: { lat, lon, offsetM, segmentIndex, followsGap }. The edge that leads to a point with
 // followsGap spans a pause or a GPS outage, so the vehicle's path along it is unknown.
 import { memoize, sumBy } from 'es-toolkit';
-import simplify from 'simplify-js';
 
+import { simplifyInChunks } from '../geo/simplifyInChunks.js';
 import { projectPoint } from '../geo/sphere.js';
 import { getOffsetsM, isOutage } from '../track/waypoints.js';
 
 const MIN_TOLERANCE_M = 10;
 const MAX_SAMPLE_COUNT = 4000;
-const CHUNK_SIZE = 200;
 const MAX_POINT_COUNT = 500;
 const MAX_SECTION_COUNT = 100;
 const UNITS_PER_DEGREE = 1e5;
@@ -28,15 +27,6 @@ function listSections(waypoints) {
     sections[sections.length - 1][1] = index;
   }
   return sections;
-}
-
-/** Douglas-Peucker takes quadratic time on a long, winding path. */
-function simplifyInChunks(samples, toleranceM) {
-  const points = [samples[0]];
-  for (let index = 0; index < samples.length - 1; index += CHUNK_SIZE) {
-    points.push(...simplify(samples.slice(index, index + CHUNK_SIZE + 1), toleranceM).slice(1));
-  }
-  return points;
 }
 
 export function createOutline(waypoints) {

@@ -1,4 +1,5 @@
 import { getTrimRange } from './routeRecord.js';
+import { findPartitionIndex } from '../findPartitionIndex.js';
 import { findIndexAtTime, locateTime } from '../track/waypoints.js';
 
 const trimmedPathCache = new WeakMap();
@@ -15,11 +16,12 @@ function interpolateBoundary(waypoints, time) {
 }
 
 function trimWaypoints(waypoints, startTime, endTime) {
-  const trimmedWaypoints = [
-    ...interpolateBoundary(waypoints, startTime),
-    ...waypoints.filter(({ recordedAt }) => recordedAt >= startTime && recordedAt <= endTime),
-    ...interpolateBoundary(waypoints, endTime),
-  ];
+  const isBeforeEnd = (index) => waypoints[index].recordedAt <= endTime;
+  const endIndex = findPartitionIndex(0, waypoints.length, isBeforeEnd);
+  const trimmedWaypoints = interpolateBoundary(waypoints, startTime).concat(
+    waypoints.slice(findIndexAtTime(waypoints, startTime), endIndex),
+    interpolateBoundary(waypoints, endTime)
+  );
   return startTime < endTime && trimmedWaypoints.length >= 2 ? trimmedWaypoints : waypoints;
 }
 

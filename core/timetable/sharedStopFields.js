@@ -29,12 +29,13 @@ export function computeSharedStopHash(network, route) {
 }
 
 function listChangedRouteIds(previousNetwork, network) {
+  if (!previousNetwork) return [...network.runsByRouteId.keys()];
   const routeIds = new Set();
   network.runsByRouteId.forEach((run, routeId) => {
-    if (previousNetwork?.runsByRouteId.get(routeId) !== run) routeIds.add(routeId);
+    if (previousNetwork.runsByRouteId.get(routeId) !== run) routeIds.add(routeId);
   });
   network.stopsById.forEach(({ name, nameSource, visits }, stopId) => {
-    const previousStop = previousNetwork?.stopsById.get(stopId);
+    const previousStop = previousNetwork.stopsById.get(stopId);
     if (previousStop?.name === name && previousStop.nameSource === nameSource) return;
     for (const { routeId } of visits) routeIds.add(routeId);
   });
@@ -42,21 +43,16 @@ function listChangedRouteIds(previousNetwork, network) {
 }
 
 /**
- * Returns { network, hashesByRouteId }, with computeSharedStopHash for each run. `previous` is the
- * last result; its Map is returned again if no hash changed.
+ * A generator of the Map from the id of each run to its computeSharedStopHash. `previousHashes` is
+ * that of `previousNetwork`, which may be null, and is returned again if no hash changed.
  */
-export function indexSharedStopHashes(network, previous) {
-  if (!network) return { network, hashesByRouteId: new Map() };
-  const hashesByRouteId = previous?.hashesByRouteId ?? new Map();
-  const changedEntries = listChangedRouteIds(previous?.network, network)
-    .map((routeId) => network.runsByRouteId.get(routeId).route)
-    .map((route) => [route.id, computeSharedStopHash(network, route)])
-    .filter(([routeId, hash]) => hashesByRouteId.get(routeId) !== hash);
-  return {
-    network,
-    hashesByRouteId:
-      changedEntries.length > 0
-        ? new Map([...hashesByRouteId, ...changedEntries])
-        : hashesByRouteId,
-  };
+export function* indexSharedStopHashes(network, previousNetwork, previousHashes) {
+  const changedEntries = [];
+  for (const routeId of listChangedRouteIds(previousNetwork, network)) {
+    const hash = computeSharedStopHash(network, network.runsByRouteId.get(routeId).route);
+    if (hash !== previousHashes.get(routeId)) changedEntries.push([routeId, hash]);
+    yield;
+  }
+  if (changedEntries.length === 0) return previousHashes;
+  return new Map([...previousHashes, ...changedEntries]);
 }

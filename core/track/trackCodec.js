@@ -5,6 +5,7 @@ import { PbfReader, PbfWriter } from 'pbf';
 
 import { findIndexAtTime, splitSegments } from './waypoints.js';
 import { AppError } from '../AppError.js';
+import { completeSteps } from '../completeSteps.js';
 import { MAX_TIME, MAX_WAYPOINT_COUNT } from '../limits.js';
 
 const CODEC_VERSION = 1;
@@ -48,13 +49,14 @@ function createMeasurementReader(reader, name) {
   };
 }
 
-function writeWaypoints(writer, waypoints) {
+function* writeWaypoints(writer, waypoints) {
   const [writeAccuracy, writeSpeed, writeAltitude] = Array.from({ length: 3 }, () =>
     createMeasurementWriter(writer)
   );
   const segments = splitSegments(waypoints);
   let lat = 0;
   let lon = 0;
+  let writtenCount = 0;
   let time = Math.round(waypoints[0]?.recordedAt ?? 0);
   writer.writeSVarint(time);
   writer.writeVarint(segments.length);
@@ -74,6 +76,7 @@ function writeWaypoints(writer, waypoints) {
       lat = nextLat;
       lon = nextLon;
       time = nextTime;
+      if (++writtenCount % WAYPOINTS_PER_STEP === 0) yield;
     }
   }
 }
@@ -162,11 +165,14 @@ function readDwells(reader, waypoints) {
   });
 }
 
-/** Keeps 6 decimals of coordinates and 1 of measurements. An invalid measurement becomes null. */
-export function encodeTrack({ waypoints, dwells }) {
+/**
+ * Keeps 6 decimals of coordinates and 1 of measurements. An invalid measurement becomes null.
+ * It yields between steps, so that a caller can let the screen draw.
+ */
+export function* encodeTrackInSteps({ waypoints, dwells }) {
   const writer = new PbfWriter();
   writer.writeVarint(CODEC_VERSION);
-  writeWaypoints(writer, waypoints);
+  yield* writeWaypoints(writer, waypoints);
   writeDwells(writer, dwells, waypoints);
   return fromUint8Array(writer.finish());
 }
@@ -174,11 +180,11 @@ export function encodeTrack({ waypoints, dwells }) {
 /**
  * Decodes untrusted text. The result has at most MAX_WAYPOINT_COUNT waypoints, coordinates in
  * range, and integer times and segment indexes in order. Otherwise throws AppError TRACK_CORRUPT.
- * It yields between steps, so that a caller can let the screen draw.
  */
 export function* decodeTrackInSteps(encodedTrack) {
   try {
     const reader = new PbfReader(toUint8Array(encodedTrack));
+    yield;
     checkRange('version', reader.readVarint(), CODEC_VERSION, CODEC_VERSION);
     const waypoints = yield* readWaypoints(reader);
     const dwells = readDwells(reader, waypoints);
@@ -189,11 +195,5 @@ export function* decodeTrackInSteps(encodedTrack) {
   }
 }
 
-/** Returns the result of decodeTrackInSteps at once. */
-export function decodeTrack(encodedTrack) {
-  const steps = decodeTrackInSteps(encodedTrack);
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return value;
-  }
-}
+export const encodeTrack = (track) => completeSteps(encodeTrackInSteps(track));
+export const decodeTrack = (encodedTrack) => completeSteps(decodeTrackInSteps(encodedTrack));

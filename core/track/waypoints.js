@@ -2,31 +2,37 @@
 // Waypoint: { lat, lon, recordedAt, segmentIndex, accuracyM, speedMps, altitudeM }.
 import { memoize } from 'es-toolkit';
 
+import { completeSteps } from '../completeSteps.js';
 import { findPartitionIndex } from '../findPartitionIndex.js';
 import { computeDistanceM, interpolatePoint } from '../geo/sphere.js';
 
 const OUTAGE_MIN_DURATION_MS = 30000;
 const OUTAGE_MIN_DISTANCE_M = 200;
+const WAYPOINTS_PER_STEP = 10000;
 
 const offsetCache = new WeakMap();
+
+/** A generator of getOffsetsM. */
+export function* getOffsetsInSteps(waypoints) {
+  if (offsetCache.has(waypoints)) return offsetCache.get(waypoints);
+  const offsetsM = new Float64Array(waypoints.length);
+  for (let index = 1; index < waypoints.length; index++) {
+    const from = waypoints[index - 1];
+    const to = waypoints[index];
+    const lengthM = from.segmentIndex === to.segmentIndex ? computeDistanceM(from, to) : 0;
+    offsetsM[index] = offsetsM[index - 1] + lengthM;
+    if (index % WAYPOINTS_PER_STEP === 0) yield;
+  }
+  offsetCache.set(waypoints, offsetsM);
+  return offsetsM;
+}
 
 /**
  * Returns each waypoint's offset. The edge across a pause has no length.
  * The result is memoized by identity, so `waypoints` must not be mutated afterwards.
  */
-export function getOffsetsM(waypoints) {
-  if (!offsetCache.has(waypoints)) {
-    const offsetsM = new Float64Array(waypoints.length);
-    for (let index = 1; index < waypoints.length; index++) {
-      const from = waypoints[index - 1];
-      const to = waypoints[index];
-      const lengthM = from.segmentIndex === to.segmentIndex ? computeDistanceM(from, to) : 0;
-      offsetsM[index] = offsetsM[index - 1] + lengthM;
-    }
-    offsetCache.set(waypoints, offsetsM);
-  }
-  return offsetCache.get(waypoints);
-}
+export const getOffsetsM = (waypoints) =>
+  offsetCache.get(waypoints) ?? completeSteps(getOffsetsInSteps(waypoints));
 
 /** Returns the index of the first waypoint recorded at or after `time`, or `waypoints.length`. */
 export function findIndexAtTime(waypoints, time) {

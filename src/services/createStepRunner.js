@@ -18,11 +18,11 @@ export function createStepRunner({ store, clock }) {
     let sliceStartTime = clock.now();
     for (;;) {
       const { done, value } = generator.next();
-      if (done) return value;
       if (Math.abs(clock.now() - sliceStartTime) >= SLICE_MS) {
         if (store.get(isForegroundAtom)) await yieldToScreen();
         sliceStartTime = clock.now();
       }
+      if (done) return value;
     }
   };
 }

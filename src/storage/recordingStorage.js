@@ -9,6 +9,8 @@ import { joinTracks, shiftTrack } from '../../core/recording/segmentTracks.js';
 import { decodeTrack, encodeTrack } from '../../core/track/trackCodec.js';
 
 const WAYPOINTS_PER_CHUNK = 100;
+// The screen draws between reads, so this bounds the time for which decoding blocks it.
+const CHUNKS_PER_READ = 100;
 
 export const getRoutePrefix = (routeId) => `${KEY_PREFIXES.recording}${routeId}:`;
 const getTrackPrefix = (routeId) => `${getRoutePrefix(routeId)}track:`;
@@ -72,8 +74,11 @@ function parseChunk(text) {
 /** Returns the stored track of an unfinished route. An unreadable chunk leaves a gap in it. */
 export async function readRecordedTrack(keyValueStore, { id: routeId, segments }) {
   const keys = await listKeys(keyValueStore, getTrackPrefix(routeId));
-  const entries =
-    keys.length > 0 ? (await readEntries(keyValueStore, keys, parseChunk)).entries : [];
+  const entries = [];
+  for (const startIndex of range(0, keys.length, CHUNKS_PER_READ)) {
+    const batchKeys = keys.slice(startIndex, startIndex + CHUNKS_PER_READ);
+    entries.push(...(await readEntries(keyValueStore, batchKeys, parseChunk)).entries);
+  }
   const indexedChunks = entries.map(([key, chunk]) => {
     const [segmentIndex, chunkIndex] = key.split(':').slice(3).map(Number);
     return { ...chunk, segmentIndex, chunkIndex };

@@ -1,5 +1,5 @@
 import { atom, useAtomValue } from 'jotai';
-import { useEffect, useMemo, useReducer, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useReducer, useState } from 'react';
 
 import { useServices } from './useServices.js';
 import { AppError } from '../../../core/AppError.js';
@@ -14,7 +14,7 @@ const MISSING_ERROR = new AppError(
  * Returns { tracks, error, retry } for a finished `route`. `tracks` is { rawTrack, snappedTrack },
  * or null while loading and on `error`, which is TRACK_MISSING until sync has delivered them.
  */
-export function useRouteTracks({ rawTrackId, snappedTrackId }) {
+export function useRouteTracks({ rawTrackId, snappedTrackId, stops }) {
   const { database } = useServices();
   const trackIds = useMemo(() => ({ rawTrackId, snappedTrackId }), [rawTrackId, snappedTrackId]);
   const isStored = useAtomValue(
@@ -22,12 +22,12 @@ export function useRouteTracks({ rawTrackId, snappedTrackId }) {
   );
   const [attemptIndex, retry] = useReducer((index) => index + 1, 0);
   const [result, setResult] = useState({});
+  const loadTracks = useEffectEvent(() => database.loadIndexedTracks({ ...trackIds, stops }));
 
   useEffect(() => {
     if (!isStored) return;
     let isCurrent = true;
-    database
-      .loadTracks(trackIds)
+    loadTracks()
       .then(
         (tracks) => ({ tracks }),
         (error) => ({ error })
@@ -36,7 +36,7 @@ export function useRouteTracks({ rawTrackId, snappedTrackId }) {
     return () => {
       isCurrent = false;
     };
-  }, [database, trackIds, isStored, attemptIndex]);
+  }, [trackIds, isStored, attemptIndex]);
 
   if (rawTrackId !== null && !isStored) return { tracks: null, error: MISSING_ERROR, retry };
   // The previous result stays in use while a new snapped track loads.

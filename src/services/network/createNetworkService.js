@@ -5,8 +5,10 @@ import { createNetworkEditor } from './createNetworkEditor.js';
 import { createStepRunner } from '../createStepRunner.js';
 import { createVisitLoader } from './createVisitLoader.js';
 import { createNetworkBuilder } from '../../../core/network/createNetworkBuilder.js';
+import { indexSharedStopHashes } from '../../../core/timetable/sharedStopFields.js';
 import { viewerAtom } from '../../state/accessAtoms.js';
 import { networkAtom, networkErrorAtom, networkInputAtom } from '../../state/networkAtoms.js';
+import { sharedStopHashesAtom } from '../../state/uploadAtoms.js';
 
 /** Keeps networkAtom up to date, and offers the network's times and edits. */
 export function createNetworkService(services) {
@@ -22,8 +24,12 @@ export function createNetworkService(services) {
     const viewer = store.get(viewerAtom);
     try {
       const network = await runSteps(builder.buildNetwork(store.get(networkInputAtom)));
+      const hashes = await runSteps(
+        indexSharedStopHashes(network, store.get(networkAtom), store.get(sharedStopHashesAtom))
+      );
       if (!isEqual(viewer, store.get(viewerAtom))) return await buildNetwork();
       store.set(networkAtom, network);
+      store.set(sharedStopHashesAtom, hashes);
       store.set(networkErrorAtom, null);
       return network;
     } catch (error) {
@@ -46,6 +52,7 @@ export function createNetworkService(services) {
   /** One account's lines must not stay on the screen while another's are being built. */
   function handleViewerChange() {
     store.set(networkAtom, null);
+    store.set(sharedStopHashesAtom, new Map());
     queueUpdate();
   }
 

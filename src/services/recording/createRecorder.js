@@ -11,6 +11,7 @@ import {
   resumeRoute,
 } from '../../../core/recording/recordingEdits.js';
 import { createRoute } from '../../../core/route/routeRecord.js';
+import { getOffsetsInSteps } from '../../../core/track/waypoints.js';
 import { launchAtom, unreadableRouteCountAtom } from '../../state/atoms.js';
 import { routesByIdAtom, unfinishedRouteAtom } from '../../state/selectors.js';
 import {
@@ -19,6 +20,7 @@ import {
   removeRecordings,
   writeItinerary,
 } from '../../storage/recordingStorage.js';
+import { createStepRunner } from '../createStepRunner.js';
 
 /**
  * Records one route at a time; docs/recorder.md lists the methods. A command that rejects leaves
@@ -27,6 +29,7 @@ import {
 export function createRecorder(services) {
   const { store, keyValueStore, database, routes, location, clock, createId, device } = services;
   const mutex = new Mutex();
+  const runSteps = createStepRunner(services);
   let session = null;
 
   // A failure is ignored, because receiveFixes stops updates again if they continue.
@@ -59,6 +62,7 @@ export function createRecorder(services) {
     const route = store.get(unfinishedRouteAtom);
     if (session || !route) return;
     const track = await readRecordedTrack(keyValueStore, route);
+    await runSteps(getOffsetsInSteps(track.waypoints));
     const itinerary = await readItinerary(keyValueStore, route.id);
     session = createRecordingSession(services, route, track, itinerary);
     if (route.state !== 'RECORDING') return;
@@ -124,13 +128,14 @@ export function createRecorder(services) {
 
   async function finish({ routeId, liveTrack }) {
     const time = session.readTime();
-    await session.closeSegment(time, () => {
+    await session.closeSegment(time, async () => {
       if (session.isTooShort()) {
         const message = `Route ${routeId} has waypointCount ${liveTrack.getWaypointCount()}`;
         throw new AppError('ROUTE_TOO_SHORT', message);
       }
       const trackId = createId();
       const track = liveTrack.getTrack();
+      await runSteps(getOffsetsInSteps(track.waypoints));
       const update = (route) => finishRoute(route, time, trackId, track);
       return routes.updateRoute(routeId, update, { [trackId]: track });
     });

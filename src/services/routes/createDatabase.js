@@ -5,10 +5,14 @@ import { createRecordIndex } from './createRecordIndex.js';
 import { createTrackManager } from './createTrackManager.js';
 import { loadRecords } from './loadRecords.js';
 import { AppError } from '../../../core/AppError.js';
-import { computeRouteFieldsInSteps } from '../../../core/route/computeRouteFields.js';
+import {
+  computeRouteFieldsInSteps,
+  indexRawTrack,
+} from '../../../core/route/computeRouteFields.js';
 import { computeContentHash } from '../../../core/sync/computeContentHash.js';
 import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
+import { encodeTrackInSteps } from '../../../core/track/trackCodec.js';
 import { unreadableKeysAtom } from '../../state/atoms.js';
 import { createTrackStorage } from '../../storage/createTrackStorage.js';
 import { FORMAT_VERSION } from '../../storage/formatVersion.js';
@@ -18,6 +22,13 @@ import { createStepRunner } from '../createStepRunner.js';
 
 const hasSameContent = (record, otherRecord) =>
   Object.keys(record).every((field) => field === 'local' || record[field] === otherRecord[field]);
+
+function* computeRouteAndHash(route, tracks, previousRoute) {
+  const computedRecord = yield* computeRouteFieldsInSteps(route, tracks, previousRoute);
+  yield;
+  const contentHash = route.uploadedContentHash ? computeContentHash(computedRecord) : null;
+  return { computedRecord, contentHash };
+}
 
 /**
  * Stores the records of every type with their tracks, and mirrors them in atoms. A record's
@@ -48,12 +59,12 @@ export function createDatabase({ store, keyValueStore, clock, createId }) {
     const recordTracks = await tracks.loadTracks(record).catch(() => null);
     const storedRecord = index.getRecordByKey(record.local.storageKey);
     const isReusable = storedRecord?.local.computedVersion === FORMAT_VERSION;
-    const computedRecord = await runSteps(
-      computeRouteFieldsInSteps(record, recordTracks, isReusable && storedRecord)
+    const { computedRecord, contentHash } = await runSteps(
+      computeRouteAndHash(record, recordTracks, isReusable && storedRecord)
     );
     const local = {
       ...record.local,
-      contentHash: record.uploadedContentHash ? computeContentHash(computedRecord) : null,
+      contentHash,
       isAwaitingTracks: !getRecordTrackIds(record).every(trackStorage.hasTrack),
       computedVersion: recordTracks && FORMAT_VERSION,
     };
@@ -125,6 +136,15 @@ export function createDatabase({ store, keyValueStore, clock, createId }) {
     readEncodedTrack: trackStorage.readEncodedTrack,
     writeEncodedTrack: tracks.writeEncodedTrack,
     invalidateTrack: trackStorage.invalidateTrack,
+
+    /** A value of `tracksById` is a track, or its encoded form. */
+    async writeTracks(tracksById = {}) {
+      for (const [trackId, track] of Object.entries(tracksById)) {
+        const isEncoded = typeof track === 'string';
+        const encodedTrack = isEncoded ? track : await runSteps(encodeTrackInSteps(track));
+        await tracks.writeEncodedTrack(trackId, encodedTrack);
+      }
+    },
 
     /**
      * Lets urgent transactions run until `step()`, which must not write, settles. They publish the
@@ -211,6 +231,13 @@ export function createDatabase({ store, keyValueStore, clock, createId }) {
     hasTrack: trackStorage.hasTrack,
     /** Includes the tracks that failed to read, for which hasTrack is false. */
     listTrackIds: trackStorage.listTrackIds,
+
+    /** Like loadTracks, and does in slices the measuring that a screen would do in one render. */
+    async loadIndexedTracks(route) {
+      const routeTracks = await tracks.loadTracks(route);
+      if (routeTracks) await runSteps(indexRawTrack(route.stops, routeTracks.rawTrack));
+      return routeTracks;
+    },
 
     /** Stores the records of unsavedRecordsAtom. Throws AppError STORAGE_WRITE_FAILED. */
     async flushRecords() {

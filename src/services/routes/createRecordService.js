@@ -12,22 +12,11 @@ import {
   REVISION_ID_LENGTH,
   startHistory,
 } from '../../../core/sync/revisions.js';
-import { encodeTrack } from '../../../core/track/trackCodec.js';
 import { canEditAtom } from '../../state/accessAtoms.js';
 import { accountAtom } from '../../state/atoms.js';
 import { unfinishedRouteAtom, visibleRecordsAtoms } from '../../state/selectors.js';
 
 const hasDeterministicIds = (type) => !RECORD_TYPES[type].createConflictCopy;
-
-/** A value of `tracksById` is a track, or its encoded form. */
-export async function writeTracks(transaction, tracksById = {}) {
-  for (const [trackId, track] of Object.entries(tracksById)) {
-    await transaction.writeEncodedTrack(
-      trackId,
-      typeof track === 'string' ? track : encodeTrack(track)
-    );
-  }
-}
 
 function validateRecord(record) {
   const { issues } = v.safeParse(LIVE_RECORD_SCHEMAS[record.type], omitLocalFields(record));
@@ -140,7 +129,7 @@ export function createRecordService({ store, database, clock, createId, device }
         }
         return record;
       });
-      await writeTracks(transaction, newTracks);
+      await transaction.writeTracks(newTracks);
       const records = await transaction.writeRecords([...changedRecords.values()], { isForced });
       const recordsById = new Map(records.map((record) => [record.id, record]));
       return results.map((record) => recordsById.get(record.id) ?? record);

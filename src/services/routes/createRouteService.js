@@ -1,5 +1,3 @@
-import { writeTracks } from './createRecordService.js';
-
 /** Yields `entries`, with the lock of `transaction` released while each is produced. */
 async function* readUnlocked(transaction, entries) {
   const iterator = entries[Symbol.asyncIterator]?.() ?? entries[Symbol.iterator]();
@@ -31,7 +29,7 @@ export function createRouteService({ database, records }) {
             transaction,
             entries
           )) {
-            await writeTracks(transaction, tracksById);
+            await transaction.writeTracks(tracksById);
             const record = records.createRecord(route, { isImportedCopy });
             addedRoutes.push(await transaction.writeRecord(record));
           }

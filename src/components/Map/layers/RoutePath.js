@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 
-import { computeBounds } from '../../../../core/map/camera.js';
 import { createMarker } from '../../../../core/map/markers.js';
-import { preparePath, selectLines } from '../../../../core/map/pathLines.js';
+import { listBoundingPoints, preparePath, selectLines } from '../../../../core/map/pathLines.js';
 import { sizes } from '../../../styles/theme.js';
 import { useMapLayer } from '../hooks/useMapLayer.js';
 
@@ -14,7 +13,7 @@ const RoutePath = ({ color, waypoints, outages, hasEnd = true }) => {
     const markers = ends.map((end, index) => createMarker('PATH_END', index, end, { color }));
     const styleLine = (line) => ({ ...line, color, width: sizes.routeLine });
     return {
-      bounds: computeBounds(waypoints),
+      bounds: listBoundingPoints(path),
       selectFeatures: (region) => ({ lines: selectLines(path, region).map(styleLine), markers }),
     };
   }, [color, waypoints, outages, hasEnd]);
