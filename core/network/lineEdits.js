@@ -1,6 +1,7 @@
 // Each edit returns record edits, { type, id, update }. All but pinLine need a pinned line.
 import { getLineKey } from './lineKey.js';
 import { listRemovalKeys } from './lines/assembleLine.js';
+import { isRun, summarizeRun } from './lines/summarizeRun.js';
 import { getPatternKey } from './queries.js';
 import { setCombinedEntries, setCombinedFields } from './recordGroups.js';
 import { getReturnTripFields } from '../route/returnTrip.js';
@@ -12,6 +13,9 @@ const editRoute = ({ id }, changes) => ({
   update: (route) => updateRouteFields(route, changes),
 });
 
+const setLineKey = (records, lineKey) =>
+  records.map(({ id }) => ({ type: 'LINE', id, update: (record) => ({ ...record, lineKey }) }));
+
 /** Gives `line` a record, so that it keeps its id when it is renamed. */
 export function pinLine({ id, key, records }, now) {
   const update = (record) => ({ ...record, lineKey: key, createdAt: now });
@@ -21,11 +25,27 @@ export function pinLine({ id, key, records }, now) {
 /** Renames every run of `line`. If another line has that name, the two become one. */
 export function renameLine(line, name) {
   const lineKey = getLineKey(updateRouteFields(line.runs[0].route, { name }));
-  const update = (record) => ({ ...record, lineKey });
   return [
-    ...line.records.map(({ id }) => ({ type: 'LINE', id, update })),
+    ...setLineKey(line.records, lineKey),
     ...line.runs.map(({ route }) => editRoute(route, { name })),
   ];
+}
+
+/**
+ * Giving a line's only run a new name renames the line, so its records follow. They stay if the run
+ * joins another line, which must keep its own id.
+ */
+export function moveLineRecords({ routesById, lineRecordsById }, route, editedRoute) {
+  const [previousKey, lineKey] = [route, editedRoute].map(getLineKey);
+  if (previousKey === lineKey || !isRun(route)) return [];
+  const listRecords = (key) =>
+    [...lineRecordsById.values()].filter((record) => record.lineKey === key);
+  const isSibling = (other) =>
+    other.id !== route.id &&
+    isRun(other) &&
+    [previousKey, lineKey].includes(summarizeRun(other).lineKey);
+  if (listRecords(lineKey).length > 0 || [...routesById.values()].some(isSibling)) return [];
+  return setLineKey(listRecords(previousKey), lineKey);
 }
 
 /** `override` is EXCLUDED, BRANCH or null. */

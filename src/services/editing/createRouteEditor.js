@@ -1,20 +1,14 @@
 import { pick } from 'es-toolkit';
 
 import { AppError } from '../../../core/AppError.js';
+import { moveLineRecords } from '../../../core/network/lineEdits.js';
 import { deriveStopId } from '../../../core/route/deriveStopId.js';
 import * as dwellEdits from '../../../core/route/dwellEdits.js';
-import { validateRouteFields } from '../../../core/route/routeFields.js';
+import { updateRouteFields } from '../../../core/route/routeFields.js';
 import { ROUTE_FIELDS } from '../../../core/route/routeRecord.js';
 import { removeStop } from '../../../core/route/stopEdits.js';
 import { setTrim, updateTrimRange } from '../../../core/route/trimEdits.js';
-
-function updateRouteFields(route, changes) {
-  const { values, errors } = validateRouteFields({ ...route, ...changes });
-  if (!values) {
-    throw new AppError('ROUTE_FIELDS_INVALID', `Invalid fields: ${Object.keys(errors)}`, errors);
-  }
-  return { ...route, ...values, ...pick(changes, ROUTE_FIELDS.authoredGroups.zone) };
-}
+import { networkInputAtom } from '../../state/networkAtoms.js';
 
 function acceptSuggestion(route, suggestion, now) {
   const stopId = deriveStopId(route, suggestion.arrivalTime);
@@ -25,14 +19,17 @@ function acceptSuggestion(route, suggestion, now) {
  * Stores a user's edits of one route. Each editing method resolves as history.applyEdit does.
  * `seenRoute` is the route that a form showed; a value that has changed since is not replaced.
  */
-export function createRouteEditor({ history, routes, database, recorder, clock }) {
+export function createRouteEditor({ store, history, routes, database, recorder, clock }) {
   function loadTracks(routeId) {
     const route = routes.getRoute(routeId);
     return route.state === 'FINISHED' ? database.requireTracks(route) : null;
   }
 
-  /** Stores `transform(latestRoute, { tracks, now })`, with the trim range following its stops. */
-  async function applyEdit(type, routeId, transform, seenRecord) {
+  /**
+   * Stores `transform(latestRoute, { tracks, now })`, with the trim range following its stops, and
+   * the `otherUpdates` that belong to it.
+   */
+  async function applyEdit(type, routeId, transform, seenRecord, otherUpdates = []) {
     const tracks = await loadTracks(routeId);
     function update(route) {
       if (route.state === 'FINISHED' && !tracks) {
@@ -42,13 +39,21 @@ export function createRouteEditor({ history, routes, database, recorder, clock }
     }
     return history.applyEdit({ type, routeId }, [
       { type: 'ROUTE', id: routeId, update, seenRecord },
+      ...otherUpdates,
     ]);
   }
 
   return {
     /** `changes` holds any of name, serviceType, direction, session and the zone's fields. */
-    updateRouteFields: (routeId, changes, seenRoute) =>
-      applyEdit('UPDATE_ROUTE', routeId, (route) => updateRouteFields(route, changes), seenRoute),
+    async updateRouteFields(routeId, changes, seenRoute) {
+      const editRoute = (route) => ({
+        ...updateRouteFields(route, changes),
+        ...pick(changes, ROUTE_FIELDS.authoredGroups.zone),
+      });
+      const route = routes.getRoute(routeId);
+      const lineUpdates = moveLineRecords(store.get(networkInputAtom), route, editRoute(route));
+      return applyEdit('UPDATE_ROUTE', routeId, editRoute, seenRoute, lineUpdates);
+    },
 
     /** `changes` holds any of the fields in core/route/stopFields.js. */
     updateStop(routeId, stopId, changes, seenRoute) {

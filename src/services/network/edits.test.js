@@ -155,6 +155,31 @@ describe('on one device', () => {
     expect(lineId).not.toBe(line.id);
   });
 
+  test('a line keeps its id and service when its only run is renamed, and after the undo', async () => {
+    const route = await survey.addRun(tapAlong(0, 1000));
+    const { lineId, patternId } = await survey.getRun(route);
+    await transitNetwork.updateService(patternId, { headsign: 'Centre' });
+    const expectedLine = { id: lineId, fields: { headsigns: { INBOUND: 'Centre' } } };
+    const edit = await survey.editor.updateRouteFields(route.id, { name: '16 Belmont' });
+    expect(await survey.listLines()).toMatchObject([{ ...expectedLine, name: '16 Belmont' }]);
+    await survey.editor.undoEdit(edit);
+    expect(await survey.listLines()).toMatchObject([{ ...expectedLine, name: '15 Belmont' }]);
+  });
+
+  test('a run that is renamed into or out of a line does not change that line’s id', async () => {
+    const route = await survey.addRun(tapAlong(0, 1000), { name: '15 Belmnot' });
+    await pinAll(survey);
+    survey.clock.setTime(survey.clock.now() + 1000);
+    const otherRoute = await survey.addRun(tapAlong(0, 1000));
+    await pinAll(survey);
+    const { lineId } = await survey.getRun(otherRoute);
+    await survey.editor.updateRouteFields(route.id, { name: '15 Belmont' });
+    expect(await survey.listLines()).toMatchObject([{ id: lineId }]);
+    await survey.editor.updateRouteFields(route.id, { name: '16 Front' });
+    expect((await survey.getRun(otherRoute)).lineId).toBe(lineId);
+    expect((await survey.getRun(route)).lineId).not.toBe(lineId);
+  });
+
   test('renaming a line to another line’s name joins them, until it is undone', async () => {
     await survey.addRun(tapAlong(0, 1000));
     const route = await survey.addRun(tapAlong(0, 1000), { name: '15 Belmnot' });
