@@ -5,6 +5,7 @@ import { createStopGrouper } from './grouping/createStopGrouper.js';
 import { assembleLine } from './lines/assembleLine.js';
 import { draftLine } from './lines/draftLine.js';
 import { compareRuns, isRun, summarizeRun } from './lines/summarizeRun.js';
+import { listLineKeys } from './networkRecords.js';
 import { compareRecords, deriveFreeId } from './recordGroups.js';
 
 /** Returns the values that are in only one of two Maps, compared by identity. */
@@ -45,9 +46,19 @@ export function createNetworkBuilder() {
     }
   }
 
+  const listRuns = (lineKey) => [...(runsByLineKey.get(lineKey) ?? [])];
+
+  /** Of several keys, a record takes that of the oldest run, so that no new line can claim it. */
+  function selectLineKey(record) {
+    if (record.alternatives.length === 0) return record.lineKey;
+    return listLineKeys(record).flatMap(listRuns).sort(compareRuns)[0]?.lineKey;
+  }
+
   function* updateDraft(lineKey, lineRecords) {
-    const runs = [...(runsByLineKey.get(lineKey) ?? [])].sort(compareRuns);
-    const records = lineRecords.filter((record) => record.lineKey === lineKey).sort(compareRecords);
+    const runs = listRuns(lineKey).sort(compareRuns);
+    const records = lineRecords
+      .filter((record) => selectLineKey(record) === lineKey)
+      .sort(compareRecords);
     const previousDraft = draftsByLineKey.get(lineKey);
     const draft = runs.length > 0 ? yield* draftLine(runs, records, previousDraft) : null;
     const [previousSlots, slots] = [listSlots(previousDraft), listSlots(draft)];
@@ -91,12 +102,17 @@ export function createNetworkBuilder() {
 
     const lineKeys = new Set();
     yield* indexRuns(routes, lineKeys);
-    for (const { id, lineKey } of [...lineRecords.removed, ...lineRecords.added]) {
-      lineKeys.add(lineKey).add(network.linesById.get(id)?.key ?? lineKey);
+    const addKeys = (record) => listLineKeys(record).forEach((lineKey) => lineKeys.add(lineKey));
+    for (const record of [...lineRecords.removed, ...lineRecords.added]) {
+      addKeys(record);
+      lineKeys.add(network.linesById.get(record.id)?.key ?? record.lineKey);
     }
     if (lineKeys.size + stopRecords.removed.length + stopRecords.added.length === 0) return network;
 
     const allLineRecords = [...input.lineRecordsById.values()];
+    for (const record of allLineRecords.filter(({ alternatives }) => alternatives.length > 0)) {
+      if (listLineKeys(record).some((lineKey) => lineKeys.has(lineKey))) addKeys(record);
+    }
     for (const lineKey of lineKeys) yield* updateDraft(lineKey, allLineRecords);
     for (const record of stopRecords.removed.filter(hasAnchor)) yield grouper.removeNode(record);
     for (const record of stopRecords.added.filter(hasAnchor)) yield grouper.addNode(record);

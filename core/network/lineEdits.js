@@ -1,7 +1,10 @@
 // Each edit returns record edits, { type, id, update }. All but pinLine need a pinned line.
+import { partition, without } from 'es-toolkit';
+
 import { getLineKey } from './lineKey.js';
-import { listRemovalKeys } from './lines/assembleLine.js';
+import { deriveBranchId, listRemovalKeys } from './lines/assembleLine.js';
 import { isRun, summarizeRun } from './lines/summarizeRun.js';
+import { listLineKeys } from './networkRecords.js';
 import { getPatternKey } from './queries.js';
 import { setCombinedEntries, setCombinedFields } from './recordGroups.js';
 import { getReturnTripFields } from '../route/returnTrip.js';
@@ -13,13 +16,22 @@ const editRoute = ({ id }, changes) => ({
   update: (route) => updateRouteFields(route, changes),
 });
 
-const setLineKey = (records, lineKey) =>
-  records.map(({ id }) => ({ type: 'LINE', id, update: (record) => ({ ...record, lineKey }) }));
+/** Also closes a conflict in lineKey. */
+function setLineKey(records, lineKey) {
+  const update = (record) => ({
+    ...record,
+    lineKey,
+    alternatives: record.alternatives.filter(({ path }) => path !== 'lineKey'),
+  });
+  return records.map(({ id }) => ({ type: 'LINE', id, update }));
+}
 
-/** Gives `line` a record, so that it keeps its id when it is renamed. */
+/** Gives `line` a record, so that it keeps its id when it is renamed, or settles its records' key. */
 export function pinLine({ id, key, records }, now) {
   const update = (record) => ({ ...record, lineKey: key, createdAt: now });
-  return records.length > 0 ? [] : [{ type: 'LINE', id, update }];
+  if (records.length === 0) return [{ type: 'LINE', id, update }];
+  const conflictingRecords = records.filter((record) => listLineKeys(record).length > 1);
+  return setLineKey(conflictingRecords, key);
 }
 
 /** Renames every run of `line`. If another line has that name, the two become one. */
@@ -39,7 +51,7 @@ export function moveLineRecords({ routesById, lineRecordsById }, route, editedRo
   const [previousKey, lineKey] = [route, editedRoute].map(getLineKey);
   if (previousKey === lineKey || !isRun(route)) return [];
   const listRecords = (key) =>
-    [...lineRecordsById.values()].filter((record) => record.lineKey === key);
+    [...lineRecordsById.values()].filter((record) => listLineKeys(record).includes(key));
   const isSibling = (other) =>
     other.id !== route.id &&
     isRun(other) &&
@@ -48,9 +60,43 @@ export function moveLineRecords({ routesById, lineRecordsById }, route, editedRo
   return setLineKey(listRecords(previousKey), lineKey);
 }
 
+/**
+ * A branch has its id from the first run with the override BRANCH. If that run is one of the
+ * `removedRouteIds`, the override passes to a remaining run, and the service to the new id.
+ */
+export function transferBranches({ records, fields, patterns }, removedRouteIds) {
+  const isRemoved = ({ route }) => removedRouteIds.has(route.id);
+  const findMarkedRun = (runs) => runs.find(({ override }) => override === 'BRANCH');
+  return patterns.flatMap((pattern) => {
+    const markedRun = pattern.isBranch && findMarkedRun(pattern.runs);
+    const [removedRuns, keptRuns] = partition(pattern.runs, isRemoved);
+    if (!removedRuns.includes(markedRun) || keptRuns.length === 0) return [];
+
+    const { route } = findMarkedRun(keptRuns) ?? keptRuns[0];
+    const id = deriveBranchId(pattern, route, without(patterns, pattern));
+    const [previousKey, key] = [pattern, { ...pattern, id }].map(getPatternKey);
+    const moveEntry = (field) => {
+      const value = fields[field][previousKey];
+      return setCombinedEntries(records, field, [previousKey], value && { [key]: value });
+    };
+    const removedIds = removedRuns.map((run) => run.route.id);
+    return [
+      ...setCombinedEntries(records, 'runOverrides', removedIds, { [route.id]: 'BRANCH' }),
+      ...['headsigns', 'services'].flatMap(moveEntry),
+    ];
+  });
+}
+
 /** `override` is EXCLUDED, BRANCH or null. */
-export const setRunOverride = (line, routeId, override) =>
-  setCombinedEntries(line.records, 'runOverrides', [routeId], override && { [routeId]: override });
+export const setRunOverride = (line, routeId, override) => [
+  ...(override === 'EXCLUDED' ? transferBranches(line, new Set([routeId])) : []),
+  ...setCombinedEntries(
+    line.records,
+    'runOverrides',
+    [routeId],
+    override && { [routeId]: override }
+  ),
+];
 
 export function reverseRun({ route }) {
   const { direction, session } = getReturnTripFields(route);

@@ -73,7 +73,8 @@ export const SHARED_STOP_FIELDS = declareFields({
 export const LINE_FIELDS = declareFields({
   authored: {
     createdAt: { ...declareNullable(timeSchema), isAutomatic: true },
-    lineKey: { ...declareNullable(createTextSchema(MAX_LINE_KEY_LENGTH)), isAutomatic: true },
+    // Not isAutomatic, so that a merge keeps the losing key for listLineKeys.
+    lineKey: declareNullable(createTextSchema(MAX_LINE_KEY_LENGTH)),
     color: declareNullable(v.pipe(v.string(), v.regex(/^#[\dA-F]{6}$/))),
     headsigns: declareMap(nameSchema),
     services: declareMap(createListSchema(scheduleSchema, MAX_SCHEDULE_COUNT)),
@@ -83,6 +84,12 @@ export const LINE_FIELDS = declareFields({
     removedStops: declareMap(v.literal(true)),
   },
 });
+
+/** Returns the keys of a LINE record. After a conflict, its runs can have the name of either side. */
+export const listLineKeys = ({ lineKey, alternatives }) => [
+  lineKey,
+  ...alternatives.filter(({ path }) => path === 'lineKey').map(({ value }) => value),
+];
 
 export const AGENCY_FIELDS = declareFields({
   authored: {

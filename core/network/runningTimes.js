@@ -1,4 +1,4 @@
-import { median, sum } from 'es-toolkit';
+import { median, sum, sumBy } from 'es-toolkit';
 
 import { getLocalDate } from '../text/formatTime.js';
 import { MINUTE_MS } from '../units.js';
@@ -72,11 +72,29 @@ function summarizeValues(values) {
   return { typical: Math.round(median(knownValues)), min, max };
 }
 
+/** Scales `legsS` to add up to `totalS`. Each stays within its one of `ranges`, if that is possible. */
+function scaleLegs(legsS, ranges, totalS) {
+  const legs = legsS.map((legS, index) => ({ ...ranges[index], legS }));
+  const sumLegsS = (summedLegs) => sumBy(summedLegs, ({ legS }) => legS);
+  let freeLegs = legs;
+  while (sumLegsS(freeLegs) > 0) {
+    const scale = 1 + (totalS - sumLegsS(legs)) / sumLegsS(freeLegs);
+    const getLimitS = ({ min, max }) => (scale > 1 ? (max ?? Infinity) : (min ?? 0));
+    const applyLimit = scale > 1 ? Math.min : Math.max;
+    for (const leg of freeLegs) leg.legS = applyLimit(leg.legS * scale, getLimitS(leg));
+    if (Math.round(sumLegsS(legs)) === totalS) return legs.map(({ legS }) => legS);
+    freeLegs = freeLegs.filter((leg) => leg.legS !== getLimitS(leg));
+  }
+  const scale = totalS / (sum(legsS) || 1);
+  return legsS.map((legS) => legS * scale);
+}
+
 /**
  * Returns the typical time from the first stop to each, or nulls if no run times any leg. A leg
  * that no run times gets its share by length; then all are scaled to add up to `totalS`.
  */
-function computeTypicalElapsedS(medianLegsS, legLengthsM, totalS) {
+function computeTypicalElapsedS(legs, legLengthsM, totalS) {
+  const medianLegsS = legs.map(({ typical }) => typical);
   const sumLegs = (values, isTimed) =>
     sum(values.filter((_, index) => (medianLegsS[index] !== null) === isTimed));
   const timedS = sumLegs(medianLegsS, true);
@@ -86,9 +104,9 @@ function computeTypicalElapsedS(medianLegsS, legLengthsM, totalS) {
       ? (totalS - timedS) / sumLegs(legLengthsM, false)
       : timedS / (sumLegs(legLengthsM, true) || 1);
   const legsS = medianLegsS.map((legS, index) => legS ?? paceSPerM * legLengthsM[index]);
-  const scale = totalS === null ? 1 : totalS / (sum(legsS) || 1);
+  const scaledLegsS = totalS === null ? legsS : scaleLegs(legsS, legs, totalS);
   let elapsedS = 0;
-  return [0, ...legsS.map((legS) => Math.round((elapsedS += legS * scale)))];
+  return [0, ...scaledLegsS.map((legS) => Math.round((elapsedS += legS)))];
 }
 
 /**
@@ -102,7 +120,7 @@ export function computeRunningTimes(runs, stops) {
   const [legs, waits, loads] = ['legS', 'waitS', 'load'].map(summarizeCells);
   const total = summarizeValues(timedRuns.map(({ totalS }) => totalS));
   const elapsedS = computeTypicalElapsedS(
-    legs.slice(1).map(({ typical }) => typical),
+    legs.slice(1),
     stops.slice(1).map(({ offsetM }, index) => Math.max(1, offsetM - stops[index].offsetM)),
     total.typical
   );

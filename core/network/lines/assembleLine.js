@@ -1,6 +1,7 @@
-import { sortBy } from 'es-toolkit';
+import { pull, sortBy } from 'es-toolkit';
 
 import { compareRuns, MIN_REVISIT_DISTANCE_M } from './summarizeRun.js';
+import { computeDistanceM } from '../../geo/sphere.js';
 import { collapseWhitespace } from '../../text/plainText.js';
 import { estimatePosition } from '../estimatePosition.js';
 import { findCommonest } from '../findCommonest.js';
@@ -20,8 +21,32 @@ function isStopRemoved(removedStops, direction, stop) {
   return listRemovalKeys(direction, { id: stop.id, records }).some((key) => removedStops[key]);
 }
 
+/** Appends `call` at `stop` to `calls`, or joins it with the previous one there on the same pass. */
+function addCall(calls, call, stop) {
+  const previousCall = calls.findLast(({ stopId }) => stopId === stop.id);
+  const gapM = call.offsetM - previousCall?.offsetM;
+  const joinVisits = () => [...previousCall.visits, ...call.visits];
+  if (gapM < MIN_REVISIT_DISTANCE_M) {
+    previousCall.visits = joinVisits();
+    return;
+  }
+  calls.push(call);
+  if (!previousCall || stop.records.every(({ mergedIntoId }) => mergedIntoId === null)) return;
+
+  // The way between two stops that a user merged is no detour, however long it is.
+  const locateCall = ({ visits }) => estimatePosition(visits);
+  const detourM = gapM - computeDistanceM(locateCall(previousCall), locateCall(call));
+  if (detourM >= MIN_REVISIT_DISTANCE_M) return;
+  const [nearCall, farCall] = sortBy(
+    [previousCall, call],
+    [(candidate) => computeDistanceM(stop, locateCall(candidate))]
+  );
+  nearCall.visits = joinVisits();
+  pull(calls, [farCall]);
+}
+
 /** Returns { stopId, offsetM, headingDeg, visits } for each call of `course` at a shared stop. */
-function listCalls({ slots, outline }, assignmentsBySlot) {
+function listCalls({ slots, outline }, { stopsById, assignmentsBySlot }) {
   const calls = [];
   for (const slot of slots) {
     const slotCalls = assignmentsBySlot.get(slot).map(({ stopId, visits }) => {
@@ -32,28 +57,23 @@ function listCalls({ slots, outline }, assignmentsBySlot) {
       return { stopId, offsetM, headingDeg: slot.headingDeg, visits };
     });
     for (const call of slotCalls.sort((first, second) => first.offsetM - second.offsetM)) {
-      const previousCall = calls.findLast(({ stopId }) => stopId === call.stopId);
-      if (call.offsetM - previousCall?.offsetM < MIN_REVISIT_DISTANCE_M) {
-        previousCall.visits = [...previousCall.visits, ...call.visits];
-      } else {
-        calls.push(call);
-      }
+      addCall(calls, call, stopsById.get(call.stopId));
     }
   }
   return calls;
 }
 
 /** Returns the path and stops of `course`, with offsets that start at 0. */
-function createItinerary(course, { removedStops }, { stopsById, assignmentsBySlot }) {
+function createItinerary(course, { removedStops }, grouping) {
   const { direction } = course.runs[0];
   const startOffsetM = course.outline[0]?.offsetM ?? 0;
   const shiftItems = (items) =>
     startOffsetM === 0
       ? items
       : items.map((item) => ({ ...item, offsetM: item.offsetM - startOffsetM }));
-  const calls = shiftItems(listCalls(course, assignmentsBySlot));
+  const calls = shiftItems(listCalls(course, grouping));
   const removedStopIds = [...new Set(calls.map(({ stopId }) => stopId))].filter((stopId) =>
-    isStopRemoved(removedStops, direction, stopsById.get(stopId))
+    isStopRemoved(removedStops, direction, grouping.stopsById.get(stopId))
   );
   const outline = shiftItems(course.outline);
   return {
@@ -67,13 +87,17 @@ function createItinerary(course, { removedStops }, { stopsById, assignmentsBySlo
   };
 }
 
-function getPatternId(lineId, { role, runs }, { runOverrides }, otherPatterns) {
-  const mainId = `${lineId}-${runs[0].direction}`;
-  if (role !== 'BRANCH') return role === 'MAIN' ? mainId : null;
-  const { route } = runs.find((run) => runOverrides[run.route.id] === 'BRANCH');
+/** Unlike its id, the start of `route` survives a restore and the deletion of its account. */
+export function deriveBranchId({ lineId, direction }, route, otherPatterns) {
   const isTaken = (id) => otherPatterns.some((pattern) => pattern.id === id);
-  // Unlike its id, a route's start survives a restore and the deletion of its account.
-  return deriveFreeId(`${mainId}-`, route.startedAt, isTaken);
+  return deriveFreeId(`${lineId}-${direction}-`, route.startedAt, isTaken);
+}
+
+function getPatternId(lineId, { role, runs }, { runOverrides }, otherPatterns) {
+  const [{ direction }] = runs;
+  if (role !== 'BRANCH') return role === 'MAIN' ? `${lineId}-${direction}` : null;
+  const { route } = runs.find((run) => runOverrides[run.route.id] === 'BRANCH');
+  return deriveBranchId({ lineId, direction }, route, otherPatterns);
 }
 
 /** Returns the line of `draft`, now that `grouping`, a stop grouper, has assigned its slots. */

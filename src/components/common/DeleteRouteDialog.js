@@ -1,5 +1,4 @@
 import { partition } from 'es-toolkit';
-import { useStore } from 'jotai';
 import { Text } from 'react-native-paper';
 
 import AsyncConfirmDialog from './AsyncConfirmDialog.js';
@@ -9,7 +8,6 @@ import { describeError } from '../../../core/text/describeError.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { formatDirection } from '../../../core/text/routeLabels.js';
 import { joinLabels } from '../../../core/text/typography.js';
-import { routesByIdAtom } from '../../state/selectors.js';
 import RemoveKeptRoutesDialog from '../Account/RemoveKeptRoutesDialog.js';
 import { useCanEdit } from '../hooks/useCanEdit.js';
 import { useServices } from '../hooks/useServices.js';
@@ -18,18 +16,14 @@ import { useStartFormatter } from '../hooks/useStartFormatter.js';
 /** Confirms and deletes finished `routes`. Calls `onDeleted` on success and `onClose` on cancel. */
 const DeleteRouteDialog = ({ routes: selectedRoutes, onClose, onDeleted }) => {
   const formatStart = useStartFormatter();
-  const store = useStore();
-  const { deleteRoute } = useServices().routes;
+  const { editor } = useServices();
   const [routes, keptRoutes] = partition(selectedRoutes, useCanEdit());
   if (routes.length === 0) {
     return <RemoveKeptRoutesDialog routes={keptRoutes} onClose={onClose} onRemoved={onDeleted} />;
   }
 
   async function deleteRoutes() {
-    for (const { id } of routes) {
-      // An earlier attempt, or another device, may have deleted it already.
-      if (store.get(routesByIdAtom).has(id)) await deleteRoute(id);
-    }
+    await editor.deleteRoutes(routes.map(({ id }) => id));
     onDeleted();
   }
 

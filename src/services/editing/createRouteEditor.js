@@ -1,14 +1,16 @@
 import { pick } from 'es-toolkit';
 
 import { AppError } from '../../../core/AppError.js';
-import { moveLineRecords } from '../../../core/network/lineEdits.js';
+import { moveLineRecords, transferBranches } from '../../../core/network/lineEdits.js';
 import { deriveStopId } from '../../../core/route/deriveStopId.js';
 import * as dwellEdits from '../../../core/route/dwellEdits.js';
 import { updateRouteFields } from '../../../core/route/routeFields.js';
 import { ROUTE_FIELDS } from '../../../core/route/routeRecord.js';
 import { removeStop } from '../../../core/route/stopEdits.js';
 import { setTrim, updateTrimRange } from '../../../core/route/trimEdits.js';
-import { networkInputAtom } from '../../state/networkAtoms.js';
+import { canEditAtom } from '../../state/accessAtoms.js';
+import { linesAtom, networkInputAtom } from '../../state/networkAtoms.js';
+import { routesByIdAtom } from '../../state/selectors.js';
 
 function acceptSuggestion(route, suggestion, now) {
   const stopId = deriveStopId(route, suggestion.arrivalTime);
@@ -19,7 +21,7 @@ function acceptSuggestion(route, suggestion, now) {
  * Stores a user's edits of one route. Each editing method resolves as history.applyEdit does.
  * `seenRoute` is the route that a form showed; a value that has changed since is not replaced.
  */
-export function createRouteEditor({ store, history, routes, database, recorder, clock }) {
+export function createRouteEditor({ store, history, records, routes, database, recorder, clock }) {
   function loadTracks(routeId) {
     const route = routes.getRoute(routeId);
     return route.state === 'FINISHED' ? database.requireTracks(route) : null;
@@ -122,6 +124,17 @@ export function createRouteEditor({ store, history, routes, database, recorder, 
       applyEdit(`${isEnabled ? 'TRIM' : 'RESTORE'}_${boundary}`, routeId, (route, { tracks }) =>
         setTrim(route, tracks, boundary, isEnabled)
       ),
+
+    /** Deletes those of the finished routes `routeIds` that exist, with one write, even with full storage. */
+    async deleteRoutes(routeIds) {
+      const ids = new Set(routeIds.filter((id) => store.get(routesByIdAtom).has(id)));
+      const branchEdits = store
+        .get(linesAtom)
+        .filter((line) => line.records.every(store.get(canEditAtom)))
+        .flatMap((line) => transferBranches(line, ids));
+      const deletions = [...ids].map((id) => ({ type: 'ROUTE', id, update: () => null }));
+      await records.updateRecords([...deletions, ...branchEdits], { isForced: true });
+    },
 
     /** Like history.undoEdit, for any edit. The trim range of an edited route follows its stops. */
     async undoEdit(edit) {

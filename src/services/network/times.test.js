@@ -159,6 +159,16 @@ describe('running times', () => {
     expect(sum(times.stops.map(({ typicalLegS }) => typicalLegS))).toBe(290);
   });
 
+  test('a typical leg stays within its range', async () => {
+    for (const haltEastM of [740, 1240, 1740]) {
+      const corners = [...tapAlong(0, 500, 1000, 1500, 2000), haltAt(haltEastM, 0, 90)];
+      await survey.addRun(corners.sort(([firstM], [secondM]) => firstM - secondM));
+    }
+    const times = await loadTimes((await survey.listLines())[0].runs[0].route);
+    expect(times.stops[1]).toMatchObject({ typicalLegS: 70, minLegS: 70, maxLegS: 70 });
+    expect(sum(times.stops.map(({ typicalLegS }) => typicalLegS))).toBe(times.typicalTotalS);
+  });
+
   test('a leg that holds a pause is left out, and its typical time follows from its length', async () => {
     const route = await survey.addRun([
       tapAt(0),

@@ -1,0 +1,114 @@
+import { listFieldConflicts } from '../../../core/sync/fieldConflicts.js';
+import { createSyncDevice } from '../../../dev/testing/createSyncDevice.js';
+import { createSyncServer } from '../../../dev/testing/createSyncServer.js';
+import { createSurvey, startSurvey, tapAlong, tapAt } from '../../../dev/testing/planarRuns.js';
+
+const MAIN_CORNERS = tapAlong(0, 600, 1200, 1800);
+const BRANCH_CORNERS = [tapAt(0), tapAt(600), tapAt(600, 900), tapAt(1800, 900), tapAt(1800)];
+
+test.each([600, 1000])(
+  'a line calls once at two merged neighbours, of which most runs tapped the one at %d m',
+  async (eastM) => {
+    const survey = await startSurvey();
+    await survey.addRun(tapAlong(0, 600, 1000, 1800));
+    for (let index = 0; index < 3; index++) await survey.addRun(tapAlong(0, eastM, 1800));
+    const route = await survey.addRun(tapAlong(0, 1800));
+    const [firstStop, secondStop] = [await survey.getStop(600), await survey.getStop(1000)];
+    await survey.transitNetwork.mergeStops(firstStop.id, secondStop.id);
+
+    const { stops, runs } = await survey.loadDetails(route);
+    expect(stops).toHaveLength(3);
+    expect(Math.abs(stops[1].offsetM - eastM)).toBeLessThan(20);
+    expect(runs.flatMap(({ visits }) => visits)).not.toContain(null);
+  }
+);
+
+describe('a branch', () => {
+  let survey, routes;
+  const expectBranch = async (runCount) => {
+    const [{ patterns, fields }] = await survey.listLines();
+    expect(patterns.map(({ runs }) => runs.length)).toEqual([3, runCount]);
+    expect(fields.headsigns).toEqual({ [patterns[1].id.replace(/^\w+-/, '')]: 'Hospital' });
+  };
+
+  beforeEach(async () => {
+    survey = await startSurvey();
+    for (let index = 0; index < 3; index++) await survey.addRun(MAIN_CORNERS);
+    routes = [await survey.addRun(BRANCH_CORNERS)];
+    await survey.transitNetwork.setRunOverride(routes[0].id, 'BRANCH');
+    const { patternId } = await survey.getRun(routes[0]);
+    await survey.transitNetwork.updateService(patternId, { headsign: 'Hospital' });
+    routes.push(await survey.addRun(BRANCH_CORNERS), await survey.addRun(BRANCH_CORNERS));
+  });
+
+  test('keeps its other runs and its service when its first run is left out', async () => {
+    const edit = await survey.transitNetwork.setRunOverride(routes[0].id, 'EXCLUDED');
+    await expectBranch(2);
+    await survey.editor.undoEdit(edit);
+    await expectBranch(3);
+    await survey.transitNetwork.setRunOverride(routes[0].id, 'EXCLUDED');
+    await survey.transitNetwork.setRunOverride(routes[0].id, null);
+    await expectBranch(3);
+  });
+
+  test('keeps them when its first runs are deleted', async () => {
+    await survey.editor.deleteRoutes([routes[0].id, routes[1].id]);
+    await expectBranch(1);
+  });
+});
+
+describe.each([
+  ['the renaming device', [0, 1, 0]],
+  ['the other device', [1, 0, 1]],
+])('when %s syncs first, a renamed line keeps its id and service', (_name, syncOrder) => {
+  let devices, surveys, lineId;
+  const syncAll = async (order) => {
+    for (const index of order) await devices[index].sync();
+  };
+  async function expectLine(name) {
+    for (const survey of surveys) {
+      expect((await survey.listLines()).find((line) => line.name === name)).toMatchObject({
+        id: lineId,
+        fields: { headsigns: { INBOUND: 'Centre' } },
+      });
+    }
+  }
+
+  beforeEach(async () => {
+    const server = createSyncServer();
+    devices = [await createSyncDevice(server), await createSyncDevice(server)];
+    for (const device of devices) await device.signIn('surveyor');
+    surveys = devices.map(({ services }) => createSurvey(services));
+    const run = await surveys[0].getRun(await surveys[0].addRun(MAIN_CORNERS));
+    await syncAll([0, 1]);
+    ({ lineId } = run);
+    await surveys[0].transitNetwork.updateService(run.patternId, { headsign: 'Centre' });
+    await surveys[0].transitNetwork.renameLine(lineId, '16 Front');
+    await surveys[1].clock.advance(1000);
+  });
+
+  test('if the other exported it, also once a new line takes the old name', async () => {
+    await surveys[1].transitNetwork.pinIds({ lineIds: [lineId] });
+    await syncAll(syncOrder);
+    await expectLine('16 Front');
+
+    for (const hour of [8, 9]) await surveys[0].addRun(MAIN_CORNERS, { hour });
+    await syncAll([0, 1]);
+    await expectLine('16 Front');
+  });
+
+  test('if the other renamed it too, whichever name is then chosen', async () => {
+    await surveys[1].transitNetwork.renameLine(lineId, '17 Quay');
+    await syncAll(syncOrder);
+    await expectLine('17 Quay');
+
+    const copy = devices[0].listRoutes().find(({ conflictOfRouteId }) => conflictOfRouteId);
+    await surveys[0].sync.combineConflictCopy(copy.id, { name: 'copy' });
+    await syncAll([0, 1]);
+    await expectLine('16 Front');
+
+    await surveys[0].transitNetwork.renameLine(lineId, '18 Mill');
+    const [{ records }] = await surveys[0].listLines();
+    expect(records.flatMap(listFieldConflicts)).toEqual([]);
+  });
+});
