@@ -4,6 +4,7 @@ import { selectAtom } from 'jotai/vanilla/utils';
 
 import { canEditAtom } from './accessAtoms.js';
 import { lineRecordsAtom, routesByIdAtom, sharedStopRecordsAtom } from './selectors.js';
+import { assignLineColors } from '../../core/network/service/lineColors.js';
 
 const { compare: compareText } = new Intl.Collator(undefined, { numeric: true });
 const compareNames = (first, second) =>
@@ -35,13 +36,10 @@ export const listedStopsAtom = atom((get) => {
   return [...new Set(stops)].sort(compareNames);
 });
 
-/** Maps a line's key to the colour that a user chose. It keeps its identity until one changes. */
-export const chosenColorsAtom = selectAtom(
-  linesAtom,
-  (lines) =>
-    new Map(
-      lines.filter(({ fields }) => fields.color).map(({ key, fields }) => [key, fields.color])
-    ),
+/** The result of assignLineColors. It keeps its identity until a colour changes. */
+export const lineColorsAtom = selectAtom(
+  networkAtom,
+  (network) => assignLineColors(network?.linesById ?? new Map()),
   isEqual
 );
 

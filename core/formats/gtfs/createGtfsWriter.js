@@ -98,7 +98,7 @@ export function createGtfsWriter({ network, routes, agency, createdAt, languageC
     }
     const nameCounts = countBy([...lines], ({ name }) => getNameKey(name));
     const routeRows = [...lines].map((line) =>
-      feedRows.createRouteRow(line, nameCounts[getNameKey(line.name)] > 1)
+      feedRows.createRouteRow(network, line, nameCounts[getNameKey(line.name)] > 1)
     );
     archive.addRows('routes.txt', routeRows);
     archive.addRows('calendar.txt', [...calendarRows.values()]);

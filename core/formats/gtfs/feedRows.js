@@ -41,7 +41,8 @@ export const createCalendarRow = (serviceDays, { startDate, endDate }) => ({
 });
 
 /** `hasNamesake` tells that the feed has a line of this name and the other service type. */
-export function createRouteRow(line, hasNamesake) {
+export function createRouteRow(network, line, hasNamesake) {
+  const color = getLineColor(network, line);
   const routeNumber = getRouteNumber(line.name);
   const prefixPattern = new RegExp(`^#?${routeNumber}(?:[\\s:,.–—-]+|$)`, 'i');
   const longName = routeNumber ? line.name.replace(prefixPattern, '') : line.name;
@@ -52,8 +53,8 @@ export function createRouteRow(line, hasNamesake) {
     route_short_name: routeNumber,
     route_long_name: (longName + suffix).trim().normalize('NFC'),
     route_type: BUS_ROUTE_TYPE,
-    route_color: getLineColor(line).slice(1),
-    route_text_color: getContrastColor(getLineColor(line)).slice(1),
+    route_color: color.slice(1),
+    route_text_color: getContrastColor(color).slice(1),
   };
 }
 

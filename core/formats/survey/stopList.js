@@ -72,7 +72,7 @@ export function createGeoJsonWriter({ network }) {
           service: SERVICE_TYPE_LABELS[line.serviceType],
           direction_or_session: formatDirection(pattern),
           headsign: getHeadsign(network, pattern),
-          color: getLineColor(line),
+          color: getLineColor(network, line),
           distance_m: pattern.distanceM,
           run_count: pattern.runs.length,
           stop_ids: stops.map(({ id }) => id).join(' '),

@@ -1,26 +1,56 @@
-import { sumBy } from 'es-toolkit';
+import { memoize, sortBy, sumBy } from 'es-toolkit';
 
 import { getRouteNumber } from '../../text/routeLabels.js';
 
-/** The colours of lines, by name, as they appear on a light page and in files. */
+/**
+ * The colours of lines, by name, as they appear on a light page and in files. Their count is coprime
+ * to 10, so numbers that end alike (7, 27, 107) start from different colours.
+ */
 export const LINE_COLORS = {
   Red: '#C62F4B',
   Blue: '#1F62C4',
   Green: '#1B7A4B',
   Purple: '#6B4BB3',
   Orange: '#B4530A',
+  Cyan: '#007C9B',
+  Magenta: '#B5239A',
+  Olive: '#6B7500',
+  Brown: '#64402F',
 };
 export const LINE_PALETTE = Object.values(LINE_COLORS);
 
-/** Returns the default colour of a route `name` as an index. A line number has one colour. */
-function getPaletteIndex(name) {
+/**
+ * Returns the colour that the number in `name`, or else its letters, select. If that is one of
+ * `usedColors`, returns the next colour that is not, where there is one.
+ */
+export function selectDefaultColor(name, usedColors) {
   const digits = getRouteNumber(name)?.replace(/\D/g, '');
   const hash = digits ? Number(digits) : sumBy([...name], (character) => character.codePointAt(0));
-  return hash % LINE_PALETTE.length;
+  const colors = LINE_PALETTE.map((_, index) => LINE_PALETTE[(hash + index) % LINE_PALETTE.length]);
+  return colors.find((color) => !usedColors.has(color)) ?? colors[0];
 }
 
-export const getLineColor = ({ name, fields }) =>
-  fields.color ?? LINE_PALETTE[getPaletteIndex(name)];
+/**
+ * Returns { colorsByLineKey, usedColors } for a network's `linesById`. Lines take their default colours
+ * in the order of their first runs, so neither a new line nor a chosen colour changes another line's.
+ */
+export const assignLineColors = memoize(
+  (linesById) => {
+    const colorsByLineKey = new Map();
+    const usedColors = new Set();
+    const lines = sortBy([...linesById.values()], [({ runs }) => runs[0].route.startedAt, 'key']);
+    for (const { key, name, fields } of lines) {
+      const defaultColor = selectDefaultColor(name, usedColors);
+      usedColors.add(defaultColor);
+      colorsByLineKey.set(key, fields.color ?? defaultColor);
+    }
+    return { colorsByLineKey, usedColors };
+  },
+  { cache: new WeakMap() }
+);
+
+export const getLineColor = ({ linesById }, line) =>
+  assignLineColors(linesById).colorsByLineKey.get(line.key);
 
 /** Returns a typed hexadecimal colour as "#RRGGBB", or null if it is none. */
 export function parseColor(text) {

@@ -56,9 +56,9 @@ export const describeSchedules = (schedules) =>
     }))
   );
 
-export const createServiceForm = (line, pattern) => ({
+export const createServiceForm = (network, line, pattern) => ({
   headsign: line.fields.headsigns[getPatternKey(pattern)] ?? '',
-  color: getLineColor(line),
+  color: getLineColor(network, line),
   schedules: formatSchedules(getSchedules(line, pattern)),
 });
 

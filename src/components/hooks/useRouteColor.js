@@ -3,20 +3,22 @@ import { useCallback } from 'react';
 import { useTheme } from 'react-native-paper';
 
 import { getLineKey } from '../../../core/network/lineKey.js';
-import { getLineColor } from '../../../core/network/service/lineColors.js';
-import { chosenColorsAtom } from '../../state/networkAtoms.js';
+import { selectDefaultColor } from '../../../core/network/service/lineColors.js';
+import { lineColorsAtom } from '../../state/networkAtoms.js';
 import { adaptLineColor } from '../../styles/adaptLineColor.js';
 
 /** Returns getColor({ name, serviceType }): the colour of a route or line in the current theme. */
 export function useRouteColors() {
   const theme = useTheme();
-  const chosenColors = useAtomValue(chosenColorsAtom);
+  const { colorsByLineKey, usedColors } = useAtomValue(lineColorsAtom);
   return useCallback(
     (route) => {
-      const fields = { color: chosenColors.get(getLineKey(route)) };
-      return adaptLineColor(getLineColor({ name: route.name, fields }), theme);
+      // A line's first run has, while it is recorded, the colour that the line will get.
+      const color =
+        colorsByLineKey.get(getLineKey(route)) ?? selectDefaultColor(route.name, usedColors);
+      return adaptLineColor(color, theme);
     },
-    [chosenColors, theme]
+    [colorsByLineKey, usedColors, theme]
   );
 }
 

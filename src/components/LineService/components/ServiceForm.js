@@ -30,7 +30,7 @@ const formatFieldValue = (value, field) =>
 const ServiceForm = ({ network, line, pattern }) => {
   const { transitNetwork } = useServices();
   const { announceEdit } = useEditFeedback();
-  const draft = useFormDraft(createServiceForm(line, pattern));
+  const draft = useFormDraft(createServiceForm(network, line, pattern));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { values, errors } = validateServiceForm(draft.values);
   const shownErrors = isSubmitted ? errors : {};
