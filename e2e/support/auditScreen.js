@@ -1,4 +1,5 @@
 import { expect, expectAccessible } from './fixtures.js';
+import { auditMessageArea } from './messages.js';
 
 const MIN_TARGET_SIZE = 48;
 // Map pins are exempt: the stop table has a full-size target for each.
@@ -16,7 +17,10 @@ const listSmallTargets = (page) =>
       MIN_TARGET_SIZE
     );
 
-/** Waits for `expectedText`, then runs axe in both themes and measures the touch targets. */
+/**
+ * Waits for `expectedText`, then runs axe in both themes, measures the touch targets, and checks that a
+ * message has room.
+ */
 export async function auditScreen(page, expectedText) {
   await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
   for (const colorScheme of ['dark', 'light']) {
@@ -25,4 +29,5 @@ export async function auditScreen(page, expectedText) {
     await expectAccessible(page);
   }
   expect(await listSmallTargets(page)).toEqual([]);
+  await auditMessageArea(page);
 }

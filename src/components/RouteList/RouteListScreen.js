@@ -14,7 +14,6 @@ import { finishedRoutesAtom } from '../../state/selectors.js';
 import { sizes, spacing } from '../../styles/theme.js';
 import DeleteRouteDialog from '../common/DeleteRouteDialog.js';
 import IconAction from '../common/IconAction.js';
-import MessageArea from '../common/MessageArea.js';
 import NewRouteButton from '../common/NewRouteButton.js';
 import SearchBar from '../common/SearchBar.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
@@ -64,7 +63,19 @@ const RouteListScreen = ({ navigation }) => {
           )}
         </SearchBar>
       }
-      map={<RoutesMap routes={drawnRoutes} selectedIds={selectedIds} onToggle={toggleRoute} />}>
+      map={<RoutesMap routes={drawnRoutes} selectedIds={selectedIds} onToggle={toggleRoute} />}
+      footer={
+        selectedIds && (
+          <>
+            <SelectionCount
+              listedRoutes={routes}
+              selectedRoutes={selectedRoutes}
+              onSelect={selectRoutes}
+            />
+            <SelectionActions routes={selectedRoutes} onDelete={setRoutesToDelete} />
+          </>
+        )
+      }>
       {allRoutes.length === 0 ? (
         <View style={styles.spacer} />
       ) : (
@@ -87,18 +98,7 @@ const RouteListScreen = ({ navigation }) => {
             <NewRouteButton />
           </View>
         )}
-        {!hasMap && <MessageArea bottom={selectedIds ? spacing.sm : sizes.button + spacing.xl} />}
       </View>
-      {selectedIds && (
-        <>
-          <SelectionCount
-            listedRoutes={routes}
-            selectedRoutes={selectedRoutes}
-            onSelect={selectRoutes}
-          />
-          <SelectionActions routes={selectedRoutes} onDelete={setRoutesToDelete} />
-        </>
-      )}
       {routesToDelete && (
         <DeleteRouteDialog
           routes={routesToDelete}

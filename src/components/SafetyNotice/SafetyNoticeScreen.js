@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../styles/theme.js';
 import ActionButton from '../common/ActionButton.js';
 import BrandBanner from '../common/BrandBanner.js';
+import MessageArea from '../common/MessageArea.js';
 import SafetyWarnings from '../common/SafetyWarnings.js';
 import SecondaryText from '../common/SecondaryText.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
@@ -29,6 +30,7 @@ const SafetyNoticeScreen = () => {
           </SecondaryText>
         </View>
       </ScrollView>
+      <MessageArea />
       <View style={styles.column}>
         <ActionButton label="I understand" onPress={acceptNotice} />
       </View>

@@ -74,6 +74,13 @@ const SharedStopScreen = ({ network, stop }) => {
           isSatellite={isSatellite}
           onMove={isEditable ? form.setPosition : undefined}
         />
+      }
+      footer={
+        isEditable && (
+          <SheetFooter errorMessage={saving.error && describeEditError(saving.error)}>
+            <ActionButton fill label="Save" loading={saving.isRunning} onPress={form.submitForm} />
+          </SheetFooter>
+        )
       }>
       <SharedStopForm
         network={network}
@@ -84,11 +91,6 @@ const SharedStopScreen = ({ network, stop }) => {
         <StopVisits stop={stop} />
         <StopLines network={network} stop={stop} />
       </SharedStopForm>
-      {isEditable && (
-        <SheetFooter errorMessage={saving.error && describeEditError(saving.error)}>
-          <ActionButton fill label="Save" loading={saving.isRunning} onPress={form.submitForm} />
-        </SheetFooter>
-      )}
       {form.warning && (
         <PositionWarningDialog
           warning={form.warning}

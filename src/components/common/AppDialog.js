@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import MessageArea from './MessageArea.js';
 import SecondaryText from './SecondaryText.js';
 import { MAX_HEADLINE_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
+import { useLayoutSize } from '../hooks/useLayoutSize.js';
 import { useTapGuard } from '../hooks/useTapGuard.js';
 
 const WIDTH_FRACTION = 0.9;
@@ -21,10 +22,17 @@ const WIDTH_FRACTION = 0.9;
 const AppDialog = ({ title, message, actions, onDismiss, children }) => {
   const { top, bottom } = useSafeAreaInsets();
   const [frame, setFrame] = useState(useWindowDimensions());
+  const [bodyHeight, handleBodyLayout] = useLayoutSize('height', 0);
+  const [messageHeight, setMessageHeight] = useState(0);
+  const safeHeight = frame.height - top - bottom;
+  // The dialog stays where it is if a message fits below it.
+  const marginBottom =
+    bodyHeight + spacing.xxl + 2 * messageHeight > safeHeight ? messageHeight : 0;
   // On iOS, Paper splits this style between two nested views, which breaks percentages and maxWidth.
   const sizeStyle = {
     width: Math.min(frame.width * WIDTH_FRACTION, sizes.sidePanel),
-    maxHeight: frame.height - top - bottom - 2 * spacing.lg,
+    maxHeight: safeHeight - marginBottom - 2 * spacing.lg,
+    marginBottom,
   };
 
   // KeyboardAvoidingView ignores a keyboard that opened before it was mounted.
@@ -43,7 +51,12 @@ const AppDialog = ({ title, message, actions, onDismiss, children }) => {
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
         style={StyleSheet.absoluteFill}>
         <Dialog visible onDismiss={onDismiss} style={[styles.dialog, sizeStyle]}>
-          <View role="dialog" aria-label={title} aria-modal style={styles.body}>
+          <View
+            role="dialog"
+            aria-label={title}
+            aria-modal
+            onLayout={handleBodyLayout}
+            style={styles.body}>
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
@@ -60,14 +73,19 @@ const AppDialog = ({ title, message, actions, onDismiss, children }) => {
             <View style={styles.actions}>{actions}</View>
           </View>
         </Dialog>
-        <MessageArea scope="DIALOG" top={top + spacing.sm} />
+        <MessageArea
+          isModal
+          style={[styles.messageArea, { bottom }]}
+          onHeightChange={setMessageHeight}
+        />
       </KeyboardAvoidingView>
     </Portal>
   );
 };
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', marginHorizontal: 0, marginVertical: 0 },
+  dialog: { alignSelf: 'center', marginHorizontal: 0, marginTop: 0 },
+  messageArea: { position: 'absolute', left: 0, right: 0 },
   body: { flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
   actions: {

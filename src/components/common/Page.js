@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import MessageArea from './MessageArea.js';
 import TopBar from './TopBar.js';
 import { sizes, spacing } from '../../styles/theme.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
@@ -19,6 +20,7 @@ const Page = ({ title, right, footer, children }) => {
           contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
+        <MessageArea />
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </SafeAreaView>
     </KeyboardAvoidingView>

@@ -1,21 +1,18 @@
 import { NavigationContext } from '@react-navigation/native';
-import { maxBy } from 'es-toolkit';
 import { atom, useAtom } from 'jotai';
 import { use, useEffect, useId } from 'react';
 
-const SCOPE_PRIORITIES = { APP: 0, SCREEN: 1, DIALOG: 2 };
-
-/** The { id, scope } of each message area in view, newest first. */
+/** The { id, isModal } of each message area in view, newest first. */
 const areasAtom = atom([]);
 
 /** Registers a message area while its screen, if any, has the focus. Returns whether it is on top. */
-export function useIsTopMessageArea(scope) {
+export function useIsTopMessageArea(isModal) {
   const id = useId();
   const [areas, setAreas] = useAtom(areasAtom);
   const navigation = use(NavigationContext);
   useEffect(() => {
     const removeArea = () => setAreas((current) => current.filter((area) => area.id !== id));
-    const addArea = () => setAreas((current) => [{ id, scope }, ...current]);
+    const addArea = () => setAreas((current) => [{ id, isModal }, ...current]);
     if (navigation?.isFocused() ?? true) addArea();
     const cleanups = [
       navigation?.addListener('focus', addArea),
@@ -23,6 +20,6 @@ export function useIsTopMessageArea(scope) {
       removeArea,
     ];
     return () => cleanups.forEach((cleanUp) => cleanUp?.());
-  }, [id, scope, navigation, setAreas]);
-  return maxBy(areas, (area) => SCOPE_PRIORITIES[area.scope])?.id === id;
+  }, [id, isModal, navigation, setAreas]);
+  return (areas.find((area) => area.isModal) ?? areas[0])?.id === id;
 }

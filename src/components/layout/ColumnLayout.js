@@ -2,13 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { sizes } from '../../styles/theme.js';
+import MessageArea from '../common/MessageArea.js';
 
-/** A tab without a map: `topBar` above `children`, in one centred column. */
-const ColumnLayout = ({ topBar, children }) => (
+/** A tab without a map: `topBar`, `children` and `footer` in one centred column. */
+const ColumnLayout = ({ topBar, footer, children }) => (
   <SafeAreaView style={styles.screen}>
     <View style={styles.column}>
       {topBar}
       {children}
+      <MessageArea />
+      {footer}
     </View>
   </SafeAreaView>
 );

@@ -21,9 +21,17 @@ const MOMENTUM_DURATION_S = 0.2;
 /**
  * A bottom sheet that its `handle` drags to a `position`. `heights` maps each position, from
  * COLLAPSED to EXPANDED, to its visible height. It slides on the UI thread, and `children` are laid
- * out only when it starts and stops.
+ * out only when it starts and stops. They shrink to keep `footer` in view.
  */
-const DraggableSheet = ({ heights, position, onPositionChange, handle, style, children }) => {
+const DraggableSheet = ({
+  heights,
+  position,
+  onPositionChange,
+  handle,
+  footer,
+  style,
+  children,
+}) => {
   const styles = useStyles();
   const { COLLAPSED: minHeight, EXPANDED: maxHeight, [position]: restingHeight } = heights;
   const visibleHeight = useSharedValue(restingHeight);
@@ -71,6 +79,7 @@ const DraggableSheet = ({ heights, position, onPositionChange, handle, style, ch
         <View collapsable={false}>{handle}</View>
       </GestureDetector>
       <View style={styles.body}>{children}</View>
+      {footer}
     </Animated.View>
   );
 };

@@ -14,9 +14,9 @@ const MIN_MAP_HEIGHT = 232;
 // With the map and the status bar, this fills a phone that is 568 high.
 const MIN_SHEET_HEIGHT = 312;
 
-/** A `map` above a form. When the keyboard opens, the form covers the map before it shrinks. */
+/** A `map` above a form and its `footer`. Over a keyboard, the form covers the map before it shrinks. */
 const FormSheetLayout = (props) => {
-  const { topBar, chips, map, children } = props;
+  const { topBar, chips, map, footer, children } = props;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
@@ -48,8 +48,9 @@ const FormSheetLayout = (props) => {
       />
       <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.sheet}>
         {children}
+        <MessageArea />
+        {footer}
       </SafeAreaView>
-      <MessageArea top={controlsHeight + spacing.xs} />
     </KeyboardAvoidingView>
   );
 };

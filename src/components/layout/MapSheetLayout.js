@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,13 +37,18 @@ const MapSheetLayout = ({
   const insets = useSafeAreaInsets();
   const [areaHeight, handleAreaLayout] = useLayoutSize('height', useWindowDimensions().height);
   const [bannerHeight, handleBannerLayout] = useLayoutSize('height', sizes.topBar);
+  const [messageHeight, setMessageHeight] = useState(0);
   if (useIsWideLayout()) {
     return (
-      <SideBySideLayout topBar={topBar} chips={!isBare && chips} map={map} isBare={isBare}>
+      <SideBySideLayout
+        topBar={topBar}
+        chips={!isBare && chips}
+        map={map}
+        footer={footer}
+        isBare={isBare}>
         {isBare && chips}
         <View style={[styles.banner, isBare && styles.bareBanner]}>{banner}</View>
         {children}
-        {footer}
       </SideBySideLayout>
     );
   }
@@ -51,7 +57,7 @@ const MapSheetLayout = ({
   const controlsBottom = topBarBottom + (chips ? sizes.chipRow : spacing.xs);
   const paddingBottom = footer ? 0 : insets.bottom;
   const heights = {
-    COLLAPSED: bannerHeight + paddingBottom,
+    COLLAPSED: bannerHeight + messageHeight + paddingBottom,
     HALF: Math.round(areaHeight * HALF_HEIGHT_FRACTION),
     EXPANDED: areaHeight - topBarBottom - spacing.sm,
   };
@@ -83,12 +89,10 @@ const MapSheetLayout = ({
                 onPress={() => onPositionChange(position === 'HALF' ? 'EXPANDED' : 'HALF')}
               />
             </View>
-          }>
+          }
+          footer={<MessageArea onHeightChange={setMessageHeight} />}>
           {children}
         </DraggableSheet>
-        <MessageArea
-          {...(isExpanded ? { bottom: paddingBottom + spacing.xs } : { top: controlsBottom })}
-        />
       </View>
       {footer && <SafeAreaView edges={['bottom', 'left', 'right']}>{footer}</SafeAreaView>}
     </View>

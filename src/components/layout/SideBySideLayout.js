@@ -7,10 +7,10 @@ import MessageArea from '../common/MessageArea.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
 
 /**
- * The wide form of a map screen: `topBar` and `children` beside `map` and its `chips`. The children
- * stand on a card, unless they are cards themselves and `isBare` is set.
+ * The wide form of a map screen: `topBar`, `children` and `footer` beside `map` and its `chips`. The
+ * children stand on a card, unless they are cards themselves and `isBare` is set.
  */
-const SideBySideLayout = ({ topBar, chips, map, isBare, children }) => {
+const SideBySideLayout = ({ topBar, chips, map, footer, isBare, children }) => {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const chipsBottom = top + (chips ? sizes.chipRow + spacing.xs : spacing.sm);
@@ -18,7 +18,11 @@ const SideBySideLayout = ({ topBar, chips, map, isBare, children }) => {
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <SafeAreaView edges={['top', 'bottom', 'left']} style={styles.panel}>
         {topBar}
-        <View style={[styles.content, !isBare && styles.card]}>{children}</View>
+        <View style={[styles.content, !isBare && styles.card]}>
+          {children}
+          <MessageArea />
+          {footer}
+        </View>
       </SafeAreaView>
       <View style={styles.mapArea}>
         <MapFrame top={chipsBottom} bottom={bottom}>
@@ -27,7 +31,6 @@ const SideBySideLayout = ({ topBar, chips, map, isBare, children }) => {
         <SafeAreaView edges={['top']} style={styles.chips}>
           {chips}
         </SafeAreaView>
-        <MessageArea top={chipsBottom} />
       </View>
     </KeyboardAvoidingView>
   );

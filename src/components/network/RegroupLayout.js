@@ -35,22 +35,26 @@ const RegroupLayout = ({
     closeScreen();
   });
   return (
-    <FormSheetLayout topBar={<TopBar title={title} />} map={map}>
+    <FormSheetLayout
+      topBar={<TopBar title={title} />}
+      map={map}
+      footer={
+        <SheetFooter errorMessage={saving.error ? describeEditError(saving.error) : obstacle}>
+          <ActionButton
+            fill
+            label={submitLabel}
+            disabled={!isReady}
+            loading={saving.isRunning}
+            onPress={saving.runAction}
+          />
+        </SheetFooter>
+      }>
       <VirtualList
         ListHeaderComponent={
           <SecondaryText style={styles.instruction}>{instruction}</SecondaryText>
         }
         {...listProps}
       />
-      <SheetFooter errorMessage={saving.error ? describeEditError(saving.error) : obstacle}>
-        <ActionButton
-          fill
-          label={submitLabel}
-          disabled={!isReady}
-          loading={saving.isRunning}
-          onPress={saving.runAction}
-        />
-      </SheetFooter>
     </FormSheetLayout>
   );
 };

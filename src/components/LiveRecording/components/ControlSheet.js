@@ -7,6 +7,7 @@ import PassengerCounters from './PassengerCounters.js';
 import RecordingButtons from './RecordingButtons.js';
 import StopBanner from './StopBanner.js';
 import { radii, sizes, spacing } from '../../../styles/theme.js';
+import MessageArea from '../../common/MessageArea.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useSetting } from '../../hooks/useSetting.js';
@@ -21,6 +22,7 @@ const ControlSheet = ({ route, onPressStop, onFinish }) => {
       edges={isWideLayout ? ['top', 'right', 'bottom'] : ['left', 'right', 'bottom']}
       style={[styles.sheet, isWideLayout ? styles.sidePanel : styles.bottomSheet]}>
       {isWideLayout && <EarlierStops route={route} onPressStop={onPressStop} />}
+      <MessageArea />
       <StopBanner route={route} onPressStop={onPressStop} />
       <View style={styles.controls}>
         {countsPassengers && <PassengerCounters route={route} />}

@@ -9,7 +9,6 @@ import LiveTopBar from './LiveTopBar.js';
 import { liveRecordingAtom } from '../../../state/recordingAtoms.js';
 import { radii } from '../../../styles/theme.js';
 import RouteMap from '../../Map/RouteMap.js';
-import MessageArea from '../../common/MessageArea.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useRouteColor } from '../../hooks/useRouteColor.js';
@@ -47,7 +46,6 @@ const LiveMap = ({ route, onPressStop }) => {
         <LiveTopBar route={route} />
         <LiveStatus route={route} />
       </SafeAreaView>
-      <MessageArea top={overlayHeight} />
     </View>
   );
 };

@@ -5,7 +5,6 @@ import { getSharedStop } from '../../../../core/network/queries.js';
 import { hasVisit } from '../../../../core/route/dwellEdits.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { networkAtom } from '../../../state/networkAtoms.js';
-import ChipRow from '../../common/ChipRow.js';
 import PillChip from '../../common/PillChip.js';
 import { useEditFeedback } from '../../hooks/useEditFeedback.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -38,13 +37,11 @@ const KnownStopsChip = ({ route }) => {
   const visits = useUntappedVisits(route);
   if (visits.length === 0) return null;
   return (
-    <ChipRow>
-      <PillChip
-        icon="map-marker-plus-outline"
-        label={`Add ${formatCount(visits.length, 'stop')} from other runs`}
-        onPress={() => runEdit((editor) => editor.addKnownStops(route.id, visits))}
-      />
-    </ChipRow>
+    <PillChip
+      icon="map-marker-plus-outline"
+      label={`Add ${formatCount(visits.length, 'stop')} from other runs`}
+      onPress={() => runEdit((editor) => editor.addKnownStops(route.id, visits))}
+    />
   );
 };
 

@@ -8,6 +8,7 @@ import { networkAtom } from '../../../state/networkAtoms.js';
 import { radii, sizes, spacing } from '../../../styles/theme.js';
 import Touchable from '../../common/Touchable.js';
 import { useCanEdit } from '../../hooks/useCanEdit.js';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import FlaggedRunNotice from '../../network/FlaggedRunNotice.js';
 
 /** Leads from a run to its line, once that has another run. A flagged run offers its remedies. */
@@ -15,6 +16,7 @@ const LineLink = ({ route }) => {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const canEdit = useCanEdit();
+  const isNarrow = useIsNarrowLayout();
   const network = useAtomValue(networkAtom);
   const run = network?.runsByRouteId.get(route.id);
   const line = network?.linesById.get(run?.lineId);
@@ -32,11 +34,12 @@ const LineLink = ({ route }) => {
       />
     );
   }
+  const label = isNarrow ? 'Line' : `Line · ${line.runs.length} runs`;
   return (
     <Touchable borderless role="button" onPress={openLine} style={styles.link}>
       <View style={styles.row}>
         <Text variant="titleSmall" style={[styles.text, { color: colors.primary }]}>
-          {run.status === 'EXCLUDED' ? 'Left out of its line' : `Line · ${line.runs.length} runs`}
+          {run.status === 'EXCLUDED' ? 'Left out of its line' : label}
         </Text>
         <Icon source="chevron-right" size={sizes.icon} color={colors.primary} />
       </View>

@@ -8,13 +8,12 @@ import TableTotals from './TableTotals.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import Notice from '../../common/Notice.js';
 import VirtualList from '../../common/VirtualList.js';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useRouteColor } from '../../hooks/useRouteColor.js';
 import { useServices } from '../../hooks/useServices.js';
 import { computeColumns } from '../computeColumns.js';
-
-const MIN_HEIGHT_FOR_PINNED_TOTALS = 640;
 
 /** The virtualised rows of `stopRows` (useStopRows) and the totals. `children` scroll above them. */
 const StopTable = ({
@@ -26,7 +25,8 @@ const StopTable = ({
   const listRef = useRef(null);
   const color = useRouteColor(route);
   const { uses24HourClock } = useServices().device;
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isShort = useIsShortLayout();
   const estimatedWidth = useIsWideLayout() ? sizes.sidePanel : width;
   const [tableWidth, handleTableLayout] = useLayoutSize('width', estimatedWidth);
   const columns = useMemo(
@@ -70,7 +70,6 @@ const StopTable = ({
     suggestions.length > 0
       ? 'Add the suggested ones, or tap the path.'
       : 'Tap the path to add one.';
-  const isShort = height / fontScale < MIN_HEIGHT_FOR_PINNED_TOTALS;
   const totals = <TableTotals route={route} />;
   return (
     <View style={styles.table} onLayout={handleTableLayout}>

@@ -6,29 +6,36 @@ import RepairDialog from './RepairDialog.js';
 import { spacing } from '../../../styles/theme.js';
 import ChipRow from '../../common/ChipRow.js';
 import PillChip from '../../common/PillChip.js';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout.js';
 
 const StopTools = ({ route, tracks, stopRows, isInserting, onToggleInsertion }) => {
   const { suggestions, lookupStatus, showsSuggestions, isRepairing, setIsRepairing } = stopRows;
+  const hasIcons = !useIsNarrowLayout();
   return (
     <>
-      <ChipRow>
+      <ChipRow wraps={!useIsShortLayout()}>
         {suggestions.length > 0 && (
           <PillChip
-            icon="map-marker-question-outline"
+            icon={hasIcons && 'map-marker-question-outline'}
             label={`${suggestions.length} suggested`}
             selected={showsSuggestions}
             onPress={stopRows.toggleSuggestions}
           />
         )}
         <PillChip
-          icon="plus"
+          icon={hasIcons && 'plus'}
           label="Insert stop"
           selected={isInserting}
           onPress={onToggleInsertion}
         />
-        <PillChip icon="auto-fix" label="Tidy up" onPress={() => setIsRepairing(true)} />
+        <PillChip
+          icon={hasIcons && 'auto-fix'}
+          label="Tidy up"
+          onPress={() => setIsRepairing(true)}
+        />
+        <KnownStopsChip route={route} />
       </ChipRow>
-      <KnownStopsChip route={route} />
       {showsSuggestions && <LookupNotice status={lookupStatus} style={styles.notice} />}
       {isRepairing && (
         <RepairDialog

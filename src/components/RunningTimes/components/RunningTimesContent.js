@@ -12,6 +12,7 @@ import {
   getRunStart,
 } from '../../../../core/network/runningTimes.js';
 import { spacing } from '../../../styles/theme.js';
+import MessageArea from '../../common/MessageArea.js';
 import TopBar from '../../common/TopBar.js';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
@@ -77,6 +78,7 @@ const RunningTimesContent = ({ line, pattern }) => {
           onClearFilter={() => setFilter(UNFILTERED)}
         />
       )}
+      <MessageArea />
       {isFiltering && details && (
         <FilterDialog
           runs={details.runs}

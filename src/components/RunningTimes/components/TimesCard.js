@@ -5,7 +5,6 @@ import TimesGrid from './TimesGrid.js';
 import { spacing } from '../../../styles/theme.js';
 import Card from '../../common/Card.js';
 import EmptyState from '../../common/EmptyState.js';
-import MessageArea from '../../common/MessageArea.js';
 import TextButton from '../../common/TextButton.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { VIEWS } from '../createColumns.js';
@@ -59,7 +58,6 @@ const TimesCard = ({ line, stops, times, view, panes, onClearFilter }) => {
   return (
     <Card onLayout={handleLayout} style={[styles.card, panes === 'BOTH' && styles.wideCard]}>
       {renderContent()}
-      <MessageArea bottom={spacing.sm} />
     </Card>
   );
 };

@@ -34,7 +34,17 @@ const StopEditorContent = ({ route, stop, deletedItem, isClosing, onClose, onOpe
         />
       }
       chips={tracks && <MoveChip dwell={dwell} form={form} />}
-      map={<StopEditorMap route={route} stop={stop} tracks={tracks} dwell={dwell} form={form} />}>
+      map={<StopEditorMap route={route} stop={stop} tracks={tracks} dwell={dwell} form={form} />}
+      footer={
+        <StopEditorFooter
+          route={route}
+          stop={stop}
+          tracks={tracks}
+          saving={saving}
+          deletedItem={deletedItem}
+          onClose={onClose}
+        />
+      }>
       <StopForm
         route={route}
         stop={stop}
@@ -43,14 +53,6 @@ const StopEditorContent = ({ route, stop, deletedItem, isClosing, onClose, onOpe
         readOnly={Boolean(error ?? deletedItem)}>
         {!deletedItem && <TrackNotice error={error} onRetry={retry} />}
       </StopForm>
-      <StopEditorFooter
-        route={route}
-        stop={stop}
-        tracks={tracks}
-        saving={saving}
-        deletedItem={deletedItem}
-        onClose={onClose}
-      />
       {saving.warning && (
         <PositionWarningDialog
           warning={saving.warning}
