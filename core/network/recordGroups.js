@@ -63,6 +63,20 @@ export const eraseRecord = (record) =>
     alternatives: [],
   }));
 
+/** Returns whether `record` is as eraseRecord leaves it. A route never is. */
+export const isBlankRecord = (record) =>
+  record.type !== 'ROUTE' &&
+  Object.entries(getRecordType(record).declaration.defaults).every(([name, defaultValue]) =>
+    isEqual(record[name], defaultValue)
+  );
+
+/** Returns the record edit that gives an erased record the fields of its earlier version `record`. */
+export const refillRecord = (record) =>
+  createEdit(record, (latest) => {
+    const fieldNames = Object.keys(getRecordType(record).declaration.defaults);
+    return isBlankRecord(latest) ? { ...latest, ...pick(record, fieldNames) } : latest;
+  });
+
 /** Returns, as conflicts, the values of `field` that an earlier one of `records` hides. */
 function listHiddenValues(records, field) {
   if (records.length < 2) return [];

@@ -4,6 +4,7 @@ import { selectAtom } from 'jotai/vanilla/utils';
 
 import { canEditAtom } from './accessAtoms.js';
 import { lineRecordsAtom, routesByIdAtom, sharedStopRecordsAtom } from './selectors.js';
+import { isBlankRecord } from '../../core/network/recordGroups.js';
 import { assignLineColors } from '../../core/network/service/lineColors.js';
 
 const { compare: compareText } = new Intl.Collator(undefined, { numeric: true });
@@ -50,6 +51,6 @@ export const unusedRecordsAtom = atom((get) => {
   const items = [...network.linesById.values(), ...network.stopsById.values()];
   const usedIds = new Set(items.flatMap(({ records }) => records.map(({ id }) => id)));
   return [...get(lineRecordsAtom).values(), ...get(sharedStopRecordsAtom).values()]
-    .filter(({ id, createdAt }) => createdAt !== null && !usedIds.has(id))
+    .filter((record) => !usedIds.has(record.id) && !isBlankRecord(record))
     .filter(get(canEditAtom));
 });

@@ -1,8 +1,9 @@
 import { atom } from 'jotai/vanilla';
 
-import { accountAtom, dirtyRecordsAtom, settingsAtom } from './atoms.js';
+import { accountAtom, dirtyRecordsAtom, settingsAtom, unsavedRecordsAtom } from './atoms.js';
 import { routesAtom } from './selectors.js';
 import { isAwaitingPush, isRejected } from '../../core/sync/localFlags.js';
+import { isTombstone } from '../../core/sync/revisions.js';
 
 export const IDLE_SYNC_ACTIVITY = {
   isSyncing: false,
@@ -31,6 +32,15 @@ export const waitingChangeCountAtom = atom((get) => {
   return get(dirtyRecordsAtom).filter(
     (record) => record.local.ownerId === userId && isAwaitingPush(record)
   ).length;
+});
+
+/** The number of synced routes whose tombstone is only in memory, so that a kill would undo it. */
+export const unsavedDeletionCountAtom = atom((get) => {
+  const unsavedRecords = get(unsavedRecordsAtom);
+  if (unsavedRecords.size === 0) return 0;
+  return get(dirtyRecordsAtom)
+    .filter(isTombstone)
+    .filter(({ local }) => local.syncedTrackIds && unsavedRecords.has(local.storageKey)).length;
 });
 
 export const rejectedRouteCountAtom = atom((get) => {

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { chunk, noop } from 'es-toolkit';
 
 import { createRecordRestorer } from './createRecordRestorer.js';
 import { AppError } from '../../../core/AppError.js';
@@ -10,6 +10,7 @@ import {
   readBackupEntries,
   verifyBackup,
 } from '../../../core/backup/backupFile.js';
+import { refillRecord } from '../../../core/network/recordGroups.js';
 import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
 import { formatLocalTime } from '../../../core/text/formatTime.js';
@@ -93,12 +94,13 @@ export function createBackupService(services) {
   ) {
     const viewer = store.get(viewerAtom);
     const storedRecords = await database.runExclusive(() => store.get(recordsAtom));
-    const { restoreEntry, revivedRouteIds } = createRecordRestorer(
+    const { restoreEntry, newRouteIds, erasedRecords } = createRecordRestorer(
       viewer,
       storedRecords,
       backup.routeIds
     );
     const iterator = readBackupEntries(backup.file);
+    const hasSameViewer = () => store.get(viewerAtom).userId === viewer.userId;
 
     async function restoreValue(transaction, value) {
       const entry = parseBackupEntry(value);
@@ -113,7 +115,7 @@ export function createBackupService(services) {
         const { done, value } = await transaction.yieldLock(() => iterator.next());
         if (done) return false;
         await transaction.yieldLock(() => onProgress(value.fraction));
-        if (store.get(viewerAtom).userId !== viewer.userId) {
+        if (!hasSameViewer()) {
           throw new AppError('UNAUTHENTICATED', `Account ${viewer.userId} left during the restore`);
         }
         await restoreValue(transaction, value.entry);
@@ -121,11 +123,18 @@ export function createBackupService(services) {
       return true;
     }
 
+    async function restoreCorrections() {
+      for (const batch of chunk(erasedRecords, BATCH_SIZE)) {
+        await services.records.updateRecords(batch.map(refillRecord));
+      }
+      await copyRouteReferences(services, newRouteIds);
+    }
+
     try {
       while (await database.runExclusive(restoreBatch));
     } finally {
       await iterator.return();
-      await copyRouteReferences(services, revivedRouteIds);
+      if (hasSameViewer()) await restoreCorrections();
     }
     if (restoresSettings) {
       await settings.updateSettings(selectRestoredSettings(backup.settings, device));

@@ -4,6 +4,7 @@ import { isLiveRoute } from '../../../core/accounts/ownedRecords.js';
 import { getRecordAccess } from '../../../core/accounts/recordAccess.js';
 import { isValidTrack } from '../../../core/backup/backupEntry.js';
 import { reviveRoute } from '../../../core/backup/reviveRoute.js';
+import { isBlankRecord } from '../../../core/network/recordGroups.js';
 import { isUnchangedByMerge, mergeRecords } from '../../../core/sync/mergeRecords.js';
 import { omitLocalFields } from '../../../core/sync/recordSchema.js';
 import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
@@ -36,8 +37,8 @@ function createRenamedRouteFinder(routes, backupRouteIds) {
 
 /**
  * Merges the entries of one backup, whose routes are `backupRouteIds`, into those `storedRecords`
- * that `viewer` may see. `revivedRouteIds` maps the id of each deleted route that it has brought
- * back to the new one.
+ * that `viewer` may see. `newRouteIds` maps the backup's route ids to those that differ on this
+ * device. `erasedRecords` collects the backup's version of each record that has been erased here.
  */
 export function createRecordRestorer(viewer, storedRecords, backupRouteIds) {
   const visibleRecords = storedRecords.filter(
@@ -50,7 +51,8 @@ export function createRecordRestorer(viewer, storedRecords, backupRouteIds) {
     backupRouteIds
   );
   const newRouteIds = new Map();
-  const revivedRouteIds = new Map();
+  const revivedRouteIds = new Set();
+  const erasedRecords = [];
 
   /** Returns `route` with the ids that it has, or will have, on this device. */
   function locateRoute(route, getRecord) {
@@ -81,10 +83,12 @@ export function createRecordRestorer(viewer, storedRecords, backupRouteIds) {
       omitLocalFields(storedRecord),
       record
     );
-    if (isUnchangedByMerge(storedRecord, mergedRecord)) {
+    const isErased = isBlankRecord(mergedRecord) && !isBlankRecord(record);
+    if (!isErased && isUnchangedByMerge(storedRecord, mergedRecord)) {
       return (await writeTracks(transaction, storedRecord, tracks)) > 0 ? 'MERGED' : 'UNCHANGED';
     }
     if (getRecordAccess(storedRecord, viewer) !== 'EDIT') return 'LOCKED';
+    if (isErased) erasedRecords.push(record);
     await writeTracks(transaction, record, tracks);
     await mergeIntoRecord(transaction, storedRecord, record);
     return conflictCopy ? 'CONFLICT' : 'MERGED';
@@ -108,9 +112,9 @@ export function createRecordRestorer(viewer, storedRecords, backupRouteIds) {
     const storageKey = await transaction.findCorruptKey(record);
     const local = { ownerId: viewer.userId, isDirty: true, isRestored: true, storageKey };
     await transaction.writeRecord({ ...record, local });
-    if (isRevived) revivedRouteIds.set(backupRecord.id, record.id);
+    if (isRevived) revivedRouteIds.add(backupRecord.id);
     return isRevived ? 'REVIVED' : 'ADDED';
   }
 
-  return { restoreEntry, revivedRouteIds };
+  return { restoreEntry, newRouteIds, erasedRecords };
 }

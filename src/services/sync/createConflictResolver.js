@@ -6,12 +6,14 @@ import { isTombstone } from '../../../core/sync/revisions.js';
 import { isolateDirection } from '../../../core/text/typography.js';
 import { storedRecordsAtoms } from '../../state/atoms.js';
 import { routesByIdAtom } from '../../state/selectors.js';
+import { copyRouteReferences } from '../routes/copyRouteReferences.js';
 
 const createResolvedError = (copyId) =>
   new AppError('CONFLICT_RESOLVED', `Route ${copyId} is not an open conflict copy`);
 
 /** Resolves conflict copies. Both methods throw AppError CONFLICT_RESOLVED if that is done already. */
-export function createConflictResolver({ store, database, routes, history, snackbar }) {
+export function createConflictResolver(services) {
+  const { store, database, routes, history, snackbar } = services;
   const findStoredRoute = (ownerId, routeId) =>
     store
       .get(storedRecordsAtoms.ROUTE)
@@ -45,6 +47,9 @@ export function createConflictResolver({ store, database, routes, history, snack
         return keepCopy(getCopy(copyId), original);
       });
       watchKeptCopy(route);
+      if (route.replacedRouteId) {
+        await copyRouteReferences(services, new Map([[route.replacedRouteId, route.id]]));
+      }
     },
 
     /**

@@ -6,6 +6,7 @@ import {
   pullWithoutTracks,
   USER_ID,
 } from '../../../dev/testing/syncScenario.js';
+import { unsavedDeletionCountAtom } from '../../state/syncAtoms.js';
 
 const NO_ROUTES = { routes: [], copies: [] };
 
@@ -108,4 +109,40 @@ test('a route without its track can be deleted', async () => {
   await pullWithoutTracks(deviceB);
   await deviceB.deleteRoute(id);
   expect(await expectConvergence()).toMatchObject({ routes: [{ id: routeId }], copies: [] });
+});
+
+test('several routes are deleted with one write', async () => {
+  const { editor, keyValueStore } = deviceA.services;
+  const { id } = await deviceA.addRoute();
+  const multiSet = jest.spyOn(keyValueStore, 'multiSet');
+  await editor.deleteRoutes([routeId, id, 'deleted-already']);
+  expect(multiSet).toHaveBeenCalledTimes(1);
+  expect(await expectConvergence()).toEqual(NO_ROUTES);
+});
+
+test('the deletion of a synced route is reported as unsaved until storage has space', async () => {
+  const { services } = deviceA;
+  const { id: unsyncedRouteId } = await deviceA.addRoute();
+  services.keyValueStore.beforeWrite = ([[, value]]) => {
+    if (value !== null) throw new Error('Storage is full');
+  };
+  await services.editor.deleteRoutes([routeId, unsyncedRouteId]);
+  expect(deviceA.listRoutes()).toEqual([]);
+  expect(services.store.get(unsavedDeletionCountAtom)).toBe(1);
+
+  services.keyValueStore.beforeWrite = null;
+  await services.database.flushRecords();
+  expect(services.store.get(unsavedDeletionCountAtom)).toBe(0);
+  await deviceA.relaunch();
+  expect(await expectConvergence()).toEqual(NO_ROUTES);
+});
+
+test('the kept copy of a deleted run stays left out of its line', async () => {
+  const { sync, transitNetwork } = deviceA.services;
+  await transitNetwork.setRunOverride(routeId, 'EXCLUDED');
+  await deviceA.updateStop(routeId, 0, { notes: 'Shelter' });
+  await deviceB.deleteRoute(routeId);
+  const [{ id }] = (await expectConvergence()).copies;
+  await sync.keepConflictCopy(id);
+  expect((await transitNetwork.getNetwork()).runsByRouteId.get(id).status).toBe('EXCLUDED');
 });

@@ -7,6 +7,7 @@ import { spacing } from '../../../styles/theme.js';
 import SignedOutNotice from '../../status/SignedOutNotice.js';
 import SyncProgress from '../../status/SyncProgress.js';
 import UnreadableNotice from '../../status/UnreadableNotice.js';
+import UnsavedDeletionNotice from '../../status/UnsavedDeletionNotice.js';
 
 const ListHeader = () => {
   const unfinishedRoute = useAtomValue(unfinishedRouteAtom);
@@ -16,6 +17,7 @@ const ListHeader = () => {
       <SignedOutNotice />
       <SyncProgress />
       <UnreadableNotice />
+      <UnsavedDeletionNotice />
     </View>
   );
 };

@@ -23,6 +23,8 @@ const EraseDetailsRow = () => {
     lineCount && formatCount(lineCount, 'line'),
     stopCount && formatCount(stopCount, 'stop'),
   ]).join(' and ');
+  const isSynced = records.some(({ local }) => local.ownerId);
+  const scope = isSynced ? 'the cloud and all your synced devices' : 'this device';
 
   async function eraseDetails() {
     // A run that has yet to arrive may use them.
@@ -44,7 +46,7 @@ const EraseDetailsRow = () => {
         <AsyncConfirmDialog
           destructive
           title={`Erase ${countText}?`}
-          message="No route on this device uses them. Their names, positions, notes and timetables are erased here, in the cloud and on your synced devices. This cannot be undone."
+          message={`No route on this device uses them. Their names, positions, notes and timetables are erased from ${scope}. Only a backup brings them back.`}
           confirmLabel="Erase"
           describeError={describeSyncError}
           onConfirm={eraseDetails}
