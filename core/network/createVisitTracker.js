@@ -1,25 +1,22 @@
 // Times known stops from a track, for untapped visits and while riding again.
-import { minBy } from 'es-toolkit';
-
 import { MIN_REVISIT_DISTANCE_M } from './lines/summarizeRun.js';
-import { findOutlinePasses, locateOnOutline } from './outlinePasses.js';
-import { findPartitionIndex } from '../findPartitionIndex.js';
-import { createPassFinder, hasSimilarHeading } from './tracking/createPassFinder.js';
+import { createPassFinder } from './tracking/createPassFinder.js';
 import { isStopVisit } from './tracking/isStopVisit.js';
+import { listKnownStops } from './tracking/listKnownStops.js';
 import { selectStopQueue } from './tracking/selectStopQueue.js';
-import { computeDistanceM } from '../geo/sphere.js';
 import { findIndexAtTime } from '../track/waypoints.js';
 
 const MAX_DWELL_DISTANCE_M = 300;
-// A stop stays the next one until the bus is this far beyond it.
-const NEXT_STOP_MARGIN_M = 25;
 
 /**
- * `stops` are { lat, lon, headingDeg, offsetM }, in order along `outline`. A visit is
- * { index, arrivalTime, departureTime, passingTime, dwell }; dwell is null if the bus did not halt.
+ * `itinerary` is { stops, outline, otherStops }. `stops` are { lat, lon, headingDeg, offsetM }, in
+ * order along `outline`. The optional `otherStops` have no offsetM, and are visited only by a halt.
+ * A visit is { index, arrivalTime, departureTime, passingTime, dwell }, where index is that of
+ * listKnownStops, and dwell is null if the bus did not halt.
  */
-export function createVisitTracker(stops, outline) {
-  const passFinder = createPassFinder(stops, {
+export function createVisitTracker(itinerary) {
+  const { stops, outline } = itinerary;
+  const passFinder = createPassFinder(listKnownStops(itinerary), {
     onPass: handlePass,
     onGap: () => (recentDwells = []),
   });
@@ -32,31 +29,20 @@ export function createVisitTracker(stops, outline) {
   let progress = { index: -1, shiftM: 0 };
 
   function handlePass(pass) {
-    const { index, time, offsetM } = pass;
+    const { stop, time, offsetM } = pass;
+    const { index } = stop;
     if (offsetM - visitOffsetsM.get(index) < MIN_REVISIT_DISTANCE_M) return;
     const queue = selectStopQueue(stops, pass, recentDwells);
-    const evidence = { hasHalted: queue !== null, expectedOffsetM: offsetM + progress.shiftM };
-    if (!isStopVisit({ stops, outline }, pass, evidence)) return;
+    const expectedOffsetM = offsetM + progress.shiftM;
+    const evidence = { queue, expectedOffsetM, previousIndex: progress.index };
+    if (!isStopVisit(outline, pass, evidence)) return;
 
     visitOffsetsM.set(index, offsetM);
-    progress = { index, shiftM: stops[index].offsetM - offsetM };
+    if (stop.isOnPattern) progress = { index, shiftM: stop.offsetM - offsetM };
     const { arrivalTime = time, departureTime = time, dwell = null } = queue ?? {};
     recentDwells = recentDwells.filter((other) => other.dwell.arrivalTime >= departureTime);
     const passingTime = index === 0 ? departureTime : arrivalTime;
     visits.push({ index, arrivalTime, departureTime, passingTime, dwell });
-  }
-
-  /** Returns the offset on the outline of a bus at `point`, also before its first visit. */
-  function locatePoint(point) {
-    const expectedOffsetM = passFinder.getOffsetM() + progress.shiftM;
-    const headingDeg = passFinder.getHeadingDeg(point);
-    const nearestPass = minBy(
-      findOutlinePasses(outline, point).filter(({ bearingDeg }) =>
-        hasSimilarHeading({ headingDeg }, bearingDeg)
-      ),
-      (pass) => Math.abs(pass.offsetM - expectedOffsetM)
-    );
-    return nearestPass ? locateOnOutline(outline, point, nearestPass.offsetM) : expectedOffsetM;
   }
 
   return {
@@ -84,14 +70,8 @@ export function createVisitTracker(stops, outline) {
       return visits.splice(0);
     },
 
-    /** Returns { index, distanceM } of the next stop for a bus at `point`, or null after the last. */
-    getNextStop(point) {
-      const pointOffsetM = locatePoint(point);
-      const isBehind = (other) => stops[other].offsetM < pointOffsetM - NEXT_STOP_MARGIN_M;
-      const index = findPartitionIndex(progress.index + 1, stops.length, isBehind);
-      if (index === stops.length) return null;
-      const distanceM = computeDistanceM(point, stops[index]);
-      return { index, distanceM: Math.max(distanceM, stops[index].offsetM - pointOffsetM) };
-    },
+    getPreviousIndex: () => progress.index,
+    getExpectedOffsetM: () => passFinder.getOffsetM() + progress.shiftM,
+    getHeadingDeg: passFinder.getHeadingDeg,
   };
 }

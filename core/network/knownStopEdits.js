@@ -1,4 +1,4 @@
-// Relates the stops of an unfinished route to `knownStops`, those of the itinerary that it rides.
+// Relates the stops of an unfinished route to `knownStops`, the listKnownStops of its itinerary.
 // Until Finish, a stop that was made at one of them has its `knownIndex` and `knownName`.
 // A `ride` is { knownStops, getWaypoints(sinceTime) }.
 import { minBy, pick, pickBy } from 'es-toolkit';
@@ -17,10 +17,12 @@ import { MINUTE_MS } from '../units.js';
 
 // Two taps farther apart than this are two stops, even if both are near one known stop.
 const MAX_REPEAT_DISTANCE_M = 25;
+// A bus that does not halt at a known stop may have called at it this far away.
+const MAX_SOLE_HALT_DISTANCE_M = 100;
 // Within these limits, a tap on a moving bus is an early or late tap for a visit.
 export const MAX_MISTIMED_DISTANCE_M = 120;
 const MAX_MISTIMED_GAP_MS = 20000;
-const MIN_MOVING_SPEED_MPS = 2;
+export const MIN_MOVING_SPEED_MPS = 2;
 const SPEED_INTERVAL_MS = 3000;
 const MAX_PASS_DURATION_MS = 10 * MINUTE_MS;
 const ENTERED_FIELDS = ['manualName', 'notes', 'boardingCount', 'alightingCount'];
@@ -40,32 +42,35 @@ function measureTravelM({ getWaypoints }, firstTime, secondTime) {
   return locateTime(waypoints, endTime).offsetM - locateTime(waypoints, startTime).offsetM;
 }
 
-/** Returns the stop that `route` already has for the pass of a known stop at `time`. */
-function findLinkedStop(route, ride, knownIndex, time) {
-  const stop = route.stops.findLast((other) => other.knownIndex === knownIndex);
+/** Returns the one of `stops` that was made for the pass of a known stop at `time`. */
+export function findLinkedStop(stops, ride, knownIndex, time) {
+  const stop = stops.findLast((other) => other.knownIndex === knownIndex);
   return stop && measureTravelM(ride, stop.passingTime, time) < MIN_REVISIT_DISTANCE_M
     ? stop
     : null;
 }
 
-/** A tap during another halt is not one for `visit`: the bus was calling at a further stop. */
+/** Returns whether `tap` is a tap for `visit`, although its position did not show that. */
 function isTapOfVisit(tap, ride, visit) {
   const { passingTime } = tap;
   const gapMs = measureDwellGapMs(passingTime, visit);
-  if (gapMs === 0 || gapMs > MAX_MISTIMED_GAP_MS) return gapMs === 0;
+  if (gapMs === 0 || gapMs > MAX_PASS_DURATION_MS) return gapMs === 0;
   const visitTime = passingTime < visit.arrivalTime ? visit.arrivalTime : visit.departureTime;
+  const travelM = measureTravelM(ride, passingTime, visitTime);
+  const isMistimed = gapMs <= MAX_MISTIMED_GAP_MS && travelM <= MAX_MISTIMED_DISTANCE_M;
+  // The track ends before a tap without a position, so travelM is only a lower bound.
+  if (tap.lat === null) return isMistimed && travelM <= MAX_TAP_DISTANCE_M;
+  if (travelM <= (visit.dwell ? MAX_TAP_DISTANCE_M : MAX_SOLE_HALT_DISTANCE_M)) return true;
+  // A tap during a second halt is for a further stop. Without a fix, no halt is known.
+  if (!isMistimed || tap.positionSource === 'ESTIMATED') return isMistimed;
   const recentTravelM = measureTravelM(ride, passingTime - SPEED_INTERVAL_MS, passingTime);
-  return (
-    (1000 * recentTravelM) / SPEED_INTERVAL_MS >= MIN_MOVING_SPEED_MPS &&
-    measureTravelM(ride, passingTime, visitTime) <= MAX_MISTIMED_DISTANCE_M
-  );
+  return (1000 * recentTravelM) / SPEED_INTERVAL_MS >= MIN_MOVING_SPEED_MPS;
 }
 
 /** Returns the index of the known stop that a bus at `point`, with its headingDeg, is at. */
 export function findKnownIndex(knownStops, point, expectedIndex) {
   const candidates = knownStops.flatMap((stop, index) => {
-    const isTerminus = index === 0 || index === knownStops.length - 1;
-    const headingDeg = isTerminus ? null : stop.headingDeg;
+    const headingDeg = stop.isTerminus ? null : stop.headingDeg;
     const cost = measureMismatch({ ...stop, headingDeg }, point, MAX_TAP_DISTANCE_M);
     return cost <= 1 ? [{ index, cost }] : [];
   });
@@ -89,7 +94,7 @@ export function linkTap(route, ride, tap, knownIndex) {
     const isLateTap = stop && isNoted(stop) && isTapOfVisit(tap, ride, getStopTimes(stop));
     return isLateTap ? confirmStop(stop) : route;
   }
-  const stop = findLinkedStop(route, ride, knownIndex, tap.passingTime);
+  const stop = findLinkedStop(route.stops, ride, knownIndex, tap.passingTime);
   if (!stop) return assignStop(route, tap.id, createLink(ride, knownIndex));
   const isRepeat = isNoted(stop) || computeDistanceM(stop, tap) <= MAX_REPEAT_DISTANCE_M;
   return isRepeat ? confirmStop(stop) : route;
@@ -99,7 +104,7 @@ export function linkTap(route, ride, tap, knownIndex) {
 export function noteVisit(route, ride, visit, stopId) {
   const { index, passingTime, dwell } = visit;
   const times = { passingTime, ...(dwell && pick(visit, ['arrivalTime', 'departureTime'])) };
-  const linkedStop = findLinkedStop(route, ride, index, passingTime);
+  const linkedStop = findLinkedStop(route.stops, ride, index, passingTime);
   if (linkedStop) {
     // A passenger count notes a stop before the visit is over.
     if (!isNoted(linkedStop)) return route;

@@ -84,7 +84,7 @@ export function* timeVisits(route, tracks, pattern, stops) {
   });
   if (!tracks || !visits.includes(null)) return visits;
 
-  const tracker = createVisitTracker(stops, pattern.outline);
+  const tracker = createVisitTracker({ stops, outline: pattern.outline });
   const waypoints = getRoutePath(route, tracks, { isRaw: true });
   const dwells = listFreeDwells(route, tracks.rawTrack, visits);
   const trackedVisits = [];

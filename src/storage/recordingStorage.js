@@ -16,8 +16,13 @@ export const getRoutePrefix = (routeId) => `${KEY_PREFIXES.recording}${routeId}:
 const getTrackPrefix = (routeId) => `${getRoutePrefix(routeId)}track:`;
 const getItineraryKey = (routeId) => `${getRoutePrefix(routeId)}itinerary`;
 
-const pointsSchema = v.array(v.object({ lat: v.number(), lon: v.number(), offsetM: v.number() }));
-const itinerarySchema = v.object({ outline: pointsSchema, stops: pointsSchema });
+const pointSchema = v.object({ lat: v.number(), lon: v.number() });
+const pathSchema = v.array(v.object({ ...pointSchema.entries, offsetM: v.number() }));
+const itinerarySchema = v.object({
+  outline: pathSchema,
+  stops: pathSchema,
+  otherStops: v.optional(v.array(pointSchema)),
+});
 
 export const writeItinerary = (keyValueStore, routeId, itinerary) =>
   writeJsonValue(keyValueStore, getItineraryKey(routeId), itinerary);

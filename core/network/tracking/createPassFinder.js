@@ -1,4 +1,4 @@
-// A pass is one approach of a track to a stop. It holds the stop's index and the nearest point:
+// A pass is one approach of a track to a stop. It holds the `stop` and the nearest point:
 // { point, distanceM, time, headingDeg, accuracyM, offsetM }, where offsetM is along the track.
 import { clamp, remove } from 'es-toolkit';
 
@@ -17,34 +17,30 @@ export const SEARCH_RADIUS_M = 100;
 const MAX_STEP_M = 100;
 const INDEX_RADIUS_M = SEARCH_RADIUS_M + 2 * MAX_STEP_M;
 const MAX_ANGLE_DEG = 100;
-const HEADING_BASELINE_M = 30;
+export const HEADING_BASELINE_M = 30;
 // Drift can reverse a heading over that baseline, but not the course from this far before a stop.
-export const APPROACH_DISTANCE_M = 100;
+const APPROACH_DISTANCE_M = 100;
 const MAX_SEGMENT_POINT_COUNT = 200;
 // A pass is complete once the bus is this far beyond it.
 const PASS_END_DISTANCE_M = 60;
 
-export const isTerminus = (stops, index) => index === 0 || index === stops.length - 1;
-
-export const hasSimilarHeading = (stop, headingDeg) =>
+export const hasSimilarHeading = (stop, headingDeg, maxAngleDeg = MAX_ANGLE_DEG) =>
   stop.headingDeg === null ||
   headingDeg === null ||
-  computeAngleDifferenceDeg(stop.headingDeg, headingDeg) <= MAX_ANGLE_DEG;
+  computeAngleDifferenceDeg(stop.headingDeg, headingDeg) <= maxAngleDeg;
 
 /** Returns the bearing between two points, or null if GPS error could decide it. */
-export const findCourseDeg = (from, to) =>
+const findCourseDeg = (from, to) =>
   computeDistanceM(from, to) >= HEADING_BASELINE_M ? computeBearingDeg(from, to) : null;
 
 /**
  * Calls `onPass` with each complete pass of one of `stops`, in time order. The pass then also has
- * `course`, the bus's positions well before and after it, and `isAtBoundary` if a gap or an end of
- * the track cut it short. Calls `onGap` at a pause or an outage, after the passes before it.
+ * `approach` and `exit`, the bus's { lat, lon, recordedAt, headingDeg, offsetM } well before and
+ * after it, and `isAtBoundary` if a gap or an end of the track cut it short.
+ * Calls `onGap` at a pause or an outage, after the passes before it.
  */
 export function createPassFinder(stops, { onPass, onGap }) {
-  const grid = createPointGrid(
-    INDEX_RADIUS_M,
-    stops.map(({ lat, lon, headingDeg }, index) => ({ lat, lon, headingDeg, index }))
-  );
+  const grid = createPointGrid(INDEX_RADIUS_M, stops);
   const passes = [];
   let nearStops = [];
   let searchCenter = null;
@@ -53,16 +49,18 @@ export function createPassFinder(stops, { onPass, onGap }) {
   // The latest waypoints since the last pause.
   let segmentPoints = [];
   let offsetM = 0;
+  let headingDeg = null;
 
   function closePass(pass, isAtEnd) {
     const { point, time } = pass;
-    const lastWaypoint = segmentPoints.at(-1);
+    const exit = segmentPoints.at(-1);
     const isApproach = (other) =>
       other.recordedAt < time && computeDistanceM(other, point) >= APPROACH_DISTANCE_M;
     onPass({
       ...pass,
-      headingDeg: pass.headingDeg ?? findCourseDeg(point, lastWaypoint),
-      course: [segmentPoints.findLast(isApproach) ?? segmentPoints[0], lastWaypoint],
+      headingDeg: pass.headingDeg ?? findCourseDeg(point, exit),
+      approach: segmentPoints.findLast(isApproach) ?? segmentPoints[0],
+      exit,
       isAtBoundary: pass.isAtStart || (isAtEnd && offsetM - pass.offsetM < 1),
     });
   }
@@ -70,11 +68,10 @@ export function createPassFinder(stops, { onPass, onGap }) {
   function closePasses(isAtEnd) {
     const isComplete = (pass) =>
       isAtEnd ||
-      offsetM - pass.offsetM >
-        (isTerminus(stops, pass.index) ? SEARCH_RADIUS_M : PASS_END_DISTANCE_M);
+      offsetM - pass.offsetM > (pass.stop.isTerminus ? SEARCH_RADIUS_M : PASS_END_DISTANCE_M);
     if (!passes.some(isComplete)) return;
     remove(passes, isComplete)
-      .sort((first, second) => first.time - second.time || first.index - second.index)
+      .sort((first, second) => first.time - second.time || first.stop.index - second.stop.index)
       .forEach((pass) => closePass(pass, isAtEnd));
   }
 
@@ -91,15 +88,14 @@ export function createPassFinder(stops, { onPass, onGap }) {
       searchCenter = to;
       nearStops = grid.listNear(to).filter((stop) => computeDistanceM(stop, to) <= INDEX_RADIUS_M);
     }
-    const headingDeg = updateHeadingDeg(to);
+    headingDeg = updateHeadingDeg(to);
     for (const stop of nearStops) {
-      const { index } = stop;
-      if (!isTerminus(stops, index) && !hasSimilarHeading(stop, headingDeg)) continue;
+      if (!stop.isTerminus && !hasSimilarHeading(stop, headingDeg)) continue;
       const { fraction, distanceM } = projectOntoEdge(stop, from, to);
-      const passIndex = passes.findIndex((pass) => pass.index === index);
+      const passIndex = passes.findIndex((pass) => pass.stop === stop);
       if (distanceM >= (passes[passIndex]?.distanceM ?? SEARCH_RADIUS_M)) continue;
       passes[passIndex < 0 ? passes.length : passIndex] = {
-        index,
+        stop,
         distanceM,
         headingDeg,
         accuracyM,
@@ -121,7 +117,7 @@ export function createPassFinder(stops, { onPass, onGap }) {
     });
     for (let step = 1, start = from; step <= stepCount; step++) {
       const end = step === stepCount ? to : getStepEnd(step);
-      addStep(start, end, lengthM / stepCount, to.accuracyM);
+      addStep(start, end, lengthM / stepCount, to.accuracyM ?? 0);
       start = end;
     }
   }
@@ -134,10 +130,12 @@ export function createPassFinder(stops, { onPass, onGap }) {
       closePasses(true);
       offsetM += from ? computeDistanceM(from, waypoint) : 0;
       recentPoints = [waypoint];
+      headingDeg = null;
       onGap();
     }
     if (from?.segmentIndex !== waypoint.segmentIndex) segmentPoints = [];
-    if (segmentPoints.push(waypoint) > MAX_SEGMENT_POINT_COUNT) segmentPoints.shift();
+    const point = { ...waypoint, headingDeg, offsetM };
+    if (segmentPoints.push(point) > MAX_SEGMENT_POINT_COUNT) segmentPoints.shift();
     closePasses(false);
   }
 

@@ -1,90 +1,88 @@
-import {
-  APPROACH_DISTANCE_M,
-  findCourseDeg,
-  hasSimilarHeading,
-  isTerminus,
-  SEARCH_RADIUS_M,
-} from './createPassFinder.js';
-import { computeAngleDifferenceDeg, computeDistanceM } from '../../geo/sphere.js';
+import { classifyCourse } from './classifyCourse.js';
+import { hasSimilarHeading, HEADING_BASELINE_M, SEARCH_RADIUS_M } from './createPassFinder.js';
+import { computeDistanceM } from '../../geo/sphere.js';
+import { MINUTE_MS } from '../../units.js';
 import { MIN_REVISIT_DISTANCE_M } from '../lines/summarizeRun.js';
-import { findOutlinePasses, findPointAtOffset } from '../outlinePasses.js';
+import { findOutlinePasses } from '../outlinePasses.js';
 
 // A bus farther from the stop than this is on another road.
 const MIN_PASS_RADIUS_M = 35;
 const PASS_RADIUS_PER_ACCURACY = 2.5;
 // A bus that leaves or joins the line at a junction comes near a stop beyond it without passing it.
-const JUNCTION_PASS_RADIUS_M = 20;
-const MAX_LINE_DISTANCE_M = 50;
+const MIN_JUNCTION_RADIUS_M = 20;
+const JUNCTION_RADIUS_PER_ACCURACY = 1.5;
+const MAX_JUNCTION_ANGLE_DEG = 50;
 // A track that starts or ends farther from a stop does not show that the bus was there.
 const MAX_BOUNDARY_DISTANCE_M = 25;
-const MAX_JOIN_ANGLE_DEG = 45;
+const MIN_LAYOVER_MS = MINUTE_MS;
+const MAX_WALKING_SPEED_MPS = 2.5;
 
-function getPassRadiusM(
-  { stops, outline },
-  { index, isAtBoundary, course, accuracyM },
-  { hasHalted, isExpected }
-) {
-  if (isTerminus(stops, index) && hasHalted && isExpected) return SEARCH_RADIUS_M;
-  if (isAtBoundary && !hasHalted) return MAX_BOUNDARY_DISTANCE_M;
-  const isOffLine = (point) => findOutlinePasses(outline, point, MAX_LINE_DISTANCE_M).length === 0;
-  if (!isTerminus(stops, index) && course.some(isOffLine)) return JUNCTION_PASS_RADIUS_M;
-  return Math.max(MIN_PASS_RADIUS_M, PASS_RADIUS_PER_ACCURACY * (accuracyM ?? 0));
+/** Returns whether the ride began or ended with `queue`, at any bay of a terminus. */
+function isTerminusHalt({ stop, exit }, queue) {
+  if (!stop.isTerminus || !queue) return false;
+  const { arrivalTime, departureTime, dwell } = queue;
+  if (stop.index === 0 || departureTime - arrivalTime >= MIN_LAYOVER_MS) return true;
+  const walkingDistanceM = (MAX_WALKING_SPEED_MPS * (exit.recordedAt - departureTime)) / 1000;
+  return computeDistanceM(dwell, exit) <= HEADING_BASELINE_M + walkingDistanceM;
 }
 
-/** Returns where a bus on the line would have been at the two ends of the course of `pass`. */
-const findLineCourse = ({ stops, outline }, { index, point, course }) =>
-  course.map((end, endIndex) => {
-    const distanceM = Math.min(computeDistanceM(end, point), APPROACH_DISTANCE_M);
-    const endOffsetM = stops[index].offsetM + (endIndex === 0 ? -distanceM : distanceM);
-    return findPointAtOffset(outline, endOffsetM);
-  });
+/** Poor accuracy widens the radius only if an earlier visit shows that the bus is on the line. */
+function getPassRadiusM({ isAtBoundary, accuracyM }, queue, isInSequence) {
+  if (isAtBoundary && !queue) return MAX_BOUNDARY_DISTANCE_M;
+  return Math.max(MIN_PASS_RADIUS_M, isInSequence ? PASS_RADIUS_PER_ACCURACY * accuracyM : 0);
+}
 
-/** Returns whether the bus left the stop along the line, or came along it to the last stop. */
-function followsLine(pattern, pass) {
-  if (pattern.outline.length < 2) return true;
-  const endIndex = pass.index === pattern.stops.length - 1 ? 0 : 1;
-  const linePoint = findPointAtOffset(pattern.outline, pattern.stops[pass.index].offsetM);
-  const busDeg = findCourseDeg(pass.point, pass.course[endIndex]);
-  const lineDeg = findCourseDeg(linePoint, findLineCourse(pattern, pass)[endIndex]);
+/** Returns whether `pass` is on the stop's own road, whatever way the bus came or went. */
+function isOnStopRoad({ stop, distanceM, headingDeg, accuracyM }, queue) {
+  const errorM = queue ? JUNCTION_RADIUS_PER_ACCURACY * accuracyM : 0;
   return (
-    busDeg === null ||
-    lineDeg === null ||
-    computeAngleDifferenceDeg(busDeg, lineDeg) <= MAX_JOIN_ANGLE_DEG
+    distanceM <= Math.max(MIN_JUNCTION_RADIUS_M, errorM) &&
+    hasSimilarHeading(stop, headingDeg, MAX_JUNCTION_ANGLE_DEG)
   );
 }
 
-/** Returns whether the bus was on the other side of the road. */
-function isOpposite({ stops, outline }, pass) {
-  const { index, headingDeg, course } = pass;
-  if (isTerminus(stops, index)) return false;
-  if (!hasSimilarHeading(stops[index], headingDeg)) return true;
-  if (outline.length < 2) return false;
-  const lineCourse = findLineCourse({ stops, outline }, pass);
-  return !hasSimilarHeading({ headingDeg: findCourseDeg(...course) }, findCourseDeg(...lineCourse));
-}
-
 /** Returns whether the line passes here at another offset too, and the bus is on that pass. */
-function isOtherPass({ stops, outline }, pass, expectedOffsetM) {
-  const stop = stops[pass.index];
+function isOtherPass(outline, pass, expectedOffsetM) {
+  const { stop } = pass;
   const measureErrorM = ({ offsetM }) => Math.abs(offsetM - expectedOffsetM);
   return findOutlinePasses(outline, stop, SEARCH_RADIUS_M).some(
     (other) =>
       measureErrorM(other) < measureErrorM(stop) - MIN_REVISIT_DISTANCE_M / 2 &&
-      (isTerminus(stops, pass.index) || hasSimilarHeading(pass, other.bearingDeg))
+      (stop.isTerminus || hasSimilarHeading(pass, other.bearingDeg))
   );
 }
 
 /**
- * Returns whether a complete `pass` is a call at its stop of `pattern`, { stops, outline }.
- * `expectedOffsetM` is where on the outline the distance since the last visit puts the bus.
+ * Returns whether a complete `pass` is a call at its stop, for a line with `outline`.
+ * - queue: the result of selectStopQueue.
+ * - previousIndex: the index of the last stop that was visited on the line, or -1.
+ * - expectedOffsetM: where on the outline the distance since that visit puts the bus.
  */
-export function isStopVisit(pattern, pass, { hasHalted, expectedOffsetM }) {
-  // A bus that has not followed the line to this stop may only be crossing it.
-  const isExpected =
-    Math.abs(pattern.stops[pass.index].offsetM - expectedOffsetM) <= MIN_REVISIT_DISTANCE_M;
+export function isStopVisit(outline, pass, { queue, previousIndex, expectedOffsetM }) {
+  const { stop, distanceM, headingDeg } = pass;
+  if (!stop.isOnPattern) {
+    const hasHalted = queue !== null && computeDistanceM(queue.dwell, stop) <= MIN_PASS_RADIUS_M;
+    return hasHalted && isOnStopRoad(pass, queue);
+  }
+  const isExpected = Math.abs(stop.offsetM - expectedOffsetM) <= MIN_REVISIT_DISTANCE_M;
+  if (isExpected && isTerminusHalt(pass, queue)) return true;
+  const isInSequence = isExpected && previousIndex >= 0 && previousIndex < stop.index;
+  if (distanceM > getPassRadiusM(pass, queue, isInSequence)) return false;
+  if (!stop.isTerminus && !hasSimilarHeading(stop, headingDeg)) return false;
+
+  // A bus may come to the first stop from anywhere.
+  const ends = stop.index === 0 ? [pass.exit] : [pass.approach, pass.exit];
+  const courses = ends
+    .map((end) => classifyCourse(outline, pass, end))
+    .filter((course) => course !== 'UNKNOWN');
+  const isOnLine = courses.every((course) => course === 'ALONG');
+  if (!isOnLine && !isOnStopRoad(pass, queue)) return false;
+
+  const isCrossing = !isOnLine && !courses.includes('ALONG');
+  if (isInSequence) return queue !== null || !isCrossing;
   return (
-    pass.distanceM <= getPassRadiusM(pattern, pass, { hasHalted, isExpected }) &&
-    !isOpposite(pattern, pass) &&
-    (isExpected || (followsLine(pattern, pass) && !isOtherPass(pattern, pass, expectedOffsetM)))
+    !isCrossing &&
+    !courses.includes('AGAINST') &&
+    (isExpected || !isOtherPass(outline, pass, expectedOffsetM))
   );
 }

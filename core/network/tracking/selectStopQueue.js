@@ -14,14 +14,14 @@ function continuesQueue(earlier, later) {
 
 /**
  * Returns { arrivalTime, departureTime, dwell } of the halts that the bus made at a stop, or null.
- * `pass` holds the stop's index and its offsetM along the track, as does each of `halts` its dwell.
+ * `pass` holds the stop and its offsetM along the track, as does each of `halts` its dwell.
  */
-export function selectStopQueue(stops, { index, offsetM }, halts) {
-  const isTerminus = index === 0 || index === stops.length - 1;
+export function selectStopQueue(stops, { stop, offsetM }, halts) {
+  const { index, isTerminus, isOnPattern } = stop;
   const [maxBeforeM, maxAfterM] = [stops[index - 1], stops[index + 1]].map((neighbor) =>
     Math.min(
       isTerminus ? MAX_TERMINUS_DISTANCE_M : MAX_HALT_DISTANCE_M,
-      neighbor ? Math.abs(neighbor.offsetM - stops[index].offsetM) / 2 : Infinity
+      neighbor && isOnPattern ? Math.abs(neighbor.offsetM - stop.offsetM) / 2 : Infinity
     )
   );
   const candidates = halts.filter(

@@ -3,11 +3,14 @@ import { createItineraryFollower } from '../../../core/network/createItineraryFo
 import {
   endsAtKnownStop,
   findKnownIndex,
+  findLinkedStop,
   linkTap,
   noteVisit,
 } from '../../../core/network/knownStopEdits.js';
 import { findStopAt } from '../../../core/network/queries.js';
+import { listKnownStops } from '../../../core/network/tracking/listKnownStops.js';
 import { assignStop } from '../../../core/recording/recordingEdits.js';
+import { hasRecordedPosition } from '../../../core/route/routeRecord.js';
 import { findHeadingDeg } from '../../../core/track/findHeadingDeg.js';
 import { MINUTE_MS } from '../../../core/units.js';
 import { networkAtom } from '../../state/networkAtoms.js';
@@ -20,8 +23,10 @@ const HEADING_LOOKBACK_MS = 10 * MINUTE_MS;
  */
 export function createKnownStopMatcher({ store, createId }, { liveTrack, itinerary }) {
   const follower = itinerary && createItineraryFollower(itinerary, liveTrack.getTrack);
-  const knownStops = itinerary?.stops ?? [];
+  const knownStops = itinerary ? listKnownStops(itinerary) : [];
   const ride = { knownStops, getWaypoints: (sinceTime) => liveTrack.getTrack(sinceTime).waypoints };
+  /** The stops that were noted ahead of their departure, including those skipped since. */
+  const earlyStops = [];
 
   function locateBus() {
     const fix = liveTrack.getSegment()?.getLastFix();
@@ -36,7 +41,7 @@ export function createKnownStopMatcher({ store, createId }, { liveTrack, itinera
 
   function findNextStop(route, { index, distanceM }) {
     const isTapped = route.stops.at(-1)?.knownIndex === index;
-    const stop = knownStops[isTapped ? index + 1 : index];
+    const stop = itinerary.stops[isTapped ? index + 1 : index];
     if (!stop) return null;
     return { name: stop.name, distanceM: distanceM + stop.offsetM - knownStops[index].offsetM };
   }
@@ -54,7 +59,8 @@ export function createKnownStopMatcher({ store, createId }, { liveTrack, itinera
     /** Returns `route` with the tap `stopId` named after, or merged into, a known stop. */
     matchTap(route, stopId) {
       const tap = route.stops.findLast(({ id }) => id === stopId);
-      if (tap?.positionSource !== 'FIX' || tap.knownIndex !== undefined) return route;
+      const isLocated = tap && hasRecordedPosition(tap) && tap.lat !== null;
+      if (!isLocated || tap.knownIndex !== undefined) return route;
       const { lat, lon, passingTime } = tap;
       const waypoints = ride.getWaypoints(passingTime - HEADING_LOOKBACK_MS);
       const point = { lat, lon, headingDeg: findHeadingDeg(waypoints, passingTime) };
@@ -81,13 +87,20 @@ export function createKnownStopMatcher({ store, createId }, { liveTrack, itinera
       return isSegmentEnd ? follower.takeFinalVisits() : follower.takeVisits();
     },
 
-    noteVisit: (route, visit) => noteVisit(route, ride, visit, createId()),
+    noteVisit(route, visit) {
+      const earlyStop = findLinkedStop(earlyStops, ride, visit.index, visit.passingTime);
+      const isSkipped = earlyStop && !route.stops.some(({ id }) => id === earlyStop.id);
+      return isSkipped ? route : noteVisit(route, ride, visit, createId());
+    },
 
     /** Returns `route` with the known stop that the bus is at noted ahead of its departure. */
     noteCurrentStop(route, time) {
       const index = findUnnotedIndex(route, locateBus());
+      if (index === null) return route;
+      const id = createId();
+      earlyStops.push({ id, knownIndex: index, passingTime: time });
       const visit = { index, arrivalTime: time, departureTime: time, passingTime: time };
-      return index === null ? route : noteVisit(route, ride, visit, createId());
+      return noteVisit(route, ride, visit, id);
     },
   };
 }

@@ -1,8 +1,10 @@
-import { clamp } from 'es-toolkit';
+import { clamp, omit } from 'es-toolkit';
 
 import { createItinerary } from '../../../core/network/createItinerary.js';
+import { playEvents } from '../../../dev/replay/playEvents.js';
 import { getPlanarTime } from '../../../dev/testing/createPlanarRoute.js';
 import { createTestDevice, relaunchTestDevice } from '../../../dev/testing/createTestDevice.js';
+import { createPlanarRun, tapAlong, tapAt } from '../../../dev/testing/planarRuns.js';
 import {
   createEvent,
   createFixEvents,
@@ -25,6 +27,7 @@ let knownRouteId;
 const createTap = (timeS, name) => createEvent('addStop', timeS, { name });
 const getStops = () => device.store.get(unfinishedRouteAtom).stops;
 const getNames = () => getStops().map(({ name }) => name);
+const getNextStop = () => device.store.get(liveRecordingAtom).nextStop;
 const drive = (startS, endS, events = [], getFields = getMotion) =>
   playRide(device, [...createFixEvents(startS, endS, getFields), ...events]);
 
@@ -86,12 +89,73 @@ test.each([
 });
 
 test('names the next stop and its distance, and moves on once that is tapped', async () => {
-  const getNextStop = () => device.store.get(liveRecordingAtom).nextStop;
   await startRideAgain();
   await drive(0, 50);
   expect(getNextStop()).toEqual({ name: 'Library', distanceM: expect.closeTo(200, -1) });
   await drive(51, 80, [createTap(80)]);
   expect(getNextStop()).toEqual({ name: 'Market', distanceM: expect.closeTo(500, -1) });
+});
+
+test('the first stop stays the next one on the way to the line', async () => {
+  await startRideAgain();
+  await drive(0, 70, [], (timeS) => ({ eastM: 0, northM: 10 * timeS - 1000, headingDeg: 0 }));
+  expect(getNextStop()).toEqual({ name: 'Depot', distanceM: expect.closeTo(300, -1) });
+});
+
+describe('a stop that only a run along other roads has', () => {
+  // That run calls at the Mill and the Park, on the line's road, and then turns north.
+  // prettier-ignore
+  const getFields = createHaltingMotion([[0, 20], [95, 115]]);
+
+  beforeEach(async () => {
+    const { name, direction } = device.routes.getRoute(knownRouteId);
+    const otherCorners = [
+      tapAt(0),
+      tapAt(750, 0, { manualName: 'Mill' }),
+      tapAt(1250, 0, { manualName: 'Park' }),
+      [1400, 0],
+      tapAt(1400, 900),
+      tapAt(2000),
+    ];
+    const [, otherRoute] = await device.routes.addRoutes(
+      [tapAlong(0, 2000), otherCorners].map((corners, index) =>
+        createPlanarRun(corners, { name, direction, hour: index + 1 })
+      )
+    );
+    const { runsByRouteId } = await device.transitNetwork.getNetwork();
+    expect(runsByRouteId.get(otherRoute.id).flag).toBe('OTHER_ROADS');
+  });
+
+  test('is noted if the bus halts there, also after a kill, and is never the next stop', async () => {
+    await startRideAgain();
+    await drive(0, 50, [], getFields);
+    device = await relaunchTestDevice(device);
+    await playRide(device, [createEvent('resume', 52)]);
+    await drive(52, 85, [], getFields);
+    expect(getNextStop().name).toBe('Market');
+    await drive(86, 210, [], getFields);
+    expect(getNames()).toEqual(['Depot', 'Library', 'Mill', 'Market', 'School']);
+  });
+
+  test('takes a count and a tap without a duplicate', async () => {
+    await startRideAgain();
+    await drive(0, 105, [], getFields);
+    await device.recorder.stepCount('boardingCount', 1);
+    await drive(106, 130, [createTap(110)], getFields);
+    expect(getStops().slice(1)).toMatchObject([
+      { name: 'Library', boardingCount: null },
+      { name: 'Mill', boardingCount: 1, captureSource: 'TAP' },
+    ]);
+  });
+
+  test('is not noted from a stored itinerary that has no otherStops', async () => {
+    const network = await device.transitNetwork.getNetwork();
+    const itinerary = omit(createItinerary(network, { routeId: knownRouteId }), ['otherStops']);
+    await playEvents(device, { ...itinerary.fields, itinerary, events: [createEvent('start', 0)] });
+    device = await relaunchTestDevice(device);
+    await drive(1, 160, [createEvent('resume', 0.5)], getFields);
+    expect(getNames()).toEqual(['Depot', 'Library', 'Market']);
+  });
 });
 
 describe('a tap', () => {
@@ -121,6 +185,35 @@ describe('a tap', () => {
       ...getMotion(timeS),
       receivedAt: getPlanarTime(30 * Math.ceil(timeS / 30)),
     }));
+    expect(getNames()).toEqual(['Depot', 'Library', 'Market']);
+  });
+
+  test.each([
+    ['during the halt', 75, [68, 92]],
+    ['in a long outage', 141, [120, 160]],
+  ])('made without GPS %s confirms the known stop', async (_, tapTimeS, [startS, endS]) => {
+    await startRideAgain();
+    await drive(0, startS, [createTap(tapTimeS), ...createFixEvents(endS, 170, getMotion)]);
+    expect(getNames()).toEqual(['Depot', 'Library', 'Market']);
+  });
+
+  test.each([
+    [10, STOP_NAMES],
+    [60, [...STOP_NAMES, 'Stop 6']],
+  ])('made %d s after the last fix is for the last stop only if soon', async (delayS, names) => {
+    await startRideAgain();
+    await drive(0, 260, [createTap(260 + delayS)]);
+    expect(await getFinalNames()).toEqual(names);
+  });
+
+  test.each([
+    ['before', 62],
+    ['after', 78],
+  ])('at the only halt, 80 m %s the known stop, is that stop', async (_, haltTimeS) => {
+    // prettier-ignore
+    const getFields = createHaltingMotion([[0, 20], [haltTimeS, haltTimeS + 40]]);
+    await startRideAgain();
+    await drive(0, 190, [createTap(haltTimeS + 20)], getFields);
     expect(getNames()).toEqual(['Depot', 'Library', 'Market']);
   });
 
@@ -192,6 +285,15 @@ test('a count goes to the known stop that the bus is at or has just left', async
     { name: 'Library', boardingCount: 2, alightingCount: null, departureTime: getPlanarTime(90) },
     { name: 'Market', alightingCount: 1 },
   ]);
+});
+
+test('a stop that a count noted stays skipped when the bus leaves it', async () => {
+  await startRideAgain();
+  await drive(0, 75);
+  await device.recorder.stepCount('boardingCount', 1);
+  await device.recorder.undoChange();
+  await drive(76, 170);
+  expect(getNames()).toEqual(['Depot', 'Market']);
 });
 
 describe('a stop that the bus is not known to have passed is not noted', () => {

@@ -10,10 +10,11 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { useLiveProgress } from '../useLiveProgress.js';
 import { useMaxFigureScale } from '../useMaxFigureScale.js';
 
-/** The total is the known stops plus the new ones, unless the bus has gone round again. */
+/** The total is the pattern's stops plus all others, unless the bus has gone round again. */
 function formatStopCount({ stops }, itinerary) {
   const knownCount = itinerary?.stops.length ?? 0;
-  const totalCount = knownCount + stops.filter(({ knownIndex }) => knownIndex === undefined).length;
+  const totalCount =
+    knownCount + stops.filter(({ knownIndex }) => !(knownIndex < knownCount)).length;
   return knownCount > 0 && stops.length <= totalCount
     ? `${stops.length} of ${totalCount}`
     : stops.length;

@@ -1,0 +1,69 @@
+import { minBy } from 'es-toolkit';
+
+import { hasSimilarHeading } from './createPassFinder.js';
+import { listKnownStops } from './listKnownStops.js';
+import { findPartitionIndex } from '../../findPartitionIndex.js';
+import { computeDistanceM } from '../../geo/sphere.js';
+import { MAX_MISTIMED_DISTANCE_M, MIN_MOVING_SPEED_MPS } from '../knownStopEdits.js';
+import { findOutlinePasses } from '../outlinePasses.js';
+import { MAX_TAP_DISTANCE_M } from '../queries.js';
+
+// A stop stays the next one until the bus is this far beyond it.
+const NEXT_STOP_MARGIN_M = 25;
+// The expected offset only chooses between two passes of the line along one road.
+const OFFSET_ERROR_WEIGHT = 0.25;
+// Over this distance, the bus is taken to have followed the line.
+const SEARCH_INTERVAL_M = 25;
+
+/**
+ * Returns locateBus(fix), which gives { next, currentIndex } for the ride that `tracker` follows.
+ * `next` is { index, distanceM }, or null after the last stop. currentIndex is that of a stop whose
+ * visit is under way, or null.
+ */
+export function createBusLocator(itinerary, tracker) {
+  const { stops, outline } = itinerary;
+  const otherStops = listKnownStops(itinerary).slice(stops.length);
+  /** The last search of the outline: { fix, pass }, without a pass if the bus was off the line. */
+  let search = null;
+  let lastOffsetM = 0;
+
+  function findLinePass(fix) {
+    const expectedOffsetM = tracker.getExpectedOffsetM();
+    const bus = { headingDeg: tracker.getHeadingDeg(fix) };
+    return minBy(
+      findOutlinePasses(outline, fix).filter((pass) => hasSimilarHeading(bus, pass.bearingDeg)),
+      (pass) => pass.distanceM + OFFSET_ERROR_WEIGHT * Math.abs(pass.offsetM - expectedOffsetM)
+    );
+  }
+
+  /** Off the line, the next stop stays the one after the point at which the bus left it. */
+  function findNextStop(fix) {
+    let movedM = search ? computeDistanceM(search.fix, fix) : Infinity;
+    if (movedM > SEARCH_INTERVAL_M) [search, movedM] = [{ fix, pass: findLinePass(fix) }, 0];
+    if (search.pass) lastOffsetM = search.pass.offsetM + movedM;
+    const isBehind = (index) => stops[index].offsetM < lastOffsetM - NEXT_STOP_MARGIN_M;
+    const index = findPartitionIndex(tracker.getPreviousIndex() + 1, stops.length, isBehind);
+    if (index === stops.length) return null;
+    const lineDistanceM = search.pass ? stops[index].offsetM - lastOffsetM : 0;
+    return { index, distanceM: Math.max(computeDistanceM(fix, stops[index]), lineDistanceM) };
+  }
+
+  function findCurrentIndex(fix, next) {
+    if (next?.distanceM <= MAX_TAP_DISTANCE_M) return next.index;
+    const index = (next?.index ?? stops.length) - 1;
+    const isLeaving =
+      index > tracker.getPreviousIndex() &&
+      computeDistanceM(fix, stops[index]) <= MAX_MISTIMED_DISTANCE_M;
+    if (isLeaving) return index;
+    if (fix.speedMps >= MIN_MOVING_SPEED_MPS) return null;
+    const isHaltedAt = (stop) =>
+      computeDistanceM(fix, stop) <= MAX_TAP_DISTANCE_M &&
+      hasSimilarHeading(stop, tracker.getHeadingDeg(fix));
+    return otherStops.find(isHaltedAt)?.index ?? null;
+  }
+
+  return function locateBus(fix) {
+    const next = findNextStop(fix);
+    return { next, currentIndex: findCurrentIndex(fix, next) };
+  };
+}
