@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 
 import { findCommonest } from '../../network/findCommonest.js';
+import { hasServiceConflict, hasStopConflict } from '../../network/openConflicts.js';
 import { findOutlinePasses } from '../../network/outlinePasses.js';
 import { listSelectedPatterns, listSelectedRuns } from '../survey/patternEntries.js';
 import { getOffsetZoneName } from '../timeZones.js';
@@ -46,5 +47,7 @@ export function findFeedProblems(network, routes) {
         outline.length > 0 && findOutlinePasses(outline, stop, MAX_STOP_DISTANCE_M).length === 0
     ),
     shortPatterns: patterns.filter((pattern) => !canHaveTrips(pattern)),
+    conflictingStops: listStops(({ stop }) => hasStopConflict(stop)),
+    conflictingPatterns: patterns.filter((pattern) => hasServiceConflict(network, pattern)),
   };
 }

@@ -8,6 +8,7 @@ import FeedTrips from './components/FeedTrips.js';
 import ShareButton from './components/ShareButton.js';
 import { useExportedRoutes } from './useExportedRoutes.js';
 import { findFeedProblems } from '../../../core/formats/gtfs/findFeedProblems.js';
+import { listSelectedRuns } from '../../../core/formats/survey/patternEntries.js';
 import { networkAtom } from '../../state/networkAtoms.js';
 import { agencyAtom } from '../../state/selectors.js';
 import ActionButton from '../common/ActionButton.js';
@@ -27,6 +28,7 @@ const FeedExportScreen = ({ navigation, route: { params } }) => {
 
   if (routes.length === 0) return <DeletedPage />;
   if (!network) return <MissingPage title={TITLE} />;
+  const hasRuns = listSelectedRuns(network, routes).some(({ status }) => status !== 'EXCLUDED');
   return (
     <Page
       title={TITLE}
@@ -37,7 +39,7 @@ const FeedExportScreen = ({ navigation, route: { params } }) => {
           <ActionButton fill label="Add the agency" onPress={editAgency} />
         )
       }>
-      <FeedProblems network={network} problems={problems} />
+      {hasRuns && <FeedProblems network={network} problems={problems} />}
       <ContentNotices network={network} routes={routes} format="GTFS" />
       <FeedSection feedDetails={agency} onEdit={editAgency} />
       <FeedTrips network={network} routes={routes} />

@@ -15,11 +15,10 @@ async function pressElement(elementPromise) {
   await act(async () => fireEvent.press(element));
 }
 
-async function renderSurvey() {
+async function renderSurvey(runs = [tapAlong(0, 600, 1200), tapAlong(0, 1200)]) {
   const survey = createSurvey(await createTestDevice({ maps: { MapView: null } }));
   await survey.settings.updateSettings({ safetyAccepted: true });
-  await survey.addRun(tapAlong(0, 600, 1200));
-  await survey.addRun(tapAlong(0, 1200));
+  for (const corners of runs) await survey.addRun(corners);
   await survey.transitNetwork.getNetwork();
   jest.useFakeTimers();
   render(<App services={survey} />);
@@ -47,4 +46,27 @@ test('a network that could not be built offers Retry', async () => {
   act(() => store.set(networkErrorAtom, new Error('The build failed')));
   await pressElement(screen.findByLabelText('Retry'));
   expect(await screen.findByText('3 stops')).toBeVisible();
+});
+
+test.each([
+  ['Timed on 1 of 2 runs', [0, 600, 1200]],
+  ['Timed from parts of 2 runs', [300, 600, 1200]],
+])('a line with a partial run says “%s”', async (expectedText, eastsM) => {
+  await renderSurvey([tapAlong(0, 300, 600), tapAlong(...eastsM)]);
+  await pressElement(screen.findByLabelText('Lines'));
+  await pressElement(screen.findByText('15 Belmont'));
+  expect(await screen.findByText(expectedText)).toBeVisible();
+});
+
+test('a feed whose runs are all left out is not reported as ready', async () => {
+  await renderSurvey([tapAlong(0, 600)]);
+  await pressElement(screen.findByLabelText('Lines'));
+  await pressElement(screen.findByText('15 Belmont'));
+  await pressElement(screen.findByLabelText(/^1\srun$/));
+  await pressElement(screen.findByLabelText(/^Leave out/));
+  await pressElement(screen.findByLabelText('Export'));
+  await pressElement(screen.findByText('GTFS feed'));
+  await pressElement(screen.findByLabelText('Continue'));
+  expect(await screen.findByText(/not counted on a line will be left out/)).toBeVisible();
+  expect(screen.queryByText(/^Every stop has a name/)).toBeNull();
 });

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
 import CandidateRow from './components/CandidateRow.js';
+import { describeRelation } from './describeRelation.js';
 import { computeDistanceM } from '../../../core/geo/sphere.js';
 import { findStopsNear } from '../../../core/network/queries.js';
 import { findMergeObstacle, MAX_MERGE_DISTANCE_M } from '../../../core/network/stopEdits.js';
@@ -63,6 +64,7 @@ const MergeStopScreen = ({ network, stop }) => {
           network={network}
           stop={candidate}
           distanceM={computeDistanceM(stop, candidate)}
+          relation={describeRelation(network, stop, candidate)}
           isSelected={candidate.id === selectedId}
           onPress={() => setSelectedId(candidate.id)}
         />

@@ -55,7 +55,9 @@ const SplitStopScreen = ({ network, stop }) => {
     );
   }
 
-  const hasChoice = chosenVisits.length > 0;
+  // A loop visits its terminus twice.
+  const runCount = new Set(chosenVisits.map(({ route }) => route)).size;
+  const hasChoice = runCount > 0;
   return (
     <RegroupLayout
       title="Split stop"
@@ -67,7 +69,7 @@ const SplitStopScreen = ({ network, stop }) => {
         </MapCanvas>
       }
       instruction="Choose the runs that were really at another stop. They become a stop of their own."
-      submitLabel={hasChoice ? `Split off ${formatCount(chosenVisits.length, 'run')}` : 'Split'}
+      submitLabel={hasChoice ? `Split off ${formatCount(runCount, 'run')}` : 'Split'}
       isReady={!obstacle}
       obstacle={hasChoice && obstacle}
       applyEdit={({ splitStop }) => splitStop(stop.id, chosenIds)}

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import LineTags from './LineTags.js';
+import { hasStopConflict } from '../../../core/network/openConflicts.js';
 import { listStopPatterns } from '../../../core/network/queries.js';
-import { listFieldConflicts } from '../../../core/sync/fieldConflicts.js';
 import { formatHeading } from '../../../core/text/formatHeading.js';
 import { joinLabels } from '../../../core/text/typography.js';
 import { spacing } from '../../styles/theme.js';
@@ -25,7 +25,7 @@ const StopSummary = ({ network, stop, detail }) => (
     {stop.notes ? (
       <DetailLine icon="note-text-outline" text={stop.notes} numberOfLines={1} />
     ) : null}
-    {stop.records.some((record) => listFieldConflicts(record).length > 0) && (
+    {hasStopConflict(stop) && (
       <DetailLine isWarning icon="call-split" text="Changed on two devices" />
     )}
   </View>

@@ -1,3 +1,4 @@
+import { hasStopConflict } from '../../../core/network/openConflicts.js';
 import { listFieldConflicts } from '../../../core/sync/fieldConflicts.js';
 import { createSyncDevice } from '../../../dev/testing/createSyncDevice.js';
 import { createSyncServer } from '../../../dev/testing/createSyncServer.js';
@@ -5,6 +6,29 @@ import { createSurvey, startSurvey, tapAlong, tapAt } from '../../../dev/testing
 
 const MAIN_CORNERS = tapAlong(0, 600, 1200, 1800);
 const BRANCH_CORNERS = [tapAt(0), tapAt(600), tapAt(600, 900), tapAt(1800, 900), tapAt(1800)];
+
+async function startTwoDevices() {
+  const server = createSyncServer();
+  const devices = [await createSyncDevice(server), await createSyncDevice(server)];
+  for (const device of devices) await device.signIn('surveyor');
+  async function syncAll(deviceIndexes = [0, 1, 0]) {
+    for (const index of deviceIndexes) await devices[index].sync();
+  }
+  return { devices, surveys: devices.map(({ services }) => createSurvey(services)), syncAll };
+}
+
+test('a stop is marked as changed on two devices only if its form offers a choice', async () => {
+  const { surveys, syncAll } = await startTwoDevices();
+  await surveys[0].addRun(tapAlong(0, 250, 500, 1500));
+  await syncAll();
+  for (const [index, { getStop, transitNetwork }] of surveys.entries()) {
+    await transitNetwork.mergeStops((await getStop(500 * index)).id, (await getStop(250)).id);
+    await transitNetwork.updateStop((await getStop(1500)).id, { code: `C${index}` });
+  }
+  await syncAll();
+  const stops = (await surveys[0].listStops()).filter(hasStopConflict);
+  expect(stops).toEqual([await surveys[0].getStop(1500)]);
+});
 
 test.each([600, 1000])(
   'a line calls once at two merged neighbours, of which most runs tapped the one at %d m',
@@ -61,10 +85,7 @@ describe.each([
   ['the renaming device', [0, 1, 0]],
   ['the other device', [1, 0, 1]],
 ])('when %s syncs first, a renamed line keeps its id and service', (_name, syncOrder) => {
-  let devices, surveys, lineId;
-  const syncAll = async (order) => {
-    for (const index of order) await devices[index].sync();
-  };
+  let devices, surveys, syncAll, lineId;
   async function expectLine(name) {
     for (const survey of surveys) {
       expect((await survey.listLines()).find((line) => line.name === name)).toMatchObject({
@@ -75,10 +96,7 @@ describe.each([
   }
 
   beforeEach(async () => {
-    const server = createSyncServer();
-    devices = [await createSyncDevice(server), await createSyncDevice(server)];
-    for (const device of devices) await device.signIn('surveyor');
-    surveys = devices.map(({ services }) => createSurvey(services));
+    ({ devices, surveys, syncAll } = await startTwoDevices());
     const run = await surveys[0].getRun(await surveys[0].addRun(MAIN_CORNERS));
     await syncAll([0, 1]);
     ({ lineId } = run);

@@ -25,7 +25,7 @@ const ContentNotices = ({ network, routes, format }) => {
   const omittedCount = routes.filter(isOmitted).length;
   return (
     <>
-      {omittedCount > 0 && omittedCount < routes.length && (
+      {omittedCount > 0 && (omittedCount < routes.length || format === 'GTFS') && (
         <Notice
           tone="warning"
           message={`${formatCount(omittedCount, 'route')} ${qualifier} will be left out.`}

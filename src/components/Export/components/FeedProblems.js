@@ -40,6 +40,21 @@ const PROBLEM_KINDS = {
       target: ['Line', { lineId: run.lineId, routeId: run.route.id }],
     }),
   },
+  conflictingPatterns: {
+    icon: 'call-split',
+    formatTitle: (count) => `${formatCount(count, 'service')} changed on two devices`,
+    advice: 'The feed takes one version. Check',
+    describeItem: (network, pattern) => ({
+      subject: formatPattern(network, pattern),
+      target: ['LineService', { patternId: pattern.id }],
+    }),
+  },
+  conflictingStops: {
+    icon: 'call-split',
+    formatTitle: (count) => `${formatCount(count, 'stop')} changed on two devices`,
+    advice: 'The feed takes one version. Check',
+    describeItem: describeStop,
+  },
   unnamedStops: {
     icon: 'rename-box-outline',
     formatTitle: (count) => `${formatCount(count, 'stop')} with no name`,
@@ -90,7 +105,7 @@ const FeedProblems = ({ network, problems }) => {
         <Notice
           tone="success"
           icon="check-circle-outline"
-          message="Every stop has a name, and every run follows its line."
+          message="Every stop has a name, and no run is left to check."
         />
       )}
     </Section>

@@ -1,5 +1,6 @@
 import { formatDate } from '../../../../core/formats/gtfs/parseDate.js';
 import { formatServiceDays } from '../../../../core/network/service/serviceDays.js';
+import { listFieldConflicts } from '../../../../core/sync/fieldConflicts.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
 import Notice from '../../common/Notice.js';
@@ -21,6 +22,14 @@ const FeedSection = ({ feedDetails, onEdit }) => {
           onPress={onEdit}
         />
       </Card>
+      {feedDetails && listFieldConflicts(feedDetails).length > 0 && (
+        <Notice
+          tone="warning"
+          icon="call-split"
+          message="These details were changed on two devices."
+          action={{ label: 'Compare', onPress: onEdit }}
+        />
+      )}
       {feedDetails?.endDate < exporter.getToday() && (
         <Notice
           tone="warning"

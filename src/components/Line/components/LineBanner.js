@@ -12,6 +12,20 @@ function formatTotalRange({ minTotalS, maxTotalS }) {
   return `${minText} to ${maxText}`.replace(/^(\d+) min(?= to \d+ min)/, '$1');
 }
 
+/** Says on which of `runCount` runs the typical total rests: only those from end to end give it. */
+function describeSample(runCount, times) {
+  // After an edit, the times lag behind the runs.
+  if (times?.runs.length !== runCount) return `${runCount} runs`;
+  const completeCount = times.completeRunCount;
+  if (completeCount === 0) return `Timed from parts of ${runCount} runs`;
+  return joinLabels(
+    completeCount < runCount
+      ? `Timed on ${completeCount} of ${runCount} runs`
+      : `Typical of ${runCount} runs`,
+    formatTotalRange(times)
+  );
+}
+
 const LineBanner = ({ pattern, times }) => {
   const { formatDistance } = useFormatters();
   const formatStart = useStartFormatter();
@@ -30,7 +44,7 @@ const LineBanner = ({ pattern, times }) => {
       subtitle={
         runs.length === 1
           ? joinLabels('1 run', formatStart(runs[0].route))
-          : joinLabels(`Typical of ${runs.length} runs`, times && formatTotalRange(times))
+          : describeSample(runs.length, times)
       }
     />
   );

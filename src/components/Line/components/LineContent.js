@@ -7,6 +7,7 @@ import LineTools from './LineTools.js';
 import LineTopBar from './LineTopBar.js';
 import PatternChips from './PatternChips.js';
 import RunList from './RunList.js';
+import { hasServiceConflict } from '../../../../core/network/openConflicts.js';
 import { listPatternStops } from '../../../../core/network/queries.js';
 import { computeRunningTimes } from '../../../../core/network/runningTimes.js';
 import MapSheetLayout from '../../layout/MapSheetLayout.js';
@@ -45,6 +46,7 @@ const LineContent = ({ network, line, initialPatternId, initialRouteId }) => {
       pattern={pattern}
       runs={runs}
       view={view}
+      hasConflict={pattern !== null && hasServiceConflict(network, pattern)}
       isEditable={isEditable}
       timesStatus={{ error, missingTrackCount: details?.missingTrackCount, onRetry: retry }}
       onChangeView={(newView) => {

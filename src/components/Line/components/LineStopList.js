@@ -53,6 +53,13 @@ const LineStopList = ({
       </View>
     )
   );
+  const timesKey =
+    stops.length > 1 ? (
+      <SecondaryText variant="bodySmall" style={styles.headings}>
+        A line is timed from leaving its first stop to reaching its last. Under Routes, a run shows
+        the whole time that was recorded.
+      </SecondaryText>
+    ) : null;
   return (
     <VirtualList
       ref={listRef}
@@ -86,7 +93,7 @@ const LineStopList = ({
           style={styles.notice}
         />
       }
-      ListFooterComponent={isRemoving ? <RemovedStops pattern={pattern} /> : null}
+      ListFooterComponent={isRemoving ? <RemovedStops pattern={pattern} /> : timesKey}
       contentContainerStyle={styles.content}
     />
   );

@@ -28,7 +28,7 @@ const RunRow = ({ run, isEditable, onPress }) => {
           <SecondaryText>
             {joinLabels(
               formatCount(route.stops.length, 'stop'),
-              formatRoundedDuration(route.durationS)
+              `${formatRoundedDuration(route.durationS)} recorded`
             )}
           </SecondaryText>
           {isExcluded && (

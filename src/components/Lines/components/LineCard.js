@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import PatternRow from './PatternRow.js';
+import { hasServiceConflict } from '../../../../core/network/openConflicts.js';
 import { listFlaggedRuns } from '../../../../core/network/search.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import Card from '../../common/Card.js';
@@ -39,6 +40,7 @@ const LineCard = ({ network, line, stopName }) => {
           <PatternRow
             key={index}
             pattern={pattern}
+            hasConflict={hasServiceConflict(network, pattern)}
             title={formatPatternTitle(network, line, pattern)}
             onPress={() => openLine({ patternId: pattern.id })}
           />

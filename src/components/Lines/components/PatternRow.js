@@ -7,6 +7,7 @@ import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { formatRoundedDuration } from '../../../../core/text/formatTime.js';
 import { joinLabels } from '../../../../core/text/typography.js';
 import { sizes, spacing } from '../../../styles/theme.js';
+import DetailLine from '../../common/DetailLine.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import Touchable from '../../common/Touchable.js';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
@@ -16,7 +17,7 @@ import { usePatternDetails } from '../../network/usePatternDetails.js';
 const LOAD_DELAY_MS = 300;
 const MIN_WIDTH_FOR_INDENT = 300;
 
-const PatternRow = ({ pattern, title, onPress }) => {
+const PatternRow = ({ pattern, title, hasConflict, onPress }) => {
   const { colors } = useTheme();
   const isIndented = !useIsNarrowLayout(MIN_WIDTH_FOR_INDENT);
   const { details } = usePatternDetails(pattern, LOAD_DELAY_MS);
@@ -36,6 +37,9 @@ const PatternRow = ({ pattern, title, onPress }) => {
               typicalTotalS && formatRoundedDuration(typicalTotalS)
             )}
           </SecondaryText>
+          {hasConflict && (
+            <DetailLine isWarning icon="call-split" text="Service changed on two devices" />
+          )}
         </View>
         <Icon source="chevron-right" size={sizes.icon} color={colors.onSurfaceVariant} />
       </View>

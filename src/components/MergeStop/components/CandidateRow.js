@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
+import { joinLabels } from '../../../../core/text/typography.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import TimelineDisc from '../../common/TimelineDisc.js';
 import Touchable from '../../common/Touchable.js';
@@ -8,7 +9,7 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import StopSummary from '../../network/StopSummary.js';
 
 /** A nearby `stop`, numbered as its pin is. */
-const CandidateRow = ({ network, stop, distanceM, isSelected, onPress }) => {
+const CandidateRow = ({ network, stop, distanceM, relation, isSelected, onPress }) => {
   const { colors } = useTheme();
   const { formatDistance } = useFormatters();
   return (
@@ -21,7 +22,11 @@ const CandidateRow = ({ network, stop, distanceM, isSelected, onPress }) => {
           color={colors.primary}
           isSelected={isSelected}
         />
-        <StopSummary network={network} stop={stop} detail={`${formatDistance(distanceM)} away`} />
+        <StopSummary
+          network={network}
+          stop={stop}
+          detail={joinLabels(`${formatDistance(distanceM)} away`, relation)}
+        />
         <Icon
           source={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
           size={sizes.icon}
