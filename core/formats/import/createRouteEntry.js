@@ -3,6 +3,7 @@ import { partition, sortBy } from 'es-toolkit';
 import { decodeDraftTracks } from './createDraft.js';
 import { listIncludedStops } from './stops/listStops.js';
 import { AppError } from '../../AppError.js';
+import { reviveRoute } from '../../backup/reviveRoute.js';
 import { MAX_STOP_COUNT } from '../../limits.js';
 import { assignDwells } from '../../route/assignDwells.js';
 import { validateRouteFields } from '../../route/routeFields.js';
@@ -30,10 +31,10 @@ function createStops(draft, labels, rawTrack) {
 }
 
 /**
- * Returns `draft` as an entry for addRoutes. An exported route keeps its id unless that is one of
- * `usedRouteIds`, so that sync and uploads know it as the same route.
+ * Returns `draft` as an entry for addRoutes. So that sync and uploads know an exported route as the
+ * same one, it keeps its id, or takes that of a restore if `getRecord(id)` is a tombstone.
  */
-export function createRouteEntry(draft, { labels, usedRouteIds, createId }) {
+export function createRouteEntry(draft, { labels, getRecord, createId }) {
   const { values, errors } = validateRouteFields(draft.fields);
   if (!values) {
     throw new AppError('ROUTE_FIELDS_INVALID', `Invalid fields: ${Object.keys(errors)}`, {
@@ -42,8 +43,9 @@ export function createRouteEntry(draft, { labels, usedRouteIds, createId }) {
     });
   }
   const { rawTrack, snappedTrack } = decodeDraftTracks(draft);
-  const isImportedCopy = draft.sourceRouteId !== null && !usedRouteIds.has(draft.sourceRouteId);
-  const id = isImportedCopy ? draft.sourceRouteId : createId();
+  const source = draft.sourceRouteId && reviveRoute({ id: draft.sourceRouteId }, getRecord);
+  const isImportedCopy = source !== null && !getRecord(source.id);
+  const { id, replacedRouteId = null } = isImportedCopy ? source : { id: createId() };
   const stops = createStops(draft, labels, rawTrack);
   const stopIds = isImportedCopy
     ? deriveImportedStopIds({ id, stops })
@@ -53,6 +55,7 @@ export function createRouteEntry(draft, { labels, usedRouteIds, createId }) {
     ...values,
     ...(draft.sourceRouteId === null && extendTimeRange(draft.route, stops)),
     id,
+    replacedRouteId,
     rawTrackId: createId(),
     snappedTrackId: snappedTrack && createId(),
     stops: stops.map((stop, index) => ({ ...stop, id: stopIds[index] })),

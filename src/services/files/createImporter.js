@@ -1,9 +1,11 @@
-import { noop, pick, uniqBy } from 'es-toolkit';
+import { noop, pick, sortBy, uniqBy } from 'es-toolkit';
 
 import { createPreview } from '../../../core/formats/import/createPreview.js';
 import { createRouteEntry } from '../../../core/formats/import/createRouteEntry.js';
+import { isTombstone } from '../../../core/sync/revisions.js';
 import { recordsAtom, settingsAtom } from '../../state/atoms.js';
 import { routesAtom } from '../../state/selectors.js';
+import { copyRouteReferences } from '../routes/copyRouteReferences.js';
 
 const MAX_STORED_LABEL_COUNT = 300;
 const MAX_STORED_KEY_LENGTH = 100;
@@ -11,6 +13,7 @@ const MAX_STORED_KEY_LENGTH = 100;
 export function createImporter({
   store,
   database,
+  records,
   routes,
   transitNetwork,
   settings,
@@ -31,11 +34,14 @@ export function createImporter({
   }
 
   async function* generateEntries(drafts, labels, onProgress) {
-    const usedRouteIds = new Set(store.get(recordsAtom).map(({ id }) => id));
+    // Several owners can have one id. A live record comes last, and so hides a tombstone.
+    const storedRecords = sortBy(store.get(recordsAtom), [(record) => !isTombstone(record)]);
+    const recordsById = new Map(storedRecords.map((record) => [record.id, record]));
+    const getRecord = (id) => recordsById.get(id);
     for (const [index, draft] of drafts.entries()) {
       await onProgress(index / drafts.length);
-      const entry = createRouteEntry(draft, { labels, usedRouteIds, createId });
-      usedRouteIds.add(entry.route.id);
+      const entry = createRouteEntry(draft, { labels, getRecord, createId });
+      recordsById.set(entry.route.id, entry.route);
       yield entry;
     }
   }
@@ -59,7 +65,12 @@ export function createImporter({
      */
     async importDrafts({ drafts, labels }, { onProgress = noop } = {}) {
       await storeLabels(labels);
-      return routes.addRoutes(generateEntries(drafts, labels, onProgress));
+      const addedRoutes = await routes.addRoutes(generateEntries(drafts, labels, onProgress));
+      const revivedIds = addedRoutes
+        .filter(({ replacedRouteId }) => replacedRouteId !== null)
+        .map(({ id, replacedRouteId }) => [replacedRouteId, id]);
+      await copyRouteReferences({ store, records }, new Map(revivedIds));
+      return addedRoutes;
     },
   };
 }

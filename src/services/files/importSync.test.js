@@ -1,5 +1,6 @@
 // Stoptrace's own GPX, imported on a device that does not have its routes yet.
 import { MAX_IMPORT_BYTES } from '../../../core/limits.js';
+import { createBackup, restoreBackup } from '../../../dev/testing/backupFiles.js';
 import { importGpxText, previewGpxText } from '../../../dev/testing/gpxFiles.js';
 import { createSyncScenario } from '../../../dev/testing/syncScenario.js';
 
@@ -45,6 +46,20 @@ test.each(['knows', 'has yet to learn'])(
     });
   }
 );
+
+test('a deleted route that is imported and then restored is one route, still left out', async () => {
+  const { services } = deviceA;
+  await services.transitNetwork.setRunOverride(original.id, 'EXCLUDED');
+  const { bytes } = await createBackup(services);
+  await deviceA.deleteRoute(original.id);
+  const [{ id }] = await importGpxText(services, text);
+  const { runsByRouteId } = await services.transitNetwork.getNetwork();
+  expect(runsByRouteId.get(id).status).toBe('EXCLUDED');
+
+  await restoreBackup(services, bytes);
+  const { rawTrackId, trimEndTime } = original;
+  expect((await expectConvergence()).routes).toMatchObject([{ id, rawTrackId, trimEndTime }]);
+});
 
 test('opens beyond the size limit of other tools’ files', async () => {
   const largeText = text.replace('<trk>', `<!--${' '.repeat(MAX_IMPORT_BYTES)}--><trk>`);

@@ -31,5 +31,6 @@ export async function copyRouteReferences({ store, records }, newRouteIds) {
     .flatMap((visibleRecordsAtom) => [...store.get(visibleRecordsAtom).values()])
     .filter((record) => store.get(canEditAtom)(record) && update(record) !== record)
     .map(({ type, id }) => ({ type, id, update }));
-  await records.updateRecords(edits);
+  // Forced, because the routes are stored already, and their caller must not report a failure.
+  await records.updateRecords(edits, { isForced: true });
 }

@@ -8,6 +8,7 @@ import { createNetworkError, createSyncDevice } from '../../../dev/testing/creat
 import { createSyncServer } from '../../../dev/testing/createSyncServer.js';
 import { createUploadServer } from '../../../dev/testing/createUploadServer.js';
 import { getDeviceUploadStatus } from '../../../dev/testing/getDeviceUploadStatus.js';
+import { importGpxText } from '../../../dev/testing/gpxFiles.js';
 import { loseResponse, USER_ID } from '../../../dev/testing/syncScenario.js';
 import { networkAtom } from '../../state/networkAtoms.js';
 import { conflictCopyIdsAtom } from '../../state/syncAtoms.js';
@@ -69,6 +70,16 @@ test('a conflict that is resolved to the earlier name corrects the service', asy
   await createNameConflict();
   await deviceA.services.sync.combineConflictCopy(getCopyId(), { name: 'copy' });
   await expectUploaded('Right');
+});
+
+test('a deleted route that both devices import from its GPX stays one route at the service', async () => {
+  const { content } = await deviceA.services.exporter.createFile([routeId], { format: 'GPX' });
+  await rename(deviceA, 'Wrong');
+  await expectUploaded('Wrong');
+  await deviceA.deleteRoute(routeId);
+  await advanceClocks();
+  for (const { services } of devices) await importGpxText(services, content);
+  await expectUploaded('First');
 });
 
 test('a kept copy replaces its deleted original at the service', async () => {
