@@ -1,5 +1,5 @@
 // What an upload takes from the network. It can change while the route does not.
-import { memoize } from 'es-toolkit';
+import { difference, memoize } from 'es-toolkit';
 import murmurhash from 'murmurhash';
 
 import { applySharedNames, findSharedStop } from '../network/queries.js';
@@ -30,14 +30,19 @@ export function computeSharedStopHash(network, route) {
 
 function listChangedRouteIds(previousNetwork, network) {
   if (!previousNetwork) return [...network.runsByRouteId.keys()];
+  if (previousNetwork === network) return [];
   const routeIds = new Set();
-  network.runsByRouteId.forEach((run, routeId) => {
-    if (previousNetwork.runsByRouteId.get(routeId) !== run) routeIds.add(routeId);
-  });
-  network.stopsById.forEach(({ name, nameSource, visits }, stopId) => {
+  if (previousNetwork.runsByRouteId !== network.runsByRouteId) {
+    network.runsByRouteId.forEach(({ route }, routeId) => {
+      if (previousNetwork.runsByRouteId.get(routeId)?.route !== route) routeIds.add(routeId);
+    });
+  }
+  network.stopsById.forEach((stop, stopId) => {
     const previousStop = previousNetwork.stopsById.get(stopId);
-    if (previousStop?.name === name && previousStop.nameSource === nameSource) return;
-    for (const { routeId } of visits) routeIds.add(routeId);
+    if (previousStop === stop) return;
+    const hasSameHash = previousStop && hashSharedStop(previousStop) === hashSharedStop(stop);
+    const changedVisits = difference(stop.visits, hasSameHash ? previousStop.visits : []);
+    for (const { routeId } of changedVisits) routeIds.add(routeId);
   });
   return [...routeIds];
 }
