@@ -1,4 +1,4 @@
 import { atom } from 'jotai/vanilla';
 
-/** Maps the id of each run to its computeSharedStopHash. It changes only when a hash does. */
+/** Maps the id of each uploaded run to its computeSharedStopHash. It changes only when one does. */
 export const sharedStopHashesAtom = atom(new Map());

@@ -28,9 +28,11 @@ function selectNames(visits, manualName) {
 
 function createSharedStop(id, { visits, records, parts, headingDeg, isTerminus }) {
   const { manualName, manualPosition, code, notes } = combineRecords(SHARED_STOP_FIELDS, records);
+  const [{ slot }] = parts;
+  const wholeSlot = parts.length === 1 && slot.visits.length === visits.length ? slot : null;
   const position = manualPosition
     ? { ...manualPosition, spreadM: 0, positionCount: 0 }
-    : estimatePosition(visits);
+    : (wholeSlot ?? estimatePosition(visits));
   const roundMean = (degrees) => (position.positionCount > 1 ? roundCoordinate(degrees) : degrees);
   return {
     ...selectNames(visits, manualName),

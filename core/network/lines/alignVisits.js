@@ -60,9 +60,9 @@ function findCachedSlots(entries, { lineKey, spacingM }) {
 
 function createSlot({ entries, offsetM }, { lineKey, spacingM }) {
   const visits = entries.map(({ visit }) => visit).sort(compareVisits);
-  const { lat, lon } = estimatePosition(visits);
+  const position = estimatePosition(visits);
   const headingDeg = computeMeanHeadingDeg(visits);
-  return { visits, lat, lon, headingDeg, offsetM, spacingM, lineKey, isTerminus: false };
+  return { ...position, visits, headingDeg, offsetM, spacingM, lineKey, isTerminus: false };
 }
 
 function* getSectionSlots(entryLists, lineFields) {
@@ -89,9 +89,9 @@ function markTermini(slots, outline) {
 }
 
 /**
- * Returns the slots of `course` in order, each { visits, lat, lon, headingDeg, offsetM, spacingM,
- * lineKey, isTerminus }. The slots of an unchanged section keep their identity, so that an edit
- * regroups only the stops near it.
+ * Returns the slots of `course` in order, each { visits, headingDeg, offsetM, spacingM, lineKey,
+ * isTerminus } with the fields of estimatePosition. The slots of an unchanged section keep their
+ * identity, so that an edit regroups only the stops near it.
  */
 export function* alignVisits({ members, outline }) {
   const entryLists = [];

@@ -50,7 +50,8 @@ const getExtensionCache = memoize(() => new Map(), { cache: new WeakMap() });
 export function extendCourse(course, run, anchors) {
   if (run.visits.length === 0 || anchors.length === 0) return;
   const [start, end] = [0, -1].map((index) => {
-    const [visit, { row, column }] = [run.visits.at(index), anchors.at(index)];
+    const visit = run.visits.at(index);
+    const { row, column } = anchors.at(index);
     const offsetM = convertOffset(anchors, visit.stop.offsetM);
     const isOnPath = () =>
       findOutlinePasses(course.outline, visit, MAX_STOP_DISTANCE_M).some(

@@ -1,5 +1,3 @@
-import { findPartitionIndex } from '../../findPartitionIndex.js';
-
 /** Returns the offsets that follow a gap of over `minGapM` which no run crosses backwards. */
 function listCutOffsetsM(entryLists, minGapM) {
   const offsetsM = [];
@@ -23,20 +21,14 @@ function listCutOffsetsM(entryLists, minGapM) {
  * Returns the sections in order, each as the lists of the runs that have an entry in it.
  */
 export function splitSections(entryLists, minGapM) {
-  const cutOffsetsM = listCutOffsetsM(entryLists, minGapM);
-  const cutCount = cutOffsetsM.length;
-  const sections = [];
+  const endOffsetsM = [...listCutOffsetsM(entryLists, minGapM), Infinity];
+  const sections = endOffsetsM.map(() => []);
   for (const entries of entryLists) {
-    let [sectionEntries, endOffsetM] = [null, -Infinity];
-    for (const entry of entries) {
-      if (entry.offsetM >= endOffsetM) {
-        const index = findPartitionIndex(0, cutCount, (cut) => cutOffsetsM[cut] <= entry.offsetM);
-        sectionEntries = [];
-        endOffsetM = index < cutCount ? cutOffsetsM[index] : Infinity;
-        (sections[index] ??= []).push(sectionEntries);
-      }
-      sectionEntries.push(entry);
+    for (let index = 0, endIndex = 0; index < sections.length; index++) {
+      const startIndex = endIndex;
+      while (entries[endIndex]?.offsetM < endOffsetsM[index]) endIndex++;
+      if (endIndex > startIndex) sections[index].push(entries.slice(startIndex, endIndex));
     }
   }
-  return sections;
+  return sections.filter((section) => section.length > 0);
 }
