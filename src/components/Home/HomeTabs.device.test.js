@@ -70,3 +70,17 @@ test('a feed whose runs are all left out is not reported as ready', async () => 
   expect(await screen.findByText(/not counted on a line will be left out/)).toBeVisible();
   expect(screen.queryByText(/^Every stop has a name/)).toBeNull();
 });
+
+test('an open stop keeps its typed text when the run that gave it its id is deleted', async () => {
+  const survey = await renderSurvey();
+  await pressElement(screen.findByLabelText('Lines'));
+  await pressElement(screen.findByText('15 Belmont'));
+  await pressElement(screen.findByLabelText(/^Open stop 3,/));
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Quay');
+  await act(async () => {
+    await survey.routes.deleteRoute((await survey.getStop(1200)).visits[0].routeId);
+    await survey.transitNetwork.getNetwork();
+  });
+  await pressElement(screen.findByLabelText('Save'));
+  expect(await screen.findByLabelText(/^Open stop 2, Quay/)).toBeVisible();
+});
