@@ -1,10 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { range, sortBy } from 'es-toolkit';
+import { range, sortBy, windowed } from 'es-toolkit';
 import Constants from 'expo-constants';
 import { createStore, Provider as StoreProvider } from 'jotai';
 import { Platform, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { createMapsAdapter } from './createMapsAdapter.js';
 import { convertFromLatLng, convertToLatLng } from './nativeGeometry.js';
@@ -45,10 +46,10 @@ const { waypoints } = tracksById[route.rawTrackId];
 const stops = nameStops(route.stops);
 const isAndroid = Platform.OS === 'android';
 
-function renderMap(initialProps) {
+function renderMap(initialProps, maps = createMapsAdapter()) {
   const store = createStore();
   store.set(settingsAtom, { units: 'KM' });
-  const services = { maps: createMapsAdapter(), device: {} };
+  const services = { maps, device: {} };
   const createTree = (props) => (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
@@ -212,6 +213,32 @@ test('the fly-over renders the map a few times a second, not on each frame', () 
   });
   expect(mockCommands.setCamera.mock.calls.length).toBeGreaterThanOrEqual(120);
   expect(new Set(renderedProps).size).toBeLessThan(12);
+});
+
+test('the fly-over renders the grid a few times a second, not on each frame', () => {
+  renderMap({ isFlyingOver: true }, { MapView: null });
+  const renderedPaths = range(120).map(() => {
+    act(() => jest.advanceTimersByTime(16));
+    return screen.getByTestId('grid-path', { includeHiddenElements: true }).props.d;
+  });
+  expect(new Set(renderedPaths).size).toBeLessThan(12);
+});
+
+test('the grid moves smoothly during a fly-over, also across its renders', () => {
+  renderMap({ isFlyingOver: true }, { MapView: null });
+  const startPoints = range(60).map(() => {
+    act(() => jest.advanceTimersByTime(16));
+    const scene = screen.getByTestId('grid-scene');
+    const { left, top, transform } = getAnimatedStyle(scene);
+    const { d } = screen.getByTestId('grid-path', { includeHiddenElements: true }).props;
+    const [x, y] = d.match(/[-\d.]+/g).map(Number);
+    return { x: left + transform[0].translateX + x, y: top + transform[1].translateY + y };
+  });
+  const stepLengths = windowed(startPoints.slice(2), 2).map(([first, second]) =>
+    Math.hypot(second.x - first.x, second.y - first.y)
+  );
+  expect(Math.min(...stepLengths)).toBeGreaterThan(0.5);
+  expect(Math.max(...stepLengths)).toBeLessThan(1.5);
 });
 
 test('further layers add their own colours, and thousands of stops add a bounded number of views', () => {

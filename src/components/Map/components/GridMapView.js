@@ -1,7 +1,8 @@
 import { groupBy } from 'es-toolkit';
-import { useImperativeHandle, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
 
 import GridLines from './GridLines.js';
@@ -9,18 +10,21 @@ import GridScale from './GridScale.js';
 import { chooseGridScale, formatLinesPath, projectToView } from '../../../../core/map/grid.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useGridGestures } from '../hooks/useGridGestures.js';
+import { useGridOffset } from '../hooks/useGridOffset.js';
+
+// The scene extends beyond the view by more than a fly-over moves it between two renders.
+const OVERSCAN = 48;
 
 /** A flat, north-up MapView that needs no tiles. MapContent lists its props. */
 const GridMapView = ({ ref, ...props }) => {
-  const { viewport, lines, getLineColor, markers, renderMarker } = props;
-  // The grid has no camera of its own, so it renders for each one that is shown through `ref`.
-  const [shown, setShown] = useState(null);
-  useImperativeHandle(ref, () => ({
-    showCamera: (camera) => setShown({ camera, replacedCamera: props.camera }),
-  }));
-  const camera = shown?.replacedCamera === props.camera ? shown.camera : props.camera;
+  const { camera, viewport, lines, getLineColor, markers, renderMarker } = props;
   const { gesture, draggedMarker } = useGridGestures(props);
   const [gridOrigin] = useState(camera);
+  const offsetStyles = useGridOffset(ref, props, gridOrigin);
+  const sceneSize = {
+    width: viewport.width + 2 * OVERSCAN,
+    height: viewport.height + 2 * OVERSCAN,
+  };
   const scale = chooseGridScale(camera, useFormatters().units);
   const linesByStyle = groupBy(
     lines,
@@ -33,7 +37,7 @@ const GridMapView = ({ ref, ...props }) => {
       <Path
         key={styleKey}
         testID={isDashed ? 'grid-outages' : 'grid-path'}
-        d={formatLinesPath(camera, viewport, styledLines)}
+        d={formatLinesPath(camera, sceneSize, styledLines)}
         stroke={getLineColor(styledLines[0])}
         strokeWidth={width}
         strokeLinecap={isDashed ? 'butt' : 'round'}
@@ -43,34 +47,36 @@ const GridMapView = ({ ref, ...props }) => {
   }
 
   function getMarkerStyle({ size, zIndex, ...point }) {
-    const { x, y } = projectToView(camera, viewport, point);
+    const { x, y } = projectToView(camera, sceneSize, point);
     return { zIndex, transform: [{ translateX: x - size / 2 }, { translateY: y - size / 2 }] };
   }
 
   return (
     <GestureDetector gesture={gesture}>
       <View testID="grid-map" collapsable={false} style={styles.view}>
-        <Svg aria-hidden width={viewport.width} height={viewport.height}>
-          <GridLines
-            size={viewport}
-            origin={projectToView(camera, viewport, gridOrigin)}
-            cellSize={scale.cellSize}
-          />
-          <G fill="none" strokeLinejoin="round">
-            {Object.entries(linesByStyle).map(renderLines)}
-          </G>
-        </Svg>
+        <Animated.View testID="grid-scene" style={[styles.scene, ...offsetStyles]}>
+          <Svg aria-hidden {...sceneSize}>
+            <GridLines
+              size={sceneSize}
+              origin={projectToView(camera, sceneSize, gridOrigin)}
+              cellSize={scale.cellSize}
+            />
+            <G fill="none" strokeLinejoin="round">
+              {Object.entries(linesByStyle).map(renderLines)}
+            </G>
+          </Svg>
+          {markers.map((marker) => (
+            <View
+              key={marker.id}
+              style={[
+                styles.marker,
+                getMarkerStyle(marker.id === draggedMarker?.id ? draggedMarker : marker),
+              ]}>
+              {renderMarker(marker)}
+            </View>
+          ))}
+        </Animated.View>
         <GridScale {...scale} bottom={viewport.bottom} isSatellite={props.isSatellite} />
-        {markers.map((marker) => (
-          <View
-            key={marker.id}
-            style={[
-              styles.marker,
-              getMarkerStyle(marker.id === draggedMarker?.id ? draggedMarker : marker),
-            ]}>
-            {renderMarker(marker)}
-          </View>
-        ))}
       </View>
     </GestureDetector>
   );
@@ -78,6 +84,7 @@ const GridMapView = ({ ref, ...props }) => {
 
 const styles = StyleSheet.create({
   view: { flex: 1 },
+  scene: { position: 'absolute', margin: -OVERSCAN },
   marker: { position: 'absolute', top: 0, left: 0 },
 });
 
