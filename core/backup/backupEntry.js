@@ -1,5 +1,5 @@
 // An entry of a backup is { record, tracks }, where `tracks` maps an id to an encoded track.
-import { attempt, pickBy } from 'es-toolkit';
+import { attempt, pickBy, zipObject } from 'es-toolkit';
 import * as v from 'valibot';
 
 import { omitLocalFields, recordSchema } from '../sync/recordSchema.js';
@@ -7,9 +7,13 @@ import { getRecordTrackIds } from '../sync/recordTypes.js';
 import { isTombstone } from '../sync/revisions.js';
 import { decodeTrack } from '../track/trackCodec.js';
 
-export const isValidTrack = (encodedTrack) =>
-  typeof encodedTrack === 'string' &&
-  attempt(() => decodeTrack(encodedTrack))[1]?.waypoints.length > 0;
+/** Returns the decoded track, or null if `encodedTrack` is absent, corrupt or empty. */
+function parseTrack(encodedTrack) {
+  const [, track] = attempt(() => decodeTrack(encodedTrack));
+  return track?.waypoints.length > 0 ? track : null;
+}
+
+export const isValidTrack = (encodedTrack) => parseTrack(encodedTrack) !== null;
 
 /** Returns the entry of a stored `record`, or null if its raw track is not valid in `encodedTracks`. */
 export function createBackupEntry(storedRecord, encodedTracks) {
@@ -20,17 +24,16 @@ export function createBackupEntry(storedRecord, encodedTracks) {
   return getRecordTrackIds(record).every((trackId) => tracks[trackId]) ? { record, tracks } : null;
 }
 
-const entrySchema = v.pipe(
-  v.object({ record: recordSchema, tracks: v.record(v.string(), v.string()) }),
-  v.check(
-    ({ record, tracks }) =>
-      !isTombstone(record) &&
-      getRecordTrackIds(record).every((trackId) => isValidTrack(tracks[trackId]))
-  )
-);
+const entrySchema = v.object({ record: recordSchema, tracks: v.record(v.string(), v.string()) });
 
-/** Returns `value` as an entry, or null if the server would refuse its record or a track. */
+/**
+ * Returns `value` as an entry with the `decodedTracks` of its record, or null if the server would
+ * refuse the record or one of those tracks.
+ */
 export function parseBackupEntry(value) {
-  const { success, output } = v.safeParse(entrySchema, value, { abortEarly: true });
-  return success ? output : null;
+  const { success, output: entry } = v.safeParse(entrySchema, value, { abortEarly: true });
+  if (!success || isTombstone(entry.record)) return null;
+  const trackIds = getRecordTrackIds(entry.record);
+  const tracks = trackIds.map((trackId) => parseTrack(entry.tracks[trackId]));
+  return tracks.includes(null) ? null : { ...entry, decodedTracks: zipObject(trackIds, tracks) };
 }

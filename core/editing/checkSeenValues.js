@@ -9,6 +9,7 @@ import { getRecordType } from '../sync/recordTypes.js';
  * `record` that differs from `seenRecord`, the version that the user was looking at.
  */
 export function checkSeenValues(seenRecord, record, editedRecord) {
+  if (seenRecord.revisionIds === record.revisionIds) return;
   const { declaration } = getRecordType(record);
   const listPaths = (other) => diffFields(declaration, record, other).map(({ path }) => path);
   const unseenPaths = listPaths(seenRecord);

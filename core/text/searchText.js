@@ -11,7 +11,8 @@ const foldedTexts = new LRUCache({
 });
 
 /** Returns the words of `query`, without case, accents, apostrophes and full stops. */
-export const parseSearchTerms = (query) => foldedTexts.memo(query).match(/[^\s,·/–-]+/g) ?? [];
+export const parseSearchTerms = (query) =>
+  (query && foldedTexts.memo(query)).match(/[^\s,·/–-]+/g) ?? [];
 
 /** Returns the `terms` that none of `texts` contains. Null texts are skipped. */
 export const listUnmatchedTerms = (terms, texts) =>

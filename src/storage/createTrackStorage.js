@@ -1,5 +1,5 @@
 // Immutable tracks, under keys `track:<trackId>:<partIndex>:<partCount>`.
-import { groupBy, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { writeEntries } from './entries.js';
@@ -16,18 +16,23 @@ const createKeys = (trackId, partCount) =>
 
 /** `runSteps(generator)` resolves to the generator's result without blocking the screen. */
 export function createTrackStorage(keyValueStore, runSteps) {
-  /** Maps a trackId to { keys, isComplete }. An interrupted write leaves an incomplete track. */
+  /** Maps a trackId to { partCount, storedPartCount }, which differ after an interrupted write. */
   const trackIndex = new Map();
   const decodedTracks = new LRUCache({
     maxSize: 2 * (MAX_WAYPOINT_COUNT + 1),
     sizeCalculation: (track) => track.waypoints.length + 1,
   });
 
-  const hasTrack = (trackId) => trackIndex.get(trackId)?.isComplete ?? false;
+  const listKeys = (trackId) => createKeys(trackId, trackIndex.get(trackId).partCount);
+
+  function hasTrack(trackId) {
+    const entry = trackIndex.get(trackId);
+    return entry !== undefined && entry.storedPartCount === entry.partCount;
+  }
 
   async function readEncodedTrack(trackId) {
     if (!hasTrack(trackId)) return null;
-    const entries = await keyValueStore.multiGet(trackIndex.get(trackId).keys);
+    const entries = await keyValueStore.multiGet(listKeys(trackId));
     return entries.map(([, part]) => part).join('');
   }
 
@@ -38,11 +43,12 @@ export function createTrackStorage(keyValueStore, runSteps) {
 
     /** Builds the index from `allKeys` of the store, without reading any value. */
     indexKeys(allKeys) {
-      const trackKeys = allKeys.filter((key) => key.startsWith(KEY_PREFIXES.track));
-      const keysByTrackId = groupBy(trackKeys, (key) => key.split(':')[1]);
-      for (const [trackId, storedKeys] of Object.entries(keysByTrackId)) {
-        const keys = createKeys(trackId, Number(storedKeys[0].split(':')[3]));
-        trackIndex.set(trackId, { keys, isComplete: keys.length === storedKeys.length });
+      trackIndex.clear();
+      for (const key of allKeys) {
+        if (!key.startsWith(KEY_PREFIXES.track)) continue;
+        const [, trackId, , partCount] = key.split(':');
+        const storedPartCount = (trackIndex.get(trackId)?.storedPartCount ?? 0) + 1;
+        trackIndex.set(trackId, { partCount: Number(partCount), storedPartCount });
       }
     },
 
@@ -65,26 +71,28 @@ export function createTrackStorage(keyValueStore, runSteps) {
       }
     },
 
-    async writeEncodedTrack(trackId, encodedTrack) {
+    /** A caller that has decoded `encodedTrack` passes the result, which spares readTrack that work. */
+    async writeEncodedTrack(trackId, encodedTrack, decodedTrack) {
       if (hasTrack(trackId)) return;
-      const keys = createKeys(trackId, Math.ceil(encodedTrack.length / MAX_PART_LENGTH));
-      const entries = keys.map((key, partIndex) => [
+      const partCount = Math.ceil(encodedTrack.length / MAX_PART_LENGTH);
+      const entries = createKeys(trackId, partCount).map((key, partIndex) => [
         key,
         encodedTrack.slice(partIndex * MAX_PART_LENGTH, (partIndex + 1) * MAX_PART_LENGTH),
       ]);
-      trackIndex.set(trackId, { keys, isComplete: false });
+      trackIndex.set(trackId, { partCount, storedPartCount: 0 });
       await writeEntries(keyValueStore, entries);
-      trackIndex.set(trackId, { keys, isComplete: true });
+      trackIndex.set(trackId, { partCount, storedPartCount: partCount });
+      if (decodedTrack) decodedTracks.set(trackId, decodedTrack);
     },
 
     /** Treats the track as absent, so that it can be written again. */
     invalidateTrack(trackId) {
-      if (trackIndex.has(trackId)) trackIndex.get(trackId).isComplete = false;
+      if (trackIndex.has(trackId)) trackIndex.get(trackId).storedPartCount = 0;
     },
 
     async removeTrack(trackId) {
       if (!trackIndex.has(trackId)) return;
-      await keyValueStore.multiRemove(trackIndex.get(trackId).keys);
+      await keyValueStore.multiRemove(listKeys(trackId));
       trackIndex.delete(trackId);
       decodedTracks.delete(trackId);
     },

@@ -10,7 +10,9 @@ export function useRouteSelection() {
   // The selection's actions take the place of a phone's tab bar.
   const navigation = useNavigation();
   useLayoutEffect(() => {
-    navigation.setOptions({ tabBarStyle: { display: isSelecting ? 'none' : 'flex' } });
+    if (!isSelecting) return;
+    navigation.setOptions({ tabBarStyle: { display: 'none' } });
+    return () => navigation.setOptions({ tabBarStyle: undefined });
   }, [navigation, isSelecting]);
 
   const toggleRoute = useCallback((routeId) => {

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 // By default FlashList anchors the first visible row, which would hide a row added above it.
 const UNANCHORED = { disabled: true };
+// FlashList's default on a phone. In a browser it would render twice as many rows ahead.
+const DRAW_DISTANCE = 250;
 
 /** A row's container. FlashList throws on a layout event that arrives after its row was removed. */
 const Cell = ({ index, onLayout, ...viewProps }) => {
@@ -24,6 +26,7 @@ const Cell = ({ index, onLayout, ...viewProps }) => {
 const VirtualList = (listProps) => (
   <FlashList
     CellRendererComponent={Cell}
+    drawDistance={DRAW_DISTANCE}
     keyboardShouldPersistTaps="handled"
     maintainVisibleContentPosition={UNANCHORED}
     tabIndex={0}

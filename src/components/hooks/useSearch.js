@@ -17,7 +17,11 @@ export function useSearch() {
     return () => clearTimeout(timer);
   }, [filter]);
   useScrollToTop(listRef);
+  // A scroll forces a layout, which would delay the first frame of the app.
+  const scrolledFilterRef = useRef(appliedFilter);
   useLayoutEffect(() => {
+    if (scrolledFilterRef.current === appliedFilter) return;
+    scrolledFilterRef.current = appliedFilter;
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [appliedFilter]);
 

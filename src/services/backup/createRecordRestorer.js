@@ -64,20 +64,20 @@ export function createRecordRestorer(viewer, storedRecords, backupRouteIds) {
   }
 
   /** Writes those tracks of `record` that are absent or corrupt, and returns their number. */
-  async function writeTracks(transaction, record, tracks) {
+  async function writeTracks(transaction, record, { tracks, decodedTracks }) {
     let writtenCount = 0;
     for (const trackId of getRecordTrackIds(record).filter((id) => tracks[id])) {
       const storedTrack = await transaction.readEncodedTrack(trackId).catch(noop);
       if (storedTrack === tracks[trackId] || isValidTrack(storedTrack)) continue;
       transaction.invalidateTrack(trackId);
-      await transaction.writeEncodedTrack(trackId, tracks[trackId]);
+      await transaction.writeEncodedTrack(trackId, tracks[trackId], decodedTracks[trackId]);
       await transaction.refreshTrackRecords(trackId);
       writtenCount++;
     }
     return writtenCount;
   }
 
-  async function mergeEntry(transaction, storedRecord, record, tracks) {
+  async function mergeEntry(transaction, storedRecord, record, backupTracks) {
     if (storedRecord.type !== record.type || isTombstone(storedRecord)) return 'INVALID';
     const { record: mergedRecord, conflictCopy } = mergeRecords(
       omitLocalFields(storedRecord),
@@ -85,22 +85,24 @@ export function createRecordRestorer(viewer, storedRecords, backupRouteIds) {
     );
     const isErased = isBlankRecord(mergedRecord) && !isBlankRecord(record);
     if (!isErased && isUnchangedByMerge(storedRecord, mergedRecord)) {
-      return (await writeTracks(transaction, storedRecord, tracks)) > 0 ? 'MERGED' : 'UNCHANGED';
+      return (await writeTracks(transaction, storedRecord, backupTracks)) > 0
+        ? 'MERGED'
+        : 'UNCHANGED';
     }
     if (getRecordAccess(storedRecord, viewer) !== 'EDIT') return 'LOCKED';
     if (isErased) erasedRecords.push(record);
-    await writeTracks(transaction, record, tracks);
+    await writeTracks(transaction, record, backupTracks);
     await mergeIntoRecord(transaction, storedRecord, record);
     return conflictCopy ? 'CONFLICT' : 'MERGED';
   }
 
   /** Returns ADDED, REVIVED, MERGED, CONFLICT, UNCHANGED, LOCKED or INVALID. */
-  async function restoreEntry(transaction, { record: backupRecord, tracks }) {
+  async function restoreEntry(transaction, { record: backupRecord, ...backupTracks }) {
     const getRecord = (id) =>
       ownerIds.map((ownerId) => transaction.getRecord(ownerId, id)).find(Boolean);
     const record = isLiveRoute(backupRecord) ? locateRoute(backupRecord, getRecord) : backupRecord;
     const storedRecord = getRecord(record.id);
-    if (storedRecord) return mergeEntry(transaction, storedRecord, record, tracks);
+    if (storedRecord) return mergeEntry(transaction, storedRecord, record, backupTracks);
 
     const isRevived = record.id !== backupRecord.id;
     const original = record.conflictOfRouteId && getRecord(record.conflictOfRouteId);
@@ -108,7 +110,7 @@ export function createRecordRestorer(viewer, storedRecords, backupRouteIds) {
     const isResolved =
       original && !isTombstone(original) && !revivedRouteIds.has(backupRecord.conflictOfRouteId);
     if (isRevived && isResolved) return 'UNCHANGED';
-    await writeTracks(transaction, record, tracks);
+    await writeTracks(transaction, record, backupTracks);
     const storageKey = await transaction.findCorruptKey(record);
     const local = { ownerId: viewer.userId, isDirty: true, isRestored: true, storageKey };
     await transaction.writeRecord({ ...record, local });

@@ -61,6 +61,7 @@ export function createRecordIndex(store, tracks) {
   const updateEntry = (map, key, value) => (value === null ? map.delete(key) : map.set(key, value));
 
   const getStoredRecord = (key) => storedRecordsByKey.get(key) ?? recordsByKey.get(key);
+  const getStoredTrackIds = () => new Set(tracks.listTrackIds().filter(tracks.hasTrack));
   const listTrackRecords = (trackId) => [...(recordsByTrackId.get(trackId) ?? [])];
 
   return {
@@ -94,10 +95,13 @@ export function createRecordIndex(store, tracks) {
     /** Must be called after a track is stored, invalidated or removed. */
     updateTrack(trackId) {
       updateMissingTrack(trackId);
-      unpublishedAtoms.set(
-        storedTrackIdsAtom,
-        () => new Set(tracks.listTrackIds().filter(tracks.hasTrack))
-      );
+      unpublishedAtoms.set(storedTrackIdsAtom, getStoredTrackIds);
+    },
+
+    /** Must be called after the stored tracks are indexed. */
+    updateAllTracks() {
+      missingTrackIds.forEach(updateMissingTrack);
+      unpublishedAtoms.set(storedTrackIdsAtom, getStoredTrackIds);
     },
 
     publishChanges() {

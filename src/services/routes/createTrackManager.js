@@ -70,13 +70,13 @@ export function createTrackManager(store, trackStorage, index, onCorruptSnappedT
 
     indexKeys(allKeys) {
       trackStorage.indexKeys(allKeys);
-      trackStorage.listTrackIds().forEach(index.updateTrack);
+      index.updateAllTracks();
     },
 
     /** The track is removed again unless a record references it when the transaction ends. */
-    async writeEncodedTrack(trackId, encodedTrack) {
+    async writeEncodedTrack(trackId, encodedTrack, decodedTrack) {
       orphanCandidateIds.add(trackId);
-      await trackStorage.writeEncodedTrack(trackId, encodedTrack);
+      await trackStorage.writeEncodedTrack(trackId, encodedTrack, decodedTrack);
       index.updateTrack(trackId);
     },
 

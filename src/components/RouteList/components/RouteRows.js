@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import EmptyList from './EmptyList.js';
 import ListHeader from './ListHeader.js';
@@ -14,6 +14,7 @@ import { useServices } from '../../hooks/useServices.js';
 import { formatDayHeading } from '../formatDayHeading.js';
 
 const DAY_CHECK_INTERVAL_MS = 60000;
+const MIN_ROW_HEIGHT = 126;
 
 const RouteRows = ({ ref, matches, selectedIds, onToggle, onDelete, onClearFilter }) => {
   const { device, snackbar, sync } = useServices();
@@ -21,6 +22,8 @@ const RouteRows = ({ ref, matches, selectedIds, onToggle, onDelete, onClearFilte
   const refresh = useAsyncAction(() => snackbar.runWithRetry(sync.syncNow, describeSyncError));
   const now = useCurrentTime(DAY_CHECK_INTERVAL_MS);
   const currentDate = getLocalDate(now, device.getTimeZone().utcOffsetMinutes);
+  // The bars and the first heading take about two rows' height.
+  const visibleRowCount = Math.ceil(useWindowDimensions().height / MIN_ROW_HEIGHT) - 2;
   return (
     <FlatList
       testID="route-list"
@@ -39,7 +42,7 @@ const RouteRows = ({ ref, matches, selectedIds, onToggle, onDelete, onClearFilte
       )}
       ListHeaderComponent={ListHeader}
       ListEmptyComponent={<EmptyList onClearFilter={onClearFilter} />}
-      initialNumToRender={8}
+      initialNumToRender={visibleRowCount}
       windowSize={5}
       refreshing={refresh.isRunning}
       onRefresh={cloudSync ? refresh.runAction : null}

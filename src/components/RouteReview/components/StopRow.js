@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -87,4 +88,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   figure: { paddingLeft: spacing.xs, textAlign: 'right' },
 }));
 
-export default memo(StopRow);
+// Applying the shared names copies every stop, so their values are compared.
+export default memo(StopRow, isEqual);
