@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures.js';
 import { auditMessageArea, expectMessageCoversNothing } from './support/messages.js';
-import { createBelmontRuns, getChip } from './support/network.js';
+import { createBelmontRuns, getChip, openLine } from './support/network.js';
 import { addStop, getButton, startRecording } from './support/recording.js';
 import { getStopButton, openReview, openStopEditor } from './support/review.js';
 import { createFinishedRoute } from '../dev/testing/createFinishedRoute.js';
@@ -99,6 +99,36 @@ test('on a small phone, Route Review opens with its first stop in view', async (
   await device.page.getByTestId('route-row').first().click();
   await expect(getButton(device.page, 'Add 1 stop from other runs')).toBeAttached();
   await expect(getStopButton(device, 1)).toBeInViewport({ ratio: 1 });
+});
+
+test('an expanded sheet keeps the chips that choose its content, and shows every tool', async ({
+  device,
+}) => {
+  const { page } = device;
+  await device.addRoutes(createBelmontRuns());
+  await openLine(device, '15 Belmont', 'Inbound');
+  await getButton(page, 'Expand the list').click();
+  await expect(getChip(device, 'Edit stops')).toBeInViewport({ ratio: 1 });
+  await getChip(device, 'Inbound').click();
+  await getButton(page, 'Running times').click();
+  await expect(getChip(device, 'On board')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Swipe for all 3 runs')).toBeVisible();
+});
+
+test('a tablet shows a map on Route List either way up, and a menu under its button', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({ viewport: { width: 820, height: 1180 } });
+  const { page } = device;
+  await device.addRoutes([createFinishedRoute()]);
+  await expect(page.getByTestId('route-map')).toBeVisible();
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect(page.getByTestId('route-map')).toBeVisible();
+  await page.getByTestId('route-row').click();
+  await getButton(page, 'More actions').click();
+  const button = await getButton(page, 'More actions').boundingBox();
+  const menu = await page.getByRole('menu').boundingBox();
+  expect(Math.abs(menu.x + menu.width - button.x - button.width)).toBeLessThan(10);
 });
 
 test('the banner of a route from another year names the year', async ({ device }) => {

@@ -1,6 +1,6 @@
 import { convertSpeed, formatCount, formatDistance } from './formatQuantity.js';
 import { formatDuration, formatLocalTime, formatRoundedDuration } from './formatTime.js';
-import { getRouteNumber } from './routeLabels.js';
+import { formatRouteTitle, getRouteNumber } from './routeLabels.js';
 
 test.each([
   [999.4, 'KM', '999 m'],
@@ -34,4 +34,13 @@ test.each([
   ['NW 23rd Avenue', null],
 ])('the route number of %s is %s', (name, expected) => {
   expect(getRouteNumber(name)).toBe(expected);
+});
+
+test.each([
+  ['54', 'Line 54'],
+  ['x4', 'Line x4'],
+  ['15 Belmont', '15 Belmont'],
+  ['Lincoln High', 'Lincoln High'],
+])('the title of route %s is %s', (name, expected) => {
+  expect(formatRouteTitle(name)).toBe(expected);
 });

@@ -18,3 +18,7 @@ export const formatService = (route) =>
 export function getRouteNumber(name) {
   return ROUTE_NUMBER_PATTERN.exec(name.replace(TIME_PATTERN, ''))?.[1].toUpperCase() ?? null;
 }
+
+/** Returns a route `name` as a title. A number alone would only repeat the disc beside it. */
+export const formatRouteTitle = (name) =>
+  getRouteNumber(name) === name.toUpperCase() ? `Line ${name}` : name;

@@ -10,12 +10,12 @@ export const LINE_COLORS = {
   Red: '#C62F4B',
   Blue: '#1F62C4',
   Green: '#1B7A4B',
-  Purple: '#6B4BB3',
+  Magenta: '#BB1FAE',
   Orange: '#B4530A',
-  Cyan: '#007C9B',
-  Magenta: '#B5239A',
-  Olive: '#6B7500',
-  Brown: '#64402F',
+  Cyan: '#008099',
+  Purple: '#743BB0',
+  Olive: '#767600',
+  Brown: '#5C3A2A',
 };
 export const LINE_PALETTE = Object.values(LINE_COLORS);
 

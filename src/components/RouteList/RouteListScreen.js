@@ -20,7 +20,7 @@ import { createStylesHook } from '../hooks/createStylesHook.js';
 import { useIsWideLayout } from '../hooks/useIsWideLayout.js';
 import { useSearch } from '../hooks/useSearch.js';
 import ColumnLayout from '../layout/ColumnLayout.js';
-import SideBySideLayout from '../layout/SideBySideLayout.js';
+import FormSheetLayout from '../layout/FormSheetLayout.js';
 
 const EMPTY_LIST = [];
 
@@ -39,8 +39,8 @@ const RouteListScreen = ({ navigation }) => {
   // The list does not wait for the map.
   const drawnRoutes = useDeferredValue(routes, EMPTY_LIST);
   const selectedRoutes = selectedIds && allRoutes.filter((route) => selectedIds.has(route.id));
-  const hasMap = useIsWideLayout() && allRoutes.length > 0;
-  const Layout = hasMap ? SideBySideLayout : ColumnLayout;
+  const hasMap = useIsWideLayout(sizes.tabletMinWidth) && allRoutes.length > 0;
+  const Layout = hasMap ? FormSheetLayout : ColumnLayout;
 
   return (
     <Layout

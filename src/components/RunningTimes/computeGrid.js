@@ -9,9 +9,10 @@ const MIN_ROW_HEIGHTS = {
   BOTH: 2 * LINE_HEIGHT,
   CHART: LINE_HEIGHT,
 };
-const MAX_ROW_HEIGHT = 2 * LINE_HEIGHT + spacing.xxs;
+const MAX_ROW_HEIGHT = 2 * LINE_HEIGHT + spacing.sm;
 const STOP_WIDTH_FRACTION = 0.4;
-const MAX_STOP_WIDTH = 210;
+const STOP_WIDTH = 210;
+const MAX_STOP_WIDTH = 340;
 const MIN_CHART_WIDTH_FRACTION = 0.26;
 // The figures are tabular, so a column's width follows from the length of its longest text.
 const COLUMN_SIZES = {
@@ -36,13 +37,17 @@ function measureColumn({ kind, cells, total }, fontScale) {
 export function computeGrid({ width, height, fontScale, columns, panes }) {
   const pinnedScale = clamp(fontScale, 1, MAX_PINNED_FONT_SCALE);
   const headerHeight = Math.ceil(sizes.touchTarget * pinnedScale);
-  const fittingRowHeight = (height - 2 * headerHeight - spacing.xs) / columns[0].cells.length;
+  const keyHeight = panes === 'CHART' ? 0 : LINE_HEIGHT * pinnedScale;
+  const fittingRowHeight =
+    (height - 2 * headerHeight - keyHeight - spacing.xs) / columns[0].cells.length;
   const rowHeight = Math.floor(
     clamp(fittingRowHeight, MIN_ROW_HEIGHTS[panes] * pinnedScale, MAX_ROW_HEIGHT * pinnedScale)
   );
-  const stopWidth = Math.round(Math.min(STOP_WIDTH_FRACTION * width, MAX_STOP_WIDTH * pinnedScale));
   const columnWidths = columns.map((column) => measureColumn(column, fontScale));
   const contentWidth = sum(columnWidths) + spacing.sm;
+  const minStopWidth = Math.min(STOP_WIDTH_FRACTION * width, STOP_WIDTH * pinnedScale);
+  const unusedWidth = panes === 'TABLE' ? width - contentWidth : 0;
+  const stopWidth = Math.floor(clamp(unusedWidth, minStopWidth, MAX_STOP_WIDTH * pinnedScale));
   const figuresWidth = {
     TABLE: width - stopWidth,
     CHART: 0,

@@ -19,8 +19,8 @@ function traceRun({ cells }) {
 
 /**
  * Returns { traces, endS, ticksMinutes } of the time–distance chart of `times`, with one trace per run
- * and at most `maxTickCount` ticks. A run that joins part-way starts at the typical time of its first
- * stop.
+ * and from two to `maxTickCount` ticks. A run that joins part-way starts at the typical time of its
+ * first stop.
  */
 export function planChart(times, maxTickCount) {
   const traces = times.runs.map((run) => {
@@ -35,5 +35,10 @@ export function planChart(times, maxTickCount) {
   const stepMinutes =
     TICK_STEPS_MINUTES.find((step) => step > minStepMinutes) ??
     60 * Math.floor(minStepMinutes / 60 + 1);
-  return { traces, endS, ticksMinutes: range(0, Math.floor(endS / 60) + 1, stepMinutes) };
+  const endMinutes = Math.floor(endS / 60);
+  return {
+    traces,
+    endS,
+    ticksMinutes: range(0, endMinutes + 1, Math.min(stepMinutes, endMinutes)),
+  };
 }

@@ -39,7 +39,6 @@ const SettingsScreen = ({ navigation }) => {
             description="Sends the positions of stops and suggestions to the server."
             {...lookupSetting}
           />
-          <EraseDetailsRow />
         </Card>
       </Section>
       <Section title="Account">
@@ -48,7 +47,7 @@ const SettingsScreen = ({ navigation }) => {
           <AccountRows />
         </Card>
       </Section>
-      <Section title="Back up and restore">
+      <Section title="Your data">
         <Card>
           <ListRow
             icon="archive-arrow-up-outline"
@@ -62,6 +61,7 @@ const SettingsScreen = ({ navigation }) => {
             description="Brings back missing and deleted routes"
             onPress={() => navigation.navigate('Restore')}
           />
+          <EraseDetailsRow />
         </Card>
       </Section>
       <Card>

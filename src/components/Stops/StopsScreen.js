@@ -25,7 +25,7 @@ function summarizeStops(stops, totalCount, lines) {
   const total = formatCount(totalCount, 'stop');
   return {
     title: stops.length < totalCount ? `${stops.length} of ${total}` : total,
-    subtitle: lines.length > 1 ? `${sharedCount} on more than one line` : 'On 1 line',
+    subtitle: lines.length > 1 ? `${sharedCount || 'None'} on more than one line` : 'On 1 line',
   };
 }
 

@@ -7,7 +7,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { Dialog, Portal, Text } from 'react-native-paper';
+import { Dialog, Divider, Portal, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import MessageArea from './MessageArea.js';
@@ -23,6 +23,8 @@ const AppDialog = ({ title, message, actions, onDismiss, children }) => {
   const { top, bottom } = useSafeAreaInsets();
   const [frame, setFrame] = useState(useWindowDimensions());
   const [bodyHeight, handleBodyLayout] = useLayoutSize('height', 0);
+  const [viewportHeight, handleViewportLayout] = useLayoutSize('height', Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   const [messageHeight, setMessageHeight] = useState(0);
   const safeHeight = frame.height - top - bottom;
   // The dialog stays where it is if a message fits below it.
@@ -60,6 +62,8 @@ const AppDialog = ({ title, message, actions, onDismiss, children }) => {
             <ScrollView
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
+              onLayout={handleViewportLayout}
+              onContentSizeChange={(_, height) => setContentHeight(height)}
               contentContainerStyle={styles.content}>
               <Text
                 variant="headlineSmall"
@@ -70,7 +74,10 @@ const AppDialog = ({ title, message, actions, onDismiss, children }) => {
               {message ? <SecondaryText variant="bodyLarge">{message}</SecondaryText> : null}
               {children}
             </ScrollView>
-            <View style={styles.actions}>{actions}</View>
+            <View style={styles.actions}>
+              {contentHeight > viewportHeight + 1 && <Divider style={styles.divider} />}
+              {actions}
+            </View>
           </View>
         </Dialog>
         <MessageArea
@@ -88,6 +95,7 @@ const styles = StyleSheet.create({
   messageArea: { position: 'absolute', left: 0, right: 0 },
   body: { flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
+  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

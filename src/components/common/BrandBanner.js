@@ -1,9 +1,10 @@
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import BrandLine from './BrandLine.js';
 import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
+import { useIsShortLayout } from '../hooks/useIsShortLayout.js';
 
 // In a shorter window the line would push the safety warnings out of view.
 const MIN_HEIGHT_FOR_LINE = 700;
@@ -11,8 +12,7 @@ const MIN_HEIGHT_FOR_LINE = 700;
 /** The app's name and slogan under a route line, on the banner colour. */
 const BrandBanner = () => {
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
-  const isShort = height / fontScale < MIN_HEIGHT_FOR_LINE;
+  const isShort = useIsShortLayout(MIN_HEIGHT_FOR_LINE);
   return (
     <View style={[styles.banner, isShort && styles.shortBanner]}>
       {!isShort && <BrandLine />}

@@ -11,10 +11,22 @@ const MIN_WIDTH_FOR_ICON = 260;
 /**
  * A row in a Card. With `onPress` it is a button, and `right` defaults to a chevron. `icon` is
  * decoration and is omitted at large text sizes; a mark that shows state belongs in `left`.
+ * `actions` holds TextButtons, which move under the text on a narrow screen.
  */
-const ListRow = ({ icon, title, description, left, right, color, onPress, ...touchableProps }) => {
+const ListRow = ({
+  icon,
+  title,
+  description,
+  left,
+  right,
+  actions,
+  color,
+  onPress,
+  ...touchableProps
+}) => {
   const { colors } = useTheme();
   const hasIcon = !useIsNarrowLayout(MIN_WIDTH_FOR_ICON) && Boolean(icon);
+  const isNarrow = useIsNarrowLayout();
   const chevron = onPress && <Icon source="chevron-right" size={sizes.icon} />;
   const content = (
     <View style={styles.row}>
@@ -25,7 +37,9 @@ const ListRow = ({ icon, title, description, left, right, color, onPress, ...tou
           {title}
         </Text>
         {description ? <SecondaryText>{description}</SecondaryText> : null}
+        {actions && isNarrow && <View style={styles.stackedActions}>{actions}</View>}
       </View>
+      {actions && !isNarrow && <View style={styles.actions}>{actions}</View>}
       {right === undefined ? chevron : right}
     </View>
   );
@@ -47,6 +61,14 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
+  // The negative margins cancel a TextButton's padding.
+  actions: { alignItems: 'flex-end', marginHorizontal: -spacing.md },
+  stackedActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -spacing.md,
+    marginBottom: -spacing.md,
+  },
 });
 
 export default ListRow;

@@ -11,17 +11,19 @@ const Page = ({ title, right, footer, children }) => {
   const styles = useStyles();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <SafeAreaView style={styles.column}>
-        <TopBar title={title} right={right} />
+      <SafeAreaView style={styles.page}>
+        <View style={styles.column}>
+          <TopBar title={title} right={right} />
+        </View>
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.scrollView}
-          contentContainerStyle={styles.content}>
+          contentContainerStyle={[styles.column, styles.content]}>
           {children}
         </ScrollView>
-        <MessageArea />
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <MessageArea style={styles.column} />
+        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -29,7 +31,7 @@ const Page = ({ title, right, footer, children }) => {
 
 const useStyles = createStylesHook(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.background },
-  column: { flex: 1, width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
+  column: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
   scrollView: { marginTop: spacing.xs },
   content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.md, gap: spacing.md },
   footer: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },

@@ -6,7 +6,7 @@ import RouteThumbnail from './RouteThumbnail.js';
 import SecondaryText from './SecondaryText.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { formatRoundedDuration } from '../../../core/text/formatTime.js';
-import { formatService } from '../../../core/text/routeLabels.js';
+import { formatRouteTitle, formatService } from '../../../core/text/routeLabels.js';
 import { joinLabels } from '../../../core/text/typography.js';
 import { spacing } from '../../styles/theme.js';
 import { useFormatters } from '../hooks/useFormatters.js';
@@ -24,7 +24,7 @@ const RouteSummary = ({ route, leading, children }) => {
       <View style={styles.column}>
         <View style={styles.row}>
           <View style={styles.column}>
-            <Text variant="titleMedium">{route.name}</Text>
+            <Text variant="titleMedium">{formatRouteTitle(route.name)}</Text>
             <SecondaryText>
               {joinLabels(
                 formatService(route),

@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_HEIGHT = 700;
+const MIN_REGULAR_HEIGHT = 700;
 
-/** Whether a sheet of half the window's height holds only a few rows at the user's text size. */
-export function useIsShortLayout() {
+/** Returns whether the window is short for its text size: by default, half of it holds few rows. */
+export function useIsShortLayout(minHeight = MIN_REGULAR_HEIGHT) {
   const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < MIN_HEIGHT;
+  return height / fontScale < minHeight;
 }

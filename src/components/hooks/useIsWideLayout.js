@@ -2,4 +2,5 @@ import { useWindowDimensions } from 'react-native';
 
 import { sizes } from '../../styles/theme.js';
 
-export const useIsWideLayout = () => useWindowDimensions().width >= sizes.wideLayoutMinWidth;
+export const useIsWideLayout = (minWidth = sizes.wideLayoutMinWidth) =>
+  useWindowDimensions().width >= minWidth;

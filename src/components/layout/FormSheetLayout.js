@@ -14,9 +14,12 @@ const MIN_MAP_HEIGHT = 232;
 // With the map and the status bar, this fills a phone that is 568 high.
 const MIN_SHEET_HEIGHT = 312;
 
-/** A `map` above a form and its `footer`. Over a keyboard, the form covers the map before it shrinks. */
+/**
+ * A `map` above a form or list and its `footer`. Over a keyboard, the form covers the map before it
+ * shrinks. Set `isBare` for a list of cards, which needs the page's background.
+ */
 const FormSheetLayout = (props) => {
-  const { topBar, chips, map, footer, children } = props;
+  const { topBar, chips, map, footer, isBare, children } = props;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
@@ -46,7 +49,9 @@ const FormSheetLayout = (props) => {
       <View
         style={[styles.spacer, { flexBasis: mapHeight, minHeight: topBarBottom + spacing.xs }]}
       />
-      <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.sheet}>
+      <SafeAreaView
+        edges={['bottom', 'left', 'right']}
+        style={[styles.sheet, isBare && styles.bareSheet]}>
         {children}
         <MessageArea />
         {footer}
@@ -71,6 +76,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     boxShadow: `0 0 0 1px ${colors.outlineVariant}`,
     overflow: 'hidden',
   },
+  bareSheet: { paddingTop: spacing.xs, backgroundColor: colors.background },
 }));
 
 export default FormSheetLayout;

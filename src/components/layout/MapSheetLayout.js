@@ -19,6 +19,7 @@ const HALF_HEIGHT_FRACTION = 0.52;
  * A `map` under `topBar` and `chips`, with a sheet of `children` under a `banner`. On a phone the
  * banner drags the sheet to a `position`: COLLAPSED, HALF or EXPANDED. `footer` stays below it. Set
  * `isBare` for a list of cards, which needs the page's background and keeps its chips above it.
+ * The expanded sheet leaves the chips in view, since they choose its content, unless it `coversChips`.
  */
 const MapSheetLayout = ({
   topBar,
@@ -27,6 +28,7 @@ const MapSheetLayout = ({
   banner,
   footer,
   isBare,
+  coversChips,
   expandLabel,
   position,
   onPositionChange,
@@ -59,7 +61,7 @@ const MapSheetLayout = ({
   const heights = {
     COLLAPSED: bannerHeight + messageHeight + paddingBottom,
     HALF: Math.round(areaHeight * HALF_HEIGHT_FRACTION),
-    EXPANDED: areaHeight - topBarBottom - spacing.sm,
+    EXPANDED: areaHeight - (coversChips ? topBarBottom + spacing.sm : controlsBottom),
   };
   const isExpanded = position === 'EXPANDED';
   return (
@@ -72,7 +74,7 @@ const MapSheetLayout = ({
         </MapFrame>
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.controls}>
           {topBar}
-          {!isExpanded && chips}
+          {!(isExpanded && coversChips) && chips}
         </SafeAreaView>
         <DraggableSheet
           heights={heights}

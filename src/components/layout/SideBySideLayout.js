@@ -5,6 +5,7 @@ import MapFrame from './MapFrame.js';
 import { radii, sizes, spacing } from '../../styles/theme.js';
 import MessageArea from '../common/MessageArea.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
+import { usePanelWidth } from '../hooks/usePanelWidth.js';
 
 /**
  * The wide form of a map screen: `topBar`, `children` and `footer` beside `map` and its `chips`. The
@@ -13,10 +14,13 @@ import { createStylesHook } from '../hooks/createStylesHook.js';
 const SideBySideLayout = ({ topBar, chips, map, footer, isBare, children }) => {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const panelWidth = usePanelWidth();
   const chipsBottom = top + (chips ? sizes.chipRow + spacing.xs : spacing.sm);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView edges={['top', 'bottom', 'left']} style={styles.panel}>
+      <SafeAreaView
+        edges={['top', 'bottom', 'left']}
+        style={{ width: panelWidth + 2 * spacing.lg }}>
         {topBar}
         <View style={[styles.content, !isBare && styles.card]}>
           {children}
@@ -38,7 +42,6 @@ const SideBySideLayout = ({ topBar, chips, map, footer, isBare, children }) => {
 
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
-  panel: { width: sizes.sidePanel + 2 * spacing.lg },
   content: { flex: 1 },
   card: {
     margin: spacing.lg,

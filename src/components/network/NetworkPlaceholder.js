@@ -25,13 +25,16 @@ const NetworkPlaceholder = () => {
   return (
     <View style={styles.loading}>
       <ActivityIndicator aria-label="Loading" size="large" />
-      <SecondaryText variant="bodyLarge">Working out lines and stops</SecondaryText>
+      <SecondaryText variant="bodyLarge" style={styles.text}>
+        Working out lines and stops
+      </SecondaryText>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   loading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+  text: { paddingHorizontal: spacing.xl, textAlign: 'center' },
 });
 
 export default NetworkPlaceholder;

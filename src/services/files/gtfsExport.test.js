@@ -55,7 +55,7 @@ test('writes one route per line, with its shared stops and no notes', async () =
       },
     ],
     'calendar.txt': [{ monday: '1', saturday: '0', start_date: '20270107', end_date: '20271231' }],
-    'routes.txt': [{ route_short_name: '15', route_long_name: 'Belmont', route_color: 'B5239A' }],
+    'routes.txt': [{ route_short_name: '15', route_long_name: 'Belmont', route_color: '743BB0' }],
     'trips.txt': [
       { direction_id: '1', trip_headsign: 'Mill Road' },
       { direction_id: '0', trip_headsign: 'Stop 2' },

@@ -2,15 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 
 import { listStopPatterns } from '../../../../core/network/queries.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
-import { formatDirection } from '../../../../core/text/routeLabels.js';
+import { formatDirection, formatRouteTitle } from '../../../../core/text/routeLabels.js';
 import { isolateDirection } from '../../../../core/text/typography.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
 import Notice from '../../common/Notice.js';
 import Section from '../../common/Section.js';
+import { useToneColors } from '../../hooks/useToneColors.js';
 
 const formatPattern = (network, pattern) =>
-  `${isolateDirection(network.linesById.get(pattern.lineId).name)} ${formatDirection(pattern)}`;
+  `${isolateDirection(formatRouteTitle(network.linesById.get(pattern.lineId).name))} ${formatDirection(pattern)}`;
 
 function describeStop(network, stop) {
   const [{ pattern, seq }] = listStopPatterns(network, stop);
@@ -81,6 +82,7 @@ const PROBLEM_KINDS = {
 /** Lists a result of findFeedProblems. Each row opens the first case of its kind. */
 const FeedProblems = ({ network, problems }) => {
   const navigation = useNavigation();
+  const { backgroundColor, color } = useToneColors('warning');
   const kinds = Object.keys(PROBLEM_KINDS).filter((kind) => problems[kind].length > 0);
 
   function renderProblem(kind) {
@@ -90,6 +92,7 @@ const FeedProblems = ({ network, problems }) => {
       <ListRow
         key={kind}
         icon={icon}
+        color={color}
         title={formatTitle(problems[kind].length)}
         description={`${advice} ${subject}.`}
         onPress={() => navigation.push(...target)}
@@ -100,7 +103,7 @@ const FeedProblems = ({ network, problems }) => {
   return (
     <Section title="Before you share">
       {kinds.length > 0 ? (
-        <Card>{kinds.map(renderProblem)}</Card>
+        <Card style={{ backgroundColor }}>{kinds.map(renderProblem)}</Card>
       ) : (
         <Notice
           tone="success"

@@ -4,6 +4,7 @@ import { canHaveTrips } from '../../../../core/formats/gtfs/findFeedProblems.js'
 import { listSelectedPatterns } from '../../../../core/formats/survey/patternEntries.js';
 import { describeSchedules, getSchedules } from '../../../../core/network/service/serviceForm.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
+import { formatRouteTitle } from '../../../../core/text/routeLabels.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
 import PagedList from '../../common/PagedList.js';
@@ -29,7 +30,7 @@ const FeedTrips = ({ network, routes }) => {
       <ListRow
         key={pattern.id}
         left={<RouteDisc name={line.name} serviceType={line.serviceType} />}
-        title={line.name}
+        title={formatRouteTitle(line.name)}
         description={`${formatPatternTitle(network, line, pattern)}\n${trips}`}
         onPress={() => navigation.navigate('LineService', { patternId: pattern.id })}
       />

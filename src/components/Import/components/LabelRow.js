@@ -7,8 +7,7 @@ import { truncateText } from '../../../../core/text/plainText.js';
 import { isolateDirection } from '../../../../core/text/typography.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import AppDialog from '../../common/AppDialog.js';
-import Card from '../../common/Card.js';
-import RadioRow from '../../common/RadioRow.js';
+import DialogChoice from '../../common/DialogChoice.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import StatusBadge from '../../common/StatusBadge.js';
 import TextButton from '../../common/TextButton.js';
@@ -33,6 +32,11 @@ const MEANINGS = {
     description: 'Marks a stop and names it.',
   },
 };
+const OPTIONS = Object.entries(MEANINGS).map(([value, { badge, description }]) => ({
+  value,
+  title: badge.label,
+  description,
+}));
 
 /** A label with its meaning. A tap opens the choice of meanings. */
 const LabelRow = ({ label, onChange }) => {
@@ -40,18 +44,6 @@ const LabelRow = ({ label, onChange }) => {
   const text = truncateText(label.text, MAX_TEXT_LENGTH);
   const { badge } = MEANINGS[label.meaning];
   const closeDialog = () => setIsChoosing(false);
-  const renderOption = ([meaning, option]) => (
-    <RadioRow
-      key={meaning}
-      title={option.badge.label}
-      description={option.description}
-      selected={meaning === label.meaning}
-      onPress={() => {
-        onChange(meaning);
-        closeDialog();
-      }}
-    />
-  );
   return (
     <>
       <Touchable role="button" onPress={() => setIsChoosing(true)}>
@@ -71,9 +63,15 @@ const LabelRow = ({ label, onChange }) => {
           message={`Used ${formatCount(label.useCount, 'time')} on ${formatCount(label.rideCount, 'ride')}. Later imports remember your choice.`}
           actions={<TextButton label="Cancel" onPress={closeDialog} />}
           onDismiss={closeDialog}>
-          <Card role="radiogroup" aria-label="Meaning">
-            {Object.entries(MEANINGS).map(renderOption)}
-          </Card>
+          <DialogChoice
+            label="Meaning"
+            options={OPTIONS}
+            value={label.meaning}
+            onChange={(meaning) => {
+              onChange(meaning);
+              closeDialog();
+            }}
+          />
         </AppDialog>
       )}
     </>

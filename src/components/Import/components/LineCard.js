@@ -7,6 +7,7 @@ import LineDialog from './LineDialog.js';
 import RideRow from './RideRow.js';
 import { getLineKey } from '../../../../core/network/lineKey.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
+import { formatRouteTitle } from '../../../../core/text/routeLabels.js';
 import { joinLabels } from '../../../../core/text/typography.js';
 import { linesAtom } from '../../../state/networkAtoms.js';
 import { spacing } from '../../../styles/theme.js';
@@ -32,7 +33,7 @@ const LineCard = ({ drafts, onChange, ...rowProps }) => {
   return (
     <Card>
       <ListRow
-        title={fields.name}
+        title={formatRouteTitle(fields.name)}
         description={joinLabels(
           isKnown ? 'Known line' : 'New line',
           formatCount(drafts.length, 'ride')

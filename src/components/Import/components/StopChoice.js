@@ -52,7 +52,7 @@ const StopChoice = ({ draft, labels, onChange }) => {
             markerCount > stops.length &&
             `${formatCount(markerCount, 'waypoint')}; taps at one spot are joined`
           }
-          right={
+          actions={
             <TextButton
               label={isAllSelected ? 'Select none' : 'Select all'}
               onPress={() => onChange(isAllSelected ? stops.map(({ id }) => id) : [])}

@@ -46,6 +46,7 @@ const LineContent = ({ network, line, initialPatternId, initialRouteId }) => {
       pattern={pattern}
       runs={runs}
       view={view}
+      isExpanded={sheetPosition === 'EXPANDED'}
       hasConflict={pattern !== null && hasServiceConflict(network, pattern)}
       isEditable={isEditable}
       timesStatus={{ error, missingTrackCount: details?.missingTrackCount, onRetry: retry }}

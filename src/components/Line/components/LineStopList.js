@@ -3,11 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import LineStopRow from './LineStopRow.js';
 import RemovedStops from './RemovedStops.js';
-import { sizes, spacing } from '../../../styles/theme.js';
+import { spacing } from '../../../styles/theme.js';
 import Notice from '../../common/Notice.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import VirtualList from '../../common/VirtualList.js';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
+import { usePanelWidth } from '../../hooks/usePanelWidth.js';
 import { useRouteColor } from '../../hooks/useRouteColor.js';
 
 const ELAPSED_COLUMN_WIDTH = 68;
@@ -27,9 +27,8 @@ const LineStopList = ({
 }) => {
   const listRef = useRef(null);
   const color = useRouteColor(line);
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked =
-    (useIsWideLayout() ? sizes.sidePanel : width) / fontScale < MIN_WIDTH_FOR_COLUMNS;
+  const { fontScale } = useWindowDimensions();
+  const isStacked = usePanelWidth() / fontScale < MIN_WIDTH_FOR_COLUMNS;
   const elapsedWidth = isStacked ? null : ELAPSED_COLUMN_WIDTH * fontScale;
   useEffect(() => {
     if (!selection?.shouldScroll) return;

@@ -6,12 +6,23 @@ import { spacing } from '../../../styles/theme.js';
 import ChipRow from '../../common/ChipRow.js';
 import Notice from '../../common/Notice.js';
 import PillChip from '../../common/PillChip.js';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import TimesNotice from '../../network/TimesNotice.js';
 import ViewOnlyNotice from '../../status/ViewOnlyNotice.js';
 
 /** The chips and notices above a line's list. Pressing the chip of the current `view` leaves it. */
-const LineTools = ({ pattern, runs, view, hasConflict, isEditable, timesStatus, onChangeView }) => {
+const LineTools = ({
+  pattern,
+  runs,
+  view,
+  isExpanded,
+  hasConflict,
+  isEditable,
+  timesStatus,
+  onChangeView,
+}) => {
   const navigation = useNavigation();
+  const isWide = useIsWideLayout();
   const flaggedCount = runs.filter(({ status }) => status === 'FLAGGED').length;
   const runsLabel = formatCount(runs.length, 'run');
   const openService = () => navigation.navigate('LineService', { patternId: pattern.id });
@@ -22,7 +33,7 @@ const LineTools = ({ pattern, runs, view, hasConflict, isEditable, timesStatus, 
   return (
     <View style={styles.tools}>
       {pattern && (
-        <ChipRow>
+        <ChipRow wraps={isExpanded || isWide}>
           <PillChip
             icon="timer-outline"
             label="Running times"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import RenameLineDialog from './RenameLineDialog.js';
+import { formatRouteTitle } from '../../../../core/text/routeLabels.js';
 import ActionMenu from '../../common/ActionMenu.js';
 import TopBar from '../../common/TopBar.js';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
@@ -12,7 +13,7 @@ const LineTopBar = ({ line, isEditable }) => {
   return (
     <>
       <TopBar
-        title={line.name}
+        title={formatRouteTitle(line.name)}
         line={useIsNarrowLayout() ? null : line}
         right={
           <>

@@ -1,11 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
+import { Icon, useTheme } from 'react-native-paper';
 
-import {
-  getContrastColor,
-  LINE_COLORS,
-  parseColor,
-} from '../../../../core/network/service/lineColors.js';
+import { LINE_COLORS, parseColor } from '../../../../core/network/service/lineColors.js';
+import { adaptLineColor } from '../../../styles/adaptLineColor.js';
 import { radii, sizes, spacing } from '../../../styles/theme.js';
 import Section from '../../common/Section.js';
 import TextField from '../../common/TextField.js';
@@ -13,6 +10,7 @@ import Touchable from '../../common/Touchable.js';
 
 /** The palette, and a field for an operator's own colour. `value` is the text of that field. */
 const ColorField = ({ label, value, error, onChange }) => {
+  const theme = useTheme();
   const selectedColor = parseColor(value);
   return (
     <Section title={label}>
@@ -24,11 +22,11 @@ const ColorField = ({ label, value, error, onChange }) => {
             role="radio"
             aria-label={name}
             aria-checked={color === selectedColor}
-            style={[styles.swatch, { backgroundColor: color }]}
+            style={[styles.swatch, { backgroundColor: adaptLineColor(color, theme) }]}
             onPress={() => onChange(color)}>
             <View>
               {color === selectedColor && (
-                <Icon source="check" size={sizes.icon} color={getContrastColor(color)} />
+                <Icon source="check" size={sizes.icon} color={theme.colors.onRoute} />
               )}
             </View>
           </Touchable>
@@ -50,7 +48,7 @@ const ColorField = ({ label, value, error, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  palette: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  palette: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginBottom: spacing.xs },
   swatch: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

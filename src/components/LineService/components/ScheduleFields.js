@@ -105,7 +105,6 @@ const ScheduleFields = ({ schedules, errors, onChange }) => {
           <ListRow
             icon="plus"
             title="Add other days"
-            right={null}
             onPress={() => onChange([...schedules, createSchedule(schedules)])}
           />
         </Card>

@@ -10,6 +10,7 @@ import {
   formatSchedules,
   validateServiceForm,
 } from '../../../../core/network/service/serviceForm.js';
+import { formatRouteTitle } from '../../../../core/text/routeLabels.js';
 import Card from '../../common/Card.js';
 import FieldConflictNotice from '../../common/FieldConflictNotice.js';
 import FormPage from '../../common/FormPage.js';
@@ -58,7 +59,7 @@ const ServiceForm = ({ network, line, pattern }) => {
       <Card>
         <ListRow
           left={<RouteDisc name={line.name} serviceType={line.serviceType} />}
-          title={line.name}
+          title={formatRouteTitle(line.name)}
           description={`${formatPatternName(line, pattern)}, as journey planners will show it`}
         />
       </Card>

@@ -6,6 +6,7 @@ import { Text } from 'react-native-paper';
 import PatternRow from './PatternRow.js';
 import { hasServiceConflict } from '../../../../core/network/openConflicts.js';
 import { listFlaggedRuns } from '../../../../core/network/search.js';
+import { formatRouteTitle } from '../../../../core/text/routeLabels.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import Card from '../../common/Card.js';
 import DetailLine from '../../common/DetailLine.js';
@@ -27,7 +28,7 @@ const LineCard = ({ network, line, stopName }) => {
         <View style={styles.heading}>
           <RouteDisc name={line.name} serviceType={line.serviceType} />
           <View style={styles.text}>
-            <Text variant="titleMedium">{line.name}</Text>
+            <Text variant="titleMedium">{formatRouteTitle(line.name)}</Text>
             {stopName && <DetailLine icon="bus-stop" text={`Calls at ${stopName}`} />}
             {line.patterns.length === 0 && (
               <DetailLine icon="eye-off-outline" text="Every run is left out" />
@@ -69,7 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingTop: spacing.sm + spacing.xxs,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.xs },
   patterns: { paddingBottom: spacing.sm },
   notice: { borderRadius: 0 },
 });

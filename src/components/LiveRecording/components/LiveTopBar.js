@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { formatRouteTitle } from '../../../../core/text/routeLabels.js';
 import { MAX_PINNED_FONT_SCALE, spacing } from '../../../styles/theme.js';
 import RouteDisc from '../../common/RouteDisc.js';
 import TopBar from '../../common/TopBar.js';
@@ -18,7 +19,7 @@ const LiveTopBar = ({ route }) => (
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.name}>
-        {route.name}
+        {formatRouteTitle(route.name)}
       </Text>
       <RecordingBadge route={route} />
     </View>

@@ -1,5 +1,5 @@
 import { formatCount } from '../../../../core/text/formatQuantity.js';
-import { formatService } from '../../../../core/text/routeLabels.js';
+import { formatRouteTitle, formatService } from '../../../../core/text/routeLabels.js';
 import { joinLabels } from '../../../../core/text/typography.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
@@ -10,7 +10,7 @@ const ItineraryCard = ({ itinerary: { fields, distanceM, stops } }) => (
   <Card>
     <ListRow
       left={<RouteDisc name={fields.name} serviceType={fields.serviceType} />}
-      title={fields.name}
+      title={formatRouteTitle(fields.name)}
       description={joinLabels(formatService(fields), useFormatters().formatDistance(distanceM))}
     />
     <ListRow

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { formatCount } from '../../../../core/text/formatQuantity.js';
-import { formatService } from '../../../../core/text/routeLabels.js';
+import { formatRouteTitle, formatService } from '../../../../core/text/routeLabels.js';
 import { radii, spacing } from '../../../styles/theme.js';
 import RouteDisc from '../../common/RouteDisc.js';
 import Touchable from '../../common/Touchable.js';
@@ -23,7 +23,7 @@ const UnfinishedRouteCard = ({ route }) => {
         <RouteDisc name={route.name} serviceType={route.serviceType} />
         <View style={styles.column}>
           <Text variant="titleMedium" style={styles.name}>
-            {route.name}
+            {formatRouteTitle(route.name)}
           </Text>
           <Text variant="bodyMedium" style={styles.details}>
             {formatService(route)} · {formatCount(route.stops.length, 'stop')}

@@ -19,7 +19,7 @@ const AlignStopsRow = ({ stops, rawTrack, onPress }) => {
     <ListRow
       title={TITLE}
       description={`Repairs early and late taps. Moves ${formatCount(distancesM.length, 'stop')} by up to ${formatDistance(Math.max(...distancesM))}.`}
-      right={<TextButton label="Move" accessibilityLabel="Move all stops" onPress={onPress} />}
+      actions={<TextButton label="Move" accessibilityLabel="Move all stops" onPress={onPress} />}
     />
   );
 };

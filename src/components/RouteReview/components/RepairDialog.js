@@ -52,7 +52,7 @@ const RepairDialog = ({ route, tracks, suggestions, lookupStatus, onClose }) => 
         {dismissedCount > 0 && (
           <ListRow
             title={formatCount(dismissedCount, 'dismissed suggestion')}
-            right={
+            actions={
               <TextButton label="Bring back" onPress={() => runAction(editor.restoreSuggestions)} />
             }
           />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 
 import RouteMenu from './RouteMenu.js';
+import { formatRouteTitle } from '../../../../core/text/routeLabels.js';
 import { editHistoryAtom } from '../../../state/editingAtoms.js';
 import IconAction from '../../common/IconAction.js';
 import TopBar from '../../common/TopBar.js';
@@ -17,7 +18,7 @@ const ReviewTopBar = ({ route, isEditable }) => {
   );
   return (
     <TopBar
-      title={route.name}
+      title={formatRouteTitle(route.name)}
       right={
         <>
           {lastEdit && canEdit(route) && (

@@ -48,6 +48,7 @@ const RouteReviewContent = ({ route }) => {
 
   return (
     <MapSheetLayout
+      coversChips
       topBar={<ReviewTopBar route={route} isEditable={tracks !== null} />}
       chips={<MapChips mode={mapMode} tracks={tracks} onChange={updateMapMode} />}
       map={

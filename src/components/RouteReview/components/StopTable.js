@@ -5,12 +5,12 @@ import StopRow from './StopRow.js';
 import SuggestionRow from './SuggestionRow.js';
 import TableHeadings from './TableHeadings.js';
 import TableTotals from './TableTotals.js';
-import { sizes, spacing } from '../../../styles/theme.js';
+import { spacing } from '../../../styles/theme.js';
 import Notice from '../../common/Notice.js';
 import VirtualList from '../../common/VirtualList.js';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout.js';
-import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
+import { usePanelWidth } from '../../hooks/usePanelWidth.js';
 import { useRouteColor } from '../../hooks/useRouteColor.js';
 import { useServices } from '../../hooks/useServices.js';
 import { computeColumns } from '../computeColumns.js';
@@ -25,10 +25,9 @@ const StopTable = ({
   const listRef = useRef(null);
   const color = useRouteColor(route);
   const { uses24HourClock } = useServices().device;
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const isShort = useIsShortLayout();
-  const estimatedWidth = useIsWideLayout() ? sizes.sidePanel : width;
-  const [tableWidth, handleTableLayout] = useLayoutSize('width', estimatedWidth);
+  const [tableWidth, handleTableLayout] = useLayoutSize('width', usePanelWidth());
   const columns = useMemo(
     () => computeColumns({ tableWidth, fontScale, uses24HourClock }),
     [tableWidth, fontScale, uses24HourClock]

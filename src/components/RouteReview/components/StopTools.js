@@ -8,13 +8,16 @@ import ChipRow from '../../common/ChipRow.js';
 import PillChip from '../../common/PillChip.js';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { useIsShortLayout } from '../../hooks/useIsShortLayout.js';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 
 const StopTools = ({ route, tracks, stopRows, isInserting, onToggleInsertion }) => {
   const { suggestions, lookupStatus, showsSuggestions, isRepairing, setIsRepairing } = stopRows;
+  const isWide = useIsWideLayout();
+  const isShort = useIsShortLayout();
   const hasIcons = !useIsNarrowLayout();
   return (
     <>
-      <ChipRow wraps={!useIsShortLayout()}>
+      <ChipRow wraps={isWide || !isShort}>
         {suggestions.length > 0 && (
           <PillChip
             icon={hasIcons && 'map-marker-question-outline'}

@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import LookupNotice from './LookupNotice.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
@@ -20,18 +20,18 @@ const SuggestionActions = ({ suggestions, lookupStatus, onAdd, onDismiss }) => {
         <ListRow
           title={formatCount(likelySuggestions.length, 'likely stop')}
           description="The bus waited at the start, at a mapped stop or at a stop of other runs."
-          right={<TextButton label="Add all" onPress={() => onAdd(likelySuggestions)} />}
+          actions={<TextButton label="Add all" onPress={() => onAdd(likelySuggestions)} />}
         />
       )}
       {otherSuggestions.length > 0 && (
         <ListRow
           title={formatCount(otherSuggestions.length, 'doubtful stop')}
           description="The bus waited, perhaps at a red light or in a queue."
-          right={
-            <View>
+          actions={
+            <>
               <TextButton label="Dismiss all" onPress={() => onDismiss(otherSuggestions)} />
               <TextButton label="Add anyway" onPress={() => onAdd(otherSuggestions)} />
-            </View>
+            </>
           }
         />
       )}

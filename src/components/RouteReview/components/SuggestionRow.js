@@ -22,34 +22,34 @@ const SuggestionRow = ({ routeId, suggestion, columns, utcOffsetMinutes, ...rowP
   const waitS = (suggestion.departureTime - suggestion.arrivalTime) / 1000;
   return (
     <TimelineRow {...rowProps}>
-      <View style={styles.content}>
-        <Text variant="bodyMedium">
-          <Text variant="titleSmall">{suggestion.isLikely ? 'Likely stop' : 'Doubtful stop'}</Text>
-          {suggestion.name && ` · ${isolateDirection(suggestion.name)}`}
-        </Text>
-        <SecondaryText variant="bodySmall">
-          {joinLabels(
-            formatTime(suggestion.passingTime, utcOffsetMinutes),
-            `Bus waited ${formatRoundedDuration(waitS)} here`
-          )}
-        </SecondaryText>
-        <View style={!columns.hasStackedActions && styles.inlineContent}>
-          <View style={styles.evidence}>
-            {listSuggestionDetails(suggestion).map((detail) => (
-              <DetailLine key={detail.icon} {...detail} />
-            ))}
-          </View>
-          <View style={styles.actions}>
-            <TextButton
-              label="Dismiss"
-              color={colors.onSurfaceVariant}
-              onPress={() => runEdit((editor) => editor.dismissSuggestions(routeId, [suggestion]))}
-            />
-            <TextButton
-              label="Add stop"
-              onPress={() => runEdit((editor) => editor.acceptSuggestion(routeId, suggestion))}
-            />
-          </View>
+      <View style={[styles.content, !columns.hasStackedActions && styles.inlineContent]}>
+        <View style={[styles.text, !columns.hasStackedActions && styles.inlineText]}>
+          <Text variant="bodyMedium">
+            <Text variant="titleSmall">
+              {suggestion.isLikely ? 'Likely stop' : 'Doubtful stop'}
+            </Text>
+            {suggestion.name && ` · ${isolateDirection(suggestion.name)}`}
+          </Text>
+          <SecondaryText variant="bodySmall">
+            {joinLabels(
+              formatTime(suggestion.passingTime, utcOffsetMinutes),
+              `Bus waited ${formatRoundedDuration(waitS)} here`
+            )}
+          </SecondaryText>
+          {listSuggestionDetails(suggestion).map((detail) => (
+            <DetailLine key={detail.icon} {...detail} />
+          ))}
+        </View>
+        <View style={styles.actions}>
+          <TextButton
+            label="Dismiss"
+            color={colors.onSurfaceVariant}
+            onPress={() => runEdit((editor) => editor.dismissSuggestions(routeId, [suggestion]))}
+          />
+          <TextButton
+            label="Add stop"
+            onPress={() => runEdit((editor) => editor.acceptSuggestion(routeId, suggestion))}
+          />
         </View>
       </View>
     </TimelineRow>
@@ -59,13 +59,13 @@ const SuggestionRow = ({ routeId, suggestion, columns, utcOffsetMinutes, ...rowP
 const useStyles = createStylesHook(({ colors }) => ({
   content: {
     flex: 1,
-    paddingTop: spacing.sm,
     paddingRight: spacing.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.outlineVariant,
   },
   inlineContent: { flexDirection: 'row', alignItems: 'center' },
-  evidence: { flexGrow: 1, flexShrink: 1 },
+  text: { paddingTop: spacing.sm },
+  inlineText: { flex: 1, paddingBottom: spacing.sm },
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
 }));
 

@@ -11,6 +11,7 @@ import {
   filterRuns,
   getRunStart,
 } from '../../../../core/network/runningTimes.js';
+import { formatRouteTitle } from '../../../../core/text/routeLabels.js';
 import { spacing } from '../../../styles/theme.js';
 import MessageArea from '../../common/MessageArea.js';
 import TopBar from '../../common/TopBar.js';
@@ -39,8 +40,8 @@ const RunningTimesContent = ({ line, pattern }) => {
   const narrowPanes = showsChart ? 'CHART' : 'TABLE';
   const panes = isWide ? 'BOTH' : narrowPanes;
   const titleParts = [
-    'Running times',
-    ...(isWide ? [line.name] : []),
+    isNarrow ? 'Times' : 'Running times',
+    ...(isWide ? [formatRouteTitle(line.name)] : []),
     formatPatternName(line, pattern),
   ];
 

@@ -7,11 +7,14 @@ import TimelineDisc from '../../common/TimelineDisc.js';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout.js';
 import { useRouteColor } from '../../hooks/useRouteColor.js';
 
+const MIN_WIDTH_FOR_MEDIUM_TEXT = 480;
+
 /** The fixed column. It `isHidden` from screen readers while each row of figures names its stop. */
 const StopPane = ({ line, stops, grid, rowIndexes, isHidden }) => {
   const { stopWidth, rowHeight, nameLineCount } = grid;
   const color = useRouteColor(line);
   const hasDiscs = !useIsNarrowLayout() && rowHeight > DISC_SIZE;
+  const hasMediumText = !useIsNarrowLayout(MIN_WIDTH_FOR_MEDIUM_TEXT) && rowHeight > DISC_SIZE;
   return (
     <View aria-hidden={isHidden} style={{ width: stopWidth }}>
       {rowIndexes.map((index) => (
@@ -25,7 +28,7 @@ const StopPane = ({ line, stops, grid, rowIndexes, isHidden }) => {
             />
           )}
           <Text
-            variant={rowHeight > DISC_SIZE ? 'bodyMedium' : 'bodySmall'}
+            variant={hasMediumText ? 'bodyMedium' : 'bodySmall'}
             numberOfLines={nameLineCount}
             maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             style={styles.name}>

@@ -6,12 +6,14 @@ import { MAX_PINNED_FONT_SCALE, spacing } from '../../../styles/theme.js';
 import SecondaryText from '../../common/SecondaryText.js';
 import { UNKNOWN_VALUE } from '../createColumns.js';
 
-/** Explains the marks that `columns` hold. */
-const TableKey = ({ columns }) => {
+/** Explains the marks in the `grid`, and says so if some of its runs are out of view. */
+const TableKey = ({ grid: { columns, contentWidth, figuresWidth } }) => {
+  const runCount = columns.filter(({ run }) => run).length;
   const hasCell = (predicate) => columns.some(({ cells }) => cells.some(predicate));
   const text = joinLabels(
     hasCell(({ hasPassed }) => hasPassed) && '› did not stop',
-    hasCell((cell) => cell.text === UNKNOWN_VALUE) && `${UNKNOWN_VALUE} not known`
+    hasCell((cell) => cell.text === UNKNOWN_VALUE) && `${UNKNOWN_VALUE} not known`,
+    contentWidth > figuresWidth + spacing.sm && runCount > 1 && `Swipe for all ${runCount} runs`
   );
   return text ? (
     <SecondaryText

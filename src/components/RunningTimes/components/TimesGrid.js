@@ -111,7 +111,7 @@ const TimesGrid = ({ line, stops, times, view, panes, width, height }) => {
             label={view.totalLabel}
             renderCell={({ kind, total }) => <FigureCell isTotal kind={kind} text={total} />}
           />
-          <TableKey columns={grid.columns} />
+          <TableKey grid={grid} />
         </View>
       ) : (
         <ChartLegend runs={times.runs} highlight={highlight} />

@@ -45,7 +45,7 @@ const EraseDetailsRow = () => {
       {isConfirming && (
         <AsyncConfirmDialog
           destructive
-          title={`Erase ${countText}?`}
+          title={`Erase the details of ${countText}?`}
           message={`No route on this device uses them. Their names, positions, notes and timetables are erased from ${scope}. Only a backup brings them back.`}
           confirmLabel="Erase"
           describeError={describeSyncError}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import StopSection from './StopSection.js';
 import { listStopPatterns } from '../../../../core/network/queries.js';
+import { formatRouteTitle } from '../../../../core/text/routeLabels.js';
 import ListRow from '../../common/ListRow.js';
 import RouteDisc from '../../common/RouteDisc.js';
 import { formatPatternName } from '../../network/patternLabels.js';
@@ -16,7 +17,7 @@ const StopLines = ({ network, stop }) => {
         <ListRow
           key={pattern.id}
           left={<RouteDisc name={line.name} serviceType={line.serviceType} />}
-          title={line.name}
+          title={formatRouteTitle(line.name)}
           description={`${formatPatternName(line, pattern)} · stop ${seq} of ${pattern.stops.length}`}
           onPress={() => navigation.navigate('Line', { lineId: line.id, patternId: pattern.id })}
         />
