@@ -4,7 +4,7 @@ import { projectOntoEdge, projectPoint, translatePoint } from '../../../core/geo
 const MIN_EDGE_LENGTH_M = 0.01;
 
 /**
- * The road graph over a Map of RoadTiles, for one request. Nodes and edges are created when
+ * The road graph over the result of a tile source's loadTiles, for one request. Nodes and edges are created when
  * they are first reached, so the cost depends on the ride's length, not on tile density.
  *
  * Node: { id, lat, lon }.
@@ -47,7 +47,7 @@ export class RoadNetwork {
   /** Returns the loaded tiles within `radiusM` of `point`. */
   findTiles(point, radiusM) {
     const tileIds = addTileIds(new Set(), point, point, radiusM);
-    return [...tileIds].flatMap((tileId) => this.tiles.get(tileId) ?? []);
+    return [...tileIds].flatMap((tileId) => this.tiles.get(tileId)?.getTile() ?? []);
   }
 
   getNode(tile, vertex) {
@@ -62,7 +62,7 @@ export class RoadNetwork {
 
   createEdges(from) {
     // Only the tile that contains a node is certain to hold all of its edges.
-    const homeTile = this.tiles.get(computeTileId(from));
+    const homeTile = this.tiles.get(computeTileId(from))?.getTile();
     const tile = homeTile?.findVertex(from.id) >= 0 ? homeTile : from.tile;
     const edges = [];
     for (let vertex = tile.findVertex(from.id); vertex >= 0; vertex = tile.nextVertices[vertex]) {

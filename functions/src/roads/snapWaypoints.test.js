@@ -281,10 +281,13 @@ describe.each(['LOW', 'MEDIUM', 'HIGH'])('fixes without speeds, recorded at %s',
     expect(path.map(getPosition).filter(([x, y]) => x !== 0 && y !== 0)).toEqual([]);
   });
 
-  test('a drift beyond the opposite carriageway follows the direction of travel', async () => {
-    const roads = [createRoad('0,0 1000,0', ONE_WAY), createRoad('1000,13 0,13', ONE_WAY)];
-    expect(getNorthingsM(await snapFixes('100,34 600,34', roads))).toEqual([0]);
-  });
+  test.each([26, 34, 42])(
+    'a drift of %i m beyond the opposite carriageway follows the direction of travel',
+    async (northM) => {
+      const roads = [createRoad('0,0 1000,0', ONE_WAY), createRoad('1000,13 0,13', ONE_WAY)];
+      expect(getNorthingsM(await snapFixes(`100,${northM} 600,${northM}`, roads))).toEqual([0]);
+    }
+  );
 
   test('an unmapped turning loop is kept if the fixes are accurate', async () => {
     const path = await snapFixes(
@@ -305,6 +308,7 @@ describe.each(['LOW', 'MEDIUM', 'HIGH'])('fixes without speeds, recorded at %s',
     [200, 5],
     [800, 5],
     [200, null],
+    [800, null],
   ])(
     '%i m of unmapped road beside a street are kept at accuracyM %s',
     async (lengthM, accuracyM) => {
@@ -312,6 +316,68 @@ describe.each(['LOW', 'MEDIUM', 'HIGH'])('fixes without speeds, recorded at %s',
       expect(getNorthingsM(await snapFixes('0,0 1600,0', [road], accuracyM))).toEqual([0]);
     }
   );
+
+  test.each([
+    ['leaves a straight street', '0,50 1700,50', '0,50 400,50 400,0 900,0 900,50 1600,50'],
+    ['runs on where the street swerves', '0,0 330,0 400,50 900,50 970,0 1700,0', '0,0 1600,0'],
+    ['turns one street early', '400,-400 400,50 900,50 900,-400', '400,-400 400,0 900,0 900,-400'],
+  ])('without accuracies, an unmapped road that %s is kept', async (_, roadText, fixText) => {
+    const path = await snapFixes(fixText, [createRoad(roadText)]);
+    const isBesideStreet = (point) => Math.abs(getPosition(point)[0] - 650) < 200;
+    expect(getNorthingsM(path.filter(isBesideStreet))).toEqual([0]);
+  });
+});
+
+test('fixes that fit their roads poorly elsewhere show no unmapped road', async () => {
+  const waypoints = createDrive('0,10 600,10 600,46 1000,46 1000,10 1600,10').map((point) => ({
+    ...point,
+    accuracyM: null,
+    speedMps: null,
+  }));
+  expect(getNorthingsM(await snapToRoads(waypoints, [createRoad('0,0 1700,0')]))).toEqual([0]);
+});
+
+describe('a long halt', () => {
+  /** Parses "timeS:eastM,northM" waypoints without accuracies or speeds. */
+  const parseWaypoints = (text) =>
+    text.split(' ').map((item) => {
+      const [timeS, eastM, northM] = item.split(/[:,]/).map(Number);
+      const recordedAt = getPlanarTime(timeS);
+      return { ...getPlanarPoint(eastM, northM), recordedAt, segmentIndex: 0, speedMps: null };
+    });
+  const formatDrive = (startS, startM) =>
+    range(11)
+      .map((index) => `${startS + 5 * index}:${startM + 50 * index},0`)
+      .join(' ');
+
+  test('an hour of wander around one spot adds no distance, and keeps its times', async () => {
+    const wander = range(1, 60).map(
+      (index) =>
+        `${100 + 60 * index}:${500 + 20 * Math.sin(2 * index)},${150 + 20 * Math.cos(3 * index)}`
+    );
+    const waypoints = parseWaypoints(
+      `${formatDrive(0, 0)} 60:500,75 70:500,150 ${wander.join(' ')}`
+    );
+    const path = await snapToRoads(waypoints, [createRoad('0,0 500,0')]);
+    expectLength(path, 650, 60);
+    expect(path.at(-1).recordedAt).toBe(waypoints.at(-1).recordedAt);
+  });
+
+  test('a crawl around an unmapped terminal is kept', async () => {
+    const loop = range(1, 25).map((index) => {
+      const angleRad = (index * Math.PI) / 12;
+      return `${50 + 40 * index}:${570 - 70 * Math.cos(angleRad)},${70 * Math.sin(angleRad)}`;
+    });
+    const waypoints = parseWaypoints(`${formatDrive(0, 0)} ${loop.join(' ')}`);
+    expectLength(await snapToRoads(waypoints, [createRoad('0,0 500,0')]), 940, 30);
+  });
+
+  test('a bus turns back after a layover, instead of driving a loop that no fix shows', async () => {
+    const roads = [createRoad('0,0 505,0 550,0 1200,0'), createRoad('505,0 505,-15 550,-15 550,0')];
+    const layover = '60:505,-20 300:505,-20 309:522,0 312:543,0';
+    const waypoints = parseWaypoints(`${formatDrive(0, 0)} ${layover} ${formatDrive(315, 570)}`);
+    expect((await snapToRoads(waypoints, roads)).map(getPosition)).not.toContainEqual([550, -15]);
+  });
 });
 
 test.each([null, 5, 12, 25])(

@@ -5,6 +5,8 @@ import { computeRouteCost, getEndM, startRoute } from './routeSteps.js';
 const OUTLIER_VARIANCE = parameters.OUTLIER_SIGMA_M ** 2;
 const MAX_OUTLIER_RESIDUAL_COST = 6;
 const MAX_IGNORED_DISTANCE_M = 70;
+// Finding an edge by position takes as long as this many evaluations.
+const EVALUATIONS_PER_FOUND_EDGE = 3;
 const MAX_DRIFT_M = parameters.DEGRADED_RADIUS_SIGMAS * parameters.MAX_DEGRADED_SIGMA_M;
 
 /**
@@ -95,7 +97,9 @@ export class CandidateSet {
       observation.noiseVariance,
       maxStateCost
     );
-    if (state && computeCrossTrackM(state, step.edge) > model.radiusM) state = null;
+    const radiusM =
+      model.radiusM * (step.edge.isWrongWay ? parameters.WRONG_WAY_RADIUS_FRACTION : 1);
+    if (state && computeCrossTrackM(state, step.edge) > radiusM) state = null;
     const outlierCost = computeOutlierCost(previous, observation);
     const maxOutlierCost = Math.min(
       prediction.cost + MAX_OUTLIER_RESIDUAL_COST,
@@ -137,6 +141,7 @@ export class CandidateSet {
   addNearbyCandidates(network, previous, model, cost) {
     if (!this.canAdd(cost)) return;
     for (const { edge, fraction } of network.findEdges(this.observation, model.radiusM)) {
+      this.evaluationCount += EVALUATIONS_PER_FOUND_EDGE;
       const offsetM = fraction * edge.lengthM;
       const prior = createPriorState(cost, offsetM, model);
       this.addCandidate(previous, model, startRoute(edge, offsetM), prior);
@@ -145,6 +150,7 @@ export class CandidateSet {
 
   /** Returns the candidates on roads that are inside the beam, cheapest first. */
   listCandidates() {
+    if (this.candidates.length <= 1) return this.candidates;
     const isWide = this.beamWidth >= parameters.WIDE_BEAM_WIDTH;
     return this.candidates
       .filter((candidate) => candidate.cost < this.maxCost)

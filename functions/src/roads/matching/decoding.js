@@ -12,7 +12,7 @@ import { computeOffRoadTravelCost, TransitionSearch } from './transitions.js';
 const SEARCH_LEVELS = [
   { beamWidth: parameters.NARROW_BEAM_WIDTH, rewindLength: 0 },
   { beamWidth: parameters.WIDE_BEAM_WIDTH, rewindLength: 7 },
-  { beamWidth: parameters.RECOVERY_BEAM_WIDTH, rewindLength: 40 },
+  { beamWidth: parameters.RECOVERY_BEAM_WIDTH, rewindLength: 25 },
 ];
 const [NARROW_LEVEL, WIDE_LEVEL, RECOVERY_LEVEL] = SEARCH_LEVELS.keys();
 const COST_WINDOW_LENGTH = 3;

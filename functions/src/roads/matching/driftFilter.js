@@ -126,10 +126,11 @@ export function smoothState(state, prediction, next, driftDecay) {
   const weightX = (reducedYY * deltaX - reducedXY * deltaY) / determinant;
   const weightY = (reducedXX * deltaY - reducedXY * deltaX) / determinant;
   const weightO = (deltaO - ox * weightX - oy * weightY) / oo;
-  const computeCorrection = (o, x, y) => o * weightO + driftDecay * (x * weightX + y * weightY);
+  const decayedX = driftDecay * weightX;
+  const decayedY = driftDecay * weightY;
   return {
-    offsetM: state.offsetM + computeCorrection(state.oo, state.ox, state.oy),
-    driftX: state.driftX + computeCorrection(state.ox, state.xx, state.xy),
-    driftY: state.driftY + computeCorrection(state.oy, state.xy, state.yy),
+    offsetM: state.offsetM + state.oo * weightO + state.ox * decayedX + state.oy * decayedY,
+    driftX: state.driftX + state.ox * weightO + state.xx * decayedX + state.xy * decayedY,
+    driftY: state.driftY + state.oy * weightO + state.xy * decayedX + state.yy * decayedY,
   };
 }

@@ -1,7 +1,9 @@
+import { collapseWander } from './collapseWander.js';
 import { Decoder } from './decoding.js';
 import { limitWaypoints } from './limitWaypoints.js';
 import { createObservations } from './observations.js';
 import { appendSegmentPath } from './pathBuilding.js';
+import { markUnmappedRoads } from './unmappedRoads.js';
 import { MAX_WAYPOINT_COUNT } from '../../../../core/limits.js';
 import { splitSegments } from '../../../../core/track/waypoints.js';
 
@@ -10,9 +12,10 @@ export function matchTrack(waypoints, network) {
   const decoder = new Decoder(network, waypoints.length);
   let isMatched = false;
   const path = [];
-  for (const segment of splitSegments(waypoints)) {
+  for (const segment of splitSegments(waypoints).map(collapseWander)) {
     const measurements = createObservations(segment);
     const sequence = decoder.decodeObservations(measurements.observations);
+    markUnmappedRoads(sequence, measurements.observations);
     isMatched ||= sequence.some((candidate) => candidate.step);
     appendSegmentPath(path, segment, measurements, sequence);
   }

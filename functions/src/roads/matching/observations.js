@@ -49,7 +49,24 @@ function estimateNoiseSigmaM(waypoints) {
   return Math.max(parameters.MIN_NOISE_SIGMA_M, SIGMA_PER_MEDIAN_DEVIATION * deviationM);
 }
 
-/** Sets each observation's `turn`: the turn, in right angles, that the track took to reach it. */
+/** Returns whether `waypoint` adds nothing to a short line from the observation `from` to `next`. */
+function isOnStraight(from, waypoint, next) {
+  if (computeIntervalS(from, next) > parameters.STRAIGHT_INTERVAL_S) return false;
+  const lineX = computeEastM(next, from);
+  const lineY = computeNorthM(next, from);
+  const x = computeEastM(waypoint, from);
+  const y = computeNorthM(waypoint, from);
+  const lengthM = Math.sqrt(lineX * lineX + lineY * lineY);
+  const alongM = (x * lineX + y * lineY) / lengthM;
+  return (
+    alongM > 0 &&
+    alongM < lengthM &&
+    lengthM <= parameters.STRAIGHT_SPACING_M &&
+    Math.abs(x * lineY - y * lineX) <= parameters.STRAIGHT_TOLERANCE_M * lengthM
+  );
+}
+
+/** Sets how the track reached each observation: `chordM`, `turn` in right angles, `followsLayover`. */
 function addTurns(observations) {
   let previousEastM = 0;
   let previousNorthM = 0;
@@ -59,6 +76,8 @@ function addTurns(observations) {
     const eastM = computeEastM(from, to);
     const northM = computeNorthM(from, to);
     to.chordM = Math.sqrt(eastM * eastM + northM * northM);
+    to.followsLayover =
+      from.intervalS >= parameters.LAYOVER_S && from.chordM < parameters.OBSERVATION_SPACING_M;
     const cosine = (eastM * previousEastM + northM * previousNorthM) / (from.chordM * to.chordM);
     if (cosine < 1) to.turn = Math.sqrt(1 - cosine);
     const cornerVariance = (parameters.CORNER_SIGMA_M * to.turn) ** 2;
@@ -71,7 +90,7 @@ function addTurns(observations) {
 
 /**
  * Returns { observations, odometerM } for the waypoints of one segment. `odometerM` holds the
- * estimated distance driven up to each waypoint. An observation is a waypoint far enough from the
+ * estimated distance driven up to each waypoint. An observation is a waypoint that adds to the
  * previous observation, with the travel since then and the parameters of its position error.
  */
 export function createObservations(waypoints) {
@@ -100,7 +119,10 @@ export function createObservations(waypoints) {
     const intervalS = computeIntervalS(waypoints[previousIndex], waypoint);
     const isClose =
       travelM < parameters.OBSERVATION_SPACING_M && intervalS < parameters.OBSERVATION_INTERVAL_S;
-    if (isClose && index > 0 && index < waypoints.length - 1) continue;
+    const isInner = index > 0 && index < waypoints.length - 1;
+    if (isInner && (isClose || isOnStraight(observations.at(-1), waypoint, waypoints[index + 1]))) {
+      continue;
+    }
 
     // Drift grows slowly, so a sudden loss of accuracy is noise in that fix alone.
     const driftDecay = Math.exp(-intervalS / parameters.DRIFT_TIME_S);
@@ -110,11 +132,13 @@ export function createObservations(waypoints) {
       waypointIndex: index,
       timeS: computeIntervalS(waypoints[0], waypoint),
       intervalS,
+      recordedAt: waypoint.recordedAt,
       lat: waypoint.lat,
       lon: waypoint.lon,
       lonScale: METERS_PER_DEGREE * Math.cos(waypoint.lat * RADIANS_PER_DEGREE),
       chordM: 0,
       turn: 0,
+      followsLayover: false,
       travelM,
       travelVariance,
       maxTravelM,

@@ -11,8 +11,7 @@ const MAX_SPEED_SCALE_ERROR = 0.3;
 export const computeIntervalS = (from, to) => (to.recordedAt - from.recordedAt) / 1000;
 
 /** Returns the trapezoidal integral of the speed: NaN for an unknown speed or a long interval. */
-function integrateSpeedM(from, to) {
-  const intervalS = computeIntervalS(from, to);
+function integrateSpeedM(from, to, intervalS) {
   if (intervalS === 0 || intervalS > MAX_INTEGRATION_INTERVAL_S) return NaN;
   return (((from.speedMps ?? NaN) + (to.speedMps ?? NaN)) / 2) * intervalS;
 }
@@ -21,14 +20,13 @@ function integrateSpeedM(from, to) {
  * Returns the factor that makes the speeds of `waypoints` agree with their positions, or NaN if
  * the speeds are unusable. Real receivers are off by a few percent.
  */
-function estimateSpeedScale(waypoints) {
+function estimateSpeedScale(waypoints, integralsM) {
   const ratios = [];
   let start = waypoints[0];
   let integralM = 0;
   for (let index = 1; index < waypoints.length; index++) {
-    const from = waypoints[index - 1];
     const to = waypoints[index];
-    integralM += integrateSpeedM(from, to);
+    integralM += integralsM[index];
     if (integralM >= 0) {
       const distanceM = computeDistanceM(start, to);
       if (distanceM < CALIBRATION_DISTANCE_M) continue;
@@ -57,21 +55,27 @@ function computeChordVariance(chordM, intervalS, driftSigmaM, noiseSigmaM) {
  * the pace before and after cannot explain.
  */
 export function createOdometer(waypoints, noiseSigmaM) {
+  const intervalsS = new Float64Array(waypoints.length);
+  const integralsM = new Float64Array(waypoints.length);
   const chordsM = new Float64Array(waypoints.length);
   const chordSpeedsMps = new Float64Array(waypoints.length + 1);
   for (let index = 1; index < waypoints.length; index++) {
     const from = waypoints[index - 1];
-    chordsM[index] = computeDistanceM(from, waypoints[index]);
-    chordSpeedsMps[index] = chordsM[index] / (computeIntervalS(from, waypoints[index]) || 1);
+    const to = waypoints[index];
+    const intervalS = computeIntervalS(from, to);
+    intervalsS[index] = intervalS;
+    integralsM[index] = integrateSpeedM(from, to, intervalS);
+    chordsM[index] = computeDistanceM(from, to);
+    chordSpeedsMps[index] = chordsM[index] / (intervalS || 1);
   }
-  const speedScale = estimateSpeedScale(waypoints);
+  const speedScale = estimateSpeedScale(waypoints, integralsM);
 
   return function estimateTravel(index, driftSigmaM) {
-    const intervalS = computeIntervalS(waypoints[index - 1], waypoints[index]);
+    const intervalS = intervalsS[index];
     const chordM = chordsM[index];
     const adjacentSpeedMps = Math.max(chordSpeedsMps[index - 1], chordSpeedsMps[index + 1]);
     const jumpM = Math.max(0, chordM - adjacentSpeedMps * intervalS);
-    const integralM = speedScale * integrateSpeedM(waypoints[index - 1], waypoints[index]);
+    const integralM = speedScale * integralsM[index];
     const isFromSpeeds = integralM >= 0 && chordM > 0;
     return {
       travelM: isFromSpeeds ? integralM : chordM,

@@ -52,12 +52,17 @@ export const CLASS_COSTS_PER_M = [0.007, 0.009, 0.012, 0.022];
 export const CLASS_ENTRY_COSTS = [0, 2, 3, 5];
 export const WRONG_WAY_COST_PER_M = 0.04;
 export const WRONG_WAY_ENTRY_COST = 8;
+/** Only fixes within this fraction of the usual radius show that a bus drove the wrong way. */
+export const WRONG_WAY_RADIUS_FRACTION = 0.5;
 /** The costs of a right angle at a junction, and between junctions. */
 export const TURN_COST = 1.2;
 export const BEND_COST = 0.5;
 /** The cost of a right angle that fixes and map cannot both confirm: off road, or degraded. */
 export const UNCONFIRMED_TURN_COST = 4;
 export const U_TURN_COST = 10;
+/** A U-turn costs this much less after a halt of LAYOVER_S. */
+export const LAYOVER_U_TURN_DISCOUNT = 4;
+export const LAYOVER_S = 120;
 export const DEAD_END_U_TURN_COST = 3;
 export const OFF_ROAD_SWITCH_COST = 10;
 export const OFF_ROAD_COST = 2;
@@ -66,9 +71,13 @@ export const OFF_ROAD_COST_PER_M = 0.06;
 // Search effort.
 export const OBSERVATION_SPACING_M = 20;
 export const OBSERVATION_INTERVAL_S = 6;
+/** Where the track is straight within STRAIGHT_TOLERANCE_M, observations are this far apart. */
+export const STRAIGHT_SPACING_M = 150;
+export const STRAIGHT_INTERVAL_S = 8;
+export const STRAIGHT_TOLERANCE_M = 3;
 export const NARROW_BEAM_WIDTH = 4.5;
 export const WIDE_BEAM_WIDTH = 15;
-export const RECOVERY_BEAM_WIDTH = 22;
+export const RECOVERY_BEAM_WIDTH = 20;
 /** The costs of three consecutive observations above which each wider beam is used. */
 export const WIDENING_COST = 12;
 export const RECOVERY_COST = 18;

@@ -7,9 +7,12 @@ function createWaypoint({ edge, startM }, offsetM, recordedAt, source) {
   return { lat, lon, recordedAt, segmentIndex, accuracyM: null, speedMps, altitudeM };
 }
 
-function listSteps(lastStep) {
-  const steps = [];
-  for (let step = lastStep; step; step = step.parent) steps.push(step);
+/** Returns the steps of the route that ends with `lastStep`, from the one at `startOffsetM` on. */
+function listSteps(lastStep, startOffsetM) {
+  const steps = [lastStep];
+  for (let step = lastStep; step.parent && step.entryM > startOffsetM; step = step.parent) {
+    steps.push(step.parent);
+  }
   return steps.reverse();
 }
 
@@ -28,9 +31,9 @@ function smoothOffsets(candidates) {
 
 /** Appends to `path` the route that `candidates` share: its nodes, and each waypoint's position. */
 function appendRoute(path, candidates, observations, waypoints, odometerM) {
-  const steps = listSteps(candidates.at(-1).step);
   const offsetsM = smoothOffsets(candidates);
-  let stepIndex = steps.findLastIndex((step) => step.entryM <= offsetsM[0]);
+  const steps = listSteps(candidates.at(-1).step, offsetsM[0]);
+  let stepIndex = 0;
   let previousOffsetM = offsetsM[0];
 
   function appendWaypoint(waypoint, offsetM) {

@@ -15,7 +15,8 @@ const getEntryCost = ({ road, isWrongWay }) =>
   (road.isBusRoad ? 0 : parameters.CLASS_ENTRY_COSTS[road.roadClass]) +
   (isWrongWay ? parameters.WRONG_WAY_ENTRY_COST : 0);
 
-const computeCosine = (edge, nextEdge) => edge.unitX * nextEdge.unitX + edge.unitY * nextEdge.unitY;
+export const computeCosine = (edge, nextEdge) =>
+  edge.unitX * nextEdge.unitX + edge.unitY * nextEdge.unitY;
 
 /** Returns the added cost of a turn that degraded fixes cannot confirm. */
 export const computeUnconfirmedTurnCost = (edge, nextEdge) =>

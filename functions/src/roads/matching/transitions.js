@@ -16,7 +16,9 @@ import {
 
 // Makes the search prefer the shorter of two routes of similar cost.
 const PRIORITY_PER_M = 0.02;
-const MAX_POSITION_ERROR_M = 2 * parameters.OUTLIER_SIGMA_M;
+// A fix is taken to be off by at most this much more than its known drift and its jump.
+const MAX_NEW_ERROR_M = 20;
+const MAX_REFLECTION_M = 2 * parameters.OUTLIER_SIGMA_M;
 
 /**
  * Returns the cost of driving between two observations without a road. A jump that the distance
@@ -32,6 +34,12 @@ export function computeOffRoadTravelCost(from, to) {
   return parameters.OFF_ROAD_COST_PER_M * to.travelM + Math.min(jumpCost, parameters.MAX_JUMP_COST);
 }
 
+function estimateMaxErrorM({ state, outlierStartS }, { jumpM, chordM, travelM }) {
+  if (outlierStartS !== null) return MAX_REFLECTION_M;
+  const driftM = Math.sqrt(state.driftX * state.driftX + state.driftY * state.driftY);
+  return driftM + MAX_NEW_ERROR_M + Math.max(jumpM, chordM - travelM);
+}
+
 /** Finds the routes from the candidates of one observation to the next observation. */
 export class TransitionSearch {
   constructor(network) {
@@ -44,16 +52,17 @@ export class TransitionSearch {
   addTransitions(source, model, candidateSet) {
     const modelCost = computeModelCost(source, model);
     if (!candidateSet.canAdd(source.cost + modelCost)) return;
-    const { travelM } = candidateSet.observation;
+    const { travelM, followsLayover } = candidateSet.observation;
     const prediction = predictState(source.state, travelM, model, modelCost);
     this.searchRoutes(source, model, source.step, prediction, candidateSet);
-    if (candidateSet.canAdd(source.cost + modelCost + parameters.U_TURN_COST)) {
-      this.addUTurn(source, model, modelCost, candidateSet);
+    const addedCost = followsLayover ? modelCost - parameters.LAYOVER_U_TURN_DISCOUNT : modelCost;
+    if (candidateSet.canAdd(source.cost + addedCost + parameters.U_TURN_COST)) {
+      this.addUTurn(source, model, addedCost, candidateSet);
     }
   }
 
   /** A road may have no node for hundreds of metres, so a bus can also turn inside an edge. */
-  addUTurn(source, model, modelCost, candidateSet) {
+  addUTurn(source, model, addedCost, candidateSet) {
     const { observation } = candidateSet;
     const { step, state } = source;
     const { from, to, unitX, unitY } = step.edge;
@@ -68,7 +77,7 @@ export class TransitionSearch {
       source,
       model,
       reverseRoute(step, reverseEdge, clamp(turnOffsetM, state.offsetM, getEndM(step))),
-      predictState(reverseState(state, observation.travelM), observation.travelM, model, modelCost),
+      predictState(reverseState(state, observation.travelM), observation.travelM, model, addedCost),
       candidateSet
     );
   }
@@ -78,6 +87,7 @@ export class TransitionSearch {
     const { network, queue } = this;
     const { observation } = candidateSet;
     const maxOffsetM = source.state.offsetM + observation.maxTravelM + model.radiusM;
+    const maxErrorM = estimateMaxErrorM(source, observation);
     const searchId = ++this.searchId;
     let maxPriority = Infinity;
     queue.clear();
@@ -100,7 +110,7 @@ export class TransitionSearch {
       const remainingM = Math.sqrt(
         computeEastM(edge.to, observation) ** 2 + computeNorthM(edge.to, observation) ** 2
       );
-      const minOffsetM = endM + Math.max(0, remainingM - MAX_POSITION_ERROR_M);
+      const minOffsetM = endM + Math.max(0, remainingM - maxErrorM);
       const excessCost = Math.max(0, minOffsetM - prediction.offsetM) ** 2 / (2 * prediction.oo);
       const maxRouteCost = candidateSet.maxCost - prediction.cost - excessCost;
       const endCost = computeRouteCost(step, endM);

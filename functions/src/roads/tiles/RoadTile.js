@@ -1,5 +1,4 @@
 import { range, uniqBy } from 'es-toolkit';
-import Flatbush from 'flatbush';
 
 import { decodeTileParts } from './tileCodec.js';
 
@@ -7,23 +6,27 @@ import { decodeTileParts } from './tileCodec.js';
 const HASH_MULTIPLIER = 0x9e3779b1;
 
 /**
- * Returns the indexes of the roads that no newer layer replaces. `layerEnds` holds the number of
- * roads up to the end of each layer. A way that a newer extract cuts at its border does not replace
- * the remainder of that way.
+ * Returns the indexes of the roads that a newer one of `layers` replaces. A way that a newer extract
+ * cuts at its border does not replace the remainder of that way.
  */
-function selectRoadIndexes({ roads, roadStarts, nodeIds }, layerEnds) {
-  return layerEnds.flatMap((end, layerIndex) => {
-    const start = layerEnds[layerIndex - 1] ?? 0;
-    if (start === 0) return range(end);
+function listReplacedRoads({ roads, roadStarts, nodeIds }, layers) {
+  const countRoads = (layerCount) =>
+    decodeTileParts(layers.slice(0, layerCount).flat()).roads.length;
+  const layerStarts = range(1, layers.length).map(countRoads);
+  return layerStarts.flatMap((start, startIndex) => {
     const newerWayIds = new Set(roads.slice(0, start).map((road) => road.wayId));
     const newerNodeIds = new Set(nodeIds.subarray(0, roadStarts[start]));
     const isReplaced = (index) =>
       newerWayIds.has(roads[index].wayId) &&
       newerNodeIds.has(nodeIds[roadStarts[index]]) &&
       newerNodeIds.has(nodeIds[roadStarts[index + 1] - 1]);
-    return range(start, end).filter((index) => !isReplaced(index));
+    return range(start, layerStarts[startIndex + 1] ?? roads.length).filter(isReplaced);
   });
 }
+
+const overlapsRange = (values, vertex, min, max) =>
+  Math.min(values[vertex], values[vertex + 1]) <= max &&
+  Math.max(values[vertex], values[vertex + 1]) >= min;
 
 /**
  * The searchable form of a tile, with the fields of decodeTileParts. `layers` holds one list of
@@ -40,11 +43,8 @@ export class RoadTile {
     this.lons = content.lons;
     this.busStops = uniqBy(content.busStops, (node) => node.id);
     this.trafficSignals = uniqBy(content.trafficSignals, (node) => node.id);
-    const countRoads = (layerCount) =>
-      decodeTileParts(layers.slice(0, layerCount).flat()).roads.length;
-    const layerEnds = [...range(1, layers.length).map(countRoads), content.roads.length];
-    this.currentRoadIndexes = selectRoadIndexes(content, layerEnds);
-    this.spatialIndex = null;
+    this.replacedRoads = new Set(listReplacedRoads(content, layers));
+    this.roadBounds = null;
 
     const vertexCount = content.nodeIds.length;
     this.roadIndexes = new Int32Array(vertexCount);
@@ -52,7 +52,9 @@ export class RoadTile {
     // A hash table with open addressing. A Map of the ids would cost more than the whole decoding.
     this.hashShift = Math.clz32(vertexCount) - 1;
     this.firstVertices = new Int32Array(2 ** (32 - this.hashShift)).fill(-1);
-    for (const roadIndex of this.currentRoadIndexes.toReversed()) this.indexRoad(roadIndex);
+    for (let roadIndex = this.roads.length - 1; roadIndex >= 0; roadIndex--) {
+      if (!this.replacedRoads.has(roadIndex)) this.indexRoad(roadIndex);
+    }
   }
 
   indexRoad(roadIndex) {
@@ -79,47 +81,44 @@ export class RoadTile {
     return this.firstVertices[this.findSlot(nodeId)];
   }
 
-  createSpatialIndex() {
-    const { roadStarts } = this;
-    const index = new Flatbush(this.currentRoadIndexes.length);
-    for (const roadIndex of this.currentRoadIndexes) {
-      index.add(...this.computeBounds(roadStarts[roadIndex], roadStarts[roadIndex + 1]));
-    }
-    index.finish();
-    return index;
-  }
-
-  /** Returns [minLon, minLat, maxLon, maxLat] of the vertices from `start` to before `end`. */
-  computeBounds(start, end) {
-    const bounds = [Infinity, Infinity, -Infinity, -Infinity];
-    for (let vertex = start; vertex < end; vertex++) {
-      bounds[0] = Math.min(bounds[0], this.lons[vertex]);
-      bounds[1] = Math.min(bounds[1], this.lats[vertex]);
-      bounds[2] = Math.max(bounds[2], this.lons[vertex]);
-      bounds[3] = Math.max(bounds[3], this.lats[vertex]);
+  /** Returns minLon, minLat, maxLon and maxLat of each road in turn. */
+  computeRoadBounds() {
+    const { roads, roadStarts, lons, lats } = this;
+    const bounds = new Float64Array(4 * roads.length);
+    for (let roadIndex = 0; roadIndex < roads.length; roadIndex++) {
+      const offset = 4 * roadIndex;
+      const start = roadStarts[roadIndex];
+      bounds[offset] = lons[start];
+      bounds[offset + 1] = lats[start];
+      bounds[offset + 2] = lons[start];
+      bounds[offset + 3] = lats[start];
+      for (let vertex = start + 1; vertex < roadStarts[roadIndex + 1]; vertex++) {
+        if (lons[vertex] < bounds[offset]) bounds[offset] = lons[vertex];
+        else if (lons[vertex] > bounds[offset + 2]) bounds[offset + 2] = lons[vertex];
+        if (lats[vertex] < bounds[offset + 1]) bounds[offset + 1] = lats[vertex];
+        else if (lats[vertex] > bounds[offset + 3]) bounds[offset + 3] = lats[vertex];
+      }
     }
     return bounds;
   }
 
   /** Returns the first vertex of each edge whose bounding box intersects the given one. */
   searchEdges(minLon, minLat, maxLon, maxLat) {
-    const { roadStarts, currentRoadIndexes } = this;
-    if (currentRoadIndexes.length === 0) return [];
-    // Most tiles of a ride are only walked through, and never searched.
-    this.spatialIndex ??= this.createSpatialIndex();
+    const { roadStarts, lons, lats } = this;
+    // Most tiles of a ride are never searched, and the others too seldom to repay a tree.
+    this.roadBounds ??= this.computeRoadBounds();
+    const bounds = this.roadBounds;
     const vertices = [];
-    for (const item of this.spatialIndex.search(minLon, minLat, maxLon, maxLat)) {
-      const roadIndex = currentRoadIndexes[item];
+    for (let offset = 0; offset < bounds.length; offset += 4) {
+      if (bounds[offset] > maxLon || bounds[offset + 2] < minLon) continue;
+      if (bounds[offset + 1] > maxLat || bounds[offset + 3] < minLat) continue;
+      const roadIndex = offset / 4;
+      if (this.replacedRoads.has(roadIndex)) continue;
       for (let vertex = roadStarts[roadIndex]; vertex < roadStarts[roadIndex + 1] - 1; vertex++) {
-        const bounds = this.computeBounds(vertex, vertex + 2);
-        if (
-          bounds[0] <= maxLon &&
-          bounds[1] <= maxLat &&
-          bounds[2] >= minLon &&
-          bounds[3] >= minLat
-        ) {
-          vertices.push(vertex);
-        }
+        const isInside =
+          overlapsRange(lons, vertex, minLon, maxLon) &&
+          overlapsRange(lats, vertex, minLat, maxLat);
+        if (isInside) vertices.push(vertex);
       }
     }
     return vertices;

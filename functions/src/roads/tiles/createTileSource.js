@@ -1,3 +1,4 @@
+import { once, sumBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { RoadTile } from './RoadTile.js';
@@ -11,13 +12,16 @@ const MAX_ABSENT_TILE_COUNT = 100000;
 
 // The approximate memory of an indexed tile.
 const TILE_BYTES = 2000;
-const BYTES_PER_VERTEX = 50;
-const BYTES_PER_OBJECT = 200;
+const BYTES_PER_ENCODED_BYTE = 12;
 
-const estimateSizeBytes = ({ nodeIds, roads, busStops, trafficSignals }) =>
-  TILE_BYTES +
-  BYTES_PER_VERTEX * nodeIds.length +
-  BYTES_PER_OBJECT * (roads.length + busStops.length + trafficSignals.length);
+/** A ride's corridor holds many tiles that no search reaches, so decoding waits for the first use. */
+function createTileEntry(layers) {
+  const encodedBytes = sumBy(layers.flat(), (part) => part.length);
+  return {
+    sizeBytes: TILE_BYTES + BYTES_PER_ENCODED_BYTE * encodedBytes,
+    getTile: once(() => new RoadTile(layers)),
+  };
+}
 
 /** Throws HttpError TOO_MANY_ROAD_TILES if the Set `tileIds` exceeds `maxTileCount`. */
 export function assertTileCount(tileIds, maxTileCount) {
@@ -34,11 +38,15 @@ export function assertTileCount(tileIds, maxTileCount) {
 export function createTileSource({ readLayers, readImportId, cacheSizeBytes = CACHE_SIZE_BYTES }) {
   const cache = new LRUCache({
     maxSize: cacheSizeBytes,
-    sizeCalculation: estimateSizeBytes,
+    sizeCalculation: (entry) => entry.sizeBytes,
     ttl: CACHE_TTL_MS,
   });
   // Absence holds until the next import, so a retry succeeds as soon as an area has been imported.
-  const importIdsByAbsentTileId = new LRUCache({ max: MAX_ABSENT_TILE_COUNT });
+  const importIdsByAbsentTileId = new LRUCache({
+    // The option `max` would allocate every slot during an instance's first request.
+    maxSize: MAX_ABSENT_TILE_COUNT,
+    sizeCalculation: () => 1,
+  });
 
   async function readTiles(tileIds, tiles) {
     const importId = await readImportId();
@@ -46,7 +54,7 @@ export function createTileSource({ readLayers, readImportId, cacheSizeBytes = CA
     const layersByTileId = await readLayers(unknownTileIds);
     for (const tileId of unknownTileIds) {
       if (layersByTileId.has(tileId)) {
-        tiles.set(tileId, new RoadTile(layersByTileId.get(tileId)));
+        tiles.set(tileId, createTileEntry(layersByTileId.get(tileId)));
         cache.set(tileId, tiles.get(tileId));
       } else {
         importIdsByAbsentTileId.set(tileId, importId);
@@ -55,7 +63,7 @@ export function createTileSource({ readLayers, readImportId, cacheSizeBytes = CA
   }
 
   return {
-    /** Resolves to a Map from tileId to tile, for those of the Set `tileIds` that have data. */
+    /** Resolves to a Map from tileId to { getTile }, for those of the Set `tileIds` with data. */
     async loadTiles(tileIds) {
       assertTileCount(tileIds, MAX_ROAD_TILE_COUNT);
       const tiles = new Map();

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { createTileSource } from './createTileSource.js';
+import * as tileCodec from './tileCodec.js';
 
 const createReader = (storedTileIds) =>
   jest.fn(
@@ -36,4 +37,13 @@ test('the cache evicts the oldest tiles, but a call still gets all of its own', 
   expect((await tileSource.loadTiles(new Set(range(100)))).size).toBe(100);
   await tileSource.loadTiles(new Set([0, 99]));
   expect(readLayers).toHaveBeenLastCalledWith([0]);
+});
+
+test('a tile is decoded at its first use, and only once', async () => {
+  const readLayers = async () => new Map([[1, []]]);
+  const decode = jest.spyOn(tileCodec, 'decodeTileParts');
+  const tiles = await createTileSource({ readLayers, readImportId }).loadTiles(new Set([1]));
+  expect(decode).not.toHaveBeenCalled();
+  expect(tiles.get(1).getTile()).toBe(tiles.get(1).getTile());
+  expect(decode).toHaveBeenCalledTimes(1);
 });

@@ -16,7 +16,8 @@ async function loadTile(formatVersion, data) {
   for (const method of ['collection', 'where', 'orderBy', 'limit', 'select']) {
     query[method] = () => query;
   }
-  return (await createFirestoreTileSource(query).loadTiles(new Set([TILE_ID]))).get(TILE_ID);
+  const entries = await createFirestoreTileSource(query).loadTiles(new Set([TILE_ID]));
+  return entries.get(TILE_ID)?.getTile();
 }
 
 test('a tile of version 1 opens', async () => {
