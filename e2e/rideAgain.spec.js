@@ -1,5 +1,12 @@
+import { auditScreen } from './support/auditScreen.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { addStop, finishRecording, getButton, startRecording } from './support/recording.js';
+import {
+  addStop,
+  confirmDialog,
+  finishRecording,
+  getButton,
+  startRecording,
+} from './support/recording.js';
 import { chooseRouteAction, getStopButton, openStopEditor, saveStop } from './support/review.js';
 
 const getBanner = (page) => page.getByTestId('stop-banner');
@@ -53,6 +60,25 @@ test('riding again notes the known stops, also locked and across a kill', async 
   ]);
 });
 
+test('says why no stops are noted on a bus that goes the other way, or without GPS', async ({
+  device,
+}) => {
+  const { page } = device;
+  await recordKnownRun(device);
+  await device.setControls({ isReversed: true });
+  await chooseRouteAction(device, 'Ride again');
+  await getButton(page, 'Start').click();
+  await expect(getButton(page, 'Add Stop')).toBeVisible();
+  await device.driveDistance(3300);
+  await auditScreen(page, 'Going the other way');
+  await device.setControls({ isGpsCut: true });
+  await device.driveFor(35);
+  await expect(
+    page.getByText('Waiting for GPS').locator('..').getByText('Stops are not noted.')
+  ).toBeVisible();
+  await expect(page.getByTestId('live-stop-count')).toHaveText('0 of 3');
+});
+
 test('a new route adds no stop by itself, and a tap takes a known name offline', async ({
   device,
 }) => {
@@ -77,7 +103,12 @@ test('a line is ridden again from its screen', async ({ device }) => {
   await getButton(page, 'Ride again').click();
   await getButton(page, 'Start').click();
   await expect(page.getByTestId('live-stop-count')).toHaveText('0 of 3');
-  await device.driveFor(285);
+  // The map, which has these buttons, shows the line before the first fix.
+  await expect(getButton(page, 'Zoom in')).toBeVisible();
+  await device.driveFor(245);
+  await getButton(page, 'Finish').click();
+  await expect(page.getByRole('dialog')).toContainText(/It has 2\sstops before this one\./);
+  await confirmDialog(device, 'Keep recording');
   expect((await finishRecording(device)).stops).toHaveLength(3);
   await expect(getStopButton(device, 1)).toContainText('Library');
 });

@@ -73,5 +73,6 @@ export function createVisitTracker(itinerary) {
     getPreviousIndex: () => progress.index,
     getExpectedOffsetM: () => passFinder.getOffsetM() + progress.shiftM,
     getHeadingDeg: passFinder.getHeadingDeg,
+    hasOpenPass: passFinder.hasOpenPass,
   };
 }

@@ -36,6 +36,18 @@ test('a stop just round a corner is not visited by a bus that goes straight on',
   expect(await listVisitedIndexes(line, [haltAt(0), [1000, 0]])).toEqual([0]);
 });
 
+test.each([
+  [5, [0, 1]],
+  [25, [0]],
+])(
+  'a bus that turns off 15 m before a stop, to within %d m, visits %j',
+  async (accuracyM, indexes) => {
+    const line = [tapAt(0), tapAt(500), tapAt(1000)];
+    const bus = [haltAt(0), [485, 0], [485, 500]];
+    expect(await listVisitedIndexes(line, bus, { accuracyM })).toEqual(indexes);
+  }
+);
+
 test('a bus that takes a hairpin the other way visits nothing, also with poor accuracy', async () => {
   const line = [tapAt(0), tapAt(700), [1000, 0], [1000, 70], tapAt(0, 70), tapAt(-500, 70)];
   const bus = [haltAt(-500, 70), [1000, 70], [1000, 0], [400, 0]];

@@ -15,6 +15,7 @@ import { unfinishedRouteAtom } from './selectors.js';
  * - writeError: the error of the last write if it failed, else null.
  * - nextStop: { name, distanceM } of the itinerary's next stop, or null.
  * - isAtUnnotedStop: whether the bus is at a stop of the itinerary that the route lacks so far.
+ * - isGoingOpposite: whether the bus runs along the itinerary against its direction.
  * - isTooShort, isWaypointLimitReached.
  */
 export const liveRecordingAtom = atom(null);

@@ -3,7 +3,7 @@ import { computeDistanceM } from '../../geo/sphere.js';
 import { findOutlinePasses } from '../outlinePasses.js';
 
 const MAX_LINE_DISTANCE_M = 50;
-const MAX_LINE_ANGLE_DEG = 70;
+export const MAX_LINE_ANGLE_DEG = 70;
 
 /**
  * Returns how the bus moved at `end`, the approach or the exit of `pass`:

@@ -1,5 +1,6 @@
 import { minBy } from 'es-toolkit';
 
+import { MAX_LINE_ANGLE_DEG } from './classifyCourse.js';
 import { hasSimilarHeading } from './createPassFinder.js';
 import { listKnownStops } from './listKnownStops.js';
 import { findPartitionIndex } from '../../findPartitionIndex.js';
@@ -14,32 +15,43 @@ const NEXT_STOP_MARGIN_M = 25;
 const OFFSET_ERROR_WEIGHT = 0.25;
 // Over this distance, the bus is taken to have followed the line.
 const SEARCH_INTERVAL_M = 25;
+// More searches than crossing the line or turning at a terminus takes.
+const MIN_OPPOSITE_COUNT = 10;
 
 /**
- * Returns locateBus(fix), which gives { next, currentIndex } for the ride that `tracker` follows.
- * `next` is { index, distanceM }, or null after the last stop. currentIndex is that of a stop whose
- * visit is under way, or null.
+ * Returns locateBus(fix) for the ride that `tracker` follows. That returns:
+ * - next: { index, distanceM } of the next stop, or null if there is none.
+ * - currentIndex: the index of a stop whose visit is under way, or null.
+ * - isGoingOpposite: whether the bus runs along the line against its direction.
  */
 export function createBusLocator(itinerary, tracker) {
   const { stops, outline } = itinerary;
   const otherStops = listKnownStops(itinerary).slice(stops.length);
-  /** The last search of the outline: { fix, pass }, without a pass if the bus was off the line. */
+  /**
+   * The last search of the outline: { fix, pass, oppositeCount }. It has no pass if the bus was not
+   * following the line. oppositeCount is the number of searches in a row that found it running
+   * against the line.
+   */
   let search = null;
   let lastOffsetM = 0;
 
-  function findLinePass(fix) {
+  function searchOutline(fix) {
     const expectedOffsetM = tracker.getExpectedOffsetM();
     const bus = { headingDeg: tracker.getHeadingDeg(fix) };
-    return minBy(
-      findOutlinePasses(outline, fix).filter((pass) => hasSimilarHeading(bus, pass.bearingDeg)),
-      (pass) => pass.distanceM + OFFSET_ERROR_WEIGHT * Math.abs(pass.offsetM - expectedOffsetM)
+    const passes = findOutlinePasses(outline, fix);
+    const pass = minBy(
+      passes.filter(({ bearingDeg }) => hasSimilarHeading(bus, bearingDeg, MAX_LINE_ANGLE_DEG)),
+      ({ distanceM, offsetM }) =>
+        distanceM + OFFSET_ERROR_WEIGHT * Math.abs(offsetM - expectedOffsetM)
     );
+    const isOpposite = search !== null && passes.length > 0 && !pass;
+    return { fix, pass, oppositeCount: isOpposite ? search.oppositeCount + 1 : 0 };
   }
 
   /** Off the line, the next stop stays the one after the point at which the bus left it. */
   function findNextStop(fix) {
     let movedM = search ? computeDistanceM(search.fix, fix) : Infinity;
-    if (movedM > SEARCH_INTERVAL_M) [search, movedM] = [{ fix, pass: findLinePass(fix) }, 0];
+    if (movedM > SEARCH_INTERVAL_M) [search, movedM] = [searchOutline(fix), 0];
     if (search.pass) lastOffsetM = search.pass.offsetM + movedM;
     const isBehind = (index) => stops[index].offsetM < lastOffsetM - NEXT_STOP_MARGIN_M;
     const index = findPartitionIndex(tracker.getPreviousIndex() + 1, stops.length, isBehind);
@@ -53,7 +65,8 @@ export function createBusLocator(itinerary, tracker) {
     const index = (next?.index ?? stops.length) - 1;
     const isLeaving =
       index > tracker.getPreviousIndex() &&
-      computeDistanceM(fix, stops[index]) <= MAX_MISTIMED_DISTANCE_M;
+      (tracker.hasOpenPass(index) ||
+        computeDistanceM(fix, stops[index]) <= MAX_MISTIMED_DISTANCE_M);
     if (isLeaving) return index;
     if (fix.speedMps >= MIN_MOVING_SPEED_MPS) return null;
     const isHaltedAt = (stop) =>
@@ -64,6 +77,8 @@ export function createBusLocator(itinerary, tracker) {
 
   return function locateBus(fix) {
     const next = findNextStop(fix);
-    return { next, currentIndex: findCurrentIndex(fix, next) };
+    return search.oppositeCount >= MIN_OPPOSITE_COUNT
+      ? { next: null, currentIndex: null, isGoingOpposite: true }
+      : { next, currentIndex: findCurrentIndex(fix, next), isGoingOpposite: false };
   };
 }

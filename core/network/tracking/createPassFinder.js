@@ -12,6 +12,7 @@ import {
 } from '../../geo/sphere.js';
 import { isOutage } from '../../track/waypoints.js';
 
+// A pass starts this far from its stop, and is complete once the bus is this far beyond it.
 export const SEARCH_RADIUS_M = 100;
 // The list of near stops is renewed after this distance, and no step along the track is longer.
 const MAX_STEP_M = 100;
@@ -21,8 +22,6 @@ export const HEADING_BASELINE_M = 30;
 // Drift can reverse a heading over that baseline, but not the course from this far before a stop.
 const APPROACH_DISTANCE_M = 100;
 const MAX_SEGMENT_POINT_COUNT = 200;
-// A pass is complete once the bus is this far beyond it.
-const PASS_END_DISTANCE_M = 60;
 
 export const hasSimilarHeading = (stop, headingDeg, maxAngleDeg = MAX_ANGLE_DEG) =>
   stop.headingDeg === null ||
@@ -66,9 +65,7 @@ export function createPassFinder(stops, { onPass, onGap }) {
   }
 
   function closePasses(isAtEnd) {
-    const isComplete = (pass) =>
-      isAtEnd ||
-      offsetM - pass.offsetM > (pass.stop.isTerminus ? SEARCH_RADIUS_M : PASS_END_DISTANCE_M);
+    const isComplete = (pass) => isAtEnd || offsetM - pass.offsetM > SEARCH_RADIUS_M;
     if (!passes.some(isComplete)) return;
     remove(passes, isComplete)
       .sort((first, second) => first.time - second.time || first.stop.index - second.stop.index)
@@ -143,6 +140,7 @@ export function createPassFinder(stops, { onPass, onGap }) {
     addWaypoint,
     closeAllPasses: () => closePasses(true),
     getOffsetM: () => offsetM,
+    hasOpenPass: (index) => passes.some(({ stop }) => stop.index === index),
 
     /** Returns the heading of a bus that has come to `point` since the last waypoint, or null. */
     getHeadingDeg: (point) =>

@@ -9,7 +9,7 @@ import { findOutlinePasses } from '../outlinePasses.js';
 const MIN_PASS_RADIUS_M = 35;
 const PASS_RADIUS_PER_ACCURACY = 2.5;
 // A bus that leaves or joins the line at a junction comes near a stop beyond it without passing it.
-const MIN_JUNCTION_RADIUS_M = 20;
+const JUNCTION_RADIUS_M = 20;
 const JUNCTION_RADIUS_PER_ACCURACY = 1.5;
 const MAX_JUNCTION_ANGLE_DEG = 50;
 // A track that starts or ends farther from a stop does not show that the bus was there.
@@ -32,13 +32,18 @@ function getPassRadiusM({ isAtBoundary, accuracyM }, queue, isInSequence) {
   return Math.max(MIN_PASS_RADIUS_M, isInSequence ? PASS_RADIUS_PER_ACCURACY * accuracyM : 0);
 }
 
-/** Returns whether `pass` is on the stop's own road, whatever way the bus came or went. */
+const isHaltAtStop = (queue, stop) =>
+  queue !== null && computeDistanceM(queue.dwell, stop) <= MIN_PASS_RADIUS_M;
+
+/**
+ * Returns whether `pass` is on the stop's own road, whatever way the bus came or went. Poor accuracy
+ * counts against that, unless the bus halted at the stop.
+ */
 function isOnStopRoad({ stop, distanceM, headingDeg, accuracyM }, queue) {
-  const errorM = queue ? JUNCTION_RADIUS_PER_ACCURACY * accuracyM : 0;
-  return (
-    distanceM <= Math.max(MIN_JUNCTION_RADIUS_M, errorM) &&
-    hasSimilarHeading(stop, headingDeg, MAX_JUNCTION_ANGLE_DEG)
-  );
+  const radiusM = isHaltAtStop(queue, stop)
+    ? Math.max(JUNCTION_RADIUS_M, JUNCTION_RADIUS_PER_ACCURACY * accuracyM)
+    : Math.min(JUNCTION_RADIUS_M, MIN_PASS_RADIUS_M - accuracyM);
+  return distanceM <= radiusM && hasSimilarHeading(stop, headingDeg, MAX_JUNCTION_ANGLE_DEG);
 }
 
 /** Returns whether the line passes here at another offset too, and the bus is on that pass. */
@@ -60,21 +65,18 @@ function isOtherPass(outline, pass, expectedOffsetM) {
  */
 export function isStopVisit(outline, pass, { queue, previousIndex, expectedOffsetM }) {
   const { stop, distanceM, headingDeg } = pass;
-  if (!stop.isOnPattern) {
-    const hasHalted = queue !== null && computeDistanceM(queue.dwell, stop) <= MIN_PASS_RADIUS_M;
-    return hasHalted && isOnStopRoad(pass, queue);
-  }
+  if (!stop.isOnPattern) return isHaltAtStop(queue, stop) && isOnStopRoad(pass, queue);
   const isExpected = Math.abs(stop.offsetM - expectedOffsetM) <= MIN_REVISIT_DISTANCE_M;
   if (isExpected && isTerminusHalt(pass, queue)) return true;
   const isInSequence = isExpected && previousIndex >= 0 && previousIndex < stop.index;
   if (distanceM > getPassRadiusM(pass, queue, isInSequence)) return false;
   if (!stop.isTerminus && !hasSimilarHeading(stop, headingDeg)) return false;
 
-  // A bus may come to the first stop from anywhere.
-  const ends = stop.index === 0 ? [pass.exit] : [pass.approach, pass.exit];
-  const courses = ends
+  const courses = [pass.approach, pass.exit]
     .map((end) => classifyCourse(outline, pass, end))
-    .filter((course) => course !== 'UNKNOWN');
+    .filter((course) => course !== 'UNKNOWN')
+    // A bus that leaves the first stop may have come from anywhere.
+    .slice(stop.index === 0 ? -1 : 0);
   const isOnLine = courses.every((course) => course === 'ALONG');
   if (!isOnLine && !isOnStopRoad(pass, queue)) return false;
 

@@ -53,6 +53,7 @@ export function createKnownStopMatcher({ store, createId }, { liveTrack, itinera
       return {
         nextStop: location?.next ? findNextStop(route, location.next) : null,
         isAtUnnotedStop: findUnnotedIndex(route, location) !== null,
+        isGoingOpposite: location?.isGoingOpposite ?? false,
       };
     },
 

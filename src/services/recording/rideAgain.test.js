@@ -102,6 +102,18 @@ test('the first stop stays the next one on the way to the line', async () => {
   expect(getNextStop()).toEqual({ name: 'Depot', distanceM: expect.closeTo(300, -1) });
 });
 
+test('says that the bus goes the other way, until it turns round', async () => {
+  const getFields = (timeS) => ({ eastM: 700 + 10 * Math.abs(timeS - 60), headingDeg: null });
+  const getProgress = () => device.store.get(liveRecordingAtom);
+  await startRideAgain();
+  await drive(0, 20, [], getFields);
+  expect(getProgress().isGoingOpposite).toBe(false);
+  await drive(21, 55, [], getFields);
+  expect(getProgress()).toMatchObject({ isGoingOpposite: true, nextStop: null });
+  await drive(56, 75, [], getFields);
+  expect(getProgress()).toMatchObject({ isGoingOpposite: false, nextStop: { name: 'Market' } });
+});
+
 describe('a stop that only a run along other roads has', () => {
   // That run calls at the Mill and the Park, on the line's road, and then turns north.
   // prettier-ignore
@@ -164,7 +176,7 @@ describe('a tap', () => {
     ['during the halt', [80]],
     ['twice during the halt', [72, 88]],
     ['7 s late', [97]],
-    ['after the stop was noted', [101.5]],
+    ['115 m late', [101.5]],
   ])('made %s confirms the known stop', async (_, tapTimesS) => {
     await startRideAgain();
     await drive(
@@ -227,7 +239,10 @@ describe('a tap', () => {
 
   test('that confirmed a noted stop is undone without losing the stop', async () => {
     await startRideAgain();
-    await drive(0, 102, [createTap(101.5)]);
+    await drive(0, 80);
+    await device.recorder.stepCount('boardingCount', 1);
+    await drive(81, 98, [createTap(97)]);
+    expect(getStops().at(-1)).toMatchObject({ name: 'Library', captureSource: 'TAP' });
     await device.recorder.undoChange();
     expect(getStops()[1]).toMatchObject({ name: 'Library', captureSource: 'AUTOMATIC' });
   });
@@ -287,6 +302,16 @@ test('a count goes to the known stop that the bus is at or has just left', async
   ]);
 });
 
+test('every count goes to the stop just passed, also while that waits to be noted', async () => {
+  await startRideAgain();
+  await drive(0, 140);
+  for (let timeS = 141; timeS <= 160; timeS++) {
+    await drive(timeS, timeS);
+    await device.recorder.stepCount('alightingCount', 1);
+  }
+  expect(getStops().at(-1)).toMatchObject({ name: 'Market', alightingCount: 20 });
+});
+
 test('a stop that a count noted stays skipped when the bus leaves it', async () => {
   await startRideAgain();
   await drive(0, 75);
@@ -331,7 +356,7 @@ describe('a stop that the bus is not known to have passed is not noted', () => {
 
   test('across the road', async () => {
     await startRideAgain();
-    await drive(0, 150, [], (timeS) => ({ eastM: 1750 - 10 * timeS, northM: 8, headingDeg: 270 }));
+    await drive(0, 175, [], (timeS) => ({ eastM: 1750 - 10 * timeS, northM: 8, headingDeg: 270 }));
     expect(await getFinalNames()).toEqual([]);
   });
 

@@ -7,7 +7,7 @@ import { itineraryAtom } from '../../../state/recordingAtoms.js';
 import Dots from '../../Map/layers/Dots.js';
 import Paths from '../../Map/layers/Paths.js';
 
-const ItineraryLayers = ({ itinerary, color }) => {
+const ItineraryLayers = ({ itinerary, color, isFitted }) => {
   const paths = useMemo(
     () => [{ id: 'itinerary', color, waypoints: itinerary.outline }],
     [itinerary, color]
@@ -18,7 +18,7 @@ const ItineraryLayers = ({ itinerary, color }) => {
   );
   return (
     <>
-      <Paths isFaint paths={paths} />
+      <Paths isFaint isFitted={isFitted} paths={paths} />
       <Dots isFaint color={color} points={points} />
     </>
   );
@@ -28,10 +28,13 @@ const SharedStopLayer = () => (
   <Dots isFaint color={useTheme().colors.primary} points={useAtomValue(listedStopsAtom)} />
 );
 
-/** The path and stops of the line that is ridden again; on a new route, the stops of every line. */
-const KnownLayers = ({ color }) => {
+/**
+ * The path and stops of the line that is ridden again, which the camera fits if `isFitted`. On a new
+ * route, the stops of every line.
+ */
+const KnownLayers = (props) => {
   const itinerary = useAtomValue(itineraryAtom);
-  return itinerary ? <ItineraryLayers itinerary={itinerary} color={color} /> : <SharedStopLayer />;
+  return itinerary ? <ItineraryLayers itinerary={itinerary} {...props} /> : <SharedStopLayer />;
 };
 
 export default memo(KnownLayers);

@@ -36,7 +36,7 @@ const LiveMap = ({ route, onPressStop }) => {
           vehicle={liveRecording.lastFix}
           insets={insets}
           onPressStop={onPressStop}>
-          <KnownLayers color={color} />
+          <KnownLayers color={color} isFitted={liveRecording.displayWaypoints.length === 0} />
         </RouteMap>
       )}
       <SafeAreaView

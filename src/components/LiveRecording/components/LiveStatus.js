@@ -13,8 +13,14 @@ import PausedNotice from './PausedNotice.js';
 /** The most urgent problem of the recording, or else its GPS and background indicators. */
 const LiveStatus = ({ route }) => {
   const { recorder } = useServices();
-  const { currentFix, nextStop, isWaitingForGps, writeError, isWaypointLimitReached } =
-    useLiveProgress(route);
+  const {
+    currentFix,
+    nextStop,
+    isGoingOpposite,
+    isWaitingForGps,
+    writeError,
+    isWaypointLimitReached,
+  } = useLiveProgress(route);
   const retry = useAsyncAction(recorder.retryWrite);
 
   if (writeError) {
@@ -36,6 +42,18 @@ const LiveStatus = ({ route }) => {
   }
   if (route.state === 'PAUSED') return <PausedNotice route={route} style={styles.notice} />;
   if (isWaitingForGps) return <WaitingForGpsNotice style={styles.notice} />;
+  if (isGoingOpposite) {
+    return (
+      <Notice
+        pinned
+        tone="warning"
+        icon="swap-horizontal"
+        title="Going the other way"
+        message="Stops are not noted. Tap Add Stop at each."
+        style={styles.notice}
+      />
+    );
+  }
   return <LiveChips currentFix={currentFix} nextStop={currentFix && nextStop} />;
 };
 

@@ -14,7 +14,7 @@ const getEmptySummary = (itinerary) => ({
   title: 'No stops yet',
   description:
     itinerary?.stops.length > 0
-      ? 'Known stops are noted as the bus leaves them.'
+      ? 'Each is noted as the bus leaves it.'
       : 'Add one each time the bus reaches a stop.',
 });
 
