@@ -1,6 +1,6 @@
 // A timed visit is { stopId, routeStopId, tapTime, arrivalTime, departureTime, passingTime,
 // hasStopped, boardingCount, alightingCount }. routeStopId is null if only the track shows it.
-import { sumBy } from 'es-toolkit';
+import { groupBy, memoize, sumBy } from 'es-toolkit';
 
 import { createVisitTracker } from './createVisitTracker.js';
 import { findHeaviestChain } from './findHeaviestChain.js';
@@ -57,6 +57,15 @@ export const listRecordedVisits = ({ route, stopIdsByVisitKey }) =>
     createRecordedVisit(stopIdsByVisitKey.get(key), stop)
   );
 
+const groupVisitsByRouteId = memoize(
+  (visits) =>
+    new Map(Object.entries(groupBy([...visits].sort(compareVisits), ({ routeId }) => routeId))),
+  { cache: new WeakMap() }
+);
+
+/** Returns the visits that `route` recorded at `call`, one of a pattern's stops, in time order. */
+export const listOwnVisits = (route, call) => groupVisitsByRouteId(call.visits).get(route.id) ?? [];
+
 /** Returns the dwells inside the trim range that none of `recordedVisits` has. */
 function listFreeDwells(route, { dwells }, recordedVisits) {
   const [startTime, endTime] = getTrimRange(route);
@@ -77,10 +86,10 @@ function listFreeDwells(route, { dwells }, recordedVisits) {
  * the listPatternStops of `pattern`. With null `tracks`, only recorded visits are known.
  */
 export function* timeVisits(route, tracks, pattern, stops) {
-  const visits = pattern.stops.map(({ stopId, visits: callVisits }) => {
-    const ownVisits = callVisits.filter(({ routeId }) => routeId === route.id).sort(compareVisits);
+  const visits = pattern.stops.map((call) => {
+    const ownVisits = listOwnVisits(route, call);
     if (ownVisits.length === 0) return null;
-    return combineVisits(ownVisits.map(({ stop }) => createRecordedVisit(stopId, stop)));
+    return combineVisits(ownVisits.map(({ stop }) => createRecordedVisit(call.stopId, stop)));
   });
   if (!tracks || !visits.includes(null)) return visits;
 

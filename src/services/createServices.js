@@ -72,8 +72,13 @@ export function createServices(adapters) {
   async function start() {
     try {
       const { isFirstLaunch } = await openStorage(adapters.keyValueStore);
-      await Promise.all([settings.load(), account.load({ isFirstLaunch }), timetable.load()]);
-      await database.load(() => store.set(launchAtom, { status: 'READY', error: null }));
+      const stateLoad = Promise.all([
+        settings.load(),
+        account.load({ isFirstLaunch }),
+        timetable.load(),
+      ]);
+      const publishReady = () => store.set(launchAtom, { status: 'READY', error: null });
+      await Promise.all([stateLoad, database.load(() => stateLoad.then(publishReady))]);
       await recorder.recover();
       await migrateFeedDetails(services);
       for (const service of backgroundServices) await service.start();

@@ -9,6 +9,8 @@ export const launchAtom = atom({ status: 'LOADING', error: null });
 /** The settings that src/storage/settingsStorage.js declares, or null until they are loaded. */
 export const settingsAtom = atom(null);
 
+export const unitsAtom = atom((get) => get(settingsAtom).units);
+
 /** The signed-in, non-anonymous user, { userId, email, signInMethod }, or null. */
 export const accountAtom = atom(null);
 

@@ -1,5 +1,4 @@
 import { sumBy } from 'es-toolkit';
-import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 
 import LineCard from './components/LineCard.js';
@@ -12,6 +11,7 @@ import MapCanvas from '../Map/MapCanvas.js';
 import Paths from '../Map/layers/Paths.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { useSearch } from '../hooks/useSearch.js';
+import { useTabAtomValue } from '../hooks/useTabAtomValue.js';
 import SheetBanner from '../layout/SheetBanner.js';
 import NetworkTab from '../network/NetworkTab.js';
 import { usePatternPaths } from '../network/usePatternPaths.js';
@@ -34,8 +34,8 @@ function summarizeLines(lines, formatDistance) {
 }
 
 const LinesScreen = ({ navigation }) => {
-  const network = useAtomValue(networkAtom);
-  const allLines = useAtomValue(linesAtom);
+  const network = useTabAtomValue(networkAtom);
+  const allLines = useTabAtomValue(linesAtom);
   const { formatDistance } = useFormatters();
   const { search, listRef } = useSearch();
   const matches = useMemo(

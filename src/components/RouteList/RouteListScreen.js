@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
@@ -19,6 +18,7 @@ import SearchBar from '../common/SearchBar.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
 import { useIsWideLayout } from '../hooks/useIsWideLayout.js';
 import { useSearch } from '../hooks/useSearch.js';
+import { useTabAtomValue } from '../hooks/useTabAtomValue.js';
 import ColumnLayout from '../layout/ColumnLayout.js';
 import FormSheetLayout from '../layout/FormSheetLayout.js';
 
@@ -26,8 +26,8 @@ const EMPTY_LIST = [];
 
 const RouteListScreen = ({ navigation }) => {
   const styles = useStyles();
-  const allRoutes = useAtomValue(finishedRoutesAtom);
-  const network = useAtomValue(networkAtom);
+  const allRoutes = useTabAtomValue(finishedRoutesAtom);
+  const network = useTabAtomValue(networkAtom);
   const { search, listRef } = useSearch();
   const [routesToDelete, setRoutesToDelete] = useState(null);
   const { selectedIds, toggleRoute, selectRoutes, endSelection } = useRouteSelection();

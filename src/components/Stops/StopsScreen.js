@@ -1,5 +1,4 @@
 import { countBy, uniq } from 'es-toolkit';
-import { useAtomValue } from 'jotai';
 import { useMemo, useState } from 'react';
 
 import StopListRow from './components/StopListRow.js';
@@ -8,6 +7,7 @@ import { listLineStopIds, listUnnamedStops, searchStops } from '../../../core/ne
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { linesAtom, listedStopsAtom, networkAtom } from '../../state/networkAtoms.js';
 import { useSearch } from '../hooks/useSearch.js';
+import { useTabAtomValue } from '../hooks/useTabAtomValue.js';
 import SheetBanner from '../layout/SheetBanner.js';
 import NetworkTab from '../network/NetworkTab.js';
 
@@ -38,9 +38,9 @@ function listCallingRuns(lines, stops) {
 }
 
 const StopsScreen = ({ navigation }) => {
-  const network = useAtomValue(networkAtom);
-  const lines = useAtomValue(linesAtom);
-  const allStops = useAtomValue(listedStopsAtom);
+  const network = useTabAtomValue(networkAtom);
+  const lines = useTabAtomValue(linesAtom);
+  const allStops = useTabAtomValue(listedStopsAtom);
   const { search, listRef } = useSearch();
   const stops = useMemo(
     () => searchStops(lines, allStops, search.appliedFilter).map(({ item }) => item),

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Icon, Text, useTheme } from 'react-native-paper';
 
 import Touchable from './Touchable.js';
+import { memoizeControl } from './memoizeControl.js';
 import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
 
 function getButtonColors(colors, variant, disabled) {
@@ -61,4 +62,4 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, textAlign: 'center' },
 });
 
-export default ActionButton;
+export default memoizeControl(ActionButton);

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { IconButton, useTheme } from 'react-native-paper';
 
+import { memoizeControl } from './memoizeControl.js';
 import { radii, sizes } from '../../styles/theme.js';
 import { useGuardedPress } from '../hooks/useTapGuard.js';
 
@@ -30,4 +31,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default IconAction;
+export default memoizeControl(IconAction);

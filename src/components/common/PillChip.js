@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
 
+import { memoizeControl } from './memoizeControl.js';
 import { MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '../../styles/theme.js';
 import { createStylesHook } from '../hooks/createStylesHook.js';
 import { useGuardedPress } from '../hooks/useTapGuard.js';
@@ -63,4 +64,4 @@ const useStyles = createStylesHook(({ colors, floatingShadow }) => ({
   pressed: { backgroundColor: colors.surfaceVariant },
 }));
 
-export default PillChip;
+export default memoizeControl(PillChip);

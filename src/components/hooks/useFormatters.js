@@ -5,11 +5,11 @@ import { useServices } from './useServices.js';
 import { formatDay } from '../../../core/text/formatDay.js';
 import { formatDistance } from '../../../core/text/formatQuantity.js';
 import { createTimeFormatters, getLocalDate } from '../../../core/text/formatTime.js';
-import { settingsAtom } from '../../state/atoms.js';
+import { unitsAtom } from '../../state/atoms.js';
 
 /** Returns formatters bound to the units setting and the device's 12 or 24 hour clock. */
 export function useFormatters() {
-  const { units } = useAtomValue(settingsAtom);
+  const units = useAtomValue(unitsAtom);
   const { clock, device } = useServices();
   const { uses24HourClock } = device;
   return useMemo(

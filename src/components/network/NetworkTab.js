@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +11,7 @@ import Notice from '../common/Notice.js';
 import SearchBar from '../common/SearchBar.js';
 import ServiceChips from '../common/ServiceChips.js';
 import VirtualList from '../common/VirtualList.js';
+import { useTabAtomValue } from '../hooks/useTabAtomValue.js';
 import ColumnLayout from '../layout/ColumnLayout.js';
 import MapSheetLayout from '../layout/MapSheetLayout.js';
 
@@ -30,7 +30,7 @@ const NetworkTab = ({
   banner,
   ...listProps
 }) => {
-  const network = useAtomValue(networkAtom);
+  const network = useTabAtomValue(networkAtom);
   const [sheetPosition, setSheetPosition] = useState('HALF');
   const topBar = (
     <SearchBar

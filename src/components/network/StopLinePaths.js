@@ -1,16 +1,18 @@
 import { uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
-import { usePatternDetails } from './usePatternDetails.js';
+import { useTrackResult } from './useTrackResult.js';
 import { listStopPatterns } from '../../../core/network/queries.js';
 import { sizes } from '../../styles/theme.js';
 import Paths from '../Map/layers/Paths.js';
 import { useRouteColor } from '../hooks/useRouteColor.js';
+import { useServices } from '../hooks/useServices.js';
 
 /** Draws the full path, since from this close an outline would be visibly off the road. */
 const PatternPath = ({ line, pattern }) => {
   const color = useRouteColor(line);
-  const waypoints = usePatternDetails(pattern).details?.path;
+  const { loadPatternPath } = useServices().transitNetwork;
+  const waypoints = useTrackResult(loadPatternPath, pattern.id).value;
   const paths = useMemo(
     () => (waypoints ? [{ id: pattern.id, color, waypoints }] : []),
     [pattern.id, color, waypoints]

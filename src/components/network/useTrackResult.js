@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Mutex } from 'async-mutex';
 import { memoize } from 'es-toolkit';
-import { useAtomValue } from 'jotai';
 import { useEffect, useReducer, useState } from 'react';
 
 import { storedTrackIdsAtom } from '../../state/atoms.js';
 import { networkAtom } from '../../state/networkAtoms.js';
+import { useTabAtomValue } from '../hooks/useTabAtomValue.js';
 
 // Delayed loads start one at a time, so that a screen that opens waits for at most one of them.
 const getDelayedLoadMutex = memoize(() => new Mutex(), { cache: new WeakMap() });
@@ -16,8 +16,8 @@ const getDelayedLoadMutex = memoize(() => new Mutex(), { cache: new WeakMap() })
  * keeps the previous value meanwhile. A null `id` loads nothing.
  */
 export function useTrackResult(loadResult, id, delayMs = 0) {
-  const network = useAtomValue(networkAtom);
-  const trackIds = useAtomValue(storedTrackIdsAtom);
+  const network = useTabAtomValue(networkAtom);
+  const trackIds = useTabAtomValue(storedTrackIdsAtom);
   const isFocused = useIsFocused();
   const [attemptIndex, retry] = useReducer((index) => index + 1, 0);
   const [result, setResult] = useState({});

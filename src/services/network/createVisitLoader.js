@@ -8,7 +8,7 @@ import {
   listPatternStops,
   listStopPatterns,
 } from '../../../core/network/queries.js';
-import { listRecordedVisits, timeVisits } from '../../../core/network/runVisits.js';
+import { listOwnVisits, listRecordedVisits, timeVisits } from '../../../core/network/runVisits.js';
 
 /** Times visits from the runs' tracks, which the network itself does not read. */
 export function createVisitLoader({ database, getNetwork, runSteps }) {
@@ -27,9 +27,9 @@ export function createVisitLoader({ database, getNetwork, runSteps }) {
   }
 
   function createCacheKey(route, pattern, stops) {
-    const describeCall = ({ visits }, index) => {
+    const describeCall = (call, index) => {
       const { id, lat, lon, offsetM, headingDeg } = stops[index];
-      const ownVisits = visits.filter(({ routeId }) => routeId === route.id);
+      const ownVisits = listOwnVisits(route, call);
       return [id, lat, lon, offsetM, headingDeg, ownVisits.map(({ stop }) => stop.seq)];
     };
     return pattern.stops.map(describeCall).join(' ');
@@ -50,10 +50,10 @@ export function createVisitLoader({ database, getNetwork, runSteps }) {
     return visits;
   }
 
-  const loadRuns = (network, pattern) =>
+  const loadRuns = (network, pattern, patternRuns = pattern.runs) =>
     mutex.runExclusive(async () => {
       const runs = [];
-      for (const { route } of pattern.runs) {
+      for (const { route } of patternRuns) {
         runs.push({ route, visits: await loadVisits(network, route, pattern) });
       }
       return runs;
@@ -100,6 +100,12 @@ export function createVisitLoader({ database, getNetwork, runSteps }) {
       return pattern && loadDetails(network, pattern);
     },
 
+    /** Like loadPatternDetails, for the path alone. */
+    async loadPatternPath(patternId) {
+      const pattern = getPattern(await getNetwork(), patternId);
+      return pattern && loadPath(pattern, false);
+    },
+
     /** Resolves to the timed visits to a stop, each with its route and line, the newest first. */
     async loadStopVisits(stopId) {
       const network = await getNetwork();
@@ -109,7 +115,11 @@ export function createVisitLoader({ database, getNetwork, runSteps }) {
         (run) => ({ route: run.route, visits: listRecordedVisits(run) })
       );
       for (const { pattern } of listStopPatterns(network, stop)) {
-        for (const { route, visits } of await loadRuns(network, pattern)) {
+        const calls = pattern.stops.filter((call) => call.stopId === stop.id);
+        const untappedRuns = pattern.runs.filter(({ route }) =>
+          calls.some((call) => listOwnVisits(route, call).length === 0)
+        );
+        for (const { route, visits } of await loadRuns(network, pattern, untappedRuns)) {
           runs.push({ route, visits: visits.filter((visit) => visit?.routeStopId === null) });
         }
       }

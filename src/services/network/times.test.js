@@ -211,3 +211,17 @@ describe('running times', () => {
     expect(listRoutes({ startMinute: 22 * 60, endMinute: 5 * 60 })).toEqual([nightRoute]);
   });
 });
+
+test('the visits to a stop need the tracks of only those runs that did not record it', async () => {
+  const survey = await startSurvey();
+  const tappedRoute = await survey.addRun([tapAt(0), tapAt(600), haltAt(1200), tapAt(1800)]);
+  const untappedRoute = await survey.addRun([tapAt(0), haltAt(600), tapAt(1200), tapAt(1800)]);
+  const stop = await survey.getStop(600);
+  const loadTracks = jest.spyOn(survey.database, 'loadTracks');
+
+  expect(await survey.transitNetwork.loadStopVisits(stop.id)).toMatchObject([
+    { route: { id: untappedRoute.id }, routeStopId: null, hasStopped: true },
+    { route: { id: tappedRoute.id }, routeStopId: tappedRoute.stops[1].id },
+  ]);
+  expect(loadTracks.mock.calls.map(([route]) => route.id)).toEqual([untappedRoute.id]);
+});
