@@ -48,6 +48,13 @@ test.each([
   }
 );
 
+test('a stop after a junction is visited by a bus that joins from the opposite road', async () => {
+  const line = [tapAt(0), [500, 0], tapAt(500, 95), tapAt(500, 600)];
+  expect(await listVisitedIndexes(line, [haltAt(1000), [500, 0], haltAt(500, 600)])).toEqual([
+    1, 2,
+  ]);
+});
+
 test('a bus that takes a hairpin the other way visits nothing, also with poor accuracy', async () => {
   const line = [tapAt(0), tapAt(700), [1000, 0], [1000, 70], tapAt(0, 70), tapAt(-500, 70)];
   const bus = [haltAt(-500, 70), [1000, 70], [1000, 0], [400, 0]];

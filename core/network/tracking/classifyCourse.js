@@ -3,6 +3,7 @@ import { computeDistanceM } from '../../geo/sphere.js';
 import { findOutlinePasses } from '../outlinePasses.js';
 
 const MAX_LINE_DISTANCE_M = 50;
+const CORNER_MARGIN_M = 2;
 export const MAX_LINE_ANGLE_DEG = 70;
 
 /**
@@ -21,5 +22,9 @@ export function classifyCourse(outline, { stop, point, offsetM }, end) {
     Math.abs(linePass.offsetM - stop.offsetM - travelM) < Math.abs(travelM);
   const linePasses = findOutlinePasses(outline, end, MAX_LINE_DISTANCE_M);
   if (linePasses.some(isAlong)) return 'ALONG';
-  return linePasses.some(({ bearingDeg }) => hasBearing(bearingDeg + 180)) ? 'AGAINST' : 'OFF';
+  // Beyond a corner of the line, both of its edges are equally near, and the bus is on neither.
+  const maxDistanceM = Math.min(...linePasses.map(({ distanceM }) => distanceM)) + CORNER_MARGIN_M;
+  const nearestPasses = linePasses.filter(({ distanceM }) => distanceM <= maxDistanceM);
+  const isAgainst = ({ bearingDeg }) => hasBearing(bearingDeg + 180);
+  return nearestPasses.length > 0 && nearestPasses.every(isAgainst) ? 'AGAINST' : 'OFF';
 }

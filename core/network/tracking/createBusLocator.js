@@ -6,6 +6,7 @@ import { listKnownStops } from './listKnownStops.js';
 import { findPartitionIndex } from '../../findPartitionIndex.js';
 import { computeDistanceM } from '../../geo/sphere.js';
 import { MAX_MISTIMED_DISTANCE_M, MIN_MOVING_SPEED_MPS } from '../knownStopEdits.js';
+import { MIN_REVISIT_DISTANCE_M } from '../lines/summarizeRun.js';
 import { findOutlinePasses } from '../outlinePasses.js';
 import { MAX_TAP_DISTANCE_M } from '../queries.js';
 
@@ -48,13 +49,20 @@ export function createBusLocator(itinerary, tracker) {
     return { fix, pass, oppositeCount: isOpposite ? search.oppositeCount + 1 : 0 };
   }
 
+  /** Returns the index of the last stop visited, or -1 if the bus has come back to an earlier one. */
+  function getPreviousIndex() {
+    const index = tracker.getPreviousIndex();
+    const hasReturned = search.pass && stops[index]?.offsetM - lastOffsetM > MIN_REVISIT_DISTANCE_M;
+    return hasReturned ? -1 : index;
+  }
+
   /** Off the line, the next stop stays the one after the point at which the bus left it. */
   function findNextStop(fix) {
     let movedM = search ? computeDistanceM(search.fix, fix) : Infinity;
     if (movedM > SEARCH_INTERVAL_M) [search, movedM] = [searchOutline(fix), 0];
     if (search.pass) lastOffsetM = search.pass.offsetM + movedM;
     const isBehind = (index) => stops[index].offsetM < lastOffsetM - NEXT_STOP_MARGIN_M;
-    const index = findPartitionIndex(tracker.getPreviousIndex() + 1, stops.length, isBehind);
+    const index = findPartitionIndex(getPreviousIndex() + 1, stops.length, isBehind);
     if (index === stops.length) return null;
     const lineDistanceM = search.pass ? stops[index].offsetM - lastOffsetM : 0;
     return { index, distanceM: Math.max(computeDistanceM(fix, stops[index]), lineDistanceM) };
@@ -64,7 +72,7 @@ export function createBusLocator(itinerary, tracker) {
     if (next?.distanceM <= MAX_TAP_DISTANCE_M) return next.index;
     const index = (next?.index ?? stops.length) - 1;
     const isLeaving =
-      index > tracker.getPreviousIndex() &&
+      index > getPreviousIndex() &&
       (tracker.hasOpenPass(index) ||
         computeDistanceM(fix, stops[index]) <= MAX_MISTIMED_DISTANCE_M);
     if (isLeaving) return index;

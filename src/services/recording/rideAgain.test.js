@@ -114,6 +114,13 @@ test('says that the bus goes the other way, until it turns round', async () => {
   expect(getProgress()).toMatchObject({ isGoingOpposite: false, nextStop: { name: 'Market' } });
 });
 
+test('an earlier stop is the next one for a bus that has come back to it', async () => {
+  await startRideAgain();
+  const laterFixes = createFixEvents(400, 410, (timeS) => ({ eastM: 10 * (timeS - 380) }));
+  await drive(0, 210, laterFixes);
+  expect(getNextStop()).toEqual({ name: 'Library', distanceM: expect.closeTo(200, -1) });
+});
+
 describe('a stop that only a run along other roads has', () => {
   // That run calls at the Mill and the Park, on the line's road, and then turns north.
   // prettier-ignore
