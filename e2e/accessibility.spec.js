@@ -5,7 +5,13 @@ import { submitCredentials, submitLinkCode } from './support/account.js';
 import { auditScreen } from './support/auditScreen.js';
 import { chooseFormat, pickFile, pickFiles } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
-import { getChip, openLine, openTab } from './support/network.js';
+import {
+  createBelmontRuns,
+  getChip,
+  openLine,
+  openSharedStop,
+  openTab,
+} from './support/network.js';
 import { addStop, fillSetup, getButton, getRouteRow, recordRoute } from './support/recording.js';
 import { getField, getMarkerCenter, openReview, openStopEditor } from './support/review.js';
 import { createBackup } from '../dev/testing/backupFiles.js';
@@ -125,6 +131,7 @@ test('the list, export and import screens are accessible', async ({ device }) =>
   await auditScreen(page, '1 selected');
   await auditDialog(page, 'Delete', `Delete ${route.name}?`);
   await pressButtons(page, 'Export');
+  await auditScreen(page, 'Each run');
   await chooseFormat(device, 'GTFS feed');
   await pressButtons(page, 'Continue');
   await auditScreen(page, 'Not set yet');
@@ -204,6 +211,10 @@ test('the account screens and dialogs are accessible', async ({ openDevice }) =>
   await pressButtons(page, 'Done', 'Back', 'Your account');
   await auditScreen(page, 'Signed in');
   await auditDialog(page, 'Delete account', 'This device has everything');
+  const fields = { name: 'Ring', serviceType: 'REGULAR', direction: 'LOOP', resolution: 'LOW' };
+  await page.evaluate((values) => window.stoptrace.services.recorder.start(values), fields);
+  await auditDialog(page, 'Sign out$', 'Finish Ring first');
+  await page.evaluate(() => window.stoptrace.services.recorder.discard());
   await auditDialog(page, 'Sign out$', 'Sign out?', 'Sign out');
   await auditScreen(page, 'Sign in to make changes');
   await auditDialog(page, 'Remove from this device', 'Nothing is deleted from the cloud');
@@ -252,6 +263,11 @@ test('Lines, a line and its running times are accessible', async ({ device }) =>
   await auditDialog(page, 'All days', 'Morning peak', 'Done');
   await getChip(device, 'Chart').click();
   await auditScreen(page, '0 min');
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await auditScreen(page, 'Whole run');
+  await pressButtons(page, 'Back', 'Back');
+  await auditScreen(page, 'surveyed');
 });
 
 test('a line’s service and the feed are accessible', async ({ device }) => {
@@ -276,4 +292,45 @@ test('Stops, a shared stop, Merge and Split are accessible', async ({ device }) 
   await auditScreen(page, 'Waited');
   await auditDialog(page, 'Merge with', 'Choose the stop', 'Back');
   await auditDialog(page, 'Split', 'Choose the runs', 'Back');
+});
+
+test('changed, deleted and unreadable records are accessible', async ({ device }) => {
+  const { page } = device;
+  await device.addRoutes(createBelmontRuns());
+  await openSharedStop(device, 'Mill');
+  await getField(device, 'Notes').fill('Bench');
+  await page.evaluate(async () => {
+    const { records, transitNetwork } = window.stoptrace.services;
+    const { stopsById } = await transitNetwork.getNetwork();
+    const { id } = [...stopsById.values()].find(({ name }) => name === 'Mill');
+    await transitNetwork.updateStop(id, { notes: 'Shelter' });
+    const alternatives = [
+      {
+        path: 'notes',
+        value: 'Pole',
+        revisionId: 'r',
+        deviceName: 'Tablet',
+        updatedAt: Date.now(),
+      },
+    ];
+    await records.updateRecords([
+      { type: 'SHARED_STOP', id, update: (record) => ({ ...record, alternatives }) },
+    ]);
+  });
+  await auditScreen(page, 'Also entered');
+  await auditDialog(page, 'Save', 'Changed while you were editing', 'Discard mine');
+
+  const routeIds = (await device.getRoutes()).map(({ id }) => id);
+  await page.evaluate((ids) => window.stoptrace.services.editor.deleteRoutes(ids), routeIds);
+  await auditScreen(page, 'No run calls at this stop');
+  await pressButtons(page, 'Go back', 'Clear search', 'Settings');
+  await auditDialog(page, 'Erase unused details', 'Erase the details of 1 stop?');
+
+  const [{ local }] = await device.addRoutes([createFinishedRoute()]);
+  await page.evaluate(
+    (key) => window.stoptrace.services.keyValueStore.multiSet([[key, '{']]),
+    local.storageKey
+  );
+  await device.relaunch();
+  await auditDialog(page, 'Remove what cannot be read', 'This frees its space');
 });

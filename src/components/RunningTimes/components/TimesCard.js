@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import TimesGrid from './TimesGrid.js';
@@ -56,16 +56,17 @@ const TimesCard = ({ line, stops, times, view, panes, onClearFilter }) => {
   }
 
   return (
-    <Card onLayout={handleLayout} style={[styles.card, panes === 'BOTH' && styles.wideCard]}>
-      {renderContent()}
-    </Card>
+    <View onLayout={handleLayout} style={[styles.area, panes === 'BOTH' && styles.wideArea]}>
+      <Card style={styles.card}>{renderContent()}</Card>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { flex: 1, marginHorizontal: spacing.sm, marginBottom: spacing.sm },
-  wideCard: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
-  spinner: { flex: 1 },
+  area: { flex: 1, marginHorizontal: spacing.sm, marginBottom: spacing.sm },
+  wideArea: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
+  card: { flexShrink: 1 },
+  spinner: { margin: spacing.xxl },
 });
 
 export default TimesCard;

@@ -46,7 +46,7 @@ const EraseDetailsRow = () => {
         <AsyncConfirmDialog
           destructive
           title={`Erase the details of ${countText}?`}
-          message={`No route on this device uses them. Their names, positions, notes and timetables are erased from ${scope}. Only a backup brings them back.`}
+          message={`No route on this device uses them. Names, positions, notes and timetables are erased from ${scope}. Only a backup brings them back.`}
           confirmLabel="Erase"
           describeError={describeSyncError}
           onConfirm={eraseDetails}
