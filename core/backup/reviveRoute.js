@@ -1,6 +1,6 @@
-import { deriveId } from '../sync/hashText.js';
+import { deriveId } from '../hashText.js';
+import { EMPTY_UPLOAD_RESULT } from '../route/uploadResult.js';
 import { isTombstone } from '../sync/revisions.js';
-import { EMPTY_UPLOAD_RESULT } from '../timetable/uploadResult.js';
 
 /**
  * Returns `route` under an id for which `getRecord(id)` is no tombstone. A deleted id is never live

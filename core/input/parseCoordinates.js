@@ -1,7 +1,7 @@
 import { round } from 'es-toolkit';
 
-import { normalizeNumericText } from './normalizeNumericText.js';
 import { AppError } from '../AppError.js';
+import { normalizeNumericText } from '../text/normalizeNumericText.js';
 
 const MAX_TEXT_LENGTH = 120;
 const DIGIT_COUNT = 7;

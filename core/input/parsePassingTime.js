@@ -1,9 +1,9 @@
 import { clamp, minBy } from 'es-toolkit';
 
-import { DAY_MS } from '../units.js';
-import { normalizeNumericText } from './normalizeNumericText.js';
 import { AppError } from '../AppError.js';
 import { createPassingTimeOrderError } from '../route/stopEdits.js';
+import { normalizeNumericText } from '../text/normalizeNumericText.js';
+import { DAY_MS } from '../units.js';
 
 const MERIDIEM_PATTERN = / ?([ap])\.?(?: ?m\.?)?$/;
 const UNIT_PATTERN = / ?(?:h|hrs?|uhr|m|min|s)?[.:]?$/;

@@ -1,4 +1,3 @@
-import { normalizeNumericText } from './normalizeNumericText.js';
 import { parseCoordinates } from './parseCoordinates.js';
 import { parseDraft } from './parseDraft.js';
 import { parsePassingTime } from './parsePassingTime.js';
@@ -6,6 +5,7 @@ import { getDwellPosition } from '../route/dwellEdits.js';
 import { getPassingTimeRange } from '../route/stopEdits.js';
 import { parseStopChanges } from '../route/stopFields.js';
 import { formatCoordinates } from '../text/formatQuantity.js';
+import { normalizeNumericText } from '../text/normalizeNumericText.js';
 
 /** Returns null for empty text, and NaN for anything but digits. */
 function parseCount(text) {

@@ -5,8 +5,8 @@ import { createStopGrouper } from './grouping/createStopGrouper.js';
 import { assembleLine } from './lines/assembleLine.js';
 import { draftLine } from './lines/draftLine.js';
 import { compareRuns, isRun, summarizeRun } from './lines/summarizeRun.js';
-import { listLineKeys } from './networkRecords.js';
 import { compareRecords, deriveFreeId } from './recordGroups.js';
+import { listLineKeys } from '../records/networkRecords.js';
 
 /** Returns the values that are in only one of two Maps, compared by identity. */
 function diffMaps(previousMap, map) {

@@ -4,9 +4,9 @@ import { partition, without } from 'es-toolkit';
 import { getLineKey } from './lineKey.js';
 import { deriveBranchId, listRemovalKeys } from './lines/assembleLine.js';
 import { isRun, summarizeRun } from './lines/summarizeRun.js';
-import { listLineKeys } from './networkRecords.js';
 import { getPatternKey } from './queries.js';
 import { setCombinedEntries, setCombinedFields } from './recordGroups.js';
+import { listLineKeys } from '../records/networkRecords.js';
 import { getReturnTripFields } from '../route/returnTrip.js';
 import { updateRouteFields } from '../route/routeFields.js';
 

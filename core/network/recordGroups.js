@@ -2,8 +2,8 @@
 // two. The first record gives the id, and each field comes from the first record that sets it.
 import { isEqual, mapValues, omit, pick } from 'es-toolkit';
 
+import { hashText } from '../hashText.js';
 import { listFieldConflicts, resolveFieldConflict } from '../sync/fieldConflicts.js';
-import { hashText } from '../sync/hashText.js';
 import { getRecordType } from '../sync/recordTypes.js';
 import { getFieldAuthor } from '../sync/revisions.js';
 

@@ -6,10 +6,10 @@ import { estimatePosition } from './estimatePosition.js';
 import { createAnchor, measureAnchorDistanceM } from './grouping/anchors.js';
 import { deriveSharedStopId } from './grouping/createSharedStops.js';
 import { MAX_SEARCH_RADIUS_M } from './grouping/createStopGrouper.js';
-import { MAX_STOP_CODE_LENGTH } from './networkRecords.js';
 import { findStopsNear } from './queries.js';
 import { setCombinedFields } from './recordGroups.js';
 import { computeDistanceM } from '../geo/sphere.js';
+import { MAX_STOP_CODE_LENGTH } from '../records/networkRecords.js';
 import { createTypedTextSchema, parseStopChanges, stopChangesSchema } from '../route/stopFields.js';
 import { latSchema, lonSchema } from '../schemas.js';
 

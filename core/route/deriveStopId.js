@@ -1,4 +1,4 @@
-import { deriveId } from '../sync/hashText.js';
+import { deriveId } from '../hashText.js';
 
 /**
  * Returns an unused id for a stop added at `time` to the finished `route`. Devices that add the

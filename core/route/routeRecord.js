@@ -24,7 +24,7 @@ import {
   timeSchema,
   utcOffsetSchema,
 } from '../schemas.js';
-import { EMPTY_UPLOAD_RESULT, uploadResultEntries } from '../timetable/uploadResult.js';
+import { EMPTY_UPLOAD_RESULT, uploadResultEntries } from './uploadResult.js';
 
 const MAX_DISMISSED_DWELL_COUNT = 10000;
 const MAX_CONFLICT_PATH_COUNT = 10 * MAX_STOP_COUNT;

@@ -1,9 +1,9 @@
-import { deriveId } from './hashText.js';
+import { deriveId } from '../hashText.js';
 import { addRevision, getFieldAuthor, isTombstone, REVISION_ID_LENGTH } from './revisions.js';
 import { MAX_ROUTE_NAME_LENGTH } from '../limits.js';
 import { ROUTE_FIELDS } from '../route/routeRecord.js';
+import { EMPTY_UPLOAD_RESULT } from '../route/uploadResult.js';
 import { truncateText } from '../text/plainText.js';
-import { EMPTY_UPLOAD_RESULT } from '../timetable/uploadResult.js';
 
 const NAME_SUFFIX = ' (conflict copy)';
 

@@ -3,11 +3,11 @@
 // the original takes the copy's place and receives the edits made since the import.
 import { mapKeys, mapValues, pick, union } from 'es-toolkit';
 
-import { deriveId } from './hashText.js';
+import { deriveId } from '../hashText.js';
 import { REVISION_ID_LENGTH } from './revisions.js';
 import { combineFields, getItemPath } from '../records/fieldPaths.js';
 import { ROUTE_FIELDS } from '../route/routeRecord.js';
-import { EMPTY_UPLOAD_RESULT } from '../timetable/uploadResult.js';
+import { EMPTY_UPLOAD_RESULT } from '../route/uploadResult.js';
 
 const REVISION_PREFIX = 'gpx-';
 

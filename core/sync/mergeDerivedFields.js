@@ -3,7 +3,7 @@ import { compact, pick } from 'es-toolkit';
 
 import { DERIVED_STOP_FIELDS, ROUTE_FIELDS, STOP_FIELDS } from '../route/routeRecord.js';
 import { hasEqualPosition } from '../route/stopEdits.js';
-import { mergeUploadResults } from '../timetable/uploadResult.js';
+import { mergeUploadResults } from '../route/uploadResult.js';
 
 /** The default rule: each field takes the first value of `sources` that is not its default. */
 function fillDerivedFields({ derivedFields, defaults }, sources) {

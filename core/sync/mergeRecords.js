@@ -1,7 +1,7 @@
 import { isEqual, pick, union } from 'es-toolkit';
 
 import { mergeWithAlternatives } from './fieldConflicts.js';
-import { deriveId } from './hashText.js';
+import { deriveId } from '../hashText.js';
 import { hasUnseenEdit, planFieldMerge } from './mergeFields.js';
 import { getRecordType } from './recordTypes.js';
 import { includesRevisions, isTombstone } from './revisions.js';

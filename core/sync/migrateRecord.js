@@ -1,6 +1,6 @@
 import { startHistory } from './revisions.js';
 import { createRoute, createStop } from '../route/routeRecord.js';
-import { EMPTY_UPLOAD_RESULT } from '../timetable/uploadResult.js';
+import { EMPTY_UPLOAD_RESULT } from '../route/uploadResult.js';
 
 /** Format version 1 had only routes, and so no `type`. */
 const isVersion1Record = (record) => record.type === undefined;

@@ -2,8 +2,8 @@
 import { identity, isUndefined, mapKeys, mapValues, omitBy } from 'es-toolkit';
 
 import { ROUTE_TYPE } from './routeType.js';
-import { AGENCY_FIELDS, LINE_FIELDS, SHARED_STOP_FIELDS } from '../network/networkRecords.js';
 import { parsePath } from '../records/fieldPaths.js';
+import { AGENCY_FIELDS, LINE_FIELDS, SHARED_STOP_FIELDS } from '../records/networkRecords.js';
 
 const DEFAULT_ENTRY = {
   // Valibot actions that validate several fields together.

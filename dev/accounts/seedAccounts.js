@@ -1,6 +1,6 @@
 import { TEST_LOGINS } from './testLogins.js';
 import { issueLinkCode } from '../../functions/src/accounts/linkCodes.js';
-import { setTimetableAccount } from '../../functions/src/accounts/timetableAccount.js';
+import { setTimetableAccount } from '../../functions/src/users/timetableAccount.js';
 import { getAdminServices } from '../testing/emulators.js';
 
 /** Creates an account, in the shape of TEST_LOGINS, on the emulators. It can be repeated. */

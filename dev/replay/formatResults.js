@@ -3,8 +3,8 @@ import { omit, pick } from 'es-toolkit';
 import { describeFileError } from '../../core/formats/describeFileError.js';
 import { createFeedFields, validateFeedFields } from '../../core/formats/gtfs/feedDetails.js';
 import { MAX_WAYPOINT_COUNT } from '../../core/limits.js';
-import { AGENCY_ID } from '../../core/network/networkRecords.js';
 import { suggestStops } from '../../core/recording/suggestStops.js';
+import { AGENCY_ID } from '../../core/records/networkRecords.js';
 import { getLocalDate } from '../../core/text/formatTime.js';
 import { createTestDevice } from '../testing/createTestDevice.js';
 

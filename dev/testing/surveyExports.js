@@ -1,5 +1,5 @@
 import { readGtfs } from './readExports.js';
-import { AGENCY_ID } from '../../core/network/networkRecords.js';
+import { AGENCY_ID } from '../../core/records/networkRecords.js';
 import { agencyAtom, routesAtom } from '../../src/state/selectors.js';
 
 const AGENCY_FIELDS = {

@@ -1,7 +1,7 @@
 // Access to operators and the running scheduling stand-in, for tests and benchmarks.
 import { createEmulatorUser, getAdminServices } from './emulators.js';
 import { encodeTrack } from '../../core/track/trackCodec.js';
-import { setTimetableAccount } from '../../functions/src/accounts/timetableAccount.js';
+import { setTimetableAccount } from '../../functions/src/users/timetableAccount.js';
 import { getLocalUrl } from '../ports.js';
 
 /** Creates an operator, like createEmulatorUser, whose timetable account id is its userId. */

@@ -3,8 +3,8 @@ import { parseArgs } from 'node:util';
 import * as v from 'valibot';
 
 import { emailSchema } from '../../core/accounts/credentials.js';
-import { setTimetableAccount } from '../src/accounts/timetableAccount.js';
 import { getAdminClients } from '../src/http/getAdminClients.js';
+import { setTimetableAccount } from '../src/users/timetableAccount.js';
 
 const USAGE = `Usage:
   npm run operator:set -- EMAIL --project ID --account TIMETABLE_ACCOUNT_ID [--label NAME]

@@ -5,7 +5,7 @@ import { selectAtom } from 'jotai/vanilla/utils';
 import { viewerAtom } from './accessAtoms.js';
 import { recordsAtom, storedRecordsAtoms, storedTrackIdsAtom } from './atoms.js';
 import { getRecordAccess } from '../../core/accounts/recordAccess.js';
-import { AGENCY_ID } from '../../core/network/networkRecords.js';
+import { AGENCY_ID } from '../../core/records/networkRecords.js';
 import { getTrackIds } from '../../core/route/routeRecord.js';
 
 function mapVisibleRecords(records, viewer) {

@@ -4,8 +4,8 @@ import * as v from 'valibot';
 
 import { formatDate, parseDate } from './parseDate.js';
 import { parseWebAddress } from './parseWebAddress.js';
-import { MAX_AGENCY_NAME_LENGTH } from '../../network/networkRecords.js';
-import { DAYS_BY_TYPE, WEEKDAYS } from '../../network/service/serviceDays.js';
+import { MAX_AGENCY_NAME_LENGTH } from '../../records/networkRecords.js';
+import { DAYS_BY_TYPE, WEEKDAYS } from '../../records/serviceDays.js';
 import { collapseWhitespace } from '../../text/plainText.js';
 import { DAY_MS } from '../../units.js';
 import { validateFields } from '../../validateFields.js';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { createFeedFields, validateFeedFields } from './feedDetails.js';
-import { formatServiceDays } from '../../network/service/serviceDays.js';
+import { formatServiceDays } from '../../records/serviceDays.js';
 
 const FIELDS = {
   agencyName: 'Town Buses',

@@ -1,7 +1,7 @@
 // The rows of a feed's tables. Notes are never written: a school stop can be a child's home.
 import { roundCoordinate } from '../../geo/roundCoordinate.js';
 import { getContrastColor, getLineColor } from '../../network/service/lineColors.js';
-import { WEEKDAY_LABELS, WEEKDAYS } from '../../network/service/serviceDays.js';
+import { WEEKDAY_LABELS, WEEKDAYS } from '../../records/serviceDays.js';
 import { formatLocalTime } from '../../text/formatTime.js';
 import { collapseWhitespace } from '../../text/plainText.js';
 import { getRouteNumber } from '../../text/routeLabels.js';

@@ -3,11 +3,11 @@ import { partition } from 'es-toolkit';
 import { mergeClusters } from './mergeClusters.js';
 import { seedClusters } from './seedClusters.js';
 import { roundCoordinate } from '../../geo/roundCoordinate.js';
+import { SHARED_STOP_FIELDS } from '../../records/networkRecords.js';
 import { estimatePosition } from '../estimatePosition.js';
 import { findCommonest } from '../findCommonest.js';
 import { getNameKey } from '../lineKey.js';
 import { compareVisits } from '../lines/summarizeRun.js';
-import { SHARED_STOP_FIELDS } from '../networkRecords.js';
 import { combineRecords, compareRecords, deriveFreeId } from '../recordGroups.js';
 
 export const deriveSharedStopId = (visit, isTaken) => deriveFreeId('S', visit.key, isTaken);

@@ -4,8 +4,8 @@ import { groupBy, partition, sortBy } from 'es-toolkit';
 import { alignVisits } from './alignVisits.js';
 import { compareCourses, groupCourses } from './groupCourses.js';
 import { compareRuns } from './summarizeRun.js';
+import { LINE_FIELDS } from '../../records/networkRecords.js';
 import { OPPOSITE_DIRECTIONS } from '../../route/returnTrip.js';
-import { LINE_FIELDS } from '../networkRecords.js';
 import { combineRecords } from '../recordGroups.js';
 
 const hasSameItems = (first, second) =>

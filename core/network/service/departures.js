@@ -3,9 +3,9 @@
 import { range, uniq } from 'es-toolkit';
 
 import { AppError } from '../../AppError.js';
-import { normalizeNumericText } from '../../input/normalizeNumericText.js';
+import { MAX_DEPARTURE_COUNT } from '../../records/networkRecords.js';
 import { formatCount } from '../../text/formatQuantity.js';
-import { MAX_DEPARTURE_COUNT } from '../networkRecords.js';
+import { normalizeNumericText } from '../../text/normalizeNumericText.js';
 
 export const DAY_MINUTES = 24 * 60;
 const MAX_TEXT_LENGTH = 10000;

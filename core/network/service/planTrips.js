@@ -3,8 +3,8 @@
 import { difference, intersection, memoize, sortBy, union } from 'es-toolkit';
 
 import { DAY_MINUTES, formatMinute, listDepartureMinutes } from './departures.js';
-import { DAYS_BY_TYPE, WEEKDAYS } from './serviceDays.js';
 import { getSchedules } from './serviceForm.js';
+import { DAYS_BY_TYPE, WEEKDAYS } from '../../records/serviceDays.js';
 import { computeRunningTimes, getDayType, getRunStart } from '../runningTimes.js';
 
 const DAY_S = 60 * DAY_MINUTES;

@@ -5,7 +5,7 @@ import * as v from 'valibot';
 
 import { describeDepartures, formatDepartures, parseDepartures } from './departures.js';
 import { getLineColor, parseColor } from './lineColors.js';
-import { formatServiceDays, WEEKDAYS } from './serviceDays.js';
+import { formatServiceDays, WEEKDAYS } from '../../records/serviceDays.js';
 import { stopChangesSchema } from '../../route/stopFields.js';
 import { getPatternKey } from '../queries.js';
 

@@ -1,5 +1,5 @@
 import { saveEdit } from './routeActions.js';
-import { AGENCY_ID } from '../../../core/network/networkRecords.js';
+import { AGENCY_ID } from '../../../core/records/networkRecords.js';
 
 function editRandomItem(simulation, device, collectionName, edit) {
   const items = [...(device.getNetwork()?.[collectionName].values() ?? [])];

@@ -1,11 +1,11 @@
 import { deleteAuthUser, deleteDevices } from './devices.js';
 import { deleteLinkCodes } from './linkCodes.js';
+import { HttpError } from '../http/HttpError.js';
 import {
   getDeletionMarkerReference,
   getDevicesReference,
   getUserReference,
-} from './userDocuments.js';
-import { HttpError } from '../http/HttpError.js';
+} from '../users/userDocuments.js';
 
 /** Returns those of `userIds` whose deletion has started. */
 export async function findDeletedUserIds(firestore, userIds) {

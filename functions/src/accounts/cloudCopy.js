@@ -1,5 +1,5 @@
 // What a device asks before it removes its own copy of an account's routes, or the cloud's.
-import { getUserReference } from './userDocuments.js';
+import { getUserReference } from '../users/userDocuments.js';
 
 /**
  * Returns { isDeleted, isIntact } for the sync `store` of an account. It is intact if it still has

@@ -2,7 +2,7 @@
 // gives it no control over the account. It has access for as long as its device document exists.
 import { randomUUID } from 'node:crypto';
 
-import { getDevicesReference } from './userDocuments.js';
+import { getDevicesReference } from '../users/userDocuments.js';
 
 /** Lists `device`, { name, platform }, in the account `userId`. Returns the id of its link user. */
 export function addLinkedDevice(firestore, transaction, { userId, device, redeemedAtS }) {

@@ -4,8 +4,6 @@ import { createDeletedError, deleteAccountData, findDeletedUserIds } from './acc
 import { checkCloudState, listCloudTracks } from './cloudCopy.js';
 import { deleteDevice, deleteDevices } from './devices.js';
 import { consumeLinkCode, deleteLinkCodes, issueLinkCode } from './linkCodes.js';
-import { readTimetableAccount } from './timetableAccount.js';
-import { getDevicesReference, getUserReference } from './userDocuments.js';
 import { linkCodeSchema } from '../../../core/accounts/linkCode.js';
 import { idSchema } from '../../../core/schemas.js';
 import { MAX_DEVICE_NAME_LENGTH } from '../../../core/sync/protocol.js';
@@ -13,6 +11,8 @@ import { HttpError } from '../http/HttpError.js';
 import { getRevocationTimeS } from '../http/authenticateCaller.js';
 import { createEndpoint } from '../http/createEndpoint.js';
 import { createFirestoreSyncStore } from '../sync/createFirestoreSyncStore.js';
+import { readTimetableAccount } from '../users/timetableAccount.js';
+import { getDevicesReference, getUserReference } from '../users/userDocuments.js';
 
 const emptySchema = v.object({});
 /** The accounts that own routes on the calling device. */

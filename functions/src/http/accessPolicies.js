@@ -1,5 +1,5 @@
 import { HttpError } from './HttpError.js';
-import { readTimetableAccount } from '../accounts/timetableAccount.js';
+import { readTimetableAccount } from '../users/timetableAccount.js';
 
 const MAX_PASSWORD_AGE_S = 300;
 

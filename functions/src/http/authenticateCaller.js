@@ -1,5 +1,5 @@
 import { HttpError } from './HttpError.js';
-import { getDeletionMarkerReference, getDevicesReference } from '../accounts/userDocuments.js';
+import { getDeletionMarkerReference, getDevicesReference } from '../users/userDocuments.js';
 
 const SIGN_IN_METHODS = { anonymous: 'ANONYMOUS', password: 'PASSWORD' };
 

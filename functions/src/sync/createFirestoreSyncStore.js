@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 
 import { MAX_FIELD_BYTES } from './recordCodec.js';
-import { getDeletionMarkerReference, getUserReference } from '../accounts/userDocuments.js';
+import { getDeletionMarkerReference, getUserReference } from '../users/userDocuments.js';
 
 /** Firestore's getAll throws without references. */
 const readDocuments = async (reader, references) =>

@@ -1,5 +1,5 @@
 import { assertNotDeleted } from '../accounts/accountDeletion.js';
-import { getUserReference } from '../accounts/userDocuments.js';
+import { getUserReference } from '../users/userDocuments.js';
 
 /** Keeps the upload documents of `userId`, which reserveVersion.js describes. */
 export function createFirestoreUploadStore(firestore, userId) {

@@ -3,9 +3,9 @@ import * as v from 'valibot';
 import { createUploadPayload } from './createUploadPayload.js';
 import { reserveVersion } from './reserveVersion.js';
 import { MAX_STOP_COUNT, MAX_STOP_NAME_LENGTH } from '../../../core/limits.js';
+import { uploadResultEntries } from '../../../core/route/uploadResult.js';
 import { createListSchema, createTextSchema, idSchema } from '../../../core/schemas.js';
 import { liveRecordSchema } from '../../../core/sync/recordSchema.js';
-import { uploadResultEntries } from '../../../core/timetable/uploadResult.js';
 import { HttpError } from '../http/HttpError.js';
 
 const stopNameSchema = createTextSchema(MAX_STOP_NAME_LENGTH);

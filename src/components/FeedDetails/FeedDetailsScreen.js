@@ -4,8 +4,8 @@ import { useState } from 'react';
 
 import { createFeedFields, validateFeedFields } from '../../../core/formats/gtfs/feedDetails.js';
 import { formatDate } from '../../../core/formats/gtfs/parseDate.js';
-import { AGENCY_ID } from '../../../core/network/networkRecords.js';
-import { formatServiceDays } from '../../../core/network/service/serviceDays.js';
+import { AGENCY_ID } from '../../../core/records/networkRecords.js';
+import { formatServiceDays } from '../../../core/records/serviceDays.js';
 import { agencyAtom } from '../../state/selectors.js';
 import FieldConflictNotice from '../common/FieldConflictNotice.js';
 import FormPage from '../common/FormPage.js';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Notice from './Notice.js';
 import PillChip from './PillChip.js';
 import Section from './Section.js';
-import { WEEKDAY_LABELS, WEEKDAYS } from '../../../core/network/service/serviceDays.js';
+import { WEEKDAY_LABELS, WEEKDAYS } from '../../../core/records/serviceDays.js';
 import { spacing } from '../../styles/theme.js';
 
 const ServiceDayChoice = ({ label, value, error, onChange }) => (

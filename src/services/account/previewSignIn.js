@@ -1,7 +1,7 @@
 import { isLiveRoute, selectOwnedRecords } from '../../../core/accounts/ownedRecords.js';
 import { getRecordAccess } from '../../../core/accounts/recordAccess.js';
 import { countUploads } from '../../../core/accounts/uploadStatus.js';
-import { EMPTY_UPLOAD_RESULT } from '../../../core/timetable/uploadResult.js';
+import { EMPTY_UPLOAD_RESULT } from '../../../core/route/uploadResult.js';
 import { previousAccountsAtom, viewerAtom } from '../../state/accessAtoms.js';
 import { expiredAccountAtom } from '../../state/accountAtoms.js';
 import { accountAtom, recordsAtom, settingsAtom } from '../../state/atoms.js';

@@ -1,7 +1,7 @@
 import { previewSignIn } from './previewSignIn.js';
 import { AppError } from '../../../core/AppError.js';
 import { describeUnsentWork } from '../../../core/accounts/describeUnsentWork.js';
-import { AGENCY_ID } from '../../../core/network/networkRecords.js';
+import { AGENCY_ID } from '../../../core/records/networkRecords.js';
 import { flushPromises } from '../../../dev/testing/createFakeClock.js';
 import { createFinishedRoute } from '../../../dev/testing/createFinishedRoute.js';
 import { createSyncDevice } from '../../../dev/testing/createSyncDevice.js';

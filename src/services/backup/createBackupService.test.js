@@ -1,7 +1,7 @@
 import { noop, omit, range } from 'es-toolkit';
 
 import { AppError } from '../../../core/AppError.js';
-import { AGENCY_ID } from '../../../core/network/networkRecords.js';
+import { AGENCY_ID } from '../../../core/records/networkRecords.js';
 import { omitLocalFields } from '../../../core/sync/recordSchema.js';
 import { createBackup, createBackupFile, restoreBackup } from '../../../dev/testing/backupFiles.js';
 import { flushPromises } from '../../../dev/testing/createFakeClock.js';

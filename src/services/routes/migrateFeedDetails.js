@@ -1,6 +1,6 @@
 import { noop, pick } from 'es-toolkit';
 
-import { AGENCY_FIELDS, AGENCY_ID } from '../../../core/network/networkRecords.js';
+import { AGENCY_FIELDS, AGENCY_ID } from '../../../core/records/networkRecords.js';
 import { settingsAtom, storedRecordsAtoms } from '../../state/atoms.js';
 
 /**

@@ -1,6 +1,6 @@
 import { AppError } from '../../../core/AppError.js';
 import { checkSeenValues } from '../../../core/editing/checkSeenValues.js';
-import { combineVersions } from '../../../core/sync/combineVersions.js';
+import { combineVersions } from '../../../core/editing/combineVersions.js';
 import { keepCopy, restoreCopy } from '../../../core/sync/conflictCopy.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
 import { isolateDirection } from '../../../core/text/typography.js';

@@ -2,11 +2,11 @@
 
 import { isLiveRoute, selectOwnedRecords } from '../../../core/accounts/ownedRecords.js';
 import { isPendingRestore, reviveRoute } from '../../../core/backup/reviveRoute.js';
-import { deriveId } from '../../../core/sync/hashText.js';
+import { deriveId } from '../../../core/hashText.js';
+import { EMPTY_UPLOAD_RESULT } from '../../../core/route/uploadResult.js';
 import { isConfirmed, isSyncable } from '../../../core/sync/localFlags.js';
 import { remapRecordIds } from '../../../core/sync/recordTypes.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
-import { EMPTY_UPLOAD_RESULT } from '../../../core/timetable/uploadResult.js';
 import { ownerIdsAtom } from '../../state/selectors.js';
 import { readCheckpoint, updateCheckpoint } from '../../storage/syncStorage.js';
 import { moveRecord } from '../routes/moveRecord.js';

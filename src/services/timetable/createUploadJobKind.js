@@ -1,6 +1,6 @@
 import { createUploader } from './createUploader.js';
 import { isUploadable, isUploadCurrent } from '../../../core/accounts/uploadStatus.js';
-import { mergeUploadResults } from '../../../core/timetable/uploadResult.js';
+import { mergeUploadResults } from '../../../core/route/uploadResult.js';
 import { MINUTE_MS } from '../../../core/units.js';
 import { timetableLinkAtom } from '../../state/accountAtoms.js';
 import { missingTrackCountAtom } from '../../state/atoms.js';

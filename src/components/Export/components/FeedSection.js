@@ -1,5 +1,5 @@
 import { formatDate } from '../../../../core/formats/gtfs/parseDate.js';
-import { formatServiceDays } from '../../../../core/network/service/serviceDays.js';
+import { formatServiceDays } from '../../../../core/records/serviceDays.js';
 import { listFieldConflicts } from '../../../../core/sync/fieldConflicts.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';

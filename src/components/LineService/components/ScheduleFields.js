@@ -2,12 +2,12 @@ import { attempt, difference } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_SCHEDULE_COUNT } from '../../../../core/network/networkRecords.js';
 import {
   describeDepartures,
   parseDepartures,
 } from '../../../../core/network/service/departures.js';
-import { DAYS_BY_TYPE } from '../../../../core/network/service/serviceDays.js';
+import { MAX_SCHEDULE_COUNT } from '../../../../core/records/networkRecords.js';
+import { DAYS_BY_TYPE } from '../../../../core/records/serviceDays.js';
 import { spacing } from '../../../styles/theme.js';
 import Card from '../../common/Card.js';
 import ChoiceField from '../../common/ChoiceField.js';

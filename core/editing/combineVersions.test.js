@@ -2,11 +2,11 @@ import * as fc from 'fast-check';
 import * as v from 'valibot';
 
 import { combineVersions } from './combineVersions.js';
-import { compareVersions } from './compareVersions.js';
-import { createConflictCopy } from './conflictCopy.js';
-import { recordSchema } from './recordSchema.js';
 import { createPush } from '../../dev/testing/syncRequests.js';
 import { getAuthoredFields, STOP_FIELDS } from '../route/routeRecord.js';
+import { compareVersions } from '../sync/compareVersions.js';
+import { createConflictCopy } from '../sync/conflictCopy.js';
+import { recordSchema } from '../sync/recordSchema.js';
 import { decodeTrack } from '../track/trackCodec.js';
 
 const { record: base, tracks } = createPush({ waypointCount: 100, stopCount: 4 });

@@ -1,10 +1,15 @@
 import { attempt } from 'es-toolkit';
 
-import { areComparable, compareVersions, listOpenPaths, normalizeCopy } from './compareVersions.js';
 import { AppError } from '../AppError.js';
-import { copyPaths } from '../editing/copyPaths.js';
+import { copyPaths } from './copyPaths.js';
 import { checkStopCount } from '../route/stopEdits.js';
 import { setTrim } from '../route/trimEdits.js';
+import {
+  areComparable,
+  compareVersions,
+  listOpenPaths,
+  normalizeCopy,
+} from '../sync/compareVersions.js';
 
 /** Moves each trimmed boundary to its stop, or removes the trim if no path would remain. */
 function retrimRoute(route, tracks) {

@@ -2,8 +2,8 @@
 import * as v from 'valibot';
 
 import { MAX_NOTES_LENGTH, MAX_STOP_NAME_LENGTH } from '../limits.js';
-import { WEEKDAYS } from './service/serviceDays.js';
-import { declareFields, declareNullable, MAX_MAP_KEY_LENGTH } from '../records/declareFields.js';
+import { declareFields, declareNullable, MAX_MAP_KEY_LENGTH } from './declareFields.js';
+import { WEEKDAYS } from './serviceDays.js';
 import {
   createListSchema,
   createRangeSchema,
