@@ -7,7 +7,23 @@ const INJECTED = '/(adapters|api)/';
 const PLATFORM = '^(react|expo|@expo|@react-|firebase|axios|jotai$)';
 const CORE_EXCLUSIONS = [DEV, PLATFORM, '^node:', '/(src|functions)/'];
 /** A directory of core/ imports none of those before it. */
-const CORE_LAYERS = ['formats', 'network', 'recording', 'route', 'track', 'geo'];
+const CORE_LAYERS = [
+  'formats',
+  'backup',
+  'timetable',
+  'accounts',
+  'input',
+  'network',
+  'editing',
+  'sync',
+  'recording',
+  'route',
+  'map',
+  'track',
+  'geo',
+  'records',
+  'text',
+];
 
 /** Returns a config block that forbids imports matching any of `patterns` in non-test `files`. */
 const restrictImports = (files, patterns) => ({

@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
 import { isLiveRoute } from '../../../core/accounts/ownedRecords.js';
-import { describeBackupError } from '../../../core/backup/backupText.js';
+import { describeBackupError } from '../../../core/formats/backupText.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { unreadableRouteCountAtom } from '../../state/atoms.js';
 import { backupRecordsAtom } from '../../state/backupAtoms.js';

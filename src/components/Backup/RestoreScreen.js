@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import RestorePage from './components/RestorePage.js';
-import { describeBackupError } from '../../../core/backup/backupText.js';
+import { describeBackupError } from '../../../core/formats/backupText.js';
 import EmptyState from '../common/EmptyState.js';
 import Notice from '../common/Notice.js';
 import Page from '../common/Page.js';

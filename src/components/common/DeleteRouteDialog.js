@@ -3,12 +3,12 @@ import { Text } from 'react-native-paper';
 
 import AsyncConfirmDialog from './AsyncConfirmDialog.js';
 import Notice from './Notice.js';
+import RemoveKeptRoutesDialog from './RemoveKeptRoutesDialog.js';
 import SecondaryText from './SecondaryText.js';
 import { describeError } from '../../../core/text/describeError.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { formatDirection } from '../../../core/text/routeLabels.js';
 import { joinLabels } from '../../../core/text/typography.js';
-import RemoveKeptRoutesDialog from '../Account/RemoveKeptRoutesDialog.js';
 import { useCanEdit } from '../hooks/useCanEdit.js';
 import { useServices } from '../hooks/useServices.js';
 import { useStartFormatter } from '../hooks/useStartFormatter.js';

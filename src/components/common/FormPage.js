@@ -2,11 +2,11 @@ import Page from './Page.js';
 import ProgressButton from './ProgressButton.js';
 import StaleFieldsDialog from './StaleFieldsDialog.js';
 import UnsavedChangesGuard from './UnsavedChangesGuard.js';
+import ViewOnlyNotice from './ViewOnlyNotice.js';
 import { describeEditError } from '../../../core/route/describeEditError.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useCloseScreen } from '../hooks/useCloseScreen.js';
-import ViewOnlyNotice from '../status/ViewOnlyNotice.js';
 
 /**
  * A page for `draft`, a useFormDraft. Save calls `onSubmit`, and if `errors` is empty, awaits

@@ -1,10 +1,10 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
-import ViewOnlyNotice from './ViewOnlyNotice.js';
 import { accountAtom } from '../../state/atoms.js';
-import AddRoutesDialog from '../Account/AddRoutesDialog.js';
+import AddRoutesDialog from '../common/AddRoutesDialog.js';
 import Notice from '../common/Notice.js';
+import ViewOnlyNotice from '../common/ViewOnlyNotice.js';
 import { useCanEdit } from '../hooks/useCanEdit.js';
 
 /** Says so if `route` belongs to a signed-out account, or was left out of the signed-in one. */

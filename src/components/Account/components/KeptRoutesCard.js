@@ -10,7 +10,7 @@ import {
 } from '../../../state/ownershipAtoms.js';
 import Card from '../../common/Card.js';
 import ListRow from '../../common/ListRow.js';
-import RemoveKeptRoutesDialog from '../RemoveKeptRoutesDialog.js';
+import RemoveKeptRoutesDialog from '../../common/RemoveKeptRoutesDialog.js';
 
 /** What the last account kept on this device when it signed out. */
 const KeptRoutesCard = () => {

@@ -1,7 +1,6 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
-import UnsentWorkNotice from './UnsentWorkNotice.js';
 import { describeRemovalError } from '../../../../core/accounts/describeAccountError.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { uploadJobsAtom } from '../../../state/accountAtoms.js';
@@ -9,6 +8,7 @@ import { accountRecordCountsAtom } from '../../../state/ownershipAtoms.js';
 import AsyncConfirmDialog from '../../common/AsyncConfirmDialog.js';
 import DialogChoice from '../../common/DialogChoice.js';
 import Notice from '../../common/Notice.js';
+import UnsentWorkNotice from '../../common/UnsentWorkNotice.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const SignOutDialog = ({ onClose }) => {

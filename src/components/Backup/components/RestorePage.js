@@ -3,7 +3,7 @@ import { countBy, identity } from 'es-toolkit';
 import { useAtomValue, useStore } from 'jotai';
 import { useState } from 'react';
 
-import { describeBackupError, describeRestore } from '../../../../core/backup/backupText.js';
+import { describeBackupError, describeRestore } from '../../../../core/formats/backupText.js';
 import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { formatLocalTime } from '../../../../core/text/formatTime.js';
 import { accountAtom } from '../../../state/atoms.js';

@@ -6,9 +6,9 @@ import { spacing } from '../../../styles/theme.js';
 import ChipRow from '../../common/ChipRow.js';
 import Notice from '../../common/Notice.js';
 import PillChip from '../../common/PillChip.js';
+import ViewOnlyNotice from '../../common/ViewOnlyNotice.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import TimesNotice from '../../network/TimesNotice.js';
-import ViewOnlyNotice from '../../status/ViewOnlyNotice.js';
 
 /** The chips and notices above a line's list. Pressing the chip of the current `view` leaves it. */
 const LineTools = ({

@@ -14,7 +14,7 @@ import {
   syncActivityAtom,
   waitingChangeCountAtom,
 } from '../../../state/syncAtoms.js';
-import AddRoutesDialog from '../../Account/AddRoutesDialog.js';
+import AddRoutesDialog from '../../common/AddRoutesDialog.js';
 import ListRow from '../../common/ListRow.js';
 import SwitchRow from '../../common/SwitchRow.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';

@@ -10,8 +10,8 @@ import PillChip from '../../common/PillChip.js';
 import StaleFieldsDialog from '../../common/StaleFieldsDialog.js';
 import StopNameField from '../../common/StopNameField.js';
 import TextField from '../../common/TextField.js';
+import ViewOnlyNotice from '../../common/ViewOnlyNotice.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import ViewOnlyNotice from '../../status/ViewOnlyNotice.js';
 
 const FIELD_LABELS = { name: 'Name', position: 'Position', code: 'Stop code', notes: 'Notes' };
 const MIN_POSITION_WIDTH = 216;

@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 
+import AsyncConfirmDialog from './AsyncConfirmDialog.js';
 import { describeAccountError } from '../../../core/accounts/describeAccountError.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { accountAtom } from '../../state/atoms.js';
-import AsyncConfirmDialog from '../common/AsyncConfirmDialog.js';
 import { useServices } from '../hooks/useServices.js';
 
 /** Asks whether the unowned `routes` join the signed-in account. */

@@ -1,5 +1,5 @@
-import { describeUnsentWork } from '../../../../core/accounts/describeUnsentWork.js';
-import Notice from '../../common/Notice.js';
+import Notice from './Notice.js';
+import { describeUnsentWork } from '../../../core/accounts/describeUnsentWork.js';
 
 /** Lists what the cloud lacks in `counts`, a result of countRecordsBySyncState. */
 const UnsentWorkNotice = ({ counts }) => {

@@ -1,14 +1,14 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
-import UnsentWorkNotice from './components/UnsentWorkNotice.js';
+import AppDialog from './AppDialog.js';
+import AsyncConfirmDialog from './AsyncConfirmDialog.js';
+import TextButton from './TextButton.js';
+import UnsentWorkNotice from './UnsentWorkNotice.js';
 import { describeRemovalError } from '../../../core/accounts/describeAccountError.js';
 import { countRecordsBySyncState } from '../../../core/accounts/ownedRecords.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { keptOwnerLabelAtom, keptRecordsAtom } from '../../state/ownershipAtoms.js';
-import AppDialog from '../common/AppDialog.js';
-import AsyncConfirmDialog from '../common/AsyncConfirmDialog.js';
-import TextButton from '../common/TextButton.js';
 import { useServices } from '../hooks/useServices.js';
 
 /** Removes `routes` of a signed-out account from this device or, without them, all that it kept. */

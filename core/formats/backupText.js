@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 
-import { BACKUP_EXTENSION } from './backupFile.js';
-import { describeFileError } from '../formats/describeFileError.js';
+import { describeFileError } from './describeFileError.js';
+import { BACKUP_EXTENSION } from '../backup/backupFile.js';
 import { formatCount } from '../text/formatQuantity.js';
 
 const MESSAGES = {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 
+import Notice from './Notice.js';
 import { keptOwnerLabelAtom } from '../../state/ownershipAtoms.js';
-import Notice from '../common/Notice.js';
 
 /** Says why a route, line, shared stop or agency cannot be edited. */
 const ViewOnlyNotice = ({ style }) => {
