@@ -38,7 +38,7 @@ const CALLERS = {
     environment.authenticatedContext('other', createClaims('password', { role: 'operator' })),
   'another anonymous user': () =>
     environment.authenticatedContext('guest', createClaims('anonymous')),
-  nobody: () => environment.unauthenticatedContext(),
+  unauthenticated: () => environment.unauthenticatedContext(),
 };
 
 const READS = ['get', 'list'];

@@ -85,11 +85,11 @@ export function rateSuggestions(suggestions, { route, tracks, network, getLookup
   );
   // Of two halts beside one stop, only the nearer is that stop.
   return ratings.map((rating, index) => {
-    const isRival = (other) =>
+    const isNearerToStop = (other) =>
       other?.isLikely &&
       other.stopDistanceM < rating.stopDistanceM &&
       computeDistanceM(other, rating) <= SAME_STOP_RADIUS_M;
-    return [ratings[index - 1], ratings[index + 1]].some(isRival)
+    return [ratings[index - 1], ratings[index + 1]].some(isNearerToStop)
       ? { ...rating, isLikely: false }
       : rating;
   });

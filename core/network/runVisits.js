@@ -69,7 +69,7 @@ export const listOwnVisits = (route, call) => groupVisitsByRouteId(call.visits).
 /** Returns the dwells inside the trim range that none of `recordedVisits` has. */
 function listFreeDwells(route, { dwells }, recordedVisits) {
   const [startTime, endTime] = getTrimRange(route);
-  const overlaps = (dwell) => (visit) =>
+  const overlapsDwell = (dwell) => (visit) =>
     visit?.arrivalTime <= dwell.departureTime && visit.departureTime >= dwell.arrivalTime;
   return dwells
     .map((dwell) => ({
@@ -78,7 +78,7 @@ function listFreeDwells(route, { dwells }, recordedVisits) {
       departureTime: Math.min(dwell.departureTime, endTime),
     }))
     .filter((dwell) => dwell.arrivalTime <= dwell.departureTime)
-    .filter((dwell) => !recordedVisits.some(overlaps(dwell)));
+    .filter((dwell) => !recordedVisits.some(overlapsDwell(dwell)));
 }
 
 /**

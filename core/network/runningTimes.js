@@ -39,13 +39,13 @@ function timeRun({ route, visits }) {
   const lastVisit = visits.findLast(Boolean);
   const getTime = (visit) =>
     visit === lastVisit && visit !== firstVisit ? visit.arrivalTime : visit.departureTime;
-  const holdsPause = (startTime, endTime) =>
+  const containsPause = (startTime, endTime) =>
     route.segments.some(
       ({ startedAt }, index) =>
         startedAt > startTime && route.segments[index - 1]?.endedAt < endTime
     );
   const measureS = (from, to) =>
-    from && to && from !== to && !holdsPause(getTime(from), getTime(to))
+    from && to && from !== to && !containsPause(getTime(from), getTime(to))
       ? measureIntervalS(getTime(from), getTime(to))
       : null;
 

@@ -52,7 +52,7 @@ export const updateSharedStop = (stop, changes) =>
   setCombinedFields(stop.records, parseStopChanges(changes, sharedStopChangesSchema));
 
 /** Returns the user's text for why two stops cannot be merged, or null. */
-export function findMergeObstacle(keptStop, mergedStop) {
+export function findMergeError(keptStop, mergedStop) {
   if (keptStop.id === mergedStop.id) return 'These are already one stop.';
   const isDistant = computeDistanceM(keptStop, mergedStop) > MAX_MERGE_DISTANCE_M;
   return isDistant ? 'These stops are too far apart to be one stop.' : null;
@@ -67,7 +67,7 @@ export const mergeStops = (keptStop, mergedStop) => [
 ];
 
 /** Returns the user's text for why the visits `visitKeys` cannot leave `stop`, or null. */
-export function findSplitObstacle(stop, visitKeys) {
+export function findSplitError(stop, visitKeys) {
   const movedCount = stop.visits.filter(({ key }) => visitKeys.includes(key)).length;
   if (stop.visits.length < 2) return 'This stop was recorded only once, so it cannot be split.';
   if (movedCount === 0) return 'Choose the runs that were at another stop.';

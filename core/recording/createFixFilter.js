@@ -84,10 +84,10 @@ export function createFixFilter() {
     if (rejectedRun.fixCount < MIN_CONSENSUS_COUNT) return Infinity;
     const rejectedIndex = findIndexAtTime(entries, rejectedRun.startTime);
     const rejectedEntry = entries[rejectedIndex];
-    const isOutnumbered = rejectedRun.fixCount > acceptedRun.fixCount;
+    const hasFewerFixes = rejectedRun.fixCount > acceptedRun.fixCount;
     const isFreeze = confirmsFreeze(rejectedRun);
     const errorTime = isFreeze ? acceptedRun.positionTime + 1 : acceptedRun.startTime;
-    if ((isFreeze || isOutnumbered) && errorTime > lastEvictedEntry.recordedAt) {
+    if ((isFreeze || hasFewerFixes) && errorTime > lastEvictedEntry.recordedAt) {
       const acceptedIndex = findIndexAtTime(entries, errorTime);
       const removedEntries = entries.splice(acceptedIndex, rejectedIndex - acceptedIndex);
       rejectedEntry.displacedFixes = removedEntries.map((entry) => entry.fix);

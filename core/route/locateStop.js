@@ -31,9 +31,9 @@ function findTimelyPass(waypoints, point, time) {
   };
   const pass = selectByTime(findPasses(waypoints, point, options), time);
   // A pass near the window's boundary may have its nearest point outside the window.
-  const isConclusive =
+  const isUnambiguous =
     pass?.distanceM <= MAX_PATH_DISTANCE_M && Math.abs(pass.time - time) <= SEARCH_WINDOW_MS / 2;
-  return isConclusive ? pass : null;
+  return isUnambiguous ? pass : null;
 }
 
 /** Returns the pass of `point` nearest to `time` on the whole path. */

@@ -72,11 +72,11 @@ function createLegCostFunction(taps) {
 }
 
 /** Returns one option of each list, with the least total cost (the Viterbi algorithm). */
-function selectOptions(optionLists, computeLegCost, habitCosts = {}) {
+function selectOptions(optionLists, computeLegCost, priorCosts = {}) {
   let paths = [{ option: null, cost: 0 }];
   for (const options of optionLists) {
     paths = options.map((option) => {
-      const optionCost = option.cost + (habitCosts[option.kind] ?? 0);
+      const optionCost = option.cost + (priorCosts[option.kind] ?? 0);
       const extendPath = (previous) => {
         const legCost = previous.option ? computeLegCost(previous.option, option) : 0;
         return { option, previous, cost: previous.cost + legCost + optionCost };
@@ -92,7 +92,7 @@ function selectOptions(optionLists, computeLegCost, habitCosts = {}) {
 }
 
 /** Returns the cost of `kind` for a surveyor whose taps `selection` explains. */
-function computeHabitCost(selection, kind) {
+function computePriorCost(selection, kind) {
   const count = sumBy(selection, (option) => Number(option.kind === kind));
   const share = (count + PRIOR_SHARE * PRIOR_TAP_COUNT) / (selection.length + PRIOR_TAP_COUNT);
   return -Math.log(share / PRIOR_SHARE);
@@ -114,9 +114,9 @@ export function matchTaps(taps) {
   }
   const computeLegCost = createLegCostFunction(taps);
   const selection = selectOptions(optionLists, computeLegCost);
-  const habitCosts = {
-    LATE: computeHabitCost(selection, 'LATE'),
-    PASSED: computeHabitCost(selection, 'PASSED'),
+  const priorCosts = {
+    LATE: computePriorCost(selection, 'LATE'),
+    PASSED: computePriorCost(selection, 'PASSED'),
   };
-  return selectOptions(optionLists, computeLegCost, habitCosts).map(({ dwell }) => dwell);
+  return selectOptions(optionLists, computeLegCost, priorCosts).map(({ dwell }) => dwell);
 }

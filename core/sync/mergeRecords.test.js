@@ -26,7 +26,7 @@ const addStop = (record, passingTime, id = deriveStopId(record, passingTime)) =>
     stops: insertStop(record, createStop({ ...firstStop, id, passingTime })).stops,
   });
 const undoEdit = (record, changes) => reviseRecord(record, changes, { isUndo: true });
-const makeLatest = (record) => ({ ...record, updatedAt: record.updatedAt + 60000 });
+const advanceUpdateTime = (record) => ({ ...record, updatedAt: record.updatedAt + 60000 });
 
 /** Expects the merge to match `expected`, to be valid and to be final, whichever is pushed first. */
 function expectMerge(first, second, expected) {
@@ -110,7 +110,7 @@ describe('a conflict', () => {
       { notes: 'Old' },
       { deviceName: 'Tablet' }
     );
-    const newer = makeLatest(editStop(deleteStop(base, 2), 0, { notes: 'New' }));
+    const newer = advanceUpdateTime(editStop(deleteStop(base, 2), 0, { notes: 'New' }));
     const path = `stops/${firstStop.id}/notes`;
     expectMerge(older, newer, {
       record: { name: 'A', stops: [{ notes: 'New' }, {}] },
@@ -131,23 +131,27 @@ describe('a conflict', () => {
 
   test('a group is never mixed', () => {
     const school = { serviceType: 'SCHOOL', direction: null, session: 'AM' };
-    expectMerge(makeLatest(reviseRecord(base, school)), reviseRecord(base, { direction: 'LOOP' }), {
-      record: school,
-      conflictCopy: { serviceType: 'REGULAR', direction: 'LOOP', session: null },
-    });
+    expectMerge(
+      advanceUpdateTime(reviseRecord(base, school)),
+      reviseRecord(base, { direction: 'LOOP' }),
+      {
+        record: school,
+        conflictCopy: { serviceType: 'REGULAR', direction: 'LOOP', session: null },
+      }
+    );
   });
 
   test('between deleting and editing a stop, the winner supplies the whole stop', () => {
     const [deleted, edited] = [deleteStop(base, 2), editStop(base, 2, { notes: 'Shelter' })];
     const [without, withNote] = [deleted, edited].map(({ stops }) => ({ stops }));
-    expectMerge(makeLatest(deleted), edited, { record: without, conflictCopy: withNote });
-    expectMerge(deleted, makeLatest(edited), { record: withNote, conflictCopy: without });
+    expectMerge(advanceUpdateTime(deleted), edited, { record: without, conflictCopy: withNote });
+    expectMerge(deleted, advanceUpdateTime(edited), { record: withNote, conflictCopy: without });
   });
 
   test('passing times that would cross are a conflict', () => {
     const first = editStop(base, 1, { passingTime: thirdStop.passingTime - 1 });
     const second = editStop(base, 2, { passingTime: secondStop.passingTime + 1 });
-    expectMerge(makeLatest(first), reviseRecord(second, { name: 'B' }), {
+    expectMerge(advanceUpdateTime(first), reviseRecord(second, { name: 'B' }), {
       record: { name: 'B', stops: first.stops },
       conflictCopy: { stops: second.stops },
     });
@@ -156,7 +160,7 @@ describe('a conflict', () => {
   test('trims that would leave no path are a conflict', () => {
     const first = { trimStartTime: thirdStop.passingTime, trimEndTime: null };
     const second = { trimStartTime: null, trimEndTime: firstStop.passingTime };
-    expectMerge(makeLatest(reviseRecord(base, first)), reviseRecord(base, second), {
+    expectMerge(advanceUpdateTime(reviseRecord(base, first)), reviseRecord(base, second), {
       record: first,
       conflictCopy: second,
     });
@@ -165,14 +169,14 @@ describe('a conflict', () => {
   test('added stops that would exceed the limit are a conflict', () => {
     const { record } = createPush({ stopCount: MAX_STOP_COUNT - 1 });
     const [first, second] = [1, 2].map((offsetMs) => addStop(record, record.startedAt + offsetMs));
-    expectMerge(makeLatest(first), second, {
+    expectMerge(advanceUpdateTime(first), second, {
       record: { stops: first.stops },
       conflictCopy: { stops: second.stops },
     });
   });
 
   test('a deletion wins over a later edit, which is kept as a copy', () => {
-    expectMerge(createTombstone(base), makeLatest(reviseRecord(base, { name: 'A' })), {
+    expectMerge(createTombstone(base), advanceUpdateTime(reviseRecord(base, { name: 'A' })), {
       record: { deletedAt: expect.any(Number) },
       conflictCopy: { name: 'A (conflict copy)', conflictPaths: null },
     });
@@ -191,7 +195,7 @@ describe('a conflict', () => {
   });
 
   test('the copy of any valid name is a valid record with whole characters', () => {
-    const newer = makeLatest(reviseRecord(base, { name: 'Newer' }));
+    const newer = advanceUpdateTime(reviseRecord(base, { name: 'Newer' }));
     const names = fc
       .string({ unit: 'binary', maxLength: 50, size: 'max' })
       .filter((name) => v.is(recordSchema, { ...base, name }));
@@ -205,7 +209,7 @@ describe('a conflict', () => {
 
 describe('an undone edit', () => {
   const renamed = reviseRecord(base, { name: 'Mistake' });
-  const undone = makeLatest(undoEdit(renamed, { name: base.name }));
+  const undone = advanceUpdateTime(undoEdit(renamed, { name: base.name }));
 
   test.each([
     ['has not seen', base],
@@ -222,7 +226,7 @@ describe('an undone edit', () => {
   });
 
   test('includes typing the old value again before anyone saw the new one', () => {
-    const retyped = makeLatest(reviseRecord(renamed, { name: base.name }));
+    const retyped = advanceUpdateTime(reviseRecord(renamed, { name: base.name }));
     expectMerge(retyped, reviseRecord(base, { name: 'B' }), { record: { name: 'B' } });
     expectMerge(retyped, reviseRecord(renamed, { name: 'B' }), {
       conflictCopy: { conflictName: 'B' },
@@ -243,7 +247,7 @@ describe('an undone edit', () => {
 
   test('leaves the edit before it in conflict', () => {
     const reverted = undoEdit(reviseRecord(renamed, { name: 'Second' }), { name: renamed.name });
-    expectMerge(reverted, makeLatest(reviseRecord(base, { name: 'B' })), {
+    expectMerge(reverted, advanceUpdateTime(reviseRecord(base, { name: 'B' })), {
       conflictCopy: { conflictName: 'Mistake' },
     });
   });
@@ -251,7 +255,7 @@ describe('an undone edit', () => {
   test('that deleted or added a stop yields too', () => {
     const restored = undoEdit(deleteStop(base, 2), { stops: base.stops });
     const edited = editStop(base, 2, { notes: 'Shelter' });
-    expectMerge(makeLatest(restored), edited, { record: { stops: edited.stops } });
+    expectMerge(advanceUpdateTime(restored), edited, { record: { stops: edited.stops } });
     const added = editStop(addStop(base, base.startedAt), 0, { notes: 'Pole' });
     expectMerge(undoEdit(added, { stops: base.stops }), createTombstone(base), {});
   });

@@ -7,7 +7,7 @@ export function createScaledClock(initialSkewMs) {
 
   const now = () => Math.round(scaledAnchor + (Date.now() - realAnchor) * rate);
 
-  function armTimer(timer) {
+  function startTimer(timer) {
     clearTimeout(timer.handle);
     const remainingMs = timer.dueTime - now();
     if (remainingMs > 0 && rate === 0) return;
@@ -22,7 +22,7 @@ export function createScaledClock(initialSkewMs) {
     realAnchor = Date.now();
     scaledAnchor = time;
     rate = newRate;
-    timers.forEach(armTimer);
+    timers.forEach(startTimer);
   }
 
   return {
@@ -30,7 +30,7 @@ export function createScaledClock(initialSkewMs) {
     schedule(callback, delayMs) {
       const timer = { callback, dueTime: now() + delayMs };
       timers.add(timer);
-      armTimer(timer);
+      startTimer(timer);
       return () => {
         clearTimeout(timer.handle);
         timers.delete(timer);

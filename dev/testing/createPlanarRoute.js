@@ -29,9 +29,9 @@ function createWaypoints(corners, spacingM) {
     const stepCount = gap ? 1 : Math.max(1, Math.ceil(lengthM / spacingM));
     if (gap === 'PAUSE' && index > 0) segmentIndex++;
     for (let step = 1; step <= stepCount; step++) {
-      const interpolate = (from, to) => from + ((to - from) * step) / stepCount;
+      const interpolateValue = (from, to) => from + ((to - from) * step) / stepCount;
       timeS += lengthM / stepCount / SPEED_MPS;
-      addWaypoint(interpolate(fromEastM, eastM), interpolate(fromNorthM, northM));
+      addWaypoint(interpolateValue(fromEastM, eastM), interpolateValue(fromNorthM, northM));
     }
     timeS += waitS ?? 0;
     if (waitS) addWaypoint(eastM, northM);

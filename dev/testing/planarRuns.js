@@ -49,9 +49,11 @@ export function createPlanarRun(corners, { hour = 0, speedMps = 10, ...fields } 
     const stepCount = gap ? 1 : Math.max(1, Math.ceil(lengthM / SPACING_M));
     if (index === 0 || gap === 'PAUSE') segments.push({});
     for (let step = 1; step <= stepCount; step++) {
-      const interpolate = (from, to) => from + ((to - from) * step) / stepCount;
+      const interpolateValue = (from, to) => from + ((to - from) * step) / stepCount;
       time += Math.round((1000 * lengthM) / stepCount / speedMps);
-      addWaypoint(getPlanarPoint(interpolate(fromEastM, eastM), interpolate(fromNorthM, northM)));
+      addWaypoint(
+        getPlanarPoint(interpolateValue(fromEastM, eastM), interpolateValue(fromNorthM, northM))
+      );
     }
     const point = getPlanarPoint(eastM, northM);
     const times = waitS ? { arrivalTime: time, departureTime: time + 1000 * waitS } : null;

@@ -77,13 +77,13 @@ export function createAuthAdapter(instances, postRequest) {
      */
     callWithPassword: (name, password, { revokesTokens = false } = {}) =>
       runOnPrimary(async ({ currentUser: user }) => {
-        const reauthenticate = () =>
+        const reauthenticateUser = () =>
           reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email, password));
-        await reauthenticate();
+        await reauthenticateUser();
         try {
           return await callAsUser(user, name);
         } finally {
-          if (revokesTokens) await reauthenticate();
+          if (revokesTokens) await reauthenticateUser();
         }
       }),
 

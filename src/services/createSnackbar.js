@@ -6,14 +6,14 @@ export function createSnackbar({ store }) {
   /** `action` is an optional { label, onPress }. */
   const showMessage = (message, action) => store.set(snackbarAtom, { message, action });
 
-  /** Awaits `operation`. If it rejects, shows `describe(error)` with a Retry action. */
-  async function runWithRetry(operation, describe = describeError) {
+  /** Awaits `operation`. If it rejects, shows `formatMessage(error)` with a Retry action. */
+  async function runWithRetry(operation, formatMessage = describeError) {
     try {
       await operation();
     } catch (error) {
       if (!(error instanceof AppError)) console.error(error);
-      const onPress = () => runWithRetry(operation, describe);
-      showMessage(describe(error), { label: 'Retry', onPress });
+      const onPress = () => runWithRetry(operation, formatMessage);
+      showMessage(formatMessage(error), { label: 'Retry', onPress });
     }
   }
 

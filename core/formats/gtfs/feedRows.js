@@ -40,13 +40,13 @@ export const createCalendarRow = (serviceDays, { startDate, endDate }) => ({
   end_date: formatDate(endDate),
 });
 
-/** `hasNamesake` tells that the feed has a line of this name and the other service type. */
-export function createRouteRow(network, line, hasNamesake) {
+/** `hasDuplicateName` tells that the feed has a line of this name and the other service type. */
+export function createRouteRow(network, line, hasDuplicateName) {
   const color = getLineColor(network, line);
   const routeNumber = getRouteNumber(line.name);
   const prefixPattern = new RegExp(`^#?${routeNumber}(?:[\\s:,.–—-]+|$)`, 'i');
   const longName = routeNumber ? line.name.replace(prefixPattern, '') : line.name;
-  const suffix = hasNamesake && line.serviceType === 'SCHOOL' ? ' (School)' : '';
+  const suffix = hasDuplicateName && line.serviceType === 'SCHOOL' ? ' (School)' : '';
   return {
     route_id: line.id,
     agency_id: AGENCY_ID,

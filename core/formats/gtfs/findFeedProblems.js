@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 
-import { findCommonest } from '../../network/findCommonest.js';
+import { findMostFrequent } from '../../network/findMostFrequent.js';
 import { hasServiceConflict, hasStopConflict } from '../../network/openConflicts.js';
 import { findOutlinePasses } from '../../network/outlinePasses.js';
 import { listSelectedPatterns, listSelectedRuns } from '../survey/patternEntries.js';
@@ -21,7 +21,7 @@ export function selectFeedZone(network, routes) {
   const tripRoutes = listSelectedRuns(network, routes)
     .filter(({ status, itinerary }) => status === 'COUNTED' && canHaveTrips(itinerary))
     .map(({ route }) => route);
-  const timeZone = findCommonest(tripRoutes.map(getZoneName));
+  const timeZone = findMostFrequent(tripRoutes.map(getZoneName));
   const agencyRoutes = tripRoutes.filter((route) => getZoneName(route) === timeZone);
   const offsets = new Set(agencyRoutes.map(({ utcOffsetMinutes }) => utcOffsetMinutes));
   const otherRoutes = tripRoutes.filter(({ utcOffsetMinutes }) => !offsets.has(utcOffsetMinutes));

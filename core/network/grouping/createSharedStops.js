@@ -5,7 +5,7 @@ import { seedClusters } from './seedClusters.js';
 import { roundCoordinate } from '../../geo/roundCoordinate.js';
 import { SHARED_STOP_FIELDS } from '../../records/networkRecords.js';
 import { estimatePosition } from '../estimatePosition.js';
-import { findCommonest } from '../findCommonest.js';
+import { findMostFrequent } from '../findMostFrequent.js';
 import { getNameKey } from '../lineKey.js';
 import { compareVisits } from '../lines/summarizeRun.js';
 import { combineRecords, compareRecords, deriveFreeId } from '../recordGroups.js';
@@ -14,15 +14,15 @@ export const deriveSharedStopId = (visit, isTaken) => deriveFreeId('S', visit.ke
 
 function selectNames(visits, manualName) {
   const listValues = (field) => visits.map(({ stop }) => stop[field]);
-  const typedName = findCommonest(listValues('manualName'), getNameKey);
-  const streetName = findCommonest(listValues('geocodedName'));
+  const typedName = findMostFrequent(listValues('manualName'), getNameKey);
+  const streetName = findMostFrequent(listValues('geocodedName'));
   const [nameSource, name] = Object.entries({
     RECORD: manualName,
     MANUAL: typedName,
     GEOCODED: streetName,
     FALLBACK: 'Unnamed stop',
   }).find((entry) => entry[1] !== null);
-  const mappedStopName = findCommonest(listValues('mappedStopName'));
+  const mappedStopName = findMostFrequent(listValues('mappedStopName'));
   return { name, nameSource, manualName, automaticName: typedName ?? streetName, mappedStopName };
 }
 

@@ -53,7 +53,7 @@ export function createStopGrouper() {
   // The nodes that are in no component.
   const pendingNodes = new Set();
 
-  function dissolveComponent(node) {
+  function invalidateComponent(node) {
     const component = componentsByNode.get(node);
     if (!component) return;
     for (const stop of component.stops) {
@@ -75,7 +75,7 @@ export function createStopGrouper() {
   }
 
   function removeNode(node) {
-    dissolveComponent(node);
+    invalidateComponent(node);
     grid.removePoint(node);
     pendingNodes.delete(node);
     for (const key of listLinkKeys(node)) {
@@ -88,7 +88,7 @@ export function createStopGrouper() {
   function* findComponentNodes(firstNode) {
     const nodes = new Set([firstNode]);
     for (const node of nodes) {
-      dissolveComponent(node);
+      invalidateComponent(node);
       for (const key of listLinkKeys(node)) {
         for (const other of nodesByLinkKey.get(key)) nodes.add(other);
       }

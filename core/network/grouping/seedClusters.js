@@ -29,12 +29,12 @@ function claimVisits(visits, records) {
   const freeVisits = visits.filter((visit) => !recordsByVisit.has(visit));
   const forcingRecords = new Set([...recordsByVisit.values()].flat());
   for (const record of records.filter((candidate) => !forcingRecords.has(candidate))) {
-    const rivals = records.filter((other) => !haveOverlappingAnchors(record, other));
+    const otherRecords = records.filter((other) => !haveOverlappingAnchors(record, other));
     const isClaimable = (visit) => {
       const distanceM = measureAnchorDistanceM(record, visit);
       return (
         distanceM < Infinity &&
-        rivals.every((rival) => measureAnchorDistanceM(rival, visit) >= distanceM)
+        otherRecords.every((other) => measureAnchorDistanceM(other, visit) >= distanceM)
       );
     };
     const visit = minBy(freeVisits.filter(isClaimable), (other) => computeDistanceM(record, other));

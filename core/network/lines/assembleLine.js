@@ -4,7 +4,7 @@ import { compareRuns, MIN_REVISIT_DISTANCE_M } from './summarizeRun.js';
 import { computeDistanceM } from '../../geo/sphere.js';
 import { collapseWhitespace } from '../../text/plainText.js';
 import { estimatePosition } from '../estimatePosition.js';
-import { findCommonest } from '../findCommonest.js';
+import { findMostFrequent } from '../findMostFrequent.js';
 import { locateOnOutline } from '../outlinePasses.js';
 import { deriveFreeId } from '../recordGroups.js';
 
@@ -134,7 +134,7 @@ export function assembleLine(lineId, draft, grouping) {
     id: lineId,
     key: lineKey,
     // The first spelling wins a tie, so one new run does not rename the line.
-    name: collapseWhitespace(findCommonest(draft.runs.map((run) => run.route.name).reverse())),
+    name: collapseWhitespace(findMostFrequent(draft.runs.map((run) => run.route.name).reverse())),
     serviceType: route.serviceType,
     patterns: sortBy(patterns, [({ direction }) => DIRECTION_ORDER.indexOf(direction), 'isBranch']),
     runs: runs.sort(compareRuns),

@@ -42,7 +42,7 @@ function checkTracks(device, records) {
 }
 
 /** A restore can destroy the only copy of a track that a device has yet to download. */
-function listStrandedIds({ server, devices, hasLostData }, userId) {
+function listIdsWithLostTracks({ server, devices, hasLostData }, userId) {
   if (!hasLostData) return [];
   const trackIds = [...server.getStore(userId).trackData.keys()];
   return devices.flatMap((device) =>
@@ -63,8 +63,8 @@ export function checkConvergence(simulation, userId) {
   const hasExactTracks = isEqual(serverTrackIds, listTrackIds(serverRecords));
   assert(hasExactTracks, 'Convergence: the server lacks a track or holds an unreferenced one');
 
-  const strandedIds = listStrandedIds(simulation, userId);
-  const canConverge = ({ id, name }) => name !== INVALID_NAME && !strandedIds.includes(id);
+  const idsWithLostTracks = listIdsWithLostTracks(simulation, userId);
+  const canConverge = ({ id, name }) => name !== INVALID_NAME && !idsWithLostTracks.includes(id);
   const listRecords = (device) =>
     sortLiveRecords(device.listRecords())
       .filter((record) => record.local.ownerId === userId && canConverge(record))

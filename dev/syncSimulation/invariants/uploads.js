@@ -41,8 +41,8 @@ export function checkUploadProgress({ hasLostData }, device) {
   const routeIds = device.listValidRoutes().map(({ id }) => id);
   for (const { routeId, lastError } of device.services.store.get(uploadJobsAtom)) {
     // The service may hold a revision that no device has any more; the next edit replaces it.
-    const isExcused = hasLostData && lastError?.code === 'UPLOAD_SUPERSEDED';
+    const isExempt = hasLostData && lastError?.code === 'UPLOAD_SUPERSEDED';
     const message = `Upload: ${device.name} has not sent route ${routeId}: ${lastError?.code}`;
-    assert(isExcused || !routeIds.includes(routeId), message);
+    assert(isExempt || !routeIds.includes(routeId), message);
   }
 }

@@ -15,7 +15,7 @@ async function fillCache(cache, ids, readValues) {
 const measureTrack = (entry) => (entry?.routeIds.length > 0 ? entry.length : 0);
 
 /**
- * Buffers record writes, and the track references that follow from them, until `flush`, because a
+ * Buffers record writes, and the track references that follow from them, until `flushWrites`, because a
  * `transaction` cannot read after it has written. `pushedTracks` maps a trackId to its data.
  * A write is { record, data }, and each record is written at most once.
  */
@@ -104,7 +104,7 @@ export function createChangeSet(transaction, initialState, pushedTracks) {
     },
 
     /** Writes the records and tracks to the transaction. Returns { changeSequence, storedBytes }. */
-    flush() {
+    flushWrites() {
       newChanges.forEach((change, id) => transaction.writeChange(id, change));
       for (const [trackId, entry] of newTrackEntries) {
         if (entry.routeIds.length === 0) {

@@ -111,7 +111,7 @@ export function mergePushedRecords(store, request) {
     await changeSet.loadTrackEntries(plans.flatMap((plan) => plan.changedRecords));
     const mergeResults = plans.map((plan) => applyMerge(changeSet, plan, invalidTracks));
 
-    const state = { ...changeSet.flush(), historyId: selectHistoryId(storedState, request) };
+    const state = { ...changeSet.flushWrites(), historyId: selectHistoryId(storedState, request) };
     if (!isEqual(state, storedState)) transaction.writeState(state);
     const results = parsedRecords.map(({ id, record, invalidField }) =>
       record ? mergeResults.find((result) => result.id === id) : createRejection(id, invalidField)

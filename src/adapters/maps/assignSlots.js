@@ -5,17 +5,17 @@
  */
 export function assignSlots(slots, items) {
   const unassignedItems = new Map(items.map((item) => [item.id, item]));
-  const vacantSlotsByType = {};
+  const freeSlotsByType = {};
   const newSlots = slots.map(({ type, item: previousItem }) => {
     const item = unassignedItems.get(previousItem?.id);
     const slot = { type, item: item?.type === type ? item : null };
     if (slot.item) unassignedItems.delete(item.id);
-    else (vacantSlotsByType[type] ??= []).push(slot);
+    else (freeSlotsByType[type] ??= []).push(slot);
     return slot;
   });
   for (const item of unassignedItems.values()) {
-    const vacantSlot = vacantSlotsByType[item.type]?.pop();
-    if (vacantSlot) vacantSlot.item = item;
+    const freeSlot = freeSlotsByType[item.type]?.pop();
+    if (freeSlot) freeSlot.item = item;
     else newSlots.push({ type: item.type, item });
   }
   return newSlots;

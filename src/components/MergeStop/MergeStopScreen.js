@@ -5,7 +5,7 @@ import CandidateRow from './components/CandidateRow.js';
 import { describeRelation } from './describeRelation.js';
 import { computeDistanceM } from '../../../core/geo/sphere.js';
 import { findStopsNear } from '../../../core/network/queries.js';
-import { findMergeObstacle, MAX_MERGE_DISTANCE_M } from '../../../core/network/stopEdits.js';
+import { findMergeError, MAX_MERGE_DISTANCE_M } from '../../../core/network/stopEdits.js';
 import { isolateDirection } from '../../../core/text/typography.js';
 import MapCanvas from '../Map/MapCanvas.js';
 import SharedStopPin from '../Map/layers/SharedStopPin.js';
@@ -24,7 +24,7 @@ const MergeStopScreen = ({ network, stop }) => {
   const candidates = useMemo(
     () =>
       findStopsNear(network, stop, MAX_MERGE_DISTANCE_M)
-        .filter((other) => !findMergeObstacle(stop, other))
+        .filter((other) => !findMergeError(stop, other))
         .map((other, index) => ({ ...other, seq: index + 1 })),
     [network, stop]
   );

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { Icon, useTheme } from 'react-native-paper';
 
 import { computeBearingDeg, computeDistanceM } from '../../../core/geo/sphere.js';
-import { findSplitObstacle } from '../../../core/network/stopEdits.js';
+import { findSplitError } from '../../../core/network/stopEdits.js';
 import { getCompassPoint } from '../../../core/text/formatHeading.js';
 import { formatCount } from '../../../core/text/formatQuantity.js';
 import { formatDirection } from '../../../core/text/routeLabels.js';
@@ -32,7 +32,7 @@ const SplitStopScreen = ({ network, stop }) => {
     () => visits.filter(({ id }) => chosenIds.includes(id)),
     [visits, chosenIds]
   );
-  const obstacle = findSplitObstacle(stop, chosenIds);
+  const validationError = findSplitError(stop, chosenIds);
   const toggleVisit = ({ id }) => setChosenIds(xor(chosenIds, [id]));
 
   function renderVisit({ item: visit }) {
@@ -70,8 +70,8 @@ const SplitStopScreen = ({ network, stop }) => {
       }
       instruction="Choose the runs that were really at another stop. They become a stop of their own."
       submitLabel={hasChoice ? `Split off ${formatCount(runCount, 'run')}` : 'Split'}
-      isReady={!obstacle}
-      obstacle={hasChoice && obstacle}
+      isReady={!validationError}
+      validationError={hasChoice && validationError}
       applyEdit={({ splitStop }) => splitStop(stop.id, chosenIds)}
       data={visits}
       renderItem={renderVisit}

@@ -24,7 +24,7 @@ const ProgressButton = ({ action, cancellable, progressLabel, errorMessage, ...b
       </>
     )}
     {cancellable && action.isRunning ? (
-      <ActionButton label="Cancel" variant="secondary" onPress={action.cancel} />
+      <ActionButton label="Cancel" variant="secondary" onPress={action.cancelAction} />
     ) : (
       <ActionButton loading={action.isRunning} onPress={action.runAction} {...buttonProps} />
     )}

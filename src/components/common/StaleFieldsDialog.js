@@ -25,7 +25,7 @@ const StaleFieldsDialog = ({ draft, labels, formatValue = String }) => {
   return (
     <AppDialog
       title="Changed while you were editing"
-      onDismiss={question.dismiss}
+      onDismiss={question.dismissQuestion}
       actions={
         <>
           <TextButton label="Discard mine" onPress={question.keepStoredValues} />

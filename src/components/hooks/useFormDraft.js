@@ -30,7 +30,7 @@ export function useFormDraft(storedValues, comparedValues = storedValues) {
 
   const question = {
     fields: staleFields,
-    dismiss: () => setPendingSave(null),
+    dismissQuestion: () => setPendingSave(null),
     keepStoredValues() {
       setPendingSave(null);
       setEntries((previousEntries) => omit(previousEntries, staleFields));

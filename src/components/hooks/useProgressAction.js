@@ -8,7 +8,7 @@ const YIELD_INTERVAL_MS = 50;
 
 /**
  * useAsyncAction for a long `action(onProgress, ...parameters)`. Awaiting `onProgress(fraction)`
- * updates `progress` and lets the screen render. It rejects, which sets no `error`, after `cancel()`
+ * updates `progress` and lets the screen render. It rejects, which sets no `error`, after `cancelAction()`
  * or once the screen is closed.
  */
 export function useProgressAction(action) {
@@ -31,7 +31,7 @@ export function useProgressAction(action) {
         yieldTime = performance.now();
       }
       if (isCancelledRef.current || !isMountedRef.current) {
-        throw new AppError('CANCELLED', 'cancel was called, or the screen was unmounted');
+        throw new AppError('CANCELLED', 'cancelAction was called, or the screen was unmounted');
       }
     }
     isCancelledRef.current = false;
@@ -43,8 +43,8 @@ export function useProgressAction(action) {
     }
   });
 
-  function cancel() {
+  function cancelAction() {
     isCancelledRef.current = true;
   }
-  return { ...state, progress, cancel };
+  return { ...state, progress, cancelAction };
 }

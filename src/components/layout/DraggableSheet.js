@@ -33,19 +33,19 @@ const DraggableSheet = ({
   children,
 }) => {
   const styles = useStyles();
-  const { COLLAPSED: minHeight, EXPANDED: maxHeight, [position]: restingHeight } = heights;
-  const visibleHeight = useSharedValue(restingHeight);
+  const { COLLAPSED: minHeight, EXPANDED: maxHeight, [position]: snapHeight } = heights;
+  const visibleHeight = useSharedValue(snapHeight);
   const [isDragged, setIsDragged] = useState(false);
-  const [settledHeight, setSettledHeight] = useState(restingHeight);
+  const [settledHeight, setSettledHeight] = useState(snapHeight);
 
   useEffect(() => {
     if (isDragged) return;
     visibleHeight.set(
-      withTiming(restingHeight, TIMING, (isFinished) => {
-        if (isFinished) scheduleOnRN(setSettledHeight, restingHeight);
+      withTiming(snapHeight, TIMING, (isFinished) => {
+        if (isFinished) scheduleOnRN(setSettledHeight, snapHeight);
       })
     );
-  }, [visibleHeight, restingHeight, isDragged]);
+  }, [visibleHeight, snapHeight, isDragged]);
 
   function startDrag() {
     setIsDragged(true);
@@ -74,7 +74,7 @@ const DraggableSheet = ({
 
   return (
     <Animated.View
-      style={[styles.sheet, style, { height: Math.max(restingHeight, settledHeight) }, slideStyle]}>
+      style={[styles.sheet, style, { height: Math.max(snapHeight, settledHeight) }, slideStyle]}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false}>{handle}</View>
       </GestureDetector>

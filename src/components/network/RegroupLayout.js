@@ -23,7 +23,7 @@ const RegroupLayout = ({
   instruction,
   submitLabel,
   isReady,
-  obstacle,
+  validationError,
   applyEdit,
   ...listProps
 }) => {
@@ -39,7 +39,8 @@ const RegroupLayout = ({
       topBar={<TopBar title={title} />}
       map={map}
       footer={
-        <SheetFooter errorMessage={saving.error ? describeEditError(saving.error) : obstacle}>
+        <SheetFooter
+          errorMessage={saving.error ? describeEditError(saving.error) : validationError}>
           <ActionButton
             fill
             label={submitLabel}

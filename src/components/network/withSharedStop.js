@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 
 import MissingPage from './MissingPage.js';
-import { findCommonest } from '../../../core/network/findCommonest.js';
+import { findMostFrequent } from '../../../core/network/findMostFrequent.js';
 import { findSharedStop, getSharedStop } from '../../../core/network/queries.js';
 import { networkAtom } from '../../state/networkAtoms.js';
 
@@ -11,7 +11,7 @@ function findSuccessor(network, previousStop) {
   const stopIds = previousStop.visits.map(
     ({ routeId, stop }) => findSharedStop(network, routeId, stop.id)?.id ?? null
   );
-  return network.stopsById.get(findCommonest(stopIds)) ?? null;
+  return network.stopsById.get(findMostFrequent(stopIds)) ?? null;
 }
 
 /** Returns a screen that gives `Content` the `network` and the `stop` of its sharedStopId parameter. */

@@ -122,13 +122,13 @@ describe('segments', () => {
 });
 
 describe('measurements', () => {
-  const createSparseText = (goodXml, badXml) =>
+  const createSparseText = (acceptedXml, rejectedXml) =>
     createRideText(
       [],
       range(0, 301, 20).map((timeS) =>
         timeS === 140 || timeS === 160
-          ? createPoint([timeS * 10, 150], timeS, { xml: badXml })
-          : createPoint(timeS * 10, timeS, { xml: goodXml })
+          ? createPoint([timeS * 10, 150], timeS, { xml: rejectedXml })
+          : createPoint(timeS * 10, timeS, { xml: acceptedXml })
       )
     );
 
@@ -137,10 +137,10 @@ describe('measurements', () => {
     ['<fix>3d</fix>', '<fix>none</fix>'],
     ['<hdop>1.1</hdop>', '<hdop>14</hdop>'],
     ['<hdop>12</hdop>', '<hdop>200</hdop>'],
-  ])('among fixes with %s, those with %s are dropped', async (goodXml, badXml) => {
-    expect(await importGpxText(services, createSparseText(goodXml, badXml))).toMatchObject([
-      { distanceM: 3000 },
-    ]);
+  ])('among fixes with %s, those with %s are dropped', async (acceptedXml, rejectedXml) => {
+    expect(await importGpxText(services, createSparseText(acceptedXml, rejectedXml))).toMatchObject(
+      [{ distanceM: 3000 }]
+    );
   });
 
   test.each(['<src>network</src>', '<hdop>99</hdop>'])(

@@ -33,7 +33,7 @@ const requirePattern = (network, id) => requireItem(getPattern(network, id), 'LI
 const requireRun = (network, id) =>
   requireItem(network.runsByRouteId.get(id), 'ROUTE_NOT_FOUND', id);
 
-function checkObstacle(reason) {
+function throwIfInvalid(reason) {
   if (reason) throw new AppError('NETWORK_EDIT_REFUSED', `Edit refused: ${reason}`, { reason });
 }
 
@@ -156,7 +156,7 @@ export function createNetworkEditor(services) {
         'MERGE_STOPS',
         (network) => [keptStopId, mergedStopId].map((id) => requireStop(network, id)),
         (keptStop, mergedStop) => {
-          checkObstacle(stopEdits.findMergeObstacle(keptStop, mergedStop));
+          throwIfInvalid(stopEdits.findMergeError(keptStop, mergedStop));
           return stopEdits.mergeStops(keptStop, mergedStop);
         }
       ),
@@ -166,7 +166,7 @@ export function createNetworkEditor(services) {
         'SPLIT_STOP',
         (network) => [requireStop(network, stopId)],
         (stop, network) => {
-          checkObstacle(stopEdits.findSplitObstacle(stop, visitKeys));
+          throwIfInvalid(stopEdits.findSplitError(stop, visitKeys));
           const isIdTaken = (id) => store.get(sharedStopRecordsAtom).has(id);
           return stopEdits.splitStop(network, stop, visitKeys, { now: clock.now(), isIdTaken });
         }

@@ -25,7 +25,7 @@ const shiftTimestamps = (events, shiftMs) =>
 
 describe('standing still', () => {
   /** Returns getFields for fixes that wander within `accuracyM`, by up to `stepM` a second. */
-  function createWanderingMotion(halt, { seed, accuracyM, stepM, speedMps }) {
+  function createDriftingMotion(halt, { seed, accuracyM, stepM, speedMps }) {
     const random = createRandom(seed);
     const getMotion = createHaltingMotion([halt]);
     let errorsM = [0, 0];
@@ -54,7 +54,7 @@ describe('standing still', () => {
 
   test.each(RESOLUTIONS)('adds under 10 m in 300 s during a ride at %s', async (resolution) => {
     for (const noise of noiseModels) {
-      const fixes = createFixEvents(0, 400, createWanderingMotion([50, 350], noise));
+      const fixes = createFixEvents(0, 400, createDriftingMotion([50, 350], noise));
       const { route, dwells } = await recordRide(fixes, resolution);
       expect(Math.abs(route.distanceM - 1000)).toBeLessThan(10);
       expect(dwells).toHaveLength(1);
@@ -63,7 +63,7 @@ describe('standing still', () => {
 
   test.each([3, 5, 15])('adds under 10 m with a fix every %d s', async (intervalS) => {
     for (const noise of noiseModels) {
-      const fixes = createFixEvents(0, 420, createWanderingMotion([60, 360], noise));
+      const fixes = createFixEvents(0, 420, createDriftingMotion([60, 360], noise));
       const sparseFixes = fixes.filter((_, timeS) => timeS % intervalS === 0);
       const { route, dwells } = await recordRide(sparseFixes, 'HIGH');
       expect(Math.abs(route.distanceM - 1200)).toBeLessThan(10);
@@ -73,7 +73,7 @@ describe('standing still', () => {
 
   test.each(RESOLUTIONS)('adds under 10 m when the bus never moves at %s', async (resolution) => {
     for (const noise of noiseModels) {
-      const fixes = createFixEvents(0, 300, createWanderingMotion([0, 300], noise));
+      const fixes = createFixEvents(0, 300, createDriftingMotion([0, 300], noise));
       expect((await recordRide(fixes, resolution)).route.distanceM).toBeLessThan(10);
     }
   });

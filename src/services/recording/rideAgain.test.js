@@ -28,13 +28,13 @@ const createTap = (timeS, name) => createEvent('addStop', timeS, { name });
 const getStops = () => device.store.get(unfinishedRouteAtom).stops;
 const getNames = () => getStops().map(({ name }) => name);
 const getNextStop = () => device.store.get(liveRecordingAtom).nextStop;
-const drive = (startS, endS, events = [], getFields = getMotion) =>
+const playFixes = (startS, endS, events = [], getFields = getMotion) =>
   playRide(device, [...createFixEvents(startS, endS, getFields), ...events]);
 
 async function recordKnownRun(durationS, getFields, taps) {
   device = await createTestDevice();
   await playRide(device, [createEvent('start', 0)]);
-  await drive(0, durationS, taps, getFields);
+  await playFixes(0, durationS, taps, getFields);
   knownRouteId = await device.recorder.finish();
 }
 
@@ -64,7 +64,7 @@ test.each([
   ['in the batches of a locked phone', 30],
 ])('notes every known stop with its times, from fixes that arrive %s', async (_, batchS) => {
   await startRideAgain();
-  await drive(0, 270, [], (timeS) => ({
+  await playFixes(0, 270, [], (timeS) => ({
     ...getMotion(timeS),
     receivedAt: getPlanarTime(batchS * Math.ceil(timeS / batchS)),
   }));
@@ -90,15 +90,15 @@ test.each([
 
 test('names the next stop and its distance, and moves on once that is tapped', async () => {
   await startRideAgain();
-  await drive(0, 50);
+  await playFixes(0, 50);
   expect(getNextStop()).toEqual({ name: 'Library', distanceM: expect.closeTo(200, -1) });
-  await drive(51, 80, [createTap(80)]);
+  await playFixes(51, 80, [createTap(80)]);
   expect(getNextStop()).toEqual({ name: 'Market', distanceM: expect.closeTo(500, -1) });
 });
 
 test('the first stop stays the next one on the way to the line', async () => {
   await startRideAgain();
-  await drive(0, 70, [], (timeS) => ({ eastM: 0, northM: 10 * timeS - 1000, headingDeg: 0 }));
+  await playFixes(0, 70, [], (timeS) => ({ eastM: 0, northM: 10 * timeS - 1000, headingDeg: 0 }));
   expect(getNextStop()).toEqual({ name: 'Depot', distanceM: expect.closeTo(300, -1) });
 });
 
@@ -106,18 +106,18 @@ test('says that the bus goes the other way, until it turns round', async () => {
   const getFields = (timeS) => ({ eastM: 700 + 10 * Math.abs(timeS - 60), headingDeg: null });
   const getProgress = () => device.store.get(liveRecordingAtom);
   await startRideAgain();
-  await drive(0, 20, [], getFields);
+  await playFixes(0, 20, [], getFields);
   expect(getProgress().isGoingOpposite).toBe(false);
-  await drive(21, 55, [], getFields);
+  await playFixes(21, 55, [], getFields);
   expect(getProgress()).toMatchObject({ isGoingOpposite: true, nextStop: null });
-  await drive(56, 75, [], getFields);
+  await playFixes(56, 75, [], getFields);
   expect(getProgress()).toMatchObject({ isGoingOpposite: false, nextStop: { name: 'Market' } });
 });
 
 test('an earlier stop is the next one for a bus that has come back to it', async () => {
   await startRideAgain();
   const laterFixes = createFixEvents(400, 410, (timeS) => ({ eastM: 10 * (timeS - 380) }));
-  await drive(0, 210, laterFixes);
+  await playFixes(0, 210, laterFixes);
   expect(getNextStop()).toEqual({ name: 'Library', distanceM: expect.closeTo(200, -1) });
 });
 
@@ -147,20 +147,20 @@ describe('a stop that only a run along other roads has', () => {
 
   test('is noted if the bus halts there, also after a kill, and is never the next stop', async () => {
     await startRideAgain();
-    await drive(0, 50, [], getFields);
+    await playFixes(0, 50, [], getFields);
     device = await relaunchTestDevice(device);
     await playRide(device, [createEvent('resume', 52)]);
-    await drive(52, 85, [], getFields);
+    await playFixes(52, 85, [], getFields);
     expect(getNextStop().name).toBe('Market');
-    await drive(86, 210, [], getFields);
+    await playFixes(86, 210, [], getFields);
     expect(getNames()).toEqual(['Depot', 'Library', 'Mill', 'Market', 'School']);
   });
 
   test('takes a count and a tap without a duplicate', async () => {
     await startRideAgain();
-    await drive(0, 105, [], getFields);
+    await playFixes(0, 105, [], getFields);
     await device.recorder.stepCount('boardingCount', 1);
-    await drive(106, 130, [createTap(110)], getFields);
+    await playFixes(106, 130, [createTap(110)], getFields);
     expect(getStops().slice(1)).toMatchObject([
       { name: 'Library', boardingCount: null },
       { name: 'Mill', boardingCount: 1, captureSource: 'TAP' },
@@ -172,7 +172,7 @@ describe('a stop that only a run along other roads has', () => {
     const itinerary = omit(createItinerary(network, { routeId: knownRouteId }), ['otherStops']);
     await playEvents(device, { ...itinerary.fields, itinerary, events: [createEvent('start', 0)] });
     device = await relaunchTestDevice(device);
-    await drive(1, 160, [createEvent('resume', 0.5)], getFields);
+    await playFixes(1, 160, [createEvent('resume', 0.5)], getFields);
     expect(getNames()).toEqual(['Depot', 'Library', 'Market']);
   });
 });
@@ -186,7 +186,7 @@ describe('a tap', () => {
     ['115 m late', [101.5]],
   ])('made %s confirms the known stop', async (_, tapTimesS) => {
     await startRideAgain();
-    await drive(
+    await playFixes(
       0,
       170,
       tapTimesS.map((timeS) => createTap(timeS))
@@ -200,7 +200,7 @@ describe('a tap', () => {
 
   test('from the lock screen, ahead of its fixes, makes no duplicate', async () => {
     await startRideAgain();
-    await drive(0, 180, [createTap(80), createTap(151)], (timeS) => ({
+    await playFixes(0, 180, [createTap(80), createTap(151)], (timeS) => ({
       ...getMotion(timeS),
       receivedAt: getPlanarTime(30 * Math.ceil(timeS / 30)),
     }));
@@ -212,7 +212,7 @@ describe('a tap', () => {
     ['in a long outage', 141, [120, 160]],
   ])('made without GPS %s confirms the known stop', async (_, tapTimeS, [startS, endS]) => {
     await startRideAgain();
-    await drive(0, startS, [createTap(tapTimeS), ...createFixEvents(endS, 170, getMotion)]);
+    await playFixes(0, startS, [createTap(tapTimeS), ...createFixEvents(endS, 170, getMotion)]);
     expect(getNames()).toEqual(['Depot', 'Library', 'Market']);
   });
 
@@ -221,7 +221,7 @@ describe('a tap', () => {
     [60, [...STOP_NAMES, 'Stop 6']],
   ])('made %d s after the last fix is for the last stop only if soon', async (delayS, names) => {
     await startRideAgain();
-    await drive(0, 260, [createTap(260 + delayS)]);
+    await playFixes(0, 260, [createTap(260 + delayS)]);
     expect(await getFinalNames()).toEqual(names);
   });
 
@@ -232,7 +232,7 @@ describe('a tap', () => {
     // prettier-ignore
     const getFields = createHaltingMotion([[0, 20], [haltTimeS, haltTimeS + 40]]);
     await startRideAgain();
-    await drive(0, 190, [createTap(haltTimeS + 20)], getFields);
+    await playFixes(0, 190, [createTap(haltTimeS + 20)], getFields);
     expect(getNames()).toEqual(['Depot', 'Library', 'Market']);
   });
 
@@ -240,15 +240,15 @@ describe('a tap', () => {
     // prettier-ignore
     const getFields = createHaltingMotion([[0, 20], [70, 90], [99, 115]]);
     await startRideAgain();
-    await drive(0, 180, [createTap(45), createTap(105)], getFields);
+    await playFixes(0, 180, [createTap(45), createTap(105)], getFields);
     expect(getNames()).toEqual(['Depot', 'Stop 2', 'Library', 'Stop 4', 'Market']);
   });
 
   test('that confirmed a noted stop is undone without losing the stop', async () => {
     await startRideAgain();
-    await drive(0, 80);
+    await playFixes(0, 80);
     await device.recorder.stepCount('boardingCount', 1);
-    await drive(81, 98, [createTap(97)]);
+    await playFixes(81, 98, [createTap(97)]);
     expect(getStops().at(-1)).toMatchObject({ name: 'Library', captureSource: 'TAP' });
     await device.recorder.undoChange();
     expect(getStops()[1]).toMatchObject({ name: 'Library', captureSource: 'AUTOMATIC' });
@@ -257,20 +257,20 @@ describe('a tap', () => {
 
 test('a kill keeps the noted stops, the skip and the visit under way, and noting goes on', async () => {
   await startRideAgain();
-  await drive(0, 50);
+  await playFixes(0, 50);
   await device.recorder.undoChange();
-  await drive(51, 85);
+  await playFixes(51, 85);
   device = await relaunchTestDevice(device);
   expect(getNames()).toEqual(['Library']);
 
   await playRide(device, [createEvent('resume', 87)]);
-  await drive(87, 250);
+  await playFixes(87, 250);
   expect(await getFinalNames()).toEqual(STOP_NAMES.slice(1));
 });
 
 test('a skipped stop can be brought back', async () => {
   await startRideAgain();
-  await drive(0, 50);
+  await playFixes(0, 50);
   await device.recorder.undoChange();
   await device.recorder.redoChange();
   expect(getStops()).toMatchObject([{ name: 'Depot', captureSource: 'AUTOMATIC', knownIndex: 0 }]);
@@ -281,7 +281,7 @@ test.each([
   ['Discard', () => device.recorder.discard()],
 ])('fixes that arrive while %s is being stored change no route', async (_, endRecording) => {
   await startRideAgain();
-  await drive(0, 50);
+  await playFixes(0, 50);
   device.clock.setTime(getPlanarTime(120));
   let delivery = null;
   device.keyValueStore.beforeWrite = () => {
@@ -295,13 +295,13 @@ test.each([
 
 test('a count goes to the known stop that the bus is at or has just left', async () => {
   await startRideAgain();
-  await drive(0, 75);
+  await playFixes(0, 75);
   await Promise.all(
     [1, 1, 1, -1].map((delta) => device.recorder.stepCount('boardingCount', delta))
   );
-  await drive(76, 145);
+  await playFixes(76, 145);
   await device.recorder.stepCount('alightingCount', 1);
-  await drive(146, 170);
+  await playFixes(146, 170);
   expect(getStops()).toMatchObject([
     { name: 'Depot', boardingCount: null },
     { name: 'Library', boardingCount: 2, alightingCount: null, departureTime: getPlanarTime(90) },
@@ -311,9 +311,9 @@ test('a count goes to the known stop that the bus is at or has just left', async
 
 test('every count goes to the stop just passed, also while that waits to be noted', async () => {
   await startRideAgain();
-  await drive(0, 140);
+  await playFixes(0, 140);
   for (let timeS = 141; timeS <= 160; timeS++) {
-    await drive(timeS, timeS);
+    await playFixes(timeS, timeS);
     await device.recorder.stepCount('alightingCount', 1);
   }
   expect(getStops().at(-1)).toMatchObject({ name: 'Market', alightingCount: 20 });
@@ -321,23 +321,23 @@ test('every count goes to the stop just passed, also while that waits to be note
 
 test('a stop that a count noted stays skipped when the bus leaves it', async () => {
   await startRideAgain();
-  await drive(0, 75);
+  await playFixes(0, 75);
   await device.recorder.stepCount('boardingCount', 1);
   await device.recorder.undoChange();
-  await drive(76, 170);
+  await playFixes(76, 170);
   expect(getNames()).toEqual(['Depot', 'Market']);
 });
 
 describe('a stop that the bus is not known to have passed is not noted', () => {
   test('when joining midway', async () => {
     await startRideAgain(115);
-    await drive(115, 250);
+    await playFixes(115, 250);
     expect(await getFinalNames()).toEqual(['Market', 'School', 'Harbour']);
   });
 
   test('on a diversion', async () => {
     await startRideAgain();
-    await drive(0, 250, [], (timeS) => ({
+    await playFixes(0, 250, [], (timeS) => ({
       ...getMotion(timeS),
       northM: Math.max(0, 120 - 4 * Math.abs(timeS - 140)),
     }));
@@ -346,7 +346,7 @@ describe('a stop that the bus is not known to have passed is not noted', () => {
 
   test('when the bus turns off 30 m before it', async () => {
     await startRideAgain();
-    await drive(0, 170, [], (timeS) =>
+    await playFixes(0, 170, [], (timeS) =>
       timeS <= 137 ? getMotion(timeS) : { eastM: 970, northM: 10 * (timeS - 137), headingDeg: 0 }
     );
     expect(await getFinalNames()).toEqual(['Depot', 'Library']);
@@ -357,19 +357,23 @@ describe('a stop that the bus is not known to have passed is not noted', () => {
     ['an outage', []],
   ])('during %s', async (_, events) => {
     await startRideAgain();
-    await drive(0, 120, [...events, ...createFixEvents(160, 250, getMotion)]);
+    await playFixes(0, 120, [...events, ...createFixEvents(160, 250, getMotion)]);
     expect(await getFinalNames()).toEqual(['Depot', 'Library', 'School', 'Harbour']);
   });
 
   test('across the road', async () => {
     await startRideAgain();
-    await drive(0, 175, [], (timeS) => ({ eastM: 1750 - 10 * timeS, northM: 8, headingDeg: 270 }));
+    await playFixes(0, 175, [], (timeS) => ({
+      eastM: 1750 - 10 * timeS,
+      northM: 8,
+      headingDeg: 270,
+    }));
     expect(await getFinalNames()).toEqual([]);
   });
 
   test('across the road, when drift beside it points the other way', async () => {
     await startRideAgain();
-    await drive(0, 200, [], (timeS) => ({
+    await playFixes(0, 200, [], (timeS) => ({
       eastM: 1250 - 2.5 * timeS + 6 * clamp(timeS - 105, 0, 15),
       northM: 8,
       accuracyM: 25,
@@ -393,9 +397,9 @@ describe('a stop that the bus is not known to have passed is not noted', () => {
     const taps = [10, 80, 140, 245].map((timeS, index) => createTap(timeS, names[index]));
     await recordKnownRun(250, getLoopFields, taps);
     await startRideAgain();
-    await drive(0, 120, [createTap(10)], getLoopFields);
+    await playFixes(0, 120, [createTap(10)], getLoopFields);
     expect(getNames()).toEqual(['Depot', 'Library']);
-    await drive(121, 250, [createTap(245)], getLoopFields);
+    await playFixes(121, 250, [createTap(245)], getLoopFields);
     expect(await getFinalNames()).toEqual(names);
   });
 });
@@ -403,8 +407,8 @@ describe('a stop that the bus is not known to have passed is not noted', () => {
 test('a plain new route notes nothing, and a tap takes the name of the stop on its side', async () => {
   await device.transitNetwork.getNetwork();
   await playRide(device, [createEvent('start', 0)]);
-  await drive(0, 170, [createTap(80), createTap(115)]);
+  await playFixes(0, 170, [createTap(80), createTap(115)]);
   const getReturnFields = (timeS) => ({ eastM: 3000 - 10 * timeS, northM: 8, headingDeg: 270 });
-  await drive(171, 220, [createTap(200)], getReturnFields);
+  await playFixes(171, 220, [createTap(200)], getReturnFields);
   expect(await getFinalNames()).toEqual(['Library', 'Stop 2', 'Stop 3']);
 });

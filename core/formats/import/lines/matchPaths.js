@@ -4,7 +4,7 @@ import { computeDistanceM } from '../../../geo/sphere.js';
 import { comparePaths } from '../../../network/comparePaths.js';
 
 // The way back may use other roads. Below this share, the termini tell the direction.
-const MIN_DECISIVE_SHARE = 0.3;
+const MIN_SIGNIFICANT_SHARE = 0.3;
 
 export const getLengthM = (outline) => outline.at(-1).offsetM;
 
@@ -43,7 +43,7 @@ export function matchPaths(outline, reference, minShare) {
   const share = Math.max(forwardShare, reverseShare);
   if (share < minShare) return null;
   const isReversed =
-    share >= MIN_DECISIVE_SHARE
+    share >= MIN_SIGNIFICANT_SHARE
       ? reverseShare > forwardShare
       : computeEndGapM(reversedOutline, reference) < computeEndGapM(outline, reference);
   return { share, isReversed };

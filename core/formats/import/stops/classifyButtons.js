@@ -3,7 +3,7 @@ import { countRides, getShare } from './labelUses.js';
 
 const MIN_NAMED_SHARE = 0.15;
 const MAX_LONE_SHARE = 0.25;
-const MAX_ACCOMPANIED_SHARE = 0.9;
+const MAX_GROUPED_SHARE = 0.9;
 const MIN_MISSING_DWELL_COUNT = 2;
 // A frequent button may also mark the stops that the bus passes, so it needs more evidence.
 const MAX_OCCASIONAL_USES_PER_RIDE = 2;
@@ -46,10 +46,10 @@ export function classifyButtons(useLists, isName, tapGroups) {
     if (isOnlyAtStops) {
       return { meaning: substituteKeys.has(uses[0].key) ? 'STOP' : 'NOTE', isOnlyAtStops };
     }
-    const isPartOfRoutine =
-      getShare(loneUses, ({ groupUses }) => groupUses.length > 1) > MAX_ACCOMPANIED_SHARE;
+    const isPartOfSequence =
+      getShare(loneUses, ({ groupUses }) => groupUses.length > 1) > MAX_GROUPED_SHARE;
     const isStop =
-      isPartOfRoutine || !isTappedInPassing(loneUses, uses.length / countRides(uses), totals);
+      isPartOfSequence || !isTappedInPassing(loneUses, uses.length / countRides(uses), totals);
     return { meaning: isStop ? 'STOP' : 'NOT_STOP', isOnlyAtStops };
   });
 }

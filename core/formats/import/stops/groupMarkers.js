@@ -11,7 +11,7 @@ import { parseDecimal } from '../../gpx/parseValues.js';
 
 // Labels are compared in pairs within a group.
 const MAX_TAP_COUNT = 50;
-const MAX_SPOT_DISTANCE_M = 35;
+const MAX_GROUP_RADIUS_M = 35;
 const MAX_WAIT_DRIFT_M = 80;
 // Two quick taps may span a moving bus.
 const MAX_QUICK_INTERVAL_MS = 5000;
@@ -35,7 +35,7 @@ function createTap({ marker: { fix, fields }, passingTime, isTapped }) {
 
 /** Returns whether the vehicle stayed at `firstTap` from `previousTap` until `tap`. */
 function isSameWait(firstTap, previousTap, tap, waypoints) {
-  if (computeDistanceM(firstTap, tap) > MAX_SPOT_DISTANCE_M) return false;
+  if (computeDistanceM(firstTap, tap) > MAX_GROUP_RADIUS_M) return false;
   return waypoints
     .slice(...[previousTap, tap].map(({ passingTime }) => findIndexAtTime(waypoints, passingTime)))
     .every((waypoint, _, [first]) => computeDistanceM(first, waypoint) <= MAX_WAIT_DRIFT_M);

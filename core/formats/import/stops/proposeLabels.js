@@ -17,8 +17,13 @@ import {
 const MIN_FOLLOWING_SHARE = 0.6;
 
 function summarizeUses(uses, key = uses[0].key, getText = ({ tap }) => tap.label) {
-  const [commonestUse] = maxBy(listGroups(uses, getText), ({ length }) => length);
-  return { key, text: getText(commonestUse), useCount: uses.length, rideCount: countRides(uses) };
+  const [mostFrequentUse] = maxBy(listGroups(uses, getText), ({ length }) => length);
+  return {
+    key,
+    text: getText(mostFrequentUse),
+    useCount: uses.length,
+    rideCount: countRides(uses),
+  };
 }
 
 /**

@@ -126,8 +126,8 @@ export function createObservations(waypoints) {
 
     // Drift grows slowly, so a sudden loss of accuracy is noise in that fix alone.
     const driftDecay = Math.exp(-intervalS / parameters.DRIFT_TIME_S);
-    const suddenSigmaM = Math.max(0, sigmaM - driftSigmaM) * driftDecay;
-    driftSigmaM = sigmaM - suddenSigmaM;
+    const transientSigmaM = Math.max(0, sigmaM - driftSigmaM) * driftDecay;
+    driftSigmaM = sigmaM - transientSigmaM;
     observations.push({
       waypointIndex: index,
       timeS: computeIntervalS(waypoints[0], waypoint),
@@ -149,7 +149,7 @@ export function createObservations(waypoints) {
       driftDecay,
       driftVariance: driftSigmaM ** 2,
       // In a sparse track, the estimate measures the bends of the road instead.
-      noiseVariance: Math.min(noiseSigmaM, sigmaM) ** 2 + suddenSigmaM ** 2,
+      noiseVariance: Math.min(noiseSigmaM, sigmaM) ** 2 + transientSigmaM ** 2,
     });
     previousIndex = index;
     travelVariance = 0;

@@ -22,7 +22,7 @@ const RouteBanner = ({ route }) => {
     formatRoundedDuration(route.durationS),
     formatCount(route.stops.length, 'stop')
   );
-  const facts = joinLabels(
+  const details = joinLabels(
     formatService(route),
     formatLocalTime(
       route.startedAt,
@@ -31,7 +31,7 @@ const RouteBanner = ({ route }) => {
     ),
     SNAP_STATUS_LABELS[getSnapStatus(route, snapJob)]
   );
-  return <SheetBanner testID="route-summary" title={totals} subtitle={facts} />;
+  return <SheetBanner testID="route-summary" title={totals} subtitle={details} />;
 };
 
 export default RouteBanner;

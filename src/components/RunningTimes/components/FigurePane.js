@@ -8,7 +8,7 @@ import { createStylesHook } from '../../hooks/createStylesHook.js';
 import { useStartFormatter } from '../../hooks/useStartFormatter.js';
 import { NO_VALUE, UNKNOWN_VALUE } from '../createColumns.js';
 
-const SPOKEN_VALUES = { [NO_VALUE]: 'none', [UNKNOWN_VALUE]: 'not known' };
+const ACCESSIBLE_LABELS = { [NO_VALUE]: 'none', [UNKNOWN_VALUE]: 'not known' };
 
 /** The figures of `columns` in the rows `rowIndexes`. Scrolling it sideways sets `scrollX`. */
 const FigurePane = ({ stops, grid, columns, rowIndexes, highlight, scrollX, onScroll }) => {
@@ -29,7 +29,7 @@ const FigurePane = ({ stops, grid, columns, rowIndexes, highlight, scrollX, onSc
   function renderRow(rowIndex) {
     const cellLabels = columns.map(({ cells }, index) => {
       const { text, hasPassed } = cells[rowIndex];
-      return `${titles[index]}: ${SPOKEN_VALUES[text] ?? text}${hasPassed ? ', did not stop' : ''}`;
+      return `${titles[index]}: ${ACCESSIBLE_LABELS[text] ?? text}${hasPassed ? ', did not stop' : ''}`;
     });
     return (
       <View

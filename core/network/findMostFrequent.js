@@ -1,9 +1,9 @@
 import { identity } from 'es-toolkit';
 
 /** Returns the most frequent of the non-null `values`, by `getKey`; the later wins a tie. */
-export function findCommonest(values, getKey = identity) {
+export function findMostFrequent(values, getKey = identity) {
   const counts = new Map();
-  let commonestValue = null;
+  let mostFrequentValue = null;
   let maxCount = 0;
   for (const value of values) {
     if (value === null) continue;
@@ -11,9 +11,9 @@ export function findCommonest(values, getKey = identity) {
     const count = (counts.get(key) ?? 0) + 1;
     counts.set(key, count);
     if (count >= maxCount) {
-      commonestValue = value;
+      mostFrequentValue = value;
       maxCount = count;
     }
   }
-  return commonestValue;
+  return mostFrequentValue;
 }
