@@ -1,23 +1,18 @@
 // An entry of a backup is { record, tracks }, where `tracks` maps an id to an encoded track.
-import { attempt, pickBy, zipObject } from 'es-toolkit';
+// These functions are generators, so that a caller can let the screen draw while tracks are decoded.
 import * as v from 'valibot';
 
 import { omitLocalFields, recordSchema } from '../sync/recordSchema.js';
 import { getRecordTrackIds } from '../sync/recordTypes.js';
 import { isTombstone } from '../sync/revisions.js';
-import { decodeTrack } from '../track/trackCodec.js';
-
-/** Returns the decoded track, or null if `encodedTrack` is absent, corrupt or empty. */
-function parseTrack(encodedTrack) {
-  const [, track] = attempt(() => decodeTrack(encodedTrack));
-  return track?.waypoints.length > 0 ? track : null;
-}
-
-export const isValidTrack = (encodedTrack) => parseTrack(encodedTrack) !== null;
+import { parseTrackInSteps } from '../track/trackCodec.js';
 
 /** Returns the entry of a stored `record`, or null if its raw track is not valid in `encodedTracks`. */
-export function createBackupEntry(storedRecord, encodedTracks) {
-  const tracks = pickBy(encodedTracks, isValidTrack);
+export function* createBackupEntry(storedRecord, encodedTracks) {
+  const tracks = {};
+  for (const [trackId, encodedTrack] of Object.entries(encodedTracks)) {
+    if (yield* parseTrackInSteps(encodedTrack)) tracks[trackId] = encodedTrack;
+  }
   const record = omitLocalFields(storedRecord);
   // A snapped track can be computed again.
   if (record.snappedTrackId && !tracks[record.snappedTrackId]) record.snappedTrackId = null;
@@ -30,10 +25,13 @@ const entrySchema = v.object({ record: recordSchema, tracks: v.record(v.string()
  * Returns `value` as an entry with the `decodedTracks` of its record, or null if the server would
  * refuse the record or one of those tracks.
  */
-export function parseBackupEntry(value) {
+export function* parseBackupEntry(value) {
   const { success, output: entry } = v.safeParse(entrySchema, value, { abortEarly: true });
   if (!success || isTombstone(entry.record)) return null;
-  const trackIds = getRecordTrackIds(entry.record);
-  const tracks = trackIds.map((trackId) => parseTrack(entry.tracks[trackId]));
-  return tracks.includes(null) ? null : { ...entry, decodedTracks: zipObject(trackIds, tracks) };
+  const decodedTracks = {};
+  for (const trackId of getRecordTrackIds(entry.record)) {
+    decodedTracks[trackId] = yield* parseTrackInSteps(entry.tracks[trackId]);
+    if (!decodedTracks[trackId]) return null;
+  }
+  return { ...entry, decodedTracks };
 }

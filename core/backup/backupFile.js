@@ -3,11 +3,12 @@
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { attempt } from 'es-toolkit';
-import murmurhash from 'murmurhash';
 import * as v from 'valibot';
 
 import { AppError } from '../AppError.js';
+import { completeSteps } from '../completeSteps.js';
 import { idSchema, timeSchema, utcOffsetSchema } from '../schemas.js';
+import { computeChecksumInSteps } from '../sync/checksum.js';
 
 export const BACKUP_EXTENSION = '.stoptrace';
 const FORMAT_NAME = 'stoptrace-backup';
@@ -37,13 +38,13 @@ const createDamageError = (message) => new AppError('BACKUP_DAMAGED', message);
 
 /**
  * Yields the bytes of a backup, a line at a time. `entries` is an async iterable of JSON values.
- * `getIndex` returns { routeIds } once they are written.
+ * `getIndex` returns { routeIds } once they are written. `runSteps(generator)` resolves to its result.
  */
-export async function* encodeBackup(header, entries, getIndex) {
+export async function* encodeBackup(header, entries, getIndex, runSteps = completeSteps) {
   let checksum = 0;
-  function encodeLine(value) {
+  async function encodeLine(value) {
     const bytes = utf8fromStringLoose(JSON.stringify(value));
-    checksum = murmurhash.v3(bytes, checksum);
+    checksum = await runSteps(computeChecksumInSteps(bytes, checksum));
     const prefix = utf8fromStringLoose(createLinePrefix(checksum));
     return concatBytes(prefix, bytes, utf8fromStringLoose(LINE_SUFFIX));
   }
@@ -107,13 +108,13 @@ const parseLine = (line) => attempt(() => JSON.parse(utf8toStringLoose(getValueB
  * Verifies all of `file`, { sizeBytes, readChunks }, and returns its header and index. Throws
  * AppError NOT_A_BACKUP, BACKUP_TOO_NEW, BACKUP_TRUNCATED or BACKUP_DAMAGED.
  */
-export async function verifyBackup(file, onProgress) {
+export async function verifyBackup(file, onProgress, runSteps = completeSteps) {
   await checkEdges(file, onProgress);
   let headerLine = null;
   let lastLines = [];
   let checksum = 0;
   for await (const { line, fraction } of readLines(file)) {
-    checksum = murmurhash.v3(getValueBytes(line), checksum);
+    checksum = await runSteps(computeChecksumInSteps(getValueBytes(line), checksum));
     const frame = concatBytes(line.subarray(0, PREFIX_LENGTH), line.subarray(-LINE_SUFFIX.length));
     if (utf8toStringLoose(frame) !== createLinePrefix(checksum) + LINE_SUFFIX) {
       throw createDamageError(`The checksum fails at fraction ${fraction} of the file`);

@@ -23,3 +23,12 @@ export async function forEachItem(items, visit, onProgress) {
     await visit(item, scaleProgress(onProgress, startFraction, (index + 1) / items.length));
   }
 }
+
+/** Resolves to the result of `generator`, awaiting `onProgress(fraction)` after each of its steps. */
+export async function runStepsAt(fraction, generator, onProgress) {
+  for (;;) {
+    const { done, value } = generator.next();
+    if (done) return value;
+    await onProgress(fraction);
+  }
+}

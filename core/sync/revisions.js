@@ -1,8 +1,8 @@
 // The revisions of a record, and the history of each field path. docs/sync.md explains both.
 // A history is a list of [revisionId, valueHash, restoredRevisionId?], newest first.
 import { dropWhile, isEqual, isSubset, pick } from 'es-toolkit';
-import murmurhash from 'murmurhash';
 
+import { computeTextChecksum } from './checksum.js';
 import { diffFields, getItemPath } from '../records/fieldPaths.js';
 
 export const REVISION_ID_LENGTH = 12;
@@ -14,7 +14,7 @@ const ROOT_REVISION = { id: 'root', deviceName: '', updatedAt: 0 };
 // Only the values of one path are compared, and SHA-256 would slow an edit of every stop.
 function hashValue(value) {
   const text = JSON.stringify([value]);
-  return `${murmurhash.v3(text).toString(36)}-${text.length}`.slice(0, REVISION_ID_LENGTH);
+  return `${computeTextChecksum(text).toString(36)}-${text.length}`.slice(0, REVISION_ID_LENGTH);
 }
 
 export const isTombstone = (record) => record.deletedAt !== null;

@@ -1,11 +1,11 @@
 // What an upload takes from the network. It can change while the route does not.
 import { difference, memoize, union } from 'es-toolkit';
-import murmurhash from 'murmurhash';
 
 import { applySharedNames, findSharedStop } from '../network/queries.js';
+import { computeTextChecksum } from '../sync/checksum.js';
 
 const hashSharedStop = memoize(
-  ({ id, name, nameSource }) => murmurhash.v3(`${id} ${nameSource} ${name}`),
+  ({ id, name, nameSource }) => computeTextChecksum(`${id} ${nameSource} ${name}`),
   { cache: new WeakMap() }
 );
 

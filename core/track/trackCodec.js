@@ -195,5 +195,15 @@ export function* decodeTrackInSteps(encodedTrack) {
   }
 }
 
+/** Like decodeTrackInSteps, but gives null if `encodedTrack` is absent, corrupt or empty. */
+export function* parseTrackInSteps(encodedTrack) {
+  try {
+    const track = yield* decodeTrackInSteps(encodedTrack);
+    return track.waypoints.length > 0 ? track : null;
+  } catch {
+    return null;
+  }
+}
+
 export const encodeTrack = (track) => completeSteps(encodeTrackInSteps(track));
 export const decodeTrack = (encodedTrack) => completeSteps(decodeTrackInSteps(encodedTrack));

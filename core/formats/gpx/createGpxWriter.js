@@ -7,8 +7,8 @@ import { getTrimRange } from '../../route/routeRecord.js';
 import { getStopTimes } from '../../route/stopTimes.js';
 import { OSM_AUTHOR, OSM_LICENSE_URL } from '../../text/osmCredit.js';
 import { formatService } from '../../text/routeLabels.js';
-import { encodeTrack } from '../../track/trackCodec.js';
-import { forEachChunk } from '../progress.js';
+import { encodeTrackInSteps } from '../../track/trackCodec.js';
+import { forEachChunk, runStepsAt } from '../progress.js';
 
 const GPX_NAMESPACE = 'http://www.topografix.com/GPX/1/1';
 const HEADER = `<?xml version="1.0" encoding="UTF-8"?>
@@ -114,9 +114,9 @@ function formatTrackFields({ route, isSnapped }) {
 }
 
 /** Returns the raw waypoints and dwells as an element. Trimmed parts are not exported. */
-function formatRecording({ route, rawTrack }) {
+function* formatRecording({ route, rawTrack }) {
   const [startTime, endTime] = getTrimRange(route);
-  const encodedTrack = encodeTrack({
+  const encodedTrack = yield* encodeTrackInSteps({
     waypoints: getRoutePath(route, { rawTrack }, { isRaw: true }),
     dwells: rawTrack.dwells.filter(
       ({ arrivalTime, departureTime }) => departureTime >= startTime && arrivalTime <= endTime
@@ -152,7 +152,7 @@ export function createGpxWriter() {
       trackParts.push(`  <trk>\n${formatTrackFields(entry)}`);
       await forEachChunk(waypoints, addChunk, onProgress);
       trackParts.push('  </trk>\n');
-      recordingParts.push(formatRecording(entry));
+      recordingParts.push(await runStepsAt(1, formatRecording(entry), onProgress));
     },
 
     finishFile: () =>

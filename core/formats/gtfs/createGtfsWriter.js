@@ -11,7 +11,7 @@ import { getHeadsign } from '../../network/queries.js';
 import { planTrips } from '../../network/service/planTrips.js';
 import { OSM_AUTHOR, OSM_LICENSE_URL } from '../../text/osmCredit.js';
 import { collapseWhitespace } from '../../text/plainText.js';
-import { forEachChunk, scaleProgress } from '../progress.js';
+import { forEachChunk, runStepsAt, scaleProgress } from '../progress.js';
 
 const DIRECTION_IDS = { OUTBOUND: 0, INBOUND: 1, LOOP: 0, AM: 0, PM: 1 };
 const ROW_CHUNK_SIZE = 1000;
@@ -72,7 +72,8 @@ export function createGtfsWriter({ network, routes, agency, createdAt, languageC
     const newStops = stops.filter(({ id }) => !stopIds.has(id) && stopIds.add(id));
     archive.addRows('stops.txt', newStops.map(feedRows.createStopRow));
 
-    const { points, stopDistancesM } = createShape(path, stops, pattern.distanceM);
+    const steps = createShape(path, stops, pattern.distanceM);
+    const { points, stopDistancesM } = await runStepsAt(0, steps, onProgress);
     function addShapeRows(chunk, startIndex) {
       const shapeRows = chunk.map(({ lat, lon, offsetM }, index) => ({
         shape_id: pattern.id,

@@ -4,13 +4,14 @@ import { findPartitionIndex } from '../../findPartitionIndex.js';
 import { roundCoordinate } from '../../geo/roundCoordinate.js';
 import { computeDistanceM } from '../../geo/sphere.js';
 import { locateOnOutline } from '../../network/outlinePasses.js';
-import { getOffsetsM } from '../../track/waypoints.js';
+import { getOffsetsInSteps } from '../../track/waypoints.js';
 
 // Distances are whole decimetres here, so that "strictly increasing" survives formatting.
 const DECIMETERS_PER_METER = 10;
 // A stop's offsetM is rounded to whole metres.
 const OFFSET_TOLERANCE_M = 2;
 const SEARCH_RADIUS_M = 500;
+const POINTS_PER_STEP = 5000;
 
 /** Returns the strictly increasing values nearest to `distancesDm` that do not exceed `maxDm`. */
 function separateDistances(distancesDm, maxDm) {
@@ -23,16 +24,18 @@ function separateDistances(distancesDm, maxDm) {
 }
 
 /** A GTFS shape has no gaps, so unlike pathOffsetM, its offsetM includes the line across a pause. */
-function createPoints(waypoints) {
-  const pathOffsetsM = getOffsetsM(waypoints);
+function* createPoints(waypoints) {
+  const pathOffsetsM = yield* getOffsetsInSteps(waypoints);
   const points = [];
   let lengthDm = 0;
-  waypoints.forEach((waypoint, index) => {
+  for (let index = 0; index < waypoints.length; index++) {
+    if (index % POINTS_PER_STEP === 0) yield;
+    const waypoint = waypoints[index];
     const position = { lat: roundCoordinate(waypoint.lat), lon: roundCoordinate(waypoint.lon) };
     const stepDm = Math.round(
       computeDistanceM(points.at(-1) ?? position, position) * DECIMETERS_PER_METER
     );
-    if (stepDm === 0 && index > 0) return;
+    if (stepDm === 0 && index > 0) continue;
     lengthDm += stepDm;
     const { lat, lon } = position;
     points.push({
@@ -41,16 +44,17 @@ function createPoints(waypoints) {
       offsetM: lengthDm / DECIMETERS_PER_METER,
       pathOffsetM: pathOffsetsM[index],
     });
-  });
+  }
   return points;
 }
 
 /**
- * Returns { points: [{ lat, lon, offsetM }], stopDistancesM }, both strictly increasing. The offsets
- * of `stops` are along a path of `distanceM`, of which `waypoints` can be the unsnapped version.
+ * A generator of { points: [{ lat, lon, offsetM }], stopDistancesM }, both strictly increasing. The
+ * offsets of `stops` are along a path of `distanceM`, of which `waypoints` can be the raw version.
  */
-export function createShape(waypoints, stops, distanceM) {
-  const points = createPoints(waypoints);
+export function* createShape(waypoints, stops, distanceM) {
+  const points = yield* createPoints(waypoints);
+  yield;
   const findIndex = (pathOffsetM) =>
     findPartitionIndex(0, points.length - 1, (index) => points[index].pathOffsetM < pathOffsetM);
   const stopDistancesDm = stops.map((stop) => {

@@ -1,14 +1,14 @@
 // A draft is a ride that has been read but not stored. Its tracks are encoded, so that a batch of
 // drafts takes little memory.
-import { mapValues, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 
 import { createTimeSamples } from './markDuplicates.js';
 import { pickValidRouteFields } from './pickValidFields.js';
 import { MAX_ROUTE_NAME_LENGTH } from '../../limits.js';
-import { computeRouteFields } from '../../route/computeRouteFields.js';
+import { computeRouteFieldsInSteps } from '../../route/computeRouteFields.js';
 import { createRoute } from '../../route/routeRecord.js';
 import { collapseWhitespace, truncateText } from '../../text/plainText.js';
-import { decodeTrack, encodeTrack } from '../../track/trackCodec.js';
+import { encodeTrackInSteps } from '../../track/trackCodec.js';
 import { parseDecimal } from '../gpx/parseValues.js';
 import { selectTimeZone } from '../timeZones.js';
 
@@ -45,10 +45,10 @@ function createFields(gpxTrack, options) {
 }
 
 /**
- * Returns the draft, still without stops, for a result of convertTrack or restoreTrack.
+ * A generator of the draft, still without stops, for a result of convertTrack or restoreTrack.
  * `sourceRouteId` is the id of the route that Stoptrace exported as `gpxTrack`, or null.
  */
-export function createDraft(gpxTrack, { routeFields, tracks, clocks }, options) {
+export function* createDraft(gpxTrack, { routeFields, tracks, clocks }, options) {
   const { routeId, timeZone, utcOffsetMinutes } = gpxTrack.extensions;
   const { startedAt } = routeFields.segments[0];
   const finishedAt = routeFields.segments.at(-1).endedAt;
@@ -72,13 +72,12 @@ export function createDraft(gpxTrack, { routeFields, tracks, clocks }, options) 
     fileName: options.fileName,
     sourceRouteId: pickValidRouteFields({ id: routeId }).id ?? null,
     fields: createFields(gpxTrack, options),
-    route: computeRouteFields(route, tracks),
-    encodedTracks: mapValues(tracks, (track) => track && encodeTrack(track)),
+    route: yield* computeRouteFieldsInSteps(route, tracks),
+    encodedTracks: {
+      rawTrack: yield* encodeTrackInSteps(tracks.rawTrack),
+      snappedTrack: tracks.snappedTrack && (yield* encodeTrackInSteps(tracks.snappedTrack)),
+    },
     timeSamples: createTimeSamples(tracks.rawTrack.waypoints),
     clocks: clocks ?? [{ startTime: startedAt, endTime: finishedAt, shiftMs: 0 }],
   };
 }
-
-/** Returns the { rawTrack, snappedTrack } of `draft`. */
-export const decodeDraftTracks = ({ encodedTracks }) =>
-  mapValues(encodedTracks, (encodedTrack) => encodedTrack && decodeTrack(encodedTrack));

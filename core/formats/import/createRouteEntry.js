@@ -1,13 +1,14 @@
 import { partition, sortBy } from 'es-toolkit';
 
-import { decodeDraftTracks } from './createDraft.js';
 import { listIncludedStops } from './stops/listStops.js';
 import { AppError } from '../../AppError.js';
 import { reviveRoute } from '../../backup/reviveRoute.js';
 import { MAX_STOP_COUNT } from '../../limits.js';
 import { assignDwells } from '../../route/assignDwells.js';
+import { indexRawTrack } from '../../route/computeRouteFields.js';
 import { validateRouteFields } from '../../route/routeFields.js';
 import { deriveImportedStopIds } from '../../sync/importedCopy.js';
+import { decodeTrackInSteps } from '../../track/trackCodec.js';
 
 /** Returns the times of `route`, extended to the stops marked before or after its track. */
 function extendTimeRange(route, stops) {
@@ -19,7 +20,7 @@ function extendTimeRange(route, stops) {
   return { startedAt, finishedAt, segments };
 }
 
-function createStops(draft, labels, rawTrack) {
+function* createStops(draft, labels) {
   const stops = listIncludedStops(draft, labels);
   if (stops.length > MAX_STOP_COUNT) {
     throw new AppError('TOO_MANY_STOPS', `Stop count ${stops.length} exceeds ${MAX_STOP_COUNT}`, {
@@ -27,14 +28,17 @@ function createStops(draft, labels, rawTrack) {
     });
   }
   const [tappedStops, exportedStops] = partition(stops, ({ id }) => id in draft.tapGroups);
+  if (tappedStops.length === 0) return sortBy(exportedStops, ['passingTime']);
+  const rawTrack = yield* decodeTrackInSteps(draft.encodedTracks.rawTrack);
+  yield* indexRawTrack(tappedStops, rawTrack);
   return sortBy([...exportedStops, ...assignDwells(tappedStops, rawTrack)], ['passingTime']);
 }
 
 /**
- * Returns `draft` as an entry for addRoutes. So that sync and uploads know an exported route as the
- * same one, it keeps its id, or takes that of a restore if `getRecord(id)` is a tombstone.
+ * A generator of the entry of `draft` for addRoutes. So that sync and uploads know an exported route
+ * as the same one, it keeps its id, or takes that of a restore if `getRecord(id)` is a tombstone.
  */
-export function createRouteEntry(draft, { labels, getRecord, createId }) {
+export function* createRouteEntry(draft, { labels, getRecord, createId }) {
   const { values, errors } = validateRouteFields(draft.fields);
   if (!values) {
     throw new AppError('ROUTE_FIELDS_INVALID', `Invalid fields: ${Object.keys(errors)}`, {
@@ -42,11 +46,11 @@ export function createRouteEntry(draft, { labels, getRecord, createId }) {
       errors,
     });
   }
-  const { rawTrack, snappedTrack } = decodeDraftTracks(draft);
+  const { rawTrack, snappedTrack } = draft.encodedTracks;
   const source = draft.sourceRouteId && reviveRoute({ id: draft.sourceRouteId }, getRecord);
   const isImportedCopy = source !== null && !getRecord(source.id);
   const { id, replacedRouteId = null } = isImportedCopy ? source : { id: createId() };
-  const stops = createStops(draft, labels, rawTrack);
+  const stops = yield* createStops(draft, labels);
   const stopIds = isImportedCopy
     ? deriveImportedStopIds({ id, stops })
     : stops.map(() => createId());

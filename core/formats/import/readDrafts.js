@@ -1,6 +1,6 @@
-import { memoize, omit, uniqBy } from 'es-toolkit';
+import { omit, uniqBy } from 'es-toolkit';
 
-import { createDraft, decodeDraftTracks } from './createDraft.js';
+import { createDraft } from './createDraft.js';
 import { createOmissionCounter } from './describeOmissions.js';
 import { groupMarkers } from './stops/groupMarkers.js';
 import { locateMarkers } from './stops/locateMarkers.js';
@@ -8,8 +8,10 @@ import { restoreStop } from './stops/restoreStop.js';
 import { convertTrack } from './tracks/convertTrack.js';
 import { packExportedTrack, restoreTrack } from './tracks/restoreTrack.js';
 import { AppError } from '../../AppError.js';
+import { decodeTrackInSteps } from '../../track/trackCodec.js';
+import { getOffsetsInSteps } from '../../track/waypoints.js';
 import { parseGpx } from '../gpx/parseGpx.js';
-import { forEachItem, scaleProgress } from '../progress.js';
+import { forEachItem, runStepsAt, scaleProgress } from '../progress.js';
 
 const PARSED_FRACTION = 0.8;
 const RESTORED_FRACTION = 0.95;
@@ -33,6 +35,16 @@ function removeOrphanMarkers(markers, drafts) {
   );
 }
 
+/** A generator of a Map from each of `drafts` to its raw track, with its offsets measured. */
+function* decodeRawTracks(drafts) {
+  const rawTracks = new Map();
+  for (const draft of drafts) {
+    rawTracks.set(draft, yield* decodeTrackInSteps(draft.encodedTracks.rawTrack));
+    yield* getOffsetsInSteps(rawTracks.get(draft).waypoints);
+  }
+  return rawTracks;
+}
+
 /** Returns `drafts`, each with its exportedStops, tapGroups and markerCount. */
 async function addMarkers(drafts, allMarkers, { countOmission, onProgress }) {
   const markers = allMarkers.filter(({ fix }) => fix);
@@ -44,9 +56,10 @@ async function addMarkers(drafts, allMarkers, { countOmission, onProgress }) {
     return !sourceDraft;
   });
 
-  const getRawTrack = memoize((draft) => decodeDraftTracks(draft).rawTrack);
+  const steps = decodeRawTracks(otherMarkers.length > 0 ? drafts : []);
+  const rawTracks = await runStepsAt(0, steps, onProgress);
   const locatedMarkers = await locateMarkers(otherMarkers, drafts, {
-    getWaypoints: (draft) => getRawTrack(draft).waypoints,
+    getWaypoints: (draft) => rawTracks.get(draft).waypoints,
     onProgress,
   });
   for (const marker of locatedMarkers) markersByDraft.get(marker.draft).located.push(marker);
@@ -58,7 +71,7 @@ async function addMarkers(drafts, allMarkers, { countOmission, onProgress }) {
     return {
       ...omit(draft, ['clocks']),
       exportedStops: exported.map((marker, index) => ({ ...restoreStop(marker), id: -1 - index })),
-      tapGroups: located.length > 0 ? groupMarkers(located, getRawTrack(draft)) : [],
+      tapGroups: located.length > 0 ? groupMarkers(located, rawTracks.get(draft)) : [],
       markerCount: exported.length + located.length,
     };
   });
@@ -75,7 +88,7 @@ export async function readDrafts(file, { resolution, getTimeZone, onProgress }) 
   const reportParsing = () => onProgress(PARSED_FRACTION * parsedFraction);
 
   async function reduceTrack(gpxTrack) {
-    const packedTrack = packExportedTrack(gpxTrack);
+    const packedTrack = await runStepsAt(0, packExportedTrack(gpxTrack), reportParsing);
     const options = { resolution, countOmission, onProgress: reportParsing };
     const rides = packedTrack ? [] : await convertTrack(gpxTrack, options);
     return {
@@ -97,15 +110,17 @@ export async function readDrafts(file, { resolution, getTimeZone, onProgress }) 
 
   const drafts = [];
   const draftOptions = { fileName: file.name, gpxName: gpx.name, resolution, getTimeZone };
-  function addDrafts(track) {
+  function* addDrafts(track) {
     const { packedTrack, extensions } = track;
     const recording = gpx.recordingsByRouteId.get(extensions.routeId);
-    const rides = packedTrack ? [restoreTrack(packedTrack, extensions, recording)] : track.rides;
-    for (const ride of rides) drafts.push(createDraft(track, ride, draftOptions));
+    const rides = packedTrack
+      ? [yield* restoreTrack(packedTrack, extensions, recording)]
+      : track.rides;
+    for (const ride of rides) drafts.push(yield* createDraft(track, ride, draftOptions));
   }
   await forEachItem(
     gpx.tracks,
-    addDrafts,
+    (track, onTrackProgress) => runStepsAt(0, addDrafts(track), onTrackProgress),
     scaleProgress(onProgress, PARSED_FRACTION, RESTORED_FRACTION)
   );
   if (drafts.length === 0) {

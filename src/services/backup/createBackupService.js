@@ -18,6 +18,7 @@ import { viewerAtom } from '../../state/accessAtoms.js';
 import { recordsAtom, settingsAtom } from '../../state/atoms.js';
 import { backupRecordsAtom } from '../../state/backupAtoms.js';
 import { selectPortableSettings, selectRestoredSettings } from '../../storage/settingsStorage.js';
+import { createStepRunner } from '../createStepRunner.js';
 import { copyRouteReferences } from '../routes/copyRouteReferences.js';
 
 // A batch holds the database and ends with one publication; other writes run between batches.
@@ -26,6 +27,7 @@ const BATCH_SIZE = 50;
 /** Writes everything that the user can see to one file, and merges such a file. See docs/backup.md. */
 export function createBackupService(services) {
   const { store, database, settings, files, clock, device } = services;
+  const runSteps = createStepRunner(services);
 
   /** Returns { entry, isOmitted } for a record as it is now; sync may have changed or deleted it. */
   const readEntry = ({ id, local }) =>
@@ -36,7 +38,7 @@ export function createBackupService(services) {
       for (const trackId of getRecordTrackIds(record)) {
         tracks[trackId] = await transaction.readEncodedTrack(trackId).catch(noop);
       }
-      const entry = createBackupEntry(record, tracks);
+      const entry = await runSteps(createBackupEntry(record, tracks));
       return { entry, isOmitted: !entry };
     });
 
@@ -67,7 +69,7 @@ export function createBackupService(services) {
 
     const timeText = formatLocalTime(header.createdAt, header.utcOffsetMinutes, 'yyyy-MM-dd_HHmm');
     const fileName = `Stoptrace_backup_${timeText}${BACKUP_EXTENSION}`;
-    const chunks = encodeBackup(header, readEntries(), () => ({ routeIds }));
+    const chunks = encodeBackup(header, readEntries(), () => ({ routeIds }), runSteps);
     try {
       await files.shareFile({ fileName, mimeType: 'application/octet-stream', chunks });
     } catch (error) {
@@ -79,7 +81,7 @@ export function createBackupService(services) {
 
   /** Verifies a picked `file`, changing nothing. Returns its header and `file`, for restoreBackup. */
   const openBackup = async (file, { onProgress = noop } = {}) => ({
-    ...(await verifyBackup(file, onProgress)),
+    ...(await verifyBackup(file, onProgress, runSteps)),
     file,
   });
 
@@ -97,13 +99,14 @@ export function createBackupService(services) {
     const { restoreEntry, newRouteIds, erasedRecords } = createRecordRestorer(
       viewer,
       storedRecords,
-      backup.routeIds
+      backup.routeIds,
+      runSteps
     );
     const iterator = readBackupEntries(backup.file);
     const hasSameViewer = () => store.get(viewerAtom).userId === viewer.userId;
 
     async function restoreValue(transaction, value) {
-      const entry = parseBackupEntry(value);
+      const entry = await runSteps(parseBackupEntry(value));
       const outcome = entry ? await restoreEntry(transaction, entry) : 'INVALID';
       if (['INVALID', 'LOCKED'].includes(outcome) || isLiveRoute(entry.record)) onOutcome(outcome);
       else if (outcome !== 'UNCHANGED') onOutcome('DETAILS');

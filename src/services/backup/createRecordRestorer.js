@@ -2,13 +2,13 @@ import { groupBy, minBy, noop, pull, xor } from 'es-toolkit';
 
 import { isLiveRoute } from '../../../core/accounts/ownedRecords.js';
 import { getRecordAccess } from '../../../core/accounts/recordAccess.js';
-import { isValidTrack } from '../../../core/backup/backupEntry.js';
 import { reviveRoute } from '../../../core/backup/reviveRoute.js';
 import { isBlankRecord } from '../../../core/network/recordGroups.js';
 import { isUnchangedByMerge, mergeRecords } from '../../../core/sync/mergeRecords.js';
 import { omitLocalFields } from '../../../core/sync/recordSchema.js';
 import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
+import { parseTrackInSteps } from '../../../core/track/trackCodec.js';
 import { mergeIntoRecord } from '../routes/moveRecord.js';
 
 /**
@@ -40,7 +40,7 @@ function createRenamedRouteFinder(routes, backupRouteIds) {
  * that `viewer` may see. `newRouteIds` maps the backup's route ids to those that differ on this
  * device. `erasedRecords` collects the backup's version of each record that has been erased here.
  */
-export function createRecordRestorer(viewer, storedRecords, backupRouteIds) {
+export function createRecordRestorer(viewer, storedRecords, backupRouteIds, runSteps) {
   const visibleRecords = storedRecords.filter(
     (record) => getRecordAccess(record, viewer) !== 'NONE'
   );
@@ -68,7 +68,9 @@ export function createRecordRestorer(viewer, storedRecords, backupRouteIds) {
     let writtenCount = 0;
     for (const trackId of getRecordTrackIds(record).filter((id) => tracks[id])) {
       const storedTrack = await transaction.readEncodedTrack(trackId).catch(noop);
-      if (storedTrack === tracks[trackId] || isValidTrack(storedTrack)) continue;
+      if (storedTrack === tracks[trackId] || (await runSteps(parseTrackInSteps(storedTrack)))) {
+        continue;
+      }
       transaction.invalidateTrack(trackId);
       await transaction.writeEncodedTrack(trackId, tracks[trackId], decodedTracks[trackId]);
       await transaction.refreshTrackRecords(trackId);

@@ -4,7 +4,7 @@ import { AppError } from '../../../core/AppError.js';
 import { createExportEntry } from '../../../core/formats/createExportEntry.js';
 import { createFileName } from '../../../core/formats/createFileName.js';
 import { EXPORT_FORMATS } from '../../../core/formats/exportFormats.js';
-import { forEachItem } from '../../../core/formats/progress.js';
+import { forEachItem, runStepsAt } from '../../../core/formats/progress.js';
 import {
   createPatternEntry,
   listExportedItems,
@@ -23,7 +23,8 @@ export function createExporter(services) {
   async function writeRoutes(writer, { network, routes, isRaw }, onProgress) {
     async function addRoute(route, onRouteProgress) {
       const tracks = await database.requireTracks(route);
-      await writer.addEntry(createExportEntry(network, route, tracks, { isRaw }), onRouteProgress);
+      const steps = createExportEntry(network, route, tracks, { isRaw });
+      await writer.addEntry(await runStepsAt(0, steps, onRouteProgress), onRouteProgress);
     }
     await forEachItem(routes, addRoute, onProgress);
   }

@@ -2,6 +2,7 @@ import { noop, pick, sortBy, uniqBy } from 'es-toolkit';
 
 import { createPreview } from '../../../core/formats/import/createPreview.js';
 import { createRouteEntry } from '../../../core/formats/import/createRouteEntry.js';
+import { runStepsAt } from '../../../core/formats/progress.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
 import { recordsAtom, settingsAtom } from '../../state/atoms.js';
 import { routesAtom } from '../../state/selectors.js';
@@ -40,7 +41,8 @@ export function createImporter({
     const getRecord = (id) => recordsById.get(id);
     for (const [index, draft] of drafts.entries()) {
       await onProgress(index / drafts.length);
-      const entry = createRouteEntry(draft, { labels, getRecord, createId });
+      const steps = createRouteEntry(draft, { labels, getRecord, createId });
+      const entry = await runStepsAt(index / drafts.length, steps, onProgress);
       recordsById.set(entry.route.id, entry.route);
       yield entry;
     }

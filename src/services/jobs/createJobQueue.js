@@ -5,6 +5,7 @@ import { isForegroundAtom, isOnlineAtom } from '../../state/atoms.js';
 import { jobsAtom } from '../../state/jobAtoms.js';
 import { routesAtom, routesByIdAtom } from '../../state/selectors.js';
 import { readJobs } from '../../storage/jobStorage.js';
+import { createStepRunner } from '../createStepRunner.js';
 
 /**
  * Runs network jobs for routes, one at a time per kind. Jobs are derived from the stored routes,
@@ -32,6 +33,13 @@ export function createJobQueue({ jobKinds, ...services }) {
       .get(routesAtom)
       .map((route) => route.id)
       .reverse();
+
+  /** A kind may memoize its keys; computing them for a whole library would block the screen. */
+  function* cacheInputKeys() {
+    for (const route of store.get(routesAtom)) {
+      yield jobKinds.map((jobKind) => jobKind.getInputKey(route));
+    }
+  }
 
   function publishJobs() {
     const jobs = listWorkers().flatMap((worker) => worker.listJobs());
@@ -74,6 +82,7 @@ export function createJobQueue({ jobKinds, ...services }) {
 
   return {
     async start() {
+      await createStepRunner(services)(cacheInputKeys());
       const storedJobs = await readJobs(keyValueStore);
       for (const jobKind of jobKinds) {
         workersByKind.set(jobKind.kind, createJobWorker(services, jobKind, publishJobs));

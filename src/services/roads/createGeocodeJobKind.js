@@ -1,16 +1,24 @@
+import { memoize } from 'es-toolkit';
+
 import { computeBackoffMs } from './computeBackoffMs.js';
 import { AppError } from '../../../core/AppError.js';
 import { locateStop, MAX_PATH_DISTANCE_M } from '../../../core/route/locateStop.js';
 import { hasCurrentNames } from '../../../core/route/stopNames.js';
 import { findHeadingDeg } from '../../../core/track/findHeadingDeg.js';
+import { getOffsetsInSteps } from '../../../core/track/waypoints.js';
 import { DAY_MS, MINUTE_MS } from '../../../core/units.js';
 import { settingsAtom } from '../../state/atoms.js';
+import { createStepRunner } from '../createStepRunner.js';
 
 const HEADING_LOOKBACK_MS = 10 * MINUTE_MS;
 const NO_ROAD_DATA_DELAY_MS = DAY_MS;
 
 const needsName = (stop) => stop.manualName === null && stop.lat !== null && !hasCurrentNames(stop);
 const getPositionKey = ({ lat, lon }) => `${lat},${lon}`;
+const getUnnamedKey = memoize(
+  (stops) => stops.filter(needsName).map(getPositionKey).join(' ') || null,
+  { cache: new WeakMap() }
+);
 
 /** Returns the direction of travel at the stop's own position, or null if that is off the path. */
 function findStreetHeadingDeg(waypoints, stop) {
@@ -19,8 +27,23 @@ function findStreetHeadingDeg(waypoints, stop) {
   return distanceM <= MAX_PATH_DISTANCE_M ? findHeadingDeg(waypoints, time) : null;
 }
 
+function* listLookupPoints(waypoints, stops) {
+  yield* getOffsetsInSteps(waypoints);
+  const points = [];
+  for (const stop of stops) {
+    points.push({
+      lat: stop.lat,
+      lon: stop.lon,
+      headingDeg: findStreetHeadingDeg(waypoints, stop),
+    });
+    yield;
+  }
+  return points;
+}
+
 /** Names all of a route's unnamed or moved stops in one call. */
 export function createGeocodeJobKind({ store, database, recorder, callFunction, clock }) {
+  const runSteps = createStepRunner({ store, clock });
   /** Maps the key of a position with no road data to the time when it may be requested again. */
   const retryTimes = new Map();
 
@@ -29,11 +52,7 @@ export function createGeocodeJobKind({ store, database, recorder, callFunction, 
     const track = isFinished
       ? (await database.loadTracks(route))?.rawTrack
       : recorder.getLiveTrack(stops[0].passingTime - HEADING_LOOKBACK_MS);
-    const points = stops.map((stop) => ({
-      lat: stop.lat,
-      lon: stop.lon,
-      headingDeg: findStreetHeadingDeg(track?.waypoints ?? [], stop),
-    }));
+    const points = await runSteps(listLookupPoints(track?.waypoints ?? [], stops));
     const { results } = await callFunction('reverseGeocode', { points });
 
     const namesByPosition = new Map();
@@ -52,10 +71,8 @@ export function createGeocodeJobKind({ store, database, recorder, callFunction, 
     kind: 'GEOCODE',
     dependencyAtoms: [settingsAtom],
 
-    getInputKey({ stops }) {
-      if (!store.get(settingsAtom).lookupEnabled) return null;
-      return stops.filter(needsName).map(getPositionKey).join(' ') || null;
-    },
+    getInputKey: ({ stops }) =>
+      store.get(settingsAtom).lookupEnabled ? getUnnamedKey(stops) : null,
 
     async runJob(route, saveResult) {
       const isDue = (stop) => (retryTimes.get(getPositionKey(stop)) ?? 0) <= clock.now();

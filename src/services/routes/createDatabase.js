@@ -25,8 +25,7 @@ const hasSameContent = (record, otherRecord) =>
 
 function* computeRouteAndHash(route, tracks, previousRoute) {
   const computedRecord = yield* computeRouteFieldsInSteps(route, tracks, previousRoute);
-  yield;
-  const contentHash = route.uploadedContentHash ? computeContentHash(computedRecord) : null;
+  const contentHash = route.uploadedContentHash ? yield* computeContentHash(computedRecord) : null;
   return { computedRecord, contentHash };
 }
 

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { completeSteps } from '../../../core/completeSteps.js';
 import { computeContentHash } from '../../../core/sync/computeContentHash.js';
 import { HOUR_MS } from '../../../core/units.js';
 import { createSyncScenario, loseResponse, USER_ID } from '../../../dev/testing/syncScenario.js';
@@ -23,7 +24,7 @@ function recordUpload(device) {
   return device.updateRoute(routeId, {
     remoteId: 'remote-1',
     uploadedVersion: route.uploadedVersion + 1,
-    uploadedContentHash: computeContentHash(route),
+    uploadedContentHash: completeSteps(computeContentHash(route)),
   });
 }
 
@@ -165,7 +166,7 @@ describe('derived fields', () => {
     await deviceA.updateRoute(routeId, { name: 'A' });
     await recordUpload(deviceA);
     const [route] = (await expectConvergence()).routes;
-    expect(route.uploadedContentHash).toBe(computeContentHash(route));
+    expect(route.uploadedContentHash).toBe(completeSteps(computeContentHash(route)));
   });
 
   test('a remoteId that arrives during a call is kept and pushed', async () => {

@@ -9,12 +9,14 @@ import {
   listSharedStopFields,
 } from '../../../core/timetable/sharedStopFields.js';
 import { syncActivityAtom } from '../../state/syncAtoms.js';
+import { createStepRunner } from '../createStepRunner.js';
 
 const MAX_REQUEST_COUNT = 3;
 const MAX_EQUAL_UPLOAD_COUNT = 4;
 
-const hashUpload = (network, route) =>
-  joinUploadHashes(computeContentHash(route), computeSharedStopHash(network, route));
+function* hashUpload(network, route) {
+  return joinUploadHashes(yield* computeContentHash(route), computeSharedStopHash(network, route));
+}
 
 /** Returns `route` with an upload result that vouches for no content at `version` or before. */
 function withdrawResult(route, version) {
@@ -42,6 +44,7 @@ function waitForIdleSync(store) {
  */
 export function createUploader(services, isDue) {
   const { store, database, routes, sync, timetable, transitNetwork, callFunction } = services;
+  const runSteps = createStepRunner(services);
   /** Maps a route id to { contentHash, count } of its last accepted uploads since launch. */
   const lastUploads = new Map();
 
@@ -52,7 +55,9 @@ export function createUploader(services, isDue) {
 
   /** Devices with different runs can disagree on a shared stop for good, so one must give up. */
   async function checkUncontested(routeId) {
-    const contentHash = hashUpload(await transitNetwork.getNetwork(), routes.getRoute(routeId));
+    const contentHash = await runSteps(
+      hashUpload(await transitNetwork.getNetwork(), routes.getRoute(routeId))
+    );
     if (countEqualUploads(routeId, contentHash) < MAX_EQUAL_UPLOAD_COUNT) return;
     lastUploads.delete(routeId);
     throw new AppError('UPLOAD_CONTESTED', `Another device keeps replacing route ${routeId}`);
@@ -75,7 +80,7 @@ export function createUploader(services, isDue) {
       userId: route.local.ownerId,
       record: omitLocalFields(route),
       sharedStopFields: listSharedStopFields(network, route),
-      contentHash: hashUpload(network, route),
+      contentHash: await runSteps(hashUpload(network, route)),
       encodedTrack: await database.runExclusive((transaction) =>
         transaction.readEncodedTrack(route.snappedTrackId ?? route.rawTrackId)
       ),

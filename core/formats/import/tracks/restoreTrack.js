@@ -1,11 +1,14 @@
 // Restores a track that Stoptrace exported, without filtering or thinning it again. Its recording
 // comes at the end of the file, so its trkpt elements wait for that in encoded form.
-import { attempt, chunk, intersection } from 'es-toolkit';
+import { chunk, intersection } from 'es-toolkit';
 
 import { MAX_SEGMENT_COUNT } from './splitTrack.js';
 import { MAX_WAYPOINT_COUNT } from '../../../limits.js';
-import { decodeTrack, encodeTrack } from '../../../track/trackCodec.js';
-import { findIndexAtTime } from '../../../track/waypoints.js';
+import {
+  decodeTrackInSteps,
+  encodeTrackInSteps,
+  parseTrackInSteps,
+} from '../../../track/trackCodec.js';
 import { parseDecimal, parseTime } from '../../gpx/parseValues.js';
 import { pickValidRouteFields } from '../pickValidFields.js';
 
@@ -40,12 +43,13 @@ function isValidPath(waypoints, segments) {
   );
 }
 
-/** Returns { segments, encodedPath }, or null unless `gpxTrack` has consistent own extensions. */
-export function packExportedTrack(gpxTrack) {
+/** Generates { segments, encodedPath }, or null unless `gpxTrack` has consistent own extensions. */
+export function* packExportedTrack(gpxTrack) {
   const segments = parseSegments(gpxTrack.extensions);
   if (segments.length === 0 || gpxTrack.segments.some(({ fixes }) => fixes.includes(null))) {
     return null;
   }
+  yield;
   const waypoints = gpxTrack.segments.flatMap(({ extensions, fixes }) => {
     const segmentIndex = parseDecimal(extensions.segmentIndex);
     return fixes.map(({ lat, lon, fixTimestamp: recordedAt, altitudeM }) => ({
@@ -59,23 +63,25 @@ export function packExportedTrack(gpxTrack) {
     }));
   });
   if (!isValidPath(waypoints, segments)) return null;
-  return { segments, encodedPath: encodeTrack({ waypoints, dwells: [] }) };
+  return { segments, encodedPath: yield* encodeTrackInSteps({ waypoints, dwells: [] }) };
 }
 
 /**
- * Returns { routeFields, tracks } for packExportedTrack's result and the trk's `extensions`.
+ * Generates { routeFields, tracks } for packExportedTrack's result and the trk's `extensions`.
  * Without a valid `recording`, the exported path is the raw track and has no dwells.
  */
-export function restoreTrack({ segments, encodedPath }, extensions, recording) {
+export function* restoreTrack({ segments, encodedPath }, extensions, recording) {
   const routeFields = { segments, ...pickValidRouteFields({ resolution: extensions.resolution }) };
-  const pathTrack = decodeTrack(encodedPath);
-  const [, rawTrack] = attempt(() => decodeTrack(recording.encodedTrack.trim()));
+  const pathTrack = yield* decodeTrackInSteps(encodedPath);
+  const rawTrack = yield* parseTrackInSteps(recording?.encodedTrack?.trim());
   if (!rawTrack || !isValidPath(rawTrack.waypoints, segments)) {
     return { routeFields, tracks: { rawTrack: pathTrack, snappedTrack: null } };
   }
 
+  yield;
+  let rawIndex = 0;
   const waypoints = pathTrack.waypoints.map((waypoint) => {
-    const rawIndex = findIndexAtTime(rawTrack.waypoints, waypoint.recordedAt);
+    while (rawTrack.waypoints[rawIndex]?.recordedAt < waypoint.recordedAt) rawIndex++;
     const { accuracyM, speedMps } = rawTrack.waypoints[rawIndex] ?? rawTrack.waypoints.at(-1);
     return { ...waypoint, accuracyM, speedMps };
   });
