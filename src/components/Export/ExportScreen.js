@@ -33,7 +33,7 @@ const ExportScreen = ({ navigation, route: { params } }) => {
   const { mimeType, patternParts = ['path'] } = EXPORT_FORMATS[format];
   const isRaw = path === 'RAW';
 
-  if (routes.length === 0) return <DeletedPage />;
+  if (routes.length === 0) return <DeletedPage routeCount={routeIds.length} />;
   return (
     <Page
       title="Export"

@@ -26,7 +26,7 @@ const FeedExportScreen = ({ navigation, route: { params } }) => {
   const problems = useMemo(() => network && findFeedProblems(network, routes), [network, routes]);
   const editAgency = () => navigation.navigate('FeedDetails');
 
-  if (routes.length === 0) return <DeletedPage />;
+  if (routes.length === 0) return <DeletedPage routeCount={params.routeIds.length} />;
   if (!network) return <MissingPage title={TITLE} />;
   const hasRuns = listSelectedRuns(network, routes).some(({ status }) => status !== 'EXCLUDED');
   return (

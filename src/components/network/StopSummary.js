@@ -11,7 +11,7 @@ import { spacing } from '../../styles/theme.js';
 import DetailLine from '../common/DetailLine.js';
 
 /** A shared stop's name, lines and heading, which tells it from the stop across the road. */
-const StopSummary = ({ network, stop, detail }) => (
+const StopSummary = ({ network, stop, detail, relation }) => (
   <View style={styles.summary}>
     <Text variant="bodyLarge">{stop.name}</Text>
     <LineTags
@@ -22,6 +22,7 @@ const StopSummary = ({ network, stop, detail }) => (
         detail
       )}
     />
+    {relation && <DetailLine icon="transit-connection-variant" text={relation} />}
     {stop.notes ? (
       <DetailLine icon="note-text-outline" text={stop.notes} numberOfLines={1} />
     ) : null}

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, useTheme } from 'react-native-paper';
 
-import { joinLabels } from '../../../../core/text/typography.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import TimelineDisc from '../../common/TimelineDisc.js';
 import Touchable from '../../common/Touchable.js';
@@ -25,7 +24,8 @@ const CandidateRow = ({ network, stop, distanceM, relation, isSelected, onPress 
         <StopSummary
           network={network}
           stop={stop}
-          detail={joinLabels(`${formatDistance(distanceM)} away`, relation)}
+          detail={`${formatDistance(distanceM)} away`}
+          relation={relation}
         />
         <Icon
           source={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
