@@ -1,15 +1,12 @@
-import { memoize } from 'es-toolkit';
-
 import { computeBounds } from './camera.js';
 import { MAX_DRAWN_POINT_COUNT, MAX_LINE_COUNT, preparePath, selectLines } from './pathLines.js';
+import { memoizeWeakly } from '../memoizeWeakly.js';
 
 const MAX_PATH_SET_POINT_COUNT = 4 * MAX_DRAWN_POINT_COUNT;
 
-export const getPathBounds = memoize(computeBounds, { cache: new WeakMap() });
+export const getPathBounds = memoizeWeakly(computeBounds);
 
-const getPreparedPath = memoize((waypoints) => preparePath(waypoints, []), {
-  cache: new WeakMap(),
-});
+const getPreparedPath = memoizeWeakly((waypoints) => preparePath(waypoints, []));
 
 /**
  * Returns the lines that draw `paths` ({ id, waypoints }) inside `region`, each with its `pathIndex`

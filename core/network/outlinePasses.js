@@ -1,8 +1,9 @@
 // Locates points on an outline, which core/route/outline.js describes.
-import { chunk, memoize, minBy } from 'es-toolkit';
+import { chunk, minBy } from 'es-toolkit';
 
 import { findPartitionIndex } from '../findPartitionIndex.js';
 import { computeBearingDeg, interpolatePoint, projectPoint } from '../geo/sphere.js';
+import { memoizeWeakly } from '../memoizeWeakly.js';
 
 /** Two paths this near each other use one road: a dual carriageway, plus GPS and outline error. */
 export const ROAD_TOLERANCE_M = 60;
@@ -41,7 +42,7 @@ const createBlocks = (outline) =>
     maxY: Math.max(...edges.map(({ maxY }) => maxY)),
   }));
 
-const getBlocks = memoize(createBlocks, { cache: new WeakMap() });
+const getBlocks = memoizeWeakly(createBlocks);
 
 /** Returns the edges whose bounding box is within `marginM` of the projected point. */
 function listNearEdges(outline, { x, y }, marginM) {

@@ -1,16 +1,16 @@
 // Reads the result of createNetworkBuilder.
-import { memoize, minBy, sortBy, uniq } from 'es-toolkit';
+import { minBy, sortBy, uniq } from 'es-toolkit';
 
 import { measureMismatch } from './grouping/clusters.js';
 import { getLineSortKey } from './lineKey.js';
 import { getVisitKey } from './lines/summarizeRun.js';
 import { locateOnOutline } from './outlinePasses.js';
 import { computeDistanceM } from '../geo/sphere.js';
+import { memoizeWeakly } from '../memoizeWeakly.js';
 import { nameStops } from '../route/stopNames.js';
 
 export const MAX_TAP_DISTANCE_M = 50;
 
-const memoizeWeakly = (compute) => memoize(compute, { cache: new WeakMap() });
 const getPatternStopCache = memoizeWeakly(() => new WeakMap());
 
 /** An id stays valid after its line or stop has been merged into another. */

@@ -1,9 +1,10 @@
 // A timed visit is { stopId, routeStopId, tapTime, arrivalTime, departureTime, passingTime,
 // hasStopped, boardingCount, alightingCount }. routeStopId is null if only the track shows it.
-import { groupBy, memoize, sumBy } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 
 import { createVisitTracker } from './createVisitTracker.js';
 import { findHeaviestChain } from './findHeaviestChain.js';
+import { memoizeWeakly } from '../memoizeWeakly.js';
 import { compareVisits, summarizeRun } from './lines/summarizeRun.js';
 import { getRoutePath } from '../route/routePath.js';
 import { getTrimRange } from '../route/routeRecord.js';
@@ -57,10 +58,9 @@ export const listRecordedVisits = ({ route, stopIdsByVisitKey }) =>
     createRecordedVisit(stopIdsByVisitKey.get(key), stop)
   );
 
-const groupVisitsByRouteId = memoize(
+const groupVisitsByRouteId = memoizeWeakly(
   (visits) =>
-    new Map(Object.entries(groupBy([...visits].sort(compareVisits), ({ routeId }) => routeId))),
-  { cache: new WeakMap() }
+    new Map(Object.entries(groupBy([...visits].sort(compareVisits), ({ routeId }) => routeId)))
 );
 
 /** Returns the visits that `route` recorded at `call`, one of a pattern's stops, in time order. */

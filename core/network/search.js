@@ -2,6 +2,7 @@
 // matches both types; needsAttention keeps the lines with a flagged run, or the stops with no name.
 import { memoize } from 'es-toolkit';
 
+import { memoizeWeakly } from '../memoizeWeakly.js';
 import { formatDirection } from '../text/routeLabels.js';
 import { listUnmatchedTerms, parseSearchTerms } from '../text/searchText.js';
 
@@ -21,11 +22,8 @@ const filterByService = (items, serviceType) =>
 const matchesStopName = (stop, terms) =>
   hasName(stop) && listUnmatchedTerms(terms, [stop.name]).length === 0;
 
-const listTypedStops = memoize(
-  ({ stops }) => stops.filter(({ manualName }) => manualName !== null),
-  {
-    cache: new WeakMap(),
-  }
+const listTypedStops = memoizeWeakly(({ stops }) =>
+  stops.filter(({ manualName }) => manualName !== null)
 );
 
 /**

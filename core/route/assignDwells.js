@@ -1,4 +1,4 @@
-import { memoize, minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 
 import { locateStop } from './locateStop.js';
 import { createTap, matchTaps } from './matchTaps.js';
@@ -6,6 +6,7 @@ import { hasRecordedPosition } from './routeRecord.js';
 import { getStopTimes, MAX_TAP_ERROR_MS, measureDwellGapMs } from './stopTimes.js';
 import { findPartitionIndex } from '../findPartitionIndex.js';
 import { computeDistanceM } from '../geo/sphere.js';
+import { memoizeWeakly } from '../memoizeWeakly.js';
 import { locateTime } from '../track/waypoints.js';
 
 // A position that the user gave is exact, so it matches only a dwell this near.
@@ -58,12 +59,8 @@ function describeTap(stop, { waypoints, dwells }) {
 }
 
 /** An edit keeps the identity of the other stops, so only the edited one is examined again. */
-const getTapFactory = memoize(
-  (rawTrack) =>
-    memoize((stop) => createTap(describeTap(stop, rawTrack), rawTrack.waypoints), {
-      cache: new WeakMap(),
-    }),
-  { cache: new WeakMap() }
+const getTapFactory = memoizeWeakly((rawTrack) =>
+  memoizeWeakly((stop) => createTap(describeTap(stop, rawTrack), rawTrack.waypoints))
 );
 
 const hasDwells = ({ dwells, waypoints }) => dwells.length > 0 && waypoints.length > 0;

@@ -1,4 +1,4 @@
-import { chunk, isEqual, memoize, pick, sumBy } from 'es-toolkit';
+import { chunk, isEqual, pick, sumBy } from 'es-toolkit';
 
 import { cacheTaps } from './assignDwells.js';
 import { computeLegs } from './computeLegs.js';
@@ -10,15 +10,14 @@ import { getRoutePath, getUntrimmedPath } from './routePath.js';
 import { getTrimRange } from './routeRecord.js';
 import { nameStops } from './stopNames.js';
 import { createThumbnail } from './thumbnail.js';
+import { memoizeWeakly } from '../memoizeWeakly.js';
 import { getOffsetsInSteps, getOffsetsM, getOutages } from '../track/waypoints.js';
 
 const PATH_SOURCE_FIELDS = ['rawTrackId', 'snappedTrackId', 'trimStartTime', 'trimEndTime'];
 const STOPS_PER_STEP = 25;
 
-const getThumbnail = memoize(createThumbnail, { cache: new WeakMap() });
-const getEncodedOutline = memoize((waypoints) => encodeOutline(createOutline(waypoints)), {
-  cache: new WeakMap(),
-});
+const getThumbnail = memoizeWeakly(createThumbnail);
+const getEncodedOutline = memoizeWeakly((waypoints) => encodeOutline(createOutline(waypoints)));
 
 /** Returns the recorded time inside the trim range. An open segment is measured up to `now`. */
 export function computeDurationS(route, now) {

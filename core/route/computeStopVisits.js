@@ -1,8 +1,7 @@
-import { memoize } from 'es-toolkit';
-
 import { findStopDwells } from './assignDwells.js';
 import { locateStop } from './locateStop.js';
 import { roundCoordinate } from '../geo/roundCoordinate.js';
+import { memoizeWeakly } from '../memoizeWeakly.js';
 import { findHeadingDeg } from '../track/findHeadingDeg.js';
 
 function describeDwell({ lat, lon, arrivalTime, departureTime }, waypoints) {
@@ -12,9 +11,8 @@ function describeDwell({ lat, lon, arrivalTime, departureTime }, waypoints) {
   };
 }
 
-const getDwellDescriber = memoize(
-  (waypoints) => memoize((dwell) => describeDwell(dwell, waypoints), { cache: new WeakMap() }),
-  { cache: new WeakMap() }
+const getDwellDescriber = memoizeWeakly((waypoints) =>
+  memoizeWeakly((dwell) => describeDwell(dwell, waypoints))
 );
 
 /**

@@ -1,7 +1,8 @@
-import { memoize, minBy, pick } from 'es-toolkit';
+import { minBy, pick } from 'es-toolkit';
 
 import { findPasses } from './findPasses.js';
 import { getStopTimes } from './stopTimes.js';
+import { memoizeWeakly } from '../memoizeWeakly.js';
 import { findWaypointRanges } from '../track/findWaypointRanges.js';
 import { findIndexAtTime, locateTime } from '../track/waypoints.js';
 
@@ -11,7 +12,7 @@ export const MAX_PATH_DISTANCE_M = 100;
 const PASS_TOLERANCE_M = 50;
 const SEARCH_WINDOW_MS = 60000;
 
-const getLocationCache = memoize(() => new Map(), { cache: new WeakMap() });
+const getLocationCache = memoizeWeakly(() => new Map());
 
 const selectByTime = (passes, time) =>
   minBy(passes, ({ startTime, endTime }) => Math.max(0, startTime - time, time - endTime));

@@ -2,10 +2,11 @@
 // and the network read no track.
 // Point: { lat, lon, offsetM, segmentIndex, followsGap }. The edge that leads to a point with
 // followsGap spans a pause or a GPS outage, so the vehicle's path along it is unknown.
-import { memoize, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { simplifyInChunks } from '../geo/simplifyInChunks.js';
 import { projectPoint } from '../geo/sphere.js';
+import { memoizeWeakly } from '../memoizeWeakly.js';
 import { getOffsetsM, isOutage } from '../track/waypoints.js';
 
 const MIN_TOLERANCE_M = 10;
@@ -91,7 +92,7 @@ function decodeOutline(text) {
 }
 
 // Keyed by a route's `segments`, which keep their identity when the route is edited.
-const getOutlineCache = memoize(() => ({ text: null, outline: null }), { cache: new WeakMap() });
+const getOutlineCache = memoizeWeakly(() => ({ text: null, outline: null }));
 
 /** Returns the outline of a route record; it is empty until the route's tracks are stored. */
 export function getRouteOutline({ outline: text, segments }) {

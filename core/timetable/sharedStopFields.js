@@ -1,12 +1,12 @@
 // What an upload takes from the network. It can change while the route does not.
-import { difference, memoize, union } from 'es-toolkit';
+import { difference, union } from 'es-toolkit';
 
+import { memoizeWeakly } from '../memoizeWeakly.js';
 import { applySharedNames, findSharedStop } from '../network/queries.js';
 import { computeTextChecksum } from '../sync/checksum.js';
 
-const hashSharedStop = memoize(
-  ({ id, name, nameSource }) => computeTextChecksum(`${id} ${nameSource} ${name}`),
-  { cache: new WeakMap() }
+const hashSharedStop = memoizeWeakly(({ id, name, nameSource }) =>
+  computeTextChecksum(`${id} ${nameSource} ${name}`)
 );
 
 /** Returns { name, sharedStopId, sharedStopName } for each stop; `name` is the one that it shows. */

@@ -1,10 +1,11 @@
 // A spatial index over blocks of consecutive waypoints, so that a search reads only a few of them.
-import { memoize, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import Flatbush from 'flatbush';
 
 import { findIndexAtTime } from './waypoints.js';
 import { findPartitionIndex } from '../findPartitionIndex.js';
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/sphere.js';
+import { memoizeWeakly } from '../memoizeWeakly.js';
 
 const BLOCK_SIZE = 16;
 const MAX_BLOCK_COUNT = 6;
@@ -32,7 +33,7 @@ function createBlockIndex(waypoints) {
   return blockIndex;
 }
 
-const getBlockIndex = memoize(createBlockIndex, { cache: new WeakMap() });
+const getBlockIndex = memoizeWeakly(createBlockIndex);
 
 /**
  * Returns, in order, a bounded number of { startIndex, endIndex } ranges of `waypoints`: those that

@@ -1,10 +1,9 @@
 // Measurements over a waypoint list, which is ordered by `recordedAt`.
 // Waypoint: { lat, lon, recordedAt, segmentIndex, accuracyM, speedMps, altitudeM }.
-import { memoize } from 'es-toolkit';
-
 import { completeSteps } from '../completeSteps.js';
 import { findPartitionIndex } from '../findPartitionIndex.js';
 import { computeDistanceM, interpolatePoint } from '../geo/sphere.js';
+import { memoizeWeakly } from '../memoizeWeakly.js';
 
 const OUTAGE_MIN_DURATION_MS = 30000;
 const OUTAGE_MIN_DISTANCE_M = 200;
@@ -94,4 +93,4 @@ export function findOutages(rawWaypoints) {
 }
 
 /** findOutages, memoized for immutable tracks. */
-export const getOutages = memoize(findOutages, { cache: new WeakMap() });
+export const getOutages = memoizeWeakly(findOutages);

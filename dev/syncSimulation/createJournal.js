@@ -1,6 +1,7 @@
 // What the users did and saw. The invariants are judged by this, and not by the field histories.
-import { difference, maxBy, memoize } from 'es-toolkit';
+import { difference, maxBy } from 'es-toolkit';
 
+import { memoizeWeakly } from '../../core/memoizeWeakly.js';
 import { diffFields, flattenFields } from '../../core/records/fieldPaths.js';
 import { getRecordType } from '../../core/sync/recordTypes.js';
 import { isTombstone } from '../../core/sync/revisions.js';
@@ -11,8 +12,6 @@ const USER_PATH_PATTERN =
   /^(name|service|trim|dismissed|stops|manualName|notes|headsigns|agencyName)/;
 
 export const isUserPath = (path) => USER_PATH_PATTERN.test(path);
-
-export const memoizeWeakly = (compute) => memoize(compute, { cache: new WeakMap() });
 
 export const findTokens = (value) => JSON.stringify(value ?? null).match(TOKEN_PATTERN) ?? [];
 

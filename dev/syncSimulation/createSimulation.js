@@ -1,6 +1,7 @@
 import { createFaultyNetwork } from './createFaultyNetwork.js';
-import { createJournal, memoizeWeakly } from './createJournal.js';
+import { createJournal } from './createJournal.js';
 import { createSimulatedDevice } from './createSimulatedDevice.js';
+import { memoizeWeakly } from '../../core/memoizeWeakly.js';
 import { decodeTrack, encodeTrack } from '../../core/track/trackCodec.js';
 import { createRecordDecoder } from '../../functions/src/sync/recordCodec.js';
 import { createRandom } from '../simulation/createRandom.js';

@@ -1,12 +1,13 @@
 // Keeps the shared stops up to date as slots and SHARED_STOP records, the nodes, come and go. Linked
 // nodes form a component. Components are independent, so only those that changed are grouped again.
-import { memoize, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 
 import { measureAnchorDistanceM } from './anchors.js';
 import { createCluster, MAX_JOIN_DISTANCE_M, measureJoinCost } from './clusters.js';
 import { createSharedStops } from './createSharedStops.js';
 import { createPointGrid } from '../../geo/createPointGrid.js';
 import { computeDistanceM } from '../../geo/sphere.js';
+import { memoizeWeakly } from '../../memoizeWeakly.js';
 import { compareVisits } from '../lines/summarizeRun.js';
 
 /** The largest radius that the index of shared stops can search. */
@@ -14,11 +15,8 @@ export const MAX_SEARCH_RADIUS_M = 500;
 
 const isSlot = (node) => node.visits !== undefined;
 
-const getSlotCluster = memoize(
-  (slot) => createCluster({ slot, visits: slot.visits, records: [] }),
-  {
-    cache: new WeakMap(),
-  }
+const getSlotCluster = memoizeWeakly((slot) =>
+  createCluster({ slot, visits: slot.visits, records: [] })
 );
 
 /** Nodes that share one of these keys are linked, however far apart they are. */

@@ -1,11 +1,12 @@
 // Aligns the stop sequences of the runs of one course. A slot is one position in the combined
 // sequence, with at most one visit from each run; a loop has two slots at its terminus.
-import { clamp, memoize } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 
 import { alignEntries, RELAXED_LIMIT_FACTOR } from './alignEntries.js';
 import { splitSections } from './splitSections.js';
 import { compareRuns, compareVisits } from './summarizeRun.js';
 import { computeDistanceM } from '../../geo/sphere.js';
+import { memoizeWeakly } from '../../memoizeWeakly.js';
 import { convertOffset } from '../comparePaths.js';
 import { computeMeanHeadingDeg, estimatePosition, getVisitErrorM } from '../estimatePosition.js';
 import { locateOnOutline } from '../outlinePasses.js';
@@ -20,12 +21,10 @@ const MAX_TERMINUS_DISTANCE_M = 200;
 export const getLineLimitM = (spacingM) =>
   clamp(LIMIT_PER_SPACING * spacingM, MIN_LIMIT_M, MAX_LIMIT_M);
 
-const getEntryCache = memoize(() => ({}), { cache: new WeakMap() });
+const getEntryCache = memoizeWeakly(() => ({}));
 // Keyed by the first visit of a section.
-const getSectionCache = memoize(() => ({}), { cache: new WeakMap() });
-const getTerminusSlot = memoize((slot) => ({ ...slot, isTerminus: true }), {
-  cache: new WeakMap(),
-});
+const getSectionCache = memoizeWeakly(() => ({}));
+const getTerminusSlot = memoizeWeakly((slot) => ({ ...slot, isTerminus: true }));
 
 function getEntries({ run, anchors }, outline) {
   const cache = getEntryCache(run);

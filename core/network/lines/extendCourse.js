@@ -1,7 +1,6 @@
 // A path part is { route, outline, startOffsetM, endOffsetM, shiftM }: a range of one run's own
 // offsets, which shiftM converts to those of the course.
-import { memoize } from 'es-toolkit';
-
+import { memoizeWeakly } from '../../memoizeWeakly.js';
 import { convertOffset } from '../comparePaths.js';
 import { findOutlinePasses, findPointAtOffset } from '../outlinePasses.js';
 
@@ -44,7 +43,7 @@ const clipParts = (pathParts, startOffsetM, endOffsetM) =>
 
 // Keyed by anchors, which stand for both outlines. An equal extension keeps the identity of its
 // outline, under which the comparisons with the later runs are cached.
-const getExtensionCache = memoize(() => new Map(), { cache: new WeakMap() });
+const getExtensionCache = memoizeWeakly(() => new Map());
 
 /** Lets the path of `course` follow `run` to a first or last stop that it does not reach. */
 export function extendCourse(course, run, anchors) {

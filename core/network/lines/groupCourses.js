@@ -1,9 +1,10 @@
 // A course is the runs of one line and direction that follow one path:
 // { members: [{ run, anchors }], outline, range, pathParts }. Its offsets are those of its first
 // member, so they are negative where another run extends the path at its start.
-import { median, memoize, sortBy } from 'es-toolkit';
+import { median, sortBy } from 'es-toolkit';
 
 import { createPathPart, extendCourse } from './extendCourse.js';
+import { memoizeWeakly } from '../../memoizeWeakly.js';
 import { comparePaths } from '../comparePaths.js';
 
 // Bounds the comparisons per run when unrelated routes share a name.
@@ -13,7 +14,7 @@ const REFERENCE_RUN_COUNT = 15;
 
 const NO_ANCHORS = [];
 
-const getComparisonCache = memoize(() => new WeakMap(), { cache: new WeakMap() });
+const getComparisonCache = memoizeWeakly(() => new WeakMap());
 
 /** Returns `runs` with the most typical first: snapped, without gaps, and of median length. */
 function rankRuns(runs) {

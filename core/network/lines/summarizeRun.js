@@ -1,7 +1,8 @@
 // The evidence that one route gives, read from its record alone.
-import { median, memoize } from 'es-toolkit';
+import { median } from 'es-toolkit';
 
 import { computeDistanceM } from '../../geo/sphere.js';
+import { memoizeWeakly } from '../../memoizeWeakly.js';
 import { getRouteOutline } from '../../route/outline.js';
 import { getTrimRange } from '../../route/routeRecord.js';
 import { getStopTimes } from '../../route/stopTimes.js';
@@ -77,18 +78,15 @@ export const compareRuns = ({ route: first }, { route: second }) =>
   first.startedAt - second.startedAt || (first.id < second.id ? -1 : 1);
 
 /** Returns { route, lineKey, direction, outline, visits, range, spacingM }; `range` spans the stops. */
-export const summarizeRun = memoize(
-  (route) => {
-    const stops = listCountedStops(route);
-    const nameKeys = listNameKeys(stops);
-    const visits = stops.map((stop, index) => getVisit(route.id, stop, nameKeys[index]));
-    const spacingM = median(stops.slice(1).map(({ distFromPrevM }) => distFromPrevM)) || 0;
-    const range =
-      visits.length >= 2
-        ? [visits[0].stop.offsetM, visits.at(-1).stop.offsetM]
-        : [0, route.distanceM];
-    const [lineKey, direction] = [getLineKey(route), getDirection(route)];
-    return { route, lineKey, direction, outline: getRouteOutline(route), visits, range, spacingM };
-  },
-  { cache: new WeakMap() }
-);
+export const summarizeRun = memoizeWeakly((route) => {
+  const stops = listCountedStops(route);
+  const nameKeys = listNameKeys(stops);
+  const visits = stops.map((stop, index) => getVisit(route.id, stop, nameKeys[index]));
+  const spacingM = median(stops.slice(1).map(({ distFromPrevM }) => distFromPrevM)) || 0;
+  const range =
+    visits.length >= 2
+      ? [visits[0].stop.offsetM, visits.at(-1).stop.offsetM]
+      : [0, route.distanceM];
+  const [lineKey, direction] = [getLineKey(route), getDirection(route)];
+  return { route, lineKey, direction, outline: getRouteOutline(route), visits, range, spacingM };
+});

@@ -1,5 +1,6 @@
-import { memoize, sortBy, sumBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 
+import { memoizeWeakly } from '../../memoizeWeakly.js';
 import { getRouteNumber } from '../../text/routeLabels.js';
 
 /**
@@ -34,20 +35,17 @@ export function selectDefaultColor(name, usedColors) {
  * Returns { colorsByLineKey, usedColors } for a network's `linesById`. Lines take their default colours
  * in the order of their first runs, so neither a new line nor a chosen colour changes another line's.
  */
-export const assignLineColors = memoize(
-  (linesById) => {
-    const colorsByLineKey = new Map();
-    const usedColors = new Set();
-    const lines = sortBy([...linesById.values()], [({ runs }) => runs[0].route.startedAt, 'key']);
-    for (const { key, name, fields } of lines) {
-      const defaultColor = selectDefaultColor(name, usedColors);
-      usedColors.add(defaultColor);
-      colorsByLineKey.set(key, fields.color ?? defaultColor);
-    }
-    return { colorsByLineKey, usedColors };
-  },
-  { cache: new WeakMap() }
-);
+export const assignLineColors = memoizeWeakly((linesById) => {
+  const colorsByLineKey = new Map();
+  const usedColors = new Set();
+  const lines = sortBy([...linesById.values()], [({ runs }) => runs[0].route.startedAt, 'key']);
+  for (const { key, name, fields } of lines) {
+    const defaultColor = selectDefaultColor(name, usedColors);
+    usedColors.add(defaultColor);
+    colorsByLineKey.set(key, fields.color ?? defaultColor);
+  }
+  return { colorsByLineKey, usedColors };
+});
 
 export const getLineColor = ({ linesById }, line) =>
   assignLineColors(linesById).colorsByLineKey.get(line.key);

@@ -8,8 +8,8 @@ const YIELD_INTERVAL_MS = 50;
 
 /**
  * useAsyncAction for a long `action(onProgress, ...parameters)`. Awaiting `onProgress(fraction)`
- * updates `progress` and lets the screen render. It rejects, which sets no `error`, after `cancelAction()`
- * or once the screen is closed.
+ * updates `progress` and lets the screen render. It rejects, which sets no `error`, after
+ * `cancelAction()` or once the screen is closed.
  */
 export function useProgressAction(action) {
   const [progress, setProgress] = useState(0);

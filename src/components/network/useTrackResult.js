@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Mutex } from 'async-mutex';
-import { memoize } from 'es-toolkit';
 import { useEffect, useReducer, useState } from 'react';
 
+import { memoizeWeakly } from '../../../core/memoizeWeakly.js';
 import { storedTrackIdsAtom } from '../../state/atoms.js';
 import { networkAtom } from '../../state/networkAtoms.js';
 import { useTabAtomValue } from '../hooks/useTabAtomValue.js';
 
 // Delayed loads start one at a time, so that a screen that opens waits for at most one of them.
-const getDelayedLoadMutex = memoize(() => new Mutex(), { cache: new WeakMap() });
+const getDelayedLoadMutex = memoizeWeakly(() => new Mutex());
 
 /**
  * Returns { value, error, retry } of `loadResult(id)`, a network query that reads tracks. While the

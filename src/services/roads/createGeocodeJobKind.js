@@ -1,7 +1,6 @@
-import { memoize } from 'es-toolkit';
-
 import { computeBackoffMs } from './computeBackoffMs.js';
 import { AppError } from '../../../core/AppError.js';
+import { memoizeWeakly } from '../../../core/memoizeWeakly.js';
 import { locateStop, MAX_PATH_DISTANCE_M } from '../../../core/route/locateStop.js';
 import { hasCurrentNames } from '../../../core/route/stopNames.js';
 import { findHeadingDeg } from '../../../core/track/findHeadingDeg.js';
@@ -15,9 +14,8 @@ const NO_ROAD_DATA_DELAY_MS = DAY_MS;
 
 const needsName = (stop) => stop.manualName === null && stop.lat !== null && !hasCurrentNames(stop);
 const getPositionKey = ({ lat, lon }) => `${lat},${lon}`;
-const getUnnamedKey = memoize(
-  (stops) => stops.filter(needsName).map(getPositionKey).join(' ') || null,
-  { cache: new WeakMap() }
+const getUnnamedKey = memoizeWeakly(
+  (stops) => stops.filter(needsName).map(getPositionKey).join(' ') || null
 );
 
 /** Returns the direction of travel at the stop's own position, or null if that is off the path. */

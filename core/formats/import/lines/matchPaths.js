@@ -1,6 +1,5 @@
-import { memoize } from 'es-toolkit';
-
 import { computeDistanceM } from '../../../geo/sphere.js';
+import { memoizeWeakly } from '../../../memoizeWeakly.js';
 import { comparePaths } from '../../../network/comparePaths.js';
 
 // The way back may use other roads. Below this share, the termini tell the direction.
@@ -8,16 +7,14 @@ const MIN_SIGNIFICANT_SHARE = 0.3;
 
 export const getLengthM = (outline) => outline.at(-1).offsetM;
 
-const reverseOutline = memoize(
-  (outline) =>
-    outline
-      .map((point, index) => ({
-        ...point,
-        offsetM: getLengthM(outline) - point.offsetM,
-        followsGap: outline[index + 1]?.followsGap ?? false,
-      }))
-      .reverse(),
-  { cache: new WeakMap() }
+const reverseOutline = memoizeWeakly((outline) =>
+  outline
+    .map((point, index) => ({
+      ...point,
+      offsetM: getLengthM(outline) - point.offsetM,
+      followsGap: outline[index + 1]?.followsGap ?? false,
+    }))
+    .reverse()
 );
 
 const computeEndGapM = (outline, reference) =>

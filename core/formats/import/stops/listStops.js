@@ -1,10 +1,11 @@
 // Turns a draft's tap groups into stops, by the meanings of their labels.
-import { compact, memoize, minBy, sortBy, uniq } from 'es-toolkit';
+import { compact, minBy, sortBy, uniq } from 'es-toolkit';
 
 import { getFamilyKey, getLabelKey, startsInLowerCase } from './labelKeys.js';
 import { findPartitionIndex } from '../../../findPartitionIndex.js';
 import { computeDistanceM } from '../../../geo/sphere.js';
 import { MAX_NOTES_LENGTH, MAX_STOP_NAME_LENGTH } from '../../../limits.js';
+import { memoizeWeakly } from '../../../memoizeWeakly.js';
 import { createStop } from '../../../route/routeRecord.js';
 import { truncateText } from '../../../text/plainText.js';
 import { MINUTE_MS } from '../../../units.js';
@@ -14,9 +15,7 @@ const MAX_TYPING_MS = MINUTE_MS;
 const MAX_TYPING_DISTANCE_M = 150;
 const MAX_SAME_STOP_DISTANCE_M = 70;
 
-const mapLabels = memoize((labels) => new Map(labels.map((label) => [label.key, label])), {
-  cache: new WeakMap(),
-});
+const mapLabels = memoizeWeakly((labels) => new Map(labels.map((label) => [label.key, label])));
 
 function classifyTap(tap, labelsByKey) {
   if (!tap.label) return { ...tap, meaning: 'STOP' };

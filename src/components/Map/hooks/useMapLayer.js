@@ -1,5 +1,6 @@
-import { memoize } from 'es-toolkit';
 import { createContext, use, useCallback, useId, useLayoutEffect, useRef, useState } from 'react';
+
+import { memoizeWeakly } from '../../../../core/memoizeWeakly.js';
 
 export const AddLayerContext = createContext(null);
 
@@ -40,7 +41,7 @@ export function useMapLayer(source, handlers = {}) {
     return addLayer({
       id: layerId,
       bounds: source.bounds,
-      selectFeatures: memoize(selectFeatures, { cache: new WeakMap() }),
+      selectFeatures: memoizeWeakly(selectFeatures),
       getHandlers: () => handlersRef.current,
     });
   }, [addLayer, layerId, source]);
