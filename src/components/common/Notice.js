@@ -3,6 +3,7 @@ import { Icon, Text } from 'react-native-paper';
 
 import TextButton from './TextButton.js';
 import { MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '../../styles/theme.js';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout.js';
 import { useToneColors } from '../hooks/useToneColors.js';
 
 /** A status or error. `action` is an optional { label, onPress }. Set `pinned` if it cannot scroll. */
@@ -16,6 +17,7 @@ const Notice = ({
   style,
 }) => {
   const { backgroundColor, color } = useToneColors(tone);
+  const wrapsAction = useIsNarrowLayout() && !pinned;
   const textProps = {
     style: { color },
     maxFontSizeMultiplier: pinned ? MAX_PINNED_FONT_SCALE : undefined,
@@ -25,7 +27,7 @@ const Notice = ({
       role={tone === 'error' ? 'alert' : 'status'}
       style={[styles.notice, { backgroundColor }, style]}>
       <Icon source={icon} size={sizes.icon} color={color} />
-      <View style={styles.text}>
+      <View style={[styles.text, wrapsAction && styles.wideText]}>
         {title ? (
           <Text variant="titleSmall" {...textProps}>
             {title}
@@ -59,6 +61,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
   },
+  wideText: { flexBasis: '80%' },
 });
 
 export default Notice;

@@ -56,7 +56,7 @@ const useStyles = createStylesHook(({ colors, fonts }) => ({
   focusedBox: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalidBox: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
   column: { flex: 1 },
-  label: { marginTop: spacing.sm, marginLeft: spacing.md },
+  label: { marginTop: spacing.sm, marginHorizontal: spacing.md },
   // The input extends under the label, so that the whole box is its touch target.
   input: {
     ...fonts.bodyLarge,
