@@ -34,11 +34,25 @@ export function pinLine({ id, key, records }, now) {
   return setLineKey(conflictingRecords, key);
 }
 
-/** Renames every run of `line`. If another line has that name, the two become one. */
-export function renameLine(line, name) {
+/** The oldest record gives a line its id and its fields, so `records` become newer than those of `line`. */
+function appendRecords(line, records) {
+  const createdAt = line.records.at(-1).createdAt + 1;
+  return records.map(({ id }, index) => ({
+    type: 'LINE',
+    id,
+    update: (record) => ({ ...record, createdAt: createdAt + index }),
+  }));
+}
+
+/** Renames every run of `line`. If another line of `network` has that name, `line` joins it. */
+export function renameLine(network, line, name) {
   const lineKey = getLineKey(updateRouteFields(line.runs[0].route, { name }));
+  const otherLine = [...network.linesById.values()].find(
+    (other) => other.key === lineKey && other !== line && other.records.length > 0
+  );
   return [
     ...setLineKey(line.records, lineKey),
+    ...(otherLine ? appendRecords(otherLine, line.records) : []),
     ...line.runs.map(({ route }) => editRoute(route, { name })),
   ];
 }

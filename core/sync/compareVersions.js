@@ -1,5 +1,5 @@
 // `versions` is { original, copy }: a route and its conflict copy. A choice is one of those keys.
-import { dropWhile, isSubset, mapValues, maxBy, sortBy } from 'es-toolkit';
+import { dropWhile, isEqual, isSubset, mapValues, maxBy, sortBy } from 'es-toolkit';
 
 import { getFullName } from './conflictCopy.js';
 import { planFieldMerge } from './mergeFields.js';
@@ -97,4 +97,25 @@ export function compareVersions(versions) {
     .map((path) => createDifference(normalizedVersions, path));
   const getTime = ({ values }) => (values.original ?? values.copy).passingTime ?? -Infinity;
   return sortBy(differences, [getTime]);
+}
+
+const listNames = (versions) => [versions.original.name, normalizeCopy(versions).name].sort();
+
+/**
+ * Returns the versions of the other routes whose only difference is the two names of `versions`.
+ * Renaming a line on two devices gives such a conflict in each of its runs.
+ */
+export function listSameRenames(versions, routesById) {
+  if (!listOpenPaths(versions).includes('name')) return [];
+  const { id, serviceType, local } = versions.original;
+  const isSibling = ({ original }) =>
+    original?.serviceType === serviceType &&
+    original.id !== id &&
+    original.local.ownerId === local.ownerId &&
+    !original.local.isAwaitingTracks;
+  return [...routesById.values()]
+    .map((copy) => ({ original: routesById.get(copy.conflictOfRouteId), copy }))
+    .filter((other) => isSibling(other) && areComparable(other))
+    .filter((other) => isEqual(listNames(other), listNames(versions)))
+    .filter((other) => isSubset(['name', 'conflict'], listOpenPaths(other)));
 }

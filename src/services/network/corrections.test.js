@@ -47,6 +47,46 @@ test.each([600, 1000])(
   }
 );
 
+test('a line keeps its id and service when an older one is renamed into it', async () => {
+  const { transitNetwork, ...survey } = await startSurvey();
+  const lineIds = [];
+  for (const name of ['15 Belmnot', '15 Belmont']) {
+    const { lineId, patternId } = await survey.getRun(await survey.addRun(MAIN_CORNERS, { name }));
+    await transitNetwork.updateService(patternId, { headsign: `To ${name}` });
+    await survey.clock.advance(1000);
+    lineIds.push(lineId);
+  }
+  await transitNetwork.renameLine(lineIds[0], '15 Belmont');
+  expect(await survey.listLines()).toMatchObject([
+    { id: lineIds[1], fields: { headsigns: { INBOUND: 'To 15 Belmont' } } },
+  ]);
+});
+
+test('one choice settles every run of a line that two devices renamed, and can be undone', async () => {
+  const { devices, surveys, syncAll } = await startTwoDevices();
+  const routes = [];
+  for (let index = 0; index < 4; index++) routes.push(await surveys[0].addRun(MAIN_CORNERS));
+  await syncAll();
+  for (const [index, { clock, getRun, transitNetwork }] of surveys.entries()) {
+    await clock.advance(1000 * index);
+    await transitNetwork.renameLine((await getRun(routes[0])).lineId, `Line ${index}`);
+    await devices[index].updateStop(routes[3].id, 0, { notes: `Note ${index}` });
+  }
+  // The later edit makes this run's name conflict fall the other way.
+  await surveys[0].clock.advance(5000);
+  await devices[0].updateStop(routes[1].id, 0, { notes: 'Shelter' });
+  await syncAll();
+  const listCopies = () => devices[0].listRoutes().filter((route) => route.conflictOfRouteId);
+  const copy = listCopies().find((route) => route.conflictOfRouteId === routes[0].id);
+
+  const edit = await surveys[0].sync.combineConflictCopy(copy.id, { name: 'copy' });
+  const names = routes.map(({ id }) => devices[0].getRoute(id).name);
+  expect(names).toEqual(['Line 0', 'Line 0', 'Line 0', 'Line 1']);
+  expect(listCopies()).toMatchObject([{ conflictOfRouteId: routes[3].id }]);
+  await surveys[0].editor.undoEdit(edit);
+  expect(listCopies()).toHaveLength(4);
+});
+
 describe('a branch', () => {
   let survey, routes;
   const expectBranch = async (runCount) => {

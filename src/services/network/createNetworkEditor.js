@@ -176,7 +176,7 @@ export function createNetworkEditor(services) {
       applyEdit(
         'RENAME_LINE',
         (network) => [requireLine(network, lineId)],
-        (line) => lineEdits.renameLine(line, name)
+        (line, network) => lineEdits.renameLine(network, line, name)
       ),
 
     updateService: (patternId, changes) =>

@@ -1,6 +1,7 @@
 import { AppError } from '../../../core/AppError.js';
 import { checkSeenValues } from '../../../core/editing/checkSeenValues.js';
 import { combineVersions } from '../../../core/editing/combineVersions.js';
+import { listSameRenames } from '../../../core/sync/compareVersions.js';
 import { keepCopy, restoreCopy } from '../../../core/sync/conflictCopy.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
 import { isolateDirection } from '../../../core/text/typography.js';
@@ -54,31 +55,39 @@ export function createConflictResolver(services) {
 
     /**
      * Applies `choices`, as combineVersions takes them, to the original and deletes the copy, as one
-     * edit of history.applyEdit. `seenVersions` are the versions that the user chose from.
+     * edit of history.applyEdit, which also settles listSameRenames. `seenVersions` are the versions
+     * that the user chose from.
      */
     async combineConflictCopy(copyId, choices, seenVersions = {}) {
       const routeId = getCopy(copyId).conflictOfRouteId;
       const tracks = await database.requireTracks(routes.getRoute(routeId));
+      let chosenName;
       function combineIntoOriginal(original) {
         const versions = { original, copy: getCopy(copyId) };
         // Any change to either version can add a difference that the user has not been offered.
         for (const [version, seenRecord] of Object.entries(seenVersions)) {
           checkSeenValues(seenRecord, versions[version], null);
         }
-        return combineVersions(versions, choices, tracks);
+        const route = combineVersions(versions, choices, tracks);
+        chosenName = route.name;
+        return route;
       }
-      return history.applyEdit({ type: 'COMBINE_VERSIONS', routeId }, [
+      const listUpdates = ({ original, copy }, update) => [
+        { type: 'ROUTE', id: original.id, update },
         {
           type: 'ROUTE',
-          id: routeId,
-          update: combineIntoOriginal,
-        },
-        {
-          type: 'ROUTE',
-          id: copyId,
+          id: copy.id,
           update: () => null,
-          restore: (copy) => restoreCopy(copy, routes.getRoute(routeId)),
+          restore: (deletedCopy) => restoreCopy(deletedCopy, routes.getRoute(original.id)),
+          seenRecord: copy,
         },
+      ];
+      const storedVersions = { original: routes.getRoute(routeId), copy: getCopy(copyId) };
+      return history.applyEdit({ type: 'COMBINE_VERSIONS', routeId }, [
+        ...listUpdates(storedVersions, combineIntoOriginal),
+        ...listSameRenames(storedVersions, store.get(routesByIdAtom)).flatMap((versions) =>
+          listUpdates(versions, (route) => ({ ...route, name: chosenName }))
+        ),
       ]);
     },
   };

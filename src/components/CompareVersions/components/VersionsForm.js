@@ -1,12 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
 import { useMemo, useState } from 'react';
 
 import DifferenceCard from './DifferenceCard.js';
 import PickAllCard from './PickAllCard.js';
 import { describeEditError } from '../../../../core/route/describeEditError.js';
-import { areComparable, compareVersions } from '../../../../core/sync/compareVersions.js';
+import {
+  areComparable,
+  compareVersions,
+  listSameRenames,
+} from '../../../../core/sync/compareVersions.js';
+import { formatCount } from '../../../../core/text/formatQuantity.js';
 import { isolateDirection } from '../../../../core/text/typography.js';
+import { routesByIdAtom } from '../../../state/selectors.js';
 import ActionButton from '../../common/ActionButton.js';
+import Notice from '../../common/Notice.js';
 import Page from '../../common/Page.js';
 import PagedList from '../../common/PagedList.js';
 import SecondaryText from '../../common/SecondaryText.js';
@@ -36,6 +44,7 @@ const VersionsForm = ({ original, copy }) => {
     () => (isComparable ? compareVersions({ original, copy }) : []),
     [isComparable, original, copy]
   );
+  const sameRenameCount = listSameRenames({ original, copy }, useAtomValue(routesByIdAtom)).length;
   const { announceEdit } = useEditFeedback();
   const [choices, setChoices] = useState({});
   const resolution = useAsyncAction((resolveConflict) =>
@@ -80,6 +89,13 @@ const VersionsForm = ({ original, copy }) => {
         </>
       }>
       <SecondaryText variant="bodyLarge">{`${isolateDirection(original.name)} was changed on two devices. ${instruction}`}</SecondaryText>
+      {sameRenameCount > 0 && (
+        <Notice
+          tone="info"
+          icon="call-merge"
+          message={`Combine also gives the name you pick to ${formatCount(sameRenameCount, 'other run')} with the same conflict.`}
+        />
+      )}
       {differences.length >= MIN_PICK_ALL_COUNT && (
         <PickAllCard differenceCount={differences.length} onPick={pickAll} />
       )}
