@@ -22,7 +22,8 @@ function findRiddenPattern(network, { patternId, routeId }) {
 function listOtherStops(network, run, stops) {
   const courses = network.linesById
     .get(run.lineId)
-    .runs.filter(({ direction, status }) => direction === run.direction && status !== 'EXCLUDED')
+    .runs.filter(({ direction }) => direction === run.direction)
+    .filter(({ status, flag }) => status === 'COUNTED' || flag === 'OTHER_ROADS')
     .map(({ itinerary }) => itinerary)
     .filter((course) => course !== run.itinerary);
   const knownStops = [...stops];
@@ -41,8 +42,8 @@ const createKnownStop = (stop) => ({
 
 /**
  * Returns what riding `source`, { patternId } or { routeId }, again needs:
- * { fields, distanceM, outline, stops, otherStops }. `otherStops` are those that only a branch or a
- * flagged run of the line has. It is plain JSON, so a recording can store its own copy.
+ * { fields, distanceM, outline, stops, otherStops }. `otherStops` are those that only a branch or a run
+ * along other roads has. It is plain JSON, so a recording can store its own copy.
  */
 export function createItinerary(network, source) {
   const { run, pattern } = findRiddenPattern(network, source) ?? {};

@@ -114,6 +114,17 @@ test('says that the bus goes the other way, until it turns round', async () => {
   expect(getProgress()).toMatchObject({ isGoingOpposite: false, nextStop: { name: 'Market' } });
 });
 
+test('a run that went the other way gives no stops to note', async () => {
+  const { name, direction } = device.routes.getRoute(knownRouteId);
+  await device.routes.addRoutes(
+    [tapAlong(0, 2000), tapAlong(2000, 1250, 0)].map((corners, index) =>
+      createPlanarRun(corners, { name, direction, hour: index + 1 })
+    )
+  );
+  const network = await device.transitNetwork.getNetwork();
+  expect(createItinerary(network, { routeId: knownRouteId }).otherStops).toEqual([]);
+});
+
 test('an earlier stop is the next one for a bus that has come back to it', async () => {
   await startRideAgain();
   const laterFixes = createFixEvents(400, 410, (timeS) => ({ eastM: 10 * (timeS - 380) }));
