@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { chunk, minBy } from 'es-toolkit';
 
 import { findPartitionIndex } from '../../findPartitionIndex.js';
 import { roundCoordinate } from '../../geo/roundCoordinate.js';
@@ -12,6 +12,7 @@ const DECIMETERS_PER_METER = 10;
 const OFFSET_TOLERANCE_M = 2;
 const SEARCH_RADIUS_M = 500;
 const POINTS_PER_STEP = 5000;
+const STOPS_PER_STEP = 50;
 
 /** Returns the strictly increasing values nearest to `distancesDm` that do not exceed `maxDm`. */
 function separateDistances(distancesDm, maxDm) {
@@ -54,10 +55,9 @@ function* createPoints(waypoints) {
  */
 export function* createShape(waypoints, stops, distanceM) {
   const points = yield* createPoints(waypoints);
-  yield;
   const findIndex = (pathOffsetM) =>
     findPartitionIndex(0, points.length - 1, (index) => points[index].pathOffsetM < pathOffsetM);
-  const stopDistancesDm = stops.map((stop) => {
+  function computeStopDistanceDm(stop) {
     const pathOffsetM = (stop.offsetM * points.at(-1).pathOffsetM) / (distanceM || 1);
     // Both ends of a pause have one offset on the path.
     const [before, after] = [-1, 1].map((sign) =>
@@ -70,7 +70,12 @@ export function* createShape(waypoints, stops, distanceM) {
     const section = points.slice(Math.max(0, startIndex - 1), endIndex + 1);
     const expectedOffsetM = point.offsetM + pathOffsetM - point.pathOffsetM;
     return Math.round(locateOnOutline(section, stop, expectedOffsetM) * DECIMETERS_PER_METER);
-  });
+  }
+  const stopDistancesDm = [];
+  for (const batch of chunk(stops, STOPS_PER_STEP)) {
+    yield;
+    stopDistancesDm.push(...batch.map(computeStopDistanceDm));
+  }
   const lengthDm = Math.round(points.at(-1).offsetM * DECIMETERS_PER_METER);
   const stopDistancesM = separateDistances(stopDistancesDm, lengthDm).map(
     (distanceDm) => distanceDm / DECIMETERS_PER_METER

@@ -59,3 +59,13 @@ test('waypoints far apart in a dense grid take bounded work, and a drive after t
     new Set([21])
   );
 });
+
+test('a search by position counts against the work limit for each edge that it finds', async () => {
+  const findEdges = jest.spyOn(RoadNetwork.prototype, 'findEdges');
+  const waypoint = { ...getPlanarPoint(250, 250), recordedAt: 0, segmentIndex: 0, accuracyM: 50 };
+  const { evaluationCount } = await decodeWaypoints([waypoint], createGridRoads(500, 500, 25));
+  const edgeCount = findEdges.mock.results.flatMap(({ value }) => value).length;
+  findEdges.mockRestore();
+  expect(edgeCount).toBeGreaterThan(100);
+  expect(evaluationCount).toBeGreaterThan(2 * edgeCount);
+});
