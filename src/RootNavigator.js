@@ -3,37 +3,47 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai';
 import { useTheme } from 'react-native-paper';
 
-import AboutScreen from './components/About/AboutScreen.js';
-import AccountScreen from './components/Account/AccountScreen.js';
-import AccountLinkScreen from './components/AccountLink/AccountLinkScreen.js';
-import BackupScreen from './components/Backup/BackupScreen.js';
-import RestoreScreen from './components/Backup/RestoreScreen.js';
-import CompareVersionsScreen from './components/CompareVersions/CompareVersionsScreen.js';
-import DevicesScreen from './components/Devices/DevicesScreen.js';
-import ExportScreen from './components/Export/ExportScreen.js';
-import FeedExportScreen from './components/Export/FeedExportScreen.js';
-import FeedDetailsScreen from './components/FeedDetails/FeedDetailsScreen.js';
 import HomeTabs from './components/Home/HomeTabs.js';
-import ImportScreen from './components/Import/ImportScreen.js';
-import LineScreen from './components/Line/LineScreen.js';
-import LineServiceScreen from './components/LineService/LineServiceScreen.js';
-import LiveRecordingScreen from './components/LiveRecording/LiveRecordingScreen.js';
-import MergeStopScreen from './components/MergeStop/MergeStopScreen.js';
-import PrivacyPolicyScreen from './components/PrivacyPolicy/PrivacyPolicyScreen.js';
-import RecordingSetupScreen from './components/RecordingSetup/RecordingSetupScreen.js';
-import RouteDetailsScreen from './components/RouteDetails/RouteDetailsScreen.js';
-import RouteReviewScreen from './components/RouteReview/RouteReviewScreen.js';
-import RunningTimesScreen from './components/RunningTimes/RunningTimesScreen.js';
 import SafetyNoticeScreen from './components/SafetyNotice/SafetyNoticeScreen.js';
-import SettingsScreen from './components/Settings/SettingsScreen.js';
-import SharedStopScreen from './components/SharedStop/SharedStopScreen.js';
-import SignInScreen from './components/SignIn/SignInScreen.js';
-import SplitStopScreen from './components/SplitStop/SplitStopScreen.js';
-import StopEditorScreen from './components/StopEditor/StopEditorScreen.js';
 import { useTapGuard } from './components/hooks/useTapGuard.js';
 import { settingsAtom } from './state/atoms.js';
 
 const Stack = createNativeStackNavigator();
+
+// A screen's modules are evaluated when it first opens, so that they do not delay the launch.
+const SCREEN_LOADERS = {
+  Home: () => HomeTabs,
+  RecordingSetup: () => require('./components/RecordingSetup/RecordingSetupScreen.js').default,
+  LiveRecording: () => require('./components/LiveRecording/LiveRecordingScreen.js').default,
+  RouteReview: () => require('./components/RouteReview/RouteReviewScreen.js').default,
+  RouteDetails: () => require('./components/RouteDetails/RouteDetailsScreen.js').default,
+  StopEditor: () => require('./components/StopEditor/StopEditorScreen.js').default,
+  Line: () => require('./components/Line/LineScreen.js').default,
+  RunningTimes: () => require('./components/RunningTimes/RunningTimesScreen.js').default,
+  SharedStop: () => require('./components/SharedStop/SharedStopScreen.js').default,
+  MergeStop: () => require('./components/MergeStop/MergeStopScreen.js').default,
+  SplitStop: () => require('./components/SplitStop/SplitStopScreen.js').default,
+  Export: () => require('./components/Export/ExportScreen.js').default,
+  FeedExport: () => require('./components/Export/FeedExportScreen.js').default,
+  LineService: () => require('./components/LineService/LineServiceScreen.js').default,
+  FeedDetails: () => require('./components/FeedDetails/FeedDetailsScreen.js').default,
+  Import: () => require('./components/Import/ImportScreen.js').default,
+  CompareVersions: () => require('./components/CompareVersions/CompareVersionsScreen.js').default,
+  Settings: () => require('./components/Settings/SettingsScreen.js').default,
+  SignIn: () => require('./components/SignIn/SignInScreen.js').default,
+  Account: () => require('./components/Account/AccountScreen.js').default,
+  Devices: () => require('./components/Devices/DevicesScreen.js').default,
+  AccountLink: () => require('./components/AccountLink/AccountLinkScreen.js').default,
+  Backup: () => require('./components/Backup/BackupScreen.js').default,
+  Restore: () => require('./components/Backup/RestoreScreen.js').default,
+  About: () => require('./components/About/AboutScreen.js').default,
+  PrivacyPolicy: () => require('./components/PrivacyPolicy/PrivacyPolicyScreen.js').default,
+};
+const SCREEN_OPTIONS = { LiveRecording: { gestureEnabled: false } };
+
+const renderScreen = ([name, loadScreen]) => (
+  <Stack.Screen key={name} name={name} getComponent={loadScreen} options={SCREEN_OPTIONS[name]} />
+);
 
 const RootNavigator = () => {
   const { safetyAccepted } = useAtomValue(settingsAtom);
@@ -53,38 +63,7 @@ const RootNavigator = () => {
           contentStyle: { backgroundColor: colors.background },
         }}>
         {safetyAccepted ? (
-          <>
-            <Stack.Screen name="Home" component={HomeTabs} />
-            <Stack.Screen name="RecordingSetup" component={RecordingSetupScreen} />
-            <Stack.Screen
-              name="LiveRecording"
-              component={LiveRecordingScreen}
-              options={{ gestureEnabled: false }}
-            />
-            <Stack.Screen name="RouteReview" component={RouteReviewScreen} />
-            <Stack.Screen name="RouteDetails" component={RouteDetailsScreen} />
-            <Stack.Screen name="StopEditor" component={StopEditorScreen} />
-            <Stack.Screen name="Line" component={LineScreen} />
-            <Stack.Screen name="RunningTimes" component={RunningTimesScreen} />
-            <Stack.Screen name="SharedStop" component={SharedStopScreen} />
-            <Stack.Screen name="MergeStop" component={MergeStopScreen} />
-            <Stack.Screen name="SplitStop" component={SplitStopScreen} />
-            <Stack.Screen name="Export" component={ExportScreen} />
-            <Stack.Screen name="FeedExport" component={FeedExportScreen} />
-            <Stack.Screen name="LineService" component={LineServiceScreen} />
-            <Stack.Screen name="FeedDetails" component={FeedDetailsScreen} />
-            <Stack.Screen name="Import" component={ImportScreen} />
-            <Stack.Screen name="CompareVersions" component={CompareVersionsScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="SignIn" component={SignInScreen} />
-            <Stack.Screen name="Account" component={AccountScreen} />
-            <Stack.Screen name="Devices" component={DevicesScreen} />
-            <Stack.Screen name="AccountLink" component={AccountLinkScreen} />
-            <Stack.Screen name="Backup" component={BackupScreen} />
-            <Stack.Screen name="Restore" component={RestoreScreen} />
-            <Stack.Screen name="About" component={AboutScreen} />
-            <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
-          </>
+          Object.entries(SCREEN_LOADERS).map(renderScreen)
         ) : (
           <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
         )}

@@ -68,17 +68,19 @@ export function createServices(adapters) {
     adapters.appState.subscribe((isForeground) => store.set(isForegroundAtom, isForeground)),
   ];
 
+  async function loadDeviceState() {
+    const { isFirstLaunch } = await openStorage(adapters.keyValueStore);
+    await Promise.all([settings.load(), account.load({ isFirstLaunch }), timetable.load()]);
+  }
+
   /** Loads stored data and starts background work, without waiting for the network. */
   async function start() {
     try {
-      const { isFirstLaunch } = await openStorage(adapters.keyValueStore);
-      const stateLoad = Promise.all([
-        settings.load(),
-        account.load({ isFirstLaunch }),
-        timetable.load(),
+      const [, allKeys] = await Promise.all([
+        loadDeviceState(),
+        adapters.keyValueStore.getAllKeys(),
       ]);
-      const publishReady = () => store.set(launchAtom, { status: 'READY', error: null });
-      await Promise.all([stateLoad, database.load(() => stateLoad.then(publishReady))]);
+      await database.load(allKeys, () => store.set(launchAtom, { status: 'READY', error: null }));
       await recorder.recover();
       await migrateFeedDetails(services);
       for (const service of backgroundServices) await service.start();

@@ -5,9 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import TabBar from './components/TabBar.js';
-import LinesScreen from '../Lines/LinesScreen.js';
 import RouteListScreen from '../RouteList/RouteListScreen.js';
-import StopsScreen from '../Stops/StopsScreen.js';
 import { useIsWideLayout } from '../hooks/useIsWideLayout.js';
 import { IsTabHiddenContext } from '../hooks/useTabAtomValue.js';
 
@@ -43,8 +41,8 @@ const HomeTabs = () => {
         sceneStyle: { backgroundColor: useTheme().colors.background },
       }}>
       <Tabs.Screen name="RouteList" component={RouteListScreen} />
-      <Tabs.Screen name="Lines" component={LinesScreen} />
-      <Tabs.Screen name="Stops" component={StopsScreen} />
+      <Tabs.Screen name="Lines" getComponent={() => require('../Lines/LinesScreen.js').default} />
+      <Tabs.Screen name="Stops" getComponent={() => require('../Stops/StopsScreen.js').default} />
     </Tabs.Navigator>
   );
 };

@@ -208,9 +208,8 @@ export function createDatabase({ store, keyValueStore, clock, createId }) {
     ).catch(console.error);
   }
 
-  const load = (onFirstPage) =>
+  const load = (allKeys, onFirstPage) =>
     runExclusive(async () => {
-      const allKeys = await keyValueStore.getAllKeys();
       tracks.indexKeys(allKeys);
       await loadRecords({ store, keyValueStore, index, transaction }, allKeys, onFirstPage);
       tracks.markOrphanCandidates(trackStorage.listTrackIds());

@@ -9,7 +9,7 @@ const PAGE_SIZE = 100;
 
 /**
  * Reads the records among `allKeys` into `index`, and lists the others in unreadableKeysAtom.
- * Awaits `onFirstPage` once the newest FIRST_PAGE_SIZE routes are published.
+ * Calls `onFirstPage` once the newest FIRST_PAGE_SIZE routes are published.
  */
 export async function loadRecords(
   { store, keyValueStore, index, transaction },
@@ -41,6 +41,6 @@ export async function loadRecords(
   store.set(unreadableKeysAtom, []);
   await loadPage(recordKeys.slice(0, FIRST_PAGE_SIZE));
   index.publishChanges();
-  await onFirstPage();
+  onFirstPage();
   for (const keys of chunk(recordKeys.slice(FIRST_PAGE_SIZE), PAGE_SIZE)) await loadPage(keys);
 }
