@@ -90,8 +90,9 @@ test('a transaction completes in the background, where no timer runs', async () 
   const fakeClock = createFakeClock();
   let readingCount = 0;
   const clock = { ...fakeClock, now: () => fakeClock.now() + 50 * readingCount++ };
-  const appState = createSignal(true);
+  const appState = createSignal(false);
   const device = await createTestDevice({ clock, appState });
+  appState.setValue(true);
   device.routes.addRoutes([createFinishedRoute({ waypointCount: 5000 })]);
   await flushPromises();
   expect(device.store.get(routesAtom)).toEqual([]);
