@@ -17,7 +17,7 @@ const Notice = ({
   style,
 }) => {
   const { backgroundColor, color } = useToneColors(tone);
-  const wrapsAction = useIsNarrowLayout() && !pinned;
+  const wrapsAction = useIsNarrowLayout() && !pinned && Boolean(message);
   const textProps = {
     style: { color },
     maxFontSizeMultiplier: pinned ? MAX_PINNED_FONT_SCALE : undefined,
