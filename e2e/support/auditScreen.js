@@ -31,3 +31,17 @@ export async function auditScreen(page, expectedText) {
   expect(await listSmallTargets(page)).toEqual([]);
   await auditMessageArea(page);
 }
+
+/** Presses, in turn, the topmost buttons whose names start with `labels`. */
+export async function pressButtons(page, ...labels) {
+  for (const label of labels) {
+    const name = new RegExp(`^${label}`);
+    await page.getByRole('button', { name }).last().click();
+  }
+}
+
+export async function auditDialog(page, openLabel, expectedText, closeLabel = 'Cancel') {
+  await pressButtons(page, openLabel);
+  await auditScreen(page, expectedText);
+  await pressButtons(page, closeLabel);
+}
