@@ -80,6 +80,15 @@ describe('a truncated record', () => {
     }
   });
 
+  test('is restored again if it is damaged before the sync that restored it has ended', async () => {
+    await deviceA.addRoute();
+    await deviceA.sync();
+    await relaunchWithTruncatedRoute(deviceB, routeId);
+    await pullWithoutTracks(deviceB);
+    await relaunchWithTruncatedRoute(deviceB, routeId);
+    expect((await expectConvergence()).routes).toHaveLength(2);
+  });
+
   test('is restored by sync, after which removing the routes leaves no track', async () => {
     await relaunchWithTruncatedRoute(deviceB, routeId);
     expect(getUnreadableCount(deviceB)).toBe(1);

@@ -1,4 +1,4 @@
-import { difference, intersection } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 
 import { buildRequest } from './buildRequest.js';
 import { recoverTransfers } from './recovery.js';
@@ -6,7 +6,6 @@ import { sendRequest } from './sendRequest.js';
 import { storeResponse } from './storeResponse.js';
 import { listTransfers } from './transfers.js';
 import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
-import { unreadableKeysAtom } from '../../state/atoms.js';
 import { updateCheckpoint } from '../../storage/syncStorage.js';
 
 const INITIAL_RUN = {
@@ -57,7 +56,7 @@ async function exchangePage(services, session, run) {
  * Returns { cursor, lastSyncedAt, isAccountFull }.
  */
 export async function runSync(services, session, { isFirstRun }) {
-  const { store, clock, keyValueStore } = services;
+  const { clock, keyValueStore } = services;
   const transferIds = new Set();
 
   function countTransfers(run) {
@@ -82,7 +81,6 @@ export async function runSync(services, session, { isFirstRun }) {
     await updateCheckpoint(keyValueStore, session.userId, {
       lastSyncedAt,
       hasRemovedRecords: false,
-      unreadableKeys: intersection(checkpoint.unreadableKeys, store.get(unreadableKeysAtom)),
     });
     return { cursor: checkpoint.cursor, lastSyncedAt, isAccountFull: run.refusedIds.size > 0 };
   });

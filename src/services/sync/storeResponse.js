@@ -1,8 +1,11 @@
+import { intersection } from 'es-toolkit';
+
 import { clearTrackRejections, markUnconfirmedRecords } from './recovery.js';
 import { isPendingRestore, reviveRoute } from '../../../core/backup/reviveRoute.js';
 import { applyPushResult, applyServerRecord } from '../../../core/sync/applyResponse.js';
 import { getRecordTrackIds } from '../../../core/sync/recordTypes.js';
 import { isTombstone } from '../../../core/sync/revisions.js';
+import { unreadableKeysAtom } from '../../state/atoms.js';
 import { updateCheckpoint } from '../../storage/syncStorage.js';
 import { copyRouteReferences } from '../routes/copyRouteReferences.js';
 import { moveRecord } from '../routes/moveRecord.js';
@@ -60,6 +63,7 @@ async function storeRecords(transaction, ownerId, { response, transfers }) {
 
 /** Stores the tracks and records of a response, then its cursor, so that a kill repeats the page. */
 export async function storeResponse(services, { userId, runExclusive }, exchange) {
+  const { store, keyValueStore } = services;
   const { tracks, cursor, historyId } = exchange.response;
   const newRouteIds = await runExclusive(async (transaction, checkpoint) => {
     const revivedRouteIds = await reviveRestoredRoutes(transaction, userId, exchange.response);
@@ -68,7 +72,9 @@ export async function storeResponse(services, { userId, runExclusive }, exchange
     const isNewHistory = historyId !== checkpoint.historyId;
     if (isNewHistory) await markUnconfirmedRecords(transaction, userId, historyId);
     if (isNewHistory || cursor !== checkpoint.cursor) {
-      await updateCheckpoint(services.keyValueStore, userId, { cursor, historyId });
+      // A repaired key is dropped as the cursor passes its record, so that its next failure rewinds.
+      const unreadableKeys = intersection(checkpoint.unreadableKeys, store.get(unreadableKeysAtom));
+      await updateCheckpoint(keyValueStore, userId, { cursor, historyId, unreadableKeys });
     }
     return revivedRouteIds;
   });
