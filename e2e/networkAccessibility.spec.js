@@ -98,7 +98,7 @@ test('changed, deleted and unreadable records are accessible', async ({ device }
   await page.evaluate((ids) => window.stoptrace.services.editor.deleteRoutes(ids), routeIds);
   await auditScreen(page, 'No run calls at this stop');
   await pressButtons(page, 'Go back', 'Clear search', 'Settings');
-  await auditDialog(page, 'Erase unused details', 'Erase the details of 1 stop?');
+  await auditDialog(page, 'Erase unused details', 'Erase the details of 1 line and 1 stop?');
 
   const [{ local }] = await device.addRoutes([createFinishedRoute()]);
   await page.evaluate(
