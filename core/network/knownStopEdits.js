@@ -1,5 +1,6 @@
 // Relates the stops of an unfinished route to `knownStops`, the listKnownStops of its itinerary.
 // Until Finish, a stop that was made at one of them has its `knownIndex` and `knownName`.
+// The route's `earlyStops` are the last that were noted ahead of their departure, skipped or not.
 // A `ride` is { knownStops, getWaypoints(sinceTime) }.
 import { minBy, pick, pickBy } from 'es-toolkit';
 
@@ -25,6 +26,8 @@ const MAX_MISTIMED_GAP_MS = 20000;
 export const MIN_MOVING_SPEED_MPS = 2;
 const SPEED_INTERVAL_MS = 3000;
 const MAX_PASS_DURATION_MS = 10 * MINUTE_MS;
+// More than the stops that the bus can reach before the first one's visit is complete.
+const MAX_EARLY_STOP_COUNT = 5;
 const ENTERED_FIELDS = ['manualName', 'notes', 'boardingCount', 'alightingCount'];
 
 const isLinked = (stop) => stop.knownIndex !== undefined;
@@ -43,7 +46,7 @@ function measureTravelM({ getWaypoints }, firstTime, secondTime) {
 }
 
 /** Returns the one of `stops` that was made for the pass of a known stop at `time`. */
-export function findLinkedStop(stops, ride, knownIndex, time) {
+function findLinkedStop(stops, ride, knownIndex, time) {
   const stop = stops.findLast((other) => other.knownIndex === knownIndex);
   return stop && measureTravelM(ride, stop.passingTime, time) < MIN_REVISIT_DISTANCE_M
     ? stop
@@ -101,7 +104,7 @@ export function linkTap(route, ride, tap, knownIndex) {
 }
 
 /** Adds a stop with `stopId` for `visit`, a result of createVisitTracker, unless it was tapped. */
-export function noteVisit(route, ride, visit, stopId) {
+function addVisit(route, ride, visit, stopId) {
   const { index, passingTime, dwell } = visit;
   const times = { passingTime, ...(dwell && pick(visit, ['arrivalTime', 'departureTime'])) };
   const linkedStop = findLinkedStop(route.stops, ride, index, passingTime);
@@ -121,6 +124,21 @@ export function noteVisit(route, ride, visit, stopId) {
   const { lat, lon } = ride.knownStops[index];
   const fields = { lat, lon, positionSource: 'NETWORK', captureSource: 'AUTOMATIC' };
   return insertStop(route, createStop({ id: stopId, ...fields, ...times, ...link }));
+}
+
+/** Like addVisit, unless the stop was noted ahead of its departure and has been skipped since. */
+export function noteVisit(route, ride, visit, stopId) {
+  const earlyStop = findLinkedStop(route.earlyStops ?? [], ride, visit.index, visit.passingTime);
+  const isSkipped = earlyStop && !route.stops.some(({ id }) => id === earlyStop.id);
+  return isSkipped ? route : addVisit(route, ride, visit, stopId);
+}
+
+/** Notes the known stop at `index`, which the bus has not left at `time`. */
+export function noteEarlyStop(route, ride, index, time, stopId) {
+  const visit = { index, arrivalTime: time, departureTime: time, passingTime: time };
+  const earlyStop = { id: stopId, knownIndex: index, passingTime: time };
+  const earlyStops = [...(route.earlyStops ?? []), earlyStop].slice(-MAX_EARLY_STOP_COUNT);
+  return { ...addVisit(route, ride, visit, stopId), earlyStops };
 }
 
 /** Returns whether the last stop of `route` is, or may prove to be, the known stop at `index`. */

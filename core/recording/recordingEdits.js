@@ -69,7 +69,7 @@ export function finishRoute(route, time, rawTrackId, rawTrack) {
   // The times of a noted stop may span a queue of several dwells.
   const keepNotedTimes = (stop, index) => (stop.positionSource === 'NETWORK' ? stops[index] : stop);
   return {
-    ...pauseRoute(route, time),
+    ...omit(pauseRoute(route, time), ['earlyStops']),
     state: 'FINISHED',
     finishedAt: time,
     rawTrackId,

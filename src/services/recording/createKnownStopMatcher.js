@@ -3,8 +3,8 @@ import { createItineraryFollower } from '../../../core/network/createItineraryFo
 import {
   endsAtKnownStop,
   findKnownIndex,
-  findLinkedStop,
   linkTap,
+  noteEarlyStop,
   noteVisit,
 } from '../../../core/network/knownStopEdits.js';
 import { findStopAt } from '../../../core/network/queries.js';
@@ -25,8 +25,6 @@ export function createKnownStopMatcher({ store, createId }, { liveTrack, itinera
   const follower = itinerary && createItineraryFollower(itinerary, liveTrack.getTrack);
   const knownStops = itinerary ? listKnownStops(itinerary) : [];
   const ride = { knownStops, getWaypoints: (sinceTime) => liveTrack.getTrack(sinceTime).waypoints };
-  /** The stops that were noted ahead of their departure, including those skipped since. */
-  const earlyStops = [];
 
   function locateBus() {
     const fix = liveTrack.getSegment()?.getLastFix();
@@ -88,20 +86,12 @@ export function createKnownStopMatcher({ store, createId }, { liveTrack, itinera
       return isSegmentEnd ? follower.takeFinalVisits() : follower.takeVisits();
     },
 
-    noteVisit(route, visit) {
-      const earlyStop = findLinkedStop(earlyStops, ride, visit.index, visit.passingTime);
-      const isSkipped = earlyStop && !route.stops.some(({ id }) => id === earlyStop.id);
-      return isSkipped ? route : noteVisit(route, ride, visit, createId());
-    },
+    noteVisit: (route, visit) => noteVisit(route, ride, visit, createId()),
 
     /** Returns `route` with the known stop that the bus is at noted ahead of its departure. */
     noteCurrentStop(route, time) {
       const index = findUnnotedIndex(route, locateBus());
-      if (index === null) return route;
-      const id = createId();
-      earlyStops.push({ id, knownIndex: index, passingTime: time });
-      const visit = { index, arrivalTime: time, departureTime: time, passingTime: time };
-      return noteVisit(route, ride, visit, id);
+      return index === null ? route : noteEarlyStop(route, ride, index, time, createId());
     },
   };
 }

@@ -1,4 +1,4 @@
-import { clamp, omit } from 'es-toolkit';
+import { clamp, noop, omit } from 'es-toolkit';
 
 import { createItinerary } from '../../../core/network/createItinerary.js';
 import { playEvents } from '../../../dev/replay/playEvents.js';
@@ -330,13 +330,40 @@ test('every count goes to the stop just passed, also while that waits to be note
   expect(getStops().at(-1)).toMatchObject({ name: 'Market', alightingCount: 20 });
 });
 
-test('a stop that a count noted stays skipped when the bus leaves it', async () => {
-  await startRideAgain();
-  await playFixes(0, 75);
-  await device.recorder.stepCount('boardingCount', 1);
-  await device.recorder.undoChange();
-  await playFixes(76, 170);
-  expect(getNames()).toEqual(['Depot', 'Market']);
+describe('a stop that is noted before the bus has left it stays skipped', () => {
+  const countPassenger = () => device.recorder.stepCount('boardingCount', 1);
+  const pauseRide = () => device.recorder.pause();
+  async function relaunchDevice() {
+    device = await relaunchTestDevice(device);
+  }
+
+  test.each([
+    ['a count', countPassenger, noop],
+    ['a count, also after a pause', countPassenger, pauseRide],
+    ['a count, also after a kill', countPassenger, relaunchDevice],
+    ['a pause', pauseRide, noop],
+    ['a kill, also after another', relaunchDevice, relaunchDevice],
+  ])('when noted by %s', async (_, noteStop, interruptRide) => {
+    await startRideAgain();
+    await playFixes(0, 75);
+    await noteStop();
+    expect(getNames()).toEqual(['Depot', 'Library']);
+    await device.recorder.undoChange();
+    await interruptRide();
+    await playFixes(77, 170, [createEvent('resume', 76)]);
+    expect(getNames()).toEqual(['Depot', 'Market']);
+    expect((await finishRide(device)).route).not.toHaveProperty('earlyStops');
+  });
+
+  test('until passengers are counted there again', async () => {
+    await startRideAgain();
+    await playFixes(0, 75);
+    await countPassenger();
+    await device.recorder.undoChange();
+    await countPassenger();
+    await playFixes(76, 170);
+    expect(getStops()[1]).toMatchObject({ name: 'Library', departureTime: getPlanarTime(90) });
+  });
 });
 
 describe('a stop that the bus is not known to have passed is not noted', () => {
