@@ -4,6 +4,7 @@ import { mergeWithAlternatives } from './fieldConflicts.js';
 import { deriveId } from '../hashText.js';
 import { hasUnseenEdit, planFieldMerge } from './mergeFields.js';
 import { getRecordType } from './recordTypes.js';
+import { restoreErasedFields } from './restoreErasedFields.js';
 import { includesRevisions, isTombstone } from './revisions.js';
 
 /** The same two records give the same id wherever, and in whichever order, they are merged. */
@@ -59,9 +60,10 @@ function mergeLiveRecords(recordType, storedRecord, pushedRecord) {
     return { record, conflictCopy: null };
   }
   const plan = planFieldMerge(recordType.declaration, storedRecord, pushedRecord);
-  return recordType.createConflictCopy
-    ? mergeWithCopy(recordType, plan, storedRecord, pushedRecord)
-    : { record: mergeWithAlternatives(plan, storedRecord, pushedRecord), conflictCopy: null };
+  const records = [storedRecord, pushedRecord];
+  if (recordType.createConflictCopy) return mergeWithCopy(recordType, plan, ...records);
+  const record = mergeWithAlternatives(restoreErasedFields(recordType, plan, records), ...records);
+  return { record, conflictCopy: null };
 }
 
 /**

@@ -18,17 +18,21 @@ const DEFAULT_ENTRY = {
   // (loser, id, conflictPaths) => a new record. A type without it has deterministic ids, keeps a
   // losing value in `alternatives`, and is never deleted.
   createConflictCopy: null,
+  // Whether the record's fields have been reset, which stands for deletion in such a type.
+  isErased: () => false,
   // If a merge fails isSatisfied(record, sources), the paths that match pathPattern conflict.
   constraints: [],
   // (record, mapRouteId) => the fields that hold a route id, rewritten.
   remapIds: () => ({}),
 };
 
+const isErased = ({ createdAt }) => createdAt === null;
+
 export const RECORD_TYPES = mapValues(
   {
     ROUTE: ROUTE_TYPE,
-    SHARED_STOP: { declaration: SHARED_STOP_FIELDS },
-    LINE: { declaration: LINE_FIELDS },
+    SHARED_STOP: { declaration: SHARED_STOP_FIELDS, isErased },
+    LINE: { declaration: LINE_FIELDS, isErased },
     AGENCY: { declaration: AGENCY_FIELDS },
   },
   (entry) => ({ ...DEFAULT_ENTRY, ...entry })
