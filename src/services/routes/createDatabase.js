@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { noop, without } from 'es-toolkit';
+import { noop, partition, without } from 'es-toolkit';
 
 import { createRecordIndex } from './createRecordIndex.js';
 import { createTrackManager } from './createTrackManager.js';
@@ -124,7 +124,13 @@ export function createDatabase({ store, keyValueStore, clock, createId }) {
   }
 
   const writeRecord = async (record, options) => (await writeRecords([record], options))[0];
-  const storeUnsavedRecords = () => storeRecords(index.listUnsavedRecords());
+
+  /** Tombstones go first and alone: they fit in the space that their routes left, the rest may not. */
+  async function storeUnsavedRecords() {
+    for (const records of partition(index.listUnsavedRecords(), isTombstone)) {
+      await storeRecords(records);
+    }
+  }
 
   const transaction = {
     getRecord: index.getRecord,

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { AppError } from '../../../core/AppError.js';
 import { DAY_MS } from '../../../core/units.js';
 import { createTombstone } from '../../../dev/testing/syncRequests.js';
@@ -118,6 +120,40 @@ test('several routes are deleted with one write', async () => {
   await editor.deleteRoutes([routeId, id, 'deleted-already']);
   expect(multiSet).toHaveBeenCalledTimes(1);
   expect(await expectConvergence()).toEqual(NO_ROUTES);
+});
+
+describe('with no free space', () => {
+  /** Refuses every write after which the store would be larger than it is now. */
+  function fillStorage({ keyValueStore }) {
+    const measureLength = (entries) => [...new Map(entries)].flat().join('').length;
+    const maxLength = measureLength(keyValueStore.entries);
+    // The first write fails whatever its size, as when the store needs space for its journal.
+    let hasFreedSpace = false;
+    keyValueStore.beforeWrite = (entries) => {
+      const isRemoval = entries[0][1] === null;
+      hasFreedSpace ||= isRemoval;
+      const isTooLarge = measureLength([...keyValueStore.entries, ...entries]) > maxLength;
+      if (!isRemoval && (isTooLarge || !hasFreedSpace)) throw new Error('Storage is full');
+    };
+  }
+
+  test.each([
+    ['nothing else', 0],
+    ['more than it frees', 100],
+  ])('a deletion survives a kill while %s waits to be stored', async (_, recordCount) => {
+    const { services } = deviceA;
+    fillStorage(services);
+    const update = (record) => ({ ...record, notes: 'Shelter' });
+    await services.records.updateRecords(
+      range(recordCount).map((index) => ({ type: 'SHARED_STOP', id: `S${index}`, update })),
+      { isForced: true }
+    );
+    await services.editor.deleteRoutes([routeId]);
+    expect(services.store.get(unsavedDeletionCountAtom)).toBe(0);
+
+    await deviceA.relaunch();
+    expect(await expectConvergence()).toEqual(NO_ROUTES);
+  });
 });
 
 test('the deletion of a synced route is reported as unsaved until storage has space', async () => {
