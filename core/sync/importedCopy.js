@@ -27,8 +27,10 @@ export function deriveImportedStopIds({ id, stops }) {
   });
 }
 
-const isImportedCopy = ({ baseRevisionIds }) =>
-  baseRevisionIds.every((id) => id.startsWith(REVISION_PREFIX));
+const isImportRevision = (id) => id.startsWith(REVISION_PREFIX);
+const isImportedCopy = ({ baseRevisionIds }) => baseRevisionIds.every(isImportRevision);
+
+export const isUneditedImport = ({ revisionIds }) => revisionIds.every(isImportRevision);
 
 /** Returns `copy` with the stop ids and the base revision of `original`. */
 function adoptIds(copy, original) {

@@ -2,6 +2,7 @@
 // { timetableRouteId, timetableAccountId, version, contentHash, revisionIds, successorRouteId }.
 import { isSubset } from 'es-toolkit';
 
+import { isUneditedImport } from '../../../core/sync/importedCopy.js';
 import { HttpError } from '../http/HttpError.js';
 
 async function readUpload(transaction, routeId) {
@@ -29,6 +30,12 @@ const isAncestor = (record, upload) =>
   record.revisionIds.length < upload.revisionIds.length &&
   isSubset(upload.revisionIds, record.revisionIds);
 
+/** A GPX file does not tell which revisions it holds, so it counts as older than any other version. */
+const isOlderImport = ({ record, timetableAccountId }, upload) =>
+  isUneditedImport(record) &&
+  upload.timetableAccountId === timetableAccountId &&
+  !isSubset(record.revisionIds, upload.revisionIds);
+
 /**
  * Returns the upload document under whose version `record` may be sent. A new version is granted
  * only to a record that has seen the previous one, so a delayed request cannot outdate a result
@@ -39,7 +46,8 @@ export async function reserveVersion(transaction, request, now) {
   const { upload, replacedUpload } = await findUpload(transaction, record);
   const isRepeat =
     upload.contentHash === contentHash && upload.timetableAccountId === timetableAccountId;
-  if (upload.successorRouteId || (isAncestor(record, upload) && !isRepeat)) {
+  const isOutdated = isAncestor(record, upload) || isOlderImport(request, upload);
+  if (upload.successorRouteId || (isOutdated && !isRepeat)) {
     throw new HttpError(409, 'UPLOAD_SUPERSEDED', 'A descendant of record has been uploaded');
   }
   if (record.uploadedVersion < upload.version && !replacedUpload) {

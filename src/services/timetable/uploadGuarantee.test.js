@@ -13,7 +13,7 @@ import { loseResponse, USER_ID } from '../../../dev/testing/syncScenario.js';
 import { networkAtom } from '../../state/networkAtoms.js';
 import { conflictCopyIdsAtom } from '../../state/syncAtoms.js';
 
-let uploadServer, devices, deviceA, deviceB, routeId;
+let server, options, uploadServer, devices, deviceA, deviceB, routeId;
 
 async function advanceClocks() {
   for (const { services } of [...devices, ...devices, ...devices]) {
@@ -52,9 +52,9 @@ async function createNameConflict() {
 }
 
 beforeEach(async () => {
-  const server = createSyncServer();
+  server = createSyncServer();
   uploadServer = createUploadServer();
-  const options = { handlers: { uploadRoute: uploadServer.handleRequest } };
+  options = { handlers: { uploadRoute: uploadServer.handleRequest } };
   devices = [await createSyncDevice(server, options), await createSyncDevice(server, options)];
   [deviceA, deviceB] = devices;
   for (const device of devices) {
@@ -80,6 +80,36 @@ test('a deleted route that both devices import from its GPX stays one route at t
   await advanceClocks();
   for (const { services } of devices) await importGpxText(services, content);
   await expectUploaded('First');
+});
+
+describe('an older GPX that a device imports with Cloud sync off', () => {
+  let deviceC;
+
+  beforeEach(async () => {
+    const { content } = await deviceA.services.exporter.createFile([routeId], { format: 'GPX' });
+    await rename(deviceA, 'Newer');
+    await expectUploaded('Newer');
+    deviceC = await createSyncDevice(server, options);
+    devices.push(deviceC);
+    await deviceC.linkAccount(USER_ID);
+    await deviceC.services.settings.updateSettings({ cloudSync: false });
+    deviceC.services.network.setValue(true);
+    await importGpxText(deviceC.services, content);
+    await advanceClocks();
+  });
+
+  test('leaves the newer upload in place, which sync then brings', async () => {
+    expect(uploadServer.timetable.listRoutes()).toMatchObject([{ name: 'Newer' }]);
+    expect(getStatus(deviceC)).toBe('PENDING');
+    await deviceC.services.settings.updateSettings({ cloudSync: true });
+    await expectUploaded('Newer');
+  });
+
+  test('replaces the upload once it is edited', async () => {
+    await rename(deviceC, 'Edited');
+    await advanceClocks();
+    expect(uploadServer.timetable.listRoutes()).toMatchObject([{ name: 'Edited' }]);
+  });
 });
 
 test('a kept copy replaces its deleted original at the service', async () => {
