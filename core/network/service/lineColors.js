@@ -24,7 +24,7 @@ export const LINE_PALETTE = Object.values(LINE_COLORS);
  * Returns the colour that the number in `name`, or else its letters, select. If that is one of
  * `usedColors`, returns the next colour that is not, where there is one.
  */
-export function selectDefaultColor(name, usedColors) {
+function selectFreeColor(name, usedColors) {
   const digits = getRouteNumber(name)?.replace(/\D/g, '');
   const hash = digits ? Number(digits) : sumBy([...name], (character) => character.codePointAt(0));
   const colors = LINE_PALETTE.map((_, index) => LINE_PALETTE[(hash + index) % LINE_PALETTE.length]);
@@ -32,23 +32,59 @@ export function selectDefaultColor(name, usedColors) {
 }
 
 /**
- * Returns { colorsByLineKey, usedColors } for a network's `linesById`. Lines take their default colours
- * in the order of their first runs, so neither a new line nor a chosen colour changes another line's.
+ * Returns the colour of a line that follows those of an assignLineColors result. `reservedColors`
+ * ignores stored colours, so that storing one changes only a line that would share it.
  */
-export const assignLineColors = memoizeWeakly((linesById) => {
-  const colorsByLineKey = new Map();
-  const usedColors = new Set();
+export function selectDefaultColor(name, { reservedColors, usedColors }) {
+  const color = selectFreeColor(name, reservedColors);
+  return usedColors.has(color) ? selectFreeColor(name, usedColors) : color;
+}
+
+/** Gives each line, in the order of their first runs, `adjustColor(line, storedOrDefaultColor)`. */
+function assignColors(linesById, adjustColor = (_line, color) => color) {
+  const result = { colorsByLineKey: new Map(), reservedColors: new Set(), usedColors: new Set() };
   const lines = sortBy([...linesById.values()], [({ runs }) => runs[0].route.startedAt, 'key']);
-  for (const { key, name, fields } of lines) {
-    const defaultColor = selectDefaultColor(name, usedColors);
-    usedColors.add(defaultColor);
-    colorsByLineKey.set(key, fields.color ?? defaultColor);
+  for (const line of lines) {
+    const color = adjustColor(line, line.fields.color ?? selectDefaultColor(line.name, result));
+    result.colorsByLineKey.set(line.key, color);
+    result.reservedColors.add(selectFreeColor(line.name, result.reservedColors));
+    result.usedColors.add(color);
   }
-  return { colorsByLineKey, usedColors };
-});
+  return result;
+}
+
+/** Returns { colorsByLineKey, reservedColors, usedColors } for a network's `linesById`. */
+export const assignLineColors = memoizeWeakly((linesById) => assignColors(linesById));
 
 export const getLineColor = ({ linesById }, line) =>
   assignLineColors(linesById).colorsByLineKey.get(line.key);
+
+/** The first record decides, since the others may have come with a line that joined this one. */
+export const hasStoredColor = ({ records }) => Boolean(records[0]?.color);
+
+/**
+ * Returns the [line, color] pairs to store so that each line of `network` has the colour that it had
+ * in `previousNetwork`, and a new line has none of those colours while another is free.
+ */
+export function listColorPins(previousNetwork, network) {
+  const previousLines = [...previousNetwork.linesById.values()];
+  const usedColors = new Set(
+    previousLines
+      .filter(({ id }) => network.linesById.has(id))
+      .map((line) => getLineColor(previousNetwork, line))
+  );
+  const pins = [];
+  assignColors(network.linesById, (line, color) => {
+    const previousLine = previousNetwork.linesById.get(line.id);
+    if (hasStoredColor(line) || (previousLine && hasStoredColor(previousLine))) return color;
+    const newColor = usedColors.has(color) ? selectFreeColor(line.name, usedColors) : color;
+    const keptColor = previousLine ? getLineColor(previousNetwork, previousLine) : newColor;
+    usedColors.add(keptColor);
+    if (keptColor !== color) pins.push([line, keptColor]);
+    return keptColor;
+  });
+  return pins;
+}
 
 /** Returns a typed hexadecimal colour as "#RRGGBB", or null if it is none. */
 export function parseColor(text) {

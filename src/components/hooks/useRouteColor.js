@@ -10,15 +10,16 @@ import { adaptLineColor } from '../../styles/adaptLineColor.js';
 /** Returns getColor({ name, serviceType }): the colour of a route or line in the current theme. */
 export function useRouteColors() {
   const theme = useTheme();
-  const { colorsByLineKey, usedColors } = useAtomValue(lineColorsAtom);
+  const lineColors = useAtomValue(lineColorsAtom);
   return useCallback(
     (route) => {
       // A line's first run has, while it is recorded, the colour that the line will get.
       const color =
-        colorsByLineKey.get(getLineKey(route)) ?? selectDefaultColor(route.name, usedColors);
+        lineColors.colorsByLineKey.get(getLineKey(route)) ??
+        selectDefaultColor(route.name, lineColors);
       return adaptLineColor(color, theme);
     },
-    [colorsByLineKey, usedColors, theme]
+    [lineColors, theme]
   );
 }
 

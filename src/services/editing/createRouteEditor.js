@@ -21,7 +21,10 @@ function acceptSuggestion(route, suggestion, now) {
  * Stores a user's edits of one route. Each editing method resolves as history.applyEdit does.
  * `seenRoute` is the route that a form showed; a value that has changed since is not replaced.
  */
-export function createRouteEditor({ store, history, records, routes, database, recorder, clock }) {
+export function createRouteEditor(services) {
+  const { store, history, records, routes, database, recorder, transitNetwork, clock } = services;
+  const { keepLineColors } = transitNetwork;
+
   function loadTracks(routeId) {
     const route = routes.getRoute(routeId);
     return route.state === 'FINISHED' ? database.requireTracks(route) : null;
@@ -45,6 +48,14 @@ export function createRouteEditor({ store, history, records, routes, database, r
     ]);
   }
 
+  async function undoEdit(edit) {
+    if (!edit.routeId) return history.undoEdit(edit);
+    const tracks = await loadTracks(edit.routeId);
+    return history.undoEdit(edit, (record, revertedRecord) =>
+      record.id === edit.routeId ? updateTrimRange(record, revertedRecord, tracks) : revertedRecord
+    );
+  }
+
   return {
     /** `changes` holds any of name, serviceType, direction, session and the zone's fields. */
     async updateRouteFields(routeId, changes, seenRoute) {
@@ -54,7 +65,9 @@ export function createRouteEditor({ store, history, records, routes, database, r
       });
       const route = routes.getRoute(routeId);
       const lineUpdates = moveLineRecords(store.get(networkInputAtom), route, editRoute(route));
-      return applyEdit('UPDATE_ROUTE', routeId, editRoute, seenRoute, lineUpdates);
+      return keepLineColors(() =>
+        applyEdit('UPDATE_ROUTE', routeId, editRoute, seenRoute, lineUpdates)
+      );
     },
 
     /** `changes` holds any of the fields in core/route/stopFields.js. */
@@ -133,18 +146,12 @@ export function createRouteEditor({ store, history, records, routes, database, r
         .filter((line) => line.records.every(store.get(canEditAtom)))
         .flatMap((line) => transferBranches(line, ids));
       const deletions = [...ids].map((id) => ({ type: 'ROUTE', id, update: () => null }));
-      await records.updateRecords([...deletions, ...branchEdits], { isForced: true });
+      await keepLineColors(() =>
+        records.updateRecords([...deletions, ...branchEdits], { isForced: true })
+      );
     },
 
     /** Like history.undoEdit, for any edit. The trim range of an edited route follows its stops. */
-    async undoEdit(edit) {
-      if (!edit.routeId) return history.undoEdit(edit);
-      const tracks = await loadTracks(edit.routeId);
-      return history.undoEdit(edit, (record, revertedRecord) =>
-        record.id === edit.routeId
-          ? updateTrimRange(record, revertedRecord, tracks)
-          : revertedRecord
-      );
-    },
+    undoEdit: (edit) => keepLineColors(() => undoEdit(edit)),
   };
 }

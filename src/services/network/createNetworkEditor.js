@@ -10,9 +10,14 @@ import {
   listSourceRecords,
 } from '../../../core/network/queries.js';
 import { eraseRecord } from '../../../core/network/recordGroups.js';
+import {
+  getLineColor,
+  hasStoredColor,
+  listColorPins,
+} from '../../../core/network/service/lineColors.js';
 import * as stopEdits from '../../../core/network/stopEdits.js';
 import { canEditAtom } from '../../state/accessAtoms.js';
-import { unusedRecordsAtom } from '../../state/networkAtoms.js';
+import { networkAtom, unusedRecordsAtom } from '../../state/networkAtoms.js';
 import { sharedStopRecordsAtom } from '../../state/selectors.js';
 
 const BATCH_SIZE = 50;
@@ -80,6 +85,35 @@ export function createNetworkEditor(services) {
     }
   }
 
+  /** Stores [line, color] `pins` like an undo, so that they yield to a colour that a user chooses. */
+  async function pinColors(network, pins) {
+    const editablePins = pins.filter(([line]) => canEditItem(network, line));
+    if (editablePins.length === 0) return;
+    await pinItems(
+      network,
+      editablePins.map(([line]) => line)
+    );
+    const edits = editablePins.map(([{ id }, color]) => ({
+      type: 'LINE',
+      id,
+      keepsOwner: true,
+      update: (record) => ({ ...record, color: record.color ?? color }),
+    }));
+    await records.updateRecords(edits, { isForced: true, isUndo: true });
+  }
+
+  /** Resolves as `operation()` does. Afterwards, stores the default colours that it has changed. */
+  async function keepLineColors(operation) {
+    const previousNetwork = store.get(networkAtom);
+    const result = await operation();
+    if (!previousNetwork) return result;
+    runExclusive(async () => {
+      const network = await getNetwork();
+      await pinColors(network, listColorPins(previousNetwork, network));
+    }).catch(console.error);
+    return result;
+  }
+
   /** Pins the lines and stops of `selectItems(network)`, then stores `createEdits(...items, network)`. */
   const applyEdit = (type, selectItems, createEdits) =>
     runExclusive(async () => {
@@ -104,8 +138,9 @@ export function createNetworkEditor(services) {
     });
 
   /**
-   * Stores the records that keep the ids of `selectItems(network)` stable, except a signed-out
-   * account's, and resolves to the network with them. Awaits `onBatch()` between writes.
+   * Stores the records that keep the ids and colours of `selectItems(network)` stable, except a
+   * signed-out account's, and resolves to the network with them. Awaits `onBatch()` between
+   * writes.
    */
   const pinSelection = (selectItems, onBatch) =>
     runExclusive(async () => {
@@ -120,11 +155,18 @@ export function createNetworkEditor(services) {
         network = await getNetwork();
         if (network === previousNetwork) break;
       }
-      return network;
+      const lines = selectItems(network).filter((item) => isLine(item) && !hasStoredColor(item));
+      if (lines.length === 0) return network;
+      await pinColors(
+        network,
+        lines.map((line) => [line, getLineColor(network, line)])
+      );
+      return getNetwork();
     });
 
   return {
     pinSelection,
+    keepLineColors,
 
     /** Like pinSelection, for the lines and stops that have these ids. */
     pinIds: ({ stopIds = [], lineIds = [] }) =>
@@ -173,17 +215,21 @@ export function createNetworkEditor(services) {
       ),
 
     renameLine: (lineId, name) =>
-      applyEdit(
-        'RENAME_LINE',
-        (network) => [requireLine(network, lineId)],
-        (line, network) => lineEdits.renameLine(network, line, name)
+      keepLineColors(() =>
+        applyEdit(
+          'RENAME_LINE',
+          (network) => [requireLine(network, lineId)],
+          (line, network) => lineEdits.renameLine(network, line, name)
+        )
       ),
 
     updateService: (patternId, changes) =>
-      applyEdit(
-        'UPDATE_SERVICE',
-        (network) => [requireLine(network, requirePattern(network, patternId).lineId)],
-        (line, network) => lineEdits.updateService(line, getPattern(network, patternId), changes)
+      keepLineColors(() =>
+        applyEdit(
+          'UPDATE_SERVICE',
+          (network) => [requireLine(network, requirePattern(network, patternId).lineId)],
+          (line, network) => lineEdits.updateService(line, getPattern(network, patternId), changes)
+        )
       ),
 
     /** `override` is EXCLUDED, BRANCH or null. */
