@@ -113,6 +113,9 @@ test('suggestions are looked up only if shown and allowed; Add all takes the map
   await expect(page.getByTestId('suggestion-row').first()).toContainText(
     /Likely stop · .* (at|near) .*Bus stop on the map/
   );
+  await expect(page.getByTestId('suggestion-row').nth(1)).toContainText(
+    /Mill Road near Barley Crescent.*Bus stop on the map.*Traffic lights on the map/
+  );
   await getButton(page, 'Tidy up').click();
   await getButton(page, 'Add all').click();
   await expect(getButton(page, 'Add all')).toHaveCount(0);

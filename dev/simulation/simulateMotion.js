@@ -10,7 +10,7 @@ const TURN_LOOKAHEAD_M = 35;
 const SERVED_PROBABILITY = 0.85;
 const DWELL_RANGE_S = [8, 40];
 const RED_LIGHT_PROBABILITY = 0.12;
-const MIN_HALT_SPACING_M = 40;
+export const MIN_HALT_SPACING_M = 40;
 
 /** Returns { stop, offsetM, durationS } for every stop and red light, in order of offsetM. */
 function planHalts({ stops = [], junctionOffsetsM = [] }, random) {

@@ -1,6 +1,6 @@
-import { countBy, invert, round, windowed } from 'es-toolkit';
+import { invert, round, windowed } from 'es-toolkit';
 
-import { parsePositions } from './createStreets.js';
+import { createJunctionTest, parsePositions } from './createStreets.js';
 import { createFeature, getCoordinates } from './geoJson.js';
 import { convertPosition, LINES, STOPS } from './townPlan.js';
 import { computeBearingDeg, RADIANS_PER_DEGREE, translatePoint } from '../../core/geo/sphere.js';
@@ -33,10 +33,7 @@ function computeKerbPoint(points, index) {
 
 /** Returns the bus lines over `streets` as GeoJSON LineString features. */
 export function createLines(streets) {
-  const streetCounts = countBy(
-    streets.flatMap(({ positions }) => positions),
-    String
-  );
+  const isJunction = createJunctionTest(streets);
   return LINES.map(([ref, name, turnText]) => {
     const turns = parsePositions(turnText);
     const positions = [
@@ -56,7 +53,7 @@ export function createLines(streets) {
       lengthM: offsetsM.at(-1),
       isLoop: String(turns[0]) === String(turns.at(-1)),
       stops,
-      junctionOffsetsM: offsetsM.filter((_, index) => streetCounts[positions[index]] > 1),
+      junctionOffsetsM: offsetsM.filter((_, index) => isJunction(positions[index])),
     });
   });
 }

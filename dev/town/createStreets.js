@@ -1,4 +1,4 @@
-import { range, uniqBy } from 'es-toolkit';
+import { countBy, range, uniqBy } from 'es-toolkit';
 
 import { STREETS } from './townPlan.js';
 
@@ -51,3 +51,12 @@ export const createStreets = () =>
       positions: sampleCorners(parsePositions(corners), 1),
     }))
   );
+
+/** Returns isJunction(position) for `streets`. */
+export function createJunctionTest(streets) {
+  const streetCounts = countBy(
+    streets.flatMap(({ positions }) => positions),
+    String
+  );
+  return (position) => streetCounts[position] > 1;
+}

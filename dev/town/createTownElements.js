@@ -1,8 +1,10 @@
 import { uniqBy } from 'es-toolkit';
 
 import { createLines } from './createLines.js';
-import { createStreets } from './createStreets.js';
+import { createJunctionTest, createStreets } from './createStreets.js';
 import { convertPosition } from './townPlan.js';
+import { computeDistanceM } from '../../core/geo/sphere.js';
+import { MIN_HALT_SPACING_M } from '../simulation/simulateMotion.js';
 
 /** Returns the sample town as osm-pbf-parser-node would yield it: nodes, then ways. */
 export function createTownElements() {
@@ -16,8 +18,16 @@ export function createTownElements() {
     createLines(streets).flatMap((line) => line.properties.stops),
     ({ lat, lon }) => `${lat.toFixed(5)},${lon.toFixed(5)}`
   );
+  // A simulated bus can meet a red light at any junction that is not beside a stop.
+  const isJunction = createJunctionTest(streets);
+  const hasSignals = (position) =>
+    isJunction(position) &&
+    stops.every((stop) => computeDistanceM(stop, convertPosition(position)) > MIN_HALT_SPACING_M);
   const nodes = [
-    ...positions.map(convertPosition),
+    ...positions.map((position) => ({
+      ...convertPosition(position),
+      ...(hasSignals(position) && { tags: { highway: 'traffic_signals' } }),
+    })),
     ...stops.map(({ name, lat, lon }) => ({ lat, lon, tags: { highway: 'bus_stop', name } })),
   ];
   return [
