@@ -91,6 +91,8 @@ test('on a small phone, a message covers nothing and moves no button', async ({ 
   await page.getByRole('button', { name: /^Undo/ }).click();
   await expectMessageCoversNothing(page);
   expect(await getButton(page, 'Add Stop').boundingBox()).toEqual(addStopBox);
+  await page.evaluate(() => window.stoptrace.services.snackbar.showMessage('1\n2\n3\n4'));
+  await expect(getChip(device, 'Count passengers')).toHaveCount(0);
 });
 
 test('on a small phone, Route Review opens with its first stop in view', async ({ openDevice }) => {
@@ -98,6 +100,9 @@ test('on a small phone, Route Review opens with its first stop in view', async (
   await device.addRoutes(createBelmontRuns());
   await device.page.getByTestId('route-row').first().click();
   await expect(getButton(device.page, 'Add 1 stop from other runs')).toBeAttached();
+  await expect(getStopButton(device, 1)).toBeInViewport({ ratio: 1 });
+  // A browser has no text scale, so a lower window stands for larger text.
+  await device.page.setViewportSize({ ...SMALL_PHONE, height: 460 });
   await expect(getStopButton(device, 1)).toBeInViewport({ ratio: 1 });
 });
 

@@ -71,6 +71,10 @@ test('says why no stops are noted on a bus that goes the other way, or without G
   await expect(getButton(page, 'Add Stop')).toBeVisible();
   await device.driveDistance(3300);
   await auditScreen(page, 'Going the other way');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.getByRole('checkbox', { name: 'Count passengers' }).click();
+  await expect(getButton(page, 'One more got on')).toBeVisible();
+  await expect(page.getByText('Other way: add stops')).toBeInViewport({ ratio: 1 });
   await device.setControls({ isGpsCut: true });
   await device.driveFor(35);
   await expect(

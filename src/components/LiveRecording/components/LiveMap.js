@@ -1,13 +1,13 @@
 import { useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import KnownLayers from './KnownLayers.js';
 import LiveStatus from './LiveStatus.js';
 import LiveTopBar from './LiveTopBar.js';
 import { liveRecordingAtom } from '../../../state/recordingAtoms.js';
-import { radii } from '../../../styles/theme.js';
+import { radii, sizes, spacing } from '../../../styles/theme.js';
 import RouteMap from '../../Map/RouteMap.js';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout.js';
 import { useLayoutSize } from '../../hooks/useLayoutSize.js';
@@ -21,12 +21,12 @@ const LiveMap = ({ route, onPressStop }) => {
   const color = useRouteColor(route);
   const isWideLayout = useIsWideLayout();
   const [overlayHeight, handleOverlayLayout] = useLayoutSize('height', 0);
-  const insets = useMemo(
-    () => ({ top: overlayHeight, bottom: isWideLayout ? 0 : SHEET_OVERLAP }),
-    [overlayHeight, isWideLayout]
-  );
+  const [mapHeight, handleMapLayout] = useLayoutSize('height', Infinity);
+  const topBarBottom = useSafeAreaInsets().top + spacing.sm + sizes.topBar;
+  const bottom = isWideLayout ? 0 : SHEET_OVERLAP;
+  const insets = useMemo(() => ({ top: overlayHeight, bottom }), [overlayHeight, bottom]);
   return (
-    <View style={[styles.container, !isWideLayout && styles.underSheet]}>
+    <View style={[styles.container, !isWideLayout && styles.underSheet]} onLayout={handleMapLayout}>
       {liveRecording && (
         <RouteMap
           color={color}
@@ -44,7 +44,7 @@ const LiveMap = ({ route, onPressStop }) => {
         onLayout={handleOverlayLayout}
         style={styles.overlay}>
         <LiveTopBar route={route} />
-        <LiveStatus route={route} />
+        <LiveStatus route={route} maxHeight={mapHeight - topBarBottom - bottom} />
       </SafeAreaView>
     </View>
   );

@@ -1,17 +1,19 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import LiveChips from './LiveChips.js';
+import OppositeDirectionNotice from './OppositeDirectionNotice.js';
 import WaitingForGpsNotice from './WaitingForGpsNotice.js';
 import { RECORDING_MESSAGES } from '../../../../core/recording/describeRecordingError.js';
 import { sizes, spacing } from '../../../styles/theme.js';
 import Notice from '../../common/Notice.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useLayoutSize } from '../../hooks/useLayoutSize.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useLiveProgress } from '../useLiveProgress.js';
 import PausedNotice from './PausedNotice.js';
 
-/** The most urgent problem of the recording, or else its GPS and background indicators. */
-const LiveStatus = ({ route }) => {
+/** The most urgent problem of the recording, or else its chips, if they fit in `maxHeight`. */
+const LiveStatus = ({ route, maxHeight }) => {
   const { recorder } = useServices();
   const {
     currentFix,
@@ -22,6 +24,7 @@ const LiveStatus = ({ route }) => {
     isWaypointLimitReached,
   } = useLiveProgress(route);
   const retry = useAsyncAction(recorder.retryWrite);
+  const [noticeHeight, handleNoticeLayout] = useLayoutSize('height', 0);
 
   if (writeError) {
     return (
@@ -42,22 +45,23 @@ const LiveStatus = ({ route }) => {
   }
   if (route.state === 'PAUSED') return <PausedNotice route={route} style={styles.notice} />;
   if (isWaitingForGps) return <WaitingForGpsNotice style={styles.notice} />;
-  if (isGoingOpposite) {
-    return (
-      <Notice
-        pinned
-        tone="warning"
-        icon="swap-horizontal"
-        title="Going the other way"
-        message="Stops are not noted. Tap Add Stop at each."
-        style={styles.notice}
-      />
-    );
-  }
-  return <LiveChips currentFix={currentFix} nextStop={currentFix && nextStop} />;
+  if (maxHeight < sizes.chipRow) return null;
+  return (
+    <>
+      {isGoingOpposite && (
+        <View onLayout={handleNoticeLayout} style={styles.noticeRow}>
+          <OppositeDirectionNotice style={styles.notice} />
+        </View>
+      )}
+      {(!isGoingOpposite || noticeHeight + sizes.chipRow <= maxHeight) && (
+        <LiveChips currentFix={currentFix} nextStop={currentFix && nextStop} />
+      )}
+    </>
+  );
 };
 
 const styles = StyleSheet.create({
+  noticeRow: { pointerEvents: 'box-none' },
   notice: { maxWidth: sizes.contentMaxWidth, marginHorizontal: spacing.lg, marginTop: spacing.sm },
 });
 

@@ -9,15 +9,20 @@ import RouteStatus from './RouteStatus.js';
 import StopTable from './StopTable.js';
 import StopTools from './StopTools.js';
 import { useCanEdit } from '../../hooks/useCanEdit.js';
+import { useIsShortLayout } from '../../hooks/useIsShortLayout.js';
 import { useRouteTracks } from '../../hooks/useRouteTracks.js';
 import { useServices } from '../../hooks/useServices.js';
 import MapSheetLayout from '../../layout/MapSheetLayout.js';
 import { useStopRows } from '../useStopRows.js';
 
+// Below this, the badges and column headings would push the first stop out of the half sheet.
+const MIN_HEIGHT_FOR_HEADER = 500;
+
 const RouteReviewContent = ({ route }) => {
   const navigation = useNavigation();
   const { snackbar } = useServices();
   const { tracks, error, retry } = useRouteTracks(route);
+  const isCompact = useIsShortLayout(MIN_HEIGHT_FOR_HEADER);
   const canEdit = useCanEdit();
   const stopRows = useStopRows(route, tracks);
   const [mapMode, setMapMode] = useState({ isSatellite: false, isRaw: false, isFlyingOver: false });
@@ -67,9 +72,10 @@ const RouteReviewContent = ({ route }) => {
       expandLabel="Expand the stop table"
       position={sheetPosition}
       onPositionChange={setSheetPosition}>
-      <StopTable route={route} stopRows={stopRows} onOpenStop={onOpenStop}>
+      <StopTable route={route} isCompact={isCompact} stopRows={stopRows} onOpenStop={onOpenStop}>
         <RouteStatus
           route={route}
+          hasBadges={!isCompact}
           pathGaps={stopRows.pathGaps}
           trackError={error}
           onRetryTracks={retry}

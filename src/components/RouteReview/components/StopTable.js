@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import RouteBadges from './RouteBadges.js';
 import StopRow from './StopRow.js';
 import SuggestionRow from './SuggestionRow.js';
 import TableHeadings from './TableHeadings.js';
@@ -15,9 +16,13 @@ import { useRouteColor } from '../../hooks/useRouteColor.js';
 import { useServices } from '../../hooks/useServices.js';
 import { computeColumns } from '../computeColumns.js';
 
-/** The virtualised rows of `stopRows` (useStopRows) and the totals. `children` scroll above them. */
+/**
+ * The virtualised rows of `stopRows` (useStopRows) and the totals. `children` scroll above them.
+ * With `isCompact`, the table has no headings and ends with the route's badges.
+ */
 const StopTable = ({
   route,
+  isCompact,
   stopRows: { rows, suggestions, selection, setSelection },
   onOpenStop,
   children,
@@ -81,7 +86,7 @@ const StopTable = ({
         ListHeaderComponent={
           <View>
             {children}
-            {rows.length > 0 && <TableHeadings columns={columns} />}
+            {rows.length > 0 && !isCompact && <TableHeadings columns={columns} />}
           </View>
         }
         ListEmptyComponent={
@@ -92,7 +97,12 @@ const StopTable = ({
             style={styles.emptyNotice}
           />
         }
-        ListFooterComponent={isShort ? totals : null}
+        ListFooterComponent={
+          <>
+            {isShort && totals}
+            {isCompact && <RouteBadges route={route} style={styles.badges} />}
+          </>
+        }
       />
       {!isShort && totals}
     </View>
@@ -101,6 +111,7 @@ const StopTable = ({
 
 const styles = StyleSheet.create({
   table: { flex: 1 },
+  badges: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   emptyNotice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });
 
