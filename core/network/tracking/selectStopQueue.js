@@ -1,10 +1,10 @@
 import { maxBy, minBy } from 'es-toolkit';
 
+import { getLineLimitM } from '../lines/alignVisits.js';
+
 // How far before and after its stop a bus halts.
 const MAX_HALT_DISTANCE_M = 60;
 const MAX_TERMINUS_DISTANCE_M = 100;
-// Further halts belong to the stop if they are within its length, or reached by creeping.
-const STOP_RADIUS_M = 35;
 const QUEUE_SPEED_MPS = 2;
 
 function continuesQueue(earlier, later) {
@@ -18,19 +18,21 @@ function continuesQueue(earlier, later) {
  */
 export function selectStopQueue(stops, { stop, offsetM }, halts) {
   const { index, isTerminus, isOnPattern } = stop;
-  const [maxBeforeM, maxAfterM] = [stops[index - 1], stops[index + 1]].map((neighbor) =>
-    Math.min(
-      isTerminus ? MAX_TERMINUS_DISTANCE_M : MAX_HALT_DISTANCE_M,
-      neighbor && isOnPattern ? Math.abs(neighbor.offsetM - stop.offsetM) / 2 : Infinity
-    )
+  const spacingsM = [stops[index - 1], stops[index + 1]].map((neighbor) =>
+    neighbor && isOnPattern ? Math.abs(neighbor.offsetM - stop.offsetM) : Infinity
+  );
+  const [maxBeforeM, maxAfterM] = spacingsM.map((spacingM) =>
+    Math.min(isTerminus ? MAX_TERMINUS_DISTANCE_M : MAX_HALT_DISTANCE_M, spacingM / 2)
   );
   const candidates = halts.filter(
     (halt) => halt.offsetM >= offsetM - maxBeforeM && halt.offsetM <= offsetM + maxAfterM
   );
   if (candidates.length === 0) return null;
 
+  // Further halts belong to the stop if they are within its length, or reached by creeping.
+  const stopLengthM = getLineLimitM(Math.min(...spacingsM));
   const measureDistanceM = (halt) => Math.abs(halt.offsetM - offsetM);
-  const isAtStop = (halt) => isTerminus || measureDistanceM(halt) <= STOP_RADIUS_M;
+  const isAtStop = (halt) => isTerminus || measureDistanceM(halt) <= stopLengthM / 2;
   let startIndex = candidates.indexOf(minBy(candidates, measureDistanceM));
   let endIndex = startIndex;
   for (; startIndex > 0; startIndex--) {

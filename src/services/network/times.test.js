@@ -86,6 +86,19 @@ describe('an untapped visit', () => {
   });
 });
 
+test.each([
+  [500, 95],
+  [200, 40],
+])(
+  'with stops %d m apart, a visit with a second halt 45 m on ends at %d s',
+  async (spacingM, expectedS) => {
+    await survey.addRun(tapAlong(0, spacingM, 2 * spacingM));
+    const halts = [haltAt(spacingM), haltAt(spacingM + 45)];
+    const route = await survey.addRun([[0, 0], ...halts, [2 * spacingM, 0]]);
+    expect((await listVisitTimesS(route))[1]).toEqual([spacingM / 10, expectedS]);
+  }
+);
+
 test('a bus that only halts on another street near the terminus does not visit it', async () => {
   for (let round = 0; round < 2; round++) await survey.addRun(tapAlong(0, 1000, 3000));
   const route = await survey.addRun([[3600, 70], haltAt(3000, 70), [2950, 70], [2950, 900]]);
