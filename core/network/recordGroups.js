@@ -22,6 +22,10 @@ export function deriveFreeId(prefix, key, isTaken) {
 export const compareRecords = (first, second) =>
   first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1);
 
+/** Returns whether a SHARED_STOP record overrides the grouping, by a merge or a split. */
+export const isCorrection = ({ mergedIntoId, forcedVisits }) =>
+  mergedIntoId !== null || Object.keys(forcedVisits).length > 0;
+
 /** Returns the fields of `declaration` that `records` give together. */
 export function combineRecords({ defaults, fields }, records) {
   if (records.length <= 1) return records[0] ?? defaults;

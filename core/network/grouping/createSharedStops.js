@@ -8,7 +8,7 @@ import { estimatePosition } from '../estimatePosition.js';
 import { findMostFrequent } from '../findMostFrequent.js';
 import { getNameKey } from '../lineKey.js';
 import { compareVisits } from '../lines/summarizeRun.js';
-import { combineRecords, compareRecords, deriveFreeId } from '../recordGroups.js';
+import { combineRecords, compareRecords, deriveFreeId, isCorrection } from '../recordGroups.js';
 
 export const deriveSharedStopId = (visit, isTaken) => deriveFreeId('S', visit.key, isTaken);
 
@@ -57,8 +57,6 @@ function createSharedStop(id, { visits, records, parts, headingDeg, isTerminus }
  * is tried first, so that giving stops their records does not regroup them.
  */
 function* groupByEvidence(slots, records, { recordsByVisit, areDifferentStops }) {
-  const isCorrection = ({ mergedIntoId, forcedVisits }) =>
-    mergedIntoId !== null || Object.keys(forcedVisits).length > 0;
   if (records.length === 0 || records.some(isCorrection)) return null;
   const clusters = yield* mergeClusters(seedClusters(slots, []).clusters, () => false);
   for (const cluster of clusters) {

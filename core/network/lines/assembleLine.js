@@ -6,7 +6,7 @@ import { collapseWhitespace } from '../../text/plainText.js';
 import { estimatePosition } from '../estimatePosition.js';
 import { findMostFrequent } from '../findMostFrequent.js';
 import { locateOnOutline } from '../outlinePasses.js';
-import { deriveFreeId } from '../recordGroups.js';
+import { deriveFreeId, isCorrection } from '../recordGroups.js';
 
 const DIRECTION_ORDER = ['INBOUND', 'OUTBOUND', 'LOOP', 'AM', 'PM'];
 const STATUSES = { MAIN: 'COUNTED', BRANCH: 'COUNTED', EXCLUDED: 'EXCLUDED' };
@@ -31,7 +31,7 @@ function addCall(calls, call, stop) {
     return;
   }
   calls.push(call);
-  if (!previousCall || stop.records.every(({ mergedIntoId }) => mergedIntoId === null)) return;
+  if (!previousCall || !stop.records.some(isCorrection)) return;
 
   // The way between two stops that a user merged is no detour, however long it is.
   const locateCall = ({ visits }) => estimatePosition(visits);

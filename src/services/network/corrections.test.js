@@ -47,6 +47,20 @@ test.each([600, 1000])(
   }
 );
 
+test('a line still calls once at two merged neighbours after a visit is split off', async () => {
+  const survey = await startSurvey();
+  const route = await survey.addRun(tapAlong(0, 600, 1000, 1800));
+  await survey.addRun(tapAlong(0, 1030, 1800));
+  const { id } = await survey.getStop(600);
+  await survey.transitNetwork.mergeStops(id, (await survey.getStop(1000)).id);
+  const { visits } = (await survey.listStops()).find((stop) => stop.id === id);
+  await survey.transitNetwork.splitStop(id, [visits.at(-1).key]);
+
+  const stopIds = (await survey.listRunStops(route)).map((stop) => stop.id);
+  expect(stopIds).toHaveLength(4);
+  expect(stopIds.filter((stopId) => stopId === id)).toHaveLength(1);
+});
+
 test('a line keeps its id and service when an older one is renamed into it', async () => {
   const { transitNetwork, ...survey } = await startSurvey();
   const lineIds = [];
