@@ -320,11 +320,28 @@ describe.each(['LOW', 'MEDIUM', 'HIGH'])('fixes without speeds, recorded at %s',
   test.each([
     ['leaves a straight street', '0,50 1700,50', '0,50 400,50 400,0 900,0 900,50 1600,50'],
     ['runs on where the street swerves', '0,0 330,0 400,50 900,50 970,0 1700,0', '0,0 1600,0'],
+    [
+      'runs on where the street veers off gently',
+      '0,0 300,0 450,50 850,50 1000,0 1700,0',
+      '0,0 1600,0',
+    ],
+    ['cuts a short dogleg', '0,0 580,0 580,40 670,40 670,0 1700,0', '0,0 1600,0'],
     ['turns one street early', '400,-400 400,50 900,50 900,-400', '400,-400 400,0 900,0 900,-400'],
   ])('without accuracies, an unmapped road that %s is kept', async (_, roadText, fixText) => {
     const path = await snapFixes(fixText, [createRoad(roadText)]);
     const isBesideStreet = (point) => Math.abs(getPosition(point)[0] - 650) < 200;
     expect(getNorthingsM(path.filter(isBesideStreet))).toEqual([0]);
+  });
+
+  test('two sharp drifts with a closer stretch between them are no unmapped road', async () => {
+    const fixText = '0,0 600,0 600,42 640,42 680,22 860,22 900,42 940,42 940,0 1600,0';
+    expect(getNorthingsM(await snapFixes(fixText, [createRoad('0,0 1700,0')]))).toEqual([0]);
+  });
+
+  test('a drift that cuts a corner and fades gradually is no unmapped road', async () => {
+    const road = createRoad('0,0 700,0 700,-70 1800,-70');
+    const path = await snapFixes('0,0 840,0 980,-70 1700,-70', [road]);
+    expect(path.map(getPosition)).toContainEqual([700, -70]);
   });
 });
 

@@ -15,8 +15,7 @@ const getEntryCost = ({ road, isWrongWay }) =>
   (road.isBusRoad ? 0 : parameters.CLASS_ENTRY_COSTS[road.roadClass]) +
   (isWrongWay ? parameters.WRONG_WAY_ENTRY_COST : 0);
 
-export const computeCosine = (edge, nextEdge) =>
-  edge.unitX * nextEdge.unitX + edge.unitY * nextEdge.unitY;
+const computeCosine = (edge, nextEdge) => edge.unitX * nextEdge.unitX + edge.unitY * nextEdge.unitY;
 
 /** Returns the added cost of a turn that degraded fixes cannot confirm. */
 export const computeUnconfirmedTurnCost = (edge, nextEdge) =>
