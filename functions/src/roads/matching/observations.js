@@ -1,6 +1,6 @@
 import { median } from 'es-toolkit';
 
-import { computeIntervalS, createOdometer } from './odometry.js';
+import { computeIntervalS, createOdometer, createTravel } from './odometry.js';
 import * as parameters from './parameters.js';
 import {
   METERS_PER_DEGREE,
@@ -70,6 +70,8 @@ function isOnStraight(from, waypoint, next) {
 function addTurns(observations) {
   let previousEastM = 0;
   let previousNorthM = 0;
+  observations[0].chordM = 0;
+  observations[0].turn = 0;
   for (let index = 1; index < observations.length; index++) {
     const from = observations[index - 1];
     const to = observations[index];
@@ -79,7 +81,7 @@ function addTurns(observations) {
     to.followsLayover =
       from.intervalS >= parameters.LAYOVER_S && from.chordM < parameters.OBSERVATION_SPACING_M;
     const cosine = (eastM * previousEastM + northM * previousNorthM) / (from.chordM * to.chordM);
-    if (cosine < 1) to.turn = Math.sqrt(1 - cosine);
+    to.turn = cosine < 1 ? Math.sqrt(1 - cosine) : 0;
     const cornerVariance = (parameters.CORNER_SIGMA_M * to.turn) ** 2;
     if (!from.isTravelFromSpeeds) from.travelVariance += cornerVariance;
     if (!to.isTravelFromSpeeds) to.travelVariance += cornerVariance;
@@ -95,26 +97,16 @@ function addTurns(observations) {
  */
 export function createObservations(waypoints) {
   const noiseSigmaM = estimateNoiseSigmaM(waypoints);
-  const estimateTravel = createOdometer(waypoints, noiseSigmaM);
+  const addTravel = createOdometer(waypoints, noiseSigmaM);
   const odometerM = new Float64Array(waypoints.length);
   const observations = [];
   let previousIndex = 0;
-  let travelVariance = 0;
-  let maxTravelM = 0;
-  let jumpM = 0;
-  let isTravelFromSpeeds = true;
+  let travel = createTravel();
   let driftSigmaM = computeSigmaM(waypoints[0]);
   for (let index = 0; index < waypoints.length; index++) {
     const waypoint = waypoints[index];
     const sigmaM = computeSigmaM(waypoint);
-    if (index > 0) {
-      const travel = estimateTravel(index, sigmaM);
-      odometerM[index] = odometerM[index - 1] + travel.travelM;
-      travelVariance += travel.variance;
-      maxTravelM += travel.maxTravelM;
-      jumpM += travel.jumpM;
-      isTravelFromSpeeds &&= travel.isFromSpeeds;
-    }
+    if (index > 0) odometerM[index] = odometerM[index - 1] + addTravel(travel, index, sigmaM);
     const travelM = odometerM[index] - odometerM[previousIndex];
     const intervalS = computeIntervalS(waypoints[previousIndex], waypoint);
     const isClose =
@@ -136,14 +128,15 @@ export function createObservations(waypoints) {
       lat: waypoint.lat,
       lon: waypoint.lon,
       lonScale: METERS_PER_DEGREE * Math.cos(waypoint.lat * RADIANS_PER_DEGREE),
-      chordM: 0,
-      turn: 0,
+      // With 0 in place of NaN, V8 would convert each observation when addTurns stores a fraction.
+      chordM: NaN,
+      turn: NaN,
       followsLayover: false,
       travelM,
-      travelVariance,
-      maxTravelM,
-      jumpM,
-      isTravelFromSpeeds,
+      travelVariance: travel.variance,
+      maxTravelM: travel.maxTravelM,
+      jumpM: travel.jumpM,
+      isTravelFromSpeeds: travel.isFromSpeeds,
       sigmaM,
       degradedSigmaM: computeDegradedSigmaM(waypoint),
       driftDecay,
@@ -152,10 +145,7 @@ export function createObservations(waypoints) {
       noiseVariance: Math.min(noiseSigmaM, sigmaM) ** 2 + transientSigmaM ** 2,
     });
     previousIndex = index;
-    travelVariance = 0;
-    maxTravelM = 0;
-    jumpM = 0;
-    isTravelFromSpeeds = true;
+    travel = createTravel();
   }
   addTurns(observations);
   return { observations, odometerM };

@@ -49,10 +49,15 @@ function computeChordVariance(chordM, intervalS, driftSigmaM, noiseSigmaM) {
 }
 
 /**
- * Returns estimateTravel(index, driftSigmaM), which gives the distance driven to waypoints[index]
- * from the one before: { travelM, variance, maxTravelM, isFromSpeeds, jumpM }. Speeds measure it
- * best, because they do not drift with the positions. `jumpM` is the part of the straight line that
- * the pace before and after cannot explain.
+ * Returns the sums that describe an estimated distance, before any is driven. `jumpM` is the part of
+ * the straight lines that the pace before and after cannot explain.
+ */
+export const createTravel = () => ({ variance: 0, maxTravelM: 0, jumpM: 0, isFromSpeeds: true });
+
+/**
+ * Returns addTravel(travel, index, driftSigmaM), which returns the distance driven to
+ * waypoints[index] from the one before, and adds to the sums of `travel`. Speeds measure the
+ * distance best, because they do not drift with the positions.
  */
 export function createOdometer(waypoints, noiseSigmaM) {
   const intervalsS = new Float64Array(waypoints.length);
@@ -70,25 +75,23 @@ export function createOdometer(waypoints, noiseSigmaM) {
   }
   const speedScale = estimateSpeedScale(waypoints, integralsM);
 
-  return function estimateTravel(index, driftSigmaM) {
+  return function addTravel(travel, index, driftSigmaM) {
     const intervalS = intervalsS[index];
     const chordM = chordsM[index];
     const adjacentSpeedMps = Math.max(chordSpeedsMps[index - 1], chordSpeedsMps[index + 1]);
     const jumpM = Math.max(0, chordM - adjacentSpeedMps * intervalS);
     const integralM = speedScale * integralsM[index];
     const isFromSpeeds = integralM >= 0 && chordM > 0;
-    return {
-      travelM: isFromSpeeds ? integralM : chordM,
-      variance: isFromSpeeds
-        ? parameters.ODOMETER_DENSITY * intervalS +
-          (parameters.ACCELERATION_DENSITY * intervalS ** 3) / 12
-        : computeChordVariance(chordM, intervalS, driftSigmaM, noiseSigmaM) + jumpM ** 2,
-      maxTravelM: Math.min(
-        chordM * parameters.MAX_DETOUR_FACTOR + parameters.MAX_DETOUR_M,
-        chordM + parameters.MAX_DETOUR_SPEED_MPS * intervalS
-      ),
-      isFromSpeeds,
-      jumpM,
-    };
+    travel.variance += isFromSpeeds
+      ? parameters.ODOMETER_DENSITY * intervalS +
+        (parameters.ACCELERATION_DENSITY * intervalS ** 3) / 12
+      : computeChordVariance(chordM, intervalS, driftSigmaM, noiseSigmaM) + jumpM ** 2;
+    travel.maxTravelM += Math.min(
+      chordM * parameters.MAX_DETOUR_FACTOR + parameters.MAX_DETOUR_M,
+      chordM + parameters.MAX_DETOUR_SPEED_MPS * intervalS
+    );
+    travel.jumpM += jumpM;
+    travel.isFromSpeeds &&= isFromSpeeds;
+    return isFromSpeeds ? integralM : chordM;
   };
 }

@@ -15,7 +15,7 @@ function listReplacedRoads({ roads, roadStarts, nodeIds }, layers) {
   const layerStarts = range(1, layers.length).map(countRoads);
   return layerStarts.flatMap((start, startIndex) => {
     const newerWayIds = new Set(roads.slice(0, start).map((road) => road.wayId));
-    const newerNodeIds = new Set(nodeIds.subarray(0, roadStarts[start]));
+    const newerNodeIds = new Set(nodeIds.slice(0, roadStarts[start]));
     const isReplaced = (index) =>
       newerWayIds.has(roads[index].wayId) &&
       newerNodeIds.has(nodeIds[roadStarts[index]]) &&

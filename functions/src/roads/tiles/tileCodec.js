@@ -4,7 +4,6 @@
 // Bus stop: { id, name, lat, lon }. An absent name or ref is null.
 // Traffic signal: { id, lat, lon }.
 // Version 1 is the same encoding, without traffic signals and unnamed bus stops.
-import { sumBy } from 'es-toolkit';
 import { PbfReader } from 'pbf';
 
 export const TILE_FORMAT_VERSION = 2;
@@ -14,8 +13,6 @@ const ROAD_FIELD = 1;
 const BUS_STOP_FIELD = 2;
 const TRAFFIC_SIGNAL_FIELD = 3;
 const ORIGIN_NODE = { id: 0, lat: 0, lon: 0 };
-const MIN_BYTES_PER_NODE = 3;
-const VERTEX_COLUMNS = ['nodeIds', 'lats', 'lons'];
 
 export const scaleCoordinate = (degrees) => Math.round(degrees * COORDINATE_SCALE);
 
@@ -103,16 +100,19 @@ function readField(field, content, reader) {
 
 /**
  * Returns { roads, roadStarts, nodeIds, lats, lons, busStops, trafficSignals } of encoded `parts`.
- * A vertex is one occurrence of a node in a road, and an index of the three typed arrays. Road i
+ * A vertex is one occurrence of a node in a road, and an index of the three arrays. Road i
  * has the vertices from roadStarts[i] to before roadStarts[i + 1], and no `nodes`.
  */
 export function decodeTileParts(parts) {
-  const maxVertexCount = Math.floor(sumBy(parts, (part) => part.length) / MIN_BYTES_PER_NODE);
-  const content = { roads: [], roadStarts: [0], busStops: [], trafficSignals: [] };
-  for (const column of VERTEX_COLUMNS) content[column] = new Float64Array(maxVertexCount);
+  const content = {
+    roads: [],
+    roadStarts: [0],
+    nodeIds: [],
+    lats: [],
+    lons: [],
+    busStops: [],
+    trafficSignals: [],
+  };
   for (const part of parts) new PbfReader(part).readFields(readField, content);
-  for (const column of VERTEX_COLUMNS) {
-    content[column] = content[column].slice(0, content.roadStarts.at(-1));
-  }
   return content;
 }
