@@ -1,5 +1,5 @@
 // Immutable tracks, under keys `track:<trackId>:<partIndex>:<partCount>`.
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { writeEntries } from './entries.js';
@@ -30,10 +30,30 @@ export function createTrackStorage(keyValueStore, runSteps) {
     return entry !== undefined && entry.storedPartCount === entry.partCount;
   }
 
+  async function readEncodedTracks(trackIds) {
+    const keyLists = trackIds.map(listKeys);
+    const partsByKey = new Map(await keyValueStore.multiGet(keyLists.flat()));
+    return keyLists.map((keys) => keys.map((key) => partsByKey.get(key)).join(''));
+  }
+
   async function readEncodedTrack(trackId) {
     if (!hasTrack(trackId)) return null;
-    const entries = await keyValueStore.multiGet(listKeys(trackId));
-    return entries.map(([, part]) => part).join('');
+    const [encodedTrack] = await readEncodedTracks([trackId]);
+    return encodedTrack;
+  }
+
+  /** Results are memoized by the identity of a track, so concurrent reads share the first. */
+  function* decodeAndCacheTrack(trackId, encodedTrack) {
+    const track = yield* decodeTrackInSteps(encodedTrack);
+    if (!decodedTracks.has(trackId)) decodedTracks.set(trackId, track);
+    return decodedTracks.get(trackId);
+  }
+
+  function* decodeAndCacheTracks(trackIds, encodedTracks) {
+    for (const [index, trackId] of trackIds.entries()) {
+      yield* decodeAndCacheTrack(trackId, encodedTracks[index]);
+      yield;
+    }
   }
 
   return {
@@ -52,16 +72,21 @@ export function createTrackStorage(keyValueStore, runSteps) {
       }
     },
 
+    /** Decodes several tracks from one read. After a failure, readTrack reads each one by itself. */
+    async preloadTracks(allTrackIds) {
+      const trackIds = allTrackIds.filter((id) => hasTrack(id) && !decodedTracks.get(id));
+      if (trackIds.length < 2) return;
+      await readEncodedTracks(trackIds)
+        .then((encodedTracks) => runSteps(decodeAndCacheTracks(trackIds, encodedTracks)))
+        .catch(noop);
+    },
+
     /** Returns the decoded track, or null if it is not stored. Throws AppError TRACK_CORRUPT. */
     async readTrack(trackId) {
       if (!hasTrack(trackId)) return null;
       try {
-        if (!decodedTracks.has(trackId)) {
-          const track = await runSteps(decodeTrackInSteps(await readEncodedTrack(trackId)));
-          // Results are memoized by the identity of a track, so concurrent reads share the first.
-          if (!decodedTracks.has(trackId)) decodedTracks.set(trackId, track);
-        }
-        return decodedTracks.get(trackId);
+        if (decodedTracks.has(trackId)) return decodedTracks.get(trackId);
+        return await runSteps(decodeAndCacheTrack(trackId, await readEncodedTrack(trackId)));
       } catch (error) {
         const message = `Track ${trackId} cannot be read: ${error.message}`;
         throw new AppError('TRACK_CORRUPT', message, {

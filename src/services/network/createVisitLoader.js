@@ -9,6 +9,25 @@ import {
   listStopPatterns,
 } from '../../../core/network/queries.js';
 import { listOwnVisits, listRecordedVisits, timeVisits } from '../../../core/network/runVisits.js';
+import { DAY_MS } from '../../../core/units.js';
+
+// At one fix a second, the tracks of this much recording fit in the cache of decoded tracks.
+const MAX_BATCH_DURATION_MS = DAY_MS;
+
+function chunkByDuration(routes) {
+  const batches = [];
+  let batchDurationMs = Infinity;
+  for (const route of routes) {
+    const durationMs = route.finishedAt - route.startedAt;
+    if (batchDurationMs + durationMs > MAX_BATCH_DURATION_MS) {
+      batches.push([]);
+      batchDurationMs = 0;
+    }
+    batches.at(-1).push(route);
+    batchDurationMs += durationMs;
+  }
+  return batches;
+}
 
 /** Times visits from the runs' tracks, which the network itself does not read. */
 export function createVisitLoader({ database, getNetwork, runSteps }) {
@@ -19,8 +38,10 @@ export function createVisitLoader({ database, getNetwork, runSteps }) {
 
   // A run whose track is unreadable still has the visits that it recorded.
   const tracklessRoutes = new WeakSet();
-  async function loadTracks(route) {
-    const tracks = await database.loadTracks(route).catch(() => null);
+  async function loadTracks(route, { isRaw = false } = {}) {
+    const tracks = await database
+      .loadTracks(isRaw ? { ...route, snappedTrackId: null } : route)
+      .catch(() => null);
     if (tracks) tracklessRoutes.delete(route);
     else tracklessRoutes.add(route);
     return tracks;
@@ -35,29 +56,53 @@ export function createVisitLoader({ database, getNetwork, runSteps }) {
     return pattern.stops.map(describeCall).join(' ');
   }
 
-  async function loadVisits(network, route, pattern) {
-    const stops = listPatternStops(network, pattern);
-    const key = createCacheKey(route, pattern, stops);
-    if (cache.get(route)?.key === key) return cache.get(route).visits;
-    let visits = await runSteps(timeVisits(route, null, pattern, stops));
-    if (visits.includes(null)) {
-      const tracks = await loadTracks(route);
-      // Not cached, because the next read may succeed.
-      if (!tracks) return visits;
-      visits = await runSteps(timeVisits(route, tracks, pattern, stops));
+  /**
+   * Returns { route, visits, needsTracks } for each of `routes`. `tracksByRoute` holds the tracks that
+   * are loaded; visits that lack theirs are not cached, because the next read may succeed.
+   */
+  function* timeRoutes(routes, tracksByRoute, pattern, stops) {
+    const results = [];
+    for (const route of routes) {
+      const key = createCacheKey(route, pattern, stops);
+      const isCached = cache.get(route)?.key === key;
+      const tracks = tracksByRoute.get(route) ?? null;
+      const visits = isCached
+        ? cache.get(route).visits
+        : yield* timeVisits(route, tracks, pattern, stops);
+      const needsTracks = !isCached && !tracks && visits.includes(null);
+      if (!needsTracks) cache.set(route, { key, visits });
+      results.push({ route, visits, needsTracks });
+      yield;
     }
-    cache.set(route, { key, visits });
-    return visits;
+    return results;
+  }
+
+  /** Resolves to { route, visits } for each of `routes`. */
+  async function loadVisits(network, routes, pattern) {
+    const stops = listPatternStops(network, pattern);
+    const results = await runSteps(timeRoutes(routes, new Map(), pattern, stops));
+    const visitsByRoute = new Map(results.map(({ route, visits }) => [route, visits]));
+    const untimedRoutes = results
+      .filter(({ needsTracks }) => needsTracks)
+      .map(({ route }) => route);
+    for (const batch of chunkByDuration(untimedRoutes)) {
+      await database.preloadTracks(batch.map(({ rawTrackId }) => rawTrackId));
+      const tracksByRoute = new Map();
+      for (const route of batch) tracksByRoute.set(route, await loadTracks(route, { isRaw: true }));
+      const batchResults = await runSteps(timeRoutes(batch, tracksByRoute, pattern, stops));
+      for (const { route, visits } of batchResults) visitsByRoute.set(route, visits);
+    }
+    return routes.map((route) => ({ route, visits: visitsByRoute.get(route) }));
   }
 
   const loadRuns = (network, pattern, patternRuns = pattern.runs) =>
-    mutex.runExclusive(async () => {
-      const runs = [];
-      for (const { route } of patternRuns) {
-        runs.push({ route, visits: await loadVisits(network, route, pattern) });
-      }
-      return runs;
-    });
+    mutex.runExclusive(() =>
+      loadVisits(
+        network,
+        patternRuns.map(({ route }) => route),
+        pattern
+      )
+    );
 
   /** Resolves to the pattern's waypoints, or to its outline while a track is unavailable. */
   async function loadPath({ pathParts, outline }, isRaw) {
@@ -149,7 +194,8 @@ export function createVisitLoader({ database, getNetwork, runSteps }) {
               other.stopId !== stopId &&
               (other.arrivalTime > departureTime || other.departureTime < arrivalTime)
           );
-        for (const visit of compact(await loadVisits(network, run.route, itinerary))) {
+        const [timedRun] = await loadVisits(network, [run.route], itinerary);
+        for (const visit of compact(timedRun.visits)) {
           if (visit.routeStopId === null && (isOwn || isNew(visit))) visits.push(visit);
         }
       }

@@ -1,7 +1,14 @@
 import { sum } from 'es-toolkit';
 
 import { computeRunningTimes, filterRuns } from '../../../core/network/runningTimes.js';
-import { haltAt, startSurvey, tapAlong, tapAt } from '../../../dev/testing/planarRuns.js';
+import { relaunchTestDevice } from '../../../dev/testing/createTestDevice.js';
+import {
+  createSurvey,
+  haltAt,
+  startSurvey,
+  tapAlong,
+  tapAt,
+} from '../../../dev/testing/planarRuns.js';
 
 let survey;
 beforeEach(async () => {
@@ -237,4 +244,30 @@ test('the visits to a stop need the tracks of only those runs that did not recor
     { route: { id: tappedRoute.id }, routeStopId: tappedRoute.stops[1].id },
   ]);
   expect(loadTracks.mock.calls.map(([route]) => route.id)).toEqual([untappedRoute.id]);
+});
+
+describe('the tracks that time a line', () => {
+  let routes;
+
+  beforeEach(async () => {
+    await survey.addRun(tapAlong(0, 600, 1200));
+    routes = [];
+    while (routes.length < 4)
+      routes.push(await survey.addRun([tapAt(0), haltAt(600), tapAt(1200)]));
+    survey = createSurvey(await relaunchTestDevice(survey));
+  });
+
+  test('are read together', async () => {
+    const multiGet = jest.spyOn(survey.keyValueStore, 'multiGet');
+    await survey.loadDetails(routes[0]);
+    const keys = routes.map(({ rawTrackId }) => expect.stringContaining(rawTrackId));
+    expect(multiGet).toHaveBeenCalledWith(keys);
+  });
+
+  test('time the other runs if one of them is corrupt', async () => {
+    survey.keyValueStore.entries.set(`track:${routes[1].rawTrackId}:0:1`, 'corrupt');
+    const { runs, missingTrackCount } = await survey.loadDetails(routes[0]);
+    expect(runs.map(({ visits }) => visits[1] !== null)).toEqual([true, true, false, true, true]);
+    expect(missingTrackCount).toBe(1);
+  });
 });

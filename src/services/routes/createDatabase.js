@@ -233,6 +233,7 @@ export function createDatabase({ store, keyValueStore, clock, createId }) {
     requireTracks: tracks.requireTracks,
     hasTracks: tracks.hasTracks,
     hasTrack: trackStorage.hasTrack,
+    preloadTracks: trackStorage.preloadTracks,
     /** Includes the tracks that failed to read, for which hasTrack is false. */
     listTrackIds: trackStorage.listTrackIds,
 
