@@ -22,7 +22,8 @@ import { createStepRunner } from '../createStepRunner.js';
 import { copyRouteReferences } from '../routes/copyRouteReferences.js';
 
 // A batch holds the database and ends with one publication; other writes run between batches.
-const BATCH_SIZE = 50;
+// Each publication rebuilds the lines that it touches, which can be all of them.
+const BATCH_SIZE = 200;
 
 /** Writes everything that the user can see to one file, and merges such a file. See docs/backup.md. */
 export function createBackupService(services) {
