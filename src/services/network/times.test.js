@@ -252,8 +252,9 @@ describe('the tracks that time a line', () => {
   beforeEach(async () => {
     await survey.addRun(tapAlong(0, 600, 1200));
     routes = [];
-    while (routes.length < 4)
+    while (routes.length < 4) {
       routes.push(await survey.addRun([tapAt(0), haltAt(600), tapAt(1200)]));
+    }
     survey = createSurvey(await relaunchTestDevice(survey));
   });
 
