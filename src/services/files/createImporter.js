@@ -67,7 +67,9 @@ export function createImporter({
      */
     async importDrafts({ drafts, labels }, { onProgress = noop } = {}) {
       await storeLabels(labels);
-      const addedRoutes = await routes.addRoutes(generateEntries(drafts, labels, onProgress));
+      const addedRoutes = await transitNetwork.keepLineColors(() =>
+        routes.addRoutes(generateEntries(drafts, labels, onProgress))
+      );
       const revivedIds = addedRoutes
         .filter(({ replacedRouteId }) => replacedRouteId !== null)
         .map(({ id, replacedRouteId }) => [replacedRouteId, id]);

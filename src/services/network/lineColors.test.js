@@ -1,4 +1,5 @@
 import { getLineColor, LINE_COLORS } from '../../../core/network/service/lineColors.js';
+import { importGpxText } from '../../../dev/testing/gpxFiles.js';
 import { createSurvey, startSurvey, tapAlong } from '../../../dev/testing/planarRuns.js';
 import { exportRoutes } from '../../../dev/testing/surveyExports.js';
 import { createSyncScenario } from '../../../dev/testing/syncScenario.js';
@@ -100,6 +101,13 @@ describe('lines whose numbers select one colour', () => {
     const { patterns } = await getLine('7');
     await survey.transitNetwork.updateService(patterns[0].id, { color: Brown });
     expect(await getColorsByName(survey)).toEqual({ 7: Brown, 16: Brown, 25: Red });
+  });
+
+  test('keep their colours when an older ride is imported', async () => {
+    const source = await startSurvey();
+    await addLine(source, '34', 0);
+    await importGpxText(survey, await exportRoutes(source, 'GPX'));
+    expect(await getColorsByName(survey)).toEqual({ 7: Olive, 16: Brown, 25: Red, 34: Blue });
   });
 
   test('keep their exported colours when an older line arrives', async () => {
