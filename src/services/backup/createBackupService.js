@@ -22,8 +22,7 @@ import { createStepRunner } from '../createStepRunner.js';
 import { copyRouteReferences } from '../routes/copyRouteReferences.js';
 
 // A batch holds the database and ends with one publication; other writes run between batches.
-// Each publication rebuilds the lines that it touches, which can be all of them.
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 50;
 
 /** Writes everything that the user can see to one file, and merges such a file. See docs/backup.md. */
 export function createBackupService(services) {
