@@ -68,9 +68,10 @@ test('says why no stops are noted on a bus that goes the other way, or without G
   await device.setControls({ isReversed: true });
   await chooseRouteAction(device, 'Ride again');
   await getButton(page, 'Start').click();
-  await expect(getButton(page, 'Add Stop')).toBeVisible();
+  await expect(getBanner(page)).toContainText('Each is noted');
   await device.driveDistance(3300);
   await auditScreen(page, 'Going the other way');
+  await expect(getBanner(page)).toContainText('Add one each time');
   await page.setViewportSize({ width: 320, height: 568 });
   await page.getByRole('checkbox', { name: 'Count passengers' }).click();
   await expect(getButton(page, 'One more got on')).toBeVisible();
@@ -80,6 +81,7 @@ test('says why no stops are noted on a bus that goes the other way, or without G
   await expect(
     page.getByText('Waiting for GPS').locator('..').getByText('Stops are not noted.')
   ).toBeVisible();
+  await expect(getBanner(page)).toContainText('Add one each time');
   await expect(page.getByTestId('live-stop-count')).toHaveText('0 of 3');
 });
 

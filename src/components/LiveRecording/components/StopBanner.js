@@ -7,25 +7,27 @@ import { itineraryAtom } from '../../../state/recordingAtoms.js';
 import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../../styles/theme.js';
 import Touchable from '../../common/Touchable.js';
 import { createStylesHook } from '../../hooks/createStylesHook.js';
+import { useLiveProgress } from '../useLiveProgress.js';
 import { useMaxFigureScale } from '../useMaxFigureScale.js';
 import { useStopSummary } from '../useStopSummary.js';
 
-const getEmptySummary = (itinerary) => ({
-  title: 'No stops yet',
-  description:
-    itinerary?.stops.length > 0
-      ? 'Each is noted as the bus leaves it.'
-      : 'Add one each time the bus reaches a stop.',
-});
+const FirstStopHint = ({ route }) => {
+  const itinerary = useAtomValue(itineraryAtom);
+  const { isGoingOpposite, isWaitingForGps } = useLiveProgress(route);
+  return itinerary?.stops.length > 0 && !isGoingOpposite && !isWaitingForGps
+    ? 'Each is noted as the bus leaves it.'
+    : 'Add one each time the bus reaches a stop.';
+};
 
 /** Confirms the latest stop, opens it in Stop Editor, and offers to undo it. */
 const StopBanner = ({ route, onPressStop }) => {
   const styles = useStyles();
   const maxFigureScale = useMaxFigureScale();
   const summarizeStop = useStopSummary(route);
-  const itinerary = useAtomValue(itineraryAtom);
   const stop = route.stops.at(-1);
-  const { title, description } = stop ? summarizeStop(stop) : getEmptySummary(itinerary);
+  const { title, description } = stop
+    ? summarizeStop(stop)
+    : { title: 'No stops yet', description: <FirstStopHint route={route} /> };
 
   const summary = (
     <View aria-live="polite" testID="stop-banner" style={styles.summary}>
