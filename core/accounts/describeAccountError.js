@@ -26,7 +26,7 @@ const UPLOAD_MESSAGES = {
   SERVER_ERROR: 'The server is not available.',
   RATE_LIMITED: 'The server is busy.',
   UPLOAD_SUPERSEDED:
-    'The timetable has another device’s version of this route. Sync to get it, or edit this route to replace it.',
+    'The timetable has a different version of this route. Sync to get it if it is in the cloud, or edit this route to replace it.',
   UPLOAD_CONTESTED:
     'Another device keeps uploading this route with other stop names, because it has other runs. Sync both, then retry.',
   UPLOAD_VERSION_STALE: 'Another device is uploading this route.',

@@ -48,7 +48,8 @@ export async function reserveVersion(transaction, request, now) {
     upload.contentHash === contentHash && upload.timetableAccountId === timetableAccountId;
   const isOutdated = isAncestor(record, upload) || isOlderImport(request, upload);
   if (upload.successorRouteId || (isOutdated && !isRepeat)) {
-    throw new HttpError(409, 'UPLOAD_SUPERSEDED', 'A descendant of record has been uploaded');
+    const message = `A version that supersedes record ${record.id} has been uploaded`;
+    throw new HttpError(409, 'UPLOAD_SUPERSEDED', message);
   }
   if (record.uploadedVersion < upload.version && !replacedUpload) {
     if (isRepeat) return upload;
