@@ -1,30 +1,13 @@
-import { Mutex } from 'async-mutex';
-import { chunk, compact, partition } from 'es-toolkit';
+import { chunk, partition } from 'es-toolkit';
 
+import { BATCH_SIZE, isLine, isUnownedItem } from './createNetworkPinner.js';
 import { AppError } from '../../../core/AppError.js';
 import * as lineEdits from '../../../core/network/lineEdits.js';
-import {
-  getLine,
-  getPattern,
-  getSharedStop,
-  listSourceRecords,
-} from '../../../core/network/queries.js';
+import { getLine, getPattern, getSharedStop } from '../../../core/network/queries.js';
 import { eraseRecord } from '../../../core/network/recordGroups.js';
-import {
-  getLineColor,
-  hasStoredColor,
-  listColorPins,
-} from '../../../core/network/service/lineColors.js';
 import * as stopEdits from '../../../core/network/stopEdits.js';
-import { canEditAtom } from '../../state/accessAtoms.js';
-import { networkAtom, unusedRecordsAtom } from '../../state/networkAtoms.js';
+import { unusedRecordsAtom } from '../../state/networkAtoms.js';
 import { sharedStopRecordsAtom } from '../../state/selectors.js';
-
-const BATCH_SIZE = 50;
-const MAX_PIN_ROUND_COUNT = 3;
-
-const isLine = (item) => 'patterns' in item;
-const hasNoOwner = (record) => record.local.ownerId === null;
 
 function requireItem(item, code, id) {
   if (item) return item;
@@ -43,76 +26,8 @@ function throwIfInvalid(reason) {
 }
 
 /** Stores a user's corrections of the network. Each edit resolves as history.applyEdit does. */
-export function createNetworkEditor(services) {
-  const { store, records, routeRefresher, history, clock, getNetwork, runSteps } = services;
-  const mutex = new Mutex();
-
-  // Until a migrated route has its headings, the stops on both sides of a road are grouped as one.
-  const runExclusive = (operation) =>
-    mutex.runExclusive(async () => {
-      await routeRefresher.waitForRefresh();
-      return operation();
-    });
-
-  const canEditItem = (network, item) =>
-    listSourceRecords(network, item).every(store.get(canEditAtom));
-
-  /** A line or stop joins the account only with one of the account's runs. */
-  const isUnownedItem = (network, item) => listSourceRecords(network, item).every(hasNoOwner);
-
-  function* listPinEdits(network, items) {
-    const edits = [];
-    for (const item of items.filter((candidate) => canEditItem(network, candidate))) {
-      const now = clock.now();
-      const pinEdits = isLine(item)
-        ? lineEdits.pinLine(item, now)
-        : stopEdits.pinStop(network, item, now);
-      const keepsOwner = isUnownedItem(network, item);
-      if (!keepsOwner) edits.push(...item.records.filter(hasNoOwner).map((record) => ({ record })));
-      edits.push(...pinEdits.map((edit) => ({ ...edit, keepsOwner })));
-      yield;
-    }
-    return edits;
-  }
-
-  /** Pinning is no part of an edit, so that an undo leaves the ids as they are. */
-  async function pinItems(network, items, onBatch) {
-    for (const batch of chunk(items, BATCH_SIZE)) {
-      const edits = await runSteps(listPinEdits(network, batch));
-      // Forced, because a user with full storage exports routes in order to delete them.
-      if (edits.length > 0) await records.updateRecords(edits, { isForced: true });
-      await onBatch?.();
-    }
-  }
-
-  /** Stores [line, color] `pins` like an undo, so that they yield to a colour that a user chooses. */
-  async function pinColors(network, pins) {
-    const editablePins = pins.filter(([line]) => canEditItem(network, line));
-    if (editablePins.length === 0) return;
-    await pinItems(
-      network,
-      editablePins.map(([line]) => line)
-    );
-    const edits = editablePins.map(([{ id }, color]) => ({
-      type: 'LINE',
-      id,
-      keepsOwner: true,
-      update: (record) => ({ ...record, color: record.color ?? color }),
-    }));
-    await records.updateRecords(edits, { isForced: true, isUndo: true });
-  }
-
-  /** Resolves as `operation()` does. Afterwards, stores the default colours that it has changed. */
-  async function keepLineColors(operation) {
-    const previousNetwork = store.get(networkAtom);
-    const result = await operation();
-    if (!previousNetwork) return result;
-    runExclusive(async () => {
-      const network = await getNetwork();
-      await pinColors(network, listColorPins(previousNetwork, network));
-    }).catch(console.error);
-    return result;
-  }
+export function createNetworkEditor({ store, records, history, clock, getNetwork }, pinner) {
+  const { runExclusive, canEditItem, pinItems, keepLineColors } = pinner;
 
   /** Pins the lines and stops of `selectItems(network)`, then stores `createEdits(...items, network)`. */
   const applyEdit = (type, selectItems, createEdits) =>
@@ -137,46 +52,7 @@ export function createNetworkEditor(services) {
       return edit;
     });
 
-  /**
-   * Stores the records that keep the ids and colours of `selectItems(network)` stable, except a
-   * signed-out account's, and resolves to the network with them. Awaits `onBatch()` between
-   * writes.
-   */
-  const pinSelection = (selectItems, onBatch) =>
-    runExclusive(async () => {
-      let network = await getNetwork();
-      // Beside a user's corrections, new records can regroup a neighbour into a new stop.
-      for (let round = 0; round < MAX_PIN_ROUND_COUNT; round++) {
-        const previousNetwork = network;
-        const items = selectItems(network).filter(
-          (item) => round === 0 || item.records.length === 0
-        );
-        await pinItems(network, items, onBatch);
-        network = await getNetwork();
-        if (network === previousNetwork) break;
-      }
-      const lines = selectItems(network).filter((item) => isLine(item) && !hasStoredColor(item));
-      if (lines.length === 0) return network;
-      await pinColors(
-        network,
-        lines.map((line) => [line, getLineColor(network, line)])
-      );
-      return getNetwork();
-    });
-
   return {
-    pinSelection,
-    keepLineColors,
-
-    /** Like pinSelection, for the lines and stops that have these ids. */
-    pinIds: ({ stopIds = [], lineIds = [] }) =>
-      pinSelection((network) =>
-        compact([
-          ...new Set(stopIds.map((id) => getSharedStop(network, id))),
-          ...new Set(lineIds.map((id) => getLine(network, id))),
-        ])
-      ),
-
     /** Erases the records of unusedRecordsAtom. There is no undo. */
     eraseUnusedRecords: () =>
       runExclusive(async () => {

@@ -1,7 +1,8 @@
 import { Mutex } from 'async-mutex';
-import { isEqual } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 
 import { createNetworkEditor } from './createNetworkEditor.js';
+import { createNetworkPinner } from './createNetworkPinner.js';
 import { createStepRunner } from '../createStepRunner.js';
 import { createVisitLoader } from './createVisitLoader.js';
 import { createNetworkBuilder } from '../../../core/network/createNetworkBuilder.js';
@@ -56,9 +57,11 @@ export function createNetworkService(services) {
     queueUpdate();
   }
 
+  const pinner = createNetworkPinner({ ...services, getNetwork, runSteps });
   return {
     ...createVisitLoader({ ...services, getNetwork, runSteps }),
-    ...createNetworkEditor({ ...services, getNetwork, runSteps }),
+    ...createNetworkEditor({ ...services, getNetwork }, pinner),
+    ...pick(pinner, ['pinSelection', 'pinIds', 'keepLineColors']),
     getNetwork,
 
     start() {
